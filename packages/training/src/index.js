@@ -1,0 +1,1 @@
+export { LIMITS, TRIAL_DAY_COUNT } from './limits.js';

@@ -1,0 +1,163 @@
+/**
+ * Shapes that the engine, the server and the app exchange. All of them are plain JSON.
+ *
+ * @typedef {string} LocalDate The rider's calendar date, `YYYY-MM-DD`.
+ * @typedef {number} Weekday 0 is Sunday and 6 is Saturday.
+ * @typedef {'cycle' | 'run'} Sport
+ * @typedef {'base' | 'build' | 'peak' | 'taper' | 'maintenance'} Phase
+ */
+
+/**
+ * A stable code with the computed values that the app needs to word it.
+ *
+ * @typedef {object} Reason
+ * @property {string} code
+ * @property {Record<string, unknown>} facts
+ */
+
+/**
+ * @typedef {object} GoalEvent
+ * @property {string} name
+ * @property {LocalDate} date
+ * @property {'road' | 'gravel' | 'custom'} type
+ * @property {number | null} [distanceM] Only a custom challenge may omit it.
+ * @property {number | null} [estFinishS] Estimated from the distance when omitted.
+ * @property {number | null} [ascentM]
+ * @property {'endurance' | 'climbing' | 'speed' | 'punch' | null} [focus] For a custom challenge.
+ */
+
+/**
+ * @typedef {object} PlanSettings
+ * @property {Sport} sport
+ * @property {number} hoursPerWeek
+ * @property {Weekday[]} availableDays
+ * @property {Record<Weekday, number>} [maxDurationSByWeekday]
+ * @property {number | null} [ftpW]
+ * @property {number | null} [weightKg]
+ * @property {number} startFitness
+ * @property {number} longestSessionS
+ * @property {GoalEvent} goalEvent
+ */
+
+/**
+ * @typedef {object} Interval
+ * @property {number} durationS
+ * @property {number} targetPctFtp 95 means 95% of FTP.
+ * @property {number | null} cadence
+ * @property {number | null} gradePct
+ * @property {'warmup' | 'work' | 'rest' | 'steady' | 'cooldown'} role
+ */
+
+/**
+ * The library workout that a session's intervals come from, and its main set.
+ *
+ * @typedef {object} Workout
+ * @property {string} id The app has a name, a purpose and outdoor advice for each id.
+ * @property {number | null} step Index in the progression of the session's kind.
+ * @property {number} repetitionCount 0 for a ride without a main set.
+ * @property {number} repetitionS
+ * @property {number} targetPctFtp Of the main set, else of the steady riding.
+ */
+
+/**
+ * @typedef {'endurance' | 'tempo' | 'threshold' | 'vo2' | 'recovery' | 'long' | 'race' | 'warmup' | 'rest'} SessionKind
+ * @typedef {'planned' | 'sent' | 'done' | 'missed' | 'skipped' | 'replaced'} SessionStatus
+ * @typedef {'finalLongRide' | 'sharpener' | 'openers' | 'ftpTest' | 'goalEvent' | 'illness' | 'afterIllness'} SessionRole
+ */
+
+/**
+ * An ordinary rest day has no session.
+ *
+ * @typedef {object} Session
+ * @property {string} id
+ * @property {LocalDate} date
+ * @property {SessionKind} kind
+ * @property {SessionStatus} status
+ * @property {Interval[]} intervals Empty on a day without riding.
+ * @property {number} durationS The sum of the intervals.
+ * @property {number} plannedTss
+ * @property {Workout | null} workout Null on a day without riding.
+ * @property {SessionRole | null} role
+ * @property {boolean} isPinned
+ * @property {LocalDate | null} movedFromDate
+ * @property {number | null} targetDistanceM
+ * @property {string | null} raceEntryId
+ */
+
+/**
+ * @typedef {{ startDate: LocalDate, dayCount: number }} DateRange
+ * @typedef {'tooEasy' | 'justRight' | 'tooHard' | 'notFinished'} Rating
+ */
+
+/**
+ * @typedef {object} Plan
+ * @property {number} version
+ * @property {LocalDate} startDate
+ * @property {PlanSettings} settings
+ * @property {Session[]} sessions In date order.
+ * @property {{ startDate: LocalDate, phase: Phase, isRecoveryWeek: boolean }[]} weeks Up to the goal's week.
+ * @property {Reason[]} warnings
+ * @property {DateRange[]} illnesses
+ * @property {DateRange[]} timeOff
+ * @property {Record<string, Reason>} reasonBySessionId Why each session last changed.
+ * @property {Record<string, string>} activityIdBySessionId The activity that completed each session.
+ * @property {Record<string, Rating>} ratingBySessionId
+ */
+
+/**
+ * @typedef {object} Change
+ * @property {LocalDate} date
+ * @property {Session | null} before
+ * @property {Session | null} after
+ * @property {Reason} reason
+ */
+
+/**
+ * @typedef {{ type: 'reconcileActivities' }
+ *   | { type: 'skipSession' | 'reduceIntensity', sessionId: string }
+ *   | { type: 'reportIllness' | 'addTimeOff', startDate: LocalDate, dayCount: number }
+ *   | { type: 'moveSession', sessionId: string, date: LocalDate }
+ *   | { type: 'shortenSession', sessionId: string, durationS: number }
+ *   | { type: 'addSession', date: LocalDate, durationS: number }
+ *   | { type: 'rateSession', sessionId: string, rating: Rating }
+ *   | { type: 'addRace', race: { id: string, date: LocalDate, durationS: number } }
+ *   | { type: 'removeRace', raceId: string }
+ *   | { type: 'changeSettings', settings: PlanSettings }
+ *   | { type: 'restoreVersion', previousPlan: Plan }} Trigger
+ */
+
+/**
+ * What a rider, a file or a platform reports about a ride.
+ *
+ * @typedef {object} ActivityInput
+ * @property {string} id
+ * @property {'app' | 'manual' | 'bikeComputerA' | 'bikeComputerB' | 'analysisSite' | 'health' | 'file'} source
+ * @property {Sport} sport
+ * @property {string} start An ISO 8601 instant with an offset.
+ * @property {number} durationS Timer time.
+ * @property {number | null} [elapsedS]
+ * @property {number | null} [distanceM]
+ * @property {number | null} [avgPowerW]
+ * @property {number | null} [normPowerW]
+ * @property {number | null} [hrAvg]
+ * @property {'easy' | 'hard' | null} [perceivedEffort]
+ * @property {string | null} [sessionId]
+ */
+
+/**
+ * An input with its local date and load. The engine reads only `id`, `date`, `sport`, `durationS`,
+ * `tss`, `rideType` and `sessionId`.
+ *
+ * @typedef {ActivityInput & {
+ *   date: LocalDate, tss: number, isLoadEstimated: boolean, rideType: 'hard' | 'long' | 'easy'
+ * }} Activity
+ */
+
+/**
+ * @typedef {object} PlanContext
+ * @property {LocalDate} today
+ * @property {Activity[]} activities At least those since `getHistoryStartDate(plan)`.
+ * @property {boolean} [isAdaptationLocked] True for a rider without a subscription.
+ */
+
+export {};
