@@ -1,0 +1,62 @@
+import { t } from '../i18n';
+import { formatNumber } from './numbers';
+
+/**
+ * @typedef {'distance' | 'ascent' | 'weight'} Measure Stored in metres, metres and kilograms.
+ * @typedef {'metric' | 'imperial'} Units
+ */
+
+const STORED_PER_DISPLAY_UNIT = {
+  distance: { metric: 1000, imperial: 1609.344 },
+  ascent: { metric: 1, imperial: 0.3048 },
+  weight: { metric: 1, imperial: 0.45359237 },
+};
+
+/**
+ * @param {number} storedValue
+ * @param {Measure} measure
+ * @param {Units} units
+ * @returns {number}
+ */
+export function toDisplayUnit(storedValue, measure, units) {
+  return storedValue / STORED_PER_DISPLAY_UNIT[measure][units];
+}
+
+/**
+ * @param {number} displayValue
+ * @param {Measure} measure
+ * @param {Units} units
+ * @returns {number}
+ */
+export function fromDisplayUnit(displayValue, measure, units) {
+  return displayValue * STORED_PER_DISPLAY_UNIT[measure][units];
+}
+
+/**
+ * @param {Measure} measure
+ * @param {Units} units
+ * @returns {string} "km", "ft", "lb" and so on.
+ */
+export function getUnitLabel(measure, units) {
+  return t(`common.units.${measure}.${units}`);
+}
+
+/**
+ * @param {number} storedValue
+ * @param {Measure} measure
+ * @param {Units} units
+ * @returns {string} "2,140 m"
+ */
+export function formatMeasure(storedValue, measure, units) {
+  const displayValue = toDisplayUnit(storedValue, measure, units);
+  return `${formatNumber(displayValue)} ${getUnitLabel(measure, units)}`;
+}
+
+/**
+ * @param {number} distanceM
+ * @param {Units} units
+ * @returns {string} "120 km" or "75 mi".
+ */
+export function formatDistance(distanceM, units) {
+  return formatMeasure(distanceM, 'distance', units);
+}

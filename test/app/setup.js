@@ -1,0 +1,8 @@
+require('@shopify/react-native-skia/jestSetup.js');
+require('@shopify/flash-list/jestSetup');
+require('react-native-reanimated').setUpTests();
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
