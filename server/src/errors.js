@@ -1,0 +1,35 @@
+/** The server's own error codes. Any other code is a refusal by the engine. */
+export const ERRORS = {
+  invalidRequest: { status: 400, message: 'The request does not match the API schema.' },
+  invalidCode: { status: 400, message: 'The sign-in code is wrong, expired or used up.' },
+  unauthorized: { status: 401, message: 'The bearer token is missing, revoked or expired.' },
+  subscriptionRequired: { status: 402, message: 'This action requires a subscription.' },
+  notFound: { status: 404, message: 'The resource does not exist.' },
+  planReplaced: { status: 409, message: 'planId is not the current plan.' },
+  trialAlreadyUsed: { status: 409, message: 'The free trial is no longer available.' },
+  undoOutdated: { status: 409, message: 'undoneCommandId is not the latest change to the plan.' },
+  activityInFuture: { status: 422, message: 'activity.start is in the future.' },
+  invalidSettings: { status: 422, message: 'No plan can be built from these settings.' },
+  rateLimited: { status: 429, message: 'Too many requests. Retry after facts.retryAfterS.' },
+  resendTooSoon: { status: 429, message: 'A code was just sent. Retry after facts.retryAfterS.' },
+  internalError: { status: 500, message: 'The server failed to process the request.' },
+  mailUnavailable: { status: 503, message: 'The sign-in code could not be sent.' },
+};
+
+const ENGINE_REFUSAL = { status: 422, message: 'The plan rules do not allow this change.' };
+
+/** An error that is reported to the client as `{ error: { code, message, facts } }`. */
+export class ApiError extends Error {
+  /**
+   * @param {string} code A key of `ERRORS`, or the code of an engine refusal.
+   * @param {Record<string, unknown>} [facts]
+   */
+  constructor(code, facts = {}) {
+    const { status, message } = ERRORS[code] ?? ENGINE_REFUSAL;
+    super(message);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code;
+    this.facts = facts;
+  }
+}

@@ -1,0 +1,34 @@
+import { LIMITS } from '@peakward/training';
+import { z } from 'zod';
+import { isTimeZone } from '../time.js';
+import { activitySchema } from './activity.js';
+import { commandIdSchema, createRangeSchema, instantSchema } from './common.js';
+import { planSchema } from './plan.js';
+
+export const profileSchema = z.object({
+  weightKg: createRangeSchema(LIMITS.weightKg).nullable(),
+  ftpW: createRangeSchema(LIMITS.ftpW).nullable(),
+  units: z.enum(['metric', 'imperial']),
+  timeZone: z.string().max(64).refine(isTimeZone, 'Expected an IANA time zone'),
+});
+
+export const userSchema = z
+  .object({
+    id: z.uuid(),
+    email: z.string(),
+    createdAt: instantSchema,
+    ...profileSchema.shape,
+    subscription: z.enum(['none', 'trial', 'active', 'expired']),
+    subscriptionExpiresAt: instantSchema.nullable(),
+    isTrialAvailable: z.boolean(),
+  })
+  .meta({ id: 'User' });
+
+export const riderStateSchema = z
+  .object({
+    user: userSchema,
+    planId: commandIdSchema.nullable(),
+    plan: planSchema.or(z.null()),
+    activities: z.array(activitySchema),
+  })
+  .meta({ id: 'RiderState' });

@@ -1,0 +1,39 @@
+import { LIMITS } from '@peakward/training';
+import { z } from 'zod';
+import { createRangeSchema, localDateSchema, sportSchema } from './common.js';
+
+const CONTROL_OR_LONE_SURROGATE = /[\p{Cc}\p{Cs}]/u;
+
+const nameSchema = z
+  .string()
+  .min(LIMITS.nameLength.min)
+  .max(LIMITS.nameLength.max)
+  .refine((name) => !CONTROL_OR_LONE_SURROGATE.test(name), 'Expected printable characters');
+
+const goalEventSchema = z
+  .object({
+    name: nameSchema,
+    date: localDateSchema,
+    type: z.enum(['road', 'gravel', 'custom']),
+    distanceM: createRangeSchema(LIMITS.goalDistanceM).nullish(),
+    estFinishS: createRangeSchema(LIMITS.goalDurationS).nullish(),
+    ascentM: createRangeSchema(LIMITS.goalAscentM).nullish(),
+    focus: z.enum(['endurance', 'climbing', 'speed', 'punch']).nullish(),
+  })
+  .meta({ id: 'GoalEvent' });
+
+export const planSettingsSchema = z
+  .object({
+    sport: sportSchema,
+    hoursPerWeek: createRangeSchema(LIMITS.hoursPerWeek),
+    availableDays: z.array(z.int().min(0).max(6)).min(1).max(7),
+    maxDurationSByWeekday: z
+      .record(z.string().regex(/^[0-6]$/), createRangeSchema(LIMITS.dayLimitS))
+      .optional(),
+    ftpW: createRangeSchema(LIMITS.ftpW).nullish(),
+    weightKg: createRangeSchema(LIMITS.weightKg).nullish(),
+    startFitness: createRangeSchema(LIMITS.startFitness),
+    longestSessionS: createRangeSchema(LIMITS.longestSessionS),
+    goalEvent: goalEventSchema,
+  })
+  .meta({ id: 'PlanSettings' });
