@@ -1,0 +1,54 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import fc from 'fast-check';
+import { riderArbitrary, seasonArbitrary } from '../testing/arbitraries.js';
+import { assertValidSeason } from '../testing/assertions.js';
+import { addDays, countDays, listDates } from '../testing/calendar.js';
+import { buildRiderB, START_DATE } from '../testing/riders.js';
+import { listSteps, rideUntil, startSeason } from '../testing/season.js';
+import { simulateSeason } from '../testing/simulator.js';
+import { listViolations } from '../testing/violations.js';
+
+const SEED = Number(process.env.PROPERTY_SEED ?? 20_270_301);
+
+function assertProperty(arbitrary, numRuns, predicate) {
+  fc.assert(fc.property(arbitrary, predicate), { seed: SEED, numRuns, includeErrorInReport: true });
+}
+
+describe('properties', () => {
+  it('keeps every invariant for each pair of start and goal weekdays', () => {
+    for (const today of listDates(START_DATE, 7)) {
+      for (const date of listDates('2027-05-17', 7)) {
+        assertValidSeason(startSeason(buildRiderB({ goalEvent: { date } }), { today }));
+      }
+    }
+  });
+
+  it('keeps every invariant in a new plan for any rider', () => {
+    assertProperty(riderArbitrary, 400, ({ settings, startDate }) => {
+      assertValidSeason(startSeason(settings, { today: startDate }));
+    });
+  });
+
+  it('never changes a plan that is ridden as written', () => {
+    assertProperty(riderArbitrary, 40, ({ settings, startDate }) => {
+      const dates = listDates(
+        addDays(startDate, 1),
+        countDays(startDate, settings.goalEvent.date) + 7,
+      );
+
+      const step = dates.reduce(rideUntil, startSeason(settings, { today: startDate }));
+
+      assert.deepEqual(
+        listSteps(step).flatMap(({ changes }) => changes),
+        [],
+      );
+    });
+  });
+
+  it('keeps every invariant through any sequence of events', () => {
+    assertProperty(seasonArbitrary, 120, (season) => {
+      assert.deepEqual(simulateSeason(season).flatMap(listViolations), []);
+    });
+  });
+});

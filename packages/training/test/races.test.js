@@ -1,0 +1,114 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import { assertBetween, assertRefused, assertValidSeason } from '../testing/assertions.js';
+import { filterByDate, listDates } from '../testing/calendar.js';
+import { projectFitness } from '../testing/fitness.js';
+import { buildRiderA } from '../testing/riders.js';
+import { applyTrigger, startSeasonAt } from '../testing/season.js';
+import { isHard, listRides, listWeekRides } from '../testing/sessions.js';
+import { addRace, moveSession, reportIllness } from '../testing/triggers.js';
+
+const [MONDAY, TUESDAY, WEDNESDAY, THURSDAY, FRIDAY, , SUNDAY] = listDates('2027-03-08', 7);
+
+const startOn = (date) => startSeasonAt(buildRiderA(), date);
+const listReplacedDates = ({ plan }) =>
+  plan.sessions
+    .filter(({ status }) => status === 'replaced')
+    .filter(isHard)
+    .map(({ date }) => date);
+const listKindsOn = ({ plan }, date) =>
+  filterByDate(listRides(plan), date, date)
+    .map(({ kind }) => kind)
+    .sort();
+
+/** After a recovery week, form is above 0 on Tuesday morning. */
+const FRESH_MONDAY = '2027-03-29';
+
+describe('addRace', () => {
+  it("replaces a week's only hard session, adds a warm-up and refuses a second race", () => {
+    const before = startSeasonAt(buildRiderA({ hoursPerWeek: 4, startFitness: 25 }), MONDAY);
+    const hardDates = listWeekRides(before.plan, MONDAY)
+      .filter(isHard)
+      .map(({ date }) => date);
+
+    const step = addRace(before, TUESDAY);
+
+    assert.equal(hardDates.length, 1);
+    assert.deepEqual(listReplacedDates(step), hardDates);
+    assert.deepEqual(listKindsOn(step, TUESDAY), ['race', 'warmup']);
+    assertValidSeason(step);
+    assertRefused(addRace(step, THURSDAY));
+  });
+
+  it('replaces the hard session on the same date', () => {
+    assert.deepEqual(listReplacedDates(addRace(startOn(MONDAY), THURSDAY)), [THURSDAY]);
+  });
+
+  it('replaces the nearest hard session on another date', () => {
+    assert.deepEqual(listReplacedDates(addRace(startOn(MONDAY), FRIDAY)), [THURSDAY]);
+  });
+
+  it('moves or eases the other hard neighbour', () => {
+    const step = addRace(startOn(MONDAY), WEDNESDAY);
+
+    const hardRides = filterByDate(listRides(step.plan), TUESDAY, THURSDAY).filter(isHard);
+    assert.deepEqual(
+      hardRides.map(({ kind }) => kind),
+      ['race'],
+    );
+    assertValidSeason(step);
+  });
+
+  it('moves or eases a long ride on the day before', () => {
+    assertValidSeason(addRace(startOn(MONDAY), SUNDAY));
+  });
+
+  it('accepts a second race on a morning with form above 0', () => {
+    const first = addRace(startOn(FRESH_MONDAY), '2027-04-01');
+
+    const step = addRace(first, '2027-03-30');
+
+    assertBetween(projectFitness(first)('2027-03-30').form, 0.1, Infinity);
+    assertValidSeason(step);
+  });
+
+  it('refuses a second race on a morning with form at or below 0', () => {
+    const first = addRace(startOn('2027-03-15'), '2027-03-16');
+
+    assertBetween(projectFitness(first)('2027-03-18').form, -Infinity, 0);
+    assertRefused(addRace(first, '2027-03-18'));
+  });
+
+  for (const [name, buildStep] of Object.entries({
+    'a third race': () =>
+      addRace(addRace(addRace(startOn(FRESH_MONDAY), '2027-04-01'), '2027-03-30'), '2027-04-04'),
+    'a second race within 14 days of the goal': () =>
+      addRace(addRace(startOn('2027-05-10'), '2027-05-13'), '2027-05-11'),
+    'a week whose hard sessions are done': () => addRace(startOn(FRIDAY), SUNDAY),
+    'a recovery week': () => addRace(startOn(MONDAY), '2027-03-23'),
+    'race week': () => addRace(startOn('2027-05-17'), '2027-05-18'),
+    'an ill day': () => addRace(reportIllness(startOn(MONDAY), MONDAY, 1), MONDAY),
+    'the day after a done hard session': () => addRace(startOn(WEDNESDAY), WEDNESDAY),
+    'the day before a pinned hard session': () =>
+      addRace(moveSession(startOn(MONDAY), THURSDAY, FRIDAY), THURSDAY),
+    'the day after the final long ride': () => addRace(startOn('2027-05-10'), '2027-05-16'),
+    'a past date': () => addRace(startOn(WEDNESDAY), MONDAY),
+    'the same race twice': () => addRace(addRace(startOn(MONDAY), THURSDAY), THURSDAY),
+  })) {
+    it(`refuses ${name}`, () => assertRefused(buildStep()));
+  }
+});
+
+describe('removeRace', () => {
+  it('restores the replaced session and removes the warm-up', () => {
+    const before = startOn(MONDAY);
+
+    const step = applyTrigger(addRace(before, THURSDAY), {
+      type: 'removeRace',
+      raceId: `race-${THURSDAY}`,
+    });
+
+    assert.deepEqual(listRides(step.plan), listRides(before.plan));
+    assertValidSeason(step);
+  });
+});

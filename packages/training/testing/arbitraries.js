@@ -1,0 +1,100 @@
+import fc from 'fast-check';
+import { addDays, HOUR_S, MINUTE_S } from './calendar.js';
+import { buildDayLimits, START_DATE, WEEKDAY } from './riders.js';
+import { EVENT_TYPES } from './simulator.js';
+
+const SPEED_M_PER_H = { road: 27_000, gravel: 22_000, custom: 25_000 };
+const TSS_PER_HOUR = 50;
+
+const buildIntegers = (min, max) => fc.integer({ min, max });
+const buildMultiples = (min, max, unit) =>
+  buildIntegers(min / unit, max / unit).map((count) => count * unit);
+const buildRecords = (model) => fc.record(model, { noNullPrototype: true });
+
+const scheduleArbitrary = buildRecords({
+  hoursPerWeek: buildIntegers(2, 20),
+  availableDays: buildIntegers(1, 7).chain((dayCount) =>
+    fc.subarray(Object.values(WEEKDAY), { minLength: dayCount, maxLength: dayCount }),
+  ),
+});
+
+const dayLimitsArbitrary = fc.oneof(
+  fc.constant({}),
+  fc
+    .tuple(buildMultiples(45, 180, 15), buildMultiples(60, 420, 30))
+    .map(([weekdayLimitMin, weekendLimitMin]) => buildDayLimits(weekdayLimitMin, weekendLimitMin)),
+);
+
+const goalArbitrary = buildRecords({
+  type: fc.constantFrom('road', 'gravel', 'custom'),
+  distanceM: buildMultiples(40_000, 250_000, 10_000),
+  focus: fc.constantFrom('endurance', 'climbing', 'speed', 'punch'),
+}).map(({ type, distanceM, focus }) => ({
+  name: 'Goal',
+  type,
+  distanceM,
+  estFinishS: Math.round((distanceM / SPEED_M_PER_H[type]) * HOUR_S),
+  focus: type === 'custom' ? focus : null,
+}));
+
+/** Most goals are 8 to 24 weeks away; the rest cover the whole permitted range. */
+const leadDayCountArbitrary = fc.oneof(
+  { weight: 2, arbitrary: buildIntegers(1, 55) },
+  { weight: 7, arbitrary: buildIntegers(56, 168) },
+  { weight: 1, arbitrary: buildIntegers(169, 364) },
+);
+
+/** Any start and goal weekday, 1 to 7 days and 2 to 20 hours a week. */
+export const riderArbitrary = buildRecords({
+  startOffset: buildIntegers(0, 6),
+  leadDayCount: leadDayCountArbitrary,
+  schedule: scheduleArbitrary,
+  maxDurationSByWeekday: dayLimitsArbitrary,
+  recentHoursPct: buildMultiples(40, 110, 10),
+  longestSessionMin: buildMultiples(60, 240, 30),
+  ftpW: fc.option(buildMultiples(150, 350, 10)),
+  goal: goalArbitrary,
+}).map((rider) => {
+  const startDate = addDays(START_DATE, rider.startOffset);
+  const recentHours = (rider.schedule.hoursPerWeek * rider.recentHoursPct) / 100;
+  return {
+    startDate,
+    settings: {
+      sport: 'cycle',
+      ...rider.schedule,
+      maxDurationSByWeekday: rider.maxDurationSByWeekday,
+      ftpW: rider.ftpW,
+      startFitness: Math.round((recentHours * TSS_PER_HOUR) / 7),
+      longestSessionS: rider.longestSessionMin * MINUTE_S,
+      goalEvent: { ...rider.goal, date: addDays(startDate, rider.leadDayCount) },
+    },
+  };
+});
+
+const eventArbitrary = buildRecords({
+  type: fc.constantFrom(...EVENT_TYPES),
+  waitDayCount: fc.oneof(buildIntegers(0, 2), buildIntegers(0, 21)),
+  sessionIndex: buildIntegers(0, 5),
+  dayOffset: buildIntegers(0, 9),
+  dayCount: fc.oneof(buildIntegers(1, 4), buildIntegers(1, 14)),
+  durationMin: buildMultiples(30, 180, 15),
+  intensityFactor: fc.constantFrom(0.6, 0.75, 0.9),
+  rating: fc.constantFrom('tooEasy', 'justRight', 'tooHard', 'notFinished'),
+  schedule: scheduleArbitrary,
+});
+
+/** A rider and up to 16 events, as `simulateSeason` takes them. */
+export const seasonArbitrary = fc
+  .tuple(riderArbitrary, fc.array(eventArbitrary, { maxLength: 16, size: 'max' }))
+  .map(([rider, events]) => ({ ...rider, events }));
+
+/**
+ * Returns the same `seasonCount` seasons for the same `seed`.
+ *
+ * @param {number} seasonCount
+ * @param {number} seed
+ * @returns {import('./simulator.js').Season[]}
+ */
+export function sampleSeasons(seasonCount, seed) {
+  return fc.sample(seasonArbitrary, { numRuns: seasonCount, seed, unbiased: true });
+}

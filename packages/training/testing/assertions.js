@@ -1,0 +1,37 @@
+import assert from 'node:assert/strict';
+import { listSteps } from './season.js';
+import { listViolations } from './violations.js';
+
+/** @typedef {import('./season.js').Step} Step */
+
+/**
+ * @param {number} value
+ * @param {number} min
+ * @param {number} max
+ */
+export function assertBetween(value, min, max) {
+  assert.ok(value >= min && value <= max, `${value} is outside ${min} to ${max}`);
+}
+
+/**
+ * Asserts that the trigger got an error code and changed nothing.
+ *
+ * @param {Step} step
+ */
+export function assertRefused({ error, changes, plan, previous }) {
+  assert.equal(typeof error?.code, 'string', 'expected the trigger to be refused');
+  assert.equal(typeof error.facts, 'object');
+  assert.deepEqual(changes, []);
+  assert.deepEqual(plan, previous.plan);
+}
+
+/**
+ * Asserts that every call of the engine up to `step` was accepted and kept the invariants.
+ *
+ * @param {Step} step
+ */
+export function assertValidSeason(step) {
+  const steps = listSteps(step);
+  assert.deepEqual(steps.map(({ error }) => error).filter(Boolean), []);
+  assert.deepEqual(steps.flatMap(listViolations), []);
+}

@@ -1,0 +1,51 @@
+import { CEILING_CHECKS } from './checks/ceilings.js';
+import {
+  checkChangeRows,
+  checkDeterminism,
+  checkHistory,
+  checkIdempotence,
+  checkSessionIds,
+  checkVersion,
+} from './checks/history.js';
+import { checkNoCramming, checkSmallestChange } from './checks/restraint.js';
+import {
+  checkFinalLongRide,
+  checkFinalLongRideReach,
+  checkGoalEvent,
+  checkGoalForm,
+  checkOpeners,
+  checkRaceWeekVolume,
+  checkSharpener,
+} from './checks/taper.js';
+
+const CHECKS = [
+  checkDeterminism,
+  checkSessionIds,
+  checkHistory,
+  checkChangeRows,
+  checkVersion,
+  checkIdempotence,
+  checkSmallestChange,
+  ...CEILING_CHECKS,
+  checkNoCramming,
+  checkFinalLongRide,
+  checkFinalLongRideReach,
+  checkRaceWeekVolume,
+  checkSharpener,
+  checkOpeners,
+  checkGoalForm,
+  checkGoalEvent,
+];
+
+/**
+ * Runs every invariant and taper check on one call of the engine.
+ *
+ * @param {import('./season.js').Step} step
+ * @returns {string[]} One message for each violation.
+ */
+export function listViolations(step) {
+  const call = `${step.trigger?.type ?? 'createPlan'} on ${step.context.today}`;
+  return CHECKS.flatMap((check) =>
+    [...check(step)].map((message) => `${check.name} after ${call}: ${message}`),
+  );
+}
