@@ -1,1 +1,19 @@
+export { addActivity } from './activity/addActivity.js';
+export { buildActivity } from './activity/buildActivity.js';
+export {
+  CHANGE_CODES,
+  DAY_BLOCKER_CODES,
+  ERROR_CODES,
+  EXPLANATION_CODES,
+  SETTINGS_ERROR_CODES,
+  WARNING_CODES,
+} from './codes.js';
+export { addDays, countDaysBetween, getWeekday, getWeekStartDate, isLocalDate } from './dates.js';
+export { getHistoryStartDate } from './draft/draft.js';
 export { LIMITS, TRIAL_DAY_COUNT } from './limits.js';
+export { estimateFinishS } from './load/finishTime.js';
+export { estimateStartFitness } from './load/fitness.js';
+export { calculateIntensityFactor, calculateTss, getPowerZone } from './load/intensity.js';
+export { findSettingsErrors } from './plan/findSettingsErrors.js';
+export { isActiveSession, isHardSession, isKeySession } from './sessions.js';
+export { WORKOUT_IDS } from './workouts/library.js';

@@ -1,0 +1,81 @@
+import { toDay } from '../dates.js';
+import { HOUR_S, MINUTE_S } from '../units.js';
+
+/** @import { Activity } from '../types.js' */
+
+const MAX_START_DIFFERENCE_S = 60;
+const MAX_DURATION_DIFFERENCE_SHARE = 0.05;
+const INSTANT_PATTERN =
+  /^(\d{4}-\d{2}-\d{2})T(\d{2}):(\d{2})(?::(\d{2}(?:\.\d+)?))?(?:Z|([+-])(\d{2}):?(\d{2}))$/;
+
+const OPTIONAL_FIELDS = [
+  'elapsedS',
+  'distanceM',
+  'avgPowerW',
+  'normPowerW',
+  'hrAvg',
+  'perceivedEffort',
+  'sessionId',
+];
+
+/**
+ * Stores an activity. The same id replaces the stored record. The same ride from a second source
+ * is merged into it: the stored id stays, and the richer record supplies the values.
+ *
+ * @param {Activity[]} activities
+ * @param {Activity} activity
+ * @returns {{ activities: Activity[], activity: Activity }} The new list and the record as stored.
+ */
+export function addActivity(activities, activity) {
+  const stored =
+    activities.find(({ id }) => id === activity.id) ??
+    activities.find((candidate) => isSameRide(candidate, activity));
+  if (!stored) return { activities: [...activities, activity], activity };
+
+  const result = stored.id === activity.id ? activity : mergeActivities(stored, activity);
+  return {
+    activities: activities.map((candidate) => (candidate === stored ? result : candidate)),
+    activity: result,
+  };
+}
+
+function isSameRide(left, right) {
+  return (
+    left.sport === right.sport &&
+    Math.abs(parseInstantS(left.start) - parseInstantS(right.start)) <= MAX_START_DIFFERENCE_S &&
+    (isSameDuration(left.durationS, right.durationS) ||
+      isSameDuration(left.elapsedS, right.elapsedS))
+  );
+}
+
+function isSameDuration(leftS, rightS) {
+  if (!leftS || !rightS) return false;
+  return Math.abs(leftS - rightS) <= Math.max(leftS, rightS) * MAX_DURATION_DIFFERENCE_SHARE;
+}
+
+// Returns NaN for anything but an ISO 8601 instant, so that such a record matches no other.
+function parseInstantS(instant) {
+  const match = INSTANT_PATTERN.exec(instant);
+  if (!match) return NaN;
+  const [, date, hour, minute, second = 0, sign, offsetHour = 0, offsetMinute = 0] = match;
+  const offsetS = Number(offsetHour) * HOUR_S + Number(offsetMinute) * MINUTE_S;
+  const localS = (toDay(date) * 24 + Number(hour)) * HOUR_S + Number(minute) * MINUTE_S;
+  return localS + Number(second) + (sign === '-' ? offsetS : -offsetS);
+}
+
+function mergeActivities(stored, incoming) {
+  const [richer, poorer] =
+    scoreRichness(incoming) > scoreRichness(stored) ? [incoming, stored] : [stored, incoming];
+  const merged = { ...richer, id: stored.id };
+  for (const field of OPTIONAL_FIELDS) {
+    if (merged[field] == null && poorer[field] != null) merged[field] = poorer[field];
+  }
+  if (poorer.rideType === 'hard') merged.rideType = 'hard';
+  return merged;
+}
+
+// A measured load outweighs any number of other fields.
+function scoreRichness(activity) {
+  const fieldCount = OPTIONAL_FIELDS.filter((field) => activity[field] != null).length;
+  return fieldCount + (activity.isLoadEstimated ? 0 : OPTIONAL_FIELDS.length);
+}

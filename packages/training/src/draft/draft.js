@@ -1,0 +1,234 @@
+import { toDate, toDay, toWeekday } from '../dates.js';
+import { estimateFinishS } from '../load/finishTime.js';
+import { isActiveSession, isKeySession } from '../sessions.js';
+import { compareStrings } from '../values.js';
+
+/** @import { Activity, LocalDate, Plan, PlanContext, PlanSettings, Reason, Session } from '../types.js' */
+
+/**
+ * The working copy of a plan. Days are day numbers, and sessions are replaced, never mutated, so
+ * the plan that it came from stays intact.
+ *
+ * @typedef {object} Draft
+ * @property {Plan} plan The plan's fields as edited so far; its `sessions` are the original ones.
+ * @property {number} today
+ * @property {number} startDay
+ * @property {number} goalDay
+ * @property {number} finishS The estimated duration of the goal event.
+ * @property {boolean} isLocked
+ * @property {boolean} isTaperDue Set by an edit that requires the taper to be solved early.
+ * @property {Map<string, Session>} sessionById
+ * @property {Map<number, Session[]>} sessionsByDay
+ * @property {Map<string, Activity>} activityById
+ * @property {Map<number, Activity[]>} activitiesByDay
+ * @property {Map<string, string>} sessionIdByActivityId
+ * @property {Map<string, Reason>} reasonById Why each session changed in this draft.
+ * @property {Set<string>} restoredIds Sessions whose last edit in this draft was a revert.
+ * @property {number} editCount
+ */
+
+/** The longest ride of this many days limits the next long ride. */
+export const HISTORY_DAY_COUNT = 28;
+
+const NONE = Object.freeze([]);
+
+/**
+ * @param {Pick<Plan, 'startDate'>} plan
+ * @returns {LocalDate} The earliest date on which an activity can affect `plan`.
+ */
+export function getHistoryStartDate({ startDate }) {
+  return toDate(toDay(startDate) - HISTORY_DAY_COUNT);
+}
+
+/**
+ * @param {Plan} plan
+ * @param {PlanContext} context
+ * @returns {Draft}
+ */
+export function createDraft(plan, context) {
+  const draft = {
+    plan: {
+      ...plan,
+      activityIdBySessionId: { ...plan.activityIdBySessionId },
+      reasonBySessionId: { ...plan.reasonBySessionId },
+      adjustmentsBySessionId: { ...plan.adjustmentsBySessionId },
+    },
+    today: toDay(context.today),
+    startDay: toDay(plan.startDate),
+    isLocked: context.isAdaptationLocked === true,
+    isTaperDue: false,
+    sessionById: new Map(),
+    sessionsByDay: new Map(),
+    activityById: new Map(),
+    activitiesByDay: new Map(),
+    sessionIdByActivityId: new Map(),
+    reasonById: new Map(),
+    restoredIds: new Set(),
+    editCount: 0,
+  };
+  setSettings(draft, plan.settings);
+  for (const session of plan.sessions) indexSession(draft, session);
+  indexActivities(draft, context);
+  return draft;
+}
+
+function indexActivities(draft, { today, activities = NONE }) {
+  const firstDate = getHistoryStartDate(draft.plan);
+  for (const activity of activities) {
+    const { id, date, sport } = activity;
+    const isRelevant = sport === draft.plan.settings.sport && date >= firstDate && date <= today;
+    if (!isRelevant || draft.activityById.has(id)) continue;
+    draft.activityById.set(id, activity);
+    const day = toDay(date);
+    const others = draft.activitiesByDay.get(day);
+    draft.activitiesByDay.set(day, others ? [...others, activity].sort(compareLoad) : [activity]);
+  }
+}
+
+// A fixed order makes matching, and sums of floating-point loads, independent of the input order.
+function compareLoad(left, right) {
+  return right.tss - left.tss || compareStrings(left.id, right.id);
+}
+
+/**
+ * @param {Draft} draft
+ * @param {PlanSettings} settings
+ */
+export function setSettings(draft, settings) {
+  draft.plan.settings = settings;
+  draft.goalDay = toDay(settings.goalEvent.date);
+  draft.finishS = estimateFinishS(settings.goalEvent, settings);
+}
+
+/**
+ * Adds a session to the indexes without recording a reason.
+ *
+ * @param {Draft} draft
+ * @param {Session} session Replaces the one with the same id.
+ */
+export function indexSession(draft, session) {
+  unindexSession(draft, session.id);
+  const day = toDay(session.date);
+  const others = draft.sessionsByDay.get(day);
+  draft.sessionById.set(session.id, session);
+  draft.sessionsByDay.set(day, others ? [...others, session].sort(compareSessions) : [session]);
+}
+
+/**
+ * @param {Draft} draft
+ * @param {string} sessionId
+ */
+export function unindexSession(draft, sessionId) {
+  const session = draft.sessionById.get(sessionId);
+  if (!session) return;
+  const day = toDay(session.date);
+  draft.sessionById.delete(sessionId);
+  draft.sessionsByDay.set(
+    day,
+    getSessions(draft, day).filter(({ id }) => id !== sessionId),
+  );
+}
+
+// Within a day, a warm-up comes before its race.
+function compareSessions(left, right) {
+  return (
+    Number(left.kind === 'race') - Number(right.kind === 'race') ||
+    compareStrings(left.id, right.id)
+  );
+}
+
+/**
+ * @param {Draft} draft
+ * @param {number} day
+ * @returns {Session[]} Sessions of any status.
+ */
+export function getSessions(draft, day) {
+  return draft.sessionsByDay.get(day) ?? NONE;
+}
+
+/**
+ * @param {Draft} draft
+ * @param {number} day
+ * @returns {Activity[]} The largest load first.
+ */
+export function getActivities(draft, day) {
+  return draft.activitiesByDay.get(day) ?? NONE;
+}
+
+/**
+ * @param {Draft} draft
+ * @param {number} firstDay
+ * @param {number} lastDay Inclusive.
+ * @returns {Session[]} Sessions of any status, in date order.
+ */
+export function listSessions(draft, firstDay, lastDay) {
+  const sessions = [];
+  for (let day = firstDay; day <= lastDay; day += 1) {
+    const daySessions = draft.sessionsByDay.get(day);
+    if (daySessions) sessions.push(...daySessions);
+  }
+  return sessions;
+}
+
+/**
+ * @param {Draft} draft
+ * @param {number} firstDay
+ * @param {number} lastDay Inclusive.
+ * @returns {Session[]} Active sessions with riding, in date order, without the goal event.
+ */
+export function listRides(draft, firstDay, lastDay) {
+  return listSessions(draft, firstDay, lastDay).filter(
+    (session) => isActiveSession(session) && session.durationS > 0 && session.role !== 'goalEvent',
+  );
+}
+
+/**
+ * @param {Draft} draft
+ * @param {number} day
+ * @returns {Session | null} The day's active session; on a race day, the race.
+ */
+export function findActiveSession(draft, day) {
+  let found = null;
+  for (const session of getSessions(draft, day)) {
+    if (isActiveSession(session) && (found === null || isKeySession(session))) found = session;
+  }
+  return found;
+}
+
+/**
+ * @param {Draft} draft
+ * @param {number} day
+ * @returns {boolean}
+ */
+export function hasFinishedRide(draft, day) {
+  return (
+    getActivities(draft, day).length > 0 ||
+    getSessions(draft, day).some(({ status }) => status === 'done')
+  );
+}
+
+/**
+ * @param {Draft} draft
+ * @param {number} day
+ * @returns {boolean} Whether `day` is one of the rider's weekdays.
+ */
+export function isAvailableDay(draft, day) {
+  return draft.plan.settings.availableDays.includes(toWeekday(day));
+}
+
+/**
+ * @param {Draft} draft
+ * @param {number} day
+ * @returns {number} Infinity on a day without a limit.
+ */
+export function getDayLimitS(draft, day) {
+  return draft.plan.settings.maxDurationSByWeekday?.[toWeekday(day)] ?? Infinity;
+}
+
+/**
+ * @param {Draft} draft
+ * @returns {number} The last day that the plan covers.
+ */
+export function getEndDay(draft) {
+  return toDay(draft.plan.endDate);
+}

@@ -1,0 +1,106 @@
+import { advanceFitness, advanceState } from '../load/fitness.js';
+import { isActiveSession, isOpenRide } from '../sessions.js';
+import { getActivities, getSessions, HISTORY_DAY_COUNT } from './draft.js';
+
+/** @import { TrainingState } from '../load/fitness.js' */
+/** @import { Draft } from './draft.js' */
+
+/**
+ * @param {Draft} draft
+ * @param {number} day
+ * @returns {number} What was ridden, plus from today on what is still planned.
+ */
+export function getDayTss(draft, day) {
+  let tss = 0;
+  if (day <= draft.today) for (const activity of getActivities(draft, day)) tss += activity.tss;
+  if (day >= draft.today) {
+    for (const session of getSessions(draft, day)) {
+      if (isOpenRide(session)) tss += session.plannedTss;
+    }
+  }
+  return tss;
+}
+
+/**
+ * @param {Draft} draft
+ * @param {number} lastDay
+ * @returns {TrainingState[]} The state on each morning from the plan's start to `lastDay`.
+ */
+export function projectStates(draft, lastDay) {
+  const { startFitness } = draft.plan.settings;
+  const states = [{ fitness: startFitness, fatigue: startFitness }];
+  for (let day = draft.startDay; day < lastDay; day += 1) {
+    states.push(advanceState(states[states.length - 1], getDayTss(draft, day)));
+  }
+  return states;
+}
+
+/**
+ * @param {Draft} draft
+ * @param {number} day
+ * @returns {TrainingState} The state on the morning of `day`.
+ */
+export function projectState(draft, day) {
+  return projectStates(draft, day).pop();
+}
+
+/**
+ * @param {Draft} draft
+ * @param {number} fitness On the morning of `firstDay`.
+ * @param {number} firstDay
+ * @param {number} lastDay
+ * @returns {number} Fitness at the end of `lastDay`.
+ */
+export function projectFitnessOver(draft, fitness, firstDay, lastDay) {
+  let result = fitness;
+  for (let day = Math.max(firstDay, draft.startDay); day <= lastDay; day += 1) {
+    result = advanceFitness(result, getDayTss(draft, day));
+  }
+  return result;
+}
+
+/**
+ * The gain that the week's sessions prescribe. Unplanned rides and the goal event are left out:
+ * they are the rider's own, and no reason to cut the week.
+ *
+ * @param {Draft} draft
+ * @param {number} weekStartDay
+ * @param {number} startFitness On the morning of `weekStartDay`.
+ * @returns {number}
+ */
+export function calculatePlannedGain(draft, weekStartDay, startFitness) {
+  let fitness = startFitness;
+  for (let day = Math.max(weekStartDay, draft.startDay); day <= weekStartDay + 6; day += 1) {
+    let tss = 0;
+    for (const session of getSessions(draft, day)) {
+      if (isActiveSession(session) && session.role !== 'goalEvent') tss += session.plannedTss;
+    }
+    fitness = advanceFitness(fitness, tss);
+  }
+  return fitness - startFitness;
+}
+
+/**
+ * @param {Draft} draft
+ * @param {number} day
+ * @param {number} [sufficientS] The search stops at a ride of this duration.
+ * @returns {number} The longest ride done or planned in the 28 days before `day`.
+ */
+export function findLongestRideS(draft, day, sufficientS = Infinity) {
+  const isEarly = day - draft.startDay < HISTORY_DAY_COUNT;
+  let longestS = isEarly ? draft.plan.settings.longestSessionS : 0;
+  for (let other = day - 1; other >= day - HISTORY_DAY_COUNT; other -= 1) {
+    if (longestS >= sufficientS) break;
+    if (other <= draft.today) {
+      for (const { durationS } of getActivities(draft, other)) {
+        longestS = Math.max(longestS, durationS);
+      }
+    }
+    if (other >= draft.today) {
+      for (const session of getSessions(draft, other)) {
+        if (isOpenRide(session)) longestS = Math.max(longestS, session.durationS);
+      }
+    }
+  }
+  return longestS;
+}

@@ -1,0 +1,56 @@
+import { WEEK_DAY_COUNT } from '../dates.js';
+import { HOUR_S, roundNumber } from '../units.js';
+
+/** @typedef {{ fitness: number, fatigue: number }} TrainingState */
+
+/** The load of ordinary mixed riding, used wherever nothing better is known. */
+export const DEFAULT_TSS_PER_HOUR = 50;
+
+// Banister's impulse-response model with the time constants of GoldenCheetah.
+const FITNESS_GAIN = 1 - Math.exp(-1 / 42);
+const FATIGUE_GAIN = 1 - Math.exp(-1 / 7);
+
+/**
+ * @param {number} fitness At the start of a day.
+ * @param {number} tss Of that day.
+ * @returns {number} Fitness at its end.
+ */
+export function advanceFitness(fitness, tss) {
+  return fitness + (tss - fitness) * FITNESS_GAIN;
+}
+
+/**
+ * @param {TrainingState} state At the start of a day.
+ * @param {number} tss Of that day.
+ * @returns {TrainingState} The state at its end.
+ */
+export function advanceState({ fitness, fatigue }, tss) {
+  return {
+    fitness: advanceFitness(fitness, tss),
+    fatigue: fatigue + (tss - fatigue) * FATIGUE_GAIN,
+  };
+}
+
+/**
+ * @param {TrainingState} state
+ * @returns {number}
+ */
+export function getForm({ fitness, fatigue }) {
+  return fitness - fatigue;
+}
+
+/**
+ * @param {number} recentHoursPerWeek
+ * @returns {number} Fitness for a rider without history, to one decimal.
+ */
+export function estimateStartFitness(recentHoursPerWeek) {
+  return roundNumber((recentHoursPerWeek * DEFAULT_TSS_PER_HOUR) / WEEK_DAY_COUNT, 1);
+}
+
+/**
+ * @param {number} fitness
+ * @returns {number} The weekly riding time that holds `fitness`.
+ */
+export function estimateWeekS(fitness) {
+  return ((fitness * WEEK_DAY_COUNT) / DEFAULT_TSS_PER_HOUR) * HOUR_S;
+}

@@ -1,0 +1,101 @@
+import { HOUR_S, roundNumber } from '../units.js';
+import { sumField } from '../values.js';
+
+/** @import { Interval } from '../types.js' */
+
+const ZONE_LOWER_BOUNDS_PCT_FTP = [0, 55, 75, 90, 105, 120, 150];
+const ROLLING_WINDOW_S = 30;
+
+/** RAMP_SUMS[n] is the sum of (k / 30) ** n over the 29 windows that span a change of power. */
+const RAMP_SUMS = [0, 1, 2, 3, 4].map((exponent) => {
+  let sum = 0;
+  for (let second = 1; second < ROLLING_WINDOW_S; second += 1) sum += second ** exponent;
+  return sum / ROLLING_WINDOW_S ** exponent;
+});
+
+/**
+ * @param {number} pctFtp
+ * @returns {number} Coggan's power zone, 1 to 7.
+ */
+export function getPowerZone(pctFtp) {
+  return Math.max(1, ZONE_LOWER_BOUNDS_PCT_FTP.filter((bound) => pctFtp >= bound).length);
+}
+
+/**
+ * Normalized power (Coggan) as a share of FTP: the fourth root of the mean fourth power of all
+ * complete 30 s rolling means.
+ *
+ * @param {Pick<Interval, 'durationS' | 'targetPctFtp'>[]} intervals
+ * @returns {number} 0 for less than 30 s of riding.
+ */
+export function calculateIntensityFactor(intervals) {
+  const windowCount = sumField(intervals, 'durationS') - ROLLING_WINDOW_S + 1;
+  if (windowCount < 1) return 0;
+  const hasShortInterval = intervals.some(({ durationS }) => durationS < ROLLING_WINDOW_S);
+  const sum = hasShortInterval ? sumWindowsBySecond(intervals) : sumWindowsByInterval(intervals);
+  return Math.sqrt(Math.sqrt(sum / windowCount)) / 100;
+}
+
+// No window spans more than two intervals, so the rolling mean is a linear ramp at each boundary
+// and the binomial expansion of its fourth power replaces a loop over seconds.
+function sumWindowsByInterval(intervals) {
+  let sum = 0;
+  let from = null;
+  for (const { durationS, targetPctFtp } of intervals) {
+    const squared = targetPctFtp * targetPctFtp;
+    sum += (durationS - ROLLING_WINDOW_S + 1) * squared * squared;
+    if (from !== null) {
+      const rise = targetPctFtp - from;
+      sum +=
+        from * from * from * (from * RAMP_SUMS[0] + 4 * rise * RAMP_SUMS[1]) +
+        6 * from * from * rise * rise * RAMP_SUMS[2] +
+        rise * rise * rise * (4 * from * RAMP_SUMS[3] + rise * RAMP_SUMS[4]);
+    }
+    from = targetPctFtp;
+  }
+  return sum;
+}
+
+function sumWindowsBySecond(intervals) {
+  const samples = intervals.flatMap(({ durationS, targetPctFtp }) =>
+    new Array(Math.round(durationS)).fill(targetPctFtp),
+  );
+  let sum = 0;
+  let windowSum = 0;
+  samples.forEach((sample, index) => {
+    windowSum += sample - (samples[index - ROLLING_WINDOW_S] ?? 0);
+    if (index >= ROLLING_WINDOW_S - 1) sum += (windowSum / ROLLING_WINDOW_S) ** 4;
+  });
+  return sum;
+}
+
+/**
+ * @param {{ durationS: number, normPowerW: number | null, ftpW: number | null }} ride
+ * @returns {number | null} Training stress score to one decimal, or null without power or FTP.
+ */
+export function calculateTss({ durationS, normPowerW, ftpW }) {
+  if (!normPowerW || !ftpW) return null;
+  return roundNumber(convertToTss(durationS, normPowerW / ftpW), 1);
+}
+
+/**
+ * @param {Interval[]} intervals
+ * @returns {number} A whole number.
+ */
+export function calculatePlannedTss(intervals) {
+  const durationS = sumField(intervals, 'durationS');
+  return Math.round(convertToTss(durationS, calculateIntensityFactor(intervals)));
+}
+
+/**
+ * @param {number} durationS
+ * @param {number} tss
+ * @returns {number} The intensity factor that gives `tss` in `durationS`.
+ */
+export function deriveIntensityFactor(durationS, tss) {
+  return durationS > 0 ? Math.sqrt(tss / convertToTss(durationS, 1)) : 0;
+}
+
+function convertToTss(durationS, intensityFactor) {
+  return (durationS / HOUR_S) * intensityFactor * intensityFactor * 100;
+}

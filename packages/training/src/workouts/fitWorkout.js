@@ -1,0 +1,100 @@
+import { ceilDuration, clampNumber, MINUTE_S } from '../units.js';
+import { ENDURANCE_RIDE, STEADY_LONG_RIDE, WORKOUT_TEMPLATES } from './library.js';
+
+/** @import { Workout } from '../types.js' */
+
+export const FULL_WARMUP_S = 15 * MINUTE_S;
+export const FULL_COOLDOWN_S = 10 * MINUTE_S;
+
+/** Warm-up and cool-down together keep this share of a session, between these bounds. */
+const MIN_MARGIN = { share: 0.3, minS: 8 * MINUTE_S, maxS: 15 * MINUTE_S };
+
+/** Efforts inside a steady ride take at most this share of it. */
+const MAX_EMBEDDED_WORK_SHARE = 0.5;
+
+/**
+ * @param {Workout} workout
+ * @returns {number} The rest between two efforts, in whole minutes.
+ */
+export function getRestS({ id, repetitionS }) {
+  const { restShare, maxRestS } = WORKOUT_TEMPLATES[id];
+  const restS = Math.round((repetitionS * restShare) / MINUTE_S) * MINUTE_S;
+  return clampNumber(restS, MINUTE_S, maxRestS);
+}
+
+/**
+ * @param {Workout} workout Of the `intervals` layout.
+ * @returns {number} The efforts and the rests between them.
+ */
+export function getMainSetS(workout) {
+  const { repetitionCount, repetitionS } = workout;
+  return repetitionCount * repetitionS + (repetitionCount - 1) * getRestS(workout);
+}
+
+/**
+ * @param {Workout} workout Of the `intervals` layout.
+ * @returns {number} The duration with a warm-up and a cool-down but no further riding.
+ */
+export function getCompactDurationS(workout) {
+  return ceilDuration(getMainSetS(workout) + MIN_MARGIN.maxS);
+}
+
+/**
+ * Trims the main set to a duration and keeps its power.
+ *
+ * @param {Workout} workout
+ * @param {number} durationS
+ * @returns {Workout}
+ */
+export function fitWorkout(workout, durationS) {
+  const { layout, kind } = WORKOUT_TEMPLATES[workout.id];
+  if (layout === 'intervals') {
+    const marginS = clampNumber(durationS * MIN_MARGIN.share, MIN_MARGIN.minS, MIN_MARGIN.maxS);
+    let fitted = workout;
+    while (getMainSetS(fitted) > durationS - marginS && canTrim(fitted)) fitted = trimOnce(fitted);
+    return fitted;
+  }
+  if (layout !== 'embedded') return workout;
+
+  const maxCount = Math.floor((durationS * MAX_EMBEDDED_WORK_SHARE) / workout.repetitionS);
+  if (maxCount >= workout.repetitionCount) return workout;
+  if (maxCount > 0) return { ...workout, repetitionCount: maxCount };
+  return kind === 'long' ? STEADY_LONG_RIDE : ENDURANCE_RIDE;
+}
+
+/**
+ * @param {Workout} workout
+ * @param {number} maxWorkS
+ * @returns {Workout} The largest main set of at most `maxWorkS`; of two equal ones, the one with
+ *   fewer repetitions. Neither the count nor the length of the efforts grows.
+ */
+export function limitWork(workout, maxWorkS) {
+  const stepS = getRepetitionStepS(workout);
+  let best = { ...workout, repetitionCount: 1, repetitionS: Math.min(stepS, workout.repetitionS) };
+  for (let count = 1; count <= workout.repetitionCount; count += 1) {
+    const repetitionS = Math.min(workout.repetitionS, Math.floor(maxWorkS / count / stepS) * stepS);
+    if (count * repetitionS > best.repetitionCount * best.repetitionS) {
+      best = { ...workout, repetitionCount: count, repetitionS };
+    }
+  }
+  return best;
+}
+
+function canTrim(workout) {
+  return workout.repetitionCount > 1 || workout.repetitionS > getRepetitionStepS(workout);
+}
+
+// Repetitions go first. The last two are shortened instead, since one alone would halve the work.
+function trimOnce(workout) {
+  const { repetitionCount, repetitionS } = workout;
+  const stepS = getRepetitionStepS(workout);
+  if (repetitionCount > 2 || repetitionS <= stepS) {
+    return { ...workout, repetitionCount: repetitionCount - 1 };
+  }
+  return { ...workout, repetitionS: repetitionS - stepS };
+}
+
+function getRepetitionStepS({ id }) {
+  const { pattern } = WORKOUT_TEMPLATES[id];
+  return pattern ? pattern[0].durationS + pattern[1].durationS : MINUTE_S;
+}

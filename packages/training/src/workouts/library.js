@@ -1,0 +1,75 @@
+/** @import { SessionKind, Workout } from '../types.js' */
+
+/**
+ * @typedef {object} WorkoutTemplate
+ * @property {SessionKind} kind
+ * @property {'steady' | 'intervals' | 'embedded' | 'event'} layout `intervals` rests between its
+ *   efforts; `embedded` spreads them through steady riding.
+ * @property {number} [restShare] Rest after an effort, as a share of the effort's duration.
+ * @property {number} [maxRestS]
+ * @property {number} [steadyPctFtp] Riding outside the main set, where it is not ENDURANCE_PCT_FTP.
+ * @property {number} [cadence] Of the efforts.
+ * @property {number} [gradePct] Of the efforts.
+ * @property {{ durationS: number, offsetPctFtp: number }[]} [pattern] Repeats within an effort.
+ */
+
+export const RECOVERY_PCT_FTP = 50;
+export const ENDURANCE_PCT_FTP = 68;
+
+const SUSTAINED = { kind: 'threshold', layout: 'intervals', restShare: 0.35, maxRestS: 300 };
+const VO2 = { kind: 'vo2', layout: 'intervals', restShare: 1, maxRestS: 240 };
+
+/** @type {Record<string, WorkoutTemplate>} */
+export const WORKOUT_TEMPLATES = {
+  recoverySpin: { kind: 'recovery', layout: 'steady' },
+  endurance: { kind: 'endurance', layout: 'steady' },
+  cadenceDrills: { kind: 'endurance', layout: 'embedded', cadence: 105 },
+  tempo: { kind: 'tempo', layout: 'embedded', steadyPctFtp: 65 },
+
+  longSteady: { kind: 'long', layout: 'steady' },
+  longTempo: { kind: 'long', layout: 'embedded' },
+  longClimbs: { kind: 'long', layout: 'embedded', cadence: 75, gradePct: 5 },
+  longLowCadence: { kind: 'long', layout: 'embedded', cadence: 65 },
+  dressRehearsal: { kind: 'long', layout: 'embedded' },
+
+  sweetSpot: { ...SUSTAINED, cadence: 90 },
+  threshold: { ...SUSTAINED, cadence: 90 },
+  sustainedClimb: { ...SUSTAINED, cadence: 75, gradePct: 6 },
+  lowCadence: { ...SUSTAINED, cadence: 60, gradePct: 4 },
+  overUnders: {
+    ...SUSTAINED,
+    cadence: 90,
+    pattern: [
+      { durationS: 120, offsetPctFtp: -4 },
+      { durationS: 60, offsetPctFtp: 8 },
+    ],
+  },
+  ftpTest: { ...SUSTAINED },
+  sharpener: { ...SUSTAINED, restShare: 0.67, cadence: 95 },
+
+  vo2Intervals: { ...VO2, cadence: 100 },
+  hillRepeats: { ...VO2, cadence: 80, gradePct: 8 },
+  anaerobicRepeats: { ...VO2, restShare: 2, cadence: 105 },
+
+  openers: { kind: 'warmup', layout: 'embedded', steadyPctFtp: 58, cadence: 100 },
+  raceWarmup: { kind: 'warmup', layout: 'embedded', steadyPctFtp: 62, cadence: 100 },
+  virtualRace: { kind: 'race', layout: 'event' },
+  goalEvent: { kind: 'race', layout: 'event' },
+};
+
+export const WORKOUT_IDS = Object.keys(WORKOUT_TEMPLATES);
+
+/**
+ * @param {string} id
+ * @param {number} targetPctFtp
+ * @param {number} [repetitionCount]
+ * @param {number} [repetitionS]
+ * @returns {Workout}
+ */
+export function createWorkout(id, targetPctFtp, repetitionCount = 0, repetitionS = 0) {
+  return { id, step: null, repetitionCount, repetitionS, targetPctFtp };
+}
+
+export const RECOVERY_SPIN = createWorkout('recoverySpin', RECOVERY_PCT_FTP);
+export const ENDURANCE_RIDE = createWorkout('endurance', ENDURANCE_PCT_FTP);
+export const STEADY_LONG_RIDE = createWorkout('longSteady', ENDURANCE_PCT_FTP);
