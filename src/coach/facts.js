@@ -1,0 +1,100 @@
+import { getWeekStartDate } from '@peakward/training';
+import {
+  formatDay,
+  formatDistance,
+  formatDuration,
+  formatList,
+  formatNumber,
+  formatSigned,
+  formatWeekday,
+} from '../format';
+import { t } from '../i18n';
+
+/**
+ * @typedef {object} Rider
+ * @property {'metric' | 'imperial'} units
+ * @property {number | null} ftpW
+ * @property {string} today
+ */
+
+/**
+ * Picks the wording of one code. It returns the i18next `context` or `count` that selects a
+ * variant of the code's text, and any values that are derived from several facts.
+ *
+ * @typedef {(facts: Record<string, any>, rider: Rider) => Record<string, unknown>} VariantSelector
+ */
+
+/**
+ * @param {string} date
+ * @param {Rider} rider
+ * @returns {string} "Tuesday" within the rider's current week, else "Tue 16 Feb".
+ */
+export function formatRelativeDay(date, { today }) {
+  return getWeekStartDate(date) === getWeekStartDate(today) ? formatWeekday(date) : formatDay(date);
+}
+
+/**
+ * @param {number} pctFtp
+ * @param {Rider} rider
+ * @returns {string} "245 W", or "98% FTP" for a rider without an FTP.
+ */
+export function formatPower(pctFtp, { ftpW }) {
+  return ftpW
+    ? t('coach.power.watts', { value: formatNumber((ftpW * pctFtp) / 100) })
+    : t('coach.power.pctFtp', { value: formatNumber(pctFtp) });
+}
+
+/**
+ * @param {string} kind
+ * @returns {string} A noun for use inside a sentence: "threshold session".
+ */
+export function getKindNoun(kind) {
+  return t([`coach.kindNouns.${kind}`, 'coach.kindNouns.unknown']);
+}
+
+/** The engine names each fact after its unit, so the name decides the format. First match wins. */
+const FACT_FORMATTERS = [
+  [/^weekStartDate$|[gG]oalDate$/, formatDay],
+  [/^date$|Date$/, formatRelativeDay],
+  [/Dates$/, (dates, rider) => formatList(dates.map((date) => formatRelativeDay(date, rider)))],
+  [/^dayCount$|DayCount$|^days[A-Z]/, (count) => t('coach.days', { count })],
+  [/^kind$|Kind$/, getKindNoun],
+  [/^step$|Step$/, (index) => index + 1],
+  [/^form|Form$/, formatSigned],
+  [/^fitness$|Tss$|Pct$/, formatNumber],
+  [/PctFtp$/, formatPower],
+  [/[a-z]S$/, formatDuration],
+  [/[a-z]M$/, (distanceM, { units }) => formatDistance(distanceM, units)],
+];
+
+/**
+ * @param {Record<string, unknown>} facts
+ * @param {Rider} rider
+ * @returns {Record<string, unknown>} The facts that are not null, as a rider reads them.
+ */
+export function formatFacts(facts, rider) {
+  const entries = Object.entries(facts).filter(([, value]) => value != null);
+  return Object.fromEntries(
+    entries.map(([name, value]) => {
+      const formatter = FACT_FORMATTERS.find(([pattern]) => pattern.test(name))?.[1];
+      return [name, formatter ? formatter(value, rider) : value];
+    }),
+  );
+}
+
+/**
+ * Words a code from a section of coach.json. A code that this version of the app does not know
+ * gets the section's `unknown` text.
+ *
+ * @param {string} section
+ * @param {{ code: string, facts?: Record<string, unknown> }} reason
+ * @param {Rider} rider
+ * @param {Record<string, VariantSelector>} selectorByCode
+ * @returns {string}
+ */
+export function translateCode(section, { code, facts = {} }, rider, selectorByCode) {
+  return t([`coach.${section}.${code}`, `coach.${section}.unknown`], {
+    ...formatFacts(facts, rider),
+    ...selectorByCode[code]?.(facts, rider),
+  });
+}

@@ -1,0 +1,81 @@
+import { getPowerZone } from '@peakward/training';
+import { t } from '../i18n';
+import { formatFacts } from './facts';
+
+/** @import { Session } from '@peakward/training' */
+/** @import { Rider } from './facts' */
+
+/**
+ * @param {string} kind
+ * @returns {string} "Threshold"
+ */
+export function getKindLabel(kind) {
+  return t([`coach.kindLabels.${kind}`, 'coach.kindLabels.unknown']);
+}
+
+// A final long ride that was cut short has a plain long ride's workout, but keeps its name.
+function getWorkoutId({ role, workout }) {
+  return role === 'finalLongRide' ? 'dressRehearsal' : workout.id;
+}
+
+function formatWorkoutFacts({ workout, durationS, targetDistanceM }, rider) {
+  return formatFacts({ ...workout, durationS, targetDistanceM }, rider);
+}
+
+/**
+ * @param {Session} session
+ * @returns {string} "Threshold 3 × 12", short enough for a list row.
+ */
+export function getSessionTitle(session) {
+  if (!session.workout) return getKindLabel(session.kind);
+  const { repetitionCount, repetitionS } = session.workout;
+  return t(`coach.workouts.${getWorkoutId(session)}.title`, {
+    defaultValue: getKindLabel(session.kind),
+    repetitionCount,
+    repetitionMin: repetitionS / 60,
+  });
+}
+
+function getHeadlineKey({ workout, kind, targetDistanceM }) {
+  if (targetDistanceM) return 'distance';
+  if (kind === 'race') return workout.id === 'goalEvent' ? 'goalEvent' : 'race';
+  if (['ftpTest', 'overUnders', 'cadenceDrills', 'recoverySpin'].includes(workout.id)) {
+    return workout.id;
+  }
+  if (workout.repetitionCount === 0) return 'steady';
+  return kind === 'threshold' || kind === 'vo2' ? 'intervals' : 'efforts';
+}
+
+/**
+ * @param {Session} session
+ * @param {Rider} rider
+ * @returns {string} "3 × 12 min at 245 W"
+ */
+export function getSessionHeadline(session, rider) {
+  if (!session.workout) return t('coach.headlines.rest');
+  return t(`coach.headlines.${getHeadlineKey(session)}`, formatWorkoutFacts(session, rider));
+}
+
+/**
+ * @param {Session} session
+ * @param {Rider} rider
+ * @returns {{ purpose: string, outdoorAdvice: string } | null} Null on a day without riding.
+ */
+export function describeWorkout(session, rider) {
+  if (!session.workout) return null;
+  const values = formatWorkoutFacts(session, rider);
+  const translatePart = (part) =>
+    t(
+      [`coach.workouts.${getWorkoutId(session)}.${part}`, `coach.workouts.unknown.${part}`],
+      values,
+    );
+  return { purpose: translatePart('purpose'), outdoorAdvice: translatePart('outdoorAdvice') };
+}
+
+/**
+ * @param {number} pctFtp
+ * @returns {string} How that power feels: "Easy, you can chat".
+ */
+export function describeEffort(pctFtp) {
+  return t(`coach.efforts.zone${getPowerZone(pctFtp)}`);
+}
