@@ -52,7 +52,7 @@ export function getKindNoun(kind) {
   return t([`coach.kindNouns.${kind}`, 'coach.kindNouns.unknown']);
 }
 
-/** The engine names each fact after its unit, so the name decides the format. First match wins. */
+// The engine names each fact after its unit, so the name decides the format. First match wins.
 const FACT_FORMATTERS = [
   [/^weekStartDate$|[gG]oalDate$/, formatDay],
   [/^date$|Date$/, formatRelativeDay],
