@@ -1,0 +1,27 @@
+import compression from 'compression';
+import express from 'express';
+import helmet from 'helmet';
+import { ApiError } from './errors.js';
+import { handleError } from './middleware/errorHandler.js';
+import { createRequestLogger } from './middleware/requestLogger.js';
+import { createRouter } from './router.js';
+import { ROUTES } from './routes/index.js';
+
+/**
+ * @param {import('./types.js').Dependencies} dependencies
+ * @returns {express.Express}
+ */
+export function createApp(dependencies) {
+  const app = express();
+  app.set('trust proxy', dependencies.config.trustedProxyCount);
+  app.set('etag', false);
+  app.use(createRequestLogger(dependencies.logger));
+  app.use(helmet());
+  app.use(compression());
+  app.use(createRouter(dependencies, ROUTES));
+  app.use(() => {
+    throw new ApiError('notFound');
+  });
+  app.use(handleError);
+  return app;
+}

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+const MIN_SECRET_LENGTH = 32;
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+  MAIL_FROM: z.email('must be an e-mail address'),
+  SIGN_IN_SECRET: z
+    .string('is required')
+    .min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`),
+  PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(4000),
+  TRUSTED_PROXY_COUNT: z.coerce.number('must be a count').int().min(0).default(0),
+  CLIENT_LIMIT_FACTOR: z.coerce.number('must be a count').int().min(1).default(1),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+});
+
+/**
+ * @param {Record<string, string | undefined>} environment
+ * @returns {import('./types.js').Dependencies['config'] & {
+ *   databaseUrl: string, smtpUrl: string, mailFrom: string, port: number, logLevel: string
+ * }}
+ * @throws {Error} With one line that names every invalid variable, and none of their values.
+ */
+export function parseConfig(environment) {
+  const { data, error } = environmentSchema.safeParse(environment);
+  if (error) {
+    const problems = error.issues.map(({ path, message }) => `${path[0]}: ${message}`);
+    throw new Error(`Invalid configuration. ${problems.join('; ')}`);
+  }
+  return {
+    databaseUrl: data.DATABASE_URL,
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
+    signInSecret: data.SIGN_IN_SECRET,
+    port: data.PORT,
+    trustedProxyCount: data.TRUSTED_PROXY_COUNT,
+    clientLimitFactor: data.CLIENT_LIMIT_FACTOR,
+    logLevel: data.LOG_LEVEL,
+  };
+}

@@ -1,0 +1,61 @@
+async function runBetween(client, { begin, commit, rollback }, work) {
+  await client.query(begin);
+  try {
+    const result = await work(client);
+    await client.query(commit);
+    return result;
+  } catch (error) {
+    await client.query(rollback);
+    throw error;
+  }
+}
+
+async function runOnConnection(pool, begin, work) {
+  const client = await pool.connect();
+  try {
+    return await runBetween(client, { begin, commit: 'COMMIT', rollback: 'ROLLBACK' }, work);
+  } finally {
+    client.release();
+  }
+}
+
+/**
+ * Commits when `work` resolves, and rolls back when it rejects.
+ *
+ * @template T
+ * @param {import('pg').Pool} pool
+ * @param {(client: import('pg').PoolClient) => Promise<T>} work
+ * @returns {Promise<T>}
+ */
+export function runInTransaction(pool, work) {
+  return runOnConnection(pool, 'BEGIN', work);
+}
+
+/**
+ * Runs queries that all see the database as it was at one moment.
+ *
+ * @template T
+ * @param {import('pg').Pool} pool
+ * @param {(client: import('pg').PoolClient) => Promise<T>} work
+ * @returns {Promise<T>}
+ */
+export function runInSnapshot(pool, work) {
+  return runOnConnection(pool, 'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY', work);
+}
+
+/**
+ * Undoes the writes of `work` when it rejects, and leaves the enclosing transaction open.
+ *
+ * @template T
+ * @param {import('pg').PoolClient} client
+ * @param {() => Promise<T>} work
+ * @returns {Promise<T>}
+ */
+export function runInSavepoint(client, work) {
+  const statements = {
+    begin: 'SAVEPOINT attempt',
+    commit: 'RELEASE SAVEPOINT attempt',
+    rollback: 'ROLLBACK TO SAVEPOINT attempt',
+  };
+  return runBetween(client, statements, work);
+}

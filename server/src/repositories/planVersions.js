@@ -1,0 +1,139 @@
+/** @import { Database } from '../types.js' */
+
+/** @typedef {{ userId: string, planId: string }} PlanKey */
+
+const SUMMARY_COLUMNS = `
+  version, created_at AS "createdAt", applied_on AS "appliedOn", cause,
+  change_count AS "changeCount"`;
+
+/**
+ * @param {Database} database
+ * @param {PlanKey} key
+ * @param {{
+ *   plan: object, baseVersion: number | null, commandId: string | null, createdAt: Date,
+ *   appliedOn: string, cause: object, changes: object[], outlookBefore: object | null,
+ *   outlookAfter: object
+ * }} version
+ * @returns {Promise<void>}
+ */
+export async function insertVersion(database, { userId, planId }, version) {
+  await database.query(
+    `INSERT INTO plan_versions (user_id, plan_id, version, base_version, command_id, created_at,
+       applied_on, cause, change_count, changes, outlook_before, outlook_after, plan)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)`,
+    [
+      userId,
+      planId,
+      version.plan.version,
+      version.baseVersion,
+      version.commandId,
+      version.createdAt,
+      version.appliedOn,
+      version.cause,
+      version.changes.length,
+      // pg would send an array as a PostgreSQL array.
+      JSON.stringify(version.changes),
+      version.outlookBefore,
+      version.outlookAfter,
+      version.plan,
+    ],
+  );
+}
+
+/**
+ * Overwrites the stored plan that has the same version as `plan`.
+ *
+ * @param {Database} database
+ * @param {PlanKey} key
+ * @param {object} plan
+ * @returns {Promise<void>}
+ */
+export async function updateVersionPlan(database, { userId, planId }, plan) {
+  await database.query(
+    'UPDATE plan_versions SET plan = $4 WHERE user_id = $1 AND plan_id = $2 AND version = $3',
+    [userId, planId, plan.version, plan],
+  );
+}
+
+/**
+ * Gets the newest plan that was applied by `date`, or the plan of `minVersion` if that is newer.
+ *
+ * @param {Database} database
+ * @param {PlanKey} key
+ * @param {{ date: string, minVersion: number }} bounds
+ * @returns {Promise<object>}
+ */
+export async function getPlanAsOf(database, { userId, planId }, { date, minVersion }) {
+  const { rows } = await database.query(
+    `SELECT plan FROM plan_versions
+     WHERE user_id = $1 AND plan_id = $2 AND (applied_on <= $3 OR version = $4)
+     ORDER BY version DESC LIMIT 1`,
+    [userId, planId, date, minVersion],
+  );
+  return rows[0].plan;
+}
+
+/**
+ * Gets the command that last changed the plan, and the plan that this command started from.
+ *
+ * @param {Database} database
+ * @param {PlanKey} key
+ * @returns {Promise<{ commandId: string, basePlan: object | null }>} No base for the first version.
+ */
+export async function getLastCommandChange(database, { userId, planId }) {
+  const { rows } = await database.query(
+    `SELECT latest.command_id AS "commandId", base.plan AS "basePlan"
+     FROM plan_versions latest
+     LEFT JOIN plan_versions base
+       ON base.user_id = $1 AND base.plan_id = $2 AND base.version = latest.base_version
+     WHERE latest.user_id = $1 AND latest.plan_id = $2 AND latest.command_id IS NOT NULL
+     ORDER BY latest.version DESC LIMIT 1`,
+    [userId, planId],
+  );
+  return rows[0];
+}
+
+/**
+ * @param {Database} database
+ * @param {PlanKey} key
+ * @param {{ beforeVersion?: number, limit: number }} page
+ * @returns {Promise<object[]>} Newest first.
+ */
+export async function listVersionSummaries(database, { userId, planId }, { beforeVersion, limit }) {
+  const { rows } = await database.query(
+    `SELECT ${SUMMARY_COLUMNS} FROM plan_versions
+     WHERE user_id = $1 AND plan_id = $2 AND ($3::integer IS NULL OR version < $3)
+     ORDER BY version DESC LIMIT $4`,
+    [userId, planId, beforeVersion, limit],
+  );
+  return rows;
+}
+
+/**
+ * @param {Database} database
+ * @param {PlanKey} key
+ * @returns {Promise<boolean>}
+ */
+export async function hasPlan(database, { userId, planId }) {
+  const { rowCount } = await database.query(
+    'SELECT FROM plan_versions WHERE user_id = $1 AND plan_id = $2 LIMIT 1',
+    [userId, planId],
+  );
+  return rowCount === 1;
+}
+
+/**
+ * @param {Database} database
+ * @param {PlanKey} key
+ * @param {number} version
+ * @returns {Promise<object | null>} The summary, the changes and both outlooks.
+ */
+export async function findVersionDetail(database, { userId, planId }, version) {
+  const { rows } = await database.query(
+    `SELECT ${SUMMARY_COLUMNS}, changes, outlook_before AS "outlookBefore",
+       outlook_after AS "outlookAfter"
+     FROM plan_versions WHERE user_id = $1 AND plan_id = $2 AND version = $3`,
+    [userId, planId, version],
+  );
+  return rows[0] ?? null;
+}

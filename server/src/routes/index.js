@@ -1,0 +1,39 @@
+import { activityRoutes } from './activities.js';
+import { authRoutes } from './auth.js';
+import { healthRoutes } from './health.js';
+import { planRoutes } from './plans.js';
+import { riderRoutes } from './rider.js';
+
+/**
+ * One declaration, from which both the Express route and its OpenAPI operation are built.
+ *
+ * @typedef {object} Route
+ * @property {string} operationId
+ * @property {string} summary
+ * @property {'get' | 'post' | 'patch' | 'delete'} method
+ * @property {string} path In OpenAPI syntax: `/v1/plans/{planId}`.
+ * @property {boolean} [isPublic] A route requires a bearer token unless this is true.
+ * @property {number} [hourlyLimitPerClient]
+ * @property {import('zod').ZodObject} [params]
+ * @property {import('zod').ZodObject} [query]
+ * @property {import('zod').ZodObject} [body]
+ * @property {number} status Of a successful response.
+ * @property {import('zod').ZodType} [response]
+ * @property {string[]} [errorCodes] Besides `invalidRequest`, `unauthorized` and `internalError`.
+ * @property {(dependencies: import('../types.js').Dependencies, input: RouteInput) => Promise<unknown>} handle
+ */
+
+/**
+ * The validated parts of a request. A public route has no `userId` and no `token`.
+ *
+ * @typedef {{ userId?: string, token?: string, params?: object, query?: object, body?: object }} RouteInput
+ */
+
+/** @type {Route[]} */
+export const ROUTES = [
+  ...healthRoutes,
+  ...authRoutes,
+  ...riderRoutes,
+  ...planRoutes,
+  ...activityRoutes,
+];

@@ -1,0 +1,71 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { ApiError } from '../errors.js';
+import {
+  deleteSession,
+  extendSession,
+  findUnexpiredSession,
+  insertSession,
+} from '../repositories/authSessions.js';
+import { findOrCreateUser } from '../repositories/users.js';
+import { addMilliseconds, DAY_MS } from '../time.js';
+import { toPublicUser } from './publicUser.js';
+
+/** @import { Database, Dependencies, User } from '../types.js' */
+
+const TOKEN_BYTE_COUNT = 32;
+const SESSION_LIFETIME_MS = 180 * DAY_MS;
+// Sliding the expiry on every request would add a write to every read.
+const RENEWAL_INTERVAL_MS = DAY_MS;
+
+// A 256-bit random token cannot be guessed from its hash, so the hash needs no key.
+function hashToken(token) {
+  return createHash('sha256').update(token).digest();
+}
+
+/**
+ * Signs in the owner of a verified address, who becomes a user on the first sign-in.
+ *
+ * @param {Database} database
+ * @param {{ email: string, timeZone: string, units: string }} identity
+ * @param {Date} now
+ * @returns {Promise<{ token: string, user: User }>}
+ */
+export async function openAuthSession(database, identity, now) {
+  const user = await findOrCreateUser(database, { ...identity, createdAt: now });
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  await insertSession(database, {
+    tokenHash: hashToken(token),
+    userId: user.id,
+    expiresAt: addMilliseconds(now, SESSION_LIFETIME_MS),
+  });
+  return { token, user: toPublicUser(user, now) };
+}
+
+/**
+ * Checks a token and slides its expiry.
+ *
+ * @param {Dependencies} dependencies
+ * @param {string} token
+ * @returns {Promise<string>} The id of the token's user.
+ */
+export async function authenticateToken({ pool, clock }, token) {
+  const now = clock.now();
+  const tokenHash = hashToken(token);
+  const session = await findUnexpiredSession(pool, tokenHash, now);
+  if (!session) throw new ApiError('unauthorized');
+
+  const expiresAt = addMilliseconds(now, SESSION_LIFETIME_MS);
+  if (expiresAt - session.expiresAt >= RENEWAL_INTERVAL_MS) {
+    await extendSession(pool, tokenHash, expiresAt);
+  }
+  return session.userId;
+}
+
+/**
+ * @param {Dependencies} dependencies
+ * @param {string} token
+ * @returns {Promise<void>}
+ */
+export async function revokeAuthSession({ pool }, token) {
+  await deleteSession(pool, hashToken(token));
+}
