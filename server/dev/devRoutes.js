@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { ApiError } from '../src/errors.js';
+import { getUser } from '../src/repositories/users.js';
+import { profileSchema } from '../src/schemas/rider.js';
+import { runDailyCheck } from '../src/services/dailyCheck.js';
+import { DAY_MS } from '../src/time.js';
+import { DEMO_RIDERS, recreateDemoRider } from './demoRiders.js';
+import { rideTodayAsPlanned } from './rideAsPlanned.js';
+
+const MAX_ADVANCE_DAY_COUNT = 366;
+
+function listMessages({ inbox }) {
+  const messages = inbox.messages.map(({ text, html, ...summary }) => summary);
+  return { messages };
+}
+
+function getClockOffset({ clock }) {
+  return { offsetMs: clock.getOffsetMs() };
+}
+
+async function advanceClock(dependencies, { dayCount, rideAsPlannedUserId: userId }) {
+  if (userId && !(await getUser(dependencies.pool, userId))) throw new ApiError('notFound');
+  for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
+    if (userId) await rideTodayAsPlanned(dependencies, userId);
+    await dependencies.clock.advance(DAY_MS);
+    await runDailyCheck(dependencies);
+  }
+  return getClockOffset(dependencies);
+}
+
+/** The dev panel's API. Its handlers also need `inbox` and a movable `clock` in the dependencies. */
+export const DEV_ROUTES = [
+  { method: 'get', path: '/inbox', handle: listMessages },
+  { method: 'get', path: '/clock', handle: getClockOffset },
+  {
+    method: 'post',
+    path: '/clock/advance',
+    body: z.object({
+      dayCount: z.int().min(1).max(MAX_ADVANCE_DAY_COUNT),
+      rideAsPlannedUserId: z.uuid().nullish(),
+    }),
+    handle: (dependencies, { body }) => advanceClock(dependencies, body),
+  },
+  {
+    method: 'get',
+    path: '/riders',
+    handle: () => ({ riders: DEMO_RIDERS.map(({ key, label, email }) => ({ key, label, email })) }),
+  },
+  {
+    method: 'post',
+    path: '/riders/{key}',
+    params: z.object({ key: z.enum(DEMO_RIDERS.map(({ key }) => key)) }),
+    body: profileSchema.pick({ timeZone: true }),
+    handle: (dependencies, { params, body }) =>
+      recreateDemoRider(dependencies, params.key, body.timeZone),
+  },
+].map((route) => ({ ...route, isPublic: true, status: 200 }));
