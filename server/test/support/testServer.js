@@ -1,0 +1,99 @@
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+import express from 'express';
+import { middleware as createOpenapiValidator } from 'express-openapi-validator';
+import supertest from 'supertest';
+import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { startInbox } from '../../dev/inbox.js';
+import { createScratchDatabase } from '../../dev/scratchDatabase.js';
+import { createApp } from '../../src/app.js';
+import { migrateDatabase } from '../../src/database/migrate.js';
+import { createPool } from '../../src/database/pool.js';
+import { createLogger } from '../../src/logger.js';
+import { createSmtpMailer } from '../../src/mail/smtpMailer.js';
+import { addMilliseconds } from '../../src/time.js';
+import { PLAN_START_DATE } from './fixtures.js';
+
+const OPENAPI_FILE = fileURLToPath(new URL('../../openapi.json', import.meta.url));
+
+/**
+ * @typedef {object} TestServer
+ * @property {import('supertest').Agent} http
+ * @property {string} url
+ * @property {import('../../src/types.js').Dependencies} dependencies
+ * @property {import('pg').Pool} pool
+ * @property {ReturnType<typeof createTestClock>} clock
+ * @property {Awaited<ReturnType<typeof startInbox>>} inbox
+ * @property {string[]} logLines
+ */
+
+function createTestClock() {
+  let instant;
+  return {
+    now: () => instant,
+    setInstant: (isoText) => (instant = new Date(isoText)),
+    setDate: (date) => (instant = new Date(`${date}T12:00:00Z`)),
+    advance: (durationMs) => (instant = addMilliseconds(instant, durationMs)),
+  };
+}
+
+// A response that openapi.json does not allow becomes a 500, which fails the test.
+function createValidatedApp(dependencies) {
+  const validator = createOpenapiValidator({
+    apiSpec: OPENAPI_FILE,
+    validateRequests: false,
+    validateSecurity: false,
+    validateResponses: true,
+    ignoreUndocumented: true,
+  });
+  return express().use(validator, createApp(dependencies));
+}
+
+/**
+ * Serves the app for one test file, on a scratch database and a real SMTP inbox. Each test starts
+ * with empty tables, at noon UTC on `PLAN_START_DATE`.
+ *
+ * @returns {TestServer} Filled in before the first test.
+ */
+export function setUpTestServer() {
+  const server = { clock: createTestClock(), logLines: [] };
+  let database;
+  let httpServer;
+
+  beforeAll(async () => {
+    database = await createScratchDatabase();
+    const logger = createLogger('info', { write: (line) => server.logLines.push(line) });
+    server.pool = createPool(database.databaseUrl, logger);
+    await migrateDatabase(server.pool, logger);
+    server.inbox = await startInbox(server.clock);
+    server.dependencies = {
+      pool: server.pool,
+      mailer: createSmtpMailer({ smtpUrl: server.inbox.smtpUrl, mailFrom: 'sign-in@example.com' }),
+      clock: server.clock,
+      logger,
+      config: { signInSecret: 'test-secret', trustedProxyCount: 1, clientLimitFactor: 1 },
+    };
+    httpServer = createValidatedApp(server.dependencies).listen(0, '127.0.0.1');
+    await once(httpServer, 'listening');
+    server.url = `http://127.0.0.1:${httpServer.address().port}`;
+    server.http = supertest(server.url);
+  });
+
+  beforeEach(async () => {
+    await server.pool.query(
+      'DELETE FROM users; DELETE FROM sign_in_codes; DELETE FROM rate_limits',
+    );
+    server.clock.setDate(PLAN_START_DATE);
+    server.inbox.messages.length = 0;
+    server.logLines.length = 0;
+  });
+
+  afterAll(async () => {
+    httpServer.close();
+    await server.inbox.close();
+    await server.pool.end();
+    await database.drop();
+  });
+
+  return server;
+}
