@@ -57,10 +57,11 @@ export const CHANGE_CODES = [
 
   // The rider's own edits
   'movedByRider', // kind, fromDate, toDate
+  'restoredAfterMove', // kind, fromDate, toDate. The rider rides a dropped session after all, so its step is not repeated.
   'swappedByMove', // kind, fromDate, toDate, movedKind, limitS (null unless it was shortened)
   'shortenedByRider', // fromDurationS, toDurationS, fromRepetitionCount, toRepetitionCount
   'easedByRider', // method ('lessWork' | 'lowerPower' | 'shorter'), fromWorkS, toWorkS, fromPctFtp, toPctFtp, fromDurationS, toDurationS
-  'addedByRider', // kind, requestedS, durationS, limitedBy (null | 'ramp' | 'longestRide' | 'taper')
+  'addedByRider', // kind, requestedS, durationS, limitedBy (null | 'ramp' | 'longestRide' | 'taper' | 'fatigue')
   'ratedTooHard', // kind, rating, ratedDate, fromStep, toStep
   'ratedTooEasy', // kind, ratedDate, fromStep, toStep
   'longRideHeld', // rating, ratedDate, fromDurationS, toDurationS
@@ -74,7 +75,7 @@ export const CHANGE_CODES = [
 
   // Spacing and ceilings
   'movedForSpacing', // kind, fromDate, toDate, neighborDate, neighborKind (a kind or 'hardRide')
-  'swappedForSpacing', // fromDate, toDate, movedKind. The easy ride that made room.
+  'movedToMakeRoom', // kind, fromDate, toDate, movedKind (of the session or race that took its day)
   'easedForSpacing', // kind, neighborDate, neighborKind
   'easedForHardDayLimit', // kind, hardDayLimit, hardDates (the hard days that stay)
   'dayUnavailable', // date

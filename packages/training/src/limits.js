@@ -12,6 +12,7 @@ export const LIMITS = {
   longestSessionS: { min: 0, max: 172_800 },
   dayLimitS: { min: 1_200, max: 86_400 },
   sessionDurationS: { min: 1_200, max: 21_600 },
+  raceDurationS: { min: 300, max: 21_600 },
   illnessDayCount: { min: 0, max: 60 },
   timeOffDayCount: { min: 0, max: 90 },
   activityDurationS: { min: 60, max: 172_800 },

@@ -81,7 +81,11 @@
  * @property {boolean} isPinned
  * @property {LocalDate | null} movedFromDate
  * @property {number | null} targetDistanceM
- * @property {string | null} raceEntryId
+ * @property {string | null} raceEntryId On a virtual race and its warm-up.
+ * @property {string | null} originalSessionId On the moved copy of a missed or skipped session.
+ * @property {string | null} replacedSessionId On a virtual race.
+ * @property {boolean} isComeback Reduced as the first hard session or long ride after an illness.
+ * @property {number | null} preTaperTss The load before the taper cut it.
  */
 
 /**
@@ -102,6 +106,13 @@
  * @property {Record<string, Reason>} reasonBySessionId Why each session last changed.
  * @property {Record<string, string>} activityIdBySessionId The activity that completed each session.
  * @property {Record<string, Rating>} ratingBySessionId
+ * @property {LocalDate} endDate The last day that has been planned, some weeks after the goal.
+ * @property {Record<string, { cause: string, before: Session | null }[]>} adjustmentsBySessionId
+ *   What each future session was before an event changed it, for when that event is withdrawn.
+ * @property {string[]} handledActivityIds Unplanned rides that were checked for fatigue.
+ * @property {string[]} handledBreakCauses Long breaks after which the plan was rebuilt.
+ * @property {string[]} unhandledMissIds Missed sessions that wait for a subscription.
+ * @property {{ kind: SessionKind, ratedDates: LocalDate[] } | null} ftpCheck Why one is suggested.
  */
 
 /**

@@ -21,6 +21,14 @@ export function ceilDuration(durationS) {
 }
 
 /**
+ * @param {number} durationS
+ * @returns {number} `durationS` rounded down to whole minutes.
+ */
+export function floorToMinutes(durationS) {
+  return Math.floor(durationS / MINUTE_S) * MINUTE_S;
+}
+
+/**
  * @param {number} value
  * @param {number} [digitCount]
  * @returns {number} Never -0, which would not survive JSON.

@@ -1,8 +1,8 @@
 import { toDay } from '../dates.js';
 import { compareStrings } from '../values.js';
-import { createCause } from './edits.js';
+import { createCause, revertCause } from './edits.js';
 
-/** @import { DateRange } from '../types.js' */
+/** @import { DateRange, Reason } from '../types.js' */
 /** @import { Draft } from './draft.js' */
 
 /**
@@ -108,4 +108,18 @@ export function findIllnessStage(draft, day) {
     { stage: 'noKey', illness: started.find(({ keyFromDay }) => day < keyFromDay) },
   ];
   return stages.find(({ illness }) => illness) ?? null;
+}
+
+/**
+ * Gives back what an illness or time off has changed. The caller updates the list of ranges.
+ *
+ * @param {Draft} draft
+ * @param {Break['type']} type
+ * @param {DateRange} range
+ * @param {Reason} reason
+ */
+export function withdrawBreak(draft, type, { startDate }, reason) {
+  const cause = createCause(type, startDate);
+  revertCause(draft, cause, reason);
+  draft.plan.handledBreakCauses = draft.plan.handledBreakCauses.filter((other) => other !== cause);
 }

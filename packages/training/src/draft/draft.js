@@ -19,7 +19,7 @@ import { compareStrings } from '../values.js';
  * @property {boolean} isTaperDue Set by an edit that requires the taper to be solved early.
  * @property {Map<string, Session>} sessionById
  * @property {Map<number, Session[]>} sessionsByDay
- * @property {Map<string, Activity>} activityById
+ * @property {Map<string, Activity>} activityById In date order.
  * @property {Map<number, Activity[]>} activitiesByDay
  * @property {Map<string, string>} sessionIdByActivityId
  * @property {Map<string, Reason>} reasonById Why each session changed in this draft.
@@ -68,26 +68,30 @@ export function createDraft(plan, context) {
   };
   setSettings(draft, plan.settings);
   for (const session of plan.sessions) indexSession(draft, session);
-  indexActivities(draft, context);
+  indexActivities(draft, context.activities ?? NONE);
   return draft;
 }
 
-function indexActivities(draft, { today, activities = NONE }) {
+function indexActivities(draft, activities) {
   const firstDate = getHistoryStartDate(draft.plan);
-  for (const activity of activities) {
-    const { id, date, sport } = activity;
-    const isRelevant = sport === draft.plan.settings.sport && date >= firstDate && date <= today;
-    if (!isRelevant || draft.activityById.has(id)) continue;
-    draft.activityById.set(id, activity);
-    const day = toDay(date);
-    const others = draft.activitiesByDay.get(day);
-    draft.activitiesByDay.set(day, others ? [...others, activity].sort(compareLoad) : [activity]);
+  const relevant = activities
+    .filter(({ sport, date }) => sport === draft.plan.settings.sport && date >= firstDate)
+    .sort(compareActivities);
+  for (const activity of relevant) {
+    if (draft.activityById.has(activity.id)) continue;
+    const day = toDay(activity.date);
+    draft.activityById.set(activity.id, activity);
+    draft.activitiesByDay.set(day, [...getActivities(draft, day), activity]);
   }
 }
 
 // A fixed order makes matching, and sums of floating-point loads, independent of the input order.
-function compareLoad(left, right) {
-  return right.tss - left.tss || compareStrings(left.id, right.id);
+function compareActivities(left, right) {
+  return (
+    compareStrings(left.date, right.date) ||
+    right.tss - left.tss ||
+    compareStrings(left.id, right.id)
+  );
 }
 
 /**
@@ -153,6 +157,18 @@ export function getSessions(draft, day) {
  */
 export function getActivities(draft, day) {
   return draft.activitiesByDay.get(day) ?? NONE;
+}
+
+/**
+ * @param {Draft} draft
+ * @param {number} firstDay
+ * @param {number} lastDay Inclusive.
+ * @returns {Activity[]} In date order.
+ */
+export function listActivities(draft, firstDay, lastDay) {
+  const activities = [];
+  for (let day = firstDay; day <= lastDay; day += 1) activities.push(...getActivities(draft, day));
+  return activities;
 }
 
 /**

@@ -25,6 +25,23 @@ export function createCause(type, key) {
 }
 
 /**
+ * @param {{ id: string, date: string }} activity
+ * @returns {string} A cause whose key holds the date too, which outlives a deleted activity.
+ */
+export function createActivityCause({ id, date }) {
+  return createCause('activity', `${date}/${id}`);
+}
+
+/**
+ * @param {string} key Of a cause from createActivityCause.
+ * @returns {{ id: string, date: string }}
+ */
+export function parseActivityKey(key) {
+  const [date, ...idParts] = key.split('/');
+  return { id: idParts.join('/'), date };
+}
+
+/**
  * @param {Draft} draft
  * @param {Session} session Added, or put in the place of the one with the same id.
  * @param {Edit} edit
@@ -151,7 +168,7 @@ function popAdjustments(draft, sessionId, causes) {
 function restoreSession(draft, { id, before, current }, reason) {
   const session = [before, current].find((version) => !version || clearDay(draft, version, reason));
   if (session) indexSession(draft, session);
-  if (before?.preTaperTss !== current?.preTaperTss) draft.isTaperDue = true;
+  if (current?.preTaperTss) draft.isTaperDue = true;
   draft.reasonById.set(id, reason);
   draft.restoredIds.add(id);
   draft.editCount += 1;

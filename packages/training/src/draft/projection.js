@@ -12,7 +12,7 @@ import { getActivities, getSessions, HISTORY_DAY_COUNT } from './draft.js';
  */
 export function getDayTss(draft, day) {
   let tss = 0;
-  if (day <= draft.today) for (const activity of getActivities(draft, day)) tss += activity.tss;
+  for (const activity of getActivities(draft, day)) tss += activity.tss;
   if (day >= draft.today) {
     for (const session of getSessions(draft, day)) {
       if (isOpenRide(session)) tss += session.plannedTss;
@@ -91,10 +91,8 @@ export function findLongestRideS(draft, day, sufficientS = Infinity) {
   let longestS = isEarly ? draft.plan.settings.longestSessionS : 0;
   for (let other = day - 1; other >= day - HISTORY_DAY_COUNT; other -= 1) {
     if (longestS >= sufficientS) break;
-    if (other <= draft.today) {
-      for (const { durationS } of getActivities(draft, other)) {
-        longestS = Math.max(longestS, durationS);
-      }
+    for (const { durationS } of getActivities(draft, other)) {
+      longestS = Math.max(longestS, durationS);
     }
     if (other >= draft.today) {
       for (const session of getSessions(draft, other)) {

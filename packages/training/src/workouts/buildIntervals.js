@@ -1,4 +1,4 @@
-import { MINUTE_S } from '../units.js';
+import { floorToMinutes, MINUTE_S } from '../units.js';
 import { sumField } from '../values.js';
 import { FULL_COOLDOWN_S, FULL_WARMUP_S, getMainSetS, getRestS } from './fitWorkout.js';
 import { ENDURANCE_PCT_FTP, RECOVERY_PCT_FTP, WORKOUT_TEMPLATES } from './library.js';
@@ -29,10 +29,6 @@ export function buildIntervals(workout, durationS) {
 
 function createInterval(role, durationS, targetPctFtp, { cadence = null, gradePct = null } = {}) {
   return { durationS, targetPctFtp, cadence, gradePct, role };
-}
-
-function floorToMinutes(durationS) {
-  return Math.floor(durationS / MINUTE_S) * MINUTE_S;
 }
 
 function getEasyMargins(durationS) {

@@ -1,0 +1,71 @@
+import { isKeySession } from '../sessions.js';
+import { floorDuration, HOUR_S } from '../units.js';
+import { compareStrings } from '../values.js';
+import { MIN_RIDE_S, resizeSession } from '../workouts/buildSession.js';
+import { indexSession, unindexSession } from './draft.js';
+import { LIMIT_CAUSE, putSession, removeSession } from './edits.js';
+
+/** @import { Reason, Session } from '../types.js' */
+/** @import { Draft } from './draft.js' */
+
+/** The order in which a week gives up time. A `minS` of 0 drops the ride. */
+const STAGES = [
+  { isImportant: false, minS: MIN_RIDE_S },
+  { isImportant: true, minS: HOUR_S },
+  { isImportant: false, minS: 0 },
+  { isImportant: true, minS: MIN_RIDE_S },
+  { isImportant: true, minS: 0 },
+];
+
+/**
+ * Shortens and then drops rides until a ceiling is met: easy rides first, the longest first.
+ *
+ * @param {Draft} draft
+ * @param {Session[]} rides Those that may change.
+ * @param {object} ceiling
+ * @param {Reason} ceiling.reason Each ride's kind, date and durations are added to its facts.
+ * @param {() => boolean} ceiling.isMet Reads the draft.
+ * @param {(ride: Session) => boolean} [ceiling.canDrop]
+ */
+export function trimRides(draft, rides, { reason, isMet, canDrop = () => true }) {
+  const ordered = [...rides].sort(compareExpendability);
+  for (const { isImportant, minS } of STAGES) {
+    for (const ride of ordered) {
+      if (isImportant !== (isKeySession(ride) || ride.role !== null)) continue;
+      if (minS > 0) shortenRide(draft, ride, minS, isMet);
+      else if (canDrop(ride) && !isMet()) unindexSession(draft, ride.id);
+    }
+  }
+  for (const ride of ordered) recordTrim(draft, ride, reason);
+}
+
+function compareExpendability(left, right) {
+  return (
+    Number(left.role !== null) - Number(right.role !== null) ||
+    right.durationS - left.durationS ||
+    compareStrings(right.date, left.date)
+  );
+}
+
+function shortenRide(draft, ride, minS, isMet) {
+  let { durationS } = draft.sessionById.get(ride.id);
+  while (durationS > minS && !isMet()) {
+    durationS = floorDuration(durationS - 1);
+    indexSession(draft, resizeSession(ride, durationS));
+  }
+}
+
+// The trials above bypass the edit log, so the original goes back before the result is recorded.
+function recordTrim(draft, ride, { code, facts }) {
+  const trimmed = draft.sessionById.get(ride.id);
+  if (trimmed === ride) return;
+  const { kind, date, durationS } = ride;
+  const edit = {
+    code,
+    facts: { ...facts, kind, date, fromDurationS: durationS, toDurationS: trimmed?.durationS ?? 0 },
+    cause: LIMIT_CAUSE,
+  };
+  indexSession(draft, ride);
+  if (trimmed) putSession(draft, trimmed, edit);
+  else removeSession(draft, ride.id, edit);
+}

@@ -1,0 +1,123 @@
+import { toWeekStartDay, WEEK_DAY_COUNT } from '../dates.js';
+import { findLongestRideS } from '../draft/projection.js';
+import { getFinalLongRideTargetS, planFinalLongRide } from '../taper/finalLongRide.js';
+import { ceilDuration, clampNumber, floorDuration, HOUR_S, MINUTE_S } from '../units.js';
+import { limitWork } from '../workouts/fitWorkout.js';
+import { ENDURANCE_RIDE } from '../workouts/library.js';
+import { allocateWeek, getUsualLongS } from './allocateWeek.js';
+import { getDayOfWeek, getWeek, isInRaceWeek, TAPER_DAY_COUNT } from './calendar.js';
+import { getLongRideLimitS, MAX_LONG_RIDE_GROWTH_S } from './longRideLimit.js';
+import { isDayOpen, placeSession } from './placeSession.js';
+import { prescribeWeek } from './prescribeWeek.js';
+import { takeNextWorkout } from './progressionState.js';
+import { getWeekdayCapacityS } from './weekTemplate.js';
+
+/** @import { Draft } from '../draft/draft.js' */
+/** @import { BuildRange } from './placeSession.js' */
+/** @import { ProgressionState } from './progressionState.js' */
+/** @import { WeekTemplate } from './weekTemplate.js' */
+
+const MIN_WEEK_S_FOR_TWO_HARD_DAYS = 3.5 * HOUR_S;
+const USUAL_LONG_RIDE_GROWTH_S = 15 * MINUTE_S;
+
+/** One week in four is a recovery week, in which the long ride does not grow. */
+const LOAD_WEEK_SHARE = 0.75;
+
+/** For a long event, the long ride may take this much of the week. */
+const MAX_LONG_SHARE = 0.62;
+
+/** For a short event, the long ride stays near the larger of these. */
+const SUFFICIENT_LONG_RIDE = { durationS: 3 * HOUR_S, eventShare: 1.1 };
+
+/** Beside a final long ride that fills the week, the other days keep this share of their time. */
+const MIN_FINAL_WEEK_SHARE = 0.5;
+
+/** Hard sessions inside the taper keep their power and this share of their work. */
+const TAPER_WORK_SHARE = 0.7;
+
+/**
+ * Plans a load week, up to the day before race week.
+ *
+ * @param {Draft} draft
+ * @param {BuildRange} range
+ * @param {object} week
+ * @param {WeekTemplate} week.template
+ * @param {number} week.weekStartDay
+ * @param {number} week.budgetS
+ * @param {number} week.finalDay Of the final long ride.
+ * @param {ProgressionState} week.progression Advanced by the week's hard sessions.
+ */
+export function planLoadWeek(draft, range, week) {
+  const { template, weekStartDay, budgetS, finalDay, progression } = week;
+  const { settings } = draft.plan;
+  const { phase } = getWeek(draft, weekStartDay);
+  const isFinalWeek = weekStartDay === toWeekStartDay(finalDay);
+  const isPlannable = (day) => day < draft.goalDay && !isInRaceWeek(draft, day);
+
+  const slots = allocateWeek(settings, template, {
+    weekStartDay,
+    hardCount: budgetS >= MIN_WEEK_S_FOR_TWO_HARD_DAYS ? 2 : 1,
+    ...(isFinalWeek ? budgetFinalWeek(draft, week) : budgetOrdinaryWeek(draft, week)),
+  });
+  const prescriptions = prescribeWeek(settings, slots, {
+    phase,
+    weekIndex: (weekStartDay - toWeekStartDay(draft.startDay)) / WEEK_DAY_COUNT,
+    chooseHardWorkout: ({ day }) =>
+      isPlannable(day) && isDayOpen(draft, range, day)
+        ? taperWorkout(draft, day, takeNextWorkout(draft, progression, phase))
+        : ENDURANCE_RIDE,
+  });
+
+  for (const prescription of prescriptions) {
+    const { day } = prescription;
+    if (day !== finalDay && isPlannable(day)) placeSession(draft, range, prescription);
+  }
+  if (isFinalWeek) planFinalLongRide(draft, range, slots[0]);
+}
+
+function taperWorkout(draft, day, workout) {
+  if (day < draft.goalDay - TAPER_DAY_COUNT) return workout;
+  return limitWork(workout, workout.repetitionCount * workout.repetitionS * TAPER_WORK_SHARE);
+}
+
+function budgetOrdinaryWeek(draft, { template, weekStartDay, budgetS, finalDay }) {
+  const day = getDayOfWeek(weekStartDay, template.longWeekday);
+  const weeksToFinal = Math.max(1, (finalDay - day) / WEEK_DAY_COUNT);
+  const finalS = getFinalLongRideTargetS(draft);
+  const longestS = findLongestRideS(draft, day);
+
+  const neededGrowthS = ceilDuration((finalS - longestS) / (weeksToFinal * LOAD_WEEK_SHARE));
+  const growthS = clampNumber(neededGrowthS, USUAL_LONG_RIDE_GROWTH_S, MAX_LONG_RIDE_GROWTH_S);
+  const sufficientS = Math.max(
+    SUFFICIENT_LONG_RIDE.durationS,
+    draft.finishS * SUFFICIENT_LONG_RIDE.eventShare,
+  );
+  const usualS = Math.min(getUsualLongS(template, budgetS), sufficientS);
+  const buildUpS = Math.min(
+    finalS - weeksToFinal * USUAL_LONG_RIDE_GROWTH_S * LOAD_WEEK_SHARE,
+    budgetS * MAX_LONG_SHARE,
+  );
+  const limitS = Math.min(
+    getLongRideLimitS(longestS, false),
+    getWeekdayCapacityS(draft.plan.settings, template.longWeekday),
+  );
+  return {
+    budgetS,
+    longS: floorDuration(Math.min(Math.max(usualS, buildUpS), longestS + growthS)),
+    maxLongS: floorDuration(limitS),
+  };
+}
+
+function budgetFinalWeek(draft, week) {
+  const { budgetS, longS: ordinaryS, maxLongS } = budgetOrdinaryWeek(draft, week);
+  const ordinaryLongS = Math.min(ordinaryS, maxLongS);
+  const capacityS = getWeekdayCapacityS(draft.plan.settings, week.template.longWeekday);
+  const longS = Math.min(getFinalLongRideTargetS(draft, ordinaryLongS), capacityS);
+  const ordinaryOthersS = budgetS - ordinaryLongS;
+  const othersS = clampNumber(
+    budgetS - longS,
+    floorDuration(ordinaryOthersS * MIN_FINAL_WEEK_SHARE),
+    ordinaryOthersS,
+  );
+  return { budgetS: longS + othersS, longS, maxLongS: longS };
+}

@@ -1,0 +1,36 @@
+import { compareStrings, isDeepEqual } from '../values.js';
+
+/** @import { Change, Plan } from '../types.js' */
+
+/**
+ * @param {Plan} previousPlan
+ * @param {Plan} nextPlan
+ * @returns {Change[]} One row for each session that differs, in date order. Marking a session done
+ *   needs none.
+ */
+export function diffPlans(previousPlan, nextPlan) {
+  const previousById = new Map(previousPlan.sessions.map((session) => [session.id, session]));
+  const pairs = [];
+  for (const after of nextPlan.sessions) {
+    const before = previousById.get(after.id) ?? null;
+    previousById.delete(after.id);
+    if (isChanged(before, after)) pairs.push({ id: after.id, date: after.date, before, after });
+  }
+  for (const before of previousById.values()) {
+    pairs.push({ id: before.id, date: before.date, before, after: null });
+  }
+  return pairs
+    .sort(
+      (left, right) => compareStrings(left.date, right.date) || compareStrings(left.id, right.id),
+    )
+    .map(({ id, ...pair }) => ({
+      ...pair,
+      reason: nextPlan.reasonBySessionId?.[id] ?? { code: 'changedElsewhere', facts: {} },
+    }));
+}
+
+function isChanged(before, after) {
+  if (before === after) return false;
+  if (before === null) return true;
+  return !isDeepEqual(after.status === 'done' ? { ...before, status: 'done' } : before, after);
+}

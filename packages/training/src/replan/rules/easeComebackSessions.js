@@ -1,0 +1,66 @@
+import { listIllnesses } from '../../draft/breaks.js';
+import { putSession } from '../../draft/edits.js';
+import { getWorkS, isHardSession, isOpenRide } from '../../sessions.js';
+import { scaleDuration, scaleWork } from '../../workouts/buildSession.js';
+import { findNextRide } from '../progression.js';
+
+/** @import { Draft } from '../../draft/draft.js' */
+
+const MIN_ILL_DAY_COUNT = 4;
+const HARD_WORK_SHARE = 2 / 3;
+const LONG_DURATION_SHARE = 0.75;
+
+/** A first key session later than this is no longer a comeback. */
+const COMEBACK_DAY_COUNT = 28;
+
+/** A sharpener needs 8 minutes of work, and a test all of its 20. */
+const MIN_WORK_S_BY_ROLE = { sharpener: 480, ftpTest: Infinity };
+
+/**
+ * After 4 or more ill days, the first hard session has two thirds of its work and the first long
+ * ride 75% of its time.
+ *
+ * @param {Draft} draft
+ */
+export function easeComebackSessions(draft) {
+  for (const { totalDayCount, keyFromDay, cause } of listIllnesses(draft)) {
+    if (totalDayCount < MIN_ILL_DAY_COUNT) continue;
+    const findFirst = (isMatch) => {
+      const session = findNextRide(draft, keyFromDay, isMatch, keyFromDay + COMEBACK_DAY_COUNT);
+      return session && isOpenRide(session) && !session.isComeback ? session : null;
+    };
+    const hard = findFirst(isHardSession);
+    if (hard && hard.kind !== 'race') easeHardSession(draft, hard, totalDayCount, cause);
+    const long = findFirst(({ kind }) => kind === 'long');
+    if (long) easeLongRide(draft, long, totalDayCount, cause);
+  }
+}
+
+function easeHardSession(draft, session, illDayCount, cause) {
+  const { kind, date, role } = session;
+  const eased = scaleWork(session, HARD_WORK_SHARE);
+  if (getWorkS(eased) < (MIN_WORK_S_BY_ROLE[role] ?? 0)) return;
+  putSession(
+    draft,
+    { ...eased, isComeback: true },
+    {
+      code: 'illnessFirstHardSession',
+      facts: { kind, date, illDayCount, fromWorkS: getWorkS(session), toWorkS: getWorkS(eased) },
+      cause,
+    },
+  );
+}
+
+function easeLongRide(draft, session, illDayCount, cause) {
+  const { date, durationS } = session;
+  const eased = scaleDuration(session, LONG_DURATION_SHARE);
+  putSession(
+    draft,
+    { ...eased, isComeback: true },
+    {
+      code: 'illnessFirstLongRide',
+      facts: { date, illDayCount, fromDurationS: durationS, toDurationS: eased.durationS },
+      cause,
+    },
+  );
+}

@@ -1,0 +1,49 @@
+import { toWeekStartDay, WEEK_DAY_COUNT } from '../../dates.js';
+import { getEndDay, listRides } from '../../draft/draft.js';
+import { projectFitnessOver } from '../../draft/projection.js';
+import { keepRestDay } from './keepRestDay.js';
+import { limitDayDurations } from './limitDayDurations.js';
+import { limitFitnessRamp } from './limitFitnessRamp.js';
+import { limitLongRides } from './limitLongRides.js';
+import { limitWeeklyHours } from './limitWeeklyHours.js';
+
+/** @import { Draft } from '../../draft/draft.js' */
+/** @import { Session } from '../../types.js' */
+
+/**
+ * @typedef {object} Week
+ * @property {number} startDay
+ * @property {number} startFitness
+ * @property {Session[]} rides Active ones, past days included, without the goal event.
+ */
+
+const CEILINGS = [
+  limitDayDurations,
+  keepRestDay,
+  limitLongRides,
+  limitWeeklyHours,
+  limitFitnessRamp,
+];
+
+/**
+ * Applies every ceiling, week by week, since each week's limits depend on the weeks before it.
+ *
+ * @param {Draft} draft
+ */
+export function enforceCeilings(draft) {
+  const firstDay = toWeekStartDay(draft.today);
+  const endDay = getEndDay(draft);
+  const { startFitness } = draft.plan.settings;
+  let fitness = projectFitnessOver(draft, startFitness, draft.startDay, firstDay - 1);
+
+  for (let startDay = firstDay; startDay <= endDay; startDay += WEEK_DAY_COUNT) {
+    const lastDay = startDay + WEEK_DAY_COUNT - 1;
+    const week = { startDay, startFitness: fitness, rides: listRides(draft, startDay, lastDay) };
+    for (const applyCeiling of CEILINGS) {
+      const { editCount } = draft;
+      applyCeiling(draft, week);
+      if (draft.editCount !== editCount) week.rides = listRides(draft, startDay, lastDay);
+    }
+    fitness = projectFitnessOver(draft, fitness, startDay, lastDay);
+  }
+}

@@ -1,0 +1,80 @@
+import { toDate } from '../../dates.js';
+import {
+  EASY_DAYS_AFTER_ILLNESS,
+  findIllnessStage,
+  findTimeOff,
+  listIllnesses,
+} from '../../draft/breaks.js';
+import { findActiveSession, getDayLimitS, getEndDay, isAvailableDay } from '../../draft/draft.js';
+import { createCause, createSessionId, putSession } from '../../draft/edits.js';
+import { floorToMinutes, MINUTE_S } from '../../units.js';
+import { applyWorkout, createBlankSession } from '../../workouts/buildSession.js';
+import { RECOVERY_SPIN } from '../../workouts/library.js';
+import { carryStep } from '../progression.js';
+import { withdrawRaceOn } from '../races.js';
+
+/** @import { Draft } from '../../draft/draft.js' */
+
+const MAX_SPIN_S = 45 * MINUTE_S;
+
+/**
+ * The ill days and the 2 after become recovery, rest days included. Ill days carry no riding, and
+ * the other two at most a short spin. Without a subscription only the ill days are marked.
+ *
+ * @param {Draft} draft
+ */
+export function markIllnessDays(draft) {
+  const easyDayCount = draft.isLocked ? 0 : EASY_DAYS_AFTER_ILLNESS;
+  for (const illness of listIllnesses(draft)) {
+    const lastDay = Math.min(illness.lastDay + easyDayCount, getEndDay(draft));
+    for (let day = Math.max(illness.firstDay, draft.today); day <= lastDay; day += 1) {
+      if (day !== draft.goalDay) markDay(draft, day);
+    }
+  }
+}
+
+function markDay(draft, day) {
+  const { stage, illness } = findIllnessStage(draft, day);
+  withdrawRaceOn(draft, day, 'illness', illness.cause);
+  const session = findActiveSession(draft, day);
+  const role = stage === 'ill' ? 'illness' : 'afterIllness';
+  const durationS = stage === 'ill' ? 0 : getSpinS(draft, day, session);
+  if (session?.status === 'done' || (session?.role === role && session.durationS === durationS)) {
+    return;
+  }
+
+  const date = toDate(day);
+  const id = session?.id ?? createSessionId(draft, `recovery-${date}`);
+  const blank = { ...createBlankSession(id, date), role };
+  putSession(draft, durationS > 0 ? applyWorkout(blank, RECOVERY_SPIN, durationS) : blank, {
+    ...describeDay(draft, { stage, illness, day, durationS }),
+    cause: illness.cause,
+  });
+  if (session && !draft.isLocked) carryStep(draft, session, createCause('drop', id));
+}
+
+// A day that had no ride gets none.
+function getSpinS(draft, day, session) {
+  if (!session || !isAvailableDay(draft, day) || findTimeOff(draft, day)) return 0;
+  return floorToMinutes(Math.min(MAX_SPIN_S, session.durationS, getDayLimitS(draft, day)));
+}
+
+function describeDay(draft, { stage, illness, day, durationS }) {
+  const { startDate, dayCount, firstDay, lastDay } = illness;
+  const facts = { startDate, dayCount, date: toDate(day) };
+  if (stage === 'ill') {
+    return {
+      code: 'illnessRest',
+      facts: { ...facts, dayIndex: day - firstDay, isAdaptationLocked: draft.isLocked },
+    };
+  }
+  return {
+    code: 'illnessEasyDay',
+    facts: {
+      ...facts,
+      dayIndex: day - lastDay - 1,
+      easyDayCount: EASY_DAYS_AFTER_ILLNESS,
+      durationS,
+    },
+  };
+}

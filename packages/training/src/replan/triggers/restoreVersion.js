@@ -1,0 +1,109 @@
+import { isLocalDate, toDate, toDay } from '../../dates.js';
+import { getSessions, setSettings } from '../../draft/draft.js';
+import { putSession, removeSession } from '../../draft/edits.js';
+import { GOAL_SESSION_ID } from '../../plan/buildGoalSession.js';
+import { findSettingsErrors } from '../../plan/findSettingsErrors.js';
+import { isActiveSession, isOpenRide } from '../../sessions.js';
+import { isObject } from '../../values.js';
+import { createError } from './refusals.js';
+
+/** @import { Draft } from '../../draft/draft.js' */
+/** @import { Plan, Reason } from '../../types.js' */
+
+const isListOf = (value, isItem) =>
+  Array.isArray(value) && value.every((item) => isObject(item) && isItem(item));
+const isRange = ({ startDate, dayCount }) => isLocalDate(startDate) && Number.isInteger(dayCount);
+const isSession = ({ id, date, intervals, durationS, plannedTss, workout }) =>
+  typeof id === 'string' &&
+  isLocalDate(date) &&
+  Array.isArray(intervals) &&
+  Number.isFinite(plannedTss) &&
+  (durationS === 0 || isObject(workout));
+
+/**
+ * @param {unknown} plan
+ * @returns {boolean} Whether it has every part that restoreVersion reads.
+ */
+export function isRestorablePlan(plan) {
+  return (
+    isObject(plan) &&
+    isLocalDate(plan.startDate) &&
+    isLocalDate(plan.endDate) &&
+    findSettingsErrors(plan.settings, plan.startDate).every(({ code }) => code === 'goalTooFar') &&
+    isListOf(plan.sessions, isSession) &&
+    plan.sessions.some(({ id }) => id === GOAL_SESSION_ID) &&
+    isListOf(plan.weeks, ({ startDate }) => isLocalDate(startDate)) &&
+    isListOf(plan.illnesses, isRange) &&
+    isListOf(plan.timeOff, isRange) &&
+    Array.isArray(plan.handledBreakCauses) &&
+    isObject(plan.ratingBySessionId) &&
+    isObject(plan.adjustmentsBySessionId) &&
+    Object.values(plan.adjustmentsBySessionId).every((adjustments) =>
+      isListOf(adjustments, ({ cause }) => typeof cause === 'string'),
+    )
+  );
+}
+
+/**
+ * Restores an earlier version's future sessions, together with the settings, illnesses, time off
+ * and ratings that they were planned for. The past and what has been ridden stay.
+ *
+ * @param {Draft} draft
+ * @param {{ previousPlan: Plan }} trigger
+ * @returns {Reason | null}
+ */
+export function restoreVersion(draft, { previousPlan }) {
+  if (previousPlan.startDate !== draft.plan.startDate) return createError('differentPlan');
+  const goalDate = toDate(draft.goalDay);
+  const previousGoalDate = previousPlan.settings.goalEvent.date;
+  if (previousGoalDate !== goalDate) {
+    if (!isOpenRide(draft.sessionById.get(GOAL_SESSION_ID))) {
+      return createError('goalPassed', { goalDate });
+    }
+    if (toDay(previousGoalDate) < draft.today) {
+      return createError('goalPassed', { goalDate: previousGoalDate });
+    }
+  }
+
+  restoreSessions(draft, previousPlan);
+  setSettings(draft, previousPlan.settings);
+  const { endDate, weeks, illnesses, timeOff, handledBreakCauses, ratingBySessionId } =
+    previousPlan;
+  Object.assign(draft.plan, {
+    endDate,
+    weeks,
+    illnesses,
+    timeOff,
+    handledBreakCauses,
+    ratingBySessionId,
+    ftpCheck: previousPlan.ftpCheck ?? null,
+    adjustmentsBySessionId: { ...previousPlan.adjustmentsBySessionId },
+  });
+  return null;
+}
+
+function restoreSessions(draft, { version, sessions }) {
+  const edit = { code: 'versionRestored', facts: { version } };
+  const today = toDate(draft.today);
+  for (const { id, date, status } of [...draft.sessionById.values()]) {
+    if (date >= today && status !== 'done') removeSession(draft, id, edit);
+  }
+  for (const session of sessions) {
+    if (session.date < today || draft.sessionById.has(session.id)) continue;
+    // The earlier version may have had a ride that has been deleted since.
+    const restored = session.status === 'done' ? { ...session, status: 'planned' } : session;
+    if (!isActiveSession(restored) || !isDayTaken(draft, restored)) {
+      putSession(draft, restored, edit);
+    }
+  }
+}
+
+function isDayTaken(draft, { id, date, raceEntryId }) {
+  return (
+    id !== GOAL_SESSION_ID &&
+    getSessions(draft, toDay(date)).some(
+      (other) =>
+        other.status === 'done' && (raceEntryId === null || other.raceEntryId !== raceEntryId),
+    )
+  );
+}

@@ -1,0 +1,17 @@
+import { createDraft } from '../draft/draft.js';
+import { matchActivities } from '../replan/rules/matchActivities.js';
+
+/** @import { Draft } from '../draft/draft.js' */
+/** @import { Plan, PlanContext } from '../types.js' */
+
+/**
+ * @param {Plan} plan
+ * @param {PlanContext} context
+ * @returns {Draft} For reading. Rides that the plan has not seen yet are matched, so that no load
+ *   counts both as ridden and as planned.
+ */
+export function readPlan(plan, context) {
+  const draft = createDraft(plan, context);
+  matchActivities(draft);
+  return draft;
+}

@@ -1,0 +1,90 @@
+import { toDay, WEEK_DAY_COUNT } from '../dates.js';
+import { listRides } from '../draft/draft.js';
+import { findLongestRideS } from '../draft/projection.js';
+import { LIMITS } from '../limits.js';
+import { getFinalLongRideDay } from '../plan/calendar.js';
+import { getLongRideLimitS } from '../plan/longRideLimit.js';
+import { placeSession } from '../plan/placeSession.js';
+import { ceilDuration, floorToMinutes, HOUR_S, MINUTE_S } from '../units.js';
+import { MIN_RIDE_S } from '../workouts/buildSession.js';
+import { createWorkout, ENDURANCE_RIDE, STEADY_LONG_RIDE } from '../workouts/library.js';
+
+/** @import { Draft } from '../draft/draft.js' */
+/** @import { BuildRange } from '../plan/placeSession.js' */
+/** @import { Session } from '../types.js' */
+
+export const FINAL_LONG_RIDE_PCT = 70;
+
+/** Before a short event, the final long ride is still this share of an ordinary one. */
+const MIN_ORDINARY_SHARE = 0.7;
+
+const EVENT_PACE_EFFORT = { pctFtp: 80, durationS: 15 * MINUTE_S, maxCount: 2 };
+
+/**
+ * @param {Draft} draft
+ * @param {number} [ordinaryLongS] The long ride that the week would otherwise hold.
+ * @returns {number}
+ */
+export function getFinalLongRideTargetS({ finishS }, ordinaryLongS = 0) {
+  const eventS = (finishS * FINAL_LONG_RIDE_PCT) / 100;
+  return ceilDuration(Math.max(eventS, ordinaryLongS * MIN_ORDINARY_SHARE, MIN_RIDE_S));
+}
+
+/**
+ * @param {Draft} draft
+ * @returns {Session | null} The active final long ride. One that was ridden for an earlier goal
+ *   date does not count.
+ */
+export function findFinalLongRide(draft) {
+  const firstDay = getFinalLongRideDay(draft) - WEEK_DAY_COUNT + 1;
+  const rides = listRides(draft, draft.startDay, draft.goalDay).filter(
+    ({ role, date, status }) =>
+      role === 'finalLongRide' && (status !== 'done' || toDay(date) >= firstDay),
+  );
+  return rides.pop() ?? null;
+}
+
+/**
+ * @param {Draft} draft
+ * @param {Session} session
+ * @returns {number} Its share of the goal event in percent, by the lesser of time and distance.
+ */
+export function getEventPct({ plan, finishS }, { durationS, targetDistanceM }) {
+  const { distanceM } = plan.settings.goalEvent;
+  const distancePct = distanceM && targetDistanceM ? (targetDistanceM * 100) / distanceM : Infinity;
+  return Math.floor(Math.min((durationS * 100) / finishS, distancePct));
+}
+
+/**
+ * @param {Draft} draft
+ * @param {BuildRange} range
+ * @param {{ day: number, durationS: number }} slot Already within the day's limit.
+ */
+export function planFinalLongRide(draft, range, slot) {
+  const { day } = slot;
+  if (findFinalLongRide(draft)) return;
+  const limitS = floorToMinutes(getLongRideLimitS(findLongestRideS(draft, day), true));
+  const durationS = Math.min(slot.durationS, limitS);
+  if (durationS < LIMITS.sessionDurationS.min) {
+    const shortS = Math.min(slot.durationS, MIN_RIDE_S);
+    placeSession(draft, range, { day, workout: ENDURANCE_RIDE, durationS: shortS });
+    return;
+  }
+  placeSession(
+    draft,
+    range,
+    { day, workout: chooseWorkout(durationS), durationS },
+    { role: 'finalLongRide', targetDistanceM: getTargetDistanceM(draft, durationS) },
+  );
+}
+
+function chooseWorkout(durationS) {
+  const { pctFtp, durationS: effortS, maxCount } = EVENT_PACE_EFFORT;
+  const count = Math.min(maxCount, Math.floor(durationS / HOUR_S));
+  return count > 0 ? createWorkout('dressRehearsal', pctFtp, count, effortS) : STEADY_LONG_RIDE;
+}
+
+function getTargetDistanceM({ plan, finishS }, durationS) {
+  const { distanceM } = plan.settings.goalEvent;
+  return distanceM ? Math.ceil((distanceM * durationS) / finishS / 1000) * 1000 : null;
+}

@@ -1,0 +1,42 @@
+import { toDay } from '../dates.js';
+import { LIMIT_CAUSE, putSession } from '../draft/edits.js';
+import { trimRides } from '../draft/trimRides.js';
+import { isAdjustableRide } from '../sessions.js';
+import { sumField } from '../values.js';
+import { resizeSession } from '../workouts/buildSession.js';
+import {
+  findMeanLoadWeekS,
+  getRaceWeekRideCapS,
+  listRaceWeekRides,
+  RACE_WEEK_SHARE,
+} from './raceWeek.js';
+
+/** @import { Draft } from '../draft/draft.js' */
+
+/**
+ * Keeps race week a taper when the weeks before it turn out smaller than planned.
+ *
+ * @param {Draft} draft
+ */
+export function limitRaceWeek(draft) {
+  const meanWeekS = findMeanLoadWeekS(draft);
+  const capS = getRaceWeekRideCapS(meanWeekS);
+  const reason = { code: 'raceWeekLimit', facts: { meanWeekS: Math.round(meanWeekS) } };
+  const listPlannedRides = () => listRaceWeekRides(draft).filter(({ isPinned }) => !isPinned);
+  const listAdjustableRides = () =>
+    listPlannedRides().filter((ride) => isAdjustableRide(ride) && toDay(ride.date) >= draft.today);
+
+  for (const ride of listAdjustableRides().filter(({ durationS }) => durationS > capS)) {
+    const { kind, date, durationS } = ride;
+    putSession(draft, resizeSession(ride, capS), {
+      code: reason.code,
+      facts: { ...reason.facts, kind, date, fromDurationS: durationS, toDurationS: capS },
+      cause: LIMIT_CAUSE,
+    });
+  }
+  trimRides(draft, listAdjustableRides(), {
+    reason,
+    isMet: () => sumField(listPlannedRides(), 'durationS') <= meanWeekS * RACE_WEEK_SHARE.max,
+    canDrop: ({ role }) => role === null,
+  });
+}
