@@ -3,6 +3,7 @@ import { createApp } from './app.js';
 import { parseConfig } from './config.js';
 import { migrateDatabase } from './database/migrate.js';
 import { createPool } from './database/pool.js';
+import { runExclusively } from './database/transaction.js';
 import { startScheduler } from './jobs/scheduler.js';
 import { createLogger } from './logger.js';
 import { createSmtpMailer } from './mail/smtpMailer.js';
@@ -17,7 +18,10 @@ async function startServer(config) {
   const dependencies = { pool, mailer: createSmtpMailer(config), clock, logger, config };
 
   await migrateDatabase(pool, logger);
-  const scheduler = await startScheduler(dependencies, config.databaseUrl);
+  // pg-boss deadlocks when two processes create its queues at the same time.
+  const scheduler = await runExclusively(pool, 'scheduler-start', () =>
+    startScheduler(dependencies, config.databaseUrl),
+  );
   const server = createApp(dependencies).listen(config.port);
   await once(server, 'listening');
 

@@ -59,3 +59,19 @@ export function runInSavepoint(client, work) {
   };
   return runBetween(client, statements, work);
 }
+
+/**
+ * Runs `work` in one process at a time, under the advisory lock `lockName`.
+ *
+ * @template T
+ * @param {import('pg').Pool} pool
+ * @param {string} lockName
+ * @param {() => Promise<T>} work
+ * @returns {Promise<T>}
+ */
+export function runExclusively(pool, lockName, work) {
+  return runInTransaction(pool, async (client) => {
+    await client.query('SELECT pg_advisory_xact_lock(hashtext($1))', [lockName]);
+    return work();
+  });
+}
