@@ -19,11 +19,6 @@ CREATE TABLE plan_versions (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   plan_id text NOT NULL,
   version integer NOT NULL,
-  -- The version that this one was computed from. Lower than version - 1 when a late command
-  -- superseded daily checks, and null for the first version.
-  base_version integer,
-  -- Null for a version made by the daily check.
-  command_id text,
   created_at timestamptz NOT NULL,
   applied_on date NOT NULL,
   cause json NOT NULL,
@@ -45,6 +40,14 @@ CREATE TABLE current_plans (
   -- The local date up to which the plan has been reconciled.
   reconciled_on date NOT NULL,
   FOREIGN KEY (user_id, plan_id, version) REFERENCES plan_versions ON DELETE CASCADE
+);
+
+-- The latest command that changed the rider's plan, and the plan that it started from.
+CREATE TABLE undo_points (
+  user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+  command_id text NOT NULL,
+  -- Null after createPlan, which cannot be undone.
+  previous_plan json
 );
 
 CREATE TABLE activities (
@@ -70,5 +73,5 @@ CREATE INDEX ON activity_aliases (user_id, activity_id);
 
 -- Down Migration
 
-DROP TABLE activity_aliases, activities, current_plans, plan_versions, commands;
+DROP TABLE activity_aliases, activities, undo_points, current_plans, plan_versions, commands;
 ALTER TABLE users DROP COLUMN last_command_date;

@@ -10,23 +10,20 @@ const SUMMARY_COLUMNS = `
  * @param {Database} database
  * @param {PlanKey} key
  * @param {{
- *   plan: object, baseVersion: number | null, commandId: string | null, createdAt: Date,
- *   appliedOn: string, cause: object, changes: object[], outlookBefore: object | null,
- *   outlookAfter: object
+ *   plan: object, createdAt: Date, appliedOn: string, cause: object, changes: object[],
+ *   outlookBefore: object | null, outlookAfter: object
  * }} version
  * @returns {Promise<void>}
  */
 export async function insertVersion(database, { userId, planId }, version) {
   await database.query(
-    `INSERT INTO plan_versions (user_id, plan_id, version, base_version, command_id, created_at,
-       applied_on, cause, change_count, changes, outlook_before, outlook_after, plan)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)`,
+    `INSERT INTO plan_versions (user_id, plan_id, version, created_at, applied_on, cause,
+       change_count, changes, outlook_before, outlook_after, plan)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
     [
       userId,
       planId,
       version.plan.version,
-      version.baseVersion,
-      version.commandId,
       version.createdAt,
       version.appliedOn,
       version.cause,
@@ -71,26 +68,6 @@ export async function getPlanAsOf(database, { userId, planId }, { date, minVersi
     [userId, planId, date, minVersion],
   );
   return rows[0].plan;
-}
-
-/**
- * Gets the command that last changed the plan, and the plan that this command started from.
- *
- * @param {Database} database
- * @param {PlanKey} key
- * @returns {Promise<{ commandId: string, basePlan: object | null }>} No base for the first version.
- */
-export async function getLastCommandChange(database, { userId, planId }) {
-  const { rows } = await database.query(
-    `SELECT latest.command_id AS "commandId", base.plan AS "basePlan"
-     FROM plan_versions latest
-     LEFT JOIN plan_versions base
-       ON base.user_id = $1 AND base.plan_id = $2 AND base.version = latest.base_version
-     WHERE latest.user_id = $1 AND latest.plan_id = $2 AND latest.command_id IS NOT NULL
-     ORDER BY latest.version DESC LIMIT 1`,
-    [userId, planId],
-  );
-  return rows[0];
 }
 
 /**

@@ -82,6 +82,7 @@ export const planSchema = z
   .looseObject({
     version: z.int(),
     startDate: localDateSchema,
+    endDate: localDateSchema,
     settings: planSettingsSchema,
     sessions: z.array(sessionSchema),
     weeks: z.array(weekSchema),

@@ -8,8 +8,8 @@ const causeSchema = triggerSchema
   .meta({ id: 'PlanVersionCause' });
 
 const outlookSchema = z
-  .looseObject({})
-  .meta({ id: 'Outlook', description: 'The result of `summarizeOutlook`.' });
+  .looseObject({ weekDurationS: z.number(), raceDayFitness: z.number(), raceDayForm: z.number() })
+  .meta({ id: 'Outlook' });
 
 const planVersionSummarySchema = z
   .object({

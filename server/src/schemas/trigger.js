@@ -23,7 +23,11 @@ const FIELDS_BY_TRIGGER_TYPE = {
   addSession: { date: localDateSchema, durationS: sessionDurationSchema },
   rateSession: { sessionId: entityIdSchema, rating: ratingSchema },
   addRace: {
-    race: z.object({ id: entityIdSchema, date: localDateSchema, durationS: sessionDurationSchema }),
+    race: z.object({
+      id: entityIdSchema,
+      date: localDateSchema,
+      durationS: createRangeSchema(LIMITS.raceDurationS).int(),
+    }),
   },
   removeRace: { raceId: entityIdSchema },
   changeSettings: { settings: planSettingsSchema },

@@ -6,7 +6,8 @@ import {
 } from '@peakward/training';
 import { ApiError } from '../errors.js';
 import { findCurrentPlan, saveCurrentPlan } from '../repositories/currentPlans.js';
-import { getLastCommandChange, insertVersion } from '../repositories/planVersions.js';
+import { insertVersion } from '../repositories/planVersions.js';
+import { findPlanBeforeCommand, saveUndoPoint } from '../repositories/undoPoints.js';
 import { runCommand } from './commands.js';
 import { isEntitled } from './entitlement.js';
 import { findWorkingPlan, loadPlanContext, replan } from './replan.js';
@@ -34,8 +35,6 @@ export function startPlan(dependencies, command) {
     const key = { userId, planId: commandId };
     await insertVersion(client, key, {
       plan,
-      baseVersion: null,
-      commandId,
       createdAt: now,
       appliedOn: today,
       cause: { type: 'createPlan' },
@@ -43,6 +42,7 @@ export function startPlan(dependencies, command) {
       outlookBefore: null,
       outlookAfter: summarizeOutlook(plan, context),
     });
+    await saveUndoPoint(client, userId, { commandId, previousPlan: null });
     await saveCurrentPlan(client, userId, {
       planId: commandId,
       version: plan.version,
@@ -52,11 +52,11 @@ export function startPlan(dependencies, command) {
   });
 }
 
-async function toEngineTrigger(client, { userId, planId, trigger }) {
+async function toEngineTrigger(client, { userId, trigger }) {
   if (trigger.type !== 'restoreVersion') return trigger;
-  const { commandId, basePlan } = await getLastCommandChange(client, { userId, planId });
-  if (commandId !== trigger.undoneCommandId || !basePlan) throw new ApiError('undoOutdated');
-  return { type: trigger.type, previousPlan: basePlan };
+  const previousPlan = await findPlanBeforeCommand(client, userId, trigger.undoneCommandId);
+  if (!previousPlan) throw new ApiError('undoOutdated');
+  return { type: trigger.type, previousPlan };
 }
 
 /**

@@ -1,7 +1,9 @@
+import { isDeepStrictEqual } from 'node:util';
 import { diffPlans, replanSessions, summarizeOutlook } from '@peakward/training';
 import { ApiError } from '../errors.js';
 import { findCurrentPlan, saveCurrentPlan } from '../repositories/currentPlans.js';
 import { getPlanAsOf, insertVersion, updateVersionPlan } from '../repositories/planVersions.js';
+import { saveUndoPoint } from '../repositories/undoPoints.js';
 import { isEntitled } from './entitlement.js';
 import { listPlanActivities } from './riderState.js';
 
@@ -73,8 +75,6 @@ export async function replan(transaction, workingPlan, { trigger, cause }) {
   } else {
     await insertVersion(client, key, {
       plan,
-      baseVersion: basePlan.version,
-      commandId,
       createdAt: now,
       appliedOn: today,
       cause,
@@ -82,6 +82,9 @@ export async function replan(transaction, workingPlan, { trigger, cause }) {
       outlookBefore: summarizeOutlook(currentPlan, context),
       outlookAfter: summarizeOutlook(plan, context),
     });
+  }
+  if (commandId && !isDeepStrictEqual(result.plan, basePlan)) {
+    await saveUndoPoint(client, user.id, { commandId, previousPlan: basePlan });
   }
   await saveCurrentPlan(client, user.id, {
     planId,
