@@ -39,7 +39,10 @@ const SELECTOR_BY_CODE = {
   finalLongRide: ({ targetDistanceM }) => ({ context: targetDistanceM ? 'distance' : '' }),
   enduranceRide: selectByNeighbor,
   recoverySpin: selectByNeighbor,
-  recoveryWeekRide: ({ previousWeekPct }) => ({ context: previousWeekPct ? 'compared' : '' }),
+  // After illness or time off, the week before can be the smaller one.
+  recoveryWeekRide: ({ previousWeekPct }) => ({
+    context: previousWeekPct && previousWeekPct < 100 ? 'compared' : '',
+  }),
   raceWeekRide: ({ hoursCutPct }) => ({ context: hoursCutPct > 0 ? 'compared' : '' }),
   afterIllness: ({ durationS }) => ({ context: durationS === 0 ? 'noRiding' : '' }),
   race: ({ replacedKind }) => ({ context: replacedKind ? 'replacing' : '' }),

@@ -1,4 +1,4 @@
-import { getWeekStartDate } from '@peakward/training';
+import { getWeekStartDate, isLocalDate } from '@peakward/training';
 import {
   formatDay,
   formatDistance,
@@ -24,21 +24,14 @@ import { t } from '../i18n';
  * @typedef {(facts: Record<string, any>, rider: Rider) => Record<string, unknown>} VariantSelector
  */
 
-/**
- * @param {string} date
- * @param {Rider} rider
- * @returns {string} "Tuesday" within the rider's current week, else "Tue 16 Feb".
- */
-export function formatRelativeDay(date, { today }) {
-  return getWeekStartDate(date) === getWeekStartDate(today) ? formatWeekday(date) : formatDay(date);
+// Weekdays only while every date is in the current week: "from Mon 29 Mar to Sunday" is ambiguous.
+function chooseDayFormatter(facts, today) {
+  const dates = Object.values(facts).flat().filter(isLocalDate);
+  const isCurrentWeek = dates.every((date) => getWeekStartDate(date) === getWeekStartDate(today));
+  return isCurrentWeek ? formatWeekday : formatDay;
 }
 
-/**
- * @param {number} pctFtp
- * @param {Rider} rider
- * @returns {string} "245 W", or "98% FTP" for a rider without an FTP.
- */
-export function formatPower(pctFtp, { ftpW }) {
+function formatPower(pctFtp, { ftpW }) {
   return ftpW
     ? t('coach.power.watts', { value: formatNumber((ftpW * pctFtp) / 100) })
     : t('coach.power.pctFtp', { value: formatNumber(pctFtp) });
@@ -55,8 +48,8 @@ export function getKindNoun(kind) {
 // The engine names each fact after its unit, so the name decides the format. First match wins.
 const FACT_FORMATTERS = [
   [/^weekStartDate$|[gG]oalDate$/, formatDay],
-  [/^date$|Date$/, formatRelativeDay],
-  [/Dates$/, (dates, rider) => formatList(dates.map((date) => formatRelativeDay(date, rider)))],
+  [/^date$|Date$/, (date, { formatDate }) => formatDate(date)],
+  [/Dates$/, (dates, { formatDate }) => formatList(dates.map(formatDate))],
   [/^dayCount$|DayCount$|^days[A-Z]/, (count) => t('coach.days', { count })],
   [/^kind$|Kind$/, getKindNoun],
   [/^step$|Step$/, (index) => index + 1],
@@ -73,11 +66,12 @@ const FACT_FORMATTERS = [
  * @returns {Record<string, unknown>} The facts that are not null, as a rider reads them.
  */
 export function formatFacts(facts, rider) {
+  const options = { ...rider, formatDate: chooseDayFormatter(facts, rider.today) };
   const entries = Object.entries(facts).filter(([, value]) => value != null);
   return Object.fromEntries(
     entries.map(([name, value]) => {
       const formatter = FACT_FORMATTERS.find(([pattern]) => pattern.test(name))?.[1];
-      return [name, formatter ? formatter(value, rider) : value];
+      return [name, formatter ? formatter(value, options) : value];
     }),
   );
 }

@@ -34,6 +34,14 @@ describe('describeReason', () => {
     );
   });
 
+  it('gives every day in full when one of them is outside the current week', () => {
+    const facts = { kind: 'long', fromDate: '2027-03-15', toDate: '2027-03-14' };
+
+    expect(describeReason({ code: 'movedByRider', facts }, RIDER)).toMatch(
+      /from Mon 15 Mar to Sun 14 Mar/,
+    );
+  });
+
   it('groups the days that were blocked for one cause, and leaves out unavailable days', () => {
     const passedOverDays = [
       { date: '2027-03-10', code: 'unavailable' },
@@ -64,7 +72,7 @@ describe('describeReason', () => {
     };
 
     expect(describeReason({ code: 'settingsChanged', facts }, RIDER)).toBe(
-      "Rebuilt for 6 hours a week and your event's move to Sun 6 Jun, starting from your fitness of 51.",
+      'Rebuilt for 6 hours a week and your new event date of Sun 6 Jun, starting from your fitness of 51.',
     );
   });
 

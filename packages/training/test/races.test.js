@@ -8,7 +8,7 @@ import { applyTrigger, startSeasonAt } from '../testing/season.js';
 import { isHard, listRides, listWeekRides } from '../testing/sessions.js';
 import { addRace, moveSession, reportIllness } from '../testing/triggers.js';
 
-const [MONDAY, TUESDAY, WEDNESDAY, THURSDAY, FRIDAY, , SUNDAY] = listDates('2027-03-08', 7);
+const [MONDAY, TUESDAY, WEDNESDAY, THURSDAY, FRIDAY, SATURDAY, SUNDAY] = listDates('2027-03-08', 7);
 
 const startOn = (date) => startSeasonAt(buildRiderA(), date);
 const listReplacedDates = ({ plan }) =>
@@ -89,8 +89,8 @@ describe('addRace', () => {
     'race week': () => addRace(startOn('2027-05-17'), '2027-05-18'),
     'an ill day': () => addRace(reportIllness(startOn(MONDAY), MONDAY, 1), MONDAY),
     'the day after a done hard session': () => addRace(startOn(WEDNESDAY), WEDNESDAY),
-    'the day before a pinned hard session': () =>
-      addRace(moveSession(startOn(MONDAY), THURSDAY, FRIDAY), THURSDAY),
+    'the day after a pinned long ride': () =>
+      addRace(moveSession(startOn(MONDAY), SATURDAY, FRIDAY), SATURDAY),
     'the day after the final long ride': () => addRace(startOn('2027-05-10'), '2027-05-16'),
     'a past date': () => addRace(startOn(WEDNESDAY), MONDAY),
     'the same race twice': () => addRace(addRace(startOn(MONDAY), THURSDAY), THURSDAY),

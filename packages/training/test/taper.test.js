@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { assertBetween, assertValidSeason } from '../testing/assertions.js';
 import { addDays, getWeekday, HOUR_S, listDates, MINUTE_S } from '../testing/calendar.js';
-import { FORM_BAND, hasFullFinalLongRide } from '../testing/checks/taper.js';
+import { FORM_BAND } from '../testing/checks/taper.js';
 import { projectFitness, projectGoalMorning } from '../testing/fitness.js';
 import {
   buildDayLimits,
@@ -45,11 +45,15 @@ describe('taper: the final long ride', () => {
     assert.deepEqual(plan.warnings, []);
   });
 
-  it('may take its week over the hours', () => {
-    const plan = buildPlan({ hoursPerWeek: 3, startFitness: 20 });
+  it('may take its week over the hours, and says so', () => {
+    const plan = buildPlan({
+      hoursPerWeek: 4,
+      startFitness: 25,
+      goalEvent: { distanceM: 160_000, estFinishS: 20_000 },
+    });
 
-    assert.ok(hasFullFinalLongRide(plan));
-    assert.ok(findFinalRide(plan).durationS > 3 * HOUR_S);
+    assert.ok(sumField(listWeekRides(plan, '2027-05-10'), 'durationS') > 4 * HOUR_S);
+    assert.ok(findWarning(plan, 'finalWeekExceedsHours'));
   });
 
   it('stops at the day limit, and warns with the percentage reached', () => {

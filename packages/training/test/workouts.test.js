@@ -85,10 +85,20 @@ describe('workouts', () => {
     assert.ok(intervals.some(isOverUnder));
   });
 
-  it('gives a custom challenge more VO2 sessions for punch than for endurance', () => {
-    const countVo2Sessions = (focus) =>
-      listTrainingRides({ type: 'custom', focus }).filter(({ kind }) => kind === 'vo2').length;
+  for (const [focus, isSpecific] of Object.entries({
+    climbing: ({ gradePct }) => gradePct > 0,
+    speed: ({ targetPctFtp }) => targetPctFtp >= 98 && targetPctFtp <= 105,
+    punch: ({ targetPctFtp }) => targetPctFtp >= 120,
+  })) {
+    it(`gives a custom challenge with a focus on ${focus} more of that work`, () => {
+      const [focusedS, generalS] = [focus, 'endurance'].map((goalFocus) =>
+        sumField(
+          listIntervals({ type: 'custom', focus: goalFocus }).filter(isSpecific),
+          'durationS',
+        ),
+      );
 
-    assert.ok(countVo2Sessions('punch') > countVo2Sessions('endurance'));
-  });
+      assert.ok(focusedS > generalS);
+    });
+  }
 });

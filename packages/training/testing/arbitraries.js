@@ -77,8 +77,9 @@ const eventArbitrary = buildRecords({
   sessionIndex: buildIntegers(0, 5),
   dayOffset: buildIntegers(0, 9),
   dayCount: fc.oneof(buildIntegers(1, 4), buildIntegers(1, 14)),
-  durationMin: buildMultiples(30, 180, 15),
+  durationMin: fc.oneof(buildMultiples(30, 90, 15), buildMultiples(30, 360, 30)),
   intensityFactor: fc.constantFrom(0.6, 0.75, 0.9),
+  share: fc.constantFrom(0.4, 0.6, 1, 1.3),
   rating: fc.constantFrom('tooEasy', 'justRight', 'tooHard', 'notFinished'),
   schedule: scheduleArbitrary,
 });

@@ -1,4 +1,4 @@
-import { addDays, filterByDate, MINUTE_S } from './calendar.js';
+import { addDays, filterByDate, listDates, MINUTE_S } from './calendar.js';
 import {
   applyTrigger,
   buildPlannedRide,
@@ -27,6 +27,7 @@ import { addRace, addTimeOff, changeSettings, reportIllness } from './triggers.j
  * @property {number} dayCount
  * @property {number} durationMin
  * @property {number} intensityFactor
+ * @property {number} share Of a session's planned time and load that was ridden.
  * @property {import('../src/types.js').Rating} rating
  * @property {{ hoursPerWeek: number, availableDays: number[] }} schedule
  */
@@ -50,9 +51,34 @@ function applyToUpcomingRide(step, event, fields) {
 const EVENT_HANDLERS = {
   missDays: (step, { dayCount }) => missUntil(step, addDays(step.context.today, dayCount)),
 
+  missDayByDay: (step, { dayCount }) =>
+    listDates(addDays(step.context.today, 1), Math.min(dayCount, 7)).reduce(missUntil, step),
+
+  rescheduleDropped: (step, event) => {
+    const skipped = applyToUpcomingRide(step, { ...event, type: 'skipSession' });
+    if (skipped === step) return step;
+    const { sessionId } = skipped.trigger;
+    return applyTrigger(skipped, {
+      type: 'moveSession',
+      sessionId,
+      date: getEventDate(step, event),
+    });
+  },
+
   rideUnplanned: (step, { durationMin, intensityFactor }) => {
     const ride = buildUnplannedRide(step.context.today, durationMin * MINUTE_S, intensityFactor);
     return saveActivity(step, { ...ride, id: `unplanned-${step.context.activities.length}` });
+  },
+
+  ridePartly: (step, { share }) => {
+    const ride = listRides(step.plan).find(isPending);
+    if (!ride) return step;
+    const fields = {
+      sessionId: null,
+      durationS: Math.round(ride.durationS * share),
+      tss: Math.round(ride.plannedTss * share),
+    };
+    return saveActivity(rideUntil(step, ride.date), buildPlannedRide(ride, fields));
   },
 
   importLate: (step) => {
@@ -95,12 +121,22 @@ const EVENT_HANDLERS = {
 
   reportIllness: (step, { dayCount }) => reportIllness(step, step.context.today, dayCount),
 
+  reportIllnessLate: (step, { dayCount }) => {
+    const startDate = step.context.today;
+    return reportIllness(missUntil(step, addDays(startDate, 2)), startDate, dayCount);
+  },
+
   reviseIllness: (step, { dayCount }) => {
     const illness = step.plan.illnesses.at(-1);
     return illness ? reportIllness(step, illness.startDate, dayCount) : step;
   },
 
   addTimeOff: (step, event) => addTimeOff(step, getEventDate(step, event), event.dayCount),
+
+  reviseTimeOff: (step, { dayCount }) => {
+    const timeOff = step.plan.timeOff.at(-1);
+    return timeOff ? addTimeOff(step, timeOff.startDate, dayCount - 1) : step;
+  },
 
   addRace: (step, event) => addRace(step, getEventDate(step, event)),
 

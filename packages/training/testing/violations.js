@@ -9,6 +9,12 @@ import {
 } from './checks/history.js';
 import { checkNoCramming, checkSmallestChange } from './checks/restraint.js';
 import {
+  checkEasyShare,
+  checkRecoveryWeekDates,
+  checkRecoveryWeekVolume,
+  checkReturnFromIllness,
+} from './checks/structure.js';
+import {
   checkFinalLongRide,
   checkFinalLongRideReach,
   checkGoalEvent,
@@ -35,10 +41,14 @@ const CHECKS = [
   checkOpeners,
   checkGoalForm,
   checkGoalEvent,
+  checkRecoveryWeekDates,
+  checkRecoveryWeekVolume,
+  checkEasyShare,
+  checkReturnFromIllness,
 ];
 
 /**
- * Runs every invariant and taper check on one call of the engine.
+ * Runs every check on one call of the engine.
  *
  * @param {import('./season.js').Step} step
  * @returns {string[]} One message for each violation.

@@ -5,6 +5,7 @@ import {
   formatSession,
   isHard,
   isPending,
+  listRides,
   listWeekRides,
   sumField,
 } from '../sessions.js';
@@ -19,6 +20,22 @@ function isTaperChange({ plan, context }, date) {
   return countDays(context.today, goalDate) <= 21 && date >= addDays(goalDate, -13);
 }
 
+function isFirstAfterBreak({ plan }, { after }) {
+  const isFirstAfter = (ranges, isCandidate) =>
+    ranges.some(({ startDate, dayCount }) => {
+      const returnDate = addDays(startDate, dayCount);
+      const ride = listRides(plan).find(
+        (session) => session.date >= returnDate && isCandidate(session),
+      );
+      return ride !== undefined && ride.id === after?.id;
+    });
+  return (
+    isFirstAfter(plan.timeOff, () => true) ||
+    isFirstAfter(plan.illnesses, isHard) ||
+    isFirstAfter(plan.illnesses, ({ kind }) => kind === 'long')
+  );
+}
+
 function revertChange(plan, { before, after }) {
   const otherSessions = plan.sessions.filter(({ id }) => id !== after?.id);
   return { ...plan, sessions: before ? [...otherSessions, before] : otherSessions };
@@ -26,8 +43,8 @@ function revertChange(plan, { before, after }) {
 
 /**
  * Invariant 5: after a trigger on one session, each change in another week is forced, which means
- * that reverting it breaks a ceiling. The rules name three others: the session that takes a
- * dropped progression step, the final long ride's own limit, and the taper from D-21.
+ * that reverting it breaks a ceiling. The rules name four other causes: a dropped progression
+ * step, the final long ride's own limit, the first session after a break, and the taper from D-21.
  *
  * @param {Step} step
  */
@@ -39,6 +56,7 @@ export function* checkSmallestChange(step) {
   const unforcedRows = changes
     .filter(({ date }) => getWeekStart(date) !== getWeekStart(target.date))
     .filter(({ date, before }) => !isTaperChange(step, date) && before?.role !== 'finalLongRide')
+    .filter((row) => !isFirstAfterBreak(step, row))
     .filter((row) => {
       const reverted = { ...step, plan: revertChange(plan, row) };
       return CEILING_CHECKS.every((check) => check(reverted).next().done);
