@@ -24,6 +24,7 @@ export { isActiveSession, isHardSession, isKeySession } from './sessions.js';
 export { explainSession } from './summaries/explainSession.js';
 export { projectFitness } from './summaries/projectFitness.js';
 export { summarizeOutlook } from './summaries/summarizeOutlook.js';
+export { summarizeRecentTraining } from './summaries/summarizeRecentTraining.js';
 export { summarizeTaper } from './summaries/summarizeTaper.js';
 export { summarizeWeeks } from './summaries/summarizeWeeks.js';
 export { WORKOUT_IDS } from './workouts/library.js';
