@@ -13,6 +13,7 @@ const NATIVE_MODULES = [
   '@react-native-async-storage/async-storage',
   '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',
+  'expo-splash-screen',
   'react-native-haptic-feedback',
   'react-native-keychain',
   'react-native-localize',
@@ -74,6 +75,8 @@ export default [
         'error',
         {
           mode: 'jsx-only',
+          // Lowercase single words are token names, such as a colour or a variant.
+          words: { exclude: ['[a-z][a-zA-Z]*', '[0-9!-/:-@[-`{-~ ·→]+'] },
           'jsx-attributes': { include: ['label', 'title', 'placeholder', 'accessibilityLabel'] },
           'object-properties': { include: ['label', 'title'] },
         },
@@ -125,7 +128,7 @@ export default [
       ],
     },
   },
-  { files: ['dev/**'], languageOptions: { globals: globals.browser } },
+  { files: ['dev/**'], languageOptions: { globals: { ...globals.browser, require: 'readonly' } } },
   {
     files: ['src/**/*.test.{js,jsx}', 'test/app/**'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
@@ -140,5 +143,11 @@ export default [
       'packages/training/**/*.test.js',
     ],
     languageOptions: { globals: globals.node },
+  },
+  {
+    // Playwright runs callbacks in the page, and reads a fixture's dependencies from its pattern.
+    files: ['test/e2e/**'],
+    languageOptions: { globals: globals.browser },
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
 ];

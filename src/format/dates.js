@@ -73,3 +73,36 @@ export function getWeekdayNames(weekday) {
   const short = moment.weekdaysShort(weekday);
   return { long: moment.weekdays(weekday), short, initial: short[0] };
 }
+
+/**
+ * @param {string} date
+ * @returns {string} "Sun 23 May 2027"
+ */
+export function formatFullDate(date) {
+  return formatDate(date, 'ddd D MMM YYYY');
+}
+
+/**
+ * @param {string} date
+ * @returns {string} "Feb"
+ */
+export function formatMonth(date) {
+  return formatDate(date, 'MMM');
+}
+
+/**
+ * @param {Date | number | string} instant
+ * @returns {string} The time of `instant` in the phone's time zone: "18:30".
+ */
+export function toLocalTime(instant) {
+  return moment(instant).format('HH:mm');
+}
+
+/**
+ * @param {string} date
+ * @param {string} time `HH:mm` in the phone's time zone.
+ * @returns {string} An ISO 8601 instant.
+ */
+export function toInstant(date, time) {
+  return moment(`${date}T${time}`).toISOString();
+}

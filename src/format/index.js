@@ -2,14 +2,26 @@ export {
   formatDay,
   formatDayOfMonth,
   formatDayRange,
+  formatFullDate,
   formatLongDay,
+  formatMonth,
   formatShortDate,
   formatWeekday,
   getWeekdayNames,
+  toInstant,
   toLocalDate,
+  toLocalTime,
   WEEKDAYS_FROM_MONDAY,
 } from './dates';
-export { formatDuration, formatHours, formatList, formatNumber, formatSigned } from './numbers';
+export {
+  formatDuration,
+  formatHours,
+  formatList,
+  formatLoad,
+  formatNumber,
+  formatPower,
+  formatSigned,
+} from './numbers';
 export {
   formatDistance,
   formatMeasure,

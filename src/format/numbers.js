@@ -50,3 +50,22 @@ export function formatList(items) {
     last: items[items.length - 1],
   });
 }
+
+/**
+ * @param {number} pctFtp
+ * @param {number | null} ftpW
+ * @returns {string} "245 W", or "98% FTP" for a rider without an FTP.
+ */
+export function formatPower(pctFtp, ftpW) {
+  return ftpW
+    ? t('common.watts', { value: Math.round((pctFtp * ftpW) / 100) })
+    : t('common.pctFtp', { value: Math.round(pctFtp) });
+}
+
+/**
+ * @param {{ durationS: number, tss: number }} load
+ * @returns {string} "1:15 h · 81 TSS"
+ */
+export function formatLoad({ durationS, tss }) {
+  return t('common.load', { duration: formatDuration(durationS), tss: formatNumber(tss) });
+}

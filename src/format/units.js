@@ -2,7 +2,7 @@ import { t } from '../i18n';
 import { formatNumber } from './numbers';
 
 /**
- * @typedef {'distance' | 'ascent' | 'weight'} Measure Stored in metres, metres and kilograms.
+ * @typedef {'distance' | 'ascent' | 'weight' | 'power' | 'hours'} Measure Stored in SI units.
  * @typedef {'metric' | 'imperial'} Units
  */
 
@@ -10,6 +10,8 @@ const STORED_PER_DISPLAY_UNIT = {
   distance: { metric: 1000, imperial: 1609.344 },
   ascent: { metric: 1, imperial: 0.3048 },
   weight: { metric: 1, imperial: 0.45359237 },
+  power: { metric: 1, imperial: 1 },
+  hours: { metric: 3600, imperial: 3600 },
 };
 
 /**

@@ -1,11 +1,20 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import account from './en/account.json';
 import coach from './en/coach.json';
 import common from './en/common.json';
+import errors from './en/errors.json';
+import plan from './en/plan.json';
+import replan from './en/replan.json';
+import setup from './en/setup.json';
+
+const translation = { coach, common, errors, ...account, ...plan, ...replan, ...setup };
 
 i18next.use(initReactI18next).init({
   lng: 'en',
-  resources: { en: { translation: { coach, common } } },
+  resources: { en: { translation } },
   initAsync: false,
   // React Native renders strings as text, so HTML escaping would show entities to the rider.
   interpolation: { escapeValue: false },

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+const SCRUB_START_DISTANCE = 6;
+
+/**
+ * Measures the space of a chart and tracks the finger on it. Vertical drags still scroll the page.
+ *
+ * @param {object} props
+ * @param {string} props.summary The chart in words, for screen readers.
+ * @param {number} props.height
+ * @param {(surface: { width: number, touchX: number | null }) => import('react').ReactNode} props.children
+ */
+export function ChartSurface({ summary, height, children }) {
+  const [width, setWidth] = useState(0);
+  const [touchX, setTouchX] = useState(null);
+
+  const trackTouch = ({ x }) => setTouchX(Math.min(Math.max(x, 0), width - 1));
+  const scrub = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-SCRUB_START_DISTANCE, SCRUB_START_DISTANCE])
+    .onBegin(trackTouch)
+    .onUpdate(trackTouch)
+    .onFinalize(() => setTouchX(null));
+
+  // A screen that is covered by another reports a width of 0; its chart keeps the last one.
+  const handleLayout = ({ nativeEvent }) => setWidth(nativeEvent.layout.width || width);
+
+  return (
+    <GestureDetector gesture={scrub} touchAction="pan-y">
+      <View accessible role="img" aria-label={summary} onLayout={handleLayout} style={{ height }}>
+        {width > 0 ? children({ width, touchX }) : null}
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,34 @@
+import { createContext, useContext } from 'react';
+
+/**
+ * @typedef {object} DatePickerProps
+ * @property {'date' | 'time'} mode
+ * @property {string} value `YYYY-MM-DD`, or `HH:mm` in time mode.
+ * @property {string} [minimumDate]
+ * @property {string} [maximumDate]
+ * @property {(value: string) => void} onChange
+ * @property {() => void} onClose
+ */
+
+/**
+ * Everything that the app needs from the device. An entry point builds it and passes it to `App`.
+ * Each `subscribe` returns a function that unsubscribes.
+ *
+ * @typedef {object} Services
+ * @property {{ baseUrl: string, fetch: typeof fetch }} http
+ * @property {{ now: () => number, subscribe: (onTick: () => void) => () => void }} clock
+ * @property {{ subscribe: (onChange: (isOnline: boolean) => void) => () => void }} network
+ * @property {{ getTimeZone: () => string, getUnits: () => 'metric' | 'imperial' }} locale
+ * @property {{ playSelection: () => void, playSuccess: () => void, playWarning: () => void }} haptics
+ * @property {{ hide: () => void }} launchScreen
+ * @property {import('redux-persist').Storage} keyValueStorage
+ * @property {import('redux-persist').Storage} secureStorage
+ * @property {import('react').ComponentType<DatePickerProps>} DatePicker
+ */
+
+export const ServicesContext = createContext(null);
+
+/** @returns {Services} */
+export function useServices() {
+  return useContext(ServicesContext);
+}
