@@ -1,0 +1,52 @@
+import { api } from '../api';
+import { noSessionFound, signedIn, signedOut } from './authSlice';
+import { CREDENTIALS_KEY } from './credentialsKey';
+import { queueCommand } from './queueCommand';
+import { riderStateChanged, selectUser } from './riderSlice';
+
+/** Resumes the session of the previous launch, if there is one. */
+export const restoreSession =
+  () =>
+  async (dispatch, _getState, { secureStorage }) => {
+    // A Keystore entry that can no longer be decrypted costs only a new sign-in.
+    const stored = await secureStorage.getItem(CREDENTIALS_KEY).catch(() => null);
+    dispatch(stored ? signedIn(JSON.parse(stored)) : noSessionFound());
+  };
+
+/**
+ * Exchanges an e-mail code for a session. The thunk rejects with an `ApiError`.
+ *
+ * @param {{ email: string, code: string }} credentials
+ */
+export const signIn =
+  ({ email, code }) =>
+  async (dispatch, _getState, { locale, secureStorage }) => {
+    const body = { email, code, timeZone: locale.getTimeZone(), units: locale.getUnits() };
+    const request = api.endpoints.createAuthSession.initiate({ body }, { track: false });
+    const { token, user } = await dispatch(request).unwrap();
+    const credentials = { token, userId: user.id };
+    await secureStorage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
+    dispatch(signedIn(credentials));
+  };
+
+/** Revokes the token if the server can be reached, and signs out either way. */
+export const signOut = () => async (dispatch) => {
+  await dispatch(api.endpoints.deleteAuthSession.initiate(undefined, { track: false }));
+  dispatch(signedOut());
+};
+
+/** @param {{ weightKg?: number, ftpW?: number | null, units?: string, timeZone?: string }} profile */
+export const updateProfile = (profile) => (dispatch, getState) => {
+  const user = { ...selectUser(getState()), ...profile };
+  dispatch(queueCommand({ operationId: 'updateProfile', payload: { profile } }, { user }));
+};
+
+/** Asks the server for the free trial. The thunk rejects with an `ApiError`. */
+export const startTrial = () => async (dispatch, getState) => {
+  const request = api.endpoints.startTrial.initiate(undefined, { track: false });
+  const { user } = await dispatch(request).unwrap();
+  // The rest of the answer does not include what still waits in the outbox.
+  const { subscription, subscriptionExpiresAt, isTrialAvailable } = user;
+  const entitlement = { subscription, subscriptionExpiresAt, isTrialAvailable };
+  dispatch(riderStateChanged({ user: { ...selectUser(getState()), ...entitlement } }));
+};

@@ -1,0 +1,60 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+import { api } from '../api';
+import { toLocalDate } from '../format';
+import { restoreSession } from './accountActions';
+import { authSlice } from './authSlice';
+import { deviceSlice } from './deviceSlice';
+import { feedbackSlice, toastShown } from './feedbackSlice';
+import { createListeners } from './listeners';
+import { outboxSlice } from './outboxSlice';
+import { riderSlice } from './riderSlice';
+import { syncSlice } from './syncSlice';
+
+/** Raise this, and add a redux-persist migration, when the shape of `rider` or `outbox` changes. */
+const CACHE_FORMAT_VERSION = 1;
+
+const rootReducer = combineSlices(
+  api,
+  authSlice,
+  deviceSlice,
+  feedbackSlice,
+  outboxSlice,
+  riderSlice,
+  syncSlice,
+);
+
+/**
+ * Creates the store, then loads the cache and the session of the previous launch.
+ *
+ * @param {import('../platform/services').Services} services Thunks receive them as their third argument.
+ * @returns {import('@reduxjs/toolkit').EnhancedStore}
+ */
+export function createStore(services) {
+  const persistConfig = {
+    key: 'peakward',
+    version: CACHE_FORMAT_VERSION,
+    storage: services.keyValueStorage,
+    whitelist: [riderSlice.name, outboxSlice.name],
+    // After a timeout the library would start empty and overwrite the outbox.
+    timeout: 0,
+    writeFailHandler: () => store.dispatch(toastShown('toast.storageFailed')),
+  };
+
+  const store = configureStore({
+    reducer: persistReducer(persistConfig, rootReducer),
+    preloadedState: { device: { today: toLocalDate(services.clock.now()), isOnline: true } },
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // Both development checks walk the whole plan on every action, which takes several frames.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(createListeners(services))
+        .concat(api.middleware),
+  });
+
+  persistStore(store, null, () => store.dispatch(restoreSession()));
+  return store;
+}

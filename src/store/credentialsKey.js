@@ -1,0 +1,2 @@
+/** Where secure storage holds `{ token, userId }`. This is a stored format. */
+export const CREDENTIALS_KEY = 'peakward.credentials';

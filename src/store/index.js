@@ -1,0 +1,19 @@
+export { signIn, signOut, startTrial, updateProfile } from './accountActions';
+export { deleteActivity, saveActivity } from './activityActions';
+export { selectHasSessionExpired, selectIsAuthRestored, selectUserId } from './authSlice';
+export { createStore } from './createStore';
+export { selectIsOnline, selectToday } from './deviceSlice';
+export {
+  reportDismissed,
+  selectCurrentReport,
+  selectToast,
+  toastExpired,
+  toastShown,
+} from './feedbackSlice';
+export { selectPendingCommands } from './outboxSlice';
+export { applyTrigger, reconcilePlan, startPlan, undoChange } from './planActions';
+export { selectActivities, selectPlan, selectPlanId, selectUser } from './riderSlice';
+export * from './selectors';
+export { refreshRiderState } from './syncActions';
+export { selectIsSyncing, selectSyncError } from './syncSlice';
+export { watchDevice } from './watchDevice';

@@ -1,0 +1,51 @@
+import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
+import { api } from '../api';
+import { sessionExpired, signedIn, signedOut } from './authSlice';
+import { CREDENTIALS_KEY } from './credentialsKey';
+import { connectionChanged, dateChanged } from './deviceSlice';
+import { commandQueued } from './outboxSlice';
+import { refreshRiderState, syncWithServer } from './syncActions';
+import { selectSyncFailureCount, syncFailed } from './syncSlice';
+
+const FIRST_RETRY_DELAY_MS = 5_000;
+const MAX_RETRY_DELAY_MS = 300_000;
+
+/**
+ * Decides when the app syncs, and what the end of a session clears.
+ *
+ * @param {import('../platform/services').Services} services
+ * @returns {import('@reduxjs/toolkit').Middleware}
+ */
+export function createListeners(services) {
+  const { startListening, middleware } = createListenerMiddleware();
+
+  startListening({
+    matcher: isAnyOf(signedIn, dateChanged, connectionChanged),
+    effect: (_action, { dispatch }) => dispatch(refreshRiderState()),
+  });
+
+  startListening({
+    actionCreator: commandQueued,
+    effect: (_action, { dispatch }) => dispatch(syncWithServer()),
+  });
+
+  startListening({
+    actionCreator: syncFailed,
+    async effect(_action, { cancelActiveListeners, delay, dispatch, getState }) {
+      cancelActiveListeners();
+      const failureCount = selectSyncFailureCount(getState());
+      await delay(Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS));
+      dispatch(refreshRiderState());
+    },
+  });
+
+  startListening({
+    matcher: isAnyOf(signedOut, sessionExpired),
+    async effect(_action, { dispatch }) {
+      dispatch(api.util.resetApiState());
+      await services.secureStorage.removeItem(CREDENTIALS_KEY);
+    },
+  });
+
+  return middleware;
+}

@@ -1,0 +1,69 @@
+import { summarizeOutlook, summarizeTaper, summarizeWeeks } from '@peakward/training';
+import { createSelector } from '@reduxjs/toolkit';
+import { selectToday } from './deviceSlice';
+import { selectActivities, selectPlan, selectUser } from './riderSlice';
+
+/**
+ * @param {object} state
+ * @returns {boolean} The rider has neither a trial nor a subscription.
+ */
+export const selectIsAdaptationLocked = (state) =>
+  !['trial', 'active'].includes(selectUser(state)?.subscription);
+
+/** The `context` argument of the engine's functions. */
+export const selectPlanContext = createSelector(
+  [selectToday, selectActivities, selectIsAdaptationLocked],
+  (today, activities, isAdaptationLocked) => ({ today, activities, isAdaptationLocked }),
+);
+
+/**
+ * The `rider` argument of the coach's wording functions.
+ *
+ * @type {(state: object) => { units: string, ftpW: number | null, today: string }}
+ */
+export const selectRider = createSelector(
+  [(state) => selectUser(state)?.units, (state) => selectUser(state)?.ftpW, selectToday],
+  (units, ftpW, today) => ({ units, ftpW, today }),
+);
+
+export const selectWeeks = createSelector([selectPlan, selectPlanContext], summarizeWeeks);
+
+/** The weeks up to the goal's week. */
+export const selectSeasonWeeks = createSelector([selectWeeks, selectPlan], (weeks, plan) =>
+  weeks.filter((week) => week.startDate <= plan.settings.goalEvent.date),
+);
+
+export const selectOutlook = createSelector([selectPlan, selectPlanContext], summarizeOutlook);
+
+export const selectTaper = createSelector([selectPlan, selectPlanContext], summarizeTaper);
+
+/**
+ * @param {object} state
+ * @param {string} sessionId
+ * @returns {import('@peakward/training').Session | undefined} Undefined once a replan has removed it.
+ */
+export const selectSessionById = (state, sessionId) =>
+  selectPlan(state).sessions.find((session) => session.id === sessionId);
+
+/**
+ * @param {object} state
+ * @param {string} activityId
+ * @returns {import('@peakward/training').Activity | undefined}
+ */
+export const selectActivityById = (state, activityId) =>
+  selectActivities(state).find((activity) => activity.id === activityId);
+
+/**
+ * @param {object} state
+ * @param {string} sessionId
+ * @returns {import('@peakward/training').Activity | undefined} The ride that completed the session.
+ */
+export const selectSessionActivity = (state, sessionId) =>
+  selectActivityById(state, selectPlan(state).activityIdBySessionId[sessionId]);
+
+/**
+ * @param {object} state
+ * @returns {boolean} The goal event is today or later.
+ */
+export const selectIsGoalAhead = (state) =>
+  selectToday(state) <= selectPlan(state).settings.goalEvent.date;

@@ -1,0 +1,42 @@
+import { CREDENTIALS_KEY } from '../../src/store/credentialsKey';
+import { TODAY } from './builders';
+
+function createMemoryStorage(initialEntries = []) {
+  const entries = new Map(initialEntries);
+  return {
+    getItem: async (key) => entries.get(key) ?? null,
+    setItem: async (key, value) => void entries.set(key, value),
+    removeItem: async (key) => void entries.delete(key),
+  };
+}
+
+/**
+ * @param {number} status
+ * @param {string} code
+ * @returns {Response} The server's error envelope.
+ */
+export function buildErrorResponse(status, code) {
+  return Response.json({ error: { code, facts: {} } }, { status });
+}
+
+/**
+ * Services for a signed-in phone. `http.fetch` is a mock that answers with `riderState`.
+ *
+ * @param {import('../../src/api').Schemas['RiderState']} riderState
+ * @returns {import('../../src/platform/services').Services}
+ */
+export function createTestServices(riderState) {
+  const credentials = JSON.stringify({ token: 'token-1', userId: riderState.user.id });
+  const ignoreSubscription = () => () => {};
+  return {
+    http: { baseUrl: 'http://api.test', fetch: jest.fn(async () => Response.json(riderState)) },
+    clock: { now: () => new Date(`${TODAY}T18:00`).getTime(), subscribe: ignoreSubscription },
+    network: { subscribe: ignoreSubscription },
+    locale: { getTimeZone: () => riderState.user.timeZone, getUnits: () => 'metric' },
+    haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playWarning: jest.fn() },
+    launchScreen: { hide: jest.fn() },
+    keyValueStorage: createMemoryStorage(),
+    secureStorage: createMemoryStorage([[CREDENTIALS_KEY, credentials]]),
+    DatePicker: () => null,
+  };
+}
