@@ -1,0 +1,116 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSelector } from 'react-redux';
+import { useServices } from '../platform/services';
+import { ActivitySheet } from '../screens/Activity/ActivitySheet';
+import { AddRideScreen } from '../screens/AddRide/AddRideScreen';
+import { AddSessionSheet } from '../screens/Adjust/AddSessionSheet';
+import { AdjustSheet } from '../screens/Adjust/AdjustSheet';
+import { IllnessSheet } from '../screens/Adjust/IllnessSheet';
+import { MoveSheet } from '../screens/Adjust/MoveSheet';
+import { ShortenSheet } from '../screens/Adjust/ShortenSheet';
+import { SkipSheet } from '../screens/Adjust/SkipSheet';
+import { ReportHost } from '../screens/Changes/ReportHost';
+import { Toast } from '../screens/Changes/Toast';
+import { GlossarySheet } from '../screens/Glossary/GlossarySheet';
+import { LoadingScreen } from '../screens/Loading/LoadingScreen';
+import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
+import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
+import { PlanHistoryScreen } from '../screens/PlanHistory/PlanHistoryScreen';
+import { PlanVersionScreen } from '../screens/PlanHistory/PlanVersionScreen';
+import { EditPlanScreen } from '../screens/PlanSettings/EditPlanScreen';
+import { PlanSettingsScreen } from '../screens/PlanSettings/PlanSettingsScreen';
+import { TimeOffScreen } from '../screens/PlanSettings/TimeOffScreen';
+import { ProfileScreen } from '../screens/Profile/ProfileScreen';
+import { SessionScreen } from '../screens/Session/SessionScreen';
+import { CodeScreen } from '../screens/SignIn/CodeScreen';
+import { EmailScreen } from '../screens/SignIn/EmailScreen';
+import { TaperScreen } from '../screens/Taper/TaperScreen';
+import { selectIsAuthRestored, selectPlan, selectUser, selectUserId } from '../store';
+import { useTheme } from '../theme';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+const SHEET_OPTIONS = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  animationDuration: 150,
+};
+
+function selectStage(state) {
+  if (!selectIsAuthRestored(state)) return 'restoring';
+  if (!selectUserId(state)) return 'signedOut';
+  if (!selectUser(state)) return 'loading';
+  return selectPlan(state) ? 'planned' : 'onboarding';
+}
+
+const SCREENS_BY_STAGE = {
+  signedOut: (
+    <>
+      <Stack.Screen name="Email" component={EmailScreen} />
+      <Stack.Screen name="Code" component={CodeScreen} />
+    </>
+  ),
+  loading: <Stack.Screen name="Loading" component={LoadingScreen} />,
+  onboarding: <Stack.Screen name="Onboarding" component={OnboardingScreen} />,
+  planned: (
+    <>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Session" component={SessionScreen} />
+      <Stack.Screen name="Taper" component={TaperScreen} />
+      <Stack.Screen name="AddRide" component={AddRideScreen} />
+      <Stack.Screen name="PlanHistory" component={PlanHistoryScreen} />
+      <Stack.Screen name="PlanVersion" component={PlanVersionScreen} />
+      <Stack.Screen name="PlanSettings" component={PlanSettingsScreen} />
+      <Stack.Screen name="EditPlan" component={EditPlanScreen} />
+      <Stack.Screen name="TimeOff" component={TimeOffScreen} />
+      <Stack.Screen name="NextGoal" component={OnboardingScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen
+        name="Paywall"
+        component={PaywallScreen}
+        options={{ animation: 'slide_from_bottom' }}
+      />
+      <Stack.Group screenOptions={SHEET_OPTIONS}>
+        <Stack.Screen name="Activity" component={ActivitySheet} />
+        <Stack.Screen name="AddSession" component={AddSessionSheet} />
+        <Stack.Screen name="Adjust" component={AdjustSheet} />
+        <Stack.Screen name="Illness" component={IllnessSheet} />
+        <Stack.Screen name="Move" component={MoveSheet} />
+        <Stack.Screen name="Shorten" component={ShortenSheet} />
+        <Stack.Screen name="Skip" component={SkipSheet} />
+      </Stack.Group>
+    </>
+  ),
+};
+
+/** Shows the screens that fit the rider's stage, with reports and toasts above them. */
+export function RootNavigator() {
+  const { launchScreen } = useServices();
+  const { scheme, colors } = useTheme();
+  const stage = useSelector(selectStage);
+  if (stage === 'restoring') return null;
+
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
+  return (
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={launchScreen.hide}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {SCREENS_BY_STAGE[stage]}
+        <Stack.Screen
+          navigationKey={stage}
+          name="Glossary"
+          component={GlossarySheet}
+          options={SHEET_OPTIONS}
+        />
+      </Stack.Navigator>
+      <ReportHost />
+      <Toast />
+    </NavigationContainer>
+  );
+}

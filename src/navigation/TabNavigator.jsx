@@ -1,0 +1,68 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Sun from 'lucide-react-native/icons/sun';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../components/Icon';
+import { Row } from '../components/Stack';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { PlanScreen } from '../screens/Plan/PlanScreen';
+import { TodayScreen } from '../screens/Today/TodayScreen';
+import { createStylesHook, spacing, ThemeProvider } from '../theme';
+
+const Tabs = createBottomTabNavigator();
+
+const ICON_BY_ROUTE_NAME = { Today: Sun, Plan: CalendarDays };
+
+/** The main tabs, above a bar that is dark in both schemes. */
+export function TabNavigator() {
+  const { t } = useTranslation();
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tabs.Screen name="Today" component={TodayScreen} options={{ title: t('today.title') }} />
+      <Tabs.Screen name="Plan" component={PlanScreen} options={{ title: t('plan.title') }} />
+    </Tabs.Navigator>
+  );
+}
+
+function TabBar({ state, descriptors, navigation, insets }) {
+  const styles = useStyles();
+
+  function selectTab(route) {
+    navigation.emit({ type: 'tabPress', target: route.key });
+    navigation.navigate(route.name);
+  }
+
+  return (
+    <ThemeProvider scheme="dark">
+      <Row role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        {state.routes.map((route, index) => {
+          const isSelected = index === state.index;
+          const color = isSelected ? 'text' : 'secondary';
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => selectTab(route)}
+              style={styles.tab}
+            >
+              <Icon glyph={ICON_BY_ROUTE_NAME[route.name]} color={color} size={23} />
+              <Text variant="axis" color={color}>
+                {descriptors[route.key].options.title}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </ThemeProvider>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  bar: { backgroundColor: colors.hero },
+  tab: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingTop: 10, paddingBottom: 6 },
+}));

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Stat, StatRow } from '../../components/Stat';
+import { formatHours, formatNumber, getUnitLabel, toDisplayUnit } from '../../format';
+import { selectRider } from '../../store';
+
+/**
+ * The numbers of a ride. Values that it lacks are left out.
+ *
+ * @param {{ activity: import('@peakward/training').Activity }} props
+ */
+export function ActivityStats({ activity }) {
+  const { t } = useTranslation();
+  const { units } = useSelector(selectRider);
+  const { durationS, tss, isLoadEstimated, normPowerW, distanceM } = activity;
+  return (
+    <StatRow>
+      <Stat label={t('session.time')} value={formatHours(durationS)} />
+      <Stat
+        term="tss"
+        label={t(isLoadEstimated ? 'ride.estimatedLoad' : 'session.load')}
+        value={formatNumber(tss)}
+      />
+      {normPowerW ? <Stat label={t('ride.powerStat')} value={formatNumber(normPowerW)} /> : null}
+      {distanceM ? (
+        <Stat
+          label={t('ride.distanceStat', { unit: getUnitLabel('distance', units) })}
+          value={formatNumber(toDisplayUnit(distanceM, 'distance', units))}
+        />
+      ) : null}
+    </StatRow>
+  );
+}

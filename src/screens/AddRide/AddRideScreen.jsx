@@ -1,0 +1,141 @@
+import { getHistoryStartDate, LIMITS } from '@peakward/training';
+import { nanoid } from '@reduxjs/toolkit';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ChoiceGroup } from '../../components/ChoiceGroup';
+import { DateField } from '../../components/DateField';
+import { Field } from '../../components/Field';
+import { BackHeader } from '../../components/Header';
+import { Headline } from '../../components/Headline';
+import { Screen } from '../../components/Screen';
+import { SessionCard } from '../../components/SessionCard';
+import { Row, Stack } from '../../components/Stack';
+import { Stepper } from '../../components/Stepper';
+import { formatHours, formatLongDay, toInstant } from '../../format';
+import { FormControl } from '../../forms/FormControl';
+import { NumberInput } from '../../forms/NumberInput';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useServices } from '../../platform/services';
+import { saveActivity, selectPlan, selectRider, selectSessionById } from '../../store';
+import { buildRideValues, toActivityInput } from './rideFormValues';
+
+const DURATION_STEP_S = 300;
+const DURATION_RANGE_S = { min: DURATION_STEP_S, max: LIMITS.activityDurationS.max };
+const EFFORTS = ['easy', 'hard'];
+
+/**
+ * Records a ride by hand: a planned session as done, or a ride that was not in the plan.
+ *
+ * @param {{ navigation: object, route: { params?: { sessionId?: string, date?: string } } }} props
+ */
+export function AddRideScreen({ navigation, route }) {
+  const { sessionId, date } = route.params ?? {};
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { clock } = useServices();
+  const { today, ftpW } = useSelector(selectRider);
+  const plan = useSelector(selectPlan);
+  const session = useSelector((state) => selectSessionById(state, sessionId));
+  const form = useForm({
+    defaultValues: buildRideValues({
+      date: session?.date ?? date ?? today,
+      session,
+      nowMs: clock.now(),
+    }),
+  });
+  const { discardSheet, allowLeaving } = useDiscardGuard(form.formState.isDirty);
+
+  const validateStart = (startTime, values) =>
+    Date.parse(toInstant(values.date, startTime)) <= clock.now() || t('ride.startInFuture');
+
+  const submit = form.handleSubmit((values) => {
+    allowLeaving();
+    navigation.goBack();
+    dispatch(saveActivity(toActivityInput(values, { id: nanoid(), sessionId: session?.id })));
+  });
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        header={
+          <BackHeader
+            title={session ? formatLongDay(session.date) : t('ride.add')}
+            onBack={navigation.goBack}
+          />
+        }
+        footer={<Button label={t('ride.save')} onPress={submit} />}
+      >
+        <Stack gap="lg">
+          <Headline
+            titleKey={session ? 'ride.doneTitle' : 'ride.addTitle'}
+            body={t(session ? 'ride.doneBody' : 'ride.addBody')}
+          />
+          {session ? (
+            <SessionCard session={session} />
+          ) : (
+            <FormControl
+              name="date"
+              component={DateField}
+              label={t('ride.date')}
+              minimumDate={getHistoryStartDate(plan)}
+              maximumDate={today}
+            />
+          )}
+          <Card>
+            <FormControl
+              name="durationS"
+              component={Stepper}
+              label={t('ride.duration')}
+              range={DURATION_RANGE_S}
+              step={DURATION_STEP_S}
+              formatValue={formatHours}
+            />
+          </Card>
+          {session ? null : (
+            <Field label={t('ride.effort')}>
+              <FormControl
+                name="perceivedEffort"
+                component={ChoiceGroup}
+                label={t('ride.effort')}
+                options={EFFORTS.map((value) => ({ value, label: t(`ride.efforts.${value}`) }))}
+              />
+            </Field>
+          )}
+          <Row gap="md" align="flex-start">
+            {ftpW ? (
+              <Stack fill>
+                <NumberInput
+                  isOptional
+                  name="normPowerW"
+                  label={t('ride.power')}
+                  measure="power"
+                  range={LIMITS.activityPowerW}
+                />
+              </Stack>
+            ) : null}
+            <Stack fill>
+              <NumberInput
+                isOptional
+                name="distanceM"
+                label={t('form.distance')}
+                measure="distance"
+                range={LIMITS.activityDistanceM}
+              />
+            </Stack>
+          </Row>
+          <FormControl
+            name="startTime"
+            component={DateField}
+            rules={{ validate: validateStart }}
+            mode="time"
+            label={t('ride.start')}
+          />
+        </Stack>
+      </Screen>
+      {discardSheet}
+    </FormProvider>
+  );
+}

@@ -1,0 +1,49 @@
+import { toInstant, toLocalDate, toLocalTime } from '../../format';
+
+const DEFAULT_DURATION_S = 3600;
+const DEFAULT_START_TIME = '12:00';
+
+/**
+ * @typedef {object} RideFormValues
+ * @property {string} date
+ * @property {string} startTime `HH:mm`.
+ * @property {number} durationS
+ * @property {'easy' | 'hard'} perceivedEffort
+ * @property {number | null} normPowerW
+ * @property {number | null} distanceM
+ */
+
+/**
+ * @param {{ date: string, session?: import('@peakward/training').Session, nowMs: number }} origin
+ * @returns {RideFormValues} A ride today is assumed to have just ended.
+ */
+export function buildRideValues({ date, session, nowMs }) {
+  const durationS = session?.durationS ?? DEFAULT_DURATION_S;
+  const midnightMs = Date.parse(toInstant(date, '00:00'));
+  const startTime =
+    date === toLocalDate(nowMs)
+      ? toLocalTime(Math.max(nowMs - durationS * 1000, midnightMs))
+      : DEFAULT_START_TIME;
+  return { date, startTime, durationS, perceivedEffort: 'easy', normPowerW: null, distanceM: null };
+}
+
+/**
+ * @param {RideFormValues} values
+ * @param {{ id: string, sessionId?: string }} ids
+ * @returns {import('@peakward/training').ActivityInput}
+ */
+export function toActivityInput(
+  { date, startTime, perceivedEffort, ...measurements },
+  { id, sessionId = null },
+) {
+  return {
+    ...measurements,
+    id,
+    sessionId,
+    source: 'manual',
+    sport: 'cycle',
+    start: toInstant(date, startTime),
+    // A planned session's effort is known from the plan.
+    perceivedEffort: sessionId ? null : perceivedEffort,
+  };
+}

@@ -1,0 +1,112 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useEffect, useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
+import { useDispatch, useStore } from 'react-redux';
+import { Button, IconButton } from '../../components/Button';
+import { Headline } from '../../components/Headline';
+import { Screen } from '../../components/Screen';
+import { Row, Stack } from '../../components/Stack';
+import { AvailabilityFields } from '../../forms/plan/AvailabilityFields';
+import { DayLimitFields } from '../../forms/plan/DayLimitFields';
+import { FitnessFields } from '../../forms/plan/FitnessFields';
+import { GoalFields } from '../../forms/plan/GoalFields';
+import { toSettings } from '../../forms/plan/planFormValues';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { signOut, startPlan, updateProfile } from '../../store';
+import { BiggestWeekCard } from './BiggestWeekCard';
+import { SeasonPreview } from './SeasonPreview';
+import { selectInitialValues } from './selectInitialValues';
+import { StepProgress } from './StepProgress';
+
+const STEPS = [
+  { key: 'goal', parts: [GoalFields] },
+  { key: 'fitness', parts: [FitnessFields] },
+  { key: 'availability', parts: [AvailabilityFields, BiggestWeekCard] },
+  { key: 'limits', parts: [DayLimitFields, BiggestWeekCard] },
+  { key: 'season', parts: [SeasonPreview] },
+];
+
+/**
+ * Builds a plan in five steps: a rider's first, or the one for their next goal.
+ *
+ * @param {{ navigation: object }} props
+ */
+export function OnboardingScreen({ navigation }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const store = useStore();
+  const [defaultValues] = useState(() => selectInitialValues(store.getState()));
+  const form = useForm({ defaultValues });
+  const [stepIndex, setStepIndex] = useState(0);
+  const isFirstPlan = !navigation.canGoBack();
+  const { discardSheet, allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const step = STEPS[stepIndex];
+  const isLastStep = stepIndex === STEPS.length - 1;
+
+  useEffect(() => {
+    if (stepIndex === 0) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setStepIndex(stepIndex - 1);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [stepIndex]);
+
+  function goBack() {
+    if (stepIndex > 0) setStepIndex(stepIndex - 1);
+    else if (isFirstPlan) dispatch(signOut());
+    else navigation.goBack();
+  }
+
+  function finish(values) {
+    const settings = toSettings(values);
+    dispatch(updateProfile({ ftpW: settings.ftpW, weightKg: settings.weightKg }));
+    dispatch(startPlan(settings));
+    allowLeaving();
+    if (!isFirstPlan) navigation.popTo('Tabs', { screen: 'Today' });
+  }
+
+  // Only the fields of the visible step are mounted, so only they are validated.
+  const submitStep = form.handleSubmit(
+    isLastStep ? () => finish(form.getValues()) : () => setStepIndex(stepIndex + 1),
+  );
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        key={step.key}
+        header={
+          <Row gap="md">
+            <IconButton
+              icon={ChevronLeft}
+              label={t(isFirstPlan && stepIndex === 0 ? 'profile.signOut' : 'common.back')}
+              onPress={goBack}
+            />
+            <StepProgress stepIndex={stepIndex} stepCount={STEPS.length} />
+          </Row>
+        }
+        footer={
+          <Button
+            label={t(isLastStep ? 'onboarding.finish' : 'common.continue')}
+            onPress={submitStep}
+          />
+        }
+      >
+        <Stack gap="lg">
+          <Headline
+            titleKey={`onboarding.${step.key}.title`}
+            body={t(`onboarding.${step.key}.body`)}
+          />
+          <Stack gap="md">
+            {step.parts.map((Part, index) => (
+              <Part key={index} />
+            ))}
+          </Stack>
+        </Stack>
+      </Screen>
+      {discardSheet}
+    </FormProvider>
+  );
+}

@@ -1,0 +1,99 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { isAdjustableSession } from '../../plan/sessionStatus';
+import { useServices } from '../../platform/services';
+
+const LONG_PRESS_DURATION_MS = 350;
+const EDGE_ZONE_HEIGHT = 64;
+const EDGE_SCROLL_STEP = 14;
+const EDGE_SCROLL_INTERVAL_MS = 32;
+const MIN_EDGE_SCROLL_TRAVEL = 12;
+
+function findItemAt(list, items, y) {
+  const contentY = y + list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
+  return items.find((_item, index) => {
+    const layout = list.getLayout(index);
+    return layout && contentY < layout.y + layout.height;
+  });
+}
+
+/**
+ * Long-press to lift a session, drag it over the days, and release to drop it. The gesture belongs
+ * to the list rather than to a row, because a row is recycled when the list scrolls under the finger.
+ *
+ * @param {object} options
+ * @param {import('react').RefObject} options.listRef The FlashList.
+ * @param {import('./selectPlanItems').DayItem[]} options.items
+ * @param {string} options.today
+ * @param {(session: object, date: string) => void} options.onDrop
+ * @returns {{ gesture: object, fingerY: object, drag: { session: object, targetDate: string } | null }}
+ */
+export function useSessionDrag({ listRef, items, today, onDrop }) {
+  const { haptics } = useServices();
+  const [drag, setDrag] = useState(null);
+  // Gesture callbacks can fire faster than React renders, so they read the drag from a ref.
+  const dragRef = useRef(null);
+  const fingerY = useSharedValue(0);
+
+  function storeDrag(nextDrag) {
+    dragRef.current = nextDrag;
+    setDrag(nextDrag);
+    if (nextDrag) haptics.playSelection();
+  }
+
+  function startDrag({ y }) {
+    const day = findItemAt(listRef.current, items, y);
+    const session = day?.entries?.find((entry) =>
+      isAdjustableSession(entry.session, today),
+    )?.session;
+    if (!session) return;
+    fingerY.set(y);
+    storeDrag({ session, targetDate: session.date, startY: y });
+  }
+
+  function trackFinger({ y }) {
+    if (!dragRef.current) return;
+    fingerY.set(y);
+    const item = findItemAt(listRef.current, items, y);
+    if (item?.type === 'day' && item.date !== dragRef.current.targetDate) {
+      storeDrag({ ...dragRef.current, targetDate: item.date });
+    }
+  }
+
+  function endDrag(_event, isReleased) {
+    const endedDrag = dragRef.current;
+    storeDrag(null);
+    if (endedDrag && isReleased) onDrop(endedDrag.session, endedDrag.targetDate);
+  }
+
+  const scrollAtEdge = useEffectEvent(() => {
+    const list = listRef.current;
+    const y = fingerY.get();
+    if (!dragRef.current || Math.abs(y - dragRef.current.startY) < MIN_EDGE_SCROLL_TRAVEL) return;
+    const direction =
+      Number(y > list.getWindowSize().height - EDGE_ZONE_HEIGHT) - Number(y < EDGE_ZONE_HEIGHT);
+    if (direction === 0) return;
+    list.scrollToOffset({
+      offset: list.getAbsoluteLastScrollOffset() + direction * EDGE_SCROLL_STEP,
+      animated: false,
+    });
+    trackFinger({ y });
+  });
+
+  const isDragging = drag !== null;
+  useEffect(() => {
+    if (!isDragging) return undefined;
+    const timer = setInterval(() => scrollAtEdge(), EDGE_SCROLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isDragging]);
+
+  const gesture = Gesture.Pan()
+    .runOnJS(true)
+    .activateAfterLongPress(LONG_PRESS_DURATION_MS)
+    .onStart(startDrag)
+    .onUpdate(trackFinger)
+    .onEnd(endDrag);
+
+  return { gesture, fingerY, drag };
+}

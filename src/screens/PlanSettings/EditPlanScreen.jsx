@@ -1,0 +1,61 @@
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { BackHeader } from '../../components/Header';
+import { Headline } from '../../components/Headline';
+import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
+import { AvailabilityFields } from '../../forms/plan/AvailabilityFields';
+import { DayLimitFields } from '../../forms/plan/DayLimitFields';
+import { GoalFields } from '../../forms/plan/GoalFields';
+import { toFormValues, toSettings } from '../../forms/plan/planFormValues';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useReplan } from '../../hooks/useReplan';
+import { selectPlan, selectUser } from '../../store';
+
+/**
+ * Edits the goal or the normal week, and rebuilds the plan from today.
+ *
+ * @param {{ navigation: object, route: { params: { section: 'goal' | 'week' } } }} props
+ */
+export function EditPlanScreen({ navigation, route }) {
+  const { section } = route.params;
+  const { t } = useTranslation();
+  const replan = useReplan({ closesScreen: true });
+  const { settings } = useSelector(selectPlan);
+  const user = useSelector(selectUser);
+  const form = useForm({ defaultValues: toFormValues(settings, user) });
+  const { isDirty } = form.formState;
+  const { discardSheet, allowLeaving } = useDiscardGuard(isDirty);
+
+  const save = form.handleSubmit((values) => {
+    allowLeaving();
+    replan({ type: 'changeSettings', settings: toSettings(values) });
+  });
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        header={<BackHeader title={t('settings.title')} onBack={navigation.goBack} />}
+        footer={<Button label={t('settings.rebuild')} isDisabled={!isDirty} onPress={save} />}
+      >
+        <Stack gap="lg">
+          <Headline titleKey={`settings.sections.${section}`} body={t('settings.rebuildHint')} />
+          {section === 'goal' ? (
+            <GoalFields />
+          ) : (
+            <>
+              <AvailabilityFields />
+              <Field label={t('settings.dayLimits')}>
+                <DayLimitFields />
+              </Field>
+            </>
+          )}
+        </Stack>
+      </Screen>
+      {discardSheet}
+    </FormProvider>
+  );
+}

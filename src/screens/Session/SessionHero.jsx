@@ -1,0 +1,62 @@
+import { isKeySession } from '@peakward/training';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { getKindLabel, getSessionHeadline, getSessionTitle } from '../../coach';
+import { HeroCard } from '../../components/Card';
+import { PowerGraph } from '../../components/charts/PowerGraph';
+import { Eyebrow } from '../../components/Eyebrow';
+import { Icon } from '../../components/Icon';
+import { SessionStats } from '../../components/SessionStats';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { selectRider } from '../../store';
+import { getKindColor } from '../../theme';
+
+/**
+ * A session in full: headline, power graph and numbers, with its actions as children.
+ *
+ * @param {object} props
+ * @param {import('@peakward/training').Session} props.session
+ * @param {string} [props.note] Follows the kind in the first line, in place of "Key session".
+ * @param {() => void} [props.onOpen] Makes the headline a link.
+ * @param {import('react').ReactNode} [props.children]
+ */
+export function SessionHero({ session, note, onOpen, children }) {
+  const { t } = useTranslation();
+  const rider = useSelector(selectRider);
+  const name = session.role ? getSessionTitle(session) : getKindLabel(session.kind);
+  const qualifier = note ?? (isKeySession(session) ? t('session.key') : null);
+  const heading = (
+    <Row gap="sm">
+      <Stack gap="xs" fill>
+        <Eyebrow
+          label={[name, qualifier].filter(Boolean).join(' · ')}
+          tint={getKindColor(session.kind)}
+        />
+        <Text variant="headline">{getSessionHeadline(session, rider)}</Text>
+      </Stack>
+      {onOpen ? <Icon glyph={ChevronRight} color="secondary" /> : null}
+    </Row>
+  );
+
+  return (
+    <HeroCard>
+      {onOpen ? (
+        <Touchable accessibilityHint={t('session.openHint')} onPress={onOpen}>
+          {heading}
+        </Touchable>
+      ) : (
+        heading
+      )}
+      {session.intervals.length > 0 ? (
+        <Stack gap="sm">
+          <PowerGraph session={session} ftpW={rider.ftpW} />
+          <SessionStats session={session} />
+        </Stack>
+      ) : null}
+      {children}
+    </HeroCard>
+  );
+}

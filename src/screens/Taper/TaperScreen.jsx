@@ -1,0 +1,103 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Button } from '../../components/Button';
+import { HeroCard } from '../../components/Card';
+import { DateGutter } from '../../components/DateGutter';
+import { BackHeader } from '../../components/Header';
+import { Headline } from '../../components/Headline';
+import { RestDayRow } from '../../components/RestDayRow';
+import { Screen } from '../../components/Screen';
+import { SessionCard } from '../../components/SessionCard';
+import { Row, Stack } from '../../components/Stack';
+import { Stat, StatRow } from '../../components/Stat';
+import { Text } from '../../components/Text';
+import { WarningBanner } from '../../components/WarningBanner';
+import { formatDayRange, formatNumber, formatSigned } from '../../format';
+import { selectPlan, selectRider, selectTaper } from '../../store';
+import { FormChart } from './FormChart';
+import { describeTaperSession, getFormColor } from './taperText';
+
+/**
+ * The last days before the goal: where form ends up, and each day that gets it there.
+ *
+ * @param {{ navigation: object }} props
+ */
+export function TaperScreen({ navigation }) {
+  const { t } = useTranslation();
+  const rider = useSelector(selectRider);
+  const { settings, warnings } = useSelector(selectPlan);
+  const taper = useSelector(selectTaper);
+  const { goalEvent } = settings;
+
+  function renderDay({ date, sessions }) {
+    return (
+      <DateGutter key={date} date={date} isToday={date === rider.today}>
+        <Stack gap="sm">
+          {sessions.length === 0 ? <RestDayRow label={t('plan.restDay')} /> : null}
+          {sessions.map((session) => (
+            <SessionCard
+              key={session.id}
+              session={session}
+              subtitle={describeTaperSession(session, { taper, goalEvent, rider })}
+              onPress={() => navigation.navigate('Session', { sessionId: session.id })}
+            />
+          ))}
+        </Stack>
+      </DateGutter>
+    );
+  }
+
+  return (
+    <Screen header={<BackHeader title={goalEvent.name} onBack={navigation.goBack} />}>
+      <Headline
+        titleKey="taper.title"
+        body={t(taper.finalLongRide ? 'taper.body' : 'taper.bodyWithoutLongRide')}
+      />
+      <HeroCard>
+        <StatRow>
+          <Stat
+            term="form"
+            label={t('taper.raceDayForm')}
+            value={formatSigned(taper.raceDayForm)}
+            color={getFormColor(taper)}
+          />
+          <Stat
+            term="fitness"
+            label={t('taper.fitnessKept')}
+            value={t('common.pct', { value: formatNumber(taper.fitnessKeptPct) })}
+          />
+          <Stat
+            label={t('taper.hoursCut')}
+            value={t('common.pct', { value: formatSigned(-taper.hoursCutPct) })}
+          />
+        </StatRow>
+        <FormChart taper={taper} today={rider.today} />
+      </HeroCard>
+      {warnings.map((warning) => (
+        <WarningBanner key={warning.code} warning={warning} rider={rider} />
+      ))}
+      {warnings.length > 0 ? (
+        <Row gap="sm" wrap>
+          <Button
+            fill
+            isCompact
+            variant="raised"
+            label={t('taper.editWeek')}
+            onPress={() => navigation.navigate('EditPlan', { section: 'week' })}
+          />
+          <Button
+            fill
+            isCompact
+            variant="raised"
+            label={t('taper.editGoal')}
+            onPress={() => navigation.navigate('EditPlan', { section: 'goal' })}
+          />
+        </Row>
+      ) : null}
+      <Text role="heading" variant="heading">
+        {formatDayRange(taper.days[0].date, goalEvent.date)}
+      </Text>
+      <Stack gap="sm">{taper.days.map(renderDay)}</Stack>
+    </Screen>
+  );
+}

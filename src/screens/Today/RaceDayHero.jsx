@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { getSessionHeadline } from '../../coach';
+import { HeroCard } from '../../components/Card';
+import { Eyebrow } from '../../components/Eyebrow';
+import { Stack } from '../../components/Stack';
+import { Stat, StatRow } from '../../components/Stat';
+import { Text } from '../../components/Text';
+import { formatHours, formatNumber, formatSigned } from '../../format';
+import { selectPlan, selectRider, selectTaper } from '../../store';
+import { getKindColor } from '../../theme';
+import { SessionActions } from '../Session/SessionActions';
+import { describeGoal, getFormColor } from '../Taper/taperText';
+
+/**
+ * The goal event: how the rider arrives and how to pace it.
+ *
+ * @param {{ session: import('@peakward/training').Session }} props
+ */
+export function RaceDayHero({ session }) {
+  const { t } = useTranslation();
+  const rider = useSelector(selectRider);
+  const { goalEvent } = useSelector(selectPlan).settings;
+  const taper = useSelector(selectTaper);
+
+  return (
+    <HeroCard>
+      <Stack gap="xs">
+        <Eyebrow
+          label={t(session.date === rider.today ? 'today.raceDay' : 'today.raceDayNext')}
+          tint={getKindColor(session.kind)}
+        />
+        <Text variant="title">{goalEvent.name}</Text>
+        <Text color="secondary">{describeGoal(goalEvent, rider)}</Text>
+      </Stack>
+      <StatRow>
+        <Stat
+          term="fitness"
+          label={t('glossary.fitness.title')}
+          value={formatNumber(taper.raceDayFitness)}
+        />
+        <Stat
+          term="form"
+          label={t('glossary.form.title')}
+          value={formatSigned(taper.raceDayForm)}
+          color={getFormColor(taper)}
+        />
+        <Stat label={t('today.estimatedFinish')} value={formatHours(session.durationS)} />
+      </StatRow>
+      <Stack gap="xs">
+        <Text variant="strong">{getSessionHeadline(session, rider)}</Text>
+        <Text color="secondary">{t('today.raceAdvice')}</Text>
+      </Stack>
+      <SessionActions session={session} />
+    </HeroCard>
+  );
+}

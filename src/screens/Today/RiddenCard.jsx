@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { getSessionTitle } from '../../coach';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { selectPlan } from '../../store';
+import { ActivityStats } from '../Activity/ActivityStats';
+
+/**
+ * A ride done today, named after the session that it completed.
+ *
+ * @param {{ activity: import('@peakward/training').Activity }} props
+ */
+export function RiddenCard({ activity }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const plan = useSelector(selectPlan);
+  const session = plan.sessions.find(({ id }) => plan.activityIdBySessionId[id] === activity.id);
+
+  return (
+    <Card>
+      <Touchable onPress={() => navigation.navigate('Activity', { activityId: activity.id })}>
+        <Row gap="md">
+          <Stack gap="xs" fill>
+            <Text variant="eyebrow" color="good">
+              {t(session ? 'today.done' : 'today.ridden')}
+            </Text>
+            <Text variant="heading">
+              {session ? getSessionTitle(session) : t(`ride.types.${activity.rideType}`)}
+            </Text>
+          </Stack>
+          <Icon glyph={CircleCheck} color="good" size={32} />
+        </Row>
+      </Touchable>
+      <ActivityStats activity={activity} />
+    </Card>
+  );
+}

@@ -1,0 +1,104 @@
+import Gauge from 'lucide-react-native/icons/gauge';
+import Plus from 'lucide-react-native/icons/plus';
+import User from 'lucide-react-native/icons/user';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { Banner } from '../../components/Banner';
+import { Button, IconButton } from '../../components/Button';
+import { TabHeader } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { formatDay, formatLongDay } from '../../format';
+import { refreshRiderState, selectIsGoalAhead, selectRider } from '../../store';
+import { RatingCard } from '../Session/RatingCard';
+import { SessionActions } from '../Session/SessionActions';
+import { SessionHero } from '../Session/SessionHero';
+import { SessionNotes } from '../Session/SessionNotes';
+import { GoalCard } from './GoalCard';
+import { IllnessCard } from './IllnessCard';
+import { NextGoalCard } from './NextGoalCard';
+import { RaceDayHero } from './RaceDayHero';
+import { RestDayCard } from './RestDayCard';
+import { RiddenCard } from './RiddenCard';
+import { selectTodayView } from './selectTodayView';
+import { SyncStatus } from './SyncStatus';
+import { TimeOffCard } from './TimeOffCard';
+
+/**
+ * Today's session or, on a day without one, why not and the next session in full.
+ *
+ * @param {{ navigation: object }} props
+ */
+export function TodayScreen({ navigation }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { today, ftpW } = useSelector(selectRider);
+  const isGoalAhead = useSelector(selectIsGoalAhead);
+  const view = useSelector(selectTodayView);
+  const isDayOff = view.sessions.length === 0;
+  const shownSessions = isDayOff ? [view.nextSession].filter(Boolean) : view.sessions;
+
+  function renderSession(session) {
+    if (session.role === 'goalEvent') return <RaceDayHero key={session.id} session={session} />;
+    return (
+      <SessionHero
+        key={session.id}
+        session={session}
+        note={isDayOff ? t('today.next', { day: formatDay(session.date) }) : undefined}
+        onOpen={() => navigation.navigate('Session', { sessionId: session.id })}
+      >
+        <SessionActions session={session} />
+      </SessionHero>
+    );
+  }
+
+  return (
+    <Screen
+      isAboveTabBar
+      onRefresh={() => dispatch(refreshRiderState())}
+      header={
+        <>
+          <TabHeader eyebrow={formatLongDay(today)} title={t('today.title')}>
+            <IconButton
+              icon={Plus}
+              label={t('ride.add')}
+              onPress={() => navigation.navigate('AddRide')}
+            />
+            <IconButton
+              icon={User}
+              label={t('profile.title')}
+              onPress={() => navigation.navigate('Profile')}
+            />
+          </TabHeader>
+          <SyncStatus />
+        </>
+      }
+    >
+      {isGoalAhead ? null : <NextGoalCard />}
+      {view.illness ? <IllnessCard illness={view.illness} isIll={view.isIll} /> : null}
+      {view.timeOff && !view.illness ? <TimeOffCard timeOff={view.timeOff} /> : null}
+      {view.rides.map((activity) => (
+        <RiddenCard key={activity.id} activity={activity} />
+      ))}
+      {isDayOff && !view.illness && !view.timeOff && view.rides.length === 0 ? (
+        <RestDayCard />
+      ) : null}
+      {isDayOff && view.unratedSession ? <RatingCard session={view.unratedSession} /> : null}
+      {view.hasRiddenFtpTest && !ftpW ? (
+        <Banner icon={Gauge} title={t('today.ftpTitle')} body={t('today.ftpBody')}>
+          <Button
+            isCompact
+            variant="raised"
+            label={t('today.ftpAction')}
+            onPress={() => navigation.navigate('Profile')}
+          />
+        </Banner>
+      ) : null}
+      {shownSessions.map(renderSession)}
+      {isGoalAhead ? <GoalCard /> : null}
+      {!isDayOff && view.unratedSession ? <RatingCard session={view.unratedSession} /> : null}
+      {shownSessions.map((session) => (
+        <SessionNotes key={session.id} session={session} />
+      ))}
+    </Screen>
+  );
+}
