@@ -9,4 +9,7 @@ config.resolver.blockList = [
   new RegExp(`^${path.join(__dirname, 'server').replace(/\W/g, '\\$&')}[\\\\/]`),
 ];
 
+// The browser preview loads Skia's WebAssembly build as an asset.
+config.resolver.assetExts.push('wasm');
+
 module.exports = config;

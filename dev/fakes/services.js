@@ -1,0 +1,48 @@
+import {
+  apiUrl,
+  getNowMs,
+  isOffline,
+  KEY_VALUE_STORAGE_PREFIX,
+  SECURE_STORAGE_PREFIX,
+  subscribeToPreviewState,
+} from '../previewState';
+import { DatePicker } from './DatePicker';
+
+const IMPERIAL_REGIONS = ['US', 'LR', 'MM'];
+
+const ignoreCall = () => {};
+
+function createBrowserStorage(prefix) {
+  return {
+    getItem: async (key) => localStorage.getItem(prefix + key),
+    setItem: async (key, value) => localStorage.setItem(prefix + key, value),
+    removeItem: async (key) => localStorage.removeItem(prefix + key),
+  };
+}
+
+/** @type {import('../../src/platform/services').Services} */
+export const services = {
+  http: {
+    baseUrl: apiUrl,
+    fetch: (request) =>
+      isOffline() ? Promise.reject(new TypeError('The preview is offline.')) : fetch(request),
+  },
+  clock: { now: getNowMs, subscribe: subscribeToPreviewState },
+  network: {
+    subscribe(onChange) {
+      const reportConnection = () => onChange(!isOffline());
+      reportConnection();
+      return subscribeToPreviewState(reportConnection);
+    },
+  },
+  locale: {
+    getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+    getUnits: () =>
+      IMPERIAL_REGIONS.includes(new Intl.Locale(navigator.language).region) ? 'imperial' : 'metric',
+  },
+  haptics: { playSelection: ignoreCall, playSuccess: ignoreCall, playWarning: ignoreCall },
+  launchScreen: { hide: () => document.getElementById('launch')?.remove() },
+  keyValueStorage: createBrowserStorage(KEY_VALUE_STORAGE_PREFIX),
+  secureStorage: createBrowserStorage(SECURE_STORAGE_PREFIX),
+  DatePicker,
+};

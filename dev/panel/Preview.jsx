@@ -1,0 +1,120 @@
+import { useEffect, useState } from 'react';
+import {
+  callDevApi,
+  getNowMs,
+  isOffline,
+  loadClockOffset,
+  setClockOffset,
+  setOffline,
+} from '../previewState';
+import { Inbox } from './Inbox';
+import { getSignedInUserId, resetPhoneStorage } from './phoneStorage';
+
+const ADVANCE_OPTIONS = [
+  { dayCount: 1, label: '+1 day' },
+  { dayCount: 7, label: '+1 week' },
+  { dayCount: 28, label: '+4 weeks' },
+];
+
+/** The app in a phone-sized frame, beside the controls for its stand-ins. */
+export function Preview() {
+  const [launchCount, setLaunchCount] = useState(0);
+  const [riders, setRiders] = useState([]);
+  const [ridesAsPlanned, setRidesAsPlanned] = useState(true);
+  const [status, setStatus] = useState({ isBusy: false, error: null });
+
+  async function runTask(task) {
+    setStatus({ isBusy: true, error: null });
+    const error = await task().then(
+      () => null,
+      (taskError) => taskError,
+    );
+    setStatus({ isBusy: false, error });
+  }
+
+  useEffect(() => {
+    runTask(async () => {
+      await loadClockOffset();
+      setRiders((await callDevApi('/riders')).riders);
+    });
+  }, []);
+
+  const relaunchApp = () => setLaunchCount((count) => count + 1);
+
+  function reinstallApp(credentials) {
+    resetPhoneStorage(credentials);
+    relaunchApp();
+  }
+
+  async function signInAs(key) {
+    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+    const { token, user } = await callDevApi(`/riders/${key}`, { timeZone });
+    reinstallApp({ token, userId: user.id });
+  }
+
+  async function advanceClock(dayCount) {
+    const rideAsPlannedUserId = ridesAsPlanned ? getSignedInUserId() : undefined;
+    setClockOffset(
+      (await callDevApi('/clock/advance', { dayCount, rideAsPlannedUserId })).offsetMs,
+    );
+  }
+
+  return (
+    <>
+      <div className="phone">
+        <iframe key={launchCount} title="Peakward" src={`/app.html${location.search}`} />
+      </div>
+      <aside className="panel">
+        <h1>Peakward dev panel</h1>
+        {status.error ? <p className="error">{status.error.message}</p> : null}
+        <Inbox />
+        <section>
+          <h2>Demo riders</h2>
+          {riders.map(({ key, label }) => (
+            <button key={key} disabled={status.isBusy} onClick={() => runTask(() => signInAs(key))}>
+              {label}
+            </button>
+          ))}
+        </section>
+        <section>
+          <h2>Date of app and server</h2>
+          <strong>{new Date(getNowMs()).toLocaleDateString('en-GB', { dateStyle: 'full' })}</strong>
+          <div className="row">
+            {ADVANCE_OPTIONS.map(({ dayCount, label }) => (
+              <button
+                key={dayCount}
+                disabled={status.isBusy}
+                onClick={() => runTask(() => advanceClock(dayCount))}
+              >
+                {label}
+              </button>
+            ))}
+          </div>
+          <label>
+            <input
+              type="checkbox"
+              checked={ridesAsPlanned}
+              onChange={(event) => setRidesAsPlanned(event.target.checked)}
+            />{' '}
+            Ride as planned
+          </label>
+        </section>
+        <section>
+          <h2>Phone</h2>
+          <label>
+            <input
+              type="checkbox"
+              defaultChecked={isOffline()}
+              onChange={(event) => setOffline(event.target.checked)}
+            />{' '}
+            Offline
+          </label>
+          <div className="row">
+            <button onClick={relaunchApp}>Restart app</button>
+            <button onClick={() => reinstallApp()}>Fresh install</button>
+          </div>
+        </section>
+      </aside>
+    </>
+  );
+}
