@@ -1,0 +1,31 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  ['chromium', 'chromium-browser', 'google-chrome']
+    .map((name) => which.sync(name, { nothrow: true }))
+    .find(Boolean);
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  globalSetup: './test/e2e/buildPreview.js',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    reducedMotion: 'reduce',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath, args: ['--enable-unsafe-swiftshader'] },
+  },
+  projects: [
+    { name: 'e2e', testMatch: '*.test.js' },
+    { name: 'screenshots', testMatch: '*.screens.js', timeout: 300_000 },
+  ],
+});

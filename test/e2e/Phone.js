@@ -1,0 +1,131 @@
+import { expect } from '@playwright/test';
+
+const CREDENTIALS_STORAGE_KEY = 'secure:peakward.credentials';
+const CACHE_STORAGE_KEY = 'cache:persist:peakward';
+
+/** Drives the previewed app as a rider would, and its stand-ins as the dev panel would. */
+export class Phone {
+  constructor(page, { apiUrl, previewUrl }) {
+    this.page = page;
+    this.apiUrl = apiUrl;
+    this.previewUrl = previewUrl;
+  }
+
+  async launch() {
+    await this.page.goto(`${this.previewUrl}/app.html?api=${this.apiUrl}`);
+    await expect(this.page.locator('#launch')).toHaveCount(0);
+  }
+
+  async launchWithCredentials(credentials) {
+    await this.page.goto(`${this.previewUrl}/panel.css`);
+    await this.setSharedValue(CREDENTIALS_STORAGE_KEY, JSON.stringify(credentials));
+    await this.launch();
+  }
+
+  async launchAs(demoRiderKey) {
+    const { token, user } = await this.callApi(`/dev/riders/${demoRiderKey}`, {
+      body: { timeZone: 'Europe/London' },
+    });
+    await this.launchWithCredentials({ token, userId: user.id });
+    await expect.poll(async () => (await this.readCache())?.rider.user?.id).toBe(user.id);
+  }
+
+  getButton(name) {
+    return this.page.getByRole('button', { name }).last();
+  }
+
+  getText(text) {
+    return this.page.getByText(text).filter({ visible: true }).last();
+  }
+
+  getSheet() {
+    return this.page.getByRole('dialog').last();
+  }
+
+  async tap(name) {
+    await this.getButton(name).click();
+  }
+
+  async goBack() {
+    await this.tap(/^Back$/);
+  }
+
+  async choose(name) {
+    await this.page.getByRole('radio', { name }).click();
+  }
+
+  async fill(name, text) {
+    await this.page.getByRole('textbox', { name }).fill(text);
+  }
+
+  async openTab(name) {
+    await this.page.getByRole('tab', { name }).click();
+  }
+
+  async setOffline(isOffline) {
+    await this.setSharedValue('preview:offline', String(isOffline));
+  }
+
+  async advanceDate(dayCount, { ridesAsPlanned = false } = {}) {
+    const rideAsPlannedUserId = ridesAsPlanned ? (await this.readCredentials()).userId : null;
+    const { offsetMs } = await this.callApi('/dev/clock/advance', {
+      body: { dayCount, rideAsPlannedUserId },
+    });
+    await this.setSharedValue('preview:clockOffsetMs', String(offsetMs));
+  }
+
+  async readLatestCode() {
+    return (await this.callApi('/dev/inbox')).messages[0].code;
+  }
+
+  async readCredentials() {
+    return JSON.parse(await this.readSharedValue(CREDENTIALS_STORAGE_KEY));
+  }
+
+  async readCache() {
+    const stored = JSON.parse(await this.readSharedValue(CACHE_STORAGE_KEY));
+    return stored && { rider: JSON.parse(stored.rider), outbox: JSON.parse(stored.outbox) };
+  }
+
+  async fetchFromServer(path = '/v1/rider') {
+    return this.callApi(path, { token: (await this.readCredentials()).token });
+  }
+
+  /** Waits until the outbox is empty and the phone holds the server's plan, and returns that state. */
+  async waitUntilSynced() {
+    let serverState;
+    await expect(async () => {
+      serverState = await this.fetchFromServer();
+      const { outbox, rider } = await this.readCache();
+      expect(outbox).toEqual([]);
+      expect(rider.plan).toEqual(serverState.plan);
+    }).toPass({ timeout: 30_000 });
+    return serverState;
+  }
+
+  async callApi(path, { body, token, method = body ? 'POST' : 'GET' } = {}) {
+    const headers = token ? { Authorization: `Bearer ${token}` } : {};
+    const response = await this.page.request.fetch(this.apiUrl + path, {
+      method,
+      headers,
+      data: body,
+      failOnStatusCode: true,
+    });
+    return response.status() === 204 ? null : response.json();
+  }
+
+  readSharedValue(key) {
+    return this.page.evaluate((storageKey) => localStorage.getItem(storageKey), key);
+  }
+
+  // A page gets no `storage` event for its own writes, so this raises the one that the panel would.
+  async setSharedValue(key, value) {
+    await this.page.evaluate(
+      (entry) => {
+        localStorage.setItem(entry.key, entry.value);
+        window.dispatchEvent(new StorageEvent('storage', { key: entry.key }));
+      },
+      { key, value },
+    );
+  }
+}

@@ -1,0 +1,84 @@
+import { expect } from '@playwright/test';
+
+const LONG_PRESS_MS = 600;
+
+/** @typedef {import('./Phone.js').Phone} Phone */
+
+/**
+ * @param {Phone} phone
+ * @param {string} email
+ */
+export async function requestCode(phone, email) {
+  await phone.fill('E-mail address', email);
+  await phone.tap('Send me a code');
+  await expect(phone.getText('We sent a 6-digit code')).toBeVisible();
+}
+
+/**
+ * @param {Phone} phone
+ * @param {string} email
+ */
+export async function signInByEmail(phone, email) {
+  await requestCode(phone, email);
+  await phone.fill('Sign-in code', await phone.readLatestCode());
+}
+
+/**
+ * @param {Phone} phone
+ * @param {{ name?: string, distance?: string }} [goal]
+ */
+export async function fillGoal(phone, { name = 'Hill Country Fondo', distance = '120' } = {}) {
+  await phone.fill('Name', name);
+  await phone.fill('Distance', distance);
+}
+
+/** @param {Phone} phone */
+export async function fillFitness(phone) {
+  await phone.fill('FTP', '250');
+  await phone.fill('Weight', '75');
+}
+
+/**
+ * Accepts the default week and starts the plan.
+ *
+ * @param {Phone} phone On the fitness step, with its fields filled.
+ */
+export async function finishOnboarding(phone) {
+  for (const nextHeading of [/When can/, /Any days/, /Here is your/]) {
+    await phone.tap('Continue');
+    await expect(phone.page.getByRole('heading', { name: nextHeading })).toBeVisible();
+  }
+  await phone.tap('Start my plan');
+}
+
+/** @param {Phone} phone On Today, with a session today. */
+export async function reportTwoDayIllness(phone) {
+  await phone.tap('Skip / Ill');
+  await phone.tap('I’m ill');
+  await phone.tap('Ill for 2 days');
+  await expect(phone.getText('Rest first.')).toBeVisible();
+}
+
+/** @param {Phone} phone On Today, with a session today. */
+export async function skipTodaysSession(phone) {
+  await phone.tap('Skip / Ill');
+  await phone.tap('Skip this session');
+}
+
+/**
+ * Long-presses one day of the Plan list and drags it over another, without releasing.
+ *
+ * @param {Phone} phone
+ * @param {string} fromDay As screen readers hear it: "Tuesday 9 March".
+ * @param {string} toDay
+ */
+export async function dragDay({ page }, fromDay, toDay) {
+  const locateDay = async (day) => {
+    const box = await page.getByLabel(day, { exact: true }).boundingBox();
+    return [box.x + 140, box.y + box.height / 2];
+  };
+  await page.mouse.move(...(await locateDay(fromDay)));
+  await page.mouse.down();
+  await page.waitForTimeout(LONG_PRESS_MS);
+  await page.mouse.move(...(await locateDay(toDay)), { steps: 8 });
+}

@@ -1,0 +1,75 @@
+import { skipTodaysSession } from '../flows.js';
+import { defineTour } from './capture.js';
+
+defineTour('illness', async (phone, capture) => {
+  await phone.launchAs('subscriber');
+  await phone.tap('Skip / Ill');
+  await capture('skip');
+  await phone.tap('I’m ill');
+  await capture('illness');
+  await phone.tap('Ill for 2 days');
+  await capture('changes-illness');
+  await phone.tap('Done');
+  await capture('today-ill');
+  await phone.tap('Still ill');
+  await capture('illness-extend');
+});
+
+defineTour('adjusting a session', async (phone, capture) => {
+  await phone.launchAs('subscriber');
+  await phone.tap('Adjust');
+  await capture('adjust');
+  await phone.tap('I have less time');
+  await capture('shorten');
+  await phone.tap('Shorten to');
+  await capture('changes-shorten');
+  await phone.tap('Undo');
+  await capture('toast');
+  await phone.tap('Adjust');
+  await phone.tap('Move to another day');
+  await capture('move');
+});
+
+defineTour('rides', async (phone, capture) => {
+  await phone.launchAs('subscriber');
+  await phone.tap('Mark as done');
+  await capture('ride-mark-done');
+  await phone.tap('Save ride');
+  await phone.getText('Ride saved.').waitFor({ state: 'hidden' });
+  await capture('today-done');
+  await phone.tap('Done today');
+  await capture('ride');
+  await phone.tap('Delete');
+  await capture('ride-delete');
+  await phone.tap('Cancel');
+  await phone.tap('Add a ride');
+  await capture('ride-add');
+  await phone.goBack();
+  await phone.advanceDate(6);
+  await phone.getText('While you were away').waitFor();
+  await capture('changes-away');
+  await phone.tap(/^Done$/);
+  await capture('today-rest');
+  await phone.tap('I have time today');
+  await capture('add-session');
+});
+
+defineTour('free and expired riders', async (phone, capture) => {
+  await phone.launchAs('free');
+  await phone.tap('Skip / Ill');
+  await phone.tap('I’m ill');
+  await phone.tap('Ill for 2 days');
+  await capture('changes-illness-free');
+  await phone.tap('Undo');
+  await skipTodaysSession(phone);
+  await phone.getText('Undone.').waitFor({ state: 'hidden' });
+  await capture('paywall');
+  await phone.tap('free trial');
+  await capture('changes-skip');
+  await phone.tap('Done');
+  await phone.waitUntilSynced();
+  await phone.advanceDate(15, { ridesAsPlanned: true });
+  await phone.waitUntilSynced();
+  await skipTodaysSession(phone);
+  await capture('paywall-expired');
+});

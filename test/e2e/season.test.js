@@ -1,0 +1,31 @@
+import { countDaysBetween } from '@peakward/training';
+import { expect, test } from './fixtures.js';
+import { fillGoal, finishOnboarding } from './flows.js';
+
+async function rideUntilDaysAfterGoal(phone, dayCount) {
+  await phone.launchAs('subscriber');
+  const { plan } = await phone.fetchFromServer();
+  await phone.advanceDate(countDaysBetween('2027-03-09', plan.settings.goalEvent.date) + dayCount, {
+    ridesAsPlanned: true,
+  });
+}
+
+test('a season ridden as planned reaches race day without a change', async ({ phone }) => {
+  await rideUntilDaysAfterGoal(phone, 0);
+
+  await expect(phone.getText(/^Race day$/)).toBeVisible();
+  expect((await phone.waitUntilSynced()).plan.version).toBe(1);
+});
+
+test('the next goal starts from the fitness that the last season built', async ({ phone }) => {
+  await rideUntilDaysAfterGoal(phone, 3);
+  const previous = await phone.waitUntilSynced();
+  await phone.tap('Set my next goal');
+  await fillGoal(phone, { name: 'Autumn Century', distance: '160' });
+  await phone.tap('Continue');
+  await finishOnboarding(phone);
+
+  await expect(phone.getButton('Autumn Century')).toBeVisible();
+  const { plan } = await phone.waitUntilSynced();
+  expect(plan.settings.startFitness).toBeGreaterThan(previous.plan.settings.startFitness);
+});
