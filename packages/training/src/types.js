@@ -112,6 +112,7 @@
  * @property {string[]} handledActivityIds Unplanned rides that were checked for fatigue.
  * @property {string[]} handledBreakCauses Long breaks after which the plan was rebuilt.
  * @property {string[]} unhandledMissIds Missed sessions that wait for a subscription.
+ * @property {Session[]} unhandledDrops Hard sessions lost to illness that wait for one.
  * @property {{ kind: SessionKind, ratedDates: LocalDate[] } | null} ftpCheck Why one is suggested.
  */
 

@@ -1,12 +1,10 @@
 import { DEFAULT_TSS_PER_HOUR } from '../load/fitness.js';
-import { calculateTss, deriveIntensityFactor } from '../load/intensity.js';
+import { calculateTss } from '../load/intensity.js';
 import { isHardSession } from '../sessions.js';
 import { HOUR_S, MINUTE_S, roundNumber } from '../units.js';
+import { isCompletedBy } from './completion.js';
 
 /** @import { Activity, ActivityInput, LocalDate, Session } from '../types.js' */
-
-/** A ride of this share of the planned load completes its session. */
-export const MIN_COMPLETION_SHARE = 0.5;
 
 const LONG_RIDE_MIN_S = 150 * MINUTE_S;
 
@@ -16,9 +14,6 @@ const HARD_EFFORTS = [
   { minDurationS: 20 * MINUTE_S, minIntensityFactor: 0.95 },
   { minDurationS: 10 * MINUTE_S, minIntensityFactor: 1.05 },
 ];
-
-/** A ride this close to a hard session's planned intensity contained its efforts. */
-export const MIN_HARD_INTENSITY_SHARE = 0.9;
 
 /**
  * Adds the load and the ride type. The load comes from power, else from the session's planned load
@@ -64,13 +59,7 @@ function hasHardEffort(durationS, intensityFactor) {
 
 // A summary has no time in zones, so the session stands in for the efforts that it prescribed.
 function isHardSessionRidden(session, durationS, tss) {
-  return (
-    session !== null &&
-    isHardSession(session) &&
-    tss >= session.plannedTss * MIN_COMPLETION_SHARE &&
-    deriveIntensityFactor(durationS, tss) >=
-      deriveIntensityFactor(session.durationS, session.plannedTss) * MIN_HARD_INTENSITY_SHARE
-  );
+  return session !== null && isHardSession(session) && isCompletedBy(session, { durationS, tss });
 }
 
 function classifyRide(durationS, isHard) {

@@ -57,6 +57,7 @@ export function putSession(draft, session, edit) {
  * @param {Edit} edit
  */
 export function removeSession(draft, sessionId, edit) {
+  draft.reasonById.delete(sessionId);
   recordEdit(draft, sessionId, edit);
   unindexSession(draft, sessionId);
 }

@@ -4,12 +4,14 @@ import { sumField } from '../values.js';
 import { MIN_RIDE_S } from '../workouts/buildSession.js';
 import { getDayOfWeek } from './calendar.js';
 import { distributeTime } from './distributeTime.js';
+import { findLongRideLimitS } from './longRideLimit.js';
 import { getWeekdayCapacityS } from './weekTemplate.js';
 
+/** @import { Draft } from '../draft/draft.js' */
 /** @import { PlanSettings } from '../types.js' */
 /** @import { WeekTemplate } from './weekTemplate.js' */
 
-/** @typedef {{ day: number, type: 'long' | 'hard' | 'easy', durationS: number }} Slot */
+/** @typedef {{ day: number, type: 'long' | 'hard' | 'easy', durationS: number, maxS: number }} Slot */
 
 /** The long ride's share of the week, by the number of riding days. */
 const LONG_SHARE_BY_DAY_COUNT = [null, 1, 0.62, 0.48, 0.42, 0.38, 0.34];
@@ -19,6 +21,9 @@ const EASY_RIDE = { weight: 0.9, usualS: 40 * MINUTE_S, minCapS: 1.5 * HOUR_S, m
 
 /** The day after the long ride is usually the other weekend day, which has more time. */
 const AFTER_LONG_WEIGHT = 1.4;
+
+/** The day between two hard days is for recovering. */
+const BETWEEN_HARD_DAYS_WEIGHT = 0.6;
 
 /**
  * @param {WeekTemplate} template
@@ -66,8 +71,28 @@ export function allocateWeek(settings, template, week) {
     day: getDayOfWeek(weekStartDay, template.longWeekday),
     type: 'long',
     durationS: Math.min(longS + unusedS, maxLongS),
+    maxS: maxLongS,
   };
   return [long, ...others];
+}
+
+/**
+ * Divides a week whose long ride has no event to build towards.
+ *
+ * @param {Draft} draft
+ * @param {WeekTemplate} template
+ * @param {{ weekStartDay: number, budgetS: number, hardCount: number }} week
+ * @returns {Slot[]}
+ */
+export function allocateUsualWeek(draft, template, week) {
+  const { settings } = draft.plan;
+  const longDay = getDayOfWeek(week.weekStartDay, template.longWeekday);
+  const maxLongS = Math.min(
+    floorDuration(findLongRideLimitS(draft, longDay)),
+    getWeekdayCapacityS(settings, template.longWeekday),
+  );
+  const longS = getUsualLongS(template, week.budgetS);
+  return allocateWeek(settings, template, { ...week, longS, maxLongS });
 }
 
 function createHardSlot(day, capacityS, othersS) {
@@ -82,8 +107,13 @@ function createHardSlot(day, capacityS, othersS) {
   };
 }
 
-function createEasySlot(day, maxS, { longWeekday }) {
-  const weight = toWeekday(day - 1) === longWeekday ? AFTER_LONG_WEIGHT : EASY_RIDE.weight;
+function createEasySlot(day, maxS, { longWeekday, hardWeekdays }) {
+  const [previous, next] = [toWeekday(day - 1), toWeekday(day + 1)];
+  let { weight } = EASY_RIDE;
+  if (previous === longWeekday) weight = AFTER_LONG_WEIGHT;
+  if (hardWeekdays.includes(previous) && hardWeekdays.includes(next)) {
+    weight = BETWEEN_HARD_DAYS_WEIGHT;
+  }
   return { day, type: 'easy', weight, minS: Math.min(MIN_RIDE_S, maxS), maxS };
 }
 

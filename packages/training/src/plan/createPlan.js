@@ -64,6 +64,7 @@ function createEmptyPlan(settings, today) {
     handledActivityIds: [],
     handledBreakCauses: [],
     unhandledMissIds: [],
+    unhandledDrops: [],
     ftpCheck: null,
   };
 }

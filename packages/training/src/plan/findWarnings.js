@@ -1,17 +1,18 @@
 import { toDate, toDay, toWeekStartDay, WEEK_DAY_COUNT } from '../dates.js';
 import { findIllnessStage, findTimeOff, listIllnesses } from '../draft/breaks.js';
 import { getDayLimitS, listRides, listSessions } from '../draft/draft.js';
-import { projectState } from '../draft/projection.js';
-import { estimateWeekS, getForm } from '../load/fitness.js';
+
+import { estimateWeekS } from '../load/fitness.js';
 import {
   FINAL_LONG_RIDE_PCT,
   findFinalLongRide,
   getEventPct,
   getFinalLongRideTargetS,
 } from '../taper/finalLongRide.js';
+import { projectRaceDayForm } from '../taper/raceDayForm.js';
 import { FORM_BAND } from '../taper/solveTaper.js';
-import { DURATION_STEP_S, HOUR_S, roundNumber } from '../units.js';
-import { sumField } from '../values.js';
+import { DURATION_STEP_S, HOUR_S } from '../units.js';
+import { isInRange, sumField } from '../values.js';
 import { getFinalLongRideDay, isTaperOnly, RACE_WEEK_DAY_COUNT } from './calendar.js';
 import { getPlannedSessionId } from './placeSession.js';
 
@@ -124,10 +125,7 @@ function checkFinalWeekHours(draft, ride) {
 }
 
 function checkForm(draft) {
-  const form = getForm(projectState(draft, draft.goalDay));
-  if (form >= FORM_BAND.min && form <= FORM_BAND.max) return null;
-  // Rounded away from the band, so that the warning never quotes a value inside it.
-  return form < FORM_BAND.min
-    ? { form: roundNumber(Math.floor(form)), ...FORM_BAND, direction: 'low' }
-    : { form: Math.ceil(form), ...FORM_BAND, direction: 'high' };
+  const form = projectRaceDayForm(draft);
+  if (isInRange(form, FORM_BAND)) return null;
+  return { form, ...FORM_BAND, direction: form < FORM_BAND.min ? 'low' : 'high' };
 }

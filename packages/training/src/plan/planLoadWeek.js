@@ -3,10 +3,14 @@ import { findLongestRideS } from '../draft/projection.js';
 import { getFinalLongRideTargetS, planFinalLongRide } from '../taper/finalLongRide.js';
 import { ceilDuration, clampNumber, floorDuration, HOUR_S, MINUTE_S } from '../units.js';
 import { limitWork } from '../workouts/fitWorkout.js';
-import { ENDURANCE_RIDE } from '../workouts/library.js';
+import { chooseHardKind } from '../workouts/progressions.js';
 import { allocateWeek, getUsualLongS } from './allocateWeek.js';
 import { getDayOfWeek, getWeek, isInRaceWeek, TAPER_DAY_COUNT } from './calendar.js';
-import { getLongRideLimitS, MAX_LONG_RIDE_GROWTH_S } from './longRideLimit.js';
+import {
+  getLongRideLimitS,
+  MAX_FINAL_LONG_RIDE_FACTOR,
+  MAX_LONG_RIDE_GROWTH_S,
+} from './longRideLimit.js';
 import { isDayOpen, placeSession } from './placeSession.js';
 import { prescribeWeek } from './prescribeWeek.js';
 import { takeNextWorkout } from './progressionState.js';
@@ -23,8 +27,14 @@ const USUAL_LONG_RIDE_GROWTH_S = 15 * MINUTE_S;
 /** One week in four is a recovery week, in which the long ride does not grow. */
 const LOAD_WEEK_SHARE = 0.75;
 
-/** For a long event, the long ride may take this much of the week. */
-const MAX_LONG_SHARE = 0.62;
+/**
+ * For a long event, the long ride may take this much of the week; in the peak phase, the larger
+ * share where the final long ride would otherwise fall short.
+ */
+const MAX_LONG_SHARE = { usual: 0.62, peak: 0.78 };
+
+/** The ordinary long ride keeps growing after the weekly hours have stopped. */
+const LONG_RIDE_FACTOR_BY_PHASE = { base: 0.92, build: 1, peak: 1.06, taper: 1 };
 
 /** For a short event, the long ride stays near the larger of these. */
 const SUFFICIENT_LONG_RIDE = { durationS: 3 * HOUR_S, eventShare: 1.1 };
@@ -59,14 +69,20 @@ export function planLoadWeek(draft, range, week) {
     hardCount: budgetS >= MIN_WEEK_S_FOR_TWO_HARD_DAYS ? 2 : 1,
     ...(isFinalWeek ? budgetFinalWeek(draft, week) : budgetOrdinaryWeek(draft, week)),
   });
-  const prescriptions = prescribeWeek(settings, slots, {
-    phase,
-    weekIndex: (weekStartDay - toWeekStartDay(draft.startDay)) / WEEK_DAY_COUNT,
-    chooseHardWorkout: ({ day }) =>
-      isPlannable(day) && isDayOpen(draft, range, day)
-        ? taperWorkout(draft, day, takeNextWorkout(draft, progression, phase))
-        : ENDURANCE_RIDE,
-  });
+  const weekIndex = (weekStartDay - toWeekStartDay(draft.startDay)) / WEEK_DAY_COUNT;
+  const chooseHardWorkout = ({ day }, slotIndex) => {
+    const kind = chooseHardKind(
+      settings.goalEvent,
+      template.hardWeekdays.length,
+      weekIndex,
+      slotIndex,
+    );
+    // A session that will not be placed must not use up a step.
+    const state =
+      isPlannable(day) && isDayOpen(draft, range, day) ? progression : { ...progression };
+    return taperWorkout(draft, day, takeNextWorkout(draft, state, kind, phase));
+  };
+  const prescriptions = prescribeWeek(settings, slots, { phase, weekIndex, chooseHardWorkout });
 
   for (const prescription of prescriptions) {
     const { day } = prescription;
@@ -80,7 +96,8 @@ function taperWorkout(draft, day, workout) {
   return limitWork(workout, workout.repetitionCount * workout.repetitionS * TAPER_WORK_SHARE);
 }
 
-function budgetOrdinaryWeek(draft, { template, weekStartDay, budgetS, finalDay }) {
+function budgetOrdinaryWeek(draft, week) {
+  const { template, weekStartDay, budgetS, finalDay } = week;
   const day = getDayOfWeek(weekStartDay, template.longWeekday);
   const weeksToFinal = Math.max(1, (finalDay - day) / WEEK_DAY_COUNT);
   const finalS = getFinalLongRideTargetS(draft);
@@ -88,29 +105,38 @@ function budgetOrdinaryWeek(draft, { template, weekStartDay, budgetS, finalDay }
 
   const neededGrowthS = ceilDuration((finalS - longestS) / (weeksToFinal * LOAD_WEEK_SHARE));
   const growthS = clampNumber(neededGrowthS, USUAL_LONG_RIDE_GROWTH_S, MAX_LONG_RIDE_GROWTH_S);
-  const sufficientS = Math.max(
-    SUFFICIENT_LONG_RIDE.durationS,
-    draft.finishS * SUFFICIENT_LONG_RIDE.eventShare,
-  );
-  const usualS = Math.min(getUsualLongS(template, budgetS), sufficientS);
-  const buildUpS = Math.min(
-    finalS - weeksToFinal * USUAL_LONG_RIDE_GROWTH_S * LOAD_WEEK_SHARE,
-    budgetS * MAX_LONG_SHARE,
-  );
   const limitS = Math.min(
     getLongRideLimitS(longestS, false),
     getWeekdayCapacityS(draft.plan.settings, template.longWeekday),
   );
   return {
     budgetS,
-    longS: floorDuration(Math.min(Math.max(usualS, buildUpS), longestS + growthS)),
+    longS: Math.min(chooseLongS(draft, week, weeksToFinal), floorDuration(longestS + growthS)),
     maxLongS: floorDuration(limitS),
   };
 }
 
+function chooseLongS(draft, { template, weekStartDay, budgetS }, weeksToFinal) {
+  const { phase } = getWeek(draft, weekStartDay);
+  const finalS = getFinalLongRideTargetS(draft);
+  const usualS = Math.min(
+    getUsualLongS(template, budgetS * LONG_RIDE_FACTOR_BY_PHASE[phase]),
+    Math.max(SUFFICIENT_LONG_RIDE.durationS, draft.finishS * SUFFICIENT_LONG_RIDE.eventShare),
+  );
+  const buildUpS = Math.min(
+    finalS - weeksToFinal * USUAL_LONG_RIDE_GROWTH_S * LOAD_WEEK_SHARE,
+    budgetS * MAX_LONG_SHARE.usual,
+  );
+  const requiredS = Math.min(
+    ceilDuration(finalS / MAX_FINAL_LONG_RIDE_FACTOR),
+    budgetS * MAX_LONG_SHARE.peak,
+  );
+  return floorDuration(Math.max(usualS, buildUpS, phase === 'peak' ? requiredS : 0));
+}
+
 function budgetFinalWeek(draft, week) {
   const { budgetS, longS: ordinaryS, maxLongS } = budgetOrdinaryWeek(draft, week);
-  const ordinaryLongS = Math.min(ordinaryS, maxLongS);
+  const ordinaryLongS = Math.min(ordinaryS, maxLongS, budgetS);
   const capacityS = getWeekdayCapacityS(draft.plan.settings, week.template.longWeekday);
   const longS = Math.min(getFinalLongRideTargetS(draft, ordinaryLongS), capacityS);
   const ordinaryOthersS = budgetS - ordinaryLongS;

@@ -3,13 +3,12 @@ import { findMeanLoadWeekS } from '../taper/raceWeek.js';
 import { clampNumber, floorDuration, HOUR_S } from '../units.js';
 import { ENDURANCE_RIDE, RECOVERY_SPIN } from '../workouts/library.js';
 import { getProgressionWorkout } from '../workouts/progressions.js';
-import { allocateWeek, getUsualLongS } from './allocateWeek.js';
-import { EASY_DAYS_AFTER_GOAL, getDayOfWeek, REST_DAYS_AFTER_GOAL } from './calendar.js';
-import { findLongRideLimitS } from './longRideLimit.js';
+import { allocateUsualWeek } from './allocateWeek.js';
+import { EASY_DAYS_AFTER_GOAL, REST_DAYS_AFTER_GOAL } from './calendar.js';
 import { placeSession } from './placeSession.js';
 import { MIN_WEEK_S } from './planTrainingWeeks.js';
 import { prescribeWeek } from './prescribeWeek.js';
-import { chooseWeekTemplate, getWeekdayCapacityS } from './weekTemplate.js';
+import { chooseWeekTemplate } from './weekTemplate.js';
 
 /** @import { Draft } from '../draft/draft.js' */
 /** @import { BuildRange } from './placeSession.js' */
@@ -59,17 +58,7 @@ export function planMaintenance(draft, range) {
 function prescribeMaintenanceWeek(draft, template, weekStartDay, budgetS) {
   const { settings } = draft.plan;
   const weekIndex = (weekStartDay - toWeekStartDay(draft.goalDay)) / WEEK_DAY_COUNT;
-  const longDay = getDayOfWeek(weekStartDay, template.longWeekday);
-  const slots = allocateWeek(settings, template, {
-    weekStartDay,
-    budgetS,
-    longS: getUsualLongS(template, budgetS),
-    maxLongS: Math.min(
-      floorDuration(findLongRideLimitS(draft, longDay)),
-      getWeekdayCapacityS(settings, template.longWeekday),
-    ),
-    hardCount: 1,
-  });
+  const slots = allocateUsualWeek(draft, template, { weekStartDay, budgetS, hardCount: 1 });
   const kind = weekIndex % 2 === 0 ? 'threshold' : 'vo2';
   const step = MAINTENANCE_STEPS[Math.floor(weekIndex / 2) % MAINTENANCE_STEPS.length];
   return prescribeWeek(settings, slots, {

@@ -2,16 +2,13 @@ import { WEEK_DAY_COUNT } from '../dates.js';
 import { listRides } from '../draft/draft.js';
 import { DEFAULT_TSS_PER_HOUR } from '../load/fitness.js';
 import { calculatePlannedTss } from '../load/intensity.js';
-import { floorDuration, HOUR_S } from '../units.js';
+import { floorDuration, floorToMinutes, HOUR_S } from '../units.js';
 import { sumField } from '../values.js';
 import { buildIntervals } from '../workouts/buildIntervals.js';
 import { createWorkout } from '../workouts/library.js';
-import { allocateWeek, getUsualLongS } from './allocateWeek.js';
-import { getDayOfWeek } from './calendar.js';
-import { findLongRideLimitS } from './longRideLimit.js';
+import { allocateUsualWeek } from './allocateWeek.js';
 import { placeSession } from './placeSession.js';
 import { MIN_LONG_RIDE_S } from './prescribeWeek.js';
-import { getWeekdayCapacityS } from './weekTemplate.js';
 
 /** @import { Draft } from '../draft/draft.js' */
 /** @import { BuildRange } from './placeSession.js' */
@@ -19,9 +16,9 @@ import { getWeekdayCapacityS } from './weekTemplate.js';
 
 // Hours and load both belong at 55-70% of the week before. Easy riding has less load an hour, so
 // the hours sit near the top of that range, and the power rises until the load is inside it.
-const DURATION_SHARE = 0.69;
-const MIN_TSS_SHARE = 0.565;
-const STEADY_PCT_FTP_OPTIONS = [62, 65, 68, 71, 74];
+const DURATION_SHARE = 0.7;
+const MIN_TSS_SHARE = 0.552;
+const STEADY_PCT_FTP_OPTIONS = [62, 65, 68, 70, 72, 74];
 
 /** A previous week below this share of the budget was disrupted and is no guide. */
 const MIN_REFERENCE_SHARE = 0.7;
@@ -33,25 +30,22 @@ const MIN_REFERENCE_SHARE = 0.7;
  *   that of a load week.
  */
 export function planRecoveryWeek(draft, range, { template, weekStartDay, budgetS }) {
-  const { settings } = draft.plan;
   const reference = findReferenceWeek(draft, weekStartDay, budgetS);
   const weekS = floorDuration(reference.durationS * DURATION_SHARE);
-  const longDay = getDayOfWeek(weekStartDay, template.longWeekday);
-  const slots = allocateWeek(settings, template, {
-    weekStartDay,
-    budgetS: weekS,
-    longS: getUsualLongS(template, weekS),
-    maxLongS: Math.min(
-      floorDuration(findLongRideLimitS(draft, longDay)),
-      getWeekdayCapacityS(settings, template.longWeekday),
-    ),
-    hardCount: 0,
-  });
+  const slots = allocateUsualWeek(draft, template, { weekStartDay, budgetS: weekS, hardCount: 0 });
 
-  const pctFtp =
-    STEADY_PCT_FTP_OPTIONS.find(
-      (option) => sumTss(slots, option) >= reference.tss * MIN_TSS_SHARE,
-    ) ?? Math.max(...STEADY_PCT_FTP_OPTIONS);
+  const findPctFtp = () =>
+    STEADY_PCT_FTP_OPTIONS.find((option) => sumTss(slots, option) >= reference.tss * MIN_TSS_SHARE);
+  let pctFtp = findPctFtp();
+  if (!pctFtp) {
+    // In a very small week, the minutes that were lost to rounding make the difference.
+    const [long] = slots;
+    const spareS = floorToMinutes(
+      reference.durationS * DURATION_SHARE - sumField(slots, 'durationS'),
+    );
+    long.durationS = Math.min(long.durationS + spareS, long.maxS);
+    pctFtp = findPctFtp() ?? Math.max(...STEADY_PCT_FTP_OPTIONS);
+  }
   for (const slot of slots) {
     placeSession(draft, range, { ...slot, workout: createSteadyWorkout(slot, pctFtp) });
   }

@@ -3,9 +3,11 @@ import { listLongBreaks } from '../draft/breaks.js';
 import { listRides } from '../draft/draft.js';
 import { projectFitnessOver, projectState } from '../draft/projection.js';
 import { estimateWeekS } from '../load/fitness.js';
+import { enforceWeekCeilings } from '../replan/rules/enforceCeilings.js';
 import { floorDuration, HOUR_S, MINUTE_S } from '../units.js';
 import { sumField } from '../values.js';
 import { getFinalLongRideDay, getWeek, RACE_WEEK_DAY_COUNT } from './calendar.js';
+import { planFtpTest } from './planFtpTest.js';
 import { planLoadWeek } from './planLoadWeek.js';
 import { planRecoveryWeek } from './planRecoveryWeek.js';
 import { findProgressionState } from './progressionState.js';
@@ -38,6 +40,9 @@ export function planTrainingWeeks(draft, range) {
   const firstWeekDay = toWeekStartDay(range.firstDay);
   const lastDay = Math.min(range.lastDay, draft.goalDay - RACE_WEEK_DAY_COUNT);
 
+  // The test is chosen once all the days on which it may fall are planned.
+  const testWeekDay = toWeekStartDay(Math.min(draft.startDay + WEEK_DAY_COUNT - 1, lastDay));
+
   let { fitness } = projectState(draft, firstWeekDay);
   let budgetS = null;
   for (let weekStartDay = firstWeekDay; weekStartDay <= lastDay; weekStartDay += WEEK_DAY_COUNT) {
@@ -51,6 +56,9 @@ export function planTrainingWeeks(draft, range) {
     const week = { template, weekStartDay, budgetS, finalDay, progression };
     if (isRecoveryWeek) planRecoveryWeek(draft, range, week);
     else planLoadWeek(draft, range, week);
+    if (weekStartDay === testWeekDay) planFtpTest(draft, range);
+    // The next week is sized from this one, so this one must be in its final form.
+    enforceWeekCeilings(draft, weekStartDay, fitness);
     fitness = projectFitnessOver(draft, fitness, weekStartDay, weekStartDay + WEEK_DAY_COUNT - 1);
   }
 }

@@ -22,7 +22,7 @@ const POLARIZED_MIN_HOURS = 6;
 const MAX_WORK_SHARE = { polarized: 0.26, timeCrunched: 0.4 };
 
 const LONG_EFFORT_MINUTES = { base: 10, build: 15, peak: 20, taper: 10, maintenance: 10 };
-const MAX_LONG_EFFORT_COUNT = 4;
+const MAX_EFFORT_COUNT = 4;
 
 /** Two [workout id, % FTP] for the long ride, which alternate from week to week. */
 // prettier-ignore
@@ -34,9 +34,11 @@ const LONG_EFFORTS_BY_FOCUS = {
   punch: [['longTempo', 80], ['longClimbs', 86]],
 };
 
-const TEMPO = { pctFtp: 82, repetitionS: 10 * MINUTE_S, rideSPerRepetition: 22 * MINUTE_S };
+const TEMPO_PCT_FTP = 82;
+const TEMPO_EFFORT_MINUTES = { base: 10, build: 12, peak: 15, taper: 10, maintenance: 10 };
+const MAX_TEMPO_SHARE = 0.5;
 const CADENCE_DRILLS = createWorkout('cadenceDrills', 72, 5, 2 * MINUTE_S);
-const MAX_RECOVERY_SPIN_S = HOUR_S;
+const MAX_RECOVERY_SPIN_S = 75 * MINUTE_S;
 
 /**
  * Gives each slot of a load week its workout.
@@ -46,7 +48,7 @@ const MAX_RECOVERY_SPIN_S = HOUR_S;
  * @param {object} week
  * @param {Phase} week.phase
  * @param {number} week.weekIndex Rotates the variants.
- * @param {(slot: Slot) => Workout} week.chooseHardWorkout Called for each hard slot in turn.
+ * @param {(slot: Slot, index: number) => Workout} week.chooseHardWorkout Called for each hard slot.
  * @returns {Prescription[]}
  */
 export function prescribeWeek(settings, slots, { phase, weekIndex, chooseHardWorkout }) {
@@ -64,7 +66,7 @@ export function prescribeWeek(settings, slots, { phase, weekIndex, chooseHardWor
   const prescriptions = [...hard, ...long];
   for (const slot of slots.filter(({ type }) => type === 'easy')) {
     const spareWorkS = maxWorkS - sumWorkS(prescriptions);
-    const workout = chooseEasyWorkout(slot, prescriptions, { weekIndex, spareWorkS });
+    const workout = chooseEasyWorkout(slot, prescriptions, { phase, weekIndex, spareWorkS });
     prescriptions.push({ ...slot, workout });
   }
   return prescriptions;
@@ -80,7 +82,10 @@ function sumWorkS(prescriptions) {
 function prescribeHardSlots(slots, chooseHardWorkout, maxWorkS) {
   const hard = slots
     .filter(({ type }) => type === 'hard')
-    .map((slot) => ({ ...slot, workout: fitWorkout(chooseHardWorkout(slot), slot.durationS) }));
+    .map((slot, index) => ({
+      ...slot,
+      workout: fitWorkout(chooseHardWorkout(slot, index), slot.durationS),
+    }));
   const workS = sumWorkS(hard);
   if (workS <= maxWorkS) return hard;
   return hard.map((slot) => ({
@@ -93,7 +98,7 @@ function chooseLongWorkout({ goalEvent }, { durationS }, phase, weekIndex, spare
   if (durationS < MIN_LONG_RIDE_S) return ENDURANCE_RIDE;
   const repetitionS = LONG_EFFORT_MINUTES[phase] * MINUTE_S;
   const repetitionCount = Math.min(
-    MAX_LONG_EFFORT_COUNT,
+    MAX_EFFORT_COUNT,
     Math.floor(durationS / HOUR_S),
     Math.floor(spareWorkS / repetitionS),
   );
@@ -103,7 +108,7 @@ function chooseLongWorkout({ goalEvent }, { durationS }, phase, weekIndex, spare
   return createWorkout(id, pctFtp, repetitionCount, repetitionS);
 }
 
-function chooseEasyWorkout({ day, durationS }, prescribed, { weekIndex, spareWorkS }) {
+function chooseEasyWorkout({ day, durationS }, prescribed, { phase, weekIndex, spareWorkS }) {
   const isKeyDay = (other) => prescribed.some((slot) => slot.day === other && slot.type !== 'easy');
   const countWorkouts = (id) => prescribed.filter(({ workout }) => workout.id === id).length;
 
@@ -114,13 +119,11 @@ function chooseEasyWorkout({ day, durationS }, prescribed, { weekIndex, spareWor
 
   // With fewer than two hard days, a day with rest on both sides can take some tempo.
   const hardCount = prescribed.filter(({ type }) => type === 'hard').length;
-  const tempoCount = Math.min(
-    Math.floor(durationS / TEMPO.rideSPerRepetition),
-    Math.floor(spareWorkS / TEMPO.repetitionS),
-  );
+  const tempoS = TEMPO_EFFORT_MINUTES[phase] * MINUTE_S;
+  const tempoCount = Math.floor(Math.min(durationS * MAX_TEMPO_SHARE, spareWorkS) / tempoS);
   const isFresh = !isKeyDay(day - 1) && !isKeyDay(day + 1);
   if (hardCount < 2 && isFresh && tempoCount > 0 && countWorkouts('tempo') === 0) {
-    return createWorkout('tempo', TEMPO.pctFtp, tempoCount, TEMPO.repetitionS);
+    return createWorkout('tempo', TEMPO_PCT_FTP, Math.min(tempoCount, MAX_EFFORT_COUNT), tempoS);
   }
   const hasDrills = weekIndex % 2 === 1 && countWorkouts(CADENCE_DRILLS.id) === 0;
   return hasDrills ? CADENCE_DRILLS : ENDURANCE_RIDE;

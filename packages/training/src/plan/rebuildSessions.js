@@ -4,7 +4,7 @@ import { isAvailableDay, listSessions } from '../draft/draft.js';
 import { removeSession } from '../draft/edits.js';
 import { isActiveSession } from '../sessions.js';
 import { planRaceWeek } from '../taper/raceWeek.js';
-import { planFtpTest } from './planFtpTest.js';
+
 import { planMaintenance } from './planMaintenance.js';
 import { planTrainingWeeks } from './planTrainingWeeks.js';
 
@@ -22,7 +22,6 @@ export function rebuildSessions(draft, range) {
     if (!isKept(draft, session)) removeSession(draft, session.id, range.edit);
   }
   planTrainingWeeks(draft, range);
-  planFtpTest(draft, range);
   planRaceWeek(draft, range);
   planMaintenance(draft, range);
 

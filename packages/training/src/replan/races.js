@@ -1,4 +1,5 @@
 import { toDay } from '../dates.js';
+import { findTimeOff } from '../draft/breaks.js';
 import { findActiveSession, getSessions } from '../draft/draft.js';
 import { putSession, removeSession } from '../draft/edits.js';
 
@@ -20,7 +21,7 @@ export function withdrawRace(draft, race, edit) {
   const replaced = draft.sessionById.get(race.replacedSessionId);
   if (replaced?.status !== 'replaced' || draft.isLocked) return;
   const day = toDay(replaced.date);
-  if (day >= draft.today && !findActiveSession(draft, day)) {
+  if (day >= draft.today && !findActiveSession(draft, day) && !findTimeOff(draft, day)) {
     putSession(draft, { ...replaced, status: 'planned' }, edit);
   }
 }

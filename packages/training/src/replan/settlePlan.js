@@ -1,4 +1,5 @@
 import { solveTaper } from '../taper/solveTaper.js';
+import { carryLockedSteps } from './rules/carryLockedSteps.js';
 import { clearTimeOff } from './rules/clearTimeOff.js';
 import { delayKeySessionsAfterIllness } from './rules/delayKeySessionsAfterIllness.js';
 import { easeComebackSessions } from './rules/easeComebackSessions.js';
@@ -11,6 +12,7 @@ import { markIllnessDays } from './rules/markIllnessDays.js';
 import { markMissedSessions } from './rules/markMissedSessions.js';
 import { matchActivities } from './rules/matchActivities.js';
 import { rebuildAfterLongBreak } from './rules/rebuildAfterLongBreak.js';
+import { reopenSessions } from './rules/reopenSessions.js';
 import { replaceRecoveryWeek } from './rules/replaceRecoveryWeek.js';
 import { rescheduleMissedSessions } from './rules/rescheduleMissedSessions.js';
 import { restoreSpacing } from './rules/restoreSpacing.js';
@@ -34,6 +36,7 @@ const ABSENCE_RULES = [
 const RULES = [
   revertCorrectedActivities,
   extendPlan,
+  carryLockedSteps,
   rescheduleMissedSessions,
   (draft) => applyUntilStable(draft, ABSENCE_RULES),
   restoreSpacing,
@@ -54,6 +57,7 @@ const LOCKED_RULES = [extendPlan, markIllnessDays, matchActivities];
  * @param {Draft} draft
  */
 export function recordActivities(draft) {
+  reopenSessions(draft);
   matchActivities(draft);
   markMissedSessions(draft);
 }

@@ -14,11 +14,11 @@ import { isHardSession, isKeySession } from '../sessions.js';
  * @typedef {{ day: number, session: Session | null, activity: Activity | null }} Effort
  */
 
-const PRIORITY_BY_ROLE = { finalLongRide: 4, sharpener: 3, ftpTest: 3 };
-const PINNED_PRIORITY = 5;
+const PRIORITY_BY_ROLE = { ftpTest: 3, sharpener: 4, finalLongRide: 5 };
+const PINNED_PRIORITY = 6;
 
 /** The priority of what has been ridden, and of races: they never give way. */
-export const FIXED_PRIORITY = 6;
+export const FIXED_PRIORITY = 7;
 
 /**
  * @param {Draft} draft

@@ -1,5 +1,6 @@
 import { createDraft } from '../draft/draft.js';
 import { matchActivities } from '../replan/rules/matchActivities.js';
+import { reopenSessions } from '../replan/rules/reopenSessions.js';
 
 /** @import { Draft } from '../draft/draft.js' */
 /** @import { Plan, PlanContext } from '../types.js' */
@@ -12,6 +13,7 @@ import { matchActivities } from '../replan/rules/matchActivities.js';
  */
 export function readPlan(plan, context) {
   const draft = createDraft(plan, context);
+  reopenSessions(draft);
   matchActivities(draft);
   return draft;
 }

@@ -4,6 +4,7 @@ import { getDayTss, projectStates } from '../draft/projection.js';
 import { getForm } from '../load/fitness.js';
 import { isActiveSession } from '../sessions.js';
 import { findFinalLongRide, getEventPct } from '../taper/finalLongRide.js';
+import { projectRaceDayForm } from '../taper/raceDayForm.js';
 import { getHoursCutPct, listRaceWeekRides } from '../taper/raceWeek.js';
 import { FORM_BAND } from '../taper/solveTaper.js';
 import { roundNumber } from '../units.js';
@@ -18,7 +19,7 @@ import { readPlan } from './readPlan.js';
  * @property {number} finalLongRidePct Its share of the goal event; 0 without one.
  * @property {{ date: LocalDate, tss: number, form: number, sessions: Session[] }[]} days From the
  *   final long ride, else from a week before the goal, with each morning's form and active sessions.
- * @property {number} raceDayForm
+ * @property {number} raceDayForm Whole, and in the band exactly when the plan has no form warning.
  * @property {number} raceDayFitness
  * @property {number} fitnessKeptPct Of the plan's peak.
  * @property {number} hoursCutPct Race week against the last load weeks.
@@ -52,7 +53,7 @@ export function summarizeTaper(plan, context) {
     finalLongRide,
     finalLongRidePct: finalLongRide ? getEventPct(draft, finalLongRide) : 0,
     days,
-    raceDayForm: roundNumber(getForm(goalState), 1),
+    raceDayForm: projectRaceDayForm(draft),
     raceDayFitness: roundNumber(goalState.fitness, 1),
     fitnessKeptPct: peakFitness > 0 ? Math.round((goalState.fitness / peakFitness) * 100) : 100,
     hoursCutPct: getHoursCutPct(draft),

@@ -113,7 +113,8 @@ export function planRaceWeek(draft, range) {
   for (const { day, isUsual } of days) {
     const slot = createSlot(day, { role: null, weight: getEasyWeight(draft, day) });
     const isNeeded = isUsual || sumField(slots, 'maxS') < budgetS;
-    const hasRoom = sumField(slots, 'minS') + slot.minS <= budgetS;
+    const hasRoom =
+      sumField(slots, 'minS') + slot.minS <= budgetS && leavesRestDay(draft, slots, day);
     if (isNeeded && hasRoom && slots.every((other) => other.day !== day)) slots.push(slot);
   }
 
@@ -135,6 +136,15 @@ function listOpenDays(draft, range) {
     }
   }
   return [...days.filter(({ isUsual }) => isUsual), ...days.filter(({ isUsual }) => !isUsual)];
+}
+
+function leavesRestDay(draft, slots, day) {
+  const weekStartDay = toWeekStartDay(day);
+  const takenDays = [day, ...slots.map((slot) => slot.day)];
+  for (let other = weekStartDay; other < weekStartDay + WEEK_DAY_COUNT; other += 1) {
+    if (!takenDays.includes(other) && !findActiveSession(draft, other)) return true;
+  }
+  return false;
 }
 
 // Days of race week that have passed take their share of the hours with them.

@@ -26,22 +26,11 @@ const MIN_FITNESS_SHARE = 0.88;
  * @param {Draft} draft
  */
 export function solveTaper(draft) {
-  const leadDayCount = draft.goalDay - draft.today;
-  if (leadDayCount <= 0 || (leadDayCount > SOLVE_LEAD_DAY_COUNT && !draft.isTaperDue)) return;
+  if (draft.today >= draft.goalDay || (isSolveAhead(draft) && !draft.isTaperDue)) return;
   limitRaceWeek(draft);
 
-  const firstDay = Math.max(draft.today, draft.goalDay - TAPER_DAY_COUNT);
-  const projectGoal = createGoalProjector(draft, firstDay);
-  const fromForm = projectGoal().form;
-  // A late cut buys the most form for the fitness that it costs.
-  const rides = listRides(draft, firstDay, draft.goalDay - RACE_WEEK_DAY_COUNT - 1)
-    .filter((session) => isAdjustableRide(session) && session.role === null)
-    .reverse();
-  const cuts = rides.map((session) => ({ session, cut: cutRide(draft, session, projectGoal) }));
-
-  const toForm = projectGoal().form;
-  for (const { session, cut } of cuts.filter((pair) => pair.cut !== pair.session)) {
-    indexSession(draft, session);
+  const { cuts, fromForm, toForm } = findCuts(draft);
+  for (const { session, cut } of cuts) {
     putSession(draft, cut, {
       code: 'taperCut',
       facts: {
@@ -55,6 +44,37 @@ export function solveTaper(draft) {
       cause: LIMIT_CAUSE,
     });
   }
+}
+
+/**
+ * @param {Draft} draft
+ * @returns {boolean} Whether the goal is still too far away for a trigger to solve the taper.
+ */
+export function isSolveAhead({ goalDay, today }) {
+  return goalDay - today > SOLVE_LEAD_DAY_COUNT;
+}
+
+/**
+ * @param {Draft} draft Left as it is.
+ * @returns {number} The form on the morning of the goal if the taper were solved now.
+ */
+export function previewSolvedForm(draft) {
+  return findCuts(draft).toForm;
+}
+
+function findCuts(draft) {
+  const firstDay = Math.max(draft.today, draft.startDay, draft.goalDay - TAPER_DAY_COUNT);
+  const projectGoal = createGoalProjector(draft, firstDay);
+  const fromForm = projectGoal().form;
+  // A late cut buys the most form for the fitness that it costs.
+  const cuts = listRides(draft, firstDay, draft.goalDay - RACE_WEEK_DAY_COUNT - 1)
+    .filter((session) => isAdjustableRide(session) && session.role === null)
+    .reverse()
+    .map((session) => ({ session, cut: cutRide(draft, session, projectGoal) }))
+    .filter(({ session, cut }) => cut !== session);
+  const toForm = projectGoal().form;
+  for (const { session } of cuts) indexSession(draft, session);
+  return { cuts, fromForm, toForm };
 }
 
 // The days before `firstDay` do not change while the taper is solved, so they are projected once.

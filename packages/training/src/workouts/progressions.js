@@ -85,13 +85,16 @@ const PUNCHY_VO2 = [
   ['hillRepeats', 10, 2, 122],
 ];
 
-const PROGRESSIONS_BY_FOCUS = {
-  endurance: { threshold: CLIMBING_THRESHOLD, vo2: AEROBIC_VO2 },
-  climbing: { threshold: CLIMBING_THRESHOLD, vo2: AEROBIC_VO2 },
-  gravel: { threshold: GRAVEL_THRESHOLD, vo2: PUNCHY_VO2 },
-  speed: { threshold: SPEED_THRESHOLD, vo2: AEROBIC_VO2 },
-  punch: { threshold: SPEED_THRESHOLD, vo2: PUNCHY_VO2 },
+/** For each focus: the two progressions, and the kind that gets the extra sessions, if any. */
+const PROGRAMS_BY_FOCUS = {
+  endurance: { threshold: CLIMBING_THRESHOLD, vo2: AEROBIC_VO2, emphasis: null },
+  climbing: { threshold: CLIMBING_THRESHOLD, vo2: AEROBIC_VO2, emphasis: 'threshold' },
+  gravel: { threshold: GRAVEL_THRESHOLD, vo2: PUNCHY_VO2, emphasis: null },
+  speed: { threshold: SPEED_THRESHOLD, vo2: AEROBIC_VO2, emphasis: null },
+  punch: { threshold: SPEED_THRESHOLD, vo2: PUNCHY_VO2, emphasis: 'vo2' },
 };
+
+const ROTATION_WEEK_COUNT = 3;
 
 export const STEP_COUNT = CLIMBING_THRESHOLD.length;
 
@@ -112,7 +115,27 @@ export function getFocus({ type, focus }) {
  */
 export function getProgressionWorkout(goalEvent, kind, requestedStep) {
   const step = clampNumber(requestedStep, 0, STEP_COUNT - 1);
-  const [id, repetitionCount, minutes, pctFtp] =
-    PROGRESSIONS_BY_FOCUS[getFocus(goalEvent)][kind][step];
+  const [id, repetitionCount, minutes, pctFtp] = PROGRAMS_BY_FOCUS[getFocus(goalEvent)][kind][step];
   return { ...createWorkout(id, pctFtp, repetitionCount, minutes * MINUTE_S), step };
+}
+
+/**
+ * With two hard days, a week has one session of each kind, and every third week two of the kind
+ * that the focus emphasizes. With one, that kind (else threshold) takes two weeks in three.
+ *
+ * @param {GoalEvent} goalEvent
+ * @param {number} hardDayCount In an ordinary week.
+ * @param {number} weekIndex
+ * @param {number} slotIndex Among the week's hard days.
+ * @returns {'threshold' | 'vo2'}
+ */
+export function chooseHardKind(goalEvent, hardDayCount, weekIndex, slotIndex) {
+  const { emphasis } = PROGRAMS_BY_FOCUS[getFocus(goalEvent)];
+  const isThirdWeek = weekIndex % ROTATION_WEEK_COUNT === ROTATION_WEEK_COUNT - 1;
+  if (hardDayCount === 1) {
+    const [main, other] = emphasis === 'vo2' ? ['vo2', 'threshold'] : ['threshold', 'vo2'];
+    return isThirdWeek ? other : main;
+  }
+  if (emphasis && isThirdWeek) return emphasis;
+  return slotIndex === 0 ? 'threshold' : 'vo2';
 }

@@ -37,13 +37,22 @@ export function enforceCeilings(draft) {
   let fitness = projectFitnessOver(draft, startFitness, draft.startDay, firstDay - 1);
 
   for (let startDay = firstDay; startDay <= endDay; startDay += WEEK_DAY_COUNT) {
-    const lastDay = startDay + WEEK_DAY_COUNT - 1;
-    const week = { startDay, startFitness: fitness, rides: listRides(draft, startDay, lastDay) };
-    for (const applyCeiling of CEILINGS) {
-      const { editCount } = draft;
-      applyCeiling(draft, week);
-      if (draft.editCount !== editCount) week.rides = listRides(draft, startDay, lastDay);
-    }
-    fitness = projectFitnessOver(draft, fitness, startDay, lastDay);
+    enforceWeekCeilings(draft, startDay, fitness);
+    fitness = projectFitnessOver(draft, fitness, startDay, startDay + WEEK_DAY_COUNT - 1);
+  }
+}
+
+/**
+ * @param {Draft} draft
+ * @param {number} startDay A Monday.
+ * @param {number} startFitness On that morning.
+ */
+export function enforceWeekCeilings(draft, startDay, startFitness) {
+  const listWeekRides = () => listRides(draft, startDay, startDay + WEEK_DAY_COUNT - 1);
+  const week = { startDay, startFitness, rides: listWeekRides() };
+  for (const applyCeiling of CEILINGS) {
+    const { editCount } = draft;
+    applyCeiling(draft, week);
+    if (draft.editCount !== editCount) week.rides = listWeekRides();
   }
 }

@@ -7,6 +7,7 @@ import {
 } from '../../draft/breaks.js';
 import { findActiveSession, getDayLimitS, getEndDay, isAvailableDay } from '../../draft/draft.js';
 import { createCause, createSessionId, putSession } from '../../draft/edits.js';
+import { getPlannedSessionId } from '../../plan/placeSession.js';
 import { floorToMinutes, MINUTE_S } from '../../units.js';
 import { applyWorkout, createBlankSession } from '../../workouts/buildSession.js';
 import { RECOVERY_SPIN } from '../../workouts/library.js';
@@ -44,13 +45,15 @@ function markDay(draft, day) {
   }
 
   const date = toDate(day);
-  const id = session?.id ?? createSessionId(draft, `recovery-${date}`);
+  const id = session?.id ?? createSessionId(draft, getPlannedSessionId(day));
   const blank = { ...createBlankSession(id, date), role };
   putSession(draft, durationS > 0 ? applyWorkout(blank, RECOVERY_SPIN, durationS) : blank, {
     ...describeDay(draft, { stage, illness, day, durationS }),
     cause: illness.cause,
   });
-  if (session && !draft.isLocked) carryStep(draft, session, createCause('drop', id));
+  if (session?.workout?.step == null) return;
+  if (draft.isLocked) draft.plan.unhandledDrops = [...draft.plan.unhandledDrops, session];
+  else carryStep(draft, session, createCause('drop', id));
 }
 
 // A day that had no ride gets none.

@@ -1,21 +1,17 @@
-import { MIN_COMPLETION_SHARE, MIN_HARD_INTENSITY_SHARE } from '../../activity/buildActivity.js';
+import { isCompletedBy } from '../../activity/completion.js';
 import { toDay } from '../../dates.js';
 import { getSessions, indexSession } from '../../draft/draft.js';
-import { putSession } from '../../draft/edits.js';
-import { deriveIntensityFactor } from '../../load/intensity.js';
-import { isHardSession, isKeySession, isOpenRide } from '../../sessions.js';
+
+import { isKeySession, isOpenRide } from '../../sessions.js';
 
 /** @import { Draft } from '../../draft/draft.js' */
 
 /**
- * Marks sessions done by the rides that complete them: by session id, else by date. A session
- * whose ride is gone is open again.
+ * Marks sessions done by the rides that complete them: by session id, else by date.
  *
  * @param {Draft} draft
  */
 export function matchActivities(draft) {
-  // Sessions that are done never change, so their matches need checking once only.
-  if (draft.sessionIdByActivityId.size === 0) verifyMatches(draft);
   const unmatched = [];
   for (const activity of draft.activityById.values()) {
     const isUnmatched = !draft.sessionIdByActivityId.has(activity.id);
@@ -30,26 +26,6 @@ export function matchActivities(draft) {
       if (session) markDone(draft, session, activity);
     }
   }
-}
-
-function verifyMatches(draft) {
-  const { activityIdBySessionId } = draft.plan;
-  for (const sessionId of Object.keys(activityIdBySessionId)) {
-    const session = draft.sessionById.get(sessionId);
-    const activity = draft.activityById.get(activityIdBySessionId[sessionId]);
-    if (!session) continue;
-    if (activity && isLinked(session, activity) && isCompletedBy(session, activity)) {
-      draft.sessionIdByActivityId.set(activity.id, sessionId);
-    } else {
-      delete activityIdBySessionId[sessionId];
-      const reason = { code: 'activityDeleted', facts: { date: session.date } };
-      putSession(draft, { ...session, status: 'planned' }, reason);
-    }
-  }
-}
-
-function isLinked(session, activity) {
-  return activity.date === session.date || activity.sessionId === session.id;
 }
 
 // A ride that carries the id of a missed session, on the day of its moved copy, is the copy.
@@ -69,18 +45,6 @@ function listSessionsByDate(draft, { date }) {
 
 function isMatchable({ status, durationS }) {
   return durationS > 0 && status !== 'done' && status !== 'replaced';
-}
-
-function isCompletedBy(session, activity) {
-  if (!(activity.tss >= session.plannedTss * MIN_COMPLETION_SHARE)) return false;
-  // The goal event's power is only an estimate, so its load alone decides.
-  if (!isHardSession(session) || session.role === 'goalEvent') return true;
-  return (
-    activity.sessionId === session.id ||
-    activity.rideType === 'hard' ||
-    deriveIntensityFactor(activity.durationS, activity.tss) >=
-      deriveIntensityFactor(session.durationS, session.plannedTss) * MIN_HARD_INTENSITY_SHARE
-  );
 }
 
 function markDone(draft, session, activity) {

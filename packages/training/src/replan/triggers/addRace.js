@@ -37,7 +37,9 @@ export function addRace(draft, { race }) {
   const rides = listRides(draft, weekStartDay, weekStartDay + WEEK_DAY_COUNT - 1);
   const replaced = findSessionToReplace(rides, day);
   const refusal =
-    findRaceDateRefusal(draft, race) ?? findFrequencyRefusal(draft, day, rides, replaced);
+    findRaceDateRefusal(draft, race) ??
+    findFrequencyRefusal(draft, day, rides, replaced) ??
+    findSpacingRefusal(draft, { id: null, kind: 'race' }, day, FIXED_NEIGHBOR_STATES);
   if (refusal) return refusal;
 
   const cause = createCause('race', race.id);
@@ -48,9 +50,7 @@ export function addRace(draft, { race }) {
       { code: 'replacedByRace', facts: { kind: session.kind, raceDate: race.date }, cause },
     );
   replace(replaced);
-  const conflict =
-    findOccupantRefusal(draft, day) ??
-    findSpacingRefusal(draft, { id: race.id, kind: 'race' }, day, FIXED_NEIGHBOR_STATES);
+  const conflict = findOccupantRefusal(draft, day);
   if (conflict) return conflict;
 
   const occupant = findActiveSession(draft, day);

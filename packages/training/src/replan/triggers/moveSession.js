@@ -35,6 +35,10 @@ export function checkMove(draft, { sessionId, date }) {
     findFixedSessionRefusal(draft, sessionId) ??
     (isRetrievable(draft, session) ? null : findClosedSessionRefusal(session));
   if (sessionRefusal) return sessionRefusal;
+  // A spin after an illness belongs to its day.
+  if (session.role === 'afterIllness') {
+    return createError('sessionNotOpen', { status: session.status, date: session.date });
+  }
   if (date === session.date && isActiveSession(session)) return createError('sameDate', { date });
 
   const dateRefusal = findDateRefusal(draft, day, isKeySession(session));
