@@ -4,7 +4,7 @@ import { HOUR_S, MINUTE_S } from '../testing/calendar.js';
 import { buildRiderA, GOAL_DATE } from '../testing/riders.js';
 import { rideUntil, startSeason } from '../testing/season.js';
 import { findSessionByRole, findSessionOn } from '../testing/sessions.js';
-import { skipSession } from '../testing/triggers.js';
+import { reportIllness, skipSession } from '../testing/triggers.js';
 import { listViolations } from '../testing/violations.js';
 
 // Returns `step` with the session on `date` edited, as a faulty engine might have left it.
@@ -44,12 +44,31 @@ describe('the invariant checker', () => {
     ],
     ['checkOpeners', created, '2027-05-22', { durationS: HOUR_S }],
     ['checkGoalForm', created, '2027-05-22', { plannedTss: 300 }],
+    ['checkRecoveryWeekVolume', created, '2027-03-28', { durationS: 3 * HOUR_S }],
+    [
+      'checkEasyShare',
+      created,
+      '2027-03-14',
+      { intervals: [{ durationS: 40 * HOUR_S, targetPctFtp: 80 }] },
+    ],
+    [
+      'checkReturnFromIllness',
+      reportIllness(ridden, '2027-03-10', 1),
+      '2027-03-11',
+      { durationS: HOUR_S },
+    ],
     ['checkGoalEvent', created, GOAL_DATE, { status: 'skipped' }],
   ]) {
     it(`reports a faulty session through ${checkName}`, () => {
       assert.ok(listFailedChecks(editSession(step, date, fields)).includes(checkName));
     });
   }
+
+  it('reports a change after days that were ridden as written', () => {
+    const { changes } = skipSession(ridden, '2027-03-14');
+
+    assert.ok(listFailedChecks({ ...ridden, changes }).includes('checkRiddenAsWritten'));
+  });
 
   it('reports a version that rose without rows', () => {
     const plan = { ...ridden.plan, version: ridden.plan.version + 1 };

@@ -1,16 +1,18 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { addActivity, buildActivity } from '../src/index.js';
 import { assertBetween, assertValidSeason } from '../testing/assertions.js';
 import { filterByDate, filterByWeek, HOUR_S, listDates, MINUTE_S } from '../testing/calendar.js';
 import { getLongestRecentRideS, projectGoalMorning } from '../testing/fitness.js';
 import { buildRiderA, buildRiderB, GOAL_DATE, START_DATE } from '../testing/riders.js';
 import {
-  buildPlannedRide,
+  applyTrigger,
   buildUnplannedRide,
   findReasonOn,
   listChangedDates,
   listSteps,
   missUntil,
+  RECONCILE,
   rideUntil,
   saveActivity,
   startSeason,
@@ -152,13 +154,22 @@ describe('reference scenarios', () => {
     assertValidSeason(step);
   });
 
-  it("restores Friday's easy ride when Thursday's ride is imported on Friday", () => {
+  it("restores Friday's easy ride when Thursday evening's ride is imported twice on Friday", () => {
     const before = startSeasonAt(buildRiderB(), '2027-03-11');
     const thursday = findSessionOn(before.plan, '2027-03-11');
     const missed = missUntil(before, '2027-03-12');
+    const ride = { sport: 'cycle', durationS: thursday.durationS, normPowerW: 195 };
+    const imports = [
+      { ...ride, id: 'first', source: 'bikeComputerA', start: '2027-03-11T19:30:00-08:00' },
+      { ...ride, id: 'second', source: 'analysisSite', start: '2027-03-12T03:30:00Z' },
+    ].map((input) => buildActivity(input, { date: '2027-03-11', ftpW: 250 }));
 
-    const step = saveActivity(missed, buildPlannedRide(thursday, { sessionId: null }));
+    const step = imports.reduce((current, activity) => {
+      const { activities } = addActivity(current.context.activities, activity);
+      return applyTrigger(current, RECONCILE, { activities });
+    }, missed);
 
+    assert.equal(step.context.activities.length, before.context.activities.length + 1);
     assert.equal(findSessionById(step.plan, thursday.id).status, 'done');
     assert.deepEqual(
       listWeekRides(step.plan, '2027-03-08').filter(isPending),

@@ -7,7 +7,7 @@ import {
   checkSessionIds,
   checkVersion,
 } from './checks/history.js';
-import { checkNoCramming, checkSmallestChange } from './checks/restraint.js';
+import { checkNoCramming, checkRiddenAsWritten, checkSmallestChange } from './checks/restraint.js';
 import {
   checkEasyShare,
   checkRecoveryWeekDates,
@@ -31,6 +31,7 @@ const CHECKS = [
   checkChangeRows,
   checkVersion,
   checkIdempotence,
+  checkRiddenAsWritten,
   checkSmallestChange,
   ...CEILING_CHECKS,
   checkNoCramming,

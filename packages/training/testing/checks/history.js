@@ -1,5 +1,6 @@
 /** Invariants 1 to 4: what may differ between two calls of the engine. */
 import { isDeepStrictEqual } from 'node:util';
+import { getWeekday } from '../calendar.js';
 import { applyTrigger, RECONCILE, startSeason } from '../season.js';
 import { formatSession } from '../sessions.js';
 
@@ -41,6 +42,12 @@ export function* checkSessionIds({ plan, changes }) {
   }
 }
 
+// A replaced session that is restored to a day that the rider has since given up is then dropped.
+function mustStayVisible({ status, date }, { settings }) {
+  const isAvailable = settings.availableDays.includes(getWeekday(date));
+  return status === 'missed' || (status === 'replaced' && isAvailable);
+}
+
 /**
  * Invariant 2: past sessions change only in status; missed and replaced ones stay visible.
  *
@@ -54,7 +61,7 @@ export function* checkHistory({ plan, previous, context }) {
     const after = currentById.get(before.id);
     if (before.date < context.today && !isEqualExcept('status', before, after)) {
       yield `past session ${formatSession(before)} was edited or removed`;
-    } else if (!after && ['missed', 'replaced'].includes(before.status)) {
+    } else if (!after && mustStayVisible(before, plan)) {
       yield `${formatSession(before)} is no longer visible`;
     }
   }
