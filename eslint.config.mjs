@@ -108,6 +108,11 @@ export default [
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}|rgba?\\(.*)$/i]',
           message: 'Use a colour token from src/theme.',
         },
+        {
+          selector:
+            'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal',
+          message: 'A string outside <Text> crashes on a phone.',
+        },
       ],
     },
   },

@@ -83,6 +83,7 @@ body {
   color: #2350e8;
   font: inherit;
   font-weight: 600;
+  white-space: nowrap;
   cursor: pointer;
 }
 .panel button:disabled {

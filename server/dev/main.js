@@ -25,8 +25,9 @@ try {
 try {
   const demoTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
   const { url } = await startDevServer({ databaseUrl, port, demoTimeZone });
-  console.log(`Peakward API at ${url}`);
-  console.log(`Demo logins (codes arrive in the dev panel and at ${url}/dev/inbox):`);
+  console.log(
+    `API on port ${new URL(url).port}. Demo logins, whose codes arrive in the dev panel:`,
+  );
   for (const { email, label } of DEMO_RIDERS) console.log(`  ${email.padEnd(24)}${label}`);
 } catch (error) {
   if (error.code !== 'EADDRINUSE') throw error;

@@ -105,7 +105,6 @@ function Footer(props) {
   const { footer, setFooterHeight } = useContext(FooterContext);
   return (
     <BottomSheetFooter {...props}>
-      {' '}
       <Row
         gap="sm"
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}

@@ -1,4 +1,4 @@
-import { summarizeOutlook, summarizeTaper, summarizeWeeks } from '@peakward/training';
+import { summarizeTaper, summarizeWeeks } from '@peakward/training';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectToday } from './deviceSlice';
 import { selectActivities, selectPlan, selectUser } from './riderSlice';
@@ -32,8 +32,6 @@ export const selectWeeks = createSelector([selectPlan, selectPlanContext], summa
 export const selectSeasonWeeks = createSelector([selectWeeks, selectPlan], (weeks, plan) =>
   weeks.filter((week) => week.startDate <= plan.settings.goalEvent.date),
 );
-
-export const selectOutlook = createSelector([selectPlan, selectPlanContext], summarizeOutlook);
 
 export const selectTaper = createSelector([selectPlan, selectPlanContext], summarizeTaper);
 

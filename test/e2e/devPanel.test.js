@@ -5,7 +5,7 @@ test('the dev panel signs in a demo rider and moves the date for the app', async
   apiUrl,
   previewUrl,
 }) => {
-  await page.goto(`${previewUrl}/?api=${apiUrl}`);
+  await page.goto(`${previewUrl}/preview.html?api=${apiUrl}`);
   const app = page.frameLocator('iframe');
   await page.getByRole('button', { name: /Subscriber/ }).click();
   await expect(app.getByText('Threshold · key session')).toBeVisible();
