@@ -8,7 +8,7 @@ export const DAY_BLOCKER_CODES = [
   'unavailable', // No facts. Not one of the rider's days.
   'illness', // No facts. Includes the days without key sessions after an illness.
   'timeOff', // No facts.
-  'firstRideBack', // No facts. It would be the first ride after time off.
+  'firstRideBack', // date, No facts. It would be the first ride after time off.
   'taper', // No facts. Race week, or the easy days after the goal.
   'keySession', // kind
   'finishedRide', // No facts.
@@ -30,21 +30,21 @@ export const CHANGE_CODES = [
   'eventNotRidden', // status, date, isGoalEvent. A race, its warm-up or the goal event.
   'missedWhileIll', // kind, date
   'missedWhileLocked', // kind, date. Nothing moves without a subscription.
-  'replacedByKeySession', // kind, fromDate (both of the key session that took this day)
+  'replacedByKeySession', // date, kind, fromDate (both of the key session that took this day)
   'progressionStepCarried', // kind, droppedDate, fromStep, toStep
 
   // Activities
   'restoredAfterLateImport', // kind, date (both of the session that was ridden after all)
   'activityDeleted', // date (of the deleted ride, or of the session that it had completed)
-  'easedAfterHardRide', // kind, rideDate, rideDurationS, rideTss
-  'easedForFatigue', // kind, rideDate, rideTss, form, formLimit
+  'easedAfterHardRide', // date, kind, rideDate, rideDurationS, rideTss
+  'easedForFatigue', // date, kind, rideDate, rideTss, form, formLimit
 
   // Illness
-  'illnessRest', // startDate, dayCount, dayIndex (from 0), isAdaptationLocked
-  'illnessEasyDay', // startDate, dayCount, dayIndex (0 or 1), easyDayCount, durationS (0: no riding)
-  'illnessNoKeySession', // kind, illDayCount (recent illnesses added up), keyFromDate
-  'illnessFirstHardSession', // kind, illDayCount, fromWorkS, toWorkS
-  'illnessFirstLongRide', // illDayCount, fromDurationS, toDurationS
+  'illnessRest', // date, startDate, dayCount, dayIndex (from 0), isAdaptationLocked
+  'illnessEasyDay', // date, startDate, dayCount, dayIndex (0 or 1), easyDayCount, durationS (0: no riding)
+  'illnessNoKeySession', // date, kind, illDayCount (recent illnesses added up), keyFromDate
+  'illnessFirstHardSession', // date, kind, illDayCount, fromWorkS, toWorkS
+  'illnessFirstLongRide', // date, illDayCount, fromDurationS, toDurationS
   'raceWithdrawn', // raceDate, cause ('illness' | 'timeOff' | 'goalChanged')
   'illnessUpdated', // startDate, dayCount (0: withdrawn). The session is back as it was planned.
 
@@ -59,9 +59,9 @@ export const CHANGE_CODES = [
   'movedByRider', // kind, fromDate, toDate
   'restoredAfterMove', // kind, fromDate, toDate. The rider rides a dropped session after all, so its step is not repeated.
   'swappedByMove', // kind, fromDate, toDate, movedKind, limitS (null unless it was shortened)
-  'shortenedByRider', // fromDurationS, toDurationS, fromRepetitionCount, toRepetitionCount
-  'easedByRider', // method ('lessWork' | 'lowerPower' | 'shorter'), fromWorkS, toWorkS, fromPctFtp, toPctFtp, fromDurationS, toDurationS
-  'addedByRider', // kind, requestedS, durationS, limitedBy (null | 'ramp' | 'longestRide' | 'taper' | 'fatigue')
+  'shortenedByRider', // kind, date, fromDurationS, toDurationS, fromRepetitionCount, toRepetitionCount
+  'easedByRider', // kind, date, method ('lessWork' | 'lowerPower' | 'shorter'), fromWorkS, toWorkS, fromPctFtp, toPctFtp, fromDurationS, toDurationS
+  'addedByRider', // date, kind, requestedS, durationS, limitedBy (null | 'ramp' | 'longestRide' | 'taper' | 'fatigue')
   'ratedTooHard', // kind, rating, ratedDate, fromStep, toStep
   'ratedTooEasy', // kind, ratedDate, fromStep, toStep
   'longRideHeld', // rating, ratedDate, fromDurationS, toDurationS
@@ -76,18 +76,18 @@ export const CHANGE_CODES = [
   // Spacing and ceilings
   'movedForSpacing', // kind, fromDate, toDate, neighborDate, neighborKind (a kind or 'hardRide')
   'movedToMakeRoom', // kind, fromDate, toDate, movedKind (of the session or race that took its day)
-  'easedForSpacing', // kind, neighborDate, neighborKind
-  'easedForHardDayLimit', // kind, hardDayLimit, hardDates (the hard days that stay)
-  'dayUnavailable', // date
-  'restDayKept', // weekStartDate
-  'dayLimit', // limitS, fromDurationS
-  'weeklyHoursLimit', // hoursPerWeek, fromDurationS, toDurationS (0: dropped)
-  'rampLimit', // fitnessGain, maxFitnessGain, fromDurationS, toDurationS (0: dropped)
-  'longRideLimit', // longestRideS, isFinalLongRide, fromDurationS, toDurationS
+  'easedForSpacing', // date, kind, neighborDate, neighborKind
+  'easedForHardDayLimit', // date, kind, hardDayLimit, hardDates (the hard days that stay)
+  'dayUnavailable', // kind, date
+  'restDayKept', // kind, date, weekStartDate
+  'dayLimit', // kind, date, limitS, fromDurationS
+  'weeklyHoursLimit', // kind, date, hoursPerWeek, fromDurationS, toDurationS (0: dropped)
+  'rampLimit', // kind, date, fitnessGain, maxFitnessGain, fromDurationS, toDurationS (0: dropped)
+  'longRideLimit', // date, longestRideS, isFinalLongRide, fromDurationS, toDurationS
 
   // Taper
-  'taperCut', // fromForm, toForm (both on race day), fromDurationS, toDurationS
-  'raceWeekLimit', // meanWeekS, fromDurationS, toDurationS (0: dropped)
+  'taperCut', // kind, date, fromForm, toForm (both on race day), fromDurationS, toDurationS
+  'raceWeekLimit', // kind, date, meanWeekS, fromDurationS, toDurationS (0: dropped)
 
   // The whole plan
   'settingsChanged', // changedFields ('hoursPerWeek' | 'availableDays' | 'maxDurationSByWeekday' | 'goalDate' | 'goalEvent'), hoursPerWeek, dayCount, goalDate, previousGoalDate, fitness

@@ -94,6 +94,13 @@
  */
 
 /**
+ * @typedef {object} Adjustment
+ * @property {string} cause The event or rule that changed a session.
+ * @property {string[] | null} indirectCauses The events to which a rule was reacting, else null.
+ * @property {Session | null} before Null for a session that it added.
+ */
+
+/**
  * @typedef {object} Plan
  * @property {number} version
  * @property {LocalDate} startDate
@@ -107,7 +114,7 @@
  * @property {Record<string, string>} activityIdBySessionId The activity that completed each session.
  * @property {Record<string, Rating>} ratingBySessionId
  * @property {LocalDate} endDate The last day that has been planned, some weeks after the goal.
- * @property {Record<string, { cause: string, before: Session | null }[]>} adjustmentsBySessionId
+ * @property {Record<string, Adjustment[]>} adjustmentsBySessionId
  *   What each future session was before an event changed it, for when that event is withdrawn.
  * @property {string[]} handledActivityIds Unplanned rides that were checked for fatigue.
  * @property {string[]} handledBreakCauses Long breaks after which the plan was rebuilt.

@@ -1,6 +1,7 @@
 import { toDay } from '../dates.js';
 import { compareStrings } from '../values.js';
-import { createCause, revertCause } from './edits.js';
+import { createCause } from './edits.js';
+import { revertCause } from './revertCause.js';
 
 /** @import { DateRange, Reason } from '../types.js' */
 /** @import { Draft } from './draft.js' */

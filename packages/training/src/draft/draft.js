@@ -24,6 +24,7 @@ import { compareStrings } from '../values.js';
  * @property {Map<string, string>} sessionIdByActivityId
  * @property {Map<string, Reason>} reasonById Why each session changed in this draft.
  * @property {Set<string>} restoredIds Sessions whose last edit in this draft was a revert.
+ * @property {Set<string>} activeCauses The events that this replan is reacting to.
  * @property {number} editCount
  */
 
@@ -64,6 +65,7 @@ export function createDraft(plan, context) {
     sessionIdByActivityId: new Map(),
     reasonById: new Map(),
     restoredIds: new Set(),
+    activeCauses: new Set(),
     editCount: 0,
   };
   setSettings(draft, plan.settings);

@@ -91,7 +91,10 @@ export function allocateUsualWeek(draft, template, week) {
     floorDuration(findLongRideLimitS(draft, longDay)),
     getWeekdayCapacityS(settings, template.longWeekday),
   );
-  const longS = getUsualLongS(template, week.budgetS);
+  // Time that the long day cannot hold must be enough for a ride on another day.
+  const needsSecondRide = week.budgetS > maxLongS && week.budgetS >= 2 * MIN_RIDE_S;
+  const usualS = getUsualLongS(template, week.budgetS);
+  const longS = needsSecondRide ? Math.min(usualS, week.budgetS - MIN_RIDE_S) : usualS;
   return allocateWeek(settings, template, { ...week, longS, maxLongS });
 }
 

@@ -4,7 +4,7 @@ import { HOUR_S, MINUTE_S } from '../units.js';
 /** @import { Draft } from '../draft/draft.js' */
 
 export const MAX_LONG_RIDE_GROWTH_S = 30 * MINUTE_S;
-export const MAX_LONG_RIDE_S = 6 * HOUR_S;
+const MAX_LONG_RIDE_S = 6 * HOUR_S;
 export const MAX_FINAL_LONG_RIDE_FACTOR = 1.5;
 
 /**

@@ -2,10 +2,10 @@ import { toWeekStartDay, WEEK_DAY_COUNT } from '../dates.js';
 import { findLongestRideS } from '../draft/projection.js';
 import { getFinalLongRideTargetS, planFinalLongRide } from '../taper/finalLongRide.js';
 import { ceilDuration, clampNumber, floorDuration, HOUR_S, MINUTE_S } from '../units.js';
-import { limitWork } from '../workouts/fitWorkout.js';
+
 import { chooseHardKind } from '../workouts/progressions.js';
 import { allocateWeek, getUsualLongS } from './allocateWeek.js';
-import { getDayOfWeek, getWeek, isInRaceWeek, TAPER_DAY_COUNT } from './calendar.js';
+import { getDayOfWeek, getWeek, isInRaceWeek } from './calendar.js';
 import {
   getLongRideLimitS,
   MAX_FINAL_LONG_RIDE_FACTOR,
@@ -42,9 +42,6 @@ const SUFFICIENT_LONG_RIDE = { durationS: 3 * HOUR_S, eventShare: 1.1 };
 /** Beside a final long ride that fills the week, the other days keep this share of their time. */
 const MIN_FINAL_WEEK_SHARE = 0.5;
 
-/** Hard sessions inside the taper keep their power and this share of their work. */
-const TAPER_WORK_SHARE = 0.7;
-
 /**
  * Plans a load week, up to the day before race week.
  *
@@ -80,7 +77,7 @@ export function planLoadWeek(draft, range, week) {
     // A session that will not be placed must not use up a step.
     const state =
       isPlannable(day) && isDayOpen(draft, range, day) ? progression : { ...progression };
-    return taperWorkout(draft, day, takeNextWorkout(draft, state, kind, phase));
+    return takeNextWorkout(draft, state, kind, phase);
   };
   const prescriptions = prescribeWeek(settings, slots, { phase, weekIndex, chooseHardWorkout });
 
@@ -89,11 +86,6 @@ export function planLoadWeek(draft, range, week) {
     if (day !== finalDay && isPlannable(day)) placeSession(draft, range, prescription);
   }
   if (isFinalWeek) planFinalLongRide(draft, range, slots[0]);
-}
-
-function taperWorkout(draft, day, workout) {
-  if (day < draft.goalDay - TAPER_DAY_COUNT) return workout;
-  return limitWork(workout, workout.repetitionCount * workout.repetitionS * TAPER_WORK_SHARE);
 }
 
 function budgetOrdinaryWeek(draft, week) {

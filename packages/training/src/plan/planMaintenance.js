@@ -1,5 +1,5 @@
 import { toWeekStartDay, WEEK_DAY_COUNT } from '../dates.js';
-import { findMeanLoadWeekS } from '../taper/raceWeek.js';
+import { findMeanLoadWeekS } from '../taper/raceWeekVolume.js';
 import { clampNumber, floorDuration, HOUR_S } from '../units.js';
 import { ENDURANCE_RIDE, RECOVERY_SPIN } from '../workouts/library.js';
 import { getProgressionWorkout } from '../workouts/progressions.js';

@@ -136,9 +136,9 @@ export function occupyDay(draft, session, edit) {
       draft,
       { ...occupant, status: 'replaced' },
       {
+        ...edit,
         code: 'replacedByKeySession',
         facts: { kind: session.kind, fromDate: session.movedFromDate, date: session.date },
-        cause: edit.cause,
       },
     );
   }

@@ -20,13 +20,8 @@ const PINNED_PRIORITY = 6;
 /** The priority of what has been ridden, and of races: they never give way. */
 export const FIXED_PRIORITY = 7;
 
-/**
- * @param {Draft} draft
- * @param {number} day
- * @param {string} [ignoredSessionId]
- * @returns {Effort | null} The day's hard ride or hard session.
- */
-export function findHardEffort(draft, day, ignoredSessionId) {
+// A hard ride counts before a session that is only planned for the same day.
+function findHardEffort(draft, day, ignoredSessionId) {
   const active = findActiveSession(draft, day);
   const session = active && active.id !== ignoredSessionId && isHardSession(active) ? active : null;
   if (session?.status === 'done') return { day, session, activity: null };

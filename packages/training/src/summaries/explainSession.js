@@ -5,7 +5,7 @@ import { MAINTENANCE_PCT } from '../plan/planMaintenance.js';
 import { chooseLongWeekday } from '../plan/weekTemplate.js';
 import { getWorkS, isHardSession, isKeySession } from '../sessions.js';
 import { findFinalLongRide, getEventPct } from '../taper/finalLongRide.js';
-import { getHoursCutPct } from '../taper/raceWeek.js';
+import { getHoursCutPct } from '../taper/raceWeekVolume.js';
 import { sumField } from '../values.js';
 import { getFocus, STEP_COUNT } from '../workouts/progressions.js';
 

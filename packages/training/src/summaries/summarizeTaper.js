@@ -5,7 +5,7 @@ import { getForm } from '../load/fitness.js';
 import { isActiveSession } from '../sessions.js';
 import { findFinalLongRide, getEventPct } from '../taper/finalLongRide.js';
 import { projectRaceDayForm } from '../taper/raceDayForm.js';
-import { getHoursCutPct, listRaceWeekRides } from '../taper/raceWeek.js';
+import { getHoursCutPct, listRaceWeekRides } from '../taper/raceWeekVolume.js';
 import { FORM_BAND } from '../taper/solveTaper.js';
 import { roundNumber } from '../units.js';
 import { sumField } from '../values.js';

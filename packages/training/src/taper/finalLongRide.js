@@ -5,7 +5,7 @@ import { LIMITS } from '../limits.js';
 import { getFinalLongRideDay } from '../plan/calendar.js';
 import { getLongRideLimitS } from '../plan/longRideLimit.js';
 import { placeSession } from '../plan/placeSession.js';
-import { ceilDuration, floorToMinutes, HOUR_S, MINUTE_S } from '../units.js';
+import { ceilDuration, clampNumber, floorToMinutes, HOUR_S, MINUTE_S } from '../units.js';
 import { MIN_RIDE_S } from '../workouts/buildSession.js';
 import { createWorkout, ENDURANCE_RIDE, STEADY_LONG_RIDE } from '../workouts/library.js';
 
@@ -15,8 +15,10 @@ import { createWorkout, ENDURANCE_RIDE, STEADY_LONG_RIDE } from '../workouts/lib
 
 export const FINAL_LONG_RIDE_PCT = 70;
 
-/** Before a short event, the final long ride is still this share of an ordinary one. */
-const MIN_ORDINARY_SHARE = 0.7;
+// The final long ride is no shorter than the ordinary ones before it, up to this share of the
+// event. Before a short event it keeps a share of the ordinary ride instead.
+const MAX_EVENT_SHARE = 0.9;
+const MIN_ORDINARY_SHARE = 0.85;
 
 const EVENT_PACE_EFFORT = { pctFtp: 80, durationS: 15 * MINUTE_S, maxCount: 2 };
 
@@ -27,7 +29,12 @@ const EVENT_PACE_EFFORT = { pctFtp: 80, durationS: 15 * MINUTE_S, maxCount: 2 };
  */
 export function getFinalLongRideTargetS({ finishS }, ordinaryLongS = 0) {
   const eventS = (finishS * FINAL_LONG_RIDE_PCT) / 100;
-  return ceilDuration(Math.max(eventS, ordinaryLongS * MIN_ORDINARY_SHARE, MIN_RIDE_S));
+  const usualS = clampNumber(
+    finishS * MAX_EVENT_SHARE,
+    ordinaryLongS * MIN_ORDINARY_SHARE,
+    ordinaryLongS,
+  );
+  return ceilDuration(Math.max(eventS, usualS, MIN_RIDE_S));
 }
 
 /**

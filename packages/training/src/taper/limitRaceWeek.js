@@ -8,8 +8,8 @@ import {
   findMeanLoadWeekS,
   getRaceWeekRideCapS,
   listRaceWeekRides,
-  RACE_WEEK_SHARE,
-} from './raceWeek.js';
+  MAX_RACE_WEEK_SHARE,
+} from './raceWeekVolume.js';
 
 /** @import { Draft } from '../draft/draft.js' */
 
@@ -36,7 +36,7 @@ export function limitRaceWeek(draft) {
   }
   trimRides(draft, listAdjustableRides(), {
     reason,
-    isMet: () => sumField(listPlannedRides(), 'durationS') <= meanWeekS * RACE_WEEK_SHARE.max,
+    isMet: () => sumField(listPlannedRides(), 'durationS') <= meanWeekS * MAX_RACE_WEEK_SHARE,
     canDrop: ({ role }) => role === null,
   });
 }

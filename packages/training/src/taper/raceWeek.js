@@ -1,9 +1,9 @@
-import { toDay, toWeekday, toWeekStartDay, WEEK_DAY_COUNT } from '../dates.js';
-import { listIllnesses, listTimeOff } from '../draft/breaks.js';
-import { findActiveSession, isAvailableDay, listRides, listSessions } from '../draft/draft.js';
-import { putSession } from '../draft/edits.js';
-import { estimateWeekS } from '../load/fitness.js';
-import { getFinalLongRideDay, RACE_WEEK_DAY_COUNT } from '../plan/calendar.js';
+import { toWeekday, toWeekStartDay, WEEK_DAY_COUNT } from '../dates.js';
+import { findActiveSession, getSessions, isAvailableDay, listSessions } from '../draft/draft.js';
+import { putSession, removeSession } from '../draft/edits.js';
+import { projectState } from '../draft/projection.js';
+import { getForm } from '../load/fitness.js';
+import { RACE_WEEK_DAY_COUNT } from '../plan/calendar.js';
 import { distributeTime } from '../plan/distributeTime.js';
 import { isDayOpen, placeSession } from '../plan/placeSession.js';
 import { chooseWeekTemplate, getWeekdayCapacityS } from '../plan/weekTemplate.js';
@@ -11,18 +11,23 @@ import { isAdjustableRide, isHardSession } from '../sessions.js';
 import { ceilDuration, floorDuration, HOUR_S, MINUTE_S } from '../units.js';
 import { sumField } from '../values.js';
 import { convertToEasyRide, MIN_RIDE_S } from '../workouts/buildSession.js';
-import { createWorkout, RECOVERY_SPIN } from '../workouts/library.js';
+import { createWorkout, ENDURANCE_PCT_FTP, RECOVERY_SPIN } from '../workouts/library.js';
+import {
+  findMeanLoadWeekS,
+  getRaceWeekRideCapS,
+  listRaceWeekRides,
+  MAX_RACE_WEEK_SHARE,
+} from './raceWeekVolume.js';
 
 /** @import { Draft } from '../draft/draft.js' */
 /** @import { BuildRange } from '../plan/placeSession.js' */
-/** @import { Session } from '../types.js' */
 
-/** Race week's share of the mean load week (Bosquet et al. 2007: volume down 41-60%). */
-export const RACE_WEEK_SHARE = { target: 0.47, max: 0.55 };
+/** The two ends of race week's range: its share of the mean load week, and its easy rides. */
+const LIGHT_WEEK = { share: 0.46, easyPctFtp: 62, maxSpinS: HOUR_S };
+const FULL_WEEK = { share: MAX_RACE_WEEK_SHARE, easyPctFtp: ENDURANCE_PCT_FTP, maxSpinS: 0 };
 
-const REFERENCE_WEEK_COUNT = 3;
-const RIDE_CAP = { durationS: 90 * MINUTE_S, weekShare: 0.15 };
-const MAX_SPIN_S = HOUR_S;
+/** A light week that would lift form above this wastes fitness. */
+const MAX_LIGHT_WEEK_FORM = 18;
 
 /** The days before the goal on which each short session may fall, the best first. */
 export const SHARPENER_LEAD_DAYS = [5, 4, 3, 6];
@@ -37,55 +42,6 @@ const OPENERS = { role: 'openers', workout: createWorkout('openers', 110, 3, 60)
 const COMPACT_SHARPENER_WORKOUT = createWorkout('sharpener', 103, 4, 120);
 const MIN_FULL_SHARPENER_S = 35 * MINUTE_S;
 const MAX_OPENERS_S = 45 * MINUTE_S;
-const EASY_WORKOUT = createWorkout('endurance', 62);
-
-/**
- * @param {Draft} draft
- * @returns {number} The mean of the last three full load weeks before the final long ride's week.
- */
-export function findMeanLoadWeekS(draft) {
-  const finalWeekDay = toWeekStartDay(getFinalLongRideDay(draft));
-  const breaks = [...listIllnesses(draft), ...listTimeOff(draft)];
-  const weekStartDays = draft.plan.weeks
-    .filter(({ isRecoveryWeek }) => !isRecoveryWeek)
-    .map(({ startDate }) => toDay(startDate))
-    .filter((day) => day >= draft.startDay && day < finalWeekDay)
-    .filter((day) =>
-      breaks.every((range) => range.lastDay < day || range.firstDay >= day + WEEK_DAY_COUNT),
-    )
-    .slice(-REFERENCE_WEEK_COUNT);
-  if (weekStartDays.length === 0) return estimateWeekS(draft.plan.settings.startFitness);
-  const rides = weekStartDays.flatMap((day) => listRides(draft, day, day + WEEK_DAY_COUNT - 1));
-  return sumField(rides, 'durationS') / weekStartDays.length;
-}
-
-/**
- * @param {number} meanWeekS
- * @returns {number} The longest ride in race week.
- */
-export function getRaceWeekRideCapS(meanWeekS) {
-  return floorDuration(Math.max(RIDE_CAP.durationS, meanWeekS * RIDE_CAP.weekShare));
-}
-
-/**
- * @param {Draft} draft
- * @returns {Session[]} The rides that count towards race week's hours.
- */
-export function listRaceWeekRides(draft) {
-  return listRides(draft, draft.goalDay - RACE_WEEK_DAY_COUNT, draft.goalDay - 1).filter(
-    ({ role }) => role !== 'finalLongRide',
-  );
-}
-
-/**
- * @param {Draft} draft
- * @returns {number} How much less race week holds than the mean load week, in percent.
- */
-export function getHoursCutPct(draft) {
-  const meanWeekS = findMeanLoadWeekS(draft);
-  const raceWeekS = sumField(listRaceWeekRides(draft), 'durationS');
-  return meanWeekS > raceWeekS ? Math.round((1 - raceWeekS / meanWeekS) * 100) : 0;
-}
 
 /**
  * Plans race week: about half the hours on the usual days, with a sharpener and openers.
@@ -96,8 +52,18 @@ export function getHoursCutPct(draft) {
 export function planRaceWeek(draft, range) {
   const days = listOpenDays(draft, range);
   if (days.length === 0) return;
+  fillDays(draft, range, days, LIGHT_WEEK);
+  if (getForm(projectState(draft, draft.goalDay)) <= MAX_LIGHT_WEEK_FORM) return;
+
+  for (const { id } of days.flatMap(({ day }) => getSessions(draft, day))) {
+    removeSession(draft, id, range.edit);
+  }
+  fillDays(draft, range, days, FULL_WEEK);
+}
+
+function fillDays(draft, range, days, profile) {
   const meanWeekS = findMeanLoadWeekS(draft);
-  const budgetS = findBudgetS(draft, range, meanWeekS);
+  const budgetS = findBudgetS(draft, range, meanWeekS, profile.share);
   const createSlot = (day, fields, capS = getRaceWeekRideCapS(meanWeekS)) => {
     const maxS = Math.min(capS, getWeekdayCapacityS(draft.plan.settings, toWeekday(day)));
     return { day, minS: Math.min(MIN_RIDE_S, maxS), maxS, ...fields };
@@ -119,7 +85,7 @@ export function planRaceWeek(draft, range) {
   }
 
   for (const slot of distributeTime(slots, budgetS)) {
-    const workout = chooseWorkout(draft, slot);
+    const workout = chooseWorkout(draft, slot, profile);
     placeSession(draft, range, { ...slot, workout }, { role: slot.role });
   }
   if (sharpenerDay !== undefined) easeDayBefore(draft, range, sharpenerDay);
@@ -148,10 +114,10 @@ function leavesRestDay(draft, slots, day) {
 }
 
 // Days of race week that have passed take their share of the hours with them.
-function findBudgetS(draft, range, meanWeekS) {
+function findBudgetS(draft, range, meanWeekS, share) {
   const weekS = Math.min(
-    ceilDuration(meanWeekS * RACE_WEEK_SHARE.target),
-    floorDuration(meanWeekS * RACE_WEEK_SHARE.max),
+    ceilDuration(meanWeekS * share),
+    floorDuration(meanWeekS * MAX_RACE_WEEK_SHARE),
   );
   const leftShare = Math.min(1, (draft.goalDay - range.firstDay) / RACE_WEEK_DAY_COUNT);
   return Math.min(weekS * leftShare, weekS - sumField(listRaceWeekRides(draft), 'durationS'));
@@ -190,9 +156,11 @@ function getEasyWeight({ goalDay }, day) {
   return 0.6 + (goalDay - day) / 10;
 }
 
-function chooseWorkout(draft, { day, role, workout, durationS }) {
+function chooseWorkout(draft, { day, role, workout, durationS }, { easyPctFtp, maxSpinS }) {
   if (role === SHARPENER.role && durationS < MIN_FULL_SHARPENER_S) return COMPACT_SHARPENER_WORKOUT;
   if (role) return workout;
   const isSpinDay = draft.goalDay - day <= 2 || findActiveSession(draft, day - 1)?.kind === 'long';
-  return isSpinDay && durationS <= MAX_SPIN_S ? RECOVERY_SPIN : EASY_WORKOUT;
+  return isSpinDay && durationS <= maxSpinS
+    ? RECOVERY_SPIN
+    : createWorkout('endurance', easyPctFtp);
 }

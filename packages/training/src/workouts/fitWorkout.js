@@ -1,4 +1,4 @@
-import { ceilDuration, clampNumber, MINUTE_S } from '../units.js';
+import { clampNumber, MINUTE_S } from '../units.js';
 import { ENDURANCE_RIDE, STEADY_LONG_RIDE, WORKOUT_TEMPLATES } from './library.js';
 
 /** @import { Workout } from '../types.js' */
@@ -10,7 +10,7 @@ export const FULL_COOLDOWN_S = 10 * MINUTE_S;
 const MIN_MARGIN = { share: 0.3, minS: 8 * MINUTE_S, maxS: 15 * MINUTE_S };
 
 /** Efforts inside a steady ride take at most this share of it. */
-const MAX_EMBEDDED_WORK_SHARE = 0.5;
+const MAX_EMBEDDED_WORK_SHARE = { long: 1 / 3, other: 1 / 2 };
 
 /**
  * @param {Workout} workout
@@ -32,14 +32,6 @@ export function getMainSetS(workout) {
 }
 
 /**
- * @param {Workout} workout Of the `intervals` layout.
- * @returns {number} The duration with a warm-up and a cool-down but no further riding.
- */
-export function getCompactDurationS(workout) {
-  return ceilDuration(getMainSetS(workout) + MIN_MARGIN.maxS);
-}
-
-/**
  * Trims the main set to a duration and keeps its power.
  *
  * @param {Workout} workout
@@ -56,7 +48,8 @@ export function fitWorkout(workout, durationS) {
   }
   if (layout !== 'embedded') return workout;
 
-  const maxCount = Math.floor((durationS * MAX_EMBEDDED_WORK_SHARE) / workout.repetitionS);
+  const maxWorkS = durationS * MAX_EMBEDDED_WORK_SHARE[kind === 'long' ? 'long' : 'other'];
+  const maxCount = Math.floor(maxWorkS / workout.repetitionS);
   if (maxCount >= workout.repetitionCount) return workout;
   if (maxCount > 0) return { ...workout, repetitionCount: maxCount };
   return kind === 'long' ? STEADY_LONG_RIDE : ENDURANCE_RIDE;

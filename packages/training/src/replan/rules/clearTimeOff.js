@@ -23,7 +23,7 @@ export function clearTimeOff(draft) {
         if (session.status === 'missed') {
           putSession(draft, { ...session, status: 'skipped' }, reason);
         } else if (isOpenRide(session)) {
-          removeSession(draft, session.id, { ...reason, cause });
+          removeSession(draft, session.id, { ...reason, cause, isDerived: true });
           carryStep(draft, session, createCause('drop', session.id));
         }
       }

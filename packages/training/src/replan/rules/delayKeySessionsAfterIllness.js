@@ -27,6 +27,7 @@ export function delayKeySessionsAfterIllness(draft) {
         code: 'illnessNoKeySession',
         facts: { kind, date, illDayCount: totalDayCount, keyFromDate: toDate(keyFromDay) },
         cause,
+        isDerived: true,
       });
       carryStep(draft, session, createCause('drop', session.id));
     }

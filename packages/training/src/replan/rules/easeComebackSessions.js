@@ -2,6 +2,7 @@ import { listIllnesses } from '../../draft/breaks.js';
 import { putSession } from '../../draft/edits.js';
 import { getWorkS, isHardSession, isOpenRide } from '../../sessions.js';
 import { scaleDuration, scaleWork } from '../../workouts/buildSession.js';
+import { STEADY_LONG_RIDE } from '../../workouts/library.js';
 import { findNextRide } from '../progression.js';
 
 /** @import { Draft } from '../../draft/draft.js' */
@@ -18,7 +19,7 @@ const MIN_WORK_S_BY_ROLE = { sharpener: 480, ftpTest: Infinity };
 
 /**
  * After 4 or more ill days, the first hard session has two thirds of its work and the first long
- * ride 75% of its time.
+ * ride 75% of its time, without efforts.
  *
  * @param {Draft} draft
  */
@@ -47,13 +48,14 @@ function easeHardSession(draft, session, illDayCount, cause) {
       code: 'illnessFirstHardSession',
       facts: { kind, date, illDayCount, fromWorkS: getWorkS(session), toWorkS: getWorkS(eased) },
       cause,
+      isDerived: true,
     },
   );
 }
 
 function easeLongRide(draft, session, illDayCount, cause) {
   const { date, durationS } = session;
-  const eased = scaleDuration(session, LONG_DURATION_SHARE);
+  const eased = scaleDuration({ ...session, workout: STEADY_LONG_RIDE }, LONG_DURATION_SHARE);
   putSession(
     draft,
     { ...eased, isComeback: true },
@@ -61,6 +63,7 @@ function easeLongRide(draft, session, illDayCount, cause) {
       code: 'illnessFirstLongRide',
       facts: { date, illDayCount, fromDurationS: durationS, toDurationS: eased.durationS },
       cause,
+      isDerived: true,
     },
   );
 }

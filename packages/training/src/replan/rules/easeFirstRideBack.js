@@ -33,7 +33,12 @@ export function easeFirstRideBack(draft) {
     putSession(
       draft,
       staysLong ? applyWorkout(session, STEADY_LONG_RIDE, durationS) : convertToEasyRide(session),
-      { code: 'firstRideBack', facts: { kind, date, dayCount, endDate: toDate(lastDay) }, cause },
+      {
+        code: 'firstRideBack',
+        facts: { kind, date, dayCount, endDate: toDate(lastDay) },
+        cause,
+        isDerived: true,
+      },
     );
     carryStep(draft, session, createCause('drop', id));
   }

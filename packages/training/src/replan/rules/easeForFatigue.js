@@ -26,7 +26,9 @@ export function easeForFatigue(draft) {
   );
   const easedIds = new Set();
   for (const activity of unplanned) {
-    if (!handledIds.has(activity.id)) easeNextKeySession(draft, activity, easedIds);
+    if (handledIds.has(activity.id)) continue;
+    draft.activeCauses.add(createActivityCause(activity));
+    easeNextKeySession(draft, activity, easedIds);
   }
   draft.plan.handledActivityIds = unplanned.map(({ id }) => id);
 }

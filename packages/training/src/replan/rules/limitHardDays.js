@@ -1,6 +1,6 @@
 import { toDate, toWeekStartDay, WEEK_DAY_COUNT } from '../../dates.js';
 import { getEndDay } from '../../draft/draft.js';
-import { createCause, putSession } from '../../draft/edits.js';
+import { createCause, putSession, SPACING_CAUSE } from '../../draft/edits.js';
 import { isAdjustableRide } from '../../sessions.js';
 import { convertToEasyRide } from '../../workouts/buildSession.js';
 import { carryStep } from '../progression.js';
@@ -26,11 +26,16 @@ export function limitHardDays(draft) {
       .slice(0, efforts.length - hardDayLimit);
     const kept = efforts.filter((effort) => !excess.includes(effort));
     const hardDates = kept.map((effort) => toDate(effort.day));
-    const cause = kept.map(getEffortCause).filter(Boolean).pop();
+    const cause = kept.map(getEffortCause).filter(Boolean).pop() ?? SPACING_CAUSE;
     for (const { session } of excess) {
       const { id, kind, date } = session;
       const facts = { kind, date, hardDayLimit, hardDates };
-      putSession(draft, convertToEasyRide(session), { code: 'easedForHardDayLimit', facts, cause });
+      putSession(draft, convertToEasyRide(session), {
+        code: 'easedForHardDayLimit',
+        facts,
+        cause,
+        isDerived: true,
+      });
       carryStep(draft, session, createCause('drop', id));
     }
   }

@@ -50,6 +50,7 @@ function markDay(draft, day) {
   putSession(draft, durationS > 0 ? applyWorkout(blank, RECOVERY_SPIN, durationS) : blank, {
     ...describeDay(draft, { stage, illness, day, durationS }),
     cause: illness.cause,
+    isDerived: true,
   });
   if (session?.workout?.step == null) return;
   if (draft.isLocked) draft.plan.unhandledDrops = [...draft.plan.unhandledDrops, session];

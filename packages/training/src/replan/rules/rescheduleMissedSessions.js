@@ -37,6 +37,7 @@ export function rescheduleMissedSessions(draft) {
 function rescheduleSession(draft, session) {
   const day = toDay(session.date);
   const cause = createCause('miss', session.id);
+  draft.activeCauses.add(cause);
   if (isEventSession(session)) {
     return { code: 'eventNotRidden', facts: { isGoalEvent: session.role === 'goalEvent' } };
   }

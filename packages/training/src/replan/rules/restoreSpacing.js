@@ -1,5 +1,5 @@
 import { findActiveSession, getEndDay } from '../../draft/draft.js';
-import { createCause, putSession } from '../../draft/edits.js';
+import { createCause, putSession, SPACING_CAUSE } from '../../draft/edits.js';
 import { isKeySession, isOpenRide } from '../../sessions.js';
 import { convertToEasyRide } from '../../workouts/buildSession.js';
 import { relocateSession } from '../freeDays.js';
@@ -41,9 +41,9 @@ function isOutranked(effort, neighbor) {
 }
 
 function giveWay(draft, session, neighbor) {
-  const cause = getEffortCause(neighbor);
+  const origin = { cause: getEffortCause(neighbor) ?? SPACING_CAUSE, isDerived: true };
   const facts = describeNeighbor(neighbor);
-  if (relocateSession(draft, session, { code: 'movedForSpacing', facts, cause })) return;
+  if (relocateSession(draft, session, { code: 'movedForSpacing', facts, ...origin })) return;
 
   const { id, kind, date } = session;
   const { activity } = neighbor;
@@ -59,6 +59,6 @@ function giveWay(draft, session, neighbor) {
         },
       }
     : { code: 'easedForSpacing', facts: { kind, date, ...facts } };
-  putSession(draft, convertToEasyRide(session), { ...reason, cause });
+  putSession(draft, convertToEasyRide(session), { ...reason, ...origin });
   carryStep(draft, session, createCause('drop', id));
 }

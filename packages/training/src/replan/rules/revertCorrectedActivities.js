@@ -1,4 +1,5 @@
-import { createCause, listCauseKeys, parseActivityKey, revertCause } from '../../draft/edits.js';
+import { createCause, parseActivityKey } from '../../draft/edits.js';
+import { listCauseKeys, revertCause } from '../../draft/revertCause.js';
 
 /** @import { Draft } from '../../draft/draft.js' */
 

@@ -43,6 +43,7 @@ export function addRace(draft, { race }) {
   if (refusal) return refusal;
 
   const cause = createCause('race', race.id);
+  draft.activeCauses.add(cause);
   const replace = (session) =>
     putSession(
       draft,

@@ -1,5 +1,6 @@
 import { toDay } from '../../dates.js';
 import { listTimeOff, putRange, withdrawBreak } from '../../draft/breaks.js';
+import { createCause } from '../../draft/edits.js';
 import { listScheduledWeeks } from '../../plan/calendar.js';
 import { isWeekReplacedBy } from '../rules/replaceRecoveryWeek.js';
 
@@ -19,6 +20,7 @@ export function addTimeOff(draft, { startDate, dayCount }) {
     withdrawBreak(draft, 'timeOff', previous, reason);
     restoreRecoveryWeeks(draft, previous);
   }
+  if (dayCount > 0) draft.activeCauses.add(createCause('timeOff', startDate));
   draft.plan.timeOff = putRange(draft.plan.timeOff, { startDate, dayCount });
   return null;
 }

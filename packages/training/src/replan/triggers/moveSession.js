@@ -5,7 +5,8 @@ import {
   hasFinishedRide,
   isAvailableDay,
 } from '../../draft/draft.js';
-import { createCause, putSession, revertCause } from '../../draft/edits.js';
+import { createCause, putSession } from '../../draft/edits.js';
+import { revertCause } from '../../draft/revertCause.js';
 import { isActiveSession, isKeySession } from '../../sessions.js';
 import { floorToMinutes } from '../../units.js';
 import { resizeSession } from '../../workouts/buildSession.js';

@@ -1,6 +1,7 @@
 import { toDay } from '../../dates.js';
 import { listSessions } from '../../draft/draft.js';
-import { createCause, putSession, revertCause } from '../../draft/edits.js';
+import { createCause, putSession } from '../../draft/edits.js';
+import { revertCause } from '../../draft/revertCause.js';
 import { isAdjustableRide } from '../../sessions.js';
 import { clampNumber } from '../../units.js';
 import { resizeSession } from '../../workouts/buildSession.js';
@@ -43,6 +44,7 @@ export function rateSession(draft, { sessionId, rating }) {
   if (previousRating) {
     revertCause(draft, cause, { code: 'ratingUpdated', facts: { rating, ratedDate: date } });
   }
+  draft.activeCauses.add(cause);
   const isTooHard = rating === 'tooHard' || rating === 'notFinished';
   if (kind === 'long' && isTooHard) holdLongRide(draft, session, rating, cause);
   if (session.workout.step !== null && (isTooHard || easyDates)) {

@@ -1,5 +1,6 @@
 import { toDay } from '../../dates.js';
-import { createCause, revertCause } from '../../draft/edits.js';
+import { createCause } from '../../draft/edits.js';
+import { revertCause } from '../../draft/revertCause.js';
 import { withdrawRace } from '../races.js';
 import { createError } from './refusals.js';
 

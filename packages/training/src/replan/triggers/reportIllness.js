@@ -1,4 +1,5 @@
 import { putRange, withdrawBreak } from '../../draft/breaks.js';
+import { createCause } from '../../draft/edits.js';
 
 /** @import { Draft } from '../../draft/draft.js' */
 
@@ -24,6 +25,7 @@ export function reportIllness(draft, { startDate, dayCount }) {
       : illnesses.filter((illness) => illness.startDate >= startDate);
     for (const illness of affected) withdrawBreak(draft, 'illness', illness, reason);
   }
+  if (dayCount > 0) draft.activeCauses.add(createCause('illness', startDate));
   draft.plan.illnesses = putRange(illnesses, { startDate, dayCount });
   return null;
 }

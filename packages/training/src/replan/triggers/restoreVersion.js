@@ -20,6 +20,11 @@ const isSession = ({ id, date, intervals, durationS, plannedTss, workout }) =>
   Number.isFinite(plannedTss) &&
   (durationS === 0 || isObject(workout));
 
+const isAdjustment = ({ cause, indirectCauses, before }) =>
+  typeof cause === 'string' &&
+  (indirectCauses === null || Array.isArray(indirectCauses)) &&
+  (before === null || (isObject(before) && isSession(before)));
+
 /**
  * @param {unknown} plan
  * @returns {boolean} Whether it has every part that restoreVersion reads.
@@ -39,7 +44,7 @@ export function isRestorablePlan(plan) {
     isObject(plan.ratingBySessionId) &&
     isObject(plan.adjustmentsBySessionId) &&
     Object.values(plan.adjustmentsBySessionId).every((adjustments) =>
-      isListOf(adjustments, ({ cause }) => typeof cause === 'string'),
+      isListOf(adjustments, isAdjustment),
     )
   );
 }

@@ -1,0 +1,49 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import { addActivity } from './addActivity.js';
+
+const STORED = {
+  id: 'stored',
+  sport: 'cycle',
+  start: '2023-04-26T19:30:00-06:00',
+  durationS: 3600,
+  tss: 50,
+  isLoadEstimated: true,
+  rideType: 'easy',
+  sessionId: 'session',
+};
+
+const add = (fields) =>
+  addActivity([STORED], { ...STORED, id: 'incoming', sessionId: null, ...fields });
+
+describe('addActivity', () => {
+  for (const [name, fields, expectedCount] of [
+    ['the same instant in another offset', { start: '2023-04-27T01:30:00Z' }, 1],
+    ['a start 60 s later', { start: '2023-04-27T01:31:00.000Z' }, 1],
+    ['a start 61 s later', { start: '2023-04-27T01:31:01Z' }, 2],
+    ['a duration 5% shorter', { durationS: 3420 }, 1],
+    ['a duration 6% shorter', { durationS: 3384 }, 2],
+    ['an elapsed time equal to the stored timer time', { durationS: 3000, elapsedS: 3600 }, 2],
+    ['another sport', { sport: 'run' }, 2],
+  ]) {
+    it(`${expectedCount === 1 ? 'merges' : 'does not merge'} ${name}`, () => {
+      assert.equal(add(fields).activities.length, expectedCount);
+    });
+  }
+
+  it('keeps the stored id and session with the values of a richer record', () => {
+    const { id, sessionId, tss } = add({
+      normPowerW: 200,
+      tss: 64,
+      isLoadEstimated: false,
+    }).activity;
+
+    assert.deepEqual({ id, sessionId, tss }, { id: 'stored', sessionId: 'session', tss: 64 });
+  });
+
+  it('replaces the record with the same id', () => {
+    const edited = { ...STORED, durationS: 1800, sessionId: null };
+
+    assert.deepEqual(addActivity([STORED], edited), { activities: [edited], activity: edited });
+  });
+});

@@ -1,0 +1,64 @@
+import { toDay, toWeekStartDay, WEEK_DAY_COUNT } from '../dates.js';
+import { listIllnesses, listTimeOff } from '../draft/breaks.js';
+import { listRides } from '../draft/draft.js';
+import { estimateWeekS } from '../load/fitness.js';
+import { getFinalLongRideDay, RACE_WEEK_DAY_COUNT } from '../plan/calendar.js';
+import { floorDuration, MINUTE_S } from '../units.js';
+import { sumField } from '../values.js';
+
+/** @import { Draft } from '../draft/draft.js' */
+/** @import { Session } from '../types.js' */
+
+/** Of the mean load week (Bosquet et al. 2007: the best tapers cut volume by 41-60%). */
+export const MAX_RACE_WEEK_SHARE = 0.55;
+
+const REFERENCE_WEEK_COUNT = 3;
+const RIDE_CAP = { durationS: 90 * MINUTE_S, weekShare: 0.15 };
+
+/**
+ * @param {Draft} draft
+ * @returns {number} The mean of the last three full load weeks before the final long ride's week.
+ */
+export function findMeanLoadWeekS(draft) {
+  const finalWeekDay = toWeekStartDay(getFinalLongRideDay(draft));
+  const breaks = [...listIllnesses(draft), ...listTimeOff(draft)];
+  const weekStartDays = draft.plan.weeks
+    .filter(({ isRecoveryWeek }) => !isRecoveryWeek)
+    .map(({ startDate }) => toDay(startDate))
+    .filter((day) => day >= draft.startDay && day < finalWeekDay)
+    .filter((day) =>
+      breaks.every((range) => range.lastDay < day || range.firstDay >= day + WEEK_DAY_COUNT),
+    )
+    .slice(-REFERENCE_WEEK_COUNT);
+  if (weekStartDays.length === 0) return estimateWeekS(draft.plan.settings.startFitness);
+  const rides = weekStartDays.flatMap((day) => listRides(draft, day, day + WEEK_DAY_COUNT - 1));
+  return sumField(rides, 'durationS') / weekStartDays.length;
+}
+
+/**
+ * @param {number} meanWeekS
+ * @returns {number} The longest ride in race week.
+ */
+export function getRaceWeekRideCapS(meanWeekS) {
+  return floorDuration(Math.max(RIDE_CAP.durationS, meanWeekS * RIDE_CAP.weekShare));
+}
+
+/**
+ * @param {Draft} draft
+ * @returns {Session[]} The rides that count towards race week's hours.
+ */
+export function listRaceWeekRides(draft) {
+  return listRides(draft, draft.goalDay - RACE_WEEK_DAY_COUNT, draft.goalDay - 1).filter(
+    ({ role }) => role !== 'finalLongRide',
+  );
+}
+
+/**
+ * @param {Draft} draft
+ * @returns {number} How much less race week holds than the mean load week, in percent.
+ */
+export function getHoursCutPct(draft) {
+  const meanWeekS = findMeanLoadWeekS(draft);
+  const raceWeekS = sumField(listRaceWeekRides(draft), 'durationS');
+  return meanWeekS > raceWeekS ? Math.round((1 - raceWeekS / meanWeekS) * 100) : 0;
+}
