@@ -22,7 +22,7 @@ export function advanceFitness(fitness, dailyTss) {
  * @param {Step} step
  * @returns {{ date: string, durationS: number, tss: number }[]}
  */
-export function listLoads({ plan, context }) {
+function listLoads({ plan, context }) {
   const pendingLoads = plan.sessions
     .filter((session) => isPending(session) && session.date >= context.today)
     .map(({ date, durationS, plannedTss }) => ({ date, durationS, tss: plannedTss }));

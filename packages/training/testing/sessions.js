@@ -13,7 +13,7 @@ export const isKey = (session) => isHard(session) || session.kind === 'long';
 export const isPending = ({ status }) => status === 'planned' || status === 'sent';
 
 /** @param {Session} session */
-export const isActive = (session) => isPending(session) || session.status === 'done';
+const isActive = (session) => isPending(session) || session.status === 'done';
 
 /**
  * True for the rider's own move, added session or race, and for the goal event. Only these may use

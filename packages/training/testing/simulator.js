@@ -74,6 +74,7 @@ const EVENT_HANDLERS = {
     const ride = listRides(step.plan).find(isPending);
     if (!ride) return step;
     const fields = {
+      id: `partial-${step.context.activities.length}`,
       sessionId: null,
       durationS: Math.round(ride.durationS * share),
       tss: Math.round(ride.plannedTss * share),

@@ -49,7 +49,7 @@ function listHardActivities({ activities }) {
  *
  * @param {Step} step
  */
-export function* checkSpacing({ plan, context }) {
+function* checkSpacing({ plan, context }) {
   const rides = listRides(plan);
   const hardSessionDates = new Set(listDistinctDates(rides.filter(isHard)));
   const longSessionDates = new Set(listDistinctDates(rides.filter(({ kind }) => kind === 'long')));
@@ -73,7 +73,7 @@ export function* checkSpacing({ plan, context }) {
  *
  * @param {Step} step
  */
-export function* checkHardDayCount({ plan, context }) {
+function* checkHardDayCount({ plan, context }) {
   const { hoursPerWeek, availableDays } = plan.settings;
   const loadWeekLimit = hoursPerWeek < 5 || availableDays.length < 3 ? 1 : 2;
   const chosenDates = listDistinctDates(listRides(plan).filter(isRiderChoice).filter(isHard));
@@ -96,7 +96,7 @@ export function* checkHardDayCount({ plan, context }) {
  *
  * @param {Step} step
  */
-export function* checkRestDay({ plan }) {
+function* checkRestDay({ plan }) {
   for (const { weekStart, rides } of listOpenWeeks(plan)) {
     if (listDistinctDates(rides).length === 7) yield `week ${weekStart} has no rest day`;
   }
@@ -107,7 +107,7 @@ export function* checkRestDay({ plan }) {
  *
  * @param {Step} step
  */
-export function* checkWeeklyHours({ plan }) {
+function* checkWeeklyHours({ plan }) {
   for (const { weekStart, rides } of listOpenWeeks(plan)) {
     const hours = sumField(rides, 'durationS') / HOUR_S;
     if (hours > plan.settings.hoursPerWeek && !isFinalLongRideWeek(plan, weekStart)) {
@@ -121,7 +121,7 @@ export function* checkWeeklyHours({ plan }) {
  *
  * @param {Step} step
  */
-export function* checkDayLimits({ plan }) {
+function* checkDayLimits({ plan }) {
   const { availableDays, maxDurationSByWeekday } = plan.settings;
   const rides = listPrescribedRides(plan).filter(isPending);
   for (const date of listDistinctDates(rides)) {
@@ -142,7 +142,7 @@ export function* checkDayLimits({ plan }) {
  *
  * @param {Step} step
  */
-export function* checkRamp(step) {
+function* checkRamp(step) {
   const { plan, context } = step;
   const getMorning = projectFitness(step);
   for (const { weekStart, rides } of listOpenWeeks(plan)) {
@@ -166,7 +166,7 @@ export function* checkRamp(step) {
  *
  * @param {Step} step
  */
-export function* checkLongRideGrowth(step) {
+function* checkLongRideGrowth(step) {
   const longRides = listPrescribedRides(step.plan).filter(
     (ride) => ride.kind === 'long' && ride.role !== 'finalLongRide' && isPending(ride),
   );

@@ -1,6 +1,6 @@
 /** Invariants 4, 5 and 10: a replan changes little, and never makes up for lost training. */
 import { isDeepStrictEqual } from 'node:util';
-import { addDays, countDays, getWeekStart } from '../calendar.js';
+import { addDays, countDays, filterByWeek, getWeekStart } from '../calendar.js';
 import { rideUntil } from '../season.js';
 import {
   findSessionById,
@@ -57,6 +57,13 @@ function isFirstAfterBreak({ plan }, { after }) {
   );
 }
 
+function listDroppedHardKinds(changes) {
+  return changes
+    .filter(({ before }) => before && isHard(before))
+    .filter(({ after }) => !(after && isHard(after) && isPending(after)))
+    .map(({ before }) => before.kind);
+}
+
 function revertChange(plan, { before, after }) {
   const otherSessions = plan.sessions.filter(({ id }) => id !== after?.id);
   return { ...plan, sessions: before ? [...otherSessions, before] : otherSessions };
@@ -73,7 +80,7 @@ export function* checkSmallestChange(step) {
   const { plan, previous, trigger, changes, error } = step;
   if (error || !SINGLE_SESSION_TRIGGER_TYPES.includes(trigger?.type)) return;
   const target = findSessionById(previous.plan, trigger.sessionId);
-  const isProgressionCandidate = (row) => isHard(target) && row.before?.kind === target.kind;
+
   const unforcedRows = changes
     .filter(({ date }) => getWeekStart(date) !== getWeekStart(target.date))
     .filter(({ date, before }) => !isTaperChange(step, date) && before?.role !== 'finalLongRide')
@@ -82,8 +89,10 @@ export function* checkSmallestChange(step) {
       const reverted = { ...step, plan: revertChange(plan, row) };
       return CEILING_CHECKS.every((check) => check(reverted).next().done);
     });
-  const progressionRow = unforcedRows.find(isProgressionCandidate);
-  for (const row of unforcedRows.filter((candidate) => candidate !== progressionRow)) {
+  const progressionRows = listDroppedHardKinds(changes).map((kind) =>
+    unforcedRows.find(({ before }) => before?.kind === kind),
+  );
+  for (const row of unforcedRows.filter((candidate) => !progressionRows.includes(candidate))) {
     yield `no rule forced ${formatSession(row.before ?? row.after)} to change (${row.reason.code})`;
   }
 }
@@ -111,6 +120,12 @@ export function* checkNoCramming(step) {
     const [beforeS, afterS] = [step.previous.plan, step.plan].map((plan) =>
       sumField(listWeekRides(plan, weekStart), 'durationS'),
     );
-    if (afterS > beforeS) yield `week ${weekStart} grew from ${beforeS} s to ${afterS} s`;
+    // A withdrawn race gives its day back to the session that it replaced, which may be longer.
+    const replacedSessions = filterByWeek(step.changes, weekStart)
+      .map(({ before }) => before)
+      .filter((session) => session?.status === 'replaced');
+    if (afterS > beforeS + sumField(replacedSessions, 'durationS')) {
+      yield `week ${weekStart} grew from ${beforeS} s to ${afterS} s`;
+    }
   }
 }

@@ -38,7 +38,7 @@ const getGoalOffsetDate = (plan, offset) => addDays(plan.settings.goalEvent.date
  * @param {Plan} plan
  * @param {string} date
  */
-export function getDayLimitS({ settings }, date) {
+function getDayLimitS({ settings }, date) {
   return settings.maxDurationSByWeekday?.[getWeekday(date)] ?? Infinity;
 }
 
@@ -112,7 +112,7 @@ export function* checkFinalLongRideReach(step) {
  *
  * @param {Plan} plan
  */
-export function getReferenceWeekS(plan) {
+function getReferenceWeekS(plan) {
   const finalRideDate = findSessionByRole(plan, 'finalLongRide')?.date ?? plan.startDate;
   const loadWeeks = plan.weeks
     .filter(
