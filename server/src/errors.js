@@ -2,18 +2,24 @@
 export const ERRORS = {
   invalidRequest: { status: 400, message: 'The request does not match the API schema.' },
   invalidCode: { status: 400, message: 'The sign-in code is wrong, expired or used up.' },
+  invalidState: { status: 400, message: 'state is unknown, expired or already used.' },
   unauthorized: { status: 401, message: 'The bearer token is missing, revoked or expired.' },
   subscriptionRequired: { status: 402, message: 'This action requires a subscription.' },
   notFound: { status: 404, message: 'The resource does not exist.' },
+  noDeviceLinked: { status: 409, message: 'No linked provider accepts sessions.' },
   planReplaced: { status: 409, message: 'planId is not the current plan.' },
+  providerNotConfigured: { status: 409, message: 'This server has no such provider.' },
+  sessionNotRideable: { status: 409, message: 'The session has no steps left to ride.' },
   trialAlreadyUsed: { status: 409, message: 'The free trial is no longer available.' },
   undoOutdated: { status: 409, message: 'undoneCommandId is not the latest change to the plan.' },
+  fileTooLarge: { status: 413, message: 'The upload exceeds facts.maxBytes.' },
   activityInFuture: { status: 422, message: 'activity.start is in the future.' },
   invalidSettings: { status: 422, message: 'No plan can be built from these settings.' },
   rateLimited: { status: 429, message: 'Too many requests. Retry after facts.retryAfterS.' },
   resendTooSoon: { status: 429, message: 'A code was just sent. Retry after facts.retryAfterS.' },
   internalError: { status: 500, message: 'The server failed to process the request.' },
   mailUnavailable: { status: 503, message: 'The sign-in code could not be sent.' },
+  providerUnavailable: { status: 503, message: 'The provider failed or refused the request.' },
 };
 
 const ENGINE_REFUSAL = { status: 422, message: 'The plan rules do not allow this change.' };

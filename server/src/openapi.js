@@ -8,6 +8,14 @@ function describeJson(schema) {
   return schema && { 'application/json': { schema } };
 }
 
+function describeBody({ body, maxUploadBytes }) {
+  if (maxUploadBytes) {
+    const schema = { type: 'string', format: 'binary' };
+    return { required: true, content: { 'application/octet-stream': { schema } } };
+  }
+  return body && { required: true, content: describeJson(body) };
+}
+
 function describeErrors({ isPublic, params, query, body, errorCodes = [] }) {
   const codes = [
     ...(params || query || body ? ['invalidRequest'] : []),
@@ -35,14 +43,14 @@ export function buildOpenapiDocument(routes) {
     scheme: 'bearer',
   });
   for (const route of routes) {
-    const { operationId, summary, method, path, params, query, body } = route;
+    const { operationId, summary, method, path, params, query } = route;
     registry.registerPath({
       operationId,
       summary,
       method,
       path,
       security: route.isPublic ? [] : [{ [SECURITY_SCHEME]: [] }],
-      request: { params, query, body: body && { required: true, content: describeJson(body) } },
+      request: { params, query, body: describeBody(route) },
       responses: {
         [route.status]: { description: 'Success', content: describeJson(route.response) },
         ...describeErrors(route),

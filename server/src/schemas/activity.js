@@ -1,10 +1,11 @@
-import { LIMITS } from '@peakward/training';
+import { LIMITS, LOAD_METHODS } from '@peakward/training';
 import { z } from 'zod';
 import {
   createRangeSchema,
   entityIdSchema,
   instantSchema,
   localDateSchema,
+  nameSchema,
   sportSchema,
 } from './common.js';
 
@@ -19,14 +20,17 @@ export const activityInputSchema = z
       'bikeComputerA',
       'bikeComputerB',
       'analysisSite',
+      'racingPlatform',
       'health',
       'file',
     ]),
     sport: sportSchema,
+    name: nameSchema.nullish(),
     start: instantSchema,
     durationS: createRangeSchema(LIMITS.activityDurationS),
     elapsedS: createRangeSchema(LIMITS.activityDurationS).nullish(),
     distanceM: createRangeSchema(LIMITS.activityDistanceM).nullish(),
+    ascentM: createRangeSchema(LIMITS.activityAscentM).nullish(),
     avgPowerW: createRangeSchema(LIMITS.activityPowerW).nullish(),
     normPowerW: createRangeSchema(LIMITS.activityPowerW).nullish(),
     hrAvg: createRangeSchema(HEART_RATE_RANGE_BPM).nullish(),
@@ -41,6 +45,9 @@ export const activitySchema = z
     date: localDateSchema,
     tss: z.number(),
     isLoadEstimated: z.boolean(),
+    loadMethod: z.enum(LOAD_METHODS),
+    ftpW: z.number().nullable(),
+    hasSamples: z.boolean(),
     rideType: z.enum(['hard', 'long', 'easy']),
   })
   .meta({ id: 'Activity' });

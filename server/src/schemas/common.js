@@ -1,8 +1,10 @@
+import { LIMITS } from '@peakward/training';
 import { z } from 'zod';
 
 const MIN_YEAR = 1970;
 const MAX_YEAR = 2199;
 const YEAR_MESSAGE = `Expected a year from ${MIN_YEAR} to ${MAX_YEAR}`;
+const CONTROL_OR_LONE_SURROGATE = /[\p{Cc}\p{Cs}]/u;
 
 function hasSupportedYear(isoText) {
   const year = Number(isoText.slice(0, 4));
@@ -38,6 +40,12 @@ export const commandIdSchema = z.string().regex(/^[A-Za-z0-9_-]{8,64}$/);
 
 /** The id of a session, an activity or a race: printable ASCII without spaces. */
 export const entityIdSchema = z.string().regex(/^[!-~]{1,128}$/);
+
+export const printableTextSchema = z
+  .string()
+  .refine((text) => !CONTROL_OR_LONE_SURROGATE.test(text), 'Expected printable characters');
+
+export const nameSchema = printableTextSchema.min(LIMITS.nameLength.min).max(LIMITS.nameLength.max);
 
 export const sportSchema = z.enum(['cycle', 'run']);
 

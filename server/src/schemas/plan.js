@@ -32,7 +32,7 @@ const workoutSchema = z
   })
   .meta({ id: 'Workout' });
 
-const sessionSchema = z
+export const sessionSchema = z
   .looseObject({
     id: z.string(),
     date: localDateSchema,

@@ -4,7 +4,11 @@ import { changeSchema } from './plan.js';
 import { triggerSchema } from './trigger.js';
 
 const causeSchema = triggerSchema
-  .or(z.object({ type: z.enum(['createPlan', 'saveActivity', 'deleteActivity', 'dailyCheck']) }))
+  .or(
+    z.object({
+      type: z.enum(['createPlan', 'saveActivity', 'deleteActivity', 'updateProfile', 'dailyCheck']),
+    }),
+  )
   .meta({ id: 'PlanVersionCause' });
 
 const outlookSchema = z

@@ -8,6 +8,12 @@ import { planSchema } from './plan.js';
 export const profileSchema = z.object({
   weightKg: createRangeSchema(LIMITS.weightKg).nullable(),
   ftpW: createRangeSchema(LIMITS.ftpW).nullable(),
+  restingHr: createRangeSchema(LIMITS.restingHr).nullable(),
+  maxHr: createRangeSchema(LIMITS.maxHr).nullable(),
+  thresholdHr: createRangeSchema(LIMITS.thresholdHr).nullable(),
+  thresholdPaceSPerKm: createRangeSchema(LIMITS.thresholdPaceSPerKm).nullable(),
+  strengthTable: z.enum(['men', 'women']).nullable(),
+  hasPowerMeter: z.boolean(),
   units: z.enum(['metric', 'imperial']),
   timeZone: z.string().max(64).refine(isTimeZone, 'Expected an IANA time zone'),
 });

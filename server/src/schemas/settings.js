@@ -1,14 +1,6 @@
 import { LIMITS } from '@peakward/training';
 import { z } from 'zod';
-import { createRangeSchema, localDateSchema, sportSchema } from './common.js';
-
-const CONTROL_OR_LONE_SURROGATE = /[\p{Cc}\p{Cs}]/u;
-
-const nameSchema = z
-  .string()
-  .min(LIMITS.nameLength.min)
-  .max(LIMITS.nameLength.max)
-  .refine((name) => !CONTROL_OR_LONE_SURROGATE.test(name), 'Expected printable characters');
+import { createRangeSchema, localDateSchema, nameSchema, sportSchema } from './common.js';
 
 const goalEventSchema = z
   .object({
