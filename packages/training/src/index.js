@@ -1,5 +1,7 @@
 export { addActivity } from './activity/addActivity.js';
 export { buildActivity } from './activity/buildActivity.js';
+export { LOAD_METHODS } from './activity/calculateLoad.js';
+export { findSessionOfActivity } from './activity/findSessionOfActivity.js';
 export {
   CHANGE_CODES,
   DAY_BLOCKER_CODES,
@@ -13,13 +15,27 @@ export { getHistoryStartDate } from './draft/draft.js';
 export { LIMITS, TRIAL_DAY_COUNT } from './limits.js';
 export { estimateFinishS } from './load/finishTime.js';
 export { estimateStartFitness } from './load/fitness.js';
+export { calculateFitnessHistory, summarizeHistory } from './load/fitnessHistory.js';
+export { getHeartRateTarget } from './load/heartRate.js';
 export { calculateIntensityFactor, calculateTss, getPowerZone } from './load/intensity.js';
 export { createPlan } from './plan/createPlan.js';
 export { findSettingsErrors } from './plan/findSettingsErrors.js';
+export { calculateStrengthProfile } from './power/calculateStrengthProfile.js';
+export { estimateFtp } from './power/estimateFtp.js';
+export {
+  calculatePowerCurve,
+  mergePowerCurves,
+  POWER_CURVE_DURATIONS_S,
+} from './power/powerCurve.js';
 export { diffPlans } from './replan/diffPlans.js';
 export { findMoveRefusal } from './replan/findMoveRefusal.js';
 export { replanSessions } from './replan/replanSessions.js';
 export { isPaidTrigger } from './replan/triggers/index.js';
+export { calculateTimeInZones } from './ride/calculateTimeInZones.js';
+export { countSamples } from './ride/channels.js';
+export { downsampleRide } from './ride/downsampleRide.js';
+export { MAX_RECORD_GAP_S, resampleRecords } from './ride/resampleRecords.js';
+export { summarizeSamples } from './ride/summarizeSamples.js';
 export { isActiveSession, isHardSession, isKeySession } from './sessions.js';
 export { explainSession } from './summaries/explainSession.js';
 export { projectFitness } from './summaries/projectFitness.js';

@@ -18,6 +18,15 @@ export const LIMITS = {
   activityDurationS: { min: 60, max: 172_800 },
   activityDistanceM: { min: 0, max: 2_000_000 },
   activityPowerW: { min: 1, max: 1_000 },
+  activityAscentM: { min: 0, max: 30_000 },
+  activityFileBytes: { min: 1, max: 25_000_000 },
+  archiveBytes: { min: 1, max: 100_000_000 },
+  archiveUnpackedBytes: { min: 1, max: 1_000_000_000 },
+  archiveFileCount: { min: 1, max: 5_000 },
+  restingHr: { min: 25, max: 110 },
+  maxHr: { min: 120, max: 230 },
+  thresholdHr: { min: 100, max: 210 },
+  thresholdPaceSPerKm: { min: 150, max: 720 },
   signInCodeLength: { min: 6, max: 6 },
 };
 

@@ -154,8 +154,10 @@
  * @property {Sport} sport
  * @property {string} start An ISO 8601 instant with an offset.
  * @property {number} durationS Timer time.
+ * @property {string | null} [name]
  * @property {number | null} [elapsedS]
  * @property {number | null} [distanceM]
+ * @property {number | null} [ascentM]
  * @property {number | null} [avgPowerW]
  * @property {number | null} [normPowerW]
  * @property {number | null} [hrAvg]
@@ -164,11 +166,24 @@
  */
 
 /**
+ * The rider's own values, for the load of an activity without power.
+ *
+ * @typedef {object} Athlete
+ * @property {number | null} [restingHr]
+ * @property {number | null} [maxHr]
+ * @property {number | null} [thresholdHr]
+ * @property {number | null} [thresholdPaceSPerKm]
+ */
+
+/** @typedef {'power' | 'pace' | 'heartRate' | 'plan' | 'duration'} LoadMethod */
+
+/**
  * An input with its local date and load. The engine reads only `id`, `date`, `sport`, `durationS`,
  * `tss`, `rideType` and `sessionId`.
  *
  * @typedef {ActivityInput & {
- *   date: LocalDate, tss: number, isLoadEstimated: boolean, rideType: 'hard' | 'long' | 'easy'
+ *   date: LocalDate, tss: number, isLoadEstimated: boolean, rideType: 'hard' | 'long' | 'easy',
+ *   loadMethod: LoadMethod, ftpW: number | null, hasSamples: boolean
  * }} Activity
  */
 

@@ -1,5 +1,6 @@
 import { toDay } from '../dates.js';
 import { HOUR_S, MINUTE_S } from '../units.js';
+import { LOAD_METHODS } from './calculateLoad.js';
 
 /** @import { Activity } from '../types.js' */
 
@@ -9,13 +10,26 @@ const INSTANT_PATTERN =
   /^(\d{4}-\d{2}-\d{2})T(\d{2}):(\d{2})(?::(\d{2}(?:\.\d+)?))?(?:Z|([+-])(\d{2}):?(\d{2}))$/;
 
 const OPTIONAL_FIELDS = [
+  'name',
   'elapsedS',
   'distanceM',
+  'ascentM',
   'avgPowerW',
   'normPowerW',
   'hrAvg',
   'perceivedEffort',
   'sessionId',
+];
+
+const LOAD_FIELDS = ['tss', 'loadMethod', 'isLoadEstimated', 'ftpW'];
+
+// The first criterion on which two records differ decides which is richer.
+const RICHNESS_CRITERIA = [
+  (activity) => Number(activity.hasSamples === true),
+  rankLoadMethod,
+  (activity) => Number(!activity.isLoadEstimated),
+  (activity) => Number(activity.normPowerW != null),
+  (activity) => OPTIONAL_FIELDS.filter((field) => activity[field] != null).length,
 ];
 
 /**
@@ -24,18 +38,23 @@ const OPTIONAL_FIELDS = [
  *
  * @param {Activity[]} activities
  * @param {Activity} activity
- * @returns {{ activities: Activity[], activity: Activity }} The new list and the record as stored.
+ * @returns {{ activities: Activity[], activity: Activity, isIncomingRicher: boolean }} The new list,
+ *   the record as stored, and whether its values, and so its samples, are those of `activity`.
  */
 export function addActivity(activities, activity) {
   const stored =
     activities.find(({ id }) => id === activity.id) ??
     activities.find((candidate) => isSameRide(candidate, activity));
-  if (!stored) return { activities: [...activities, activity], activity };
+  if (!stored) return { activities: [...activities, activity], activity, isIncomingRicher: true };
 
-  const result = stored.id === activity.id ? activity : mergeActivities(stored, activity);
+  const isEdit = stored.id === activity.id;
+  const isIncomingRicher = isEdit || isRicher(activity, stored);
+  const [richer, poorer] = isIncomingRicher ? [activity, stored] : [stored, activity];
+  const result = isEdit ? activity : { ...mergeActivities(richer, poorer), id: stored.id };
   return {
     activities: activities.map((candidate) => (candidate === stored ? result : candidate)),
     activity: result,
+    isIncomingRicher,
   };
 }
 
@@ -63,19 +82,24 @@ function parseInstantS(instant) {
   return localS + Number(second) + (sign === '-' ? offsetS : -offsetS);
 }
 
-function mergeActivities(stored, incoming) {
-  const [richer, poorer] =
-    scoreRichness(incoming) > scoreRichness(stored) ? [incoming, stored] : [stored, incoming];
-  const merged = { ...richer, id: stored.id };
+function mergeActivities(richer, poorer) {
+  const merged = { ...richer };
   for (const field of OPTIONAL_FIELDS) {
     if (merged[field] == null && poorer[field] != null) merged[field] = poorer[field];
+  }
+  // A record can have samples and still lack the power meter that its duplicate had.
+  if (rankLoadMethod(poorer) > rankLoadMethod(richer)) {
+    for (const field of LOAD_FIELDS) merged[field] = poorer[field];
   }
   if (poorer.rideType === 'hard') merged.rideType = 'hard';
   return merged;
 }
 
-// A measured load outweighs any number of other fields.
-function scoreRichness(activity) {
-  const fieldCount = OPTIONAL_FIELDS.filter((field) => activity[field] != null).length;
-  return fieldCount + (activity.isLoadEstimated ? 0 : OPTIONAL_FIELDS.length);
+function isRicher(left, right) {
+  const differences = RICHNESS_CRITERIA.map((score) => score(left) - score(right));
+  return differences.find((difference) => difference !== 0) > 0;
+}
+
+function rankLoadMethod({ loadMethod }) {
+  return -LOAD_METHODS.indexOf(loadMethod ?? 'duration');
 }

@@ -44,6 +44,31 @@ describe('addActivity', () => {
   it('replaces the record with the same id', () => {
     const edited = { ...STORED, durationS: 1800, sessionId: null };
 
-    assert.deepEqual(addActivity([STORED], edited), { activities: [edited], activity: edited });
+    assert.deepEqual(addActivity([STORED], edited), {
+      activities: [edited],
+      activity: edited,
+      isIncomingRicher: true,
+    });
+  });
+
+  it('keeps the stored record when its duplicate is no richer', () => {
+    assert.equal(add({ sessionId: 'session' }).isIncomingRicher, false);
+  });
+
+  it('prefers samples to a summary with more fields', () => {
+    const summary = { ...STORED, name: 'Evening ride', distanceM: 30_000, hrAvg: 140 };
+    const recording = { ...STORED, id: 'incoming', hasSamples: true };
+
+    const { activity, isIncomingRicher } = addActivity([summary], recording);
+
+    assert.equal(isIncomingRicher, true);
+    assert.deepEqual(activity, { ...summary, hasSamples: true });
+  });
+
+  it('keeps the load from power when the samples have only heart rate', () => {
+    const summary = { ...STORED, tss: 64, loadMethod: 'power', isLoadEstimated: false, ftpW: 250 };
+    const recording = { ...STORED, id: 'incoming', hasSamples: true, loadMethod: 'heartRate' };
+
+    assert.deepEqual(addActivity([summary], recording).activity, { ...summary, hasSamples: true });
   });
 });

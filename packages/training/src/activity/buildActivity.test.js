@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { buildChannel, buildSamples } from '../../testing/samples.js';
 import { buildActivity } from './buildActivity.js';
 
 const INPUT = {
@@ -55,4 +56,56 @@ describe('buildActivity', () => {
     it(`classifies ${name} as ${expected}`, () =>
       assert.equal(build(fields, options).rideType, expected));
   }
+});
+
+describe('buildActivity with samples', () => {
+  const buildFromPower = (powerW, options) =>
+    build({ durationS: powerW.length }, { samples: buildSamples({ powerW }), ...options });
+  const buildRepeats = (count, durationS, powerW) =>
+    new Array(count).fill(buildChannel([durationS, powerW], [900, 100])).flat();
+
+  it('gives 102 for 30 minutes at 100 W and 30 minutes at 300 W', () => {
+    assert.equal(Math.round(buildFromPower(buildChannel([1800, 100], [1800, 300])).tss), 102);
+  });
+
+  it('records the method and the FTP that it used', () => {
+    const { loadMethod, ftpW, hasSamples } = buildFromPower(buildChannel([3600, 200]));
+
+    assert.deepEqual([loadMethod, ftpW, hasSamples], ['power', 250, true]);
+  });
+
+  for (const [name, powerW, expected] of [
+    ['3 x 12 minutes at 98%', buildRepeats(3, 720, 245), 'hard'],
+    ['3 x 6 minutes at 98%', buildRepeats(3, 360, 245), 'easy'],
+    ['5 x 2 minutes at 110%', buildRepeats(5, 120, 275), 'hard'],
+    ['4 x 2 minutes at 110%', buildRepeats(4, 120, 275), 'easy'],
+  ]) {
+    it(`classifies ${name} as ${expected}`, () =>
+      assert.equal(buildFromPower(powerW).rideType, expected));
+  }
+});
+
+describe('buildActivity without power', () => {
+  const athlete = { restingHr: 50, maxHr: 190, thresholdHr: 170, thresholdPaceSPerKm: 270 };
+  const samples = buildSamples({ heartRateBpm: buildChannel([600, 145], [600, null]) });
+  const run = { sport: 'run', durationS: 1800, distanceM: 6000, hrAvg: 145, normPowerW: 300 };
+  const session = THRESHOLD_SESSION;
+
+  for (const [name, fields, options, expected] of [
+    ['30 minutes at 5:00/km', run, { athlete }, ['pace', 40.5]],
+    ['an average heart rate', { hrAvg: 145 }, { athlete, session }, ['heartRate', 56.2]],
+    ['heart rate for part of the ride', {}, { athlete, samples }, ['heartRate', 56.2]],
+    ["heart rate without the rider's values", { hrAvg: 145 }, { session }, ['plan', 66]],
+    ['time alone', {}, { athlete }, ['duration', 50]],
+  ]) {
+    it(`uses the method ${expected[0]} for ${name}`, () => {
+      const { loadMethod, tss } = build(fields, options);
+
+      assert.deepEqual([loadMethod, tss], expected);
+    });
+  }
+
+  it('classifies an hour near threshold heart rate as hard', () => {
+    assert.equal(build({ hrAvg: 162 }, { athlete }).rideType, 'hard');
+  });
 });

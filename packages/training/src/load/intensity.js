@@ -6,6 +6,8 @@ import { sumField } from '../values.js';
 const ZONE_LOWER_BOUNDS_PCT_FTP = [0, 55, 75, 90, 105, 120, 150];
 const ROLLING_WINDOW_S = 30;
 
+export const POWER_ZONE_COUNT = ZONE_LOWER_BOUNDS_PCT_FTP.length;
+
 /** RAMP_SUMS[n] is the sum of (k / 30) ** n over the 29 windows that span a change of power. */
 const RAMP_SUMS = [0, 1, 2, 3, 4].map((exponent) => {
   let sum = 0;
@@ -32,8 +34,19 @@ export function calculateIntensityFactor(intervals) {
   const windowCount = sumField(intervals, 'durationS') - ROLLING_WINDOW_S + 1;
   if (windowCount < 1) return 0;
   const hasShortInterval = intervals.some(({ durationS }) => durationS < ROLLING_WINDOW_S);
-  const sum = hasShortInterval ? sumWindowsBySecond(intervals) : sumWindowsByInterval(intervals);
+  const sum = hasShortInterval
+    ? sumWindowsBySecond(expandToSeconds(intervals))
+    : sumWindowsByInterval(intervals);
   return Math.sqrt(Math.sqrt(sum / windowCount)) / 100;
+}
+
+/**
+ * @param {number[]} powerW One value a second.
+ * @returns {number | null} Normalized power, unrounded, or null for less than 30 s of riding.
+ */
+export function calculateNormalizedPower(powerW) {
+  const windowCount = powerW.length - ROLLING_WINDOW_S + 1;
+  return windowCount < 1 ? null : Math.sqrt(Math.sqrt(sumWindowsBySecond(powerW) / windowCount));
 }
 
 // No window spans more than two intervals, so the rolling mean is a linear ramp at each boundary
@@ -56,10 +69,13 @@ function sumWindowsByInterval(intervals) {
   return sum;
 }
 
-function sumWindowsBySecond(intervals) {
-  const samples = intervals.flatMap(({ durationS, targetPctFtp }) =>
+function expandToSeconds(intervals) {
+  return intervals.flatMap(({ durationS, targetPctFtp }) =>
     new Array(Math.round(durationS)).fill(targetPctFtp),
   );
+}
+
+function sumWindowsBySecond(samples) {
   let sum = 0;
   let windowSum = 0;
   samples.forEach((sample, index) => {
@@ -96,6 +112,11 @@ export function deriveIntensityFactor(durationS, tss) {
   return durationS > 0 ? Math.sqrt(tss / convertToTss(durationS, 1)) : 0;
 }
 
-function convertToTss(durationS, intensityFactor) {
+/**
+ * @param {number} durationS
+ * @param {number} intensityFactor
+ * @returns {number} Training stress score, unrounded.
+ */
+export function convertToTss(durationS, intensityFactor) {
   return (durationS / HOUR_S) * intensityFactor * intensityFactor * 100;
 }

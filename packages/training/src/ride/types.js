@@ -10,4 +10,19 @@
  * @property {number[]} resumeIndexes The first sample after each pause. No effort spans one.
  */
 
+/**
+ * What a device stored at one instant. A value that it did not measure is null or absent.
+ *
+ * @typedef {object} RideRecord
+ * @property {number} timeS Seconds since any fixed instant.
+ * @property {number | null} [powerW]
+ * @property {number | null} [heartRateBpm]
+ * @property {number | null} [cadenceRpm]
+ * @property {number | null} [altitudeM]
+ */
+
+/**
+ * @typedef {{ startS: number, endS: number }} Pause A stopped timer, on the clock of `timeS`.
+ */
+
 export {};

@@ -1,0 +1,60 @@
+import { deriveIntensityFactor } from '../load/intensity.js';
+import { isHardSession } from '../sessions.js';
+import { MINUTE_S } from '../units.js';
+import { isCompletedBy } from './completion.js';
+
+/** @import { RideSamples } from '../ride/types.js' */
+/** @import { Activity, Session } from '../types.js' */
+
+const LONG_RIDE_MIN_S = 150 * MINUTE_S;
+
+/** A ride of this duration is hard at this overall intensity. */
+const HARD_RIDE = { minDurationS: 30 * MINUTE_S, intensityFactor: 0.85 };
+
+/** So is a ride that spends this time in all above one of these intensities. */
+const HARD_EFFORTS = [
+  { minDurationS: 20 * MINUTE_S, intensityFactor: 0.95 },
+  { minDurationS: 10 * MINUTE_S, intensityFactor: 1.05 },
+];
+
+/**
+ * @param {Omit<Activity, 'rideType'>} activity
+ * @param {{ session: Session | null, samples: RideSamples | null }} context
+ * @returns {Activity['rideType']}
+ */
+export function classifyRide(activity, { session, samples }) {
+  const hasPowerSamples = activity.loadMethod === 'power' && Boolean(samples?.powerW);
+  const isHard =
+    activity.perceivedEffort === 'hard' ||
+    isSustained(activity, HARD_RIDE) ||
+    (hasPowerSamples ? hasHardSamples(samples, activity.ftpW) : hasHardSummary(activity, session));
+  if (isHard) return 'hard';
+  return activity.durationS >= LONG_RIDE_MIN_S ? 'long' : 'easy';
+}
+
+function isSustained(activity, { minDurationS, intensityFactor }) {
+  return activity.durationS >= minDurationS && measureIntensity(activity) >= intensityFactor;
+}
+
+// A load from the plan or from time alone says nothing about how hard the rider went.
+function measureIntensity({ loadMethod, durationS, tss, normPowerW, avgPowerW, ftpW }) {
+  if (loadMethod === 'power') return (normPowerW ?? avgPowerW) / ftpW;
+  if (loadMethod === 'plan' || loadMethod === 'duration') return 0;
+  return deriveIntensityFactor(durationS, tss);
+}
+
+function hasHardSamples({ powerW }, ftpW) {
+  return HARD_EFFORTS.some(
+    ({ minDurationS, intensityFactor }) =>
+      powerW.filter((value) => value / ftpW > intensityFactor).length >= minDurationS,
+  );
+}
+
+// A summary has no time in zones, so the session stands in for the efforts that it prescribed.
+function hasHardSummary(activity, session) {
+  const { durationS, tss } = activity;
+  return (
+    HARD_EFFORTS.some((effort) => isSustained(activity, effort)) ||
+    (session !== null && isHardSession(session) && isCompletedBy(session, { durationS, tss }))
+  );
+}
