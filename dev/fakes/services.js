@@ -6,7 +6,10 @@ import {
   SECURE_STORAGE_PREFIX,
   subscribeToPreviewState,
 } from '../previewState';
+import { browser } from './browser';
 import { DatePicker } from './DatePicker';
+import { filePicker, share } from './files';
+import { RouteMap } from './RouteMap';
 
 const IMPERIAL_REGIONS = ['US', 'LR', 'MM'];
 
@@ -44,5 +47,4 @@ export const services = {
   launchScreen: { hide: () => document.getElementById('launch')?.remove() },
   keyValueStorage: createBrowserStorage(KEY_VALUE_STORAGE_PREFIX),
   secureStorage: createBrowserStorage(SECURE_STORAGE_PREFIX),
-  DatePicker,
-};
+  browser, DatePicker, filePicker, RouteMap, share, };

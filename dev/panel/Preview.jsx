@@ -9,6 +9,7 @@ import {
 } from '../previewState';
 import { Inbox } from './Inbox';
 import { getSignedInUserId, resetPhoneStorage } from './phoneStorage';
+import { Providers } from './Providers';
 
 const ADVANCE_OPTIONS = [
   { dayCount: 1, label: '+1 day' },
@@ -114,7 +115,8 @@ export function Preview() {
             <button onClick={() => reinstallApp()}>Fresh install</button>
           </div>
         </section>
-      </aside>
+      <Providers />
+</aside>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { createApi, fetchBaseQuery, retry } from '@reduxjs/toolkit/query/react';
 import { selectToken, sessionExpired } from '../store/authSlice';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 const MAX_RETRY_COUNT = 2;
 const CODE_BY_FETCH_STATUS = { FETCH_ERROR: 'offline', TIMEOUT_ERROR: 'timeout' };
 
@@ -12,7 +12,11 @@ const CODE_BY_FETCH_STATUS = { FETCH_ERROR: 'offline', TIMEOUT_ERROR: 'timeout' 
  * @property {boolean} isRefusal The server rejected the request itself, so repeating it cannot help.
  */
 
-function toApiError({ status, data }) {
+/**
+ * @param {{ status: number | string, data?: object }} failure
+ * @returns {ApiError}
+ */
+export function toApiError({ status, data }) {
   // Without the envelope the answer came from a proxy or a captive portal, not from the server.
   if (!data?.error?.code) {
     return { code: CODE_BY_FETCH_STATUS[status] ?? 'internalError', facts: {}, isRefusal: false };

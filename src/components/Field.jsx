@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { TextInput } from 'react-native';
 import { createStylesHook, radii, spacing, typography, useTheme } from '../theme';
+import { ErrorText } from './ErrorText';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
@@ -19,9 +20,7 @@ export function Field({ label, hint, error, children }) {
       ) : null}
       {children}
       {error ? (
-        <Text role="alert" variant="label" color="danger">
-          {error}
-        </Text>
+        <ErrorText>{error}</ErrorText>
       ) : null}
       {hint && !error ? (
         <Text variant="caption" color="secondary">

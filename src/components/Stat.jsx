@@ -1,23 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../theme';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /**
- * A labelled number. With `term`, a tap opens that glossary entry.
+ * A labelled number. With `term`, a tap opens that glossary entry. `dotColor` ties it to a chart's line.
  *
- * @param {{ label: string, value: string, color?: string, term?: string }} props
+ * @param {{ label: string, value: string, color?: string, dotColor?: string, term?: string }} props
  */
-export function Stat({ label, value, color, term }) {
+export function Stat({ label, value, color, dotColor, term }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { colors } = useTheme();
+const navigation = useNavigation();
   const content = (
     <>
       <Row gap="xs">
+{dotColor ? <View style={[styles.dot, { backgroundColor: colors[dotColor] }]} /> : null}
         <Text variant="caption" color="secondary">
           {label}
         </Text>
@@ -47,3 +50,5 @@ export function StatRow({ children }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ dot: { width: 7, height: 7, borderRadius: 4 } });

@@ -14,7 +14,7 @@ export {
   WEEKDAYS_FROM_MONDAY,
 } from './dates';
 export {
-  formatDuration,
+  formatClock, formatDuration,
   formatHours,
   formatList,
   formatLoad,
@@ -24,7 +24,7 @@ export {
 } from './numbers';
 export {
   formatDistance,
-  formatMeasure,
+  formatMeasure, formatPace,
   fromDisplayUnit,
   getUnitLabel,
   toDisplayUnit,

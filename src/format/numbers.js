@@ -69,3 +69,13 @@ export function formatPower(pctFtp, ftpW) {
 export function formatLoad({ durationS, tss }) {
   return t('common.load', { duration: formatDuration(durationS), tss: formatNumber(tss) });
 }
+
+/**
+ * @param {number} durationS
+ * @returns {string} As a stopwatch shows it: "7:42" or "1:15:00".
+ */
+export function formatClock(durationS) {
+  const totalS = Math.round(durationS);
+  const seconds = String(totalS % 60).padStart(2, '0');
+  return totalS < 3600 ? `${Math.floor(totalS / 60)}:${seconds}` : `${formatHours(totalS - (totalS % 60))}:${seconds}`;
+}

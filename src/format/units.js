@@ -1,8 +1,8 @@
 import { t } from '../i18n';
-import { formatNumber } from './numbers';
+import { formatClock, formatNumber } from './numbers';
 
 /**
- * @typedef {'distance' | 'ascent' | 'weight' | 'power' | 'hours'} Measure Stored in SI units.
+ * @typedef {'distance' | 'ascent' | 'weight' | 'power' | 'hours' | 'heartRate'} Measure Stored in SI units.
  * @typedef {'metric' | 'imperial'} Units
  */
 
@@ -11,7 +11,8 @@ const STORED_PER_DISPLAY_UNIT = {
   ascent: { metric: 1, imperial: 0.3048 },
   weight: { metric: 1, imperial: 0.45359237 },
   power: { metric: 1, imperial: 1 },
-  hours: { metric: 3600, imperial: 3600 },
+  heartRate: { metric: 1, imperial: 1 },
+hours: { metric: 3600, imperial: 3600 },
 };
 
 /**
@@ -61,4 +62,14 @@ export function formatMeasure(storedValue, measure, units) {
  */
 export function formatDistance(distanceM, units) {
   return formatMeasure(distanceM, 'distance', units);
+}
+
+/**
+ * @param {number} paceSPerKm
+ * @param {Units} units
+ * @returns {string} "4:30 /km" or "7:15 /mi".
+ */
+export function formatPace(paceSPerKm, units) {
+  const paceS = (paceSPerKm * fromDisplayUnit(1, 'distance', units)) / 1000;
+  return `${formatClock(paceS)} /${getUnitLabel('distance', units)}`;
 }

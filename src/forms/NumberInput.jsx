@@ -17,21 +17,22 @@ import { parseNumber } from './parseNumber';
  * @param {{ min: number, max: number }} props.range In stored units.
  * @param {boolean} [props.isOptional]
  * @param {string} [props.hint]
+ * @param {(value: number, values: object) => true | string} [props.check] A further rule.
  */
-export function NumberInput({ name, label, measure, range, isOptional = false, hint }) {
+export function NumberInput({ name, label, measure, range, isOptional = false, hint, check }) {
   const { t } = useTranslation();
   const { units } = useSelector(selectRider);
   const unit = getUnitLabel(measure, units);
   const toDisplay = (storedValue) => toDisplayUnit(storedValue, measure, units);
 
-  function validate(value) {
+  function checkRange(value) {
     const isValid = value === null ? isOptional : value >= range.min && value <= range.max;
     const min = formatNumber(Math.ceil(toDisplay(range.min)));
     const max = formatNumber(Math.floor(toDisplay(range.max)));
     return isValid || t('form.outOfRange', { min, max, unit });
   }
 
-  const { field, fieldState } = useController({ name, rules: { validate } });
+  const { field, fieldState } = useController({ name, rules: { validate: { range: checkRange, ...(check && { check }) } } });
   const [text, setText] = useState(
     Number.isFinite(field.value) ? String(Number(toDisplay(field.value).toFixed(1))) : '',
   );

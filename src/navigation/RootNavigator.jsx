@@ -2,7 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSelector } from 'react-redux';
 import { useServices } from '../platform/services';
-import { ActivitySheet } from '../screens/Activity/ActivitySheet';
+import { ActivityScreen } from '../screens/Activity/ActivityScreen';
 import { AddRideScreen } from '../screens/AddRide/AddRideScreen';
 import { AddSessionSheet } from '../screens/Adjust/AddSessionSheet';
 import { AdjustSheet } from '../screens/Adjust/AdjustSheet';
@@ -10,9 +10,14 @@ import { IllnessSheet } from '../screens/Adjust/IllnessSheet';
 import { MoveSheet } from '../screens/Adjust/MoveSheet';
 import { ShortenSheet } from '../screens/Adjust/ShortenSheet';
 import { SkipSheet } from '../screens/Adjust/SkipSheet';
+import { HeartRateScreen } from '../screens/Athlete/HeartRateScreen';
+import { PaceScreen } from '../screens/Athlete/PaceScreen';
 import { ReportHost } from '../screens/Changes/ReportHost';
 import { Toast } from '../screens/Changes/Toast';
+import { ConnectionsScreen } from '../screens/Connections/ConnectionsScreen';
 import { GlossarySheet } from '../screens/Glossary/GlossarySheet';
+import { HistoryScreen } from '../screens/History/HistoryScreen';
+import { ImportScreen } from '../screens/Import/ImportScreen';
 import { LoadingScreen } from '../screens/Loading/LoadingScreen';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
 import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
@@ -22,6 +27,7 @@ import { EditPlanScreen } from '../screens/PlanSettings/EditPlanScreen';
 import { PlanSettingsScreen } from '../screens/PlanSettings/PlanSettingsScreen';
 import { TimeOffScreen } from '../screens/PlanSettings/TimeOffScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
+import { ExportSheet } from '../screens/Session/ExportSheet';
 import { SessionScreen } from '../screens/Session/SessionScreen';
 import { CodeScreen } from '../screens/SignIn/CodeScreen';
 import { EmailScreen } from '../screens/SignIn/EmailScreen';
@@ -66,14 +72,19 @@ const SCREENS_BY_STAGE = {
       <Stack.Screen name="EditPlan" component={EditPlanScreen} />
       <Stack.Screen name="TimeOff" component={TimeOffScreen} />
       <Stack.Screen name="NextGoal" component={OnboardingScreen} />
-      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="Activity" component={ActivityScreen} />
+<Stack.Screen name="History" component={HistoryScreen} />
+<Stack.Screen name="Profile" component={ProfileScreen} />
+<Stack.Screen name="HeartRate" component={HeartRateScreen} />
+<Stack.Screen name="Pace" component={PaceScreen} />
+<Stack.Screen name="Connections" component={ConnectionsScreen} />
       <Stack.Screen
         name="Paywall"
         component={PaywallScreen}
         options={{ animation: 'slide_from_bottom' }}
       />
       <Stack.Group screenOptions={SHEET_OPTIONS}>
-        <Stack.Screen name="Activity" component={ActivitySheet} />
+        <Stack.Screen name="Export" component={ExportSheet} />
         <Stack.Screen name="AddSession" component={AddSessionSheet} />
         <Stack.Screen name="Adjust" component={AdjustSheet} />
         <Stack.Screen name="Illness" component={IllnessSheet} />
@@ -102,6 +113,7 @@ export function RootNavigator() {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {SCREENS_BY_STAGE[stage]}
+<Stack.Screen navigationKey={stage} name="Import" component={ImportScreen} />
         <Stack.Screen
           navigationKey={stage}
           name="Glossary"

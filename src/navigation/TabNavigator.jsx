@@ -1,18 +1,20 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Sun from 'lucide-react-native/icons/sun';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../components/Icon';
 import { Row } from '../components/Stack';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { PlanScreen } from '../screens/Plan/PlanScreen';
+import { ProgressScreen } from '../screens/Progress/ProgressScreen';
 import { TodayScreen } from '../screens/Today/TodayScreen';
 import { createStylesHook, spacing, ThemeProvider } from '../theme';
 
 const Tabs = createBottomTabNavigator();
 
-const ICON_BY_ROUTE_NAME = { Today: Sun, Plan: CalendarDays };
+const ICON_BY_ROUTE_NAME = { Today: Sun, Plan: CalendarDays, Progress: TrendingUp };
 
 /** The main tabs, above a bar that is dark in both schemes. */
 export function TabNavigator() {
@@ -24,7 +26,8 @@ export function TabNavigator() {
     >
       <Tabs.Screen name="Today" component={TodayScreen} options={{ title: t('today.title') }} />
       <Tabs.Screen name="Plan" component={PlanScreen} options={{ title: t('plan.title') }} />
-    </Tabs.Navigator>
+    <Tabs.Screen name="Progress" component={ProgressScreen} options={{ title: t('progress.title') }} />
+</Tabs.Navigator>
   );
 }
 

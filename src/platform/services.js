@@ -11,6 +11,17 @@ import { createContext, useContext } from 'react';
  */
 
 /**
+ * @typedef {object} PickedFile
+ * @property {string} name
+ * @property {number | null} sizeBytes
+ * @property {(request: {
+ *   url: string, headers: object, signal: AbortSignal, onProgress: (share: number) => void
+ * }) => Promise<{ status: number, body: string }>} upload Posts the file as the request's body.
+ *
+ * @typedef {{ coordinates: { latitude: number, longitude: number }[], color: string }} RouteMapProps
+ */
+
+/**
  * Everything that the app needs from the device. An entry point builds it and passes it to `App`.
  * Each `subscribe` returns a function that unsubscribes.
  *
@@ -24,6 +35,11 @@ import { createContext, useContext } from 'react';
  * @property {import('redux-persist').Storage} keyValueStorage
  * @property {import('redux-persist').Storage} secureStorage
  * @property {import('react').ComponentType<DatePickerProps>} DatePicker
+ * @property {import('react').ComponentType<RouteMapProps>} RouteMap
+ * @property {{ pickFiles: () => Promise<PickedFile[]> }} filePicker Cancelling gives no files.
+ * @property {{ shareFile: (file: { fileName: string, mimeType: string, base64: string }) => Promise<void> }} share
+ * @property {{ authorize: (url: string, returnUrl: string) => Promise<string | null> }} browser
+ *   Resolves to the address that the browser returned to, or to null if the rider closed it.
  */
 
 export const ServicesContext = createContext(null);

@@ -1,4 +1,4 @@
-import { api } from '../api';
+import { mutateOnce } from '../api';
 import { noSessionFound, signedIn, signedOut } from './authSlice';
 import { CREDENTIALS_KEY } from './credentialsKey';
 import { queueCommand } from './queueCommand';
@@ -22,8 +22,7 @@ export const signIn =
   ({ email, code }) =>
   async (dispatch, _getState, { locale, secureStorage }) => {
     const body = { email, code, timeZone: locale.getTimeZone(), units: locale.getUnits() };
-    const request = api.endpoints.createAuthSession.initiate({ body }, { track: false });
-    const { token, user } = await dispatch(request).unwrap();
+    const { token, user } = await dispatch(mutateOnce('createAuthSession', { body })).unwrap();
     const credentials = { token, userId: user.id };
     await secureStorage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
     dispatch(signedIn(credentials));
@@ -31,11 +30,11 @@ export const signIn =
 
 /** Revokes the token if the server can be reached, and signs out either way. */
 export const signOut = () => async (dispatch) => {
-  await dispatch(api.endpoints.deleteAuthSession.initiate(undefined, { track: false }));
+  await dispatch(mutateOnce('deleteAuthSession'));
   dispatch(signedOut());
 };
 
-/** @param {{ weightKg?: number, ftpW?: number | null, units?: string, timeZone?: string }} profile */
+/** @param {Partial<import('../api').Schemas['User']>} profile */
 export const updateProfile = (profile) => (dispatch, getState) => {
   const user = { ...selectUser(getState()), ...profile };
   dispatch(queueCommand({ operationId: 'updateProfile', payload: { profile } }, { user }));
@@ -43,8 +42,7 @@ export const updateProfile = (profile) => (dispatch, getState) => {
 
 /** Asks the server for the free trial. The thunk rejects with an `ApiError`. */
 export const startTrial = () => async (dispatch, getState) => {
-  const request = api.endpoints.startTrial.initiate(undefined, { track: false });
-  const { user } = await dispatch(request).unwrap();
+  const { user } = await dispatch(mutateOnce('startTrial')).unwrap();
   // The rest of the answer does not include what still waits in the outbox.
   const { subscription, subscriptionExpiresAt, isTrialAvailable } = user;
   const entitlement = { subscription, subscriptionExpiresAt, isTrialAvailable };

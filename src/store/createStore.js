@@ -1,4 +1,5 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { Mutex } from 'async-mutex';
 import { persistReducer, persistStore } from 'redux-persist';
 import { api } from '../api';
 import { toLocalDate } from '../format';
@@ -6,6 +7,7 @@ import { restoreSession } from './accountActions';
 import { authSlice } from './authSlice';
 import { deviceSlice } from './deviceSlice';
 import { feedbackSlice, toastShown } from './feedbackSlice';
+import { importSlice } from './importSlice';
 import { createListeners } from './listeners';
 import { outboxSlice } from './outboxSlice';
 import { riderSlice } from './riderSlice';
@@ -18,8 +20,7 @@ const rootReducer = combineSlices(
   api,
   authSlice,
   deviceSlice,
-  feedbackSlice,
-  outboxSlice,
+  feedbackSlice, importSlice, outboxSlice,
   riderSlice,
   syncSlice,
 );
@@ -46,7 +47,7 @@ export function createStore(services) {
     preloadedState: { device: { today: toLocalDate(services.clock.now()), isOnline: true } },
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
-        thunk: { extraArgument: services },
+        thunk: { extraArgument: { ...services, syncMutex: new Mutex() } },
         // Both development checks walk the whole plan on every action, which takes several frames.
         immutableCheck: false,
         serializableCheck: false,

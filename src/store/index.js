@@ -17,3 +17,7 @@ export * from './selectors';
 export { refreshRiderState } from './syncActions';
 export { selectIsSyncing, selectSyncError } from './syncSlice';
 export { watchDevice } from './watchDevice';
+export { linkProvider } from './connectionActions';
+export { importFiles } from './importActions';
+export { selectImports } from './importSlice';
+export { exportSession, sendSession } from './workoutActions';

@@ -1,11 +1,11 @@
 import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
-import { api } from '../api';
+import { api, RIDER_DATA_TAG } from '../api';
 import { sessionExpired, signedIn, signedOut } from './authSlice';
 import { CREDENTIALS_KEY } from './credentialsKey';
 import { connectionChanged, dateChanged } from './deviceSlice';
 import { commandQueued } from './outboxSlice';
 import { refreshRiderState, syncWithServer } from './syncActions';
-import { selectSyncFailureCount, syncFailed } from './syncSlice';
+import { selectIsSyncing, selectSyncFailureCount, syncFailed, syncSucceeded } from './syncSlice';
 
 const FIRST_RETRY_DELAY_MS = 5_000;
 const MAX_RETRY_DELAY_MS = 300_000;
@@ -26,11 +26,18 @@ export function createListeners(services) {
 
   startListening({
     actionCreator: commandQueued,
-    effect: (_action, { dispatch }) => dispatch(syncWithServer()),
+    effect(_action, { dispatch, getState }) {
+// A running sync picks the command up by itself.
+if (!selectIsSyncing(getState())) dispatch(syncWithServer());
+},
   });
 
   startListening({
-    actionCreator: syncFailed,
+    actionCreator: syncSucceeded,
+    effect: (_action, { dispatch }) => dispatch(api.util.invalidateTags([RIDER_DATA_TAG])),
+  });
+
+  startListening({ actionCreator: syncFailed,
     async effect(_action, { cancelActiveListeners, delay, dispatch, getState }) {
       cancelActiveListeners();
       const failureCount = selectSyncFailureCount(getState());

@@ -1,4 +1,4 @@
-import { summarizeTaper, summarizeWeeks } from '@peakward/training';
+import { projectFitness, summarizeTaper, summarizeWeeks } from '@peakward/training';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectToday } from './deviceSlice';
 import { selectActivities, selectPlan, selectUser } from './riderSlice';
@@ -65,3 +65,16 @@ export const selectSessionActivity = (state, sessionId) =>
  */
 export const selectIsGoalAhead = (state) =>
   selectToday(state) <= selectPlan(state).settings.goalEvent.date;
+
+/** Fitness, fatigue and form on each day of the plan. */
+export const selectFitnessDays = createSelector([selectPlan, selectPlanContext], projectFitness);
+
+/**
+ * @param {object} state
+ * @param {string} activityId
+ * @returns {import('@peakward/training').Session | undefined} The session that the ride completed.
+ */
+export function selectActivitySession(state, activityId) {
+  const { sessions, activityIdBySessionId } = selectPlan(state);
+  return sessions.find(({ id }) => activityIdBySessionId[id] === activityId);
+}

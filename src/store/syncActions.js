@@ -1,5 +1,5 @@
 import { diffPlans } from '@peakward/training';
-import { api } from '../api';
+import { fetchOnce, mutateOnce } from '../api';
 import { updateProfile } from './accountActions';
 import { selectUserId } from './authSlice';
 import { selectIsOnline } from './deviceSlice';
@@ -7,15 +7,15 @@ import { reportQueued } from './feedbackSlice';
 import { commandSettled, selectPendingCommands } from './outboxSlice';
 import { reconcilePlan } from './planActions';
 import { reportPlanChanges } from './reportPlanChanges';
-import { riderStateChanged, selectPlan, selectPlanId, selectUser } from './riderSlice';
-import { selectIsSyncing, syncFailed, syncStarted, syncSucceeded } from './syncSlice';
+import { riderStateChanged, selectActivities, selectPlan, selectPlanId, selectUser } from './riderSlice';
+import {  syncFailed, syncStarted, syncSucceeded } from './syncSlice';
 
 const sendCommand =
   ({ operationId, commandId, raisedOn, pathParams, payload }) =>
   async (dispatch) => {
     const request = { ...pathParams, body: { commandId, raisedOn, ...payload } };
     const { data, error } = await dispatch(
-      api.endpoints[operationId].initiate(request, { track: false }),
+      mutateOnce(operationId, request),
     );
     if (error && !error.isRefusal) return { error };
 
@@ -24,8 +24,12 @@ const sendCommand =
     return { data };
   };
 
-const fetchRiderState = () =>
-  api.endpoints.getRiderState.initiate(undefined, { subscribe: false, forceRefetch: true });
+
+
+function findCauseType(changes, knownActivities, activities) {
+  if (changes.some(({ after }) => after?.status === 'missed')) return 'dailyCheck';
+  return activities.length > knownActivities.length ? 'importActivities' : 'sync';
+}
 
 const adoptRiderState = (riderState) => (dispatch, getState) => {
   const previousState = getState();
@@ -34,38 +38,34 @@ const adoptRiderState = (riderState) => (dispatch, getState) => {
 
   const changes = diffPlans(selectPlan(previousState), riderState.plan);
   if (changes.length === 0) return;
-  const hasMissedSession = changes.some(({ after }) => after?.status === 'missed');
-  const cause = { type: hasMissedSession ? 'dailyCheck' : 'sync' };
+  const cause = { type: findCauseType(changes, selectActivities(previousState), riderState.activities) };
   dispatch(reportPlanChanges(previousState, { cause, changes }));
 };
 
-/**
- * Sends the outbox in order, then adopts the server's state. A state that predates a queued
- * command is never adopted, because it would hide that command's result. The thunk resolves to
- * whether it adopted one.
- */
-export const syncWithServer = () => async (dispatch, getState) => {
-  if (selectIsSyncing(getState()) || !selectIsOnline(getState())) return false;
-
-  dispatch(syncStarted());
+// A state that predates a queued command is never adopted, because it would hide that command's result.
+const drainOutbox = () => async (dispatch, getState) => {
   while (selectUserId(getState())) {
     const [command] = selectPendingCommands(getState());
-    const { data, error } = await dispatch(command ? sendCommand(command) : fetchRiderState());
+    const { data, error } = await dispatch(command ? sendCommand(command) : fetchOnce('getRiderState'));
     if (error) {
       dispatch(syncFailed(error));
-      return false;
+      return;
     }
-    const isCurrent =
-      data?.user.id === selectUserId(getState()) && selectPendingCommands(getState()).length === 0;
-    if (isCurrent) {
+    if (data?.user.id === selectUserId(getState()) && selectPendingCommands(getState()).length === 0) {
       dispatch(adoptRiderState(data));
-      dispatch(syncSucceeded());
-      return true;
+      break;
     }
   }
   dispatch(syncSucceeded());
-  return false;
 };
+
+/** Sends the outbox in order, then adopts the server's state. Calls run one after another. */
+export const syncWithServer = () => (dispatch, getState, { syncMutex }) =>
+  syncMutex.runExclusive(async () => {
+    if (!selectIsOnline(getState())) return;
+    dispatch(syncStarted());
+    await dispatch(drainOutbox());
+  });
 
 /**
  * Brings the phone up to date. The server goes first when it can be reached, because it may know
@@ -76,7 +76,7 @@ export const refreshRiderState =
   async (dispatch, getState, { locale }) => {
     await dispatch(syncWithServer());
     const user = selectUser(getState());
-    if (!selectUserId(getState()) || !user || selectIsSyncing(getState())) return;
+    if (!selectUserId(getState()) || !user ) return;
 
     const timeZone = locale.getTimeZone();
     if (user.timeZone !== timeZone) dispatch(updateProfile({ timeZone }));

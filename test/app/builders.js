@@ -34,7 +34,7 @@ export function buildRiderState(userOverrides) {
       email: 'rider@example.com',
       weightKg: 75,
       ftpW: 250,
-      units: 'metric',
+      units: 'metric', hasPowerMeter: true,
       timeZone: 'Europe/London',
       subscription: 'active',
       isTrialAvailable: false,

@@ -62,6 +62,12 @@ export class Phone {
     await this.page.getByRole('tab', { name }).click();
   }
 
+  async pickFiles(buttonName, files) {
+    const chooserOpening = this.page.waitForEvent('filechooser');
+    await this.tap(buttonName);
+    await (await chooserOpening).setFiles(files.map((file) => ({ mimeType: 'application/octet-stream', ...file })));
+  }
+
   async setOffline(isOffline) {
     await this.setSharedValue('preview:offline', String(isOffline));
   }

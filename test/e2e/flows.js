@@ -82,3 +82,27 @@ export async function dragDay({ page }, fromDay, toDay) {
   await page.waitForTimeout(LONG_PRESS_MS);
   await page.mouse.move(...(await locateDay(toDay)), { steps: 8 });
 }
+
+/** @param {Phone} phone On a tab. */
+export async function openImport(phone) {
+  await phone.openTab('Progress');
+  await phone.tap('Ride history');
+  await phone.tap('Import rides');
+}
+
+/** @param {Phone} phone On Today. */
+export async function openConnections(phone) {
+  await phone.tap('Profile');
+  await phone.tap('Connections');
+}
+
+/**
+ * Links the first unlinked platform, which is a bike computer's, and waits for its first import.
+ *
+ * @param {Phone} phone On Connections.
+ */
+export async function linkBikeComputer(phone) {
+  await phone.page.getByRole('button', { name: /^Link / }).first().click();
+  await phone.page.frameLocator('iframe').getByText('Allow', { exact: true }).click();
+  await expect(phone.getText('Last synced')).toBeVisible();
+}

@@ -1,28 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 import Bike from 'lucide-react-native/icons/bike';
-import { useTranslation } from 'react-i18next';
+import Footprints from 'lucide-react-native/icons/footprints';
+import { useSelector } from 'react-redux';
 import { EntryCard } from '../../components/EntryCard';
 import { Icon } from '../../components/Icon';
-import { formatLoad } from '../../format';
-import { getKindColor } from '../../theme';
-
-const KIND_BY_RIDE_TYPE = { hard: 'threshold', long: 'long', easy: 'endurance' };
+import { formatDistance, formatLoad } from '../../format';
+import { selectRider } from '../../store';
+import { getActivityColor, getActivityTitle } from './activityText';
 
 /**
  * A ride in a list. A tap opens it.
  *
- * @param {{ activity: import('@peakward/training').Activity }} props
+ * @param {{ activity: import('@peakward/training').Activity, isDone?: boolean }} props
+ *   `isDone` adds a tick, to set it apart among planned sessions.
  */
-export function ActivityCard({ activity }) {
-  const { t } = useTranslation();
+export function ActivityCard({ activity, isDone }) {
   const navigation = useNavigation();
+  const { units } = useSelector(selectRider);
+  const distance = activity.distanceM ? formatDistance(activity.distanceM, units) : null;
   return (
     <EntryCard
-      isDone
-      title={t(`ride.types.${activity.rideType}`)}
-      subtitle={t('ride.ridden', { load: formatLoad(activity) })}
-      tint={getKindColor(KIND_BY_RIDE_TYPE[activity.rideType])}
-      accessory={<Icon glyph={Bike} color="secondary" />}
+      isDone={isDone}
+      title={getActivityTitle(activity)}
+      subtitle={[distance, formatLoad(activity)].filter(Boolean).join(' · ')}
+      tint={getActivityColor(activity)}
+      accessory={<Icon glyph={activity.sport === 'run' ? Footprints : Bike} color="secondary" />}
       onPress={() => navigation.navigate('Activity', { activityId: activity.id })}
     />
   );

@@ -12,7 +12,7 @@ import { selectRider } from '../../store';
 export function ActivityStats({ activity }) {
   const { t } = useTranslation();
   const { units } = useSelector(selectRider);
-  const { durationS, tss, isLoadEstimated, normPowerW, distanceM } = activity;
+  const { durationS, tss, isLoadEstimated, distanceM } = activity;
   return (
     <StatRow>
       <Stat label={t('session.time')} value={formatHours(durationS)} />
@@ -21,7 +21,7 @@ export function ActivityStats({ activity }) {
         label={t(isLoadEstimated ? 'ride.estimatedLoad' : 'session.load')}
         value={formatNumber(tss)}
       />
-      {normPowerW ? <Stat label={t('ride.powerStat')} value={formatNumber(normPowerW)} /> : null}
+      
       {distanceM ? (
         <Stat
           label={t('ride.distanceStat', { unit: getUnitLabel('distance', units) })}

@@ -16,13 +16,15 @@ import { toSettings } from '../../forms/plan/planFormValues';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { signOut, startPlan, updateProfile } from '../../store';
 import { BiggestWeekCard } from './BiggestWeekCard';
+import { HistoryCard } from './HistoryCard';
 import { SeasonPreview } from './SeasonPreview';
 import { selectInitialValues } from './selectInitialValues';
 import { StepProgress } from './StepProgress';
+import { useTrainingHistory } from './useTrainingHistory';
 
 const STEPS = [
   { key: 'goal', parts: [GoalFields] },
-  { key: 'fitness', parts: [FitnessFields] },
+  { key: 'fitness', parts: [FitnessFields, HistoryCard] },
   { key: 'availability', parts: [AvailabilityFields, BiggestWeekCard] },
   { key: 'limits', parts: [DayLimitFields, BiggestWeekCard] },
   { key: 'season', parts: [SeasonPreview] },
@@ -40,7 +42,7 @@ export function OnboardingScreen({ navigation }) {
   const [defaultValues] = useState(() => selectInitialValues(store.getState()));
   const form = useForm({ defaultValues });
   const [stepIndex, setStepIndex] = useState(0);
-  const isFirstPlan = !navigation.canGoBack();
+  const { isFirstPlan, history } = useTrainingHistory();
   const { discardSheet, allowLeaving } = useDiscardGuard(form.formState.isDirty);
   const step = STEPS[stepIndex];
   const isLastStep = stepIndex === STEPS.length - 1;
@@ -54,23 +56,39 @@ export function OnboardingScreen({ navigation }) {
     return () => subscription.remove();
   }, [stepIndex]);
 
+  useEffect(() => {
+    if (!history) return;
+    form.setValue('startFitness', history.startFitness);
+    form.setValue('longestSessionS', history.longestSessionS);
+  }, [form, history]);
+
   function goBack() {
     if (stepIndex > 0) setStepIndex(stepIndex - 1);
     else if (isFirstPlan) dispatch(signOut());
     else navigation.goBack();
   }
 
-  function finish(values) {
-    const settings = toSettings(values);
-    dispatch(updateProfile({ ftpW: settings.ftpW, weightKg: settings.weightKg }));
-    dispatch(startPlan(settings));
+  function saveProfile() {
+    const { ftpW, weightKg } = toSettings(form.getValues());
+    dispatch(updateProfile({ ftpW, weightKg }));
+  }
+
+  function goForward() {
+    // A first FTP changes the load of imported rides, which the season's preview builds on.
+    if (isFirstPlan && step.key === 'fitness') saveProfile();
+    setStepIndex(stepIndex + 1);
+  }
+
+  function finish() {
+if (!isFirstPlan) saveProfile();
+    dispatch(startPlan(toSettings(form.getValues())));
     allowLeaving();
     if (!isFirstPlan) navigation.popTo('Tabs', { screen: 'Today' });
   }
 
   // Only the fields of the visible step are mounted, so only they are validated.
   const submitStep = form.handleSubmit(
-    isLastStep ? () => finish(form.getValues()) : () => setStepIndex(stepIndex + 1),
+    isLastStep ? finish : goForward
   );
 
   return (

@@ -4,6 +4,7 @@ import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Flag from 'lucide-react-native/icons/flag';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -11,11 +12,13 @@ import { describeApiError } from '../../api';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { HeroCard } from '../../components/Card';
+import { ErrorText } from '../../components/ErrorText';
 import { BackHeader } from '../../components/Header';
 import { Headline } from '../../components/Headline';
 import { List, ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useTask } from '../../hooks/useTask';
 import { applyTrigger, reconcilePlan, selectUser, startTrial, toastShown } from '../../store';
 
 import { ReplanTeaser } from './ReplanTeaser';
@@ -24,35 +27,31 @@ const ICON_BY_BENEFIT = {
   replan: CalendarSync,
   edit: ArrowLeftRight,
   reasons: MessageSquareText,
-  taper: Flag,
+  taper: Flag, progress: TrendingUp,
 };
 
 /**
- * Offers the trial, then carries out the trigger that led here.
+ * Offers the trial, then carries out what led here: a trigger, or opening `nextRoute`.
  *
- * @param {{ navigation: object, route: { params?: { trigger: import('@peakward/training').Trigger } } }} props
+ * @param {{ navigation: object, route: { params?: {
+ *   trigger?: import('@peakward/training').Trigger, feature?: string, nextRoute?: { name: string, params: object }
+ * } } }} props
  */
 export function PaywallScreen({ navigation, route }) {
-  const trigger = route.params?.trigger;
+  const { trigger, feature = trigger?.type, nextRoute } = route.params ?? {};
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { isTrialAvailable } = useSelector(selectUser);
-  const [isStarting, setIsStarting] = useState(false);
-  const [error, setError] = useState(null);
+// Read once, so that the screen does not turn into the expired one while it closes.
+const [offersTrial] = useState(isTrialAvailable);
+  const { runTask, isBusy: isStarting, error } = useTask();
 
   async function acceptTrial() {
-    setIsStarting(true);
-    setError(null);
-    try {
-      await dispatch(startTrial());
-    } catch (startError) {
-      setError(startError);
-      setIsStarting(false);
-      return;
-    }
+    const result = await runTask(() => dispatch(startTrial()));
     // The rider may have left while the request was in flight, and with that dropped the action.
-    if (!navigation.isFocused()) return;
-    navigation.goBack();
+    if (result.error || !navigation.isFocused()) return;
+if (nextRoute) navigation.replace(nextRoute.name, nextRoute.params);
+else navigation.goBack();
     dispatch(toastShown('toast.trialStarted'));
     dispatch(trigger ? applyTrigger(trigger) : reconcilePlan());
   }
@@ -60,9 +59,7 @@ export function PaywallScreen({ navigation, route }) {
   const trialFooter = (
     <>
       {error ? (
-        <Text role="alert" variant="label" color="danger" align="center">
-          {describeApiError(error)}
-        </Text>
+        <ErrorText>{describeApiError(error)}</ErrorText>
       ) : null}
       <Button
         label={error ? t('common.retry') : t('paywall.startTrial', { dayCount: TRIAL_DAY_COUNT })}
@@ -72,7 +69,7 @@ export function PaywallScreen({ navigation, route }) {
       <Button isCompact variant="plain" label={t('paywall.notNow')} onPress={navigation.goBack} />
     </>
   );
-  const offersTrial = isTrialAvailable || isStarting;
+  
 
   return (
     <Screen
@@ -87,7 +84,7 @@ export function PaywallScreen({ navigation, route }) {
     >
       <Headline
         titleKey="paywall.title"
-        body={t([`paywall.actions.${trigger?.type}`, 'paywall.actions.general'])}
+        body={t([`paywall.actions.${feature}`, 'paywall.actions.general'])}
       />
       {offersTrial ? null : (
         <Banner

@@ -56,7 +56,7 @@ export const DayRow = memo(function DayRow({ day, draggedSession, isDropTarget }
             />
           ))}
           {unplannedRides.map((activity, index) => (
-            <ActivityCard key={index} activity={activity} />
+            <ActivityCard isDone key={index} activity={activity} />
           ))}
           {entries.length + unplannedRides.length === 0 ? (
             <RestDayRow label={t(isTimeOff ? 'timeOff.label' : 'plan.restDay')}>

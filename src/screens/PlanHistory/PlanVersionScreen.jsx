@@ -11,7 +11,7 @@ import { selectPlan, selectPlanId } from '../../store';
 import { ChangeList } from '../Changes/ChangeList';
 import { describeCause } from '../Changes/describeCause';
 import { OutlookSummary } from '../Changes/OutlookSummary';
-import { QueryFallback } from './QueryFallback';
+import { QueryFallback } from '../Loading/QueryFallback';
 
 /**
  * One stored version: its cause, what it meant for the goal, and its changes.

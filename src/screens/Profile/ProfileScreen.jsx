@@ -1,3 +1,4 @@
+import Link from 'lucide-react-native/icons/link';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
@@ -9,12 +10,13 @@ import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { BackHeader } from '../../components/Header';
 import { Headline } from '../../components/Headline';
-import { ListRow } from '../../components/ListRow';
+import { List, ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { formatFullDate, toLocalDate } from '../../format';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { selectIsAdaptationLocked, selectPendingCommands, selectUser, signOut } from '../../store';
 import { BodyForm } from './BodyForm';
+import { TrainingValues } from './TrainingValues';
 
 /**
  * The rider's numbers, subscription and sign-out.
@@ -42,14 +44,18 @@ export function ProfileScreen({ navigation }) {
       <Screen header={<BackHeader title={t('profile.title')} onBack={navigation.goBack} />}>
         <Headline titleKey="profile.headline" body={email} />
         <BodyForm />
-        <Card isFlush>
-          <ListRow
+<TrainingValues />
+<Card isFlush>
+<List>
+<ListRow icon={Link} title={t('connections.title')} subtitle={t('connections.hint')} onPress={() => navigation.navigate('Connections')} />
+<ListRow
             icon={Sparkles}
             title={t(`profile.subscriptions.${subscription}.title`)}
             subtitle={t(`profile.subscriptions.${subscription}.body`, { day: expiryDay })}
             onPress={isLocked ? () => navigation.navigate('Paywall') : undefined}
           />
-        </Card>
+</List>
+</Card>
         <Button
           variant="raised"
           icon={LogOut}

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Row, Stack } from '../../components/Stack';
 import { isAdjustableSession, isOpenSession } from '../../plan/sessionStatus';
 import { selectToday } from '../../store';
+import { DeliveryActions } from './DeliveryActions';
 
 /**
  * What the rider can do with a session, given its status and date.
@@ -53,7 +54,8 @@ export function SessionActions({ session }) {
             onPress={() => navigation.navigate('Skip', params)}
           />
         </Row>
-      ) : null}
+) : null}
+{canAdjust ? <DeliveryActions session={session} /> : null}
     </Stack>
   );
 }

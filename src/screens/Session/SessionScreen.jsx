@@ -9,8 +9,9 @@ import { Screen } from '../../components/Screen';
 import { TextCard } from '../../components/TextCard';
 import { formatLongDay } from '../../format';
 import { isOpenSession, isRateableSession } from '../../plan/sessionStatus';
-import { selectPlan, selectRider, selectSessionActivity, selectSessionById } from '../../store';
+import { selectPlan, selectRider, selectSessionActivity, selectSessionById, selectUser } from '../../store';
 import { ActivityCard } from '../Activity/ActivityCard';
+import { MissingValuePrompt } from '../Athlete/MissingValuePrompt';
 import { RatingCard } from './RatingCard';
 import { SessionActions } from './SessionActions';
 import { SessionHero } from './SessionHero';
@@ -26,6 +27,7 @@ export function SessionScreen({ navigation, route }) {
   const { sessionId } = route.params;
   const { t } = useTranslation();
   const rider = useSelector(selectRider);
+const { hasPowerMeter, thresholdHr } = useSelector(selectUser);
   const session = useSelector((state) => selectSessionById(state, sessionId));
   const activity = useSelector((state) => selectSessionActivity(state, sessionId));
   const reason = useSelector((state) => selectPlan(state).reasonBySessionId[sessionId]);
@@ -53,11 +55,12 @@ export function SessionScreen({ navigation, route }) {
       >
         <SessionActions session={session} />
       </SessionHero>
-      {activity ? <ActivityCard activity={activity} /> : null}
+      {activity ? <ActivityCard isDone activity={activity} /> : null}
       {isRateableSession(session) ? <RatingCard session={session} /> : null}
-      <SessionNotes session={session} />
+      {!hasPowerMeter && !thresholdHr && isOpenSession(session) ? <MissingValuePrompt value="heartRate" /> : null}
+<SessionNotes session={session} />
       {session.intervals.length > 0 ? (
-        <StepList intervals={session.intervals} ftpW={rider.ftpW} />
+        <StepList intervals={session.intervals} ftpW={rider.ftpW} thresholdHr={hasPowerMeter ? null : thresholdHr} />
       ) : null}
       {workout ? (
         <>

@@ -1,3 +1,4 @@
+import { getHeartRateTarget } from '@peakward/training';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,9 +15,10 @@ import { groupRepeats } from './groupRepeats';
 /**
  * A session's steps with their time, watts and share of FTP.
  *
- * @param {{ intervals: import('@peakward/training').Interval[], ftpW: number | null }} props
+ * @param {{ intervals: import('@peakward/training').Interval[], ftpW: number | null, thresholdHr: number | null }} props
+ *   With `thresholdHr`, the targets are heart rates.
  */
-export function StepList({ intervals, ftpW }) {
+export function StepList({ intervals, ftpW, thresholdHr }) {
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
@@ -35,7 +37,7 @@ export function StepList({ intervals, ftpW }) {
               <Step
                 key={index}
                 interval={interval}
-                ftpW={ftpW}
+                ftpW={ftpW} thresholdHr={thresholdHr}
                 isBetweenRepeats={
                   group.lacksLastRest ? index === group.intervals.length - 1 : false
                 }
@@ -48,7 +50,7 @@ export function StepList({ intervals, ftpW }) {
   );
 }
 
-function Step({ interval, ftpW, isBetweenRepeats }) {
+function Step({ interval, ftpW, thresholdHr, isBetweenRepeats }) {
   const { t } = useTranslation();
   const { durationS, targetPctFtp, cadence, role } = interval;
   const details = [
@@ -70,9 +72,9 @@ function Step({ interval, ftpW, isBetweenRepeats }) {
       </Stack>
       <Stack>
         <Text variant="rowTitle" align="right">
-          {formatPower(targetPctFtp, ftpW)}
-        </Text>
-        {ftpW ? (
+          {thresholdHr ? t('common.bpmRange', getHeartRateTarget(targetPctFtp, { thresholdHr })) : formatPower(targetPctFtp, ftpW)}
+</Text>
+{ftpW || thresholdHr ? (
           <Text variant="caption" color="secondary" align="right">
             {formatPower(targetPctFtp, null)}
           </Text>

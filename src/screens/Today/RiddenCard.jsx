@@ -8,8 +8,9 @@ import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { selectPlan } from '../../store';
+import { selectActivitySession } from '../../store';
 import { ActivityStats } from '../Activity/ActivityStats';
+import { getActivityTitle } from '../Activity/activityText';
 
 /**
  * A ride done today, named after the session that it completed.
@@ -19,8 +20,7 @@ import { ActivityStats } from '../Activity/ActivityStats';
 export function RiddenCard({ activity }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const plan = useSelector(selectPlan);
-  const session = plan.sessions.find(({ id }) => plan.activityIdBySessionId[id] === activity.id);
+  const session = useSelector((state) => selectActivitySession(state, activity.id));
 
   return (
     <Card>
@@ -31,7 +31,7 @@ export function RiddenCard({ activity }) {
               {t(session ? 'today.done' : 'today.ridden')}
             </Text>
             <Text variant="heading">
-              {session ? getSessionTitle(session) : t(`ride.types.${activity.rideType}`)}
+              {session ? getSessionTitle(session) : getActivityTitle(activity)}
             </Text>
           </Stack>
           <Icon glyph={CircleCheck} color="good" size={32} />

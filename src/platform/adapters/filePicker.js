@@ -1,0 +1,31 @@
+import { errorCodes, keepLocalCopy, pick } from '@react-native-documents/picker';
+import { File } from 'expo-file-system';
+
+async function uploadFile({ uri, name }, { url, headers, signal, onProgress }) {
+  // Android's content:// documents may live in a cloud drive, so the upload reads a local copy.
+  const [copy] = await keepLocalCopy({ files: [{ uri, fileName: name }], destination: 'cachesDirectory' });
+  if (copy.status !== 'success') throw new Error(`Copying ${name} failed: ${copy.copyError}`);
+
+  const file = new File(copy.localUri);
+  try {
+    return await file.upload(url, { headers, signal, onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes) });
+  } finally {
+    file.delete();
+  }
+}
+
+/** The system's document picker. It offers every type, because neither system knows FIT or TCX. */
+export const filePicker = {
+  async pickFiles() {
+    try {
+      const documents = await pick({ allowMultiSelection: true });
+      return documents.map(({ uri, name, size }) => {
+        const document = { uri, name: name ?? uri.split('/').pop() };
+        return { name: document.name, sizeBytes: size, upload: (request) => uploadFile(document, request) };
+      });
+    } catch (error) {
+      if (error.code === errorCodes.OPERATION_CANCELED) return [];
+      throw error;
+    }
+  },
+};

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { HeroCard } from '../../components/Card';
+import { Eyebrow } from '../../components/Eyebrow';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { formatMeasure, toLocalTime } from '../../format';
+import { selectRider } from '../../store';
+import { spacing } from '../../theme';
+import { ActivityStats } from './ActivityStats';
+import { getActivityColor, getActivityTitle, getActivityType } from './activityText';
+
+/**
+ * A ride's name and numbers, and how its load was found.
+ *
+ * @param {{ activity: import('@peakward/training').Activity, summary?: object | null }} props
+ */
+export function ActivityHero({ activity, summary }) {
+  const { t } = useTranslation();
+  const { units } = useSelector(selectRider);
+  const { normPowerW, avgPowerW, ftpW, hrAvg, ascentM, loadMethod, source } = activity;
+  const formatWatts = (value) => value && t('common.watts', { value: Math.round(value) });
+  const details = Object.entries({
+    normPower: formatWatts(normPowerW),
+    avgPower: formatWatts(avgPowerW),
+    intensity: loadMethod === 'power' && normPowerW && (normPowerW / ftpW).toFixed(2),
+    heartRate: hrAvg && t('common.bpm', { value: Math.round(hrAvg) }),
+    cadence: summary?.avgCadenceRpm && t('common.rpm', { value: Math.round(summary.avgCadenceRpm) }),
+    ascent: ascentM && formatMeasure(ascentM, 'ascent', units),
+  }).filter(([, value]) => value);
+
+  return (
+    <HeroCard>
+      <Stack gap="xs">
+        <Eyebrow label={[getActivityType(activity), toLocalTime(activity.start)].join(' · ')} tint={getActivityColor(activity)} />
+        <Text role="heading" variant="headline">{getActivityTitle(activity)}</Text>
+      </Stack>
+      <ActivityStats activity={activity} />
+      {details.length > 0 ? (
+        <Row wrap style={styles.details}>
+          {details.map(([key, value]) => (
+            <View key={key} accessible style={styles.detail}>
+              <Text variant="caption" color="secondary">{t(`rides.details.${key}`)}</Text>
+              <Text variant="rowTitle">{value}</Text>
+            </View>
+          ))}
+        </Row>
+      ) : null}
+      <Text variant="caption" color="secondary">
+        {[t(`rides.sources.${source}`), t(`rides.loadMethods.${loadMethod}`, { ftpW })].join(' ')}
+      </Text>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({ details: { rowGap: spacing.md }, detail: { width: '33.3%' } });

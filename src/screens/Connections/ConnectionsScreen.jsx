@@ -1,0 +1,71 @@
+import FileUp from 'lucide-react-native/icons/file-up';
+import Unplug from 'lucide-react-native/icons/unplug';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { api, mutateOnce } from '../../api';
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { BackHeader } from '../../components/Header';
+import { Headline } from '../../components/Headline';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { refreshRiderState } from '../../store';
+import { QueryFallback } from '../Loading/QueryFallback';
+import { ConnectionCard } from './ConnectionCard';
+
+const POLL_INTERVAL_MS = 1500;
+const CARD_HEIGHTS = [130, 130, 130];
+
+/**
+ * The platforms that rides come from and sessions go to.
+ *
+ * @param {{ navigation: object, route: { params?: { needsDevice: boolean } } }} props
+ */
+export function ConnectionsScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const [unlinkRequest, setUnlinkRequest] = useState(null);
+  const { data } = api.endpoints.listConnections.useQueryState();
+  const connections = data?.connections.filter((connection) => connection.isConfigured);
+  const isSyncing = Boolean(connections?.some((connection) => connection.isSyncing));
+  const query = api.endpoints.listConnections.useQuery(undefined, { pollingInterval: isSyncing ? POLL_INTERVAL_MS : 0, refetchOnMountOrArgChange: true });
+
+  // The end of an import is the moment at which its rides may have changed the plan.
+  const lastSyncTimes = connections?.map((connection) => connection.lastSyncAt).join();
+  useEffect(() => {
+    if (lastSyncTimes) dispatch(refreshRiderState());
+  }, [dispatch, lastSyncTimes]);
+
+  function confirmUnlink() {
+    const { connection, runTask } = unlinkRequest;
+    setUnlinkRequest(null);
+    runTask(() => dispatch(mutateOnce('deleteConnection', { provider: connection.provider })).unwrap());
+  }
+
+  return (
+    <>
+      <Screen header={<BackHeader title={t('connections.title')} onBack={navigation.goBack} />} onRefresh={query.refetch}>
+        <Headline titleKey="connections.headline" body={t(route.params?.needsDevice ? 'connections.needsDevice' : 'connections.body')} />
+        {connections ? null : <QueryFallback query={query} heights={CARD_HEIGHTS} />}
+        {connections?.length === 0 ? <Banner icon={Unplug} title={t('connections.noneTitle')} body={t('connections.noneBody')} /> : null}
+        {connections?.map((connection) => (
+          <ConnectionCard key={connection.provider} connection={connection} onUnlink={(runTask) => setUnlinkRequest({ connection, runTask })} />
+        ))}
+        <Card isFlush>
+          <ListRow icon={FileUp} title={t('import.open')} subtitle={t('import.openHint')} onPress={() => navigation.navigate('Import')} />
+        </Card>
+      </Screen>
+      {unlinkRequest ? (
+        <ConfirmSheet
+          title={t('connections.unlinkTitle', { name: unlinkRequest.connection.name })}
+          body={t('connections.unlinkBody')}
+          confirmLabel={t('connections.unlink')}
+          onConfirm={confirmUnlink}
+          onCancel={() => setUnlinkRequest(null)}
+        />
+      ) : null}
+    </>
+  );
+}

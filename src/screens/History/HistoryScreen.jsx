@@ -1,0 +1,92 @@
+import { addDays, getHistoryStartDate } from '@peakward/training';
+import Bike from 'lucide-react-native/icons/bike';
+import FileUp from 'lucide-react-native/icons/file-up';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { api } from '../../api';
+import { Button, IconButton } from '../../components/Button';
+import { DateGutter } from '../../components/DateGutter';
+import { BackHeader } from '../../components/Header';
+import { Headline } from '../../components/Headline';
+import { MessageState } from '../../components/MessageState';
+import { Screen, useRefreshProps } from '../../components/Screen';
+import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { formatDayRange, formatLoad } from '../../format';
+import { refreshRiderState, selectActivities, selectPlan, selectToday } from '../../store';
+import { spacing } from '../../theme';
+import { ActivityCard } from '../Activity/ActivityCard';
+import { PagedList } from '../Loading/PagedList';
+import { groupByWeek } from './groupByWeek';
+
+const getRowKey = (row) => row.key;
+const getRowType = (row) => row.type;
+
+/**
+ * Every ride, by week. The plan's own rides come from the phone's cache, so they show offline;
+ * older ones are paged from the server.
+ *
+ * @param {{ navigation: object }} props
+ */
+export function HistoryScreen({ navigation }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const today = useSelector(selectToday);
+  const cachedActivities = useSelector(selectActivities);
+  const beforeDate = getHistoryStartDate(useSelector(selectPlan));
+  const query = api.endpoints.activityPages.useInfiniteQuery({ beforeDate });
+  const refreshProps = useRefreshProps(() => dispatch(refreshRiderState()));
+  const openImport = () => navigation.navigate('Import');
+
+  const rows = useMemo(() => {
+    const olderActivities = query.data?.pages.flatMap((page) => page.activities) ?? [];
+    return groupByWeek([...cachedActivities.filter(({ date }) => date >= beforeDate), ...olderActivities]);
+  }, [cachedActivities, beforeDate, query.data]);
+
+  function renderRow({ item }) {
+    if (item.type === 'ride') {
+      return (
+        <View style={styles.ride}>
+          <DateGutter date={item.activity.date} isToday={item.activity.date === today} isDateHidden={!item.isFirstOfDay}>
+            <ActivityCard activity={item.activity} />
+          </DateGutter>
+        </View>
+      );
+    }
+    const endDate = addDays(item.startDate, 6);
+    const year = endDate.slice(0, 4);
+    const range = formatDayRange(item.startDate, endDate);
+    return (
+      <Row justify="space-between" wrap style={styles.week}>
+        <Text role="heading" variant="heading">{today.startsWith(year) ? range : `${range} ${year}`}</Text>
+        <Text variant="caption" color="secondary">{formatLoad(item)}</Text>
+      </Row>
+    );
+  }
+
+  return (
+    <Screen hasOwnList header={<BackHeader title={t('rides.history')} onBack={navigation.goBack} action={<IconButton icon={FileUp} label={t('import.open')} onPress={openImport} />} />}>
+      <PagedList
+        query={query}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        ListHeaderComponent={<Headline titleKey="rides.headline" />}
+        ListEmptyComponent={
+          <MessageState icon={Bike} title={t('rides.emptyTitle')} body={t('rides.emptyBody')}>
+            <Button icon={FileUp} label={t('import.open')} onPress={openImport} />
+          </MessageState>
+        }
+        {...refreshProps}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  week: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  ride: { paddingBottom: spacing.sm },
+});

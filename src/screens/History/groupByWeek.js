@@ -1,0 +1,23 @@
+import { getWeekStartDate } from '@peakward/training';
+
+/**
+ * @param {import('@peakward/training').Activity[]} activities In any order.
+ * @returns {object[]} List rows, newest first: each week's totals, then its rides.
+ */
+export function groupByWeek(activities) {
+  const rows = [];
+  let week = null;
+  let previousDate = null;
+  for (const activity of [...activities].sort((first, second) => Date.parse(second.start) - Date.parse(first.start))) {
+    const startDate = getWeekStartDate(activity.date);
+    if (week?.startDate !== startDate) {
+      week = { type: 'week', key: startDate, startDate, durationS: 0, tss: 0 };
+      rows.push(week);
+    }
+    week.durationS += activity.durationS;
+    week.tss += activity.tss;
+    rows.push({ type: 'ride', key: activity.id, activity, isFirstOfDay: activity.date !== previousDate });
+    previousDate = activity.date;
+  }
+  return rows;
+}

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { describeApiError } from '../../api';
+import { Badge } from '../../components/Badge';
+import { ListRow } from '../../components/ListRow';
+import { formatFullDate, formatLoad } from '../../format';
+import { IMPORT_LIMITS } from './importLimits';
+
+const TONE_BY_OUTCOME = { imported: 'good', merged: 'accent', failed: 'caution' };
+
+/**
+ * What became of one file: the ride that it gave, or why it gave none.
+ *
+ * @param {{ result: import('../../api').Schemas['Import']['results'][number] }} props
+ */
+export function ImportResultRow({ result: { fileName, outcome, errorCode, activity } }) {
+  const { t } = useTranslation();
+  const subtitle = activity
+    ? [formatFullDate(activity.date), formatLoad(activity)].join(' · ')
+    : t(`import.errors.${errorCode}`, { ...IMPORT_LIMITS, defaultValue: describeApiError({ code: errorCode, facts: {} }) });
+  return <ListRow title={activity?.name || fileName} subtitle={subtitle} accessory={<Badge tone={TONE_BY_OUTCOME[outcome]} label={t(`import.outcomes.${outcome}`)} />} />;
+}

@@ -1,0 +1,81 @@
+import History from 'lucide-react-native/icons/history';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { api } from '../../api';
+import { Button } from '../../components/Button';
+import { Card, HeroCard } from '../../components/Card';
+import { TabHeader } from '../../components/Header';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { Segmented } from '../../components/Segmented';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { refreshRiderState, selectFitnessDays, selectIsAdaptationLocked, selectToday } from '../../store';
+import { QueryFallback } from '../Loading/QueryFallback';
+import { SyncStatus } from '../Today/SyncStatus';
+import { FitnessCard } from './FitnessCard';
+import { findTrend, PERIODS } from './fitnessPeriods';
+import { FtpEstimateCard } from './FtpEstimateCard';
+import { FtpHistoryCard } from './FtpHistoryCard';
+import { PowerCurveCard } from './PowerCurveCard';
+import { StrengthCard } from './StrengthCard';
+import { WeeklyLoadCard } from './WeeklyLoadCard';
+
+const CARD_HEIGHTS = [180, 220];
+
+/**
+ * Fitness, FTP, strengths and the way to past rides. A free rider sees history and FTP.
+ *
+ * @param {{ navigation: object }} props
+ */
+export function ProgressScreen({ navigation }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const today = useSelector(selectToday);
+  const isLocked = useSelector(selectIsAdaptationLocked);
+  const planDays = useSelector(selectFitnessDays);
+  const [period, setPeriod] = useState('season');
+  const ftpQuery = api.endpoints.getFtpHistory.useQuery();
+  const progressQuery = api.endpoints.getProgress.useQuery(undefined, { skip: isLocked });
+  const progress = isLocked ? undefined : progressQuery.data;
+  const pendingQuery = [ftpQuery, progressQuery].find((query) => !query.data && !query.isUninitialized);
+
+  return (
+    <Screen
+      isAboveTabBar
+      onRefresh={() => dispatch(refreshRiderState())}
+      header={
+        <>
+          <TabHeader eyebrow={t(isLocked ? 'progress.freeEyebrow' : `progress.trends.${findTrend(planDays, today)}`)} title={t('progress.title')}>
+            {isLocked ? null : <Segmented label={t('progress.period')} options={PERIODS.map((value) => ({ value, label: t(`progress.periods.${value}`) }))} value={period} onChange={setPeriod} />}
+          </TabHeader>
+          <SyncStatus />
+        </>
+      }
+    >
+      {isLocked ? null : <FitnessCard period={period} planDays={planDays} pastDays={progress?.pastDays} />}
+      {ftpQuery.data?.estimate ? <FtpEstimateCard estimate={ftpQuery.data.estimate} /> : null}
+      <Card isFlush>
+        <ListRow icon={History} title={t('rides.history')} subtitle={t('rides.historyHint')} onPress={() => navigation.navigate('History')} />
+      </Card>
+      {progress ? <StrengthCard strength={progress.strength} /> : null}
+      {isLocked ? null : <WeeklyLoadCard />}
+      {progress ? <PowerCurveCard recentCurve={progress.recentCurve} allTimeCurve={progress.allTimeCurve} /> : null}
+      {ftpQuery.data ? <FtpHistoryCard entries={ftpQuery.data.entries} /> : null}
+      {pendingQuery ? <QueryFallback query={{ ...pendingQuery, refetch: () => dispatch(refreshRiderState()) }} heights={CARD_HEIGHTS} /> : null}
+      {isLocked ? (
+        <HeroCard>
+          <Icon glyph={Lock} color="accent" size={24} />
+          <Stack gap="xs">
+            <Text variant="headline">{t('progress.lockedTitle')}</Text>
+            <Text color="secondary">{t('progress.lockedBody')}</Text>
+          </Stack>
+          <Button label={t('progress.unlock')} onPress={() => navigation.navigate('Paywall', { feature: 'progress' })} />
+        </HeroCard>
+      ) : null}
+    </Screen>
+  );
+}

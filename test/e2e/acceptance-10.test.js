@@ -1,0 +1,10 @@
+import { expect, test } from './fixtures.js';
+
+test('a free rider who taps Export sees the paywall', async ({ phone }) => {
+  await phone.launchAs('free');
+
+  await phone.tap('Export');
+
+  await expect(phone.getText('Exporting sessions as workout files')).toBeVisible();
+  await expect(phone.getButton('Start my 14-day free trial')).toBeVisible();
+});
