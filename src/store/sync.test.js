@@ -124,12 +124,14 @@ test('a request is aborted after 15 seconds', async () => {
   expect(signal.aborted).toBe(true);
 });
 
-test('a state fetched before a local change does not hide that change', async () => {
+test('a local change made during a fetch is not hidden by its answer', async () => {
   services.http.fetch
-    .mockResolvedValueOnce(Response.json(riderState))
+    .mockImplementationOnce(async () => {
+      store.dispatch(applyTrigger(ILLNESS));
+      return Response.json(riderState);
+    })
     .mockRejectedValue(new TypeError('Network request failed'));
   store.dispatch(refreshRiderState());
-  store.dispatch(applyTrigger(ILLNESS));
   await advanceTime(4500);
 
   expect(select(selectSyncError).code).toBe('offline');
