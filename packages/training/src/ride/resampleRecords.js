@@ -1,9 +1,10 @@
+import { sumField } from '../values.js';
 import { CHANNEL_KEYS } from './channels.js';
 
 /** @import { Pause, RideRecord, RideSamples } from './types.js' */
 
 /** A longer silence between two records is a stop, even if the timer kept running. */
-export const MAX_RECORD_GAP_S = 30;
+const MAX_RECORD_GAP_S = 30;
 
 /**
  * Devices record at irregular intervals, so each record stands for the time since the one before.
@@ -13,7 +14,13 @@ export const MAX_RECORD_GAP_S = 30;
  * @returns {RideSamples}
  */
 export function resampleRecords(records, pauses = []) {
-  const { filledRecords, resumeIndexes } = fillSeconds(mergeBySecond(records), pauses);
+  const filledRecords = [];
+  const resumeIndexes = [];
+  for (const { record, durationS, isResuming } of listSpans(records, pauses)) {
+    if (isResuming && filledRecords.length > 0) resumeIndexes.push(filledRecords.length);
+    filledRecords.push(...new Array(durationS).fill(record));
+  }
+
   const powerW = filledRecords.map((record) => record.powerW ?? 0);
   // A heart rate of 0 is a sensor without contact.
   const heartRateBpm = filledRecords.map((record) => record.heartRateBpm || null);
@@ -30,6 +37,15 @@ export function resampleRecords(records, pauses = []) {
   };
 }
 
+/**
+ * @param {RideRecord[]} records In any order.
+ * @param {Pause[]} [pauses] In time order.
+ * @returns {number} The seconds that `resampleRecords` keeps, also for records with no channel.
+ */
+export function measureTimerS(records, pauses = []) {
+  return sumField(listSpans(records, pauses), 'durationS');
+}
+
 // Some devices write one record per sensor, or several per second.
 function mergeBySecond(records) {
   const recordBySecond = new Map();
@@ -42,13 +58,12 @@ function mergeBySecond(records) {
   return [...recordBySecond.values()].sort((left, right) => left.timeS - right.timeS);
 }
 
-// Lists the record that stands for each second of timer time.
-function fillSeconds(records, pauses) {
-  const filledRecords = [];
-  const resumeIndexes = [];
+// Lists each record with the timer time that it stands for.
+function listSpans(records, pauses) {
+  const spans = [];
   let pauseIndex = 0;
   let previousS = -Infinity;
-  for (const record of records) {
+  for (const record of mergeBySecond(records)) {
     while (pauses[pauseIndex]?.endS <= record.timeS) {
       pauseIndex += 1;
       previousS = -Infinity;
@@ -58,9 +73,8 @@ function fillSeconds(records, pauses) {
 
     const gapS = record.timeS - previousS;
     const isResuming = gapS > MAX_RECORD_GAP_S;
-    if (isResuming && filledRecords.length > 0) resumeIndexes.push(filledRecords.length);
-    filledRecords.push(...new Array(isResuming ? 1 : gapS).fill(record));
+    spans.push({ record, durationS: isResuming ? 1 : gapS, isResuming });
     previousS = record.timeS;
   }
-  return { filledRecords, resumeIndexes };
+  return spans;
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { resampleRecords } from './resampleRecords.js';
+import { measureTimerS, resampleRecords } from './resampleRecords.js';
 import { summarizeSamples } from './summarizeSamples.js';
 
 const buildRecords = (timesS, fields) => timesS.map((timeS) => ({ timeS, ...fields }));
@@ -64,5 +64,11 @@ describe('resampleRecords', () => {
     const records = [2, 1, 0].map((timeS) => ({ timeS, powerW: 100 + timeS }));
 
     assert.deepEqual(resampleRecords(records).powerW, [100, 101, 102]);
+  });
+});
+
+describe('measureTimerS', () => {
+  it('measures records without any channel, leaving out a stop', () => {
+    assert.equal(measureTimerS(buildRecords([0, 9, 3600, 3609])), 20);
   });
 });
