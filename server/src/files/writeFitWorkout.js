@@ -1,0 +1,79 @@
+import { createHash } from 'node:crypto';
+import { Profile } from '@garmin/fitsdk';
+import { SECOND_MS } from '../time.js';
+import { encodeFit, FIT_SPORTS } from './fit.js';
+
+/** @import { DeviceWorkout } from './types.js' */
+
+// FIT tells absolute targets from percentages by these offsets.
+const WATTS_OFFSET = 1000;
+const BPM_OFFSET = 100;
+
+// A device warns outside the range, so a target needs room on both sides.
+const POWER_MARGIN_SHARE = 0.05;
+const CADENCE_MARGIN_RPM = 5;
+
+// Some platforms reject a step without a name.
+const FIELDS_BY_ROLE = {
+  warmup: { wktStepName: 'Warm-up', intensity: 'warmup' },
+  work: { wktStepName: 'Effort', intensity: 'active' },
+  rest: { wktStepName: 'Recover', intensity: 'recovery' },
+  steady: { wktStepName: 'Steady', intensity: 'active' },
+  cooldown: { wktStepName: 'Cool-down', intensity: 'cooldown' },
+};
+
+/**
+ * @param {DeviceWorkout} workout
+ * @returns {Buffer} The middle of each power range is the step's target.
+ */
+export function writeFitWorkout(workout) {
+  const { name, date, steps } = workout;
+  // A device keeps one workout per serial number, so a changed session needs a new one.
+  const serialNumber = createHash('sha256').update(JSON.stringify(workout)).digest().readUInt32BE();
+  return encodeFit({ type: 'workout', timeCreated: new Date(date), serialNumber }, [
+    {
+      mesgNum: Profile.MesgNum.WORKOUT,
+      sport: FIT_SPORTS.cycle,
+      wktName: name,
+      numValidSteps: steps.length,
+    },
+    ...steps.map(buildStepMessage),
+  ]);
+}
+
+// The encoder silently drops subfields such as `durationTime`, so these are the raw fields.
+function buildStepMessage(step, messageIndex) {
+  const { targetType, low, high } = buildTarget(step);
+  return {
+    mesgNum: Profile.MesgNum.WORKOUT_STEP,
+    messageIndex,
+    ...FIELDS_BY_ROLE[step.role],
+    durationType: 'time',
+    durationValue: step.durationS * SECOND_MS,
+    targetType,
+    // Any other value selects one of the device's zones.
+    targetValue: 0,
+    customTargetValueLow: low,
+    customTargetValueHigh: high,
+    ...(step.cadenceRpm && buildCadenceFields(step.cadenceRpm)),
+  };
+}
+
+function buildTarget({ heartRate, powerW, targetPctFtp }) {
+  if (heartRate) {
+    const { minBpm, maxBpm } = heartRate;
+    return { targetType: 'heartRate', low: minBpm + BPM_OFFSET, high: maxBpm + BPM_OFFSET };
+  }
+  const margin = Math.round((powerW ?? targetPctFtp) * POWER_MARGIN_SHARE);
+  const middle = powerW === null ? targetPctFtp : powerW + WATTS_OFFSET;
+  return { targetType: 'power', low: middle - margin, high: middle + margin };
+}
+
+function buildCadenceFields(cadenceRpm) {
+  return {
+    secondaryTargetType: 'cadence',
+    secondaryTargetValue: 0,
+    secondaryCustomTargetValueLow: cadenceRpm - CADENCE_MARGIN_RPM,
+    secondaryCustomTargetValueHigh: cadenceRpm + CADENCE_MARGIN_RPM,
+  };
+}
