@@ -10,11 +10,11 @@ import { LIMIT_CAUSE, putSession, removeSession } from './edits.js';
 
 /** The order in which a week gives up time. A `minS` of 0 drops the ride. */
 const STAGES = [
-  { isImportant: false, minS: MIN_RIDE_S },
-  { isImportant: true, minS: HOUR_S },
-  { isImportant: false, minS: 0 },
-  { isImportant: true, minS: MIN_RIDE_S },
-  { isImportant: true, minS: 0 },
+  { isProtected: false, minS: MIN_RIDE_S },
+  { isProtected: true, minS: HOUR_S },
+  { isProtected: false, minS: 0 },
+  { isProtected: true, minS: MIN_RIDE_S },
+  { isProtected: true, minS: 0 },
 ];
 
 /**
@@ -25,18 +25,24 @@ const STAGES = [
  * @param {object} ceiling
  * @param {Reason} ceiling.reason Each ride's kind, date and durations are added to its facts.
  * @param {() => boolean} ceiling.isMet Reads the draft.
+ * @param {(ride: Session) => boolean} [ceiling.isProtected] Such a ride gives up its time last.
  * @param {(ride: Session) => boolean} [ceiling.canDrop]
  */
-export function trimRides(draft, rides, { reason, isMet, canDrop = () => true }) {
+export function trimRides(draft, rides, ceiling) {
+  const { reason, isMet, isProtected = isKeyOrTaperRide, canDrop = () => true } = ceiling;
   const ordered = [...rides].sort(compareExpendability);
-  for (const { isImportant, minS } of STAGES) {
+  for (const stage of STAGES) {
     for (const ride of ordered) {
-      if (isImportant !== (isKeySession(ride) || ride.role !== null)) continue;
-      if (minS > 0) shortenRide(draft, ride, minS, isMet);
+      if (stage.isProtected !== isProtected(ride)) continue;
+      if (stage.minS > 0) shortenRide(draft, ride, stage.minS, isMet);
       else if (canDrop(ride) && !isMet()) unindexSession(draft, ride.id);
     }
   }
   for (const ride of ordered) recordTrim(draft, ride, reason);
+}
+
+function isKeyOrTaperRide(ride) {
+  return isKeySession(ride) || ride.role !== null;
 }
 
 function compareExpendability(left, right) {

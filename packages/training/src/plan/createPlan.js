@@ -27,6 +27,7 @@ export function createPlan(settings, context) {
   draft.plan.endDate = toDate(lastDay);
   draft.plan.weeks = listScheduledWeeks(draft);
   indexSession(draft, buildGoalSession(draft));
+  // A first version has no changes, so this reason is never stored.
   rebuildSessions(draft, {
     firstDay: draft.today,
     lastDay,

@@ -61,11 +61,14 @@ export function planLoadWeek(draft, range, week) {
   const isFinalWeek = weekStartDay === toWeekStartDay(finalDay);
   const isPlannable = (day) => day < draft.goalDay && !isInRaceWeek(draft, day);
 
-  const slots = allocateWeek(settings, template, {
-    weekStartDay,
-    hardCount: budgetS >= MIN_WEEK_S_FOR_TWO_HARD_DAYS ? 2 : 1,
-    ...(isFinalWeek ? budgetFinalWeek(draft, week) : budgetOrdinaryWeek(draft, week)),
-  });
+  const hardCount = budgetS >= MIN_WEEK_S_FOR_TWO_HARD_DAYS ? 2 : 1;
+  const allocate = (budget) =>
+    allocateWeek(settings, template, { weekStartDay, hardCount, ...budget });
+  const ordinarySlots = allocate(budgetOrdinaryWeek(draft, week));
+  const slots = isFinalWeek
+    ? allocate(budgetFinalWeek(draft, week, ordinarySlots[0].durationS))
+    : ordinarySlots;
+
   const weekIndex = (weekStartDay - toWeekStartDay(draft.startDay)) / WEEK_DAY_COUNT;
   const chooseHardWorkout = ({ day }, slotIndex) => {
     const kind = chooseHardKind(
@@ -126,16 +129,12 @@ function chooseLongS(draft, { template, weekStartDay, budgetS }, weeksToFinal) {
   return floorDuration(Math.max(usualS, buildUpS, phase === 'peak' ? requiredS : 0));
 }
 
-function budgetFinalWeek(draft, week) {
-  const { budgetS, longS: ordinaryS, maxLongS } = budgetOrdinaryWeek(draft, week);
-  const ordinaryLongS = Math.min(ordinaryS, maxLongS, budgetS);
-  const capacityS = getWeekdayCapacityS(draft.plan.settings, week.template.longWeekday);
+// The week keeps its hours where it can: the other days give up, or take over, the difference
+// between the final long ride and the long ride that it replaces.
+function budgetFinalWeek(draft, week, ordinaryLongS) {
+  const { template, budgetS } = week;
+  const capacityS = getWeekdayCapacityS(draft.plan.settings, template.longWeekday);
   const longS = Math.min(getFinalLongRideTargetS(draft, ordinaryLongS), capacityS);
-  const ordinaryOthersS = budgetS - ordinaryLongS;
-  const othersS = clampNumber(
-    budgetS - longS,
-    floorDuration(ordinaryOthersS * MIN_FINAL_WEEK_SHARE),
-    ordinaryOthersS,
-  );
-  return { budgetS: longS + othersS, longS, maxLongS: longS };
+  const minOthersS = floorDuration((budgetS - ordinaryLongS) * MIN_FINAL_WEEK_SHARE);
+  return { budgetS: Math.max(budgetS, longS + minOthersS), longS, maxLongS: longS };
 }

@@ -18,7 +18,7 @@ import { MIN_LONG_RIDE_S } from './prescribeWeek.js';
 // the hours sit near the top of that range, and the power rises until the load is inside it.
 const DURATION_SHARE = 0.7;
 const MIN_TSS_SHARE = 0.552;
-const STEADY_PCT_FTP_OPTIONS = [62, 65, 68, 70, 72, 74];
+const STEADY_PCT_FTP_OPTIONS = [62, 65, 68, 70, 72, 74, 75];
 
 /** A previous week below this share of the budget was disrupted and is no guide. */
 const MIN_REFERENCE_SHARE = 0.7;

@@ -37,6 +37,8 @@ export function limitRaceWeek(draft) {
   trimRides(draft, listAdjustableRides(), {
     reason,
     isMet: () => sumField(listPlannedRides(), 'durationS') <= meanWeekS * MAX_RACE_WEEK_SHARE,
+    // Frequency matters more than duration here, so every ride is shortened before any is dropped.
+    isProtected: () => false,
     canDrop: ({ role }) => role === null,
   });
 }

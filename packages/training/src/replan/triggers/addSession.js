@@ -86,13 +86,17 @@ function chooseRide(draft, day) {
 function fitToRamp(draft, requested) {
   const weekStartDay = toWeekStartDay(toDay(requested.date));
   const { fitness } = projectState(draft, weekStartDay);
-  let session = requested;
-  for (;;) {
+  const isWithinRamp = (session) => {
     indexSession(draft, session);
     const gain = calculatePlannedGain(draft, weekStartDay, fitness);
     unindexSession(draft, session.id);
-    if (gain <= MAX_WEEKLY_FITNESS_GAIN) return session;
+    return gain <= MAX_WEEKLY_FITNESS_GAIN;
+  };
+
+  let session = requested;
+  while (!isWithinRamp(session)) {
     if (session.durationS <= LIMITS.sessionDurationS.min) return null;
     session = resizeSession(requested, floorDuration(session.durationS - 1));
   }
+  return session;
 }

@@ -26,6 +26,7 @@ export function skipSession(draft, { sessionId }) {
     session.kind === 'race'
       ? getSessions(draft, toDay(session.date)).filter(isOpenRide)
       : [session];
+  // rescheduleMissedSessions replaces this reason with what becomes of each ride.
   for (const ride of skipped) {
     const facts = { status: 'skipped', kind: ride.kind, date: ride.date };
     putSession(draft, { ...ride, status: 'skipped' }, { code: 'easySessionDropped', facts });
