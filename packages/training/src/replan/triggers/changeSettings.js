@@ -1,7 +1,7 @@
 import { toDate, toDay, toWeekStartDay, WEEK_DAY_COUNT } from '../../dates.js';
 import { listIllnesses, listTimeOff } from '../../draft/breaks.js';
 import { getEndDay, listSessions, setSettings } from '../../draft/draft.js';
-import { LIMIT_CAUSE, putSession, removeSession, SPACING_CAUSE } from '../../draft/edits.js';
+import { LIMIT_CAUSE, putSession, removeSession } from '../../draft/edits.js';
 import { projectState } from '../../draft/projection.js';
 import { revertCause } from '../../draft/revertCause.js';
 import { estimateFinishS } from '../../load/finishTime.js';
@@ -58,7 +58,7 @@ export function changeSettings(draft, { settings }) {
   };
   // The absence rules apply again to the new sessions, so that they can still be given back.
   const causes = [...listIllnesses(draft), ...listTimeOff(draft)].map(({ cause }) => cause);
-  for (const cause of [LIMIT_CAUSE, SPACING_CAUSE, ...causes]) revertCause(draft, cause, edit);
+  for (const cause of [LIMIT_CAUSE, ...causes]) revertCause(draft, cause, edit);
   for (const cause of causes) draft.activeCauses.add(cause);
   if (changedFields.includes('goalDate')) clearForNewGoalDate(draft, edit);
   if (isOpenRide(draft.sessionById.get(GOAL_SESSION_ID))) {

@@ -5,7 +5,7 @@ import { GOAL_SESSION_ID } from '../../plan/buildGoalSession.js';
 import { findSettingsErrors } from '../../plan/findSettingsErrors.js';
 import { isActiveSession, isOpenRide } from '../../sessions.js';
 import { isObject } from '../../values.js';
-import { createError } from './refusals.js';
+import { createError, findSpacingRefusal } from './refusals.js';
 
 /** @import { Draft } from '../../draft/draft.js' */
 /** @import { Plan, Reason } from '../../types.js' */
@@ -70,7 +70,18 @@ export function restoreVersion(draft, { previousPlan }) {
     }
   }
 
+  const returningRaces = previousPlan.sessions.filter(
+    ({ id, kind, date }) =>
+      kind === 'race' && toDay(date) >= draft.today && !draft.sessionById.has(id),
+  );
   restoreSessions(draft, previousPlan);
+  // A race cannot give way, so it cannot come back beside a key session that was ridden since.
+  const conflict = returningRaces
+    .filter(isOpenRide)
+    .map((race) => findSpacingRefusal(draft, race, toDay(race.date), ['done']))
+    .find(Boolean);
+  if (conflict) return conflict;
+
   setSettings(draft, previousPlan.settings);
   const { endDate, weeks, illnesses, timeOff, handledBreakCauses, ratingBySessionId } =
     previousPlan;
