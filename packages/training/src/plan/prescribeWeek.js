@@ -1,4 +1,4 @@
-import { HOUR_S, MINUTE_S } from '../units.js';
+import { clampNumber, floorToMinutes, HOUR_S, MINUTE_S } from '../units.js';
 import { sumField } from '../values.js';
 import { fitWorkout, limitWork } from '../workouts/fitWorkout.js';
 import {
@@ -37,6 +37,7 @@ const LONG_EFFORTS_BY_FOCUS = {
 const TEMPO_PCT_FTP = 82;
 const TEMPO_EFFORT_MINUTES = { base: 10, build: 12, peak: 15, taper: 10, maintenance: 10 };
 const MAX_TEMPO_SHARE = 0.5;
+const MIN_TEMPO_S = 16 * MINUTE_S;
 const CADENCE_DRILLS = createWorkout('cadenceDrills', 72, 5, 2 * MINUTE_S);
 const MAX_RECOVERY_SPIN_S = 75 * MINUTE_S;
 
@@ -119,12 +120,23 @@ function chooseEasyWorkout({ day, durationS }, prescribed, { phase, weekIndex, s
 
   // With fewer than two hard days, a day with rest on both sides can take some tempo.
   const hardCount = prescribed.filter(({ type }) => type === 'hard').length;
-  const tempoS = TEMPO_EFFORT_MINUTES[phase] * MINUTE_S;
-  const tempoCount = Math.floor(Math.min(durationS * MAX_TEMPO_SHARE, spareWorkS) / tempoS);
   const isFresh = !isKeyDay(day - 1) && !isKeyDay(day + 1);
-  if (hardCount < 2 && isFresh && tempoCount > 0 && countWorkouts('tempo') === 0) {
-    return createWorkout('tempo', TEMPO_PCT_FTP, Math.min(tempoCount, MAX_EFFORT_COUNT), tempoS);
+  const tempoS = Math.min(durationS * MAX_TEMPO_SHARE, spareWorkS);
+  if (hardCount < 2 && isFresh && tempoS >= MIN_TEMPO_S && countWorkouts('tempo') === 0) {
+    return createTempoWorkout(phase, tempoS);
   }
   const hasDrills = weekIndex % 2 === 1 && countWorkouts(CADENCE_DRILLS.id) === 0;
   return hasDrills ? CADENCE_DRILLS : ENDURANCE_RIDE;
+}
+
+// A short ride has two shorter efforts, since one alone would be less than in the phase before.
+function createTempoWorkout(phase, maxWorkS) {
+  const effortS = TEMPO_EFFORT_MINUTES[phase] * MINUTE_S;
+  const count = clampNumber(Math.floor(maxWorkS / effortS), 2, MAX_EFFORT_COUNT);
+  return createWorkout(
+    'tempo',
+    TEMPO_PCT_FTP,
+    count,
+    Math.min(effortS, floorToMinutes(maxWorkS / count)),
+  );
 }
