@@ -1,0 +1,125 @@
+import { Profile } from '@garmin/fitsdk';
+import polyline from '@mapbox/polyline';
+import { describe, expect, it } from 'vitest';
+import { encodeFit } from '../../src/files/fit.js';
+import { writeFitActivity } from '../../src/files/writeFitActivity.js';
+import { expectRefusal, getTime, readContent, START } from './builders.js';
+
+const { RECORD, SESSION } = Profile.MesgNum;
+
+const buildChannel = (getValue) => Array.from({ length: 120 }, (_, second) => getValue(second));
+const buildRecords = (firstS, power) =>
+  buildChannel((second) => ({ mesgNum: RECORD, timestamp: getTime(firstS + second), power }));
+const buildSession = (sport, firstS, durationS) => ({
+  mesgNum: SESSION,
+  sport,
+  startTime: getTime(firstS),
+  totalTimerTime: durationS,
+  totalElapsedTime: durationS,
+});
+const buildFit = (messages, type = 'activity') =>
+  encodeFit({ type, timeCreated: getTime(0) }, messages);
+
+describe('writeFitActivity', () => {
+  const ride = {
+    start: START,
+    sport: 'cycle',
+    name: 'Evening ride',
+    distanceM: 1200,
+    samples: {
+      powerW: buildChannel((second) => second * 3),
+      heartRateBpm: buildChannel((second) => (second === 7 ? null : 140)),
+      cadenceRpm: buildChannel(() => 90),
+      altitudeM: buildChannel((second) => 500 + second),
+      resumeIndexes: [40],
+    },
+  };
+
+  it('writes a ride that reads back the same', () => {
+    expect(readContent(writeFitActivity(ride))).toMatchObject({ ...ride, durationS: 120 });
+  });
+
+  it('writes the route', () => {
+    const positions = [
+      [-33.9, 18.4],
+      [-33.89, 18.4],
+      [-33.89, 18.41],
+    ];
+
+    const { route } = readContent(writeFitActivity({ ...ride, positions }));
+
+    expect(polyline.decode(route)).toEqual(positions);
+  });
+
+  it('writes an indoor ride with power alone', () => {
+    const samples = { ...ride.samples, heartRateBpm: null, cadenceRpm: null, altitudeM: null };
+
+    const activity = readContent(writeFitActivity({ ...ride, samples, distanceM: null }));
+
+    expect(activity).toMatchObject({ samples, distanceM: null, ascentM: null, route: null });
+  });
+});
+
+describe('reading a FIT file', () => {
+  const records = buildRecords(0, 200);
+
+  it("prefers the device's totals", () => {
+    const session = { ...buildSession('cycling', 0, 125), totalDistance: 990, totalAscent: 12 };
+
+    expect(readContent(buildFit([...records, session]))).toMatchObject({
+      durationS: 125,
+      distanceM: 990,
+      ascentM: 12,
+    });
+  });
+
+  it.each([
+    ['a session with no times', [{ mesgNum: SESSION, sport: 'cycling' }]],
+    ['no session', []],
+  ])('derives the times from the records with %s', (_, sessions) => {
+    expect(readContent(buildFit([...records, ...sessions]))).toMatchObject({
+      start: START,
+      durationS: 120,
+      elapsedS: 119,
+    });
+  });
+
+  it('reads the ride of a multisport file', () => {
+    const run = [...buildRecords(0, 350), buildSession('running', 0, 150)];
+    const ride = [...buildRecords(200, 200), buildSession('cycling', 200, 120)];
+
+    expect(readContent(buildFit([...run, ...ride]))).toMatchObject({
+      start: getTime(200).toISOString(),
+      sport: 'cycle',
+      avgPowerW: 200,
+    });
+  });
+
+  it('refuses a swim', () => {
+    expectRefusal(buildFit([...records, buildSession('swimming', 0, 120)]), 'unsupportedSport');
+  });
+
+  it('refuses a course, although it has timed records', () => {
+    expectRefusal(buildFit(records, 'course'), 'notAnActivity');
+  });
+
+  it('refuses a file that was cut off', () => {
+    expectRefusal(buildFit(records).subarray(0, 400), 'truncatedFile');
+  });
+
+  it('refuses a file with a changed byte', () => {
+    const file = buildFit(records);
+    file[file.length - 3] ^= 1;
+
+    expectRefusal(file, 'damagedFile');
+  });
+
+  it('stops at a flood of empty messages', () => {
+    const header = buildFit([]).subarray(0, 14);
+    const emptyRecordDefinition = Buffer.from([0x40, 0, 0, RECORD, 0, 0]);
+    const file = Buffer.concat([header, emptyRecordDefinition], 1_000_000);
+    file.writeUInt32LE(file.length - header.length - 2, 4);
+
+    expectRefusal(file, 'fileTooLarge');
+  });
+});
