@@ -1,6 +1,6 @@
 import { WORKOUT_IDS } from '@peakward/training';
 import { describe, expect, it } from 'vitest';
-import { buildWorkout } from '../../src/files/buildWorkoutSteps.js';
+import { buildWorkout } from '../../src/files/buildWorkout.js';
 import { decodeFit } from '../../src/files/fit.js';
 import { writeFitWorkout } from '../../src/files/writeFitWorkout.js';
 import { writeZwoWorkout } from '../../src/files/writeZwoWorkout.js';
