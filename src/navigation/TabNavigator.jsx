@@ -26,8 +26,12 @@ export function TabNavigator() {
     >
       <Tabs.Screen name="Today" component={TodayScreen} options={{ title: t('today.title') }} />
       <Tabs.Screen name="Plan" component={PlanScreen} options={{ title: t('plan.title') }} />
-    <Tabs.Screen name="Progress" component={ProgressScreen} options={{ title: t('progress.title') }} />
-</Tabs.Navigator>
+      <Tabs.Screen
+        name="Progress"
+        component={ProgressScreen}
+        options={{ title: t('progress.title') }}
+      />
+    </Tabs.Navigator>
   );
 }
 
@@ -66,6 +70,6 @@ function TabBar({ state, descriptors, navigation, insets }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  bar: { backgroundColor: colors.hero },
+  bar: { backgroundColor: colors.tabBar },
   tab: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingTop: 10, paddingBottom: 6 },
 }));

@@ -18,8 +18,8 @@ export function PeakArtwork() {
       <Svg
         width="100%"
         height="100%"
-        viewBox="0 0 360 360"
-        preserveAspectRatio="xMidYMid slice"
+        viewBox="0 20 360 340"
+        preserveAspectRatio="xMidYMin slice"
         style={StyleSheet.absoluteFill}
       >
         <Defs>

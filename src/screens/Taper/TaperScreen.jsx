@@ -57,12 +57,11 @@ export function TaperScreen({ navigation }) {
         <StatRow>
           <Stat
             term="form"
-            label={t('taper.raceDayForm')}
+            label={t('changes.outlook.raceDayForm')}
             value={formatSigned(taper.raceDayForm)}
             color={getFormColor(taper)}
           />
           <Stat
-            term="fitness"
             label={t('taper.fitnessKept')}
             value={t('common.pct', { value: formatNumber(taper.fitnessKeptPct) })}
           />

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { getSessionHeadline } from '../../coach';
+
 import { HeroCard } from '../../components/Card';
 import { Eyebrow } from '../../components/Eyebrow';
 import { Stack } from '../../components/Stack';
 import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
-import { formatHours, formatNumber, formatSigned } from '../../format';
+import { formatHours, formatNumber, formatPower, formatSigned } from '../../format';
 import { selectPlan, selectRider, selectTaper } from '../../store';
 import { getKindColor } from '../../theme';
 import { SessionActions } from '../Session/SessionActions';
@@ -48,7 +48,9 @@ export function RaceDayHero({ session }) {
         <Stat label={t('today.estimatedFinish')} value={formatHours(session.durationS)} />
       </StatRow>
       <Stack gap="xs">
-        <Text variant="strong">{getSessionHeadline(session, rider)}</Text>
+        <Text variant="strong">
+          {t('today.racePace', { power: formatPower(session.workout.targetPctFtp, rider.ftpW) })}
+        </Text>
         <Text color="secondary">{t('today.raceAdvice')}</Text>
       </Stack>
       <SessionActions session={session} />

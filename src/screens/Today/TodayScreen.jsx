@@ -8,7 +8,7 @@ import { Button, IconButton } from '../../components/Button';
 import { TabHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { formatDay, formatLongDay } from '../../format';
-import { refreshRiderState, selectIsGoalAhead, selectRider } from '../../store';
+import { refreshRiderState, selectIsGoalAhead, selectPlan, selectRider } from '../../store';
 import { RatingCard } from '../Session/RatingCard';
 import { SessionActions } from '../Session/SessionActions';
 import { SessionHero } from '../Session/SessionHero';
@@ -34,6 +34,7 @@ export function TodayScreen({ navigation }) {
   const { today, ftpW } = useSelector(selectRider);
   const isGoalAhead = useSelector(selectIsGoalAhead);
   const view = useSelector(selectTodayView);
+  const isRaceDay = useSelector(selectPlan).settings.goalEvent.date === today;
   const isDayOff = view.sessions.length === 0;
   const shownSessions = isDayOff ? [view.nextSession].filter(Boolean) : view.sessions;
 
@@ -94,7 +95,7 @@ export function TodayScreen({ navigation }) {
         </Banner>
       ) : null}
       {shownSessions.map(renderSession)}
-      {isGoalAhead ? <GoalCard /> : null}
+      {isGoalAhead && !isRaceDay ? <GoalCard /> : null}
       {!isDayOff && view.unratedSession ? <RatingCard session={view.unratedSession} /> : null}
       {shownSessions.map((session) => (
         <SessionNotes key={session.id} session={session} />
