@@ -12,6 +12,9 @@ const ERA_DAY_COUNT = 146_097;
 const EPOCH_OFFSET_DAYS = 719_468;
 const EPOCH_WEEKDAY = 4;
 
+/** The days that every month has, as `DD`. */
+const COMMON_MONTH_DAYS = Array.from({ length: 28 }, (_, index) => padNumber(index + 1, 2));
+
 /**
  * @param {LocalDate} date
  * @returns {number}
@@ -36,6 +39,26 @@ export function toDate(day) {
   const dayOfMonth = dayOfYear - Math.floor((153 * monthIndex + 2) / 5) + 1;
   const month = ((monthIndex + 2) % 12) + 1;
   return `${padNumber(year + (month <= 2 ? 1 : 0), 4)}-${padNumber(month, 2)}-${padNumber(dayOfMonth, 2)}`;
+}
+
+/**
+ * Several times faster than `toDate` on each day, because most days reuse their month's text.
+ *
+ * @param {LocalDate} firstDate
+ * @param {LocalDate} lastDate
+ * @returns {LocalDate[]} Both ends included.
+ */
+export function listDates(firstDate, lastDate) {
+  const firstDay = toDay(firstDate);
+  const dayCount = Math.max(0, toDay(lastDate) - firstDay + 1);
+  const dates = [];
+  while (dates.length < dayCount) {
+    const date = toDate(firstDay + dates.length);
+    const monthPrefix = date.slice(0, 8);
+    const laterDays = COMMON_MONTH_DAYS.slice(Number(date.slice(8)));
+    dates.push(date, ...laterDays.map((dayOfMonth) => monthPrefix + dayOfMonth));
+  }
+  return dates.slice(0, dayCount);
 }
 
 // Years start on 1 March here, which puts the leap day last.

@@ -6,6 +6,7 @@ import {
   getWeekday,
   getWeekStartDate,
   isLocalDate,
+  listDates,
   toDate,
   toDay,
 } from './dates.js';
@@ -59,4 +60,16 @@ describe('isLocalDate', () => {
   ]) {
     it(`rejects ${value}`, () => assert.equal(isLocalDate(value), false));
   }
+});
+
+describe('listDates', () => {
+  it('lists each day once across month ends and a leap day', () => {
+    const expected = Array.from({ length: 400 }, (_, index) => addDays('2027-12-30', index));
+
+    assert.deepEqual(listDates('2027-12-30', expected[399]), expected);
+  });
+
+  it('is empty when the last date is before the first', () => {
+    assert.deepEqual(listDates('2027-03-02', '2027-03-01'), []);
+  });
 });
