@@ -4,6 +4,9 @@ import { SyntaxValidator } from 'fast-xml-validator';
 import { SECOND_MS } from '../time.js';
 import { FileError } from './fileError.js';
 
+/** Bounds the parser's time and memory. A file of the largest size needs 12.5 bytes a tag. */
+const MAX_TAG_COUNT = 2_000_000;
+
 const FIRST_ELEMENT_PATTERN = /<(?:[\w.-]{1,64}:)?(\w{1,64})[\s/>]/;
 
 // Some exporters write their locale's decimal comma, or add the unit that the format implies.
@@ -32,6 +35,7 @@ export function parseXml(text, rootName) {
   if (!new RegExp(`</(?:[\\w.-]+:)?${rootName}\\s*>`).test(text)) {
     throw new FileError('truncatedFile');
   }
+  if (countTags(text) > MAX_TAG_COUNT) throw new FileError('fileTooLarge');
 
   const parser = new XMLParser({
     attributeNamePrefix: '',
@@ -49,6 +53,14 @@ export function parseXml(text, rootName) {
   } catch (cause) {
     throw new FileError('damagedFile', { cause });
   }
+}
+
+function countTags(text) {
+  let tagCount = 0;
+  for (let index = text.indexOf('<'); index !== -1; index = text.indexOf('<', index + 1)) {
+    tagCount += 1;
+  }
+  return tagCount;
 }
 
 /**

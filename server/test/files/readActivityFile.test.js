@@ -28,6 +28,7 @@ describe('readActivityFile', () => {
     ['a ZWO workout', 'notAnActivity', '<workout_file><workout/></workout_file>'],
     ['a file over the limit', 'fileTooLarge', OVERSIZED],
     ['a gzip file that unpacks past the limit', 'fileTooLarge', gzipSync(OVERSIZED)],
+    ['a flood of empty tags', 'fileTooLarge', `<gpx>${'<a/>'.repeat(2e6)}</gpx>`],
     ['59 seconds', 'activityTooShort', buildTcxOfDuration(59)],
     ['more than 48 hours', 'activityTooLong', buildTcxOfDuration(48 * 3600 + 1)],
   ])('refuses %s with %s', (_, code, content) => expectRefusal(content, code));
