@@ -9,10 +9,12 @@ export function isDeepEqual(left, right) {
   if (left === right) return true;
   if (!isObject(left) || !isObject(right)) return false;
   const keys = Object.keys(left);
-  return (
-    keys.length === Object.keys(right).length &&
-    keys.every((key) => isDeepEqual(left[key], right[key]))
-  );
+  if (keys.length !== Object.keys(right).length) return false;
+  // Most values are equal primitives, which need no call.
+  for (const key of keys) {
+    if (left[key] !== right[key] && !isDeepEqual(left[key], right[key])) return false;
+  }
+  return true;
 }
 
 /**

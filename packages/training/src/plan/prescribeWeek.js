@@ -35,7 +35,7 @@ const LONG_EFFORTS_BY_FOCUS = {
 };
 
 const TEMPO_PCT_FTP = 82;
-const TEMPO_EFFORT_MINUTES = { base: 10, build: 12, peak: 15, taper: 10, maintenance: 10 };
+const TEMPO_EFFORT_MINUTES = { base: 8, build: 14, peak: 15, taper: 10, maintenance: 10 };
 const MAX_TEMPO_SHARE = 0.5;
 const MIN_TEMPO_S = 16 * MINUTE_S;
 const CADENCE_DRILLS = createWorkout('cadenceDrills', 72, 5, 2 * MINUTE_S);
