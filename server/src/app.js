@@ -12,6 +12,9 @@ import { ROUTES } from './routes/index.js';
  * @returns {express.Express}
  */
 export function createApp(dependencies) {
+  if (Object.keys(dependencies.providers).length > 0 && !dependencies.config.credentialsKey) {
+    throw new Error('CREDENTIALS_KEY is required when a provider is configured.');
+  }
   const app = express();
   app.set('trust proxy', dependencies.config.trustedProxyCount);
   app.set('etag', false);

@@ -9,6 +9,11 @@ const environmentSchema = z.object({
   SIGN_IN_SECRET: z
     .string('is required')
     .min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`),
+  CREDENTIALS_KEY: z
+    .string()
+    .regex(/^[0-9a-f]{64}$/i, 'must be 64 hexadecimal digits')
+    .optional(),
+  AUTHORIZATION_RETURN_URL: z.url('must be a URL').default('peakward://connections'),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(4000),
   TRUSTED_PROXY_COUNT: z.coerce.number('must be a count').int().min(0).default(0),
   CLIENT_LIMIT_FACTOR: z.coerce.number('must be a count').int().min(1).default(1),
@@ -17,7 +22,7 @@ const environmentSchema = z.object({
 
 /**
  * @param {Record<string, string | undefined>} environment
- * @returns {import('./types.js').Dependencies['config'] & {
+ * @returns {import('./types.js').Config & {
  *   databaseUrl: string, smtpUrl: string, mailFrom: string, port: number, logLevel: string
  * }}
  * @throws {Error} With one line that names every invalid variable, and none of their values.
@@ -33,6 +38,8 @@ export function parseConfig(environment) {
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     signInSecret: data.SIGN_IN_SECRET,
+    credentialsKey: data.CREDENTIALS_KEY ? Buffer.from(data.CREDENTIALS_KEY, 'hex') : null,
+    authorizationReturnUrl: data.AUTHORIZATION_RETURN_URL,
     port: data.PORT,
     trustedProxyCount: data.TRUSTED_PROXY_COUNT,
     clientLimitFactor: data.CLIENT_LIMIT_FACTOR,

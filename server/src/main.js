@@ -4,24 +4,35 @@ import { parseConfig } from './config.js';
 import { migrateDatabase } from './database/migrate.js';
 import { createPool } from './database/pool.js';
 import { runExclusively } from './database/transaction.js';
+import { startJobQueue } from './jobs/jobQueue.js';
 import { startScheduler } from './jobs/scheduler.js';
+import { startWorkers } from './jobs/workers.js';
 import { createLogger } from './logger.js';
 import { createSmtpMailer } from './mail/smtpMailer.js';
 import { SECOND_MS } from './time.js';
+import { createFileReader } from './workers/fileReader.js';
 
 const SHUTDOWN_TIMEOUT_MS = 20 * SECOND_MS;
+// A job that has not finished by then goes back to its queue.
+const JOB_STOP_TIMEOUT_MS = 15 * SECOND_MS;
 
 async function startServer(config) {
   const logger = createLogger(config.logLevel);
   const pool = createPool(config.databaseUrl, logger);
   const clock = { now: () => new Date() };
-  const dependencies = { pool, mailer: createSmtpMailer(config), clock, logger, config };
+  const mailer = createSmtpMailer(config);
+  const fileReader = createFileReader();
 
   await migrateDatabase(pool, logger);
   // pg-boss deadlocks when two processes create its queues at the same time.
-  const scheduler = await runExclusively(pool, 'scheduler-start', () =>
-    startScheduler(dependencies, config.databaseUrl),
+  const jobQueue = await runExclusively(pool, 'job-queue-start', () =>
+    startJobQueue({ databaseUrl: config.databaseUrl, logger, hasSchedules: true }),
   );
+  // docs/providers.md shows how to add one.
+  const providers = {};
+  const dependencies = { pool, mailer, clock, logger, jobQueue, fileReader, providers, config };
+  await runExclusively(pool, 'job-queue-start', () => startScheduler(dependencies));
+  await startWorkers(dependencies);
   const server = createApp(dependencies).listen(config.port);
   await once(server, 'listening');
 
@@ -29,8 +40,13 @@ async function startServer(config) {
     logger.info('Server stopping');
     // Exiting during a request is safe: its transaction rolls back, and the app retries it.
     setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
-    await Promise.all([once(server.close(), 'close'), scheduler.stop()]);
+    await Promise.all([
+      once(server.close(), 'close'),
+      jobQueue.stop({ timeout: JOB_STOP_TIMEOUT_MS }),
+    ]);
+    // In this order, an import that is still running fails as a whole, not as one unreadable file.
     await pool.end();
+    await fileReader.close();
   }
   process.once('SIGTERM', stopServer);
   process.once('SIGINT', stopServer);

@@ -2,8 +2,9 @@ import express from 'express';
 import { createAuthenticator } from './middleware/authenticate.js';
 import { createClientRateLimit } from './middleware/clientRateLimit.js';
 import { parseInput } from './middleware/parseInput.js';
+import { createUploadParser } from './middleware/parseUpload.js';
 
-const MAX_BODY_SIZE = '16kb';
+const DEFAULT_MAX_BODY_BYTES = 16 * 1024;
 
 function toExpressPath(openapiPath) {
   return openapiPath.replaceAll(/\{(\w+)\}/g, ':$1');
@@ -17,17 +18,18 @@ function toExpressPath(openapiPath) {
 export function createRouter(dependencies, routes) {
   const router = express.Router();
   const authenticate = createAuthenticator(dependencies);
-  const parseJson = express.json({ limit: MAX_BODY_SIZE });
 
   for (const route of routes) {
     const middleware = [
       route.hourlyLimitPerClient && createClientRateLimit(dependencies, route),
       !route.isPublic && authenticate,
-      route.body && parseJson,
+      route.body && express.json({ limit: route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES }),
+      route.maxUploadBytes && createUploadParser(route.maxUploadBytes),
     ].filter(Boolean);
 
     router[route.method](toExpressPath(route.path), ...middleware, async (request, response) => {
-      const input = { ...parseInput(route, request), ...response.locals.auth };
+      const { auth, upload } = response.locals;
+      const input = { ...parseInput(route, request), ...auth, upload };
       const result = await route.handle(dependencies, input);
       response.status(route.status).set('Cache-Control', 'no-store').json(result);
     });

@@ -13,7 +13,19 @@
  * @property {Mailer} mailer
  * @property {Clock} clock
  * @property {import('pino').Logger} logger
- * @property {{ signInSecret: string, trustedProxyCount: number, clientLimitFactor: number }} config
+ * @property {import('pg-boss')} jobQueue
+ * @property {import('./workers/fileReader.js').FileReader} fileReader
+ * @property {Record<string, import('./providers/types.js').Provider>} providers The configured ones, by id.
+ * @property {Config} config
+ */
+
+/**
+ * @typedef {object} Config
+ * @property {string} signInSecret
+ * @property {Buffer | null} credentialsKey Required as soon as there is a provider.
+ * @property {string} authorizationReturnUrl
+ * @property {number} trustedProxyCount
+ * @property {number} clientLimitFactor
  */
 
 /**
@@ -25,6 +37,12 @@
  * @property {Date} createdAt
  * @property {number | null} weightKg
  * @property {number | null} ftpW
+ * @property {number | null} restingHr
+ * @property {number | null} maxHr
+ * @property {number | null} thresholdHr
+ * @property {number | null} thresholdPaceSPerKm
+ * @property {'men' | 'women' | null} strengthTable
+ * @property {boolean} hasPowerMeter
  * @property {'metric' | 'imperial'} units
  * @property {string} timeZone
  * @property {'trial' | 'active' | null} subscriptionKind
@@ -51,11 +69,32 @@
  *
  * @typedef {object} RiderTransaction
  * @property {import('pg').PoolClient} client
+ * @property {import('pg-boss')} jobQueue
  * @property {UserRecord} user
  * @property {Date} now
  * @property {string} today The local date that the engine gets.
- * @property {string | null} commandId Null in the daily check.
+ * @property {string | null} commandId Null in a job.
  */
+
+/**
+ * What a file or a provider reports about one activity.
+ *
+ * @typedef {object} RecordedActivity
+ * @property {string} start An ISO 8601 instant.
+ * @property {'cycle' | 'run'} sport
+ * @property {number} durationS Timer time.
+ * @property {string | null} [name]
+ * @property {number | null} [elapsedS]
+ * @property {number | null} [distanceM]
+ * @property {number | null} [ascentM]
+ * @property {number | null} [avgPowerW]
+ * @property {number | null} [normPowerW]
+ * @property {number | null} [hrAvg]
+ * @property {object | null} [samples] The engine's `RideSamples`.
+ * @property {string | null} [route] An encoded polyline.
+ */
+
+/** @typedef {{ userId: string, providerId: string }} ConnectionKey */
 
 /** @typedef {import('zod').infer<typeof import('./schemas/rider.js').userSchema>} User */
 /** @typedef {import('zod').infer<typeof import('./schemas/rider.js').riderStateSchema>} RiderState */

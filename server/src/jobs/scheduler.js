@@ -1,31 +1,28 @@
-import PgBoss from 'pg-boss';
 import { deleteExpiredRows } from '../services/cleanUp.js';
+import { queueAllSyncs } from '../services/connectionSync.js';
 import { runDailyCheck } from '../services/dailyCheck.js';
 
 const JOBS = [
   // Midnight falls on a quarter hour of UTC in every time zone.
   { name: 'daily-check', cron: '*/15 * * * *', run: runDailyCheck },
   { name: 'clean-up', cron: '7 * * * *', run: deleteExpiredRows },
+  // Shortly before midnight too, so that the daily check sees the evening's rides.
+  { name: 'sync-all-connections', cron: '20,50 * * * *', run: queueAllSyncs },
 ];
 
 /**
  * Schedules the recurring jobs. With several processes, pg-boss gives each run to one of them.
  *
  * @param {import('../types.js').Dependencies} dependencies
- * @param {string} databaseUrl
- * @returns {Promise<PgBoss>}
+ * @returns {Promise<void>}
  */
-export async function startScheduler(dependencies, databaseUrl) {
-  const { logger } = dependencies;
-  const boss = new PgBoss({ connectionString: databaseUrl, max: 2 });
-  boss.on('error', (err) => logger.error({ err }, 'Job scheduler failed'));
-  await boss.start();
-
+export async function startScheduler(dependencies) {
+  const { jobQueue, logger } = dependencies;
   for (const { name, cron, run } of JOBS) {
     // 'stately' keeps at most one run waiting. The next scheduled run replaces a retry.
-    await boss.createQueue(name, { policy: 'stately', retryLimit: 0 });
-    await boss.schedule(name, cron);
-    await boss.work(name, async () => {
+    await jobQueue.createQueue(name, { policy: 'stately', retryLimit: 0 });
+    await jobQueue.schedule(name, cron);
+    await jobQueue.work(name, async () => {
       try {
         logger.info({ job: name, ...(await run(dependencies)) }, 'Job finished');
       } catch (err) {
@@ -34,5 +31,4 @@ export async function startScheduler(dependencies, databaseUrl) {
       }
     });
   }
-  return boss;
 }

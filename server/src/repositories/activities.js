@@ -3,15 +3,19 @@
 /**
  * @param {Database} database
  * @param {string} userId
- * @param {string} startDate
- * @returns {Promise<object[]>} The activities of `startDate` and later, by start and then id.
+ * @param {{ firstDate: string, lastDate?: string }} range Inclusive.
+ * @returns {Promise<object[]>} By start and then id.
  */
-export async function listActivitiesSince(database, userId, startDate) {
+export async function listActivitiesBetween(
+  database,
+  userId,
+  { firstDate, lastDate = 'infinity' },
+) {
   // The "C" collation orders ids as JavaScript's `<` does, whatever the database's locale.
   const { rows } = await database.query(
-    `SELECT activity FROM activities WHERE user_id = $1 AND local_date >= $2
+    `SELECT activity FROM activities WHERE user_id = $1 AND local_date BETWEEN $2 AND $3
      ORDER BY start_at, id COLLATE "C"`,
-    [userId, startDate],
+    [userId, firstDate, lastDate],
   );
   return rows.map((row) => row.activity);
 }
@@ -78,5 +82,82 @@ export async function deleteActivityByAlias(database, userId, aliasId) {
     `DELETE FROM activities WHERE user_id = $1
        AND id = (SELECT activity_id FROM activity_aliases WHERE user_id = $1 AND id = $2)`,
     [userId, aliasId],
+  );
+}
+
+/**
+ * @param {Database} database
+ * @param {string} userId
+ * @param {string} aliasId Any id under which the activity was sent.
+ * @returns {Promise<object | null>}
+ */
+export async function findActivityByAlias(database, userId, aliasId) {
+  const { rows } = await database.query(
+    `SELECT activity FROM activities WHERE user_id = $1
+       AND id = (SELECT activity_id FROM activity_aliases WHERE user_id = $1 AND id = $2)`,
+    [userId, aliasId],
+  );
+  return rows[0]?.activity ?? null;
+}
+
+/**
+ * @param {Database} database
+ * @param {string} userId
+ * @param {{ beforeDate?: string, limit: number }} page
+ * @returns {Promise<string[]>} One date for each activity, newest first.
+ */
+export async function listLatestActivityDates(
+  database,
+  userId,
+  { beforeDate = 'infinity', limit },
+) {
+  const { rows } = await database.query(
+    `SELECT local_date FROM activities WHERE user_id = $1 AND local_date < $2
+     ORDER BY local_date DESC LIMIT $3`,
+    [userId, beforeDate, limit],
+  );
+  return rows.map((row) => row.local_date);
+}
+
+/**
+ * @param {Database} database
+ * @param {string} userId
+ * @returns {Promise<{ date: string, durationS: number, tss: number }[]>} Of all cycling activities.
+ */
+export async function listRideLoads(database, userId) {
+  const { rows } = await database.query(
+    `SELECT local_date AS date, "durationS", tss
+     FROM activities, json_to_record(activity) AS fields (sport text, "durationS" float8, tss float8)
+     WHERE user_id = $1 AND sport = 'cycle' ORDER BY start_at`,
+    [userId],
+  );
+  return rows;
+}
+
+/**
+ * @param {Database} database
+ * @param {string} userId
+ * @returns {Promise<object[]>} The activities whose load is an estimate.
+ */
+export async function listEstimatedActivities(database, userId) {
+  const { rows } = await database.query(
+    `SELECT activity FROM activities WHERE user_id = $1 AND (activity->>'isLoadEstimated')::boolean`,
+    [userId],
+  );
+  return rows.map((row) => row.activity);
+}
+
+/**
+ * @param {Database} database
+ * @param {string} userId
+ * @param {object[]} activities Stored activities whose start has not changed.
+ * @returns {Promise<void>}
+ */
+export async function updateActivities(database, userId, activities) {
+  await database.query(
+    `UPDATE activities SET activity = updated.activity
+     FROM unnest($2::text[], $3::json[]) AS updated (id, activity)
+     WHERE user_id = $1 AND activities.id = updated.id`,
+    [userId, activities.map(({ id }) => id), activities],
   );
 }

@@ -114,3 +114,23 @@ export async function findVersionDetail(database, { userId, planId }, version) {
   );
   return rows[0] ?? null;
 }
+
+/**
+ * Lists the latest version of each plan in which `id` occurs, without parsing the others.
+ *
+ * @param {Database} database
+ * @param {string} userId
+ * @param {string} id
+ * @returns {Promise<object[]>} Newest first.
+ */
+export async function listPlansMentioning(database, userId, id) {
+  const { rows } = await database.query(
+    `SELECT plan FROM (
+       SELECT DISTINCT ON (plan_id) plan, created_at FROM plan_versions WHERE user_id = $1
+       ORDER BY plan_id, version DESC
+     ) AS latest
+     WHERE strpos(plan::text, $2) > 0 ORDER BY created_at DESC`,
+    [userId, JSON.stringify(id)],
+  );
+  return rows.map((row) => row.plan);
+}

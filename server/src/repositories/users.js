@@ -2,7 +2,10 @@
 
 const USER_COLUMNS = `
   id, email, units, created_at AS "createdAt", weight_kg AS "weightKg", ftp_w AS "ftpW",
-  time_zone AS "timeZone", subscription_kind AS "subscriptionKind",
+  resting_hr AS "restingHr", max_hr AS "maxHr", threshold_hr AS "thresholdHr",
+  threshold_pace_s_per_km AS "thresholdPaceSPerKm", strength_table AS "strengthTable",
+  has_power_meter AS "hasPowerMeter", time_zone AS "timeZone",
+  subscription_kind AS "subscriptionKind",
   subscription_expires_at AS "subscriptionExpiresAt", last_command_date AS "lastCommandDate"`;
 
 /**
@@ -53,10 +56,25 @@ export async function lockUser(client, userId) {
  * @param {UserRecord} user
  * @returns {Promise<void>}
  */
-export async function saveProfile(database, { id, weightKg, ftpW, units, timeZone }) {
+export async function saveProfile(database, user) {
   await database.query(
-    'UPDATE users SET weight_kg = $2, ftp_w = $3, units = $4, time_zone = $5 WHERE id = $1',
-    [id, weightKg, ftpW, units, timeZone],
+    `UPDATE users SET weight_kg = $2, ftp_w = $3, units = $4, time_zone = $5, resting_hr = $6,
+       max_hr = $7, threshold_hr = $8, threshold_pace_s_per_km = $9, strength_table = $10,
+       has_power_meter = $11
+     WHERE id = $1`,
+    [
+      user.id,
+      user.weightKg,
+      user.ftpW,
+      user.units,
+      user.timeZone,
+      user.restingHr,
+      user.maxHr,
+      user.thresholdHr,
+      user.thresholdPaceSPerKm,
+      user.strengthTable,
+      user.hasPowerMeter,
+    ],
   );
 }
 

@@ -1,17 +1,50 @@
 import { z } from 'zod';
 import { activityInputSchema } from '../schemas/activity.js';
-import { createCommandSchema, entityIdSchema } from '../schemas/common.js';
+import { activityDetailSchema, activityPageSchema } from '../schemas/activityHistory.js';
+import { createCommandSchema, entityIdSchema, localDateSchema } from '../schemas/common.js';
 import { riderStateSchema } from '../schemas/rider.js';
+import { rideSamplesSchema } from '../schemas/samples.js';
 import { deleteActivity, saveActivity } from '../services/activities.js';
+import { getActivity, listActivities } from '../services/activityHistory.js';
+
+// 48 hours of four channels, with up to 12 characters a value.
+const MAX_RECORDED_RIDE_BYTES = 8 * 1024 * 1024;
+
+const activityParamsSchema = z.object({ activityId: entityIdSchema });
 
 /** @type {import('./index.js').Route[]} */
 export const activityRoutes = [
+  {
+    operationId: 'listActivities',
+    summary: 'List activities in pages of whole weeks, newest first',
+    method: 'get',
+    path: '/v1/activities',
+    query: z.object({ beforeDate: localDateSchema.optional() }),
+    status: 200,
+    response: activityPageSchema,
+    handle: (dependencies, { userId, query }) => listActivities(dependencies, { userId, ...query }),
+  },
+  {
+    operationId: 'getActivity',
+    summary: 'Get an activity with its charts, zones, route, best efforts and session',
+    method: 'get',
+    path: '/v1/activities/{activityId}',
+    params: activityParamsSchema,
+    status: 200,
+    response: activityDetailSchema,
+    errorCodes: ['notFound'],
+    handle: (dependencies, { userId, params }) => getActivity(dependencies, { userId, ...params }),
+  },
   {
     operationId: 'saveActivity',
     summary: 'Save an activity, merge it with a duplicate, and reconcile the plan',
     method: 'post',
     path: '/v1/activities',
-    body: createCommandSchema({ activity: activityInputSchema }),
+    body: createCommandSchema({
+      activity: activityInputSchema,
+      samples: rideSamplesSchema.nullish(),
+    }),
+    maxBodyBytes: MAX_RECORDED_RIDE_BYTES,
     status: 200,
     response: riderStateSchema,
     errorCodes: ['activityInFuture'],
@@ -22,7 +55,7 @@ export const activityRoutes = [
     summary: 'Delete an activity, if it exists, and reconcile the plan',
     method: 'post',
     path: '/v1/activities/{activityId}/deletion',
-    params: z.object({ activityId: entityIdSchema }),
+    params: activityParamsSchema,
     body: createCommandSchema({}),
     status: 200,
     response: riderStateSchema,

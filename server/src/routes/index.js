@@ -1,8 +1,12 @@
 import { activityRoutes } from './activities.js';
 import { authRoutes } from './auth.js';
+import { connectionRoutes } from './connections.js';
 import { healthRoutes } from './health.js';
+import { importRoutes } from './imports.js';
 import { planRoutes } from './plans.js';
+import { progressRoutes } from './progress.js';
 import { riderRoutes } from './rider.js';
+import { sessionRoutes } from './sessions.js';
 
 /**
  * One declaration, from which both the Express route and its OpenAPI operation are built.
@@ -17,6 +21,8 @@ import { riderRoutes } from './rider.js';
  * @property {import('zod').ZodObject} [params]
  * @property {import('zod').ZodObject} [query]
  * @property {import('zod').ZodObject} [body]
+ * @property {number} [maxBodyBytes] For a JSON `body` that may exceed the default limit.
+ * @property {number} [maxUploadBytes] Makes the body a file, which the handler gets as `upload`.
  * @property {number} status Of a successful response.
  * @property {import('zod').ZodType} [response]
  * @property {string[]} [errorCodes] Besides `invalidRequest`, `unauthorized` and `internalError`.
@@ -26,7 +32,9 @@ import { riderRoutes } from './rider.js';
 /**
  * The validated parts of a request. A public route has no `userId` and no `token`.
  *
- * @typedef {{ userId?: string, token?: string, params?: object, query?: object, body?: object }} RouteInput
+ * @typedef {{
+ *   userId?: string, token?: string, params?: object, query?: object, body?: object, upload?: Buffer
+ * }} RouteInput
  */
 
 /** @type {Route[]} */
@@ -35,5 +43,9 @@ export const ROUTES = [
   ...authRoutes,
   ...riderRoutes,
   ...planRoutes,
+  ...sessionRoutes,
   ...activityRoutes,
+  ...importRoutes,
+  ...progressRoutes,
+  ...connectionRoutes,
 ];

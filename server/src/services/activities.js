@@ -1,52 +1,33 @@
-import { addActivity, buildActivity } from '@peakward/training';
+import { summarizeSamples } from '@peakward/training';
 import { ApiError } from '../errors.js';
-import {
-  deleteActivityByAlias,
-  listMergeCandidates,
-  saveActivityAlias,
-  upsertActivity,
-} from '../repositories/activities.js';
-import { getLocalDate, MINUTE_MS } from '../time.js';
+import { deleteActivityByAlias } from '../repositories/activities.js';
+import { isInFuture, storeActivity } from './activityStore.js';
 import { runCommand } from './commands.js';
-import { findWorkingPlan, RECONCILE_TRIGGER, replan } from './replan.js';
+import { findWorkingPlan, reconcilePlan } from './replan.js';
 
 /** @import { Command, Dependencies, RiderState } from '../types.js' */
 
-// A phone whose clock runs a little fast must not lose a ride that it has just recorded.
-const CLOCK_SKEW_TOLERANCE_MS = 15 * MINUTE_MS;
-
-async function storeActivity({ client, user }, incoming) {
-  const { activity } = addActivity(await listMergeCandidates(client, user.id, incoming), incoming);
-  await upsertActivity(client, user.id, activity);
-  await saveActivityAlias(client, user.id, { aliasId: incoming.id, activityId: activity.id });
-}
-
-async function reconcilePlan(transaction, workingPlan, causeType) {
-  if (!workingPlan) return;
-  await replan(transaction, workingPlan, {
-    trigger: RECONCILE_TRIGGER,
-    cause: { type: causeType },
-  });
+function applySampleSummary(input, samples) {
+  const { durationS, avgPowerW, normPowerW, hrAvg } = summarizeSamples(samples);
+  return { ...input, durationS, avgPowerW, normPowerW, hrAvg };
 }
 
 /**
  * Stores a ride, or merges it into its duplicate, and reconciles the plan with it.
  *
  * @param {Dependencies} dependencies
- * @param {Command & { activity: object }} command `activity` is the engine's `ActivityInput`.
+ * @param {Command & { activity: object, samples?: object | null }} command `activity` is the
+ *   engine's `ActivityInput`. With `samples`, its duration and averages come from them.
  * @returns {Promise<RiderState>}
  */
 export function saveActivity(dependencies, command) {
-  const input = command.activity;
+  const { activity, samples } = command;
   return runCommand(dependencies, command, async (transaction) => {
-    const { user, now } = transaction;
-    const start = new Date(input.start);
-    if (start - now > CLOCK_SKEW_TOLERANCE_MS) throw new ApiError('activityInFuture');
+    if (isInFuture(activity, transaction.now)) throw new ApiError('activityInFuture');
 
+    const input = samples ? applySampleSummary(activity, samples) : activity;
     const workingPlan = await findWorkingPlan(transaction);
-    const session = workingPlan?.basePlan.sessions.find(({ id }) => id === input.sessionId) ?? null;
-    const date = getLocalDate(start, user.timeZone);
-    await storeActivity(transaction, buildActivity(input, { date, ftpW: user.ftpW, session }));
+    await storeActivity(transaction, workingPlan?.basePlan ?? null, { input, samples });
     await reconcilePlan(transaction, workingPlan, 'saveActivity');
   });
 }

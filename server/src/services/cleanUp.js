@@ -1,9 +1,14 @@
+import { deleteExpiredStates } from '../repositories/authorizationStates.js';
 import { deleteExpiredSessions } from '../repositories/authSessions.js';
+import { deleteImportsBefore } from '../repositories/imports.js';
 import { deleteExpiredHits } from '../repositories/rateLimits.js';
 import { deleteExpiredCodes } from '../repositories/signInCodes.js';
+import { addMilliseconds, DAY_MS } from '../time.js';
+
+const IMPORT_RETENTION_MS = 7 * DAY_MS;
 
 /**
- * Deletes expired sign-in codes, sessions and rate-limit counters.
+ * Deletes expired sign-in codes, sessions, rate-limit counters, authorizations and import reports.
  *
  * @param {import('../types.js').Dependencies} dependencies
  * @returns {Promise<void>}
@@ -13,4 +18,6 @@ export async function deleteExpiredRows({ pool, clock }) {
   await deleteExpiredCodes(pool, now);
   await deleteExpiredSessions(pool, now);
   await deleteExpiredHits(pool, now);
+  await deleteExpiredStates(pool, now);
+  await deleteImportsBefore(pool, addMilliseconds(now, -IMPORT_RETENTION_MS));
 }

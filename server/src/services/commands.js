@@ -44,14 +44,16 @@ async function attemptCommand(transaction, apply) {
  * @returns {Promise<RiderState>}
  */
 export async function runCommand(dependencies, { userId, commandId, raisedOn }, apply) {
-  const { refusal } = await runInTransaction(dependencies.pool, async (client) => {
+  const { pool, clock, jobQueue } = dependencies;
+  const { refusal } = await runInTransaction(pool, async (client) => {
     const user = await lockUser(client, userId);
     const earlierOutcome = await findCommandOutcome(client, userId, commandId);
     if (earlierOutcome) return earlierOutcome;
 
-    const now = dependencies.clock.now();
+    const now = clock.now();
     const today = clampCommandDate(raisedOn, user, now);
-    const outcome = await attemptCommand({ client, user, now, today, commandId }, apply);
+    const transaction = { client, jobQueue, user, now, today, commandId };
+    const outcome = await attemptCommand(transaction, apply);
     await insertCommandOutcome(client, userId, { commandId, receivedAt: now, ...outcome });
     return outcome;
   });

@@ -1,8 +1,8 @@
-import { runInTransaction } from '../database/transaction.js';
 import { listUnreconciledUserIds } from '../repositories/currentPlans.js';
-import { listTimeZones, lockUser } from '../repositories/users.js';
+import { listTimeZones } from '../repositories/users.js';
 import { getLocalDate } from '../time.js';
-import { findWorkingPlan, RECONCILE_TRIGGER, replan } from './replan.js';
+import { findWorkingPlan, reconcilePlan } from './replan.js';
+import { runForRider } from './riderTransaction.js';
 
 // Local dates come from Intl, as everywhere else: PostgreSQL may know other time zone names.
 async function listDueUserIds({ pool, clock }) {
@@ -12,18 +12,13 @@ async function listDueUserIds({ pool, clock }) {
   return listUnreconciledUserIds(pool, Object.fromEntries(entries));
 }
 
-function checkRider({ pool, clock }, userId) {
-  return runInTransaction(pool, async (client) => {
-    const user = await lockUser(client, userId);
-    const now = clock.now();
-    const today = getLocalDate(now, user.timeZone);
-    const transaction = { client, user, now, today, commandId: null };
+function checkRider(dependencies, userId) {
+  return runForRider(dependencies, userId, async (transaction) => {
     const workingPlan = await findWorkingPlan(transaction);
     // A command or another process may have reconciled the plan since the rider was listed.
-    if (workingPlan.reconciledOn >= today) return false;
+    if (workingPlan.reconciledOn >= transaction.today) return false;
 
-    const cause = { type: 'dailyCheck' };
-    await replan(transaction, workingPlan, { trigger: RECONCILE_TRIGGER, cause });
+    await reconcilePlan(transaction, workingPlan, 'dailyCheck');
     return true;
   });
 }

@@ -1,3 +1,5 @@
+import { ApiError } from '../errors.js';
+
 /** @import { UserRecord } from '../types.js' */
 
 /**
@@ -17,4 +19,14 @@ export function getSubscriptionStatus({ subscriptionKind, subscriptionExpiresAt 
  */
 export function isEntitled(user, now) {
   return ['trial', 'active'].includes(getSubscriptionStatus(user, now));
+}
+
+/**
+ * @param {UserRecord} user
+ * @param {Date} now
+ * @returns {void}
+ * @throws {ApiError} `subscriptionRequired`.
+ */
+export function assertEntitled(user, now) {
+  if (!isEntitled(user, now)) throw new ApiError('subscriptionRequired');
 }

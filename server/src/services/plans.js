@@ -9,7 +9,8 @@ import { findCurrentPlan, saveCurrentPlan } from '../repositories/currentPlans.j
 import { insertVersion } from '../repositories/planVersions.js';
 import { findPlanBeforeCommand, saveUndoPoint } from '../repositories/undoPoints.js';
 import { runCommand } from './commands.js';
-import { isEntitled } from './entitlement.js';
+import { queueDeliveryUpdates } from './deliveryQueue.js';
+import { assertEntitled } from './entitlement.js';
 import { findWorkingPlan, loadPlanContext, replan } from './replan.js';
 
 /** @import { Command, Dependencies, RiderState } from '../types.js' */
@@ -24,7 +25,7 @@ import { findWorkingPlan, loadPlanContext, replan } from './replan.js';
 export function startPlan(dependencies, command) {
   const { userId, commandId, settings } = command;
   return runCommand(dependencies, command, async (transaction) => {
-    const { client, now, today } = transaction;
+    const { client, jobQueue, now, today } = transaction;
     const errors = findSettingsErrors(settings, today);
     if (errors.length > 0) throw new ApiError('invalidSettings', { errors });
 
@@ -49,6 +50,7 @@ export function startPlan(dependencies, command) {
       lastCommandVersion: plan.version,
       reconciledOn: today,
     });
+    await queueDeliveryUpdates(client, jobQueue, userId);
   });
 }
 
@@ -69,9 +71,7 @@ export function applyTrigger(dependencies, command) {
     const { client, user, now } = transaction;
     const workingPlan = await findWorkingPlan(transaction);
     if (workingPlan?.planId !== command.planId) throw new ApiError('planReplaced');
-    if (isPaidTrigger(command.trigger) && !isEntitled(user, now)) {
-      throw new ApiError('subscriptionRequired');
-    }
+    if (isPaidTrigger(command.trigger)) assertEntitled(user, now);
     const trigger = await toEngineTrigger(client, command);
     await replan(transaction, workingPlan, { trigger, cause: command.trigger });
   });

@@ -1,4 +1,7 @@
+import { profileSchema } from '../schemas/rider.js';
 import { getSubscriptionStatus } from './entitlement.js';
+
+const PROFILE_FIELDS = Object.keys(profileSchema.shape);
 
 /**
  * @param {import('../types.js').UserRecord} user
@@ -6,16 +9,12 @@ import { getSubscriptionStatus } from './entitlement.js';
  * @returns {import('../types.js').User}
  */
 export function toPublicUser(user, now) {
-  const { id, email, weightKg, ftpW, units, timeZone } = user;
   const subscription = getSubscriptionStatus(user, now);
   return {
-    id,
-    email,
+    id: user.id,
+    email: user.email,
     createdAt: user.createdAt.toISOString(),
-    weightKg,
-    ftpW,
-    units,
-    timeZone,
+    ...Object.fromEntries(PROFILE_FIELDS.map((field) => [field, user[field]])),
     subscription,
     subscriptionExpiresAt: user.subscriptionExpiresAt?.toISOString() ?? null,
     isTrialAvailable: subscription === 'none',

@@ -4,6 +4,7 @@ import { ApiError } from '../errors.js';
 import { findCurrentPlan, saveCurrentPlan } from '../repositories/currentPlans.js';
 import { getPlanAsOf, insertVersion, updateVersionPlan } from '../repositories/planVersions.js';
 import { saveUndoPoint } from '../repositories/undoPoints.js';
+import { queueDeliveryUpdates } from './deliveryQueue.js';
 import { isEntitled } from './entitlement.js';
 import { listPlanActivities } from './riderState.js';
 
@@ -14,8 +15,6 @@ import { listPlanActivities } from './riderState.js';
  *
  * @typedef {CurrentPlan & { basePlan: object }} WorkingPlan
  */
-
-export const RECONCILE_TRIGGER = { type: 'reconcileActivities' };
 
 /**
  * A phone that was offline sends commands dated before the latest daily checks. Those checks marked
@@ -60,7 +59,7 @@ function rebaseResult(result, currentPlan) {
  * @returns {Promise<void>} Rejects with an `ApiError` when the engine refuses the trigger.
  */
 export async function replan(transaction, workingPlan, { trigger, cause }) {
-  const { client, user, now, today, commandId } = transaction;
+  const { client, jobQueue, user, now, today, commandId } = transaction;
   const { planId, plan: currentPlan, basePlan } = workingPlan;
 
   const context = await loadPlanContext(transaction, basePlan);
@@ -92,4 +91,19 @@ export async function replan(transaction, workingPlan, { trigger, cause }) {
     lastCommandVersion: commandId ? plan.version : workingPlan.lastCommandVersion,
     reconciledOn: today,
   });
+  await queueDeliveryUpdates(client, jobQueue, user.id);
+}
+
+/**
+ * Brings the plan in line with the stored activities.
+ *
+ * @param {RiderTransaction} transaction
+ * @param {WorkingPlan | null} workingPlan Null for a rider without a plan.
+ * @param {string} causeType What the plan's history shows.
+ * @returns {Promise<void>}
+ */
+export async function reconcilePlan(transaction, workingPlan, causeType) {
+  if (!workingPlan) return;
+  const trigger = { type: 'reconcileActivities' };
+  await replan(transaction, workingPlan, { trigger, cause: { type: causeType } });
 }

@@ -1,9 +1,11 @@
 import { getHistoryStartDate } from '@peakward/training';
 import { runInSnapshot } from '../database/transaction.js';
-import { listActivitiesSince } from '../repositories/activities.js';
+import { listActivitiesBetween } from '../repositories/activities.js';
 import { findCurrentPlan } from '../repositories/currentPlans.js';
+import { listDeliveries } from '../repositories/deliveries.js';
 import { getUser } from '../repositories/users.js';
 import { toPublicUser } from './publicUser.js';
+import { isStillToRide } from './sessionWorkouts.js';
 
 /** @import { Database, Dependencies, RiderState } from '../types.js' */
 
@@ -16,7 +18,19 @@ import { toPublicUser } from './publicUser.js';
  * @returns {Promise<object[]>}
  */
 export async function listPlanActivities(database, userId, plan) {
-  return plan ? listActivitiesSince(database, userId, getHistoryStartDate(plan)) : [];
+  if (!plan) return [];
+  return listActivitiesBetween(database, userId, { firstDate: getHistoryStartDate(plan) });
+}
+
+// 'sent' is added only here, so the server's engine and the stored versions never see it.
+function markSentSessions({ planId, plan }, deliveries) {
+  const sentIds = new Set(
+    deliveries.filter((delivery) => delivery.planId === planId).map(({ sessionId }) => sessionId),
+  );
+  const sessions = plan.sessions.map((session) =>
+    sentIds.has(session.id) && isStillToRide(session) ? { ...session, status: 'sent' } : session,
+  );
+  return { ...plan, sessions };
 }
 
 /**
@@ -27,7 +41,9 @@ export async function listPlanActivities(database, userId, plan) {
 export function getRiderState({ pool, clock }, userId) {
   return runInSnapshot(pool, async (client) => {
     const user = await getUser(client, userId);
-    const { planId = null, plan = null } = (await findCurrentPlan(client, userId)) ?? {};
+    const current = await findCurrentPlan(client, userId);
+    const planId = current?.planId ?? null;
+    const plan = current && markSentSessions(current, await listDeliveries(client, userId));
     const activities = await listPlanActivities(client, userId, plan);
     return { user: toPublicUser(user, clock.now()), planId, plan, activities };
   });

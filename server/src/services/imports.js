@@ -1,0 +1,44 @@
+import { LIMITS } from '@peakward/training';
+import { runInTransaction } from '../database/transaction.js';
+import { ApiError } from '../errors.js';
+import { isArchive } from '../files/readArchive.js';
+import { enqueueJob, QUEUES } from '../queues.js';
+import { findImport, insertImport, insertUpload } from '../repositories/imports.js';
+
+/** @import { ImportKey } from '../repositories/imports.js' */
+/** @import { Dependencies } from '../types.js' */
+
+/** @typedef {import('zod').infer<typeof import('../schemas/import.js').importSchema>} Import */
+
+/**
+ * @param {Dependencies} dependencies
+ * @param {ImportKey} key
+ * @returns {Promise<Import>}
+ */
+export async function getImport({ pool }, key) {
+  const record = await findImport(pool, key);
+  if (!record) throw new ApiError('notFound');
+  const { status, totalCount, results } = record;
+  return { id: key.importId, status, totalCount, results };
+}
+
+/**
+ * Stores an upload and queues its import. A repeated `importId` gets the existing import.
+ *
+ * @param {Dependencies} dependencies
+ * @param {ImportKey & { fileName: string, upload: Buffer }} request
+ * @returns {Promise<Import>}
+ */
+export async function createImport(dependencies, { fileName, upload, ...key }) {
+  const { pool, clock, jobQueue } = dependencies;
+  const maxBytes = (isArchive(upload) ? LIMITS.archiveBytes : LIMITS.activityFileBytes).max;
+  if (upload.length > maxBytes) throw new ApiError('fileTooLarge', { maxBytes });
+
+  await runInTransaction(pool, async (client) => {
+    const isNew = await insertImport(client, key, { fileName, createdAt: clock.now() });
+    if (!isNew) return;
+    await insertUpload(client, key, upload);
+    await enqueueJob(client, jobQueue, { queue: QUEUES.importUpload, data: key });
+  });
+  return getImport(dependencies, key);
+}

@@ -1,0 +1,72 @@
+import {
+  addDays,
+  calculateFitnessHistory,
+  calculateStrengthProfile,
+  mergePowerCurves,
+  summarizeHistory,
+} from '@peakward/training';
+import { runInSnapshot } from '../database/transaction.js';
+import { listRideLoads } from '../repositories/activities.js';
+import { findCurrentPlan } from '../repositories/currentPlans.js';
+import { listPowerCurves } from '../repositories/recordings.js';
+import { getUser } from '../repositories/users.js';
+import { getLocalDate } from '../time.js';
+import { assertEntitled } from './entitlement.js';
+import { getFtpHistory, getRecentStartDate } from './ftp.js';
+
+/** @import { Dependencies } from '../types.js' */
+
+const CHART_DAY_COUNT = 365;
+
+/**
+ * @param {Dependencies} dependencies
+ * @param {string} userId
+ * @returns {Promise<{ history: object | null, ftpEstimateW: number | null }>}
+ */
+export async function getTrainingHistory(dependencies, userId) {
+  const { pool, clock } = dependencies;
+  const { timeZone } = await getUser(pool, userId);
+  const loads = await listRideLoads(pool, userId);
+  const { estimate } = await getFtpHistory(dependencies, userId);
+  return {
+    history: summarizeHistory(loads, getLocalDate(clock.now(), timeZone)),
+    ftpEstimateW: estimate?.ftpW ?? null,
+  };
+}
+
+// From the plan's start on, the app computes the days itself, so that they follow offline changes.
+function listPastDays(loads, plan, today) {
+  const endDate = plan ? addDays(plan.startDate, -1) : today;
+  const firstDate = addDays(today, 1 - CHART_DAY_COUNT);
+  return calculateFitnessHistory(loads, { endDate }).filter(({ date }) => date >= firstDate);
+}
+
+function findStrengthProfile({ ftpW, weightKg, strengthTable }, curve) {
+  if (weightKg === null || strengthTable === null) return null;
+  return calculateStrengthProfile({ curve, ftpW, weightKg, table: strengthTable });
+}
+
+/**
+ * @param {Dependencies} dependencies
+ * @param {string} userId
+ * @returns {Promise<import('zod').infer<typeof import('../schemas/progress.js').progressSchema>>}
+ */
+export function getProgress({ pool, clock }, userId) {
+  return runInSnapshot(pool, async (client) => {
+    const user = await getUser(client, userId);
+    const now = clock.now();
+    assertEntitled(user, now);
+
+    const today = getLocalDate(now, user.timeZone);
+    const current = await findCurrentPlan(client, userId);
+    const curves = await listPowerCurves(client, userId);
+    const recentStartDate = getRecentStartDate(today);
+    const recentCurve = mergePowerCurves(curves.filter(({ date }) => date >= recentStartDate));
+    return {
+      pastDays: listPastDays(await listRideLoads(client, userId), current?.plan, today),
+      recentCurve,
+      allTimeCurve: mergePowerCurves(curves),
+      strength: findStrengthProfile(user, recentCurve),
+    };
+  });
+}

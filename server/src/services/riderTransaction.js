@@ -1,0 +1,23 @@
+import { runInTransaction } from '../database/transaction.js';
+import { lockUser } from '../repositories/users.js';
+import { getLocalDate } from '../time.js';
+
+/**
+ * Locks a rider for work that no command asked for, such as an import.
+ *
+ * @template T
+ * @param {import('../types.js').Dependencies} dependencies
+ * @param {string} userId
+ * @param {(transaction: import('../types.js').RiderTransaction) => Promise<T>} work
+ * @returns {Promise<T>}
+ */
+export function runForRider({ pool, clock, jobQueue }, userId, work) {
+  return runInTransaction(pool, async (client) => {
+    const user = await lockUser(client, userId);
+    const now = clock.now();
+    const localDate = getLocalDate(now, user.timeZone);
+    // A phone that has travelled may have moved the plan on to the next day.
+    const today = user.lastCommandDate > localDate ? user.lastCommandDate : localDate;
+    return work({ client, jobQueue, user, now, today, commandId: null });
+  });
+}
