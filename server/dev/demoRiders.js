@@ -1,17 +1,30 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, countDaysBetween } from '@peakward/training';
+import { addDays } from '@peakward/training';
 import { saveSubscription } from '../src/repositories/users.js';
 import { openAuthSession } from '../src/services/authSessions.js';
 import { startPlan } from '../src/services/plans.js';
 import { updateProfile } from '../src/services/profile.js';
-import { getRiderState } from '../src/services/riderState.js';
+import { getTrainingHistory } from '../src/services/progress.js';
+import { importActivities } from '../src/services/recordedActivities.js';
 import { addMilliseconds, DAY_MS, getLocalDate, HOUR_MS } from '../src/time.js';
-import { buildFreeRiderSettings, DEMO_PROFILE, findSubscriberPlan } from './demoSettings.js';
-import { rideTodayAsPlanned } from './rideAsPlanned.js';
+import { recordPlannedRides, recordUnplannedRides } from './demoRides.js';
+import {
+  buildFreeRiderSettings,
+  DEMO_PROFILE,
+  findSubscriberSettings,
+  getSubscriberStartDate,
+} from './demoSettings.js';
+import { SIMULATED_HEART_RATES } from './rides/simulateRide.js';
 
 /** @import { Dependencies, User } from '../src/types.js' */
 
 const SUBSCRIPTION_MS = 365 * DAY_MS;
+const FREE_HISTORY_DAY_COUNT = 28;
+const SUBSCRIBER_PROFILE = { ...DEMO_PROFILE, ...SIMULATED_HEART_RATES, strengthTable: 'men' };
+
+/** The subscriber's FTP in each six-week period before the plan. */
+const EARLIER_FTPS_W = [228, 236, 243];
+const FTP_PERIOD_DAY_COUNT = 42;
 
 // Returns the same services with their clock stopped in the daytime of a local date.
 function freezeClockOn(dependencies, date, timeZone) {
@@ -21,45 +34,80 @@ function freezeClockOn(dependencies, date, timeZone) {
   return { ...dependencies, clock: { now: () => instant } };
 }
 
-function signUp({ pool, clock }, identity) {
+function signIn({ pool, clock }, identity) {
   return openAuthSession(pool, identity, clock.now());
 }
 
-async function completeOnboarding(dependencies, { userId, raisedOn, settings }) {
-  const createCommand = (fields) => ({ userId, commandId: randomUUID(), raisedOn, ...fields });
-  await updateProfile(dependencies, createCommand({ profile: DEMO_PROFILE }));
-  await startPlan(dependencies, createCommand({ settings }));
+// Signs the rider up, and returns what the rider can do on any past date.
+async function createRiderActions(dependencies, identity, signUpDate) {
+  const { timeZone } = identity;
+  const freezeOn = (date) => freezeClockOn(dependencies, date, timeZone);
+  const userId = (await signIn(freezeOn(signUpDate), identity)).user.id;
+  const createCommand = (raisedOn, fields) => ({
+    userId,
+    commandId: randomUUID(),
+    raisedOn,
+    ...fields,
+  });
+
+  return {
+    userId,
+    saveProfile: (date, profile) => updateProfile(freezeOn(date), createCommand(date, { profile })),
+    startPlan: (date, settings) => startPlan(freezeOn(date), createCommand(date, { settings })),
+    importRides: (date, rides) => importActivities(freezeOn(date), userId, rides),
+    async getStartingPoint(date) {
+      const { history } = await getTrainingHistory(freezeOn(date), userId);
+      return { startFitness: history.startFitness, longestSessionS: history.longestSessionS };
+    },
+  };
 }
 
 async function createFreeRider(dependencies, identity) {
-  const today = getLocalDate(dependencies.clock.now(), identity.timeZone);
-  const session = await signUp(dependencies, identity);
-  const settings = buildFreeRiderSettings(today);
-  await completeOnboarding(dependencies, { userId: session.user.id, raisedOn: today, settings });
-  return session;
+  const { timeZone } = identity;
+  const today = getLocalDate(dependencies.clock.now(), timeZone);
+  const rider = await createRiderActions(dependencies, identity, today);
+  await rider.saveProfile(today, DEMO_PROFILE);
+  // Yesterday stays free, so that no hard ride displaces today's session.
+  const period = {
+    firstDate: addDays(today, -FREE_HISTORY_DAY_COUNT),
+    endDate: addDays(today, -1),
+  };
+  await rider.importRides(
+    today,
+    recordUnplannedRides({ ...period, timeZone, ftpW: DEMO_PROFILE.ftpW }),
+  );
+  const startingPoint = await rider.getStartingPoint(today);
+  await rider.startPlan(today, { ...buildFreeRiderSettings(today), ...startingPoint });
 }
 
 async function createSubscriber(dependencies, identity) {
-  const now = dependencies.clock.now();
-  const today = getLocalDate(now, identity.timeZone);
-  const { startDate, settings } = findSubscriberPlan(today);
+  const { pool, clock } = dependencies;
+  const { timeZone } = identity;
+  const today = getLocalDate(clock.now(), timeZone);
+  const startDate = getSubscriberStartDate(today);
+  const signUpDate = addDays(startDate, -EARLIER_FTPS_W.length * FTP_PERIOD_DAY_COUNT);
+  const rider = await createRiderActions(dependencies, identity, signUpDate);
+  const expiresAt = addMilliseconds(clock.now(), SUBSCRIPTION_MS);
+  await saveSubscription(pool, rider.userId, { kind: 'active', expiresAt });
 
-  const firstDay = freezeClockOn(dependencies, startDate, identity.timeZone);
-  const session = await signUp(firstDay, identity);
-  const userId = session.user.id;
-  const expiresAt = addMilliseconds(now, SUBSCRIPTION_MS);
-  await saveSubscription(dependencies.pool, userId, { kind: 'active', expiresAt });
-  await completeOnboarding(firstDay, { userId, raisedOn: startDate, settings });
-
-  for (let dayIndex = 0; dayIndex < countDaysBetween(startDate, today); dayIndex += 1) {
-    const date = addDays(startDate, dayIndex);
-    await rideTodayAsPlanned(freezeClockOn(dependencies, date, identity.timeZone), userId);
+  for (const [index, ftpW] of EARLIER_FTPS_W.entries()) {
+    const firstDate = addDays(signUpDate, index * FTP_PERIOD_DAY_COUNT);
+    const endDate = addDays(firstDate, FTP_PERIOD_DAY_COUNT);
+    await rider.saveProfile(firstDate, { ...SUBSCRIBER_PROFILE, ftpW });
+    await rider.importRides(endDate, recordUnplannedRides({ firstDate, endDate, timeZone, ftpW }));
   }
-  return session;
+
+  await rider.saveProfile(startDate, SUBSCRIBER_PROFILE);
+  const settings = findSubscriberSettings(today, await rider.getStartingPoint(startDate));
+  const { plan } = await rider.startPlan(startDate, settings);
+  await rider.importRides(
+    today,
+    recordPlannedRides(plan, { today, timeZone, ftpW: DEMO_PROFILE.ftpW }),
+  );
 }
 
 export const DEMO_RIDERS = [
-  { key: 'new', label: 'New rider', email: 'new@example.com', create: signUp },
+  { key: 'new', label: 'New rider', email: 'new@example.com', create: signIn },
   { key: 'free', label: 'Free rider', email: 'free@example.com', create: createFreeRider },
   {
     key: 'subscriber',
@@ -80,8 +128,9 @@ export const DEMO_RIDERS = [
 export async function recreateDemoRider(dependencies, key, timeZone) {
   const { email, create } = DEMO_RIDERS.find((rider) => rider.key === key);
   await dependencies.pool.query('DELETE FROM users WHERE email = $1', [email]);
-  const { token, user } = await create(dependencies, { email, timeZone, units: 'metric' });
-  return { token, user: (await getRiderState(dependencies, user.id)).user };
+  const identity = { email, timeZone, units: 'metric' };
+  await create(dependencies, identity);
+  return signIn(dependencies, identity);
 }
 
 /**

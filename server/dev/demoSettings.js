@@ -56,20 +56,32 @@ export function buildFreeRiderSettings(today) {
 }
 
 /**
- * Finds a plan that is in its fifth week today and has a hard session today, threshold if possible.
- * The engine decides where hard days go, so this tries week layouts until one fits.
+ * @param {string} today
+ * @returns {string} The Monday on which a plan began that is in its fifth week today.
+ */
+export function getSubscriberStartDate(today) {
+  return addDays(getWeekStartDate(today), -SUBSCRIBER_ELAPSED_WEEK_COUNT * 7);
+}
+
+/**
+ * Finds settings whose plan has a hard session today, threshold if possible. The engine decides
+ * where hard days go, so this tries week layouts until one fits.
  *
  * @param {string} today
- * @returns {{ startDate: string, settings: object }}
+ * @param {{ startFitness: number, longestSessionS: number }} startingPoint
+ * @returns {object}
  */
-export function findSubscriberPlan(today) {
-  const startDate = addDays(getWeekStartDate(today), -SUBSCRIBER_ELAPSED_WEEK_COUNT * 7);
-  const candidates = listWeekLayouts().map((layout) => buildSettings(startDate, layout));
+export function findSubscriberSettings(today, startingPoint) {
+  const startDate = getSubscriberStartDate(today);
+  const candidates = listWeekLayouts().map((layout) => ({
+    ...buildSettings(startDate, layout),
+    ...startingPoint,
+  }));
   const findWithKind = (kind) =>
     candidates.find((settings) =>
       createPlan(settings, { today: startDate, activities: [] }).sessions.some(
         (session) => session.date === today && session.kind === kind,
       ),
     );
-  return { startDate, settings: findWithKind('threshold') ?? findWithKind('vo2') };
+  return findWithKind('threshold') ?? findWithKind('vo2');
 }

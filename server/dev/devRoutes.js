@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ApiError } from '../src/errors.js';
 import { getUser } from '../src/repositories/users.js';
+import { providerIdSchema } from '../src/schemas/connection.js';
 import { profileSchema } from '../src/schemas/rider.js';
 import { runDailyCheck } from '../src/services/dailyCheck.js';
 import { DAY_MS } from '../src/time.js';
@@ -28,7 +29,26 @@ async function advanceClock(dependencies, { dayCount, rideAsPlannedUserId: userI
   return getClockOffset(dependencies);
 }
 
-/** The dev panel's API. Its handlers also need `inbox` and a movable `clock` in the dependencies. */
+function listProviders({ providers }) {
+  const summaries = Object.entries(providers).map(([provider, { name, mode, listSessions }]) => ({
+    provider,
+    name,
+    mode,
+    sessions: listSessions().map(({ date, workout }) => ({
+      name: workout.name,
+      date,
+      stepCount: workout.steps.length,
+    })),
+  }));
+  return { providers: summaries };
+}
+
+function setProviderMode(dependencies, { params, body }) {
+  dependencies.providers[params.provider].mode = body.mode;
+  return listProviders(dependencies);
+}
+
+/** The dev panel's API. Its handlers also need `inbox`, a movable `clock` and fake `providers`. */
 export const DEV_ROUTES = [
   { method: 'get', path: '/inbox', handle: listMessages },
   { method: 'get', path: '/clock', handle: getClockOffset },
@@ -53,5 +73,13 @@ export const DEV_ROUTES = [
     body: profileSchema.pick({ timeZone: true }),
     handle: (dependencies, { params, body }) =>
       recreateDemoRider(dependencies, params.key, body.timeZone),
+  },
+  { method: 'get', path: '/providers', handle: listProviders },
+  {
+    method: 'post',
+    path: '/providers/{provider}',
+    params: z.object({ provider: providerIdSchema }),
+    body: z.object({ mode: z.enum(['working', 'failing', 'expired']) }),
+    handle: setProviderMode,
   },
 ].map((route) => ({ ...route, isPublic: true, status: 200 }));

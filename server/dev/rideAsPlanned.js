@@ -15,7 +15,8 @@ export async function rideTodayAsPlanned(dependencies, userId) {
   const { user, plan } = await getRiderState(dependencies, userId);
   const today = getLocalDate(now, user.timeZone);
   const sessions = (plan?.sessions ?? []).filter(
-    ({ date, status, durationS }) => date === today && status === 'planned' && durationS > 0,
+    ({ date, status, durationS }) =>
+      date === today && ['planned', 'sent'].includes(status) && durationS > 0,
   );
 
   for (const session of sessions) {

@@ -5,23 +5,41 @@ import express from 'express';
 import { createApp } from '../src/app.js';
 import { migrateDatabase } from '../src/database/migrate.js';
 import { createPool } from '../src/database/pool.js';
+import { startJobQueue } from '../src/jobs/jobQueue.js';
+import { startWorkers } from '../src/jobs/workers.js';
 import { createLogger } from '../src/logger.js';
 import { createSmtpMailer } from '../src/mail/smtpMailer.js';
 import { handleError } from '../src/middleware/errorHandler.js';
 import { createRequestLogger } from '../src/middleware/requestLogger.js';
 import { createRouter } from '../src/router.js';
+import { createFileReader } from '../src/workers/fileReader.js';
 import { createMissingDemoRiders } from './demoRiders.js';
 import { DEV_ROUTES } from './devRoutes.js';
 import { startInbox } from './inbox.js';
 import { createMovableClock } from './movableClock.js';
+import { createConsentRouter, RETURN_PATH } from './providers/consentPages.js';
+import { createFakeProviders } from './providers/fakeProvider.js';
 
 const HOST = '127.0.0.1';
 const LOCALHOST_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 // Every preview and browser test is the same client, 127.0.0.1.
 const CLIENT_LIMIT_FACTOR = 100;
+// Constant, so that connections outlive a restart. It protects only the fake providers' tokens.
+const CREDENTIALS_KEY = Buffer.alloc(32);
+
+function createConfig(url) {
+  return {
+    signInSecret: randomBytes(32).toString('hex'),
+    credentialsKey: CREDENTIALS_KEY,
+    authorizationReturnUrl: `${url}/dev${RETURN_PATH}`,
+    trustedProxyCount: 0,
+    clientLimitFactor: CLIENT_LIMIT_FACTOR,
+  };
+}
 
 /**
- * Migrates the database and serves the real API with an SMTP inbox, a movable clock and `/dev`.
+ * Migrates the database and serves the real API with an SMTP inbox, a movable clock, fake
+ * providers and `/dev`. Queued jobs run; scheduled ones do not.
  *
  * @param {object} options
  * @param {string} options.databaseUrl
@@ -33,32 +51,44 @@ const CLIENT_LIMIT_FACTOR = 100;
 export async function startDevServer({ databaseUrl, port, startInstant, demoTimeZone }) {
   const logger = createLogger('warn');
   const pool = createPool(databaseUrl, logger);
-  await migrateDatabase(pool, logger);
+  const [jobQueue] = await Promise.all([
+    startJobQueue({ databaseUrl, logger, hasSchedules: false }),
+    migrateDatabase(pool, logger),
+  ]);
   const clock = await createMovableClock(pool, startInstant);
   const inbox = await startInbox(clock);
   const mailer = createSmtpMailer({ smtpUrl: inbox.smtpUrl, mailFrom: 'sign-in@example.com' });
-  const config = {
-    signInSecret: randomBytes(32).toString('hex'),
-    trustedProxyCount: 0,
-    clientLimitFactor: CLIENT_LIMIT_FACTOR,
-  };
-  const dependencies = { pool, mailer, clock, logger, config };
-  if (demoTimeZone) await createMissingDemoRiders(dependencies, demoTimeZone);
+  const fileReader = createFileReader();
+  const services = { pool, mailer, clock, logger, jobQueue, fileReader };
+  if (demoTimeZone) await createMissingDemoRiders(services, demoTimeZone);
 
-  const devRouter = createRouter({ ...dependencies, inbox }, DEV_ROUTES);
-  const server = express()
-    .use(cors({ origin: LOCALHOST_ORIGIN }))
-    .use('/dev', createRequestLogger(logger), devRouter, handleError)
-    .use(createApp(dependencies))
-    .listen(port, HOST);
+  // The consent pages need the server's address, which is known only once it listens.
+  const app = express();
+  const server = app.listen(port, HOST);
   await once(server, 'listening');
+  const url = `http://${HOST}:${server.address().port}`;
+  const providers = createFakeProviders({ clock, baseUrl: url });
+  const dependencies = { ...services, providers, config: createConfig(url) };
+  const devRouter = createRouter({ ...dependencies, inbox }, DEV_ROUTES);
+  app
+    .use(cors({ origin: LOCALHOST_ORIGIN }))
+    .use(
+      '/dev',
+      createRequestLogger(logger),
+      createConsentRouter(providers),
+      devRouter,
+      handleError,
+    )
+    .use(createApp(dependencies));
+  await startWorkers(dependencies);
 
   async function close() {
     server.close();
     // Browsers keep connections open that never carry a request.
     server.closeAllConnections();
-    await inbox.close();
+    await Promise.all([inbox.close(), jobQueue.stop()]);
     await pool.end();
+    await fileReader.close();
   }
-  return { url: `http://${HOST}:${server.address().port}`, close };
+  return { url, close };
 }

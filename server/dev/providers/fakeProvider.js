@@ -1,0 +1,101 @@
+import { randomUUID } from 'node:crypto';
+import { CredentialsRejectedError } from '../../src/providers/errors.js';
+import { getLocalDate } from '../../src/time.js';
+import { FAKE_PLATFORMS, listFakeEvents, listFakeRides } from './fakeData.js';
+
+/** @import { Provider, ProviderSession } from '../../src/providers/types.js' */
+/** @import { Clock } from '../../src/types.js' */
+
+/**
+ * @typedef {Provider & {
+ *   mode: 'working' | 'failing' | 'expired',
+ *   issueCode: () => string,
+ *   listSessions: () => ProviderSession[]
+ * }} FakeProvider `issueCode` is the rider's consent, and `listSessions` what devices would show.
+ */
+
+const PAGE_SIZE = 2;
+
+function createFakeProvider(providerId, { clock, baseUrl }) {
+  const codes = new Set();
+  // Any other token is accepted, so that connections outlive a restart of the dev server.
+  const revokedTokens = new Set();
+  const sessionById = new Map();
+
+  function assertReachable() {
+    if (provider.mode === 'failing') throw new Error(`${provider.name} answered 503.`);
+  }
+
+  function authenticate({ credentials }) {
+    assertReachable();
+    if (provider.mode === 'expired' || revokedTokens.has(credentials.accessToken)) {
+      throw new CredentialsRejectedError(`${provider.name} answered 401.`);
+    }
+    return credentials;
+  }
+
+  const provider = {
+    name: FAKE_PLATFORMS[providerId].name,
+    canSendSessions: FAKE_PLATFORMS[providerId].canSendSessions,
+    mode: 'working',
+
+    issueCode() {
+      const code = randomUUID();
+      codes.add(code);
+      return code;
+    },
+
+    listSessions: () => [...sessionById.values()],
+
+    getAuthorizationUrl({ state, returnUrl }) {
+      return `${baseUrl}/dev/providers/${providerId}/consent?${new URLSearchParams({ state, returnUrl })}`;
+    },
+
+    async link({ code }) {
+      assertReachable();
+      if (!codes.delete(code)) throw new Error('The code is unknown or already used.');
+      provider.mode = 'working';
+      return { accessToken: randomUUID(), linkedOn: getLocalDate(clock.now(), 'UTC') };
+    },
+
+    async unlink(account) {
+      revokedTokens.add(authenticate(account).accessToken);
+    },
+
+    async listActivities(account, { since, cursor }) {
+      const rides = listFakeRides(providerId, authenticate(account).linkedOn).filter(
+        ({ start }) => since === null || new Date(start) >= since,
+      );
+      const endIndex = Number(cursor) + PAGE_SIZE;
+      return {
+        activities: rides.slice(Number(cursor), endIndex),
+        nextCursor: endIndex < rides.length ? String(endIndex) : null,
+      };
+    },
+
+    async sendSession(account, session) {
+      authenticate(account);
+      sessionById.set(session.id, session);
+    },
+
+    async deleteSession(account, sessionId) {
+      authenticate(account);
+      sessionById.delete(sessionId);
+    },
+
+    async listEvents(account) {
+      return listFakeEvents(providerId, authenticate(account).linkedOn);
+    },
+  };
+  return provider;
+}
+
+/**
+ * @param {{ clock: Clock, baseUrl: string }} options `baseUrl` serves the consent pages.
+ * @returns {Record<string, FakeProvider>} One for each provider id.
+ */
+export function createFakeProviders(options) {
+  return Object.fromEntries(
+    Object.keys(FAKE_PLATFORMS).map((id) => [id, createFakeProvider(id, options)]),
+  );
+}
