@@ -81,7 +81,11 @@ describe('the production server', () => {
 
     const schedules = await (await connectScheduler()).getSchedules();
 
-    expect(schedules.map(({ name }) => name).sort()).toEqual(['clean-up', 'daily-check']);
+    expect(schedules.map(({ name }) => name).sort()).toEqual([
+      'clean-up',
+      'daily-check',
+      'sync-all-connections',
+    ]);
   });
 
   test('runs a queued daily check', async () => {

@@ -63,3 +63,18 @@ export function findSession(plan, date) {
 export function createSkipTrigger(plan, date) {
   return { type: 'skipSession', sessionId: findSession(plan, date).id };
 }
+
+/**
+ * @param {{ durationS?: number, powerW?: number | null, heartRateBpm?: number | null }} [values]
+ * @returns {object} The `RideSamples` of a steady ride, by default one hour at 200 W.
+ */
+export function createSamples({ durationS = 3600, powerW = 200, heartRateBpm = null } = {}) {
+  const createChannel = (value) => (value === null ? null : new Array(durationS).fill(value));
+  return {
+    powerW: createChannel(powerW),
+    heartRateBpm: createChannel(heartRateBpm),
+    cadenceRpm: null,
+    altitudeM: null,
+    resumeIndexes: [],
+  };
+}

@@ -25,15 +25,29 @@ export async function signInPhone(server, { email = 'rider@example.com', timeZon
       ...fields,
     });
 
+  const getBody = async (path, query = {}) =>
+    (await request('get', path).query(query).expect(200)).body;
+  const upload = (content, query) =>
+    request('post', '/v1/imports')
+      .query({ importId: randomUUID(), fileName: 'ride.fit', ...query })
+      .type('application/octet-stream')
+      .send(content);
+  const authorize = async (providerId) => {
+    const { body } = await request('post', `/v1/connections/${providerId}/authorizations`).expect(
+      200,
+    );
+    const state = new URL(body.url).searchParams.get('state');
+    return { state, code: server.providers[providerId].issueCode() };
+  };
+
   return {
     token,
     userId: user.id,
     request,
-    getState: async () => (await request('get', '/v1/rider').expect(200)).body,
-    listVersions: async (planId, query = {}) =>
-      (await request('get', `/v1/plans/${planId}/versions`).query(query).expect(200)).body,
-    getVersion: async (planId, version) =>
-      (await request('get', `/v1/plans/${planId}/versions/${version}`).expect(200)).body,
+    getBody,
+    getState: () => getBody('/v1/rider'),
+    listVersions: (planId, query) => getBody(`/v1/plans/${planId}/versions`, query),
+    getVersion: (planId, version) => getBody(`/v1/plans/${planId}/versions/${version}`),
     startTrial: () => request('post', '/v1/subscription/trial'),
     updateProfile: (profile, command) =>
       sendCommand('patch', '/v1/profile', { profile, ...command }),
@@ -43,6 +57,28 @@ export async function signInPhone(server, { email = 'rider@example.com', timeZon
     saveActivity: (activity, command) =>
       sendCommand('post', '/v1/activities', { activity, ...command }),
     deleteActivity: (activityId) => sendCommand('post', `/v1/activities/${activityId}/deletion`),
+    listActivities: async () => (await getBody('/v1/activities')).activities,
+    getActivity: (activityId) => getBody(`/v1/activities/${activityId}`),
+    upload,
+    async importFile(content, query) {
+      const { body } = await upload(content, query).expect(202);
+      await server.runJobs();
+      return getBody(`/v1/imports/${body.id}`);
+    },
+    authorize,
+    linkProvider: async (providerId) =>
+      request('post', `/v1/connections/${providerId}`)
+        .send(await authorize(providerId))
+        .expect(200),
+    getConnection: async (providerId) =>
+      (await getBody('/v1/connections')).connections.find(
+        ({ provider }) => provider === providerId,
+      ),
+    syncConnection: (providerId) => request('post', `/v1/connections/${providerId}/syncs`),
+    sendSession: (planId, sessionId) =>
+      request('post', `/v1/plans/${planId}/sessions/${sessionId}/deliveries`),
+    exportSession: (planId, sessionId, format) =>
+      request('get', `/v1/plans/${planId}/sessions/${sessionId}/exports/${format}`),
   };
 }
 

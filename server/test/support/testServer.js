@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import express from 'express';
@@ -5,13 +6,17 @@ import { middleware as createOpenapiValidator } from 'express-openapi-validator'
 import supertest from 'supertest';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { startInbox } from '../../dev/inbox.js';
+import { createFakeProviders } from '../../dev/providers/fakeProvider.js';
 import { createScratchDatabase } from '../../dev/scratchDatabase.js';
 import { createApp } from '../../src/app.js';
 import { migrateDatabase } from '../../src/database/migrate.js';
 import { createPool } from '../../src/database/pool.js';
+import { startJobQueue } from '../../src/jobs/jobQueue.js';
+import { QUEUED_JOBS } from '../../src/jobs/workers.js';
 import { createLogger } from '../../src/logger.js';
 import { createSmtpMailer } from '../../src/mail/smtpMailer.js';
 import { addMilliseconds } from '../../src/time.js';
+import { createFileReader } from '../../src/workers/fileReader.js';
 import { PLAN_START_DATE } from './fixtures.js';
 
 const OPENAPI_FILE = fileURLToPath(new URL('../../openapi.json', import.meta.url));
@@ -25,6 +30,9 @@ const OPENAPI_FILE = fileURLToPath(new URL('../../openapi.json', import.meta.url
  * @property {ReturnType<typeof createTestClock>} clock
  * @property {Awaited<ReturnType<typeof startInbox>>} inbox
  * @property {string[]} logLines
+ * @property {ReturnType<typeof createFakeProviders>} providers New for each test.
+ * @property {() => Promise<void>} runJobs Runs the jobs that are due. None runs otherwise.
+ * @property {() => Promise<void>} runRetries Runs the jobs that are waiting for a retry, once each.
  */
 
 function createTestClock() {
@@ -49,6 +57,18 @@ function createValidatedApp(dependencies) {
   return express().use(validator, createApp(dependencies));
 }
 
+async function runWaitingJobs(dependencies, { ignoreStartAfter }) {
+  const { jobQueue } = dependencies;
+  for (const { queue, run } of QUEUED_JOBS) {
+    for (const { id, data } of await jobQueue.fetch(queue, { batchSize: 100, ignoreStartAfter })) {
+      await run(dependencies, data).then(
+        () => jobQueue.complete(queue, id),
+        (error) => jobQueue.fail(queue, id, error),
+      );
+    }
+  }
+}
+
 /**
  * Serves the app for one test file, on a scratch database and a real SMTP inbox. Each test starts
  * with empty tables, at noon UTC on `PLAN_START_DATE`.
@@ -56,7 +76,13 @@ function createValidatedApp(dependencies) {
  * @returns {TestServer} Filled in before the first test.
  */
 export function setUpTestServer() {
-  const server = { clock: createTestClock(), logLines: [] };
+  const server = {
+    clock: createTestClock(),
+    logLines: [],
+    providers: {},
+    runJobs: () => runWaitingJobs(server.dependencies, { ignoreStartAfter: false }),
+    runRetries: () => runWaitingJobs(server.dependencies, { ignoreStartAfter: true }),
+  };
   let database;
   let httpServer;
 
@@ -71,7 +97,20 @@ export function setUpTestServer() {
       mailer: createSmtpMailer({ smtpUrl: server.inbox.smtpUrl, mailFrom: 'sign-in@example.com' }),
       clock: server.clock,
       logger,
-      config: { signInSecret: 'test-secret', trustedProxyCount: 1, clientLimitFactor: 1 },
+      jobQueue: await startJobQueue({
+        databaseUrl: database.databaseUrl,
+        logger,
+        hasSchedules: false,
+      }),
+      fileReader: createFileReader(),
+      providers: server.providers,
+      config: {
+        signInSecret: 'test-secret',
+        credentialsKey: randomBytes(32),
+        authorizationReturnUrl: 'peakward://connections',
+        trustedProxyCount: 1,
+        clientLimitFactor: 1,
+      },
     };
     httpServer = createValidatedApp(server.dependencies).listen(0, '127.0.0.1');
     await once(httpServer, 'listening');
@@ -83,6 +122,11 @@ export function setUpTestServer() {
     await server.pool.query(
       'DELETE FROM users; DELETE FROM sign_in_codes; DELETE FROM rate_limits',
     );
+    for (const { queue } of QUEUED_JOBS) await server.dependencies.jobQueue.purgeQueue(queue);
+    Object.assign(
+      server.providers,
+      createFakeProviders({ clock: server.clock, baseUrl: server.url }),
+    );
     server.clock.setDate(PLAN_START_DATE);
     server.inbox.messages.length = 0;
     server.logLines.length = 0;
@@ -91,6 +135,8 @@ export function setUpTestServer() {
   afterAll(async () => {
     httpServer.close();
     await server.inbox.close();
+    await server.dependencies.jobQueue.stop();
+    await server.dependencies.fileReader.close();
     await server.pool.end();
     await database.drop();
   });
