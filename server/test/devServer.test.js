@@ -108,6 +108,19 @@ describe('the consent page', () => {
   });
 });
 
+test("a fake provider's mode can be set", async () => {
+  const http = await startServer();
+
+  await http.post('/dev/providers/bikeComputerA').send({ mode: 'failing' }).expect(200);
+
+  const { body } = await http.get('/dev/providers').expect(200);
+  expect(body.providers[0]).toMatchObject({
+    provider: 'bikeComputerA',
+    mode: 'failing',
+    sessions: [],
+  });
+});
+
 describe('the clock', () => {
   test('keeps its offset for the next server on the same database', async () => {
     const http = await startServer(MONDAY);
