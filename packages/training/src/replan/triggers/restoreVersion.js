@@ -4,7 +4,7 @@ import { putSession, removeSession } from '../../draft/edits.js';
 import { GOAL_SESSION_ID } from '../../plan/buildGoalSession.js';
 import { findSettingsErrors } from '../../plan/findSettingsErrors.js';
 import { isActiveSession, isOpenRide } from '../../sessions.js';
-import { isObject } from '../../values.js';
+import { isDeepEqual, isObject } from '../../values.js';
 import { createError, findSpacingRefusal } from './refusals.js';
 
 /** @import { Draft } from '../../draft/draft.js' */
@@ -101,8 +101,11 @@ export function restoreVersion(draft, { previousPlan }) {
 function restoreSessions(draft, { version, sessions }) {
   const edit = { code: 'versionRestored', facts: { version } };
   const today = toDate(draft.today);
-  for (const { id, date, status } of [...draft.sessionById.values()]) {
-    if (date >= today && status !== 'done') removeSession(draft, id, edit);
+  const previousById = new Map(sessions.map((session) => [session.id, session]));
+  for (const session of [...draft.sessionById.values()]) {
+    const { id, date, status } = session;
+    if (date < today || status === 'done' || isDeepEqual(session, previousById.get(id))) continue;
+    removeSession(draft, id, edit);
   }
   for (const session of sessions) {
     if (session.date < today || draft.sessionById.has(session.id)) continue;
