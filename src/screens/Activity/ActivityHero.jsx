@@ -8,8 +8,8 @@ import { Text } from '../../components/Text';
 import { formatMeasure, toLocalTime } from '../../format';
 import { selectRider } from '../../store';
 import { spacing } from '../../theme';
-import { ActivityStats } from './ActivityStats';
-import { getActivityColor, getActivityTitle, getActivityType } from './activityText';
+import { ActivityStats, STAT_COLUMN_WIDTH } from './ActivityStats';
+import { getActivityColor, getActivityTitle } from './activityText';
 
 /**
  * A ride's name and numbers, and how its load was found.
@@ -26,32 +26,43 @@ export function ActivityHero({ activity, summary }) {
     avgPower: formatWatts(avgPowerW),
     intensity: loadMethod === 'power' && normPowerW && (normPowerW / ftpW).toFixed(2),
     heartRate: hrAvg && t('common.bpm', { value: Math.round(hrAvg) }),
-    cadence: summary?.avgCadenceRpm && t('common.rpm', { value: Math.round(summary.avgCadenceRpm) }),
+    cadence:
+      summary?.avgCadenceRpm && t('common.rpm', { value: Math.round(summary.avgCadenceRpm) }),
     ascent: ascentM && formatMeasure(ascentM, 'ascent', units),
   }).filter(([, value]) => value);
 
   return (
     <HeroCard>
       <Stack gap="xs">
-        <Eyebrow label={[getActivityType(activity), toLocalTime(activity.start)].join(' · ')} tint={getActivityColor(activity)} />
-        <Text role="heading" variant="headline">{getActivityTitle(activity)}</Text>
+        <Eyebrow
+          label={[t(`rides.sources.${source}`), toLocalTime(activity.start)].join(' · ')}
+          tint={getActivityColor(activity)}
+        />
+        <Text role="heading" variant="headline">
+          {getActivityTitle(activity)}
+        </Text>
       </Stack>
       <ActivityStats activity={activity} />
       {details.length > 0 ? (
         <Row wrap style={styles.details}>
           {details.map(([key, value]) => (
             <View key={key} accessible style={styles.detail}>
-              <Text variant="caption" color="secondary">{t(`rides.details.${key}`)}</Text>
+              <Text variant="caption" color="secondary">
+                {t(`rides.details.${key}`)}
+              </Text>
               <Text variant="rowTitle">{value}</Text>
             </View>
           ))}
         </Row>
       ) : null}
       <Text variant="caption" color="secondary">
-        {[t(`rides.sources.${source}`), t(`rides.loadMethods.${loadMethod}`, { ftpW })].join(' ')}
+        {t(`rides.loadMethods.${loadMethod}`, { ftpW })}
       </Text>
     </HeroCard>
   );
 }
 
-const styles = StyleSheet.create({ details: { rowGap: spacing.md }, detail: { width: '33.3%' } });
+const styles = StyleSheet.create({
+  details: { rowGap: spacing.md },
+  detail: { width: STAT_COLUMN_WIDTH },
+});

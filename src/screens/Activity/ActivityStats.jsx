@@ -1,11 +1,16 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Stat, StatRow } from '../../components/Stat';
+import { Row } from '../../components/Stack';
+import { Stat } from '../../components/Stat';
 import { formatHours, formatNumber, getUnitLabel, toDisplayUnit } from '../../format';
 import { selectRider } from '../../store';
 
+/** Fixed, so that a ride's other numbers can line up below these. */
+export const STAT_COLUMN_WIDTH = '33.3%';
+
 /**
- * The numbers of a ride. Values that it lacks are left out.
+ * The time, load and, if it has one, distance of a ride.
  *
  * @param {{ activity: import('@peakward/training').Activity }} props
  */
@@ -13,21 +18,25 @@ export function ActivityStats({ activity }) {
   const { t } = useTranslation();
   const { units } = useSelector(selectRider);
   const { durationS, tss, isLoadEstimated, distanceM } = activity;
+  const stats = [
+    { label: t('session.time'), value: formatHours(durationS) },
+    {
+      label: t(isLoadEstimated ? 'ride.estimatedLoad' : 'session.load'),
+      value: formatNumber(tss),
+      term: 'tss',
+    },
+    distanceM && {
+      label: t('ride.distanceStat', { unit: getUnitLabel('distance', units) }),
+      value: formatNumber(toDisplayUnit(distanceM, 'distance', units)),
+    },
+  ];
   return (
-    <StatRow>
-      <Stat label={t('session.time')} value={formatHours(durationS)} />
-      <Stat
-        term="tss"
-        label={t(isLoadEstimated ? 'ride.estimatedLoad' : 'session.load')}
-        value={formatNumber(tss)}
-      />
-      
-      {distanceM ? (
-        <Stat
-          label={t('ride.distanceStat', { unit: getUnitLabel('distance', units) })}
-          value={formatNumber(toDisplayUnit(distanceM, 'distance', units))}
-        />
-      ) : null}
-    </StatRow>
+    <Row align="flex-start" wrap>
+      {stats.filter(Boolean).map((stat) => (
+        <View key={stat.label} style={{ minWidth: STAT_COLUMN_WIDTH }}>
+          <Stat {...stat} />
+        </View>
+      ))}
+    </Row>
   );
 }

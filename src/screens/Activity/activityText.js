@@ -5,18 +5,10 @@ const KIND_BY_RIDE_TYPE = { hard: 'threshold', long: 'long', easy: 'endurance' }
 
 /**
  * @param {import('@peakward/training').Activity} activity
- * @returns {string} "Hard ride" or "Easy run".
+ * @returns {string} Its own name, else its type: "Hard ride".
  */
-export function getActivityType({ sport, rideType }) {
-  return t(`ride.types.${sport}.${rideType}`);
-}
-
-/**
- * @param {import('@peakward/training').Activity} activity
- * @returns {string} Its own name, else its type.
- */
-export function getActivityTitle(activity) {
-  return activity.name || getActivityType(activity);
+export function getActivityTitle({ name, sport, rideType }) {
+  return name || t(`ride.types.${sport}.${rideType}`);
 }
 
 /**

@@ -1,4 +1,10 @@
-import { fillGoal, finishOnboarding, linkBikeComputer, openConnections, openImport } from '../flows.js';
+import {
+  fillGoal,
+  finishOnboarding,
+  linkBikeComputer,
+  openConnections,
+  openImport,
+} from '../flows.js';
 import { buildFitFile } from '../rideFiles.js';
 import { defineTour, scrollDown } from './capture.js';
 
@@ -15,7 +21,10 @@ defineTour('progress and history', async (phone, capture) => {
   await capture('progress-end');
   await phone.tap('Ride history');
   await capture('rides');
-  await phone.page.getByRole('button', { name: /km.*TSS$/ }).nth(1).click();
+  await phone.page
+    .getByRole('button', { name: /km.*TSS$/ })
+    .nth(1)
+    .click();
   await phone.getText('Best efforts').waitFor();
   await capture('ride-detail');
   await scrollDown(phone, 3000);
@@ -35,7 +44,11 @@ defineTour('import', async (phone, capture) => {
   const ride = buildFitFile({ start: '2027-03-08T06:00:00Z', powerW: null });
   const heldRoutes = [];
   await phone.page.route('**/v1/imports/*', (route) => heldRoutes.push(route));
-  await phone.pickFiles('Choose files', [ride, { ...ride, name: 'copy.fit' }, { name: 'cut.fit', buffer: ride.buffer.subarray(0, 900) }]);
+  await phone.pickFiles('Choose files', [
+    ride,
+    { ...ride, name: 'copy.fit' },
+    { name: 'cut.fit', buffer: ride.buffer.subarray(0, 900) },
+  ]);
   await capture('import-running');
   await Promise.all(heldRoutes.map((route) => route.continue()));
   await phone.page.unrouteAll();
@@ -78,10 +91,14 @@ defineTour('connections and export', async (phone, capture) => {
   await capture('connections');
   await linkBikeComputer(phone);
   await linkBikeComputer(phone);
+  await phone.page.getByText('Last synced').nth(1).waitFor();
   await phone.callApi('/dev/providers/bikeComputerB', { body: { mode: 'expired' } });
   await phone.page.getByRole('button', { name: 'Sync now' }).nth(1).click();
   await phone.getButton('Link again').waitFor();
   await capture('connections-linked');
-  await phone.page.getByRole('button', { name: /^Link (?!again)/ }).first().click();
+  await phone.page
+    .getByRole('button', { name: /^Link (?!again)/ })
+    .first()
+    .click();
   await capture('connections-consent');
 });
