@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { describeApiError } from '../../api';
 import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { formatFullDate, formatLoad } from '../../format';
+import { spacing } from '../../theme';
 import { IMPORT_LIMITS } from './importLimits';
 
 const TONE_BY_OUTCOME = { imported: 'good', merged: 'accent', failed: 'caution' };
@@ -16,6 +19,21 @@ export function ImportResultRow({ result: { fileName, outcome, errorCode, activi
   const { t } = useTranslation();
   const subtitle = activity
     ? [formatFullDate(activity.date), formatLoad(activity)].join(' · ')
-    : t(`import.errors.${errorCode}`, { ...IMPORT_LIMITS, defaultValue: describeApiError({ code: errorCode, facts: {} }) });
-  return <ListRow title={activity?.name || fileName} subtitle={subtitle} accessory={<Badge tone={TONE_BY_OUTCOME[outcome]} label={t(`import.outcomes.${outcome}`)} />} />;
+    : t(`import.errors.${errorCode}`, {
+        ...IMPORT_LIMITS,
+        defaultValue: describeApiError({ code: errorCode, facts: {} }),
+      });
+  return (
+    <Card isFlush style={styles.card}>
+      <ListRow
+        title={activity?.name || fileName}
+        subtitle={subtitle}
+        accessory={
+          <Badge tone={TONE_BY_OUTCOME[outcome]} label={t(`import.outcomes.${outcome}`)} />
+        }
+      />
+    </Card>
+  );
 }
+
+const styles = StyleSheet.create({ card: { marginBottom: spacing.sm, paddingVertical: 0 } });

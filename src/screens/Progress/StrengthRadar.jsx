@@ -6,7 +6,9 @@ import { useTheme } from '../../theme';
 
 const SIZE = { width: 176, height: 144 };
 const RADIUS = 52;
-const RING_SCORES = [100, 66, 33];
+const RING_SHARES = [1, 2 / 3, 1 / 3];
+// A score of 100 is a world champion's, so the outer ring is the next step above the rider's best.
+const OUTER_SCORE_STEP = 10;
 const DIRECTION_BY_KEY = { sprint: [0, -1], attack: [1, 0], ftp: [0, 1], climb: [-1, 0] };
 const LABEL_POSITION_BY_KEY = {
   sprint: { top: 0, centerX: SIZE.width / 2 },
@@ -16,9 +18,9 @@ const LABEL_POSITION_BY_KEY = {
 };
 const KEYS = Object.keys(DIRECTION_BY_KEY);
 
-function toPoint(key, score) {
+function toPoint(key, share) {
   const [dx, dy] = DIRECTION_BY_KEY[key];
-  return [SIZE.width / 2 + (dx * RADIUS * score) / 100, SIZE.height / 2 + (dy * RADIUS * score) / 100];
+  return [SIZE.width / 2 + dx * RADIUS * share, SIZE.height / 2 + dy * RADIUS * share];
 }
 
 /**
@@ -29,23 +31,50 @@ function toPoint(key, score) {
 export function StrengthRadar({ axes }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const scoreByKey = Object.fromEntries(axes.map(({ key, score }) => [key, score]));
-  const summary = axes.filter(({ score }) => score !== null).map(({ key, score }) => t('progress.axisScore', { axis: t(`progress.axes.${key}`), score: Math.round(score) }));
+  const bestScore = Math.max(...axes.map(({ score }) => score ?? 0));
+  const outerScore = (Math.floor(bestScore / OUTER_SCORE_STEP) + 1) * OUTER_SCORE_STEP;
+  const shareByKey = Object.fromEntries(
+    axes.map(({ key, score }) => [key, score === null ? null : score / outerScore]),
+  );
+  const summary = axes
+    .filter(({ score }) => score !== null)
+    .map(({ key, score }) =>
+      t('progress.axisScore', { axis: t(`progress.axes.${key}`), score: Math.round(score) }),
+    );
 
   return (
-    <View accessible role="img" aria-label={[t('progress.strength'), ...summary].join('. ')} style={SIZE}>
+    <View
+      accessible
+      role="img"
+      aria-label={[t('progress.strength'), ...summary].join('. ')}
+      style={SIZE}
+    >
       <Svg {...SIZE}>
-        {RING_SCORES.map((score) => (
-          <Polygon key={score} points={KEYS.map((key) => toPoint(key, score)).join(' ')} fill="none" stroke={colors.track} />
+        {RING_SHARES.map((share) => (
+          <Polygon
+            key={share}
+            points={KEYS.map((key) => toPoint(key, share)).join(' ')}
+            fill="none"
+            stroke={colors.track}
+          />
         ))}
-        <Polygon points={KEYS.map((key) => toPoint(key, scoreByKey[key] ?? 0)).join(' ')} fill={colors.accent} fillOpacity={0.18} stroke={colors.accent} strokeWidth={2} strokeLinejoin="round" />
-        {KEYS.filter((key) => scoreByKey[key] !== null).map((key) => {
-          const [cx, cy] = toPoint(key, scoreByKey[key]);
+        <Polygon
+          points={KEYS.map((key) => toPoint(key, shareByKey[key] ?? 0)).join(' ')}
+          fill={colors.accent}
+          fillOpacity={0.18}
+          stroke={colors.accent}
+          strokeWidth={2}
+          strokeLinejoin="round"
+        />
+        {KEYS.filter((key) => shareByKey[key] !== null).map((key) => {
+          const [cx, cy] = toPoint(key, shareByKey[key]);
           return <Circle key={key} cx={cx} cy={cy} r={2.5} fill={colors.accent} />;
         })}
       </Svg>
       {KEYS.map((key) => (
-        <AxisLabel key={key} {...LABEL_POSITION_BY_KEY[key]}>{t(`progress.axes.${key}`)}</AxisLabel>
+        <AxisLabel key={key} {...LABEL_POSITION_BY_KEY[key]}>
+          {t(`progress.axes.${key}`)}
+        </AxisLabel>
       ))}
     </View>
   );
