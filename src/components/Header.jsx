@@ -13,17 +13,17 @@ import { Text } from './Text';
  */
 export function TabHeader({ eyebrow, title, children }) {
   return (
-    <Row gap="sm" align="flex-end">
-      <Stack fill>
-        <Text variant="eyebrow" color="secondary">
-          {eyebrow}
-        </Text>
+    <Stack>
+      <Text variant="eyebrow" color="secondary">
+        {eyebrow}
+      </Text>
+      <Row gap="xs" justify="space-between" wrap>
         <Text role="heading" variant="title">
           {title}
         </Text>
-      </Stack>
-      {children}
-    </Row>
+        <Row gap="sm">{children}</Row>
+      </Row>
+    </Stack>
   );
 }
 

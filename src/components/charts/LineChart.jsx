@@ -41,8 +41,14 @@ function buildScales({ series, isLogX, startsAtZero }, width, plotHeight) {
   const points = series.flatMap((entry) => entry.points);
   const [minY, maxY] = findExtent(points.filter(isDefined).map(({ y }) => y));
   return {
-    toX: (isLogX ? scaleLog : scaleLinear)(findExtent(points.map(({ x }) => x)), [INSET, width - Y_AXIS_WIDTH - INSET]),
-    toY: scaleLinear([startsAtZero ? 0 : minY - 1, maxY + 1], [READOUT_HEIGHT + plotHeight, READOUT_HEIGHT + INSET]).nice(Y_TICK_COUNT + 1),
+    toX: (isLogX ? scaleLog : scaleLinear)(findExtent(points.map(({ x }) => x)), [
+      INSET,
+      width - Y_AXIS_WIDTH - INSET,
+    ]),
+    toY: scaleLinear(
+      [startsAtZero ? 0 : minY - 1, maxY + 1],
+      [READOUT_HEIGHT + plotHeight, READOUT_HEIGHT + INSET],
+    ).nice(Y_TICK_COUNT + 1),
   };
 }
 
@@ -78,22 +84,39 @@ function Plot({ chart, legend, describePoint, plotHeight, height, width, touchX 
     <>
       <Canvas style={{ width, height }}>
         {yTicks.map((tick) => (
-          <Line key={tick} p1={{ x: 0, y: toY(tick) }} p2={{ x: plotWidth, y: toY(tick) }} color={colors.hairline} strokeWidth={1} />
+          <Line
+            key={tick}
+            p1={{ x: 0, y: toY(tick) }}
+            p2={{ x: plotWidth, y: toY(tick) }}
+            color={colors.hairline}
+            strokeWidth={1}
+          />
         ))}
         <Marks chart={chart} scales={scales} />
         {markerX === undefined ? null : (
-          <Line p1={{ x: toX(markerX), y: READOUT_HEIGHT }} p2={{ x: toX(markerX), y: height - X_AXIS_HEIGHT }} color={colors.text} strokeWidth={1} />
+          <Line
+            p1={{ x: toX(markerX), y: READOUT_HEIGHT }}
+            p2={{ x: toX(markerX), y: height - X_AXIS_HEIGHT }}
+            color={colors.text}
+            strokeWidth={1}
+          />
         )}
         {touched?.dots.map(({ y, color }, index) => (
           <Circle key={index} cx={toX(touched.x)} cy={toY(y)} r={4} color={color} />
         ))}
       </Canvas>
-      <AxisLabel top={0} left={0} color={touched ? 'text' : 'secondary'}>{touched ? describePoint(touched.x) : legend}</AxisLabel>
+      <AxisLabel top={0} left={0} color={touched ? 'text' : 'secondary'}>
+        {touched ? describePoint(touched.x) : legend}
+      </AxisLabel>
       {yTicks.map((tick) => (
-        <AxisLabel key={tick} top={toY(tick) - 7} right={0}>{String(tick)}</AxisLabel>
+        <AxisLabel key={tick} top={toY(tick) - 7} right={0}>
+          {String(tick)}
+        </AxisLabel>
       ))}
       {chart.xTicks.map(({ x, label }) => (
-        <AxisLabel key={x} bottom={0} {...placeLabel(toX(x), plotWidth)}>{label}</AxisLabel>
+        <AxisLabel key={x} bottom={0} {...placeLabel(toX(x), plotWidth)}>
+          {label}
+        </AxisLabel>
       ))}
     </>
   );
@@ -101,13 +124,19 @@ function Plot({ chart, legend, describePoint, plotHeight, height, width, touchX 
 
 function placeLabel(centerX, plotWidth) {
   if (centerX < EDGE_LABEL_DISTANCE) return { left: 0 };
-  return centerX > plotWidth - EDGE_LABEL_DISTANCE / 2 ? { right: Y_AXIS_WIDTH / 2 } : { centerX };
+  return centerX > plotWidth - EDGE_LABEL_DISTANCE / 2 ? { right: Y_AXIS_WIDTH } : { centerX };
 }
 
 function findTouchedPoints(series, toX, touchX) {
   const measureDistance = (point) => Math.abs(toX(point.x) - touchX);
-  const { x } = series.flatMap((entry) => entry.points).reduce((nearest, point) => (measureDistance(point) < measureDistance(nearest) ? point : nearest));
-  const dots = series.flatMap(({ points, color }) => points.filter((point) => point.x === x && isDefined(point)).map(({ y }) => ({ y, color })));
+  const { x } = series
+    .flatMap((entry) => entry.points)
+    .reduce((nearest, point) =>
+      measureDistance(point) < measureDistance(nearest) ? point : nearest,
+    );
+  const dots = series.flatMap(({ points, color }) =>
+    points.filter((point) => point.x === x && isDefined(point)).map(({ y }) => ({ y, color })),
+  );
   return { x, dots };
 }
 
@@ -118,13 +147,26 @@ const Marks = memo(function Marks({ chart: { series, bars = [] }, scales: { toX,
   const getX = ({ x }) => toX(x);
   const getY = ({ y }) => toY(y);
 
-  function renderSeries({ points, color, width = 2, opacity = 1, isDashed, isStepped, hasArea }, index) {
+  function renderSeries(
+    { points, color, width = 2, opacity = 1, isDashed, isStepped, hasArea },
+    index,
+  ) {
     const curve = isStepped ? curveStepAfter : curveLinear;
     if (!points.some(isDefined)) return null;
     return (
       <Group key={index} color={color} opacity={opacity}>
-        {hasArea ? <Path path={area(getX, bottom, getY).defined(isDefined).curve(curve)(points)} opacity={AREA_OPACITY} /> : null}
-        <Path path={line(getX, getY).defined(isDefined).curve(curve)(points)} style="stroke" strokeWidth={width} strokeJoin="round">
+        {hasArea ? (
+          <Path
+            path={area(getX, bottom, getY).defined(isDefined).curve(curve)(points)}
+            opacity={AREA_OPACITY}
+          />
+        ) : null}
+        <Path
+          path={line(getX, getY).defined(isDefined).curve(curve)(points)}
+          style="stroke"
+          strokeWidth={width}
+          strokeJoin="round"
+        >
           {isDashed ? <DashPathEffect intervals={[4, 4]} /> : null}
         </Path>
       </Group>
@@ -134,7 +176,16 @@ const Marks = memo(function Marks({ chart: { series, bars = [] }, scales: { toX,
   function renderBars({ points, color, opacity = 1 }, index) {
     if (points.length === 0) return null;
     const path = points.map(({ x, y }) => `M${toX(x)} ${toBarY(0)}V${toBarY(y)}`).join('');
-    return <Path key={index} path={path} color={color} opacity={opacity} style="stroke" strokeWidth={Math.max(0.6, (toX(1) - toX(0)) * 0.65)} />;
+    return (
+      <Path
+        key={index}
+        path={path}
+        color={color}
+        opacity={opacity}
+        style="stroke"
+        strokeWidth={Math.max(0.6, (toX(1) - toX(0)) * 0.65)}
+      />
+    );
   }
 
   return (

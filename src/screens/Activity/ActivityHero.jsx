@@ -64,5 +64,5 @@ export function ActivityHero({ activity, summary }) {
 
 const styles = StyleSheet.create({
   details: { rowGap: spacing.md },
-  detail: { width: STAT_COLUMN_WIDTH },
+  detail: { minWidth: STAT_COLUMN_WIDTH, paddingRight: spacing.sm },
 });

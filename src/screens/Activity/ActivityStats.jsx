@@ -5,6 +5,7 @@ import { Row } from '../../components/Stack';
 import { Stat } from '../../components/Stat';
 import { formatHours, formatNumber, getUnitLabel, toDisplayUnit } from '../../format';
 import { selectRider } from '../../store';
+import { spacing } from '../../theme';
 
 /** Fixed, so that a ride's other numbers can line up below these. */
 export const STAT_COLUMN_WIDTH = '33.3%';
@@ -33,7 +34,7 @@ export function ActivityStats({ activity }) {
   return (
     <Row align="flex-start" wrap>
       {stats.filter(Boolean).map((stat) => (
-        <View key={stat.label} style={{ minWidth: STAT_COLUMN_WIDTH }}>
+        <View key={stat.label} style={{ minWidth: STAT_COLUMN_WIDTH, paddingRight: spacing.sm }}>
           <Stat {...stat} />
         </View>
       ))}

@@ -26,15 +26,22 @@ export function ZonesCard({ basis, durationsS }) {
     <SectionCard eyebrow={t(`rides.zoneTitles.${basis}`)} title={title}>
       {durationsS.map((durationS, index) => (
         <Row key={index} accessible gap="sm">
-          <Text variant="caption" style={styles.name}>{t(`rides.zones.${index + 1}`)}</Text>
+          <Text variant="caption" style={styles.name}>
+            {t(`rides.zones.${index + 1}`)}
+          </Text>
           <Stack fill>
             <ProgressBar share={durationS / maxDurationS} tint={colors.zones[index]} height={12} />
           </Stack>
-          <Text variant="label" align="right" style={styles.time}>{formatClock(durationS)}</Text>
+          <Text variant="label" align="right" style={styles.time}>
+            {formatClock(durationS)}
+          </Text>
         </Row>
       ))}
     </SectionCard>
   );
 }
 
-const styles = StyleSheet.create({ name: { width: '30%' }, time: { minWidth: 52, fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  name: { width: '38%' },
+  time: { minWidth: 52, fontVariant: ['tabular-nums'] },
+});

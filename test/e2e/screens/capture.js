@@ -6,7 +6,29 @@ const VARIANTS = [
   { name: 'light', colorScheme: 'light', viewport: { width: 430, height: 932 } },
   { name: 'dark', colorScheme: 'dark', viewport: { width: 390, height: 844 } },
   { name: 'small', colorScheme: 'light', viewport: { width: 360, height: 640 } },
+  {
+    name: 'large-text',
+    colorScheme: 'light',
+    viewport: { width: 360, height: 780 },
+    fontScale: 1.3,
+  },
 ];
+
+// Runs in the page. A browser has no counterpart of the phone's text-size setting.
+function scaleText(fontScale) {
+  const elements = [
+    ...document.querySelectorAll(':is([dir], [dir] span, input):not([data-scaled])'),
+  ];
+  const sizes = elements.map((element) => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    return { fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
+  });
+  elements.forEach((element, index) => {
+    element.dataset.scaled = 'true';
+    element.style.fontSize = `${sizes[index].fontSize * fontScale}px`;
+    element.style.lineHeight = `${sizes[index].lineHeight * fontScale}px`;
+  });
+}
 
 /**
  * Runs a walk through the app once per scheme and size, saving into `screenshots/<variant>/`.
@@ -15,12 +37,16 @@ const VARIANTS = [
  * @param {(phone: import('../Phone.js').Phone, capture: (name: string) => Promise<void>) => Promise<void>} walk
  */
 export function defineTour(title, walk) {
-  for (const { name: variantName, ...options } of VARIANTS) {
+  for (const { name: variantName, fontScale, ...options } of VARIANTS) {
     test.describe(variantName, () => {
       test.use({ ...options, deviceScaleFactor: 1.5 });
       test(title, ({ phone }) =>
         walk(phone, async (name) => {
           await phone.page.waitForTimeout(SETTLE_MS);
+          if (fontScale) {
+            await phone.page.evaluate(scaleText, fontScale);
+            await phone.page.waitForTimeout(SETTLE_MS);
+          }
           await phone.page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
         }),
       );
