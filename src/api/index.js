@@ -11,7 +11,11 @@ const providesRiderData = { providesTags: [RIDER_DATA_TAG] };
 function definePagedQuery(build, { operationId, cursorName, nextCursorName }) {
   return build.infiniteQuery({
     ...providesRiderData,
-    infiniteQueryOptions: { initialPageParam: {}, getNextPageParam: (page) => (page[nextCursorName] ? { [cursorName]: page[nextCursorName] } : undefined) },
+    infiniteQueryOptions: {
+      initialPageParam: {},
+      getNextPageParam: (page) =>
+        page[nextCursorName] ? { [cursorName]: page[nextCursorName] } : undefined,
+    },
     async queryFn({ queryArg, pageParam }, { dispatch }) {
       const { data, error } = await dispatch(fetchOnce(operationId, { ...queryArg, ...pageParam }));
       return error ? { error } : { data };
@@ -35,8 +39,16 @@ export const api = generatedApi
   })
   .injectEndpoints({
     endpoints: (build) => ({
-      planVersionPages: definePagedQuery(build, { operationId: 'listPlanVersions', cursorName: 'beforeVersion', nextCursorName: 'nextBeforeVersion' }),
-      activityPages: definePagedQuery(build, { operationId: 'listActivities', cursorName: 'beforeDate', nextCursorName: 'nextBeforeDate' }),
+      planVersionPages: definePagedQuery(build, {
+        operationId: 'listPlanVersions',
+        cursorName: 'beforeVersion',
+        nextCursorName: 'nextBeforeVersion',
+      }),
+      activityPages: definePagedQuery(build, {
+        operationId: 'listActivities',
+        cursorName: 'beforeDate',
+        nextCursorName: 'nextBeforeDate',
+      }),
     }),
   });
 
@@ -46,7 +58,10 @@ export const api = generatedApi
  * @returns {Function} A thunk that runs it now, past the cache.
  */
 export function fetchOnce(operationId, args) {
-  return generatedApi.endpoints[operationId].initiate(args, { subscribe: false, forceRefetch: true });
+  return generatedApi.endpoints[operationId].initiate(args, {
+    subscribe: false,
+    forceRefetch: true,
+  });
 }
 
 /**

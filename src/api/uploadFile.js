@@ -10,27 +10,34 @@ import { REQUEST_TIMEOUT_MS, toApiError } from './baseApi';
  * @param {(share: number) => void} onProgress
  * @returns {Function} A thunk that resolves to `{ data }` or `{ error }`.
  */
-export const uploadFile = (path, file, onProgress) => async (_dispatch, getState, { http }) => {
-  const controller = new AbortController();
-  let timer;
-  function trackProgress(share) {
-    clearTimeout(timer);
-    timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-    onProgress(share);
-  }
+export const uploadFile =
+  (path, file, onProgress) =>
+  async (_dispatch, getState, { http }) => {
+    const controller = new AbortController();
+    let timer;
+    function trackProgress(share) {
+      clearTimeout(timer);
+      timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+      onProgress(share);
+    }
 
-  try {
-    const { status, body } = await file.upload({
-      url: http.baseUrl + path,
-      headers: { Authorization: `Bearer ${selectToken(getState())}`, 'Content-Type': 'application/octet-stream' },
-      signal: controller.signal,
-      onProgress: trackProgress,
-    });
-    const data = JSON.parse(body);
-    return status < 300 ? { data } : { error: toApiError({ status, data }) };
-  } catch {
-    return { error: toApiError({ status: controller.signal.aborted ? 'TIMEOUT_ERROR' : 'FETCH_ERROR' }) };
-  } finally {
-    clearTimeout(timer);
-  }
-};
+    try {
+      const { status, body } = await file.upload({
+        url: http.baseUrl + path,
+        headers: {
+          Authorization: `Bearer ${selectToken(getState())}`,
+          'Content-Type': 'application/octet-stream',
+        },
+        signal: controller.signal,
+        onProgress: trackProgress,
+      });
+      const data = JSON.parse(body);
+      return status < 300 ? { data } : { error: toApiError({ status, data }) };
+    } catch {
+      return {
+        error: toApiError({ status: controller.signal.aborted ? 'TIMEOUT_ERROR' : 'FETCH_ERROR' }),
+      };
+    } finally {
+      clearTimeout(timer);
+    }
+  };

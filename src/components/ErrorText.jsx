@@ -6,5 +6,9 @@ import { Text } from './Text';
  * @param {{ children: string }} props
  */
 export function ErrorText({ children }) {
-  return <Text role="alert" variant="label" color="danger">{children}</Text>;
+  return (
+    <Text role="alert" variant="label" color="danger">
+      {children}
+    </Text>
+  );
 }

@@ -19,9 +19,7 @@ export function Field({ label, hint, error, children }) {
         </Text>
       ) : null}
       {children}
-      {error ? (
-        <ErrorText>{error}</ErrorText>
-      ) : null}
+      {error ? <ErrorText>{error}</ErrorText> : null}
       {hint && !error ? (
         <Text variant="caption" color="secondary">
           {hint}

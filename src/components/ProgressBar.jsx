@@ -10,7 +10,9 @@ export function ProgressBar({ share, tint, height = 8 }) {
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.track, { height }]}>
-      <View style={[styles.fill, { width: `${share * 100}%` }, tint && { backgroundColor: tint }]} />
+      <View
+        style={[styles.fill, { width: `${share * 100}%` }, tint && { backgroundColor: tint }]}
+      />
     </View>
   );
 }

@@ -11,9 +11,15 @@ export function SectionCard({ eyebrow, title, body, children }) {
   return (
     <Card>
       <Stack gap="xs">
-        <Text role="heading" variant="eyebrow" color="secondary">{eyebrow}</Text>
+        <Text role="heading" variant="eyebrow" color="secondary">
+          {eyebrow}
+        </Text>
         {title ? <Text variant="heading">{title}</Text> : null}
-        {body ? <Text variant="caption" color="secondary">{body}</Text> : null}
+        {body ? (
+          <Text variant="caption" color="secondary">
+            {body}
+          </Text>
+        ) : null}
       </Stack>
       {children}
     </Card>

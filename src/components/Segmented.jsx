@@ -13,8 +13,16 @@ export function Segmented({ label, options, value, onChange }) {
   return (
     <Row role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => (
-        <Touchable key={option.value} role="radio" aria-checked={option.value === value} onPress={() => onChange(option.value)} style={[styles.segment, option.value === value && styles.selected]}>
-          <Text variant="label" maxFontSizeMultiplier={1.2}>{option.label}</Text>
+        <Touchable
+          key={option.value}
+          role="radio"
+          aria-checked={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={[styles.segment, option.value === value && styles.selected]}
+        >
+          <Text variant="label" maxFontSizeMultiplier={1.2}>
+            {option.label}
+          </Text>
         </Touchable>
       ))}
     </Row>

@@ -16,11 +16,11 @@ import { Touchable } from './Touchable';
 export function Stat({ label, value, color, dotColor, term }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-const navigation = useNavigation();
+  const navigation = useNavigation();
   const content = (
     <>
       <Row gap="xs">
-{dotColor ? <View style={[styles.dot, { backgroundColor: colors[dotColor] }]} /> : null}
+        {dotColor ? <View style={[styles.dot, { backgroundColor: colors[dotColor] }]} /> : null}
         <Text variant="caption" color="secondary">
           {label}
         </Text>

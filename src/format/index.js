@@ -14,7 +14,8 @@ export {
   WEEKDAYS_FROM_MONDAY,
 } from './dates';
 export {
-  formatClock, formatDuration,
+  formatClock,
+  formatDuration,
   formatHours,
   formatList,
   formatLoad,
@@ -24,7 +25,8 @@ export {
 } from './numbers';
 export {
   formatDistance,
-  formatMeasure, formatPace,
+  formatMeasure,
+  formatPace,
   fromDisplayUnit,
   getUnitLabel,
   toDisplayUnit,

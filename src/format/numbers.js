@@ -77,5 +77,7 @@ export function formatLoad({ durationS, tss }) {
 export function formatClock(durationS) {
   const totalS = Math.round(durationS);
   const seconds = String(totalS % 60).padStart(2, '0');
-  return totalS < 3600 ? `${Math.floor(totalS / 60)}:${seconds}` : `${formatHours(totalS - (totalS % 60))}:${seconds}`;
+  return totalS < 3600
+    ? `${Math.floor(totalS / 60)}:${seconds}`
+    : `${formatHours(totalS - (totalS % 60))}:${seconds}`;
 }

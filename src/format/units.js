@@ -12,7 +12,7 @@ const STORED_PER_DISPLAY_UNIT = {
   weight: { metric: 1, imperial: 0.45359237 },
   power: { metric: 1, imperial: 1 },
   heartRate: { metric: 1, imperial: 1 },
-hours: { metric: 3600, imperial: 3600 },
+  hours: { metric: 3600, imperial: 3600 },
 };
 
 /**

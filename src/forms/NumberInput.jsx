@@ -32,7 +32,10 @@ export function NumberInput({ name, label, measure, range, isOptional = false, h
     return isValid || t('form.outOfRange', { min, max, unit });
   }
 
-  const { field, fieldState } = useController({ name, rules: { validate: { range: checkRange, ...(check && { check }) } } });
+  const { field, fieldState } = useController({
+    name,
+    rules: { validate: { range: checkRange, ...(check && { check }) } },
+  });
   const [text, setText] = useState(
     Number.isFinite(field.value) ? String(Number(toDisplay(field.value).toFixed(1))) : '',
   );

@@ -1,14 +1,19 @@
 import { expect, test } from './fixtures.js';
 import { linkBikeComputer, openConnections, skipTodaysSession } from './flows.js';
 
-const setProviderMode = (phone, mode) => phone.callApi('/dev/providers/bikeComputerA', { body: { mode } });
-const listDeviceSessions = async (phone) => (await phone.callApi('/dev/providers')).providers[0].sessions;
+const setProviderMode = (phone, mode) =>
+  phone.callApi('/dev/providers/bikeComputerA', { body: { mode } });
+const listDeviceSessions = async (phone) =>
+  (await phone.callApi('/dev/providers')).providers[0].sessions;
 
 test.beforeEach(({ phone }) => phone.launchAs('subscriber'));
 
 test('denying access leaves the platform unlinked', async ({ phone }) => {
   await openConnections(phone);
-  await phone.page.getByRole('button', { name: /^Link / }).first().click();
+  await phone.page
+    .getByRole('button', { name: /^Link / })
+    .first()
+    .click();
   await phone.page.frameLocator('iframe').getByText('Deny', { exact: true }).click();
 
   await expect(phone.page.locator('iframe')).toHaveCount(0);
@@ -16,7 +21,9 @@ test('denying access leaves the platform unlinked', async ({ phone }) => {
   expect(connections.map(({ status }) => status)).toEqual([null, null, null, null]);
 });
 
-test('a platform that revokes access shows as expired and keeps its last sync', async ({ phone }) => {
+test('a platform that revokes access shows as expired and keeps its last sync', async ({
+  phone,
+}) => {
   await openConnections(phone);
   await linkBikeComputer(phone);
   await setProviderMode(phone, 'expired');

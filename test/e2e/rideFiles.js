@@ -6,6 +6,15 @@ import { writeFitActivity } from '../../server/src/files/writeFitActivity.js';
  */
 export function buildFitFile({ start, durationS = 3600, powerW = 200, name = 'ride.fit' }) {
   const fillChannel = (value) => (value === null ? null : Array(durationS).fill(value));
-  const samples = { powerW: fillChannel(powerW), heartRateBpm: fillChannel(145), cadenceRpm: null, altitudeM: null, resumeIndexes: [] };
-  return { name, buffer: writeFitActivity({ start, sport: 'cycle', samples, distanceM: durationS * 8 }) };
+  const samples = {
+    powerW: fillChannel(powerW),
+    heartRateBpm: fillChannel(145),
+    cadenceRpm: null,
+    altitudeM: null,
+    resumeIndexes: [],
+  };
+  return {
+    name,
+    buffer: writeFitActivity({ start, sport: 'cycle', samples, distanceM: durationS * 8 }),
+  };
 }

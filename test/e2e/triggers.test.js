@@ -155,7 +155,7 @@ test('deleting a ride opens its session again', async ({ phone }) => {
   await phone.tap('Save ride');
   await phone.tap('Done today');
   await phone.tap('Delete');
-await phone.getSheet().getByRole('button', { name: 'Delete' }).click();
+  await phone.getSheet().getByRole('button', { name: 'Delete' }).click();
   await expect(phone.getText('Ride deleted')).toBeVisible();
 
   expect(findSessionOn((await phone.waitUntilSynced()).plan, TODAY).status).toBe('planned');

@@ -18,7 +18,13 @@ export function RouteMap({ coordinates, color }) {
   const [latitude, latitudeDelta] = measureSpan(coordinates.map((point) => point.latitude));
   const [longitude, longitudeDelta] = measureSpan(coordinates.map((point) => point.longitude));
   return (
-    <MapView initialRegion={{ latitude, longitude, latitudeDelta, longitudeDelta }} pitchEnabled={false} rotateEnabled={false} toolbarEnabled={false} style={StyleSheet.absoluteFill}>
+    <MapView
+      initialRegion={{ latitude, longitude, latitudeDelta, longitudeDelta }}
+      pitchEnabled={false}
+      rotateEnabled={false}
+      toolbarEnabled={false}
+      style={StyleSheet.absoluteFill}
+    >
       <Polyline coordinates={coordinates} strokeColor={color} strokeWidth={4} />
     </MapView>
   );

@@ -3,12 +3,19 @@ import { File } from 'expo-file-system';
 
 async function uploadFile({ uri, name }, { url, headers, signal, onProgress }) {
   // Android's content:// documents may live in a cloud drive, so the upload reads a local copy.
-  const [copy] = await keepLocalCopy({ files: [{ uri, fileName: name }], destination: 'cachesDirectory' });
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: name }],
+    destination: 'cachesDirectory',
+  });
   if (copy.status !== 'success') throw new Error(`Copying ${name} failed: ${copy.copyError}`);
 
   const file = new File(copy.localUri);
   try {
-    return await file.upload(url, { headers, signal, onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes) });
+    return await file.upload(url, {
+      headers,
+      signal,
+      onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
+    });
   } finally {
     file.delete();
   }
@@ -21,7 +28,11 @@ export const filePicker = {
       const documents = await pick({ allowMultiSelection: true });
       return documents.map(({ uri, name, size }) => {
         const document = { uri, name: name ?? uri.split('/').pop() };
-        return { name: document.name, sizeBytes: size, upload: (request) => uploadFile(document, request) };
+        return {
+          name: document.name,
+          sizeBytes: size,
+          upload: (request) => uploadFile(document, request),
+        };
       });
     } catch (error) {
       if (error.code === errorCodes.OPERATION_CANCELED) return [];

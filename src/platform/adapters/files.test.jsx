@@ -9,10 +9,18 @@ import { filePicker } from './filePicker';
 import { RouteMap } from './RouteMap';
 import { share } from './share';
 
-jest.mock('@react-native-documents/picker', () => ({ errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' }, keepLocalCopy: jest.fn(), pick: jest.fn() }));
+jest.mock('@react-native-documents/picker', () => ({
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  keepLocalCopy: jest.fn(),
+  pick: jest.fn(),
+}));
 jest.mock('expo-file-system', () => ({ File: jest.fn(), Paths: { cache: 'file:///cache' } }));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
-jest.mock('react-native-maps', () => ({ __esModule: true, default: jest.fn(() => null), Polyline: () => null }));
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  Polyline: () => null,
+}));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
 let file;
@@ -38,7 +46,11 @@ test('the local copy is deleted when its upload fails', async () => {
 });
 
 test('a shared file keeps its name and extension', async () => {
-  await share.shareFile({ fileName: 'threshold.fit', mimeType: 'application/vnd.ant.fit', base64: 'AAEC' });
+  await share.shareFile({
+    fileName: 'threshold.fit',
+    mimeType: 'application/vnd.ant.fit',
+    base64: 'AAEC',
+  });
 
   expect(file.write).toHaveBeenCalledWith('AAEC', { encoding: 'base64' });
   expect(Share.open.mock.lastCall[0].url).toBe('file:///cache/threshold.fit');

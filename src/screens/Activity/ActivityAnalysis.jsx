@@ -14,10 +14,26 @@ export function ActivityAnalysis({ detail: { route, series, summary, zones, best
   return (
     <>
       {route ? <RouteCard route={route} /> : null}
-      {series?.powerW ? <ChannelChart channel="power" series={series} average={summary.avgPowerW} max={summary.maxPowerW} /> : null}
-      {series?.heartRateBpm ? <ChannelChart channel="heartRate" series={series} average={summary.hrAvg} max={summary.maxHr} /> : null}
+      {series?.powerW ? (
+        <ChannelChart
+          channel="power"
+          series={series}
+          average={summary.avgPowerW}
+          max={summary.maxPowerW}
+        />
+      ) : null}
+      {series?.heartRateBpm ? (
+        <ChannelChart
+          channel="heartRate"
+          series={series}
+          average={summary.hrAvg}
+          max={summary.maxHr}
+        />
+      ) : null}
       {hasTime(zones?.powerS) ? <ZonesCard basis="power" durationsS={zones.powerS} /> : null}
-      {hasTime(zones?.heartRateS) && !hasTime(zones.powerS) ? <ZonesCard basis="heartRate" durationsS={zones.heartRateS} /> : null}
+      {hasTime(zones?.heartRateS) && !hasTime(zones.powerS) ? (
+        <ZonesCard basis="heartRate" durationsS={zones.heartRateS} />
+      ) : null}
       {bests.length > 0 ? <BestsCard bests={bests} /> : null}
     </>
   );

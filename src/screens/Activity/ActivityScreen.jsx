@@ -42,19 +42,39 @@ export function ActivityScreen({ navigation, route }) {
     dispatch(deleteActivity(activityId));
   }
 
-  const deleteButton = <IconButton icon={Trash} label={t('ride.delete')} onPress={() => setIsConfirming(true)} />;
+  const deleteButton = (
+    <IconButton icon={Trash} label={t('ride.delete')} onPress={() => setIsConfirming(true)} />
+  );
   return (
     <>
-      <Screen header={<BackHeader title={activity ? formatFullDate(activity.date) : t('rides.ride')} onBack={navigation.goBack} action={activity ? deleteButton : null} />}>
+      <Screen
+        header={
+          <BackHeader
+            title={activity ? formatFullDate(activity.date) : t('rides.ride')}
+            onBack={navigation.goBack}
+            action={activity ? deleteButton : null}
+          />
+        }
+      >
         {activity ? <ActivityHero activity={activity} summary={query.data?.summary} /> : null}
         {missingValue ? <MissingValuePrompt value={missingValue} /> : null}
         {session ? <ComparisonCard session={session} activity={activity} /> : null}
-        {currentSession && isRateableSession(currentSession) ? <RatingCard session={currentSession} /> : null}
+        {currentSession && isRateableSession(currentSession) ? (
+          <RatingCard session={currentSession} />
+        ) : null}
         {query.data ? <ActivityAnalysis detail={query.data} /> : null}
-        {needsDetail && !query.data ? <QueryFallback query={query} heights={CHART_HEIGHTS} /> : null}
+        {needsDetail && !query.data ? (
+          <QueryFallback query={query} heights={CHART_HEIGHTS} />
+        ) : null}
       </Screen>
       {isConfirming ? (
-        <ConfirmSheet title={t('ride.deleteTitle')} body={t('ride.deleteBody')} confirmLabel={t('ride.delete')} onConfirm={confirmDeletion} onCancel={() => setIsConfirming(false)} />
+        <ConfirmSheet
+          title={t('ride.deleteTitle')}
+          body={t('ride.deleteBody')}
+          confirmLabel={t('ride.delete')}
+          onConfirm={confirmDeletion}
+          onCancel={() => setIsConfirming(false)}
+        />
       ) : null}
     </>
   );

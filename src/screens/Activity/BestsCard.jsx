@@ -20,7 +20,9 @@ export function BestsCard({ bests }) {
           <Stack fill>
             <Text color="secondary">{formatDuration(durationS)}</Text>
           </Stack>
-          {isPersonalBest ? <Badge tone="good" icon={Trophy} label={t('rides.personalBest')} /> : null}
+          {isPersonalBest ? (
+            <Badge tone="good" icon={Trophy} label={t('rides.personalBest')} />
+          ) : null}
           <Text variant="rowTitle">{t('common.watts', { value: Math.round(powerW) })}</Text>
         </Row>
       ))}

@@ -20,14 +20,22 @@ export function ChannelChart({ channel, series, average, max }) {
   const { colors } = useTheme();
   const { field, color, unitKey, startsAtZero } = CHANNELS[channel];
   const { [field]: values, stepS } = series;
-  const formatValue = (value) => (value === null ? t('rides.noReading') : t(unitKey, { value: Math.round(value) }));
+  const formatValue = (value) =>
+    value === null ? t('rides.noReading') : t(unitKey, { value: Math.round(value) });
   const title = t('rides.channelSummary', { average: formatValue(average), max: formatValue(max) });
 
   const chart = useMemo(() => {
     const lastIndex = values.length - 1;
     return {
       startsAtZero,
-      series: [{ points: values.map((y, x) => ({ x, y })), color: colors[color], width: 1.5, hasArea: true }],
+      series: [
+        {
+          points: values.map((y, x) => ({ x, y })),
+          color: colors[color],
+          width: 1.5,
+          hasArea: true,
+        },
+      ],
       xTicks: [
         { x: 0, label: t('charts.start') },
         { x: lastIndex / 2, label: formatDuration((values.length * stepS) / 2) },

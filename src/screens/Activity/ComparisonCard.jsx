@@ -18,12 +18,21 @@ export function ComparisonCard({ session, activity }) {
     { key: 'load', planned: session.plannedTss, ridden: activity.tss, format: formatNumber },
   ];
   return (
-    <SectionCard eyebrow={t('rides.planned', { title: getSessionTitle(session) })} title={t('rides.plannedShare', { pct: Math.round((activity.tss / session.plannedTss) * 100) })}>
+    <SectionCard
+      eyebrow={t('rides.planned', { title: getSessionTitle(session) })}
+      title={t('rides.plannedShare', {
+        pct: Math.round((activity.tss / session.plannedTss) * 100),
+      })}
+    >
       {rows.map(({ key, planned, ridden, format }) => (
         <Stack key={key} accessible gap="xs">
           <Row justify="space-between" wrap>
-            <Text variant="caption" color="secondary">{t(`rides.comparison.${key}`)}</Text>
-            <Text variant="label">{t('rides.riddenOfPlanned', { ridden: format(ridden), planned: format(planned) })}</Text>
+            <Text variant="caption" color="secondary">
+              {t(`rides.comparison.${key}`)}
+            </Text>
+            <Text variant="label">
+              {t('rides.riddenOfPlanned', { ridden: format(ridden), planned: format(planned) })}
+            </Text>
           </Row>
           <ProgressBar share={Math.min(1, ridden / planned)} />
         </Stack>

@@ -10,7 +10,10 @@ export function RouteCard({ route }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { RouteMap } = useServices();
-  const coordinates = useMemo(() => decode(route).map(([latitude, longitude]) => ({ latitude, longitude })), [route]);
+  const coordinates = useMemo(
+    () => decode(route).map(([latitude, longitude]) => ({ latitude, longitude })),
+    [route],
+  );
   return (
     <View role="img" aria-label={t('rides.map')} style={styles.frame}>
       <RouteMap coordinates={coordinates} color={colors.accent} />
@@ -18,4 +21,6 @@ export function RouteCard({ route }) {
   );
 }
 
-const styles = StyleSheet.create({ frame: { height: 220, overflow: 'hidden', borderRadius: radii.card } });
+const styles = StyleSheet.create({
+  frame: { height: 220, overflow: 'hidden', borderRadius: radii.card },
+});

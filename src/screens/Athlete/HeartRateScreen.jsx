@@ -11,7 +11,8 @@ const FIELD_NAMES = ['restingHr', 'maxHr', 'thresholdHr'];
 export function HeartRateScreen() {
   const { t } = useTranslation();
   const { restingHr, maxHr, thresholdHr } = useSelector(selectUser);
-  const checkOrder = (value, values) => (value > values.restingHr && value < values.maxHr) || t('athlete.heartRate.order');
+  const checkOrder = (value, values) =>
+    (value > values.restingHr && value < values.maxHr) || t('athlete.heartRate.order');
 
   return (
     <ValuesScreen textKey="athlete.heartRate" defaultValues={{ restingHr, maxHr, thresholdHr }}>

@@ -33,8 +33,17 @@ export function MissingValuePrompt({ value }) {
   const navigation = useNavigation();
   const { icon, routeName } = PROMPTS[value];
   return (
-    <Banner icon={icon} title={t(`athlete.prompts.${value}.title`)} body={t(`athlete.prompts.${value}.body`)}>
-      <Button isCompact variant="raised" label={t(`athlete.prompts.${value}.action`)} onPress={() => navigation.navigate(routeName)} />
+    <Banner
+      icon={icon}
+      title={t(`athlete.prompts.${value}.title`)}
+      body={t(`athlete.prompts.${value}.body`)}
+    >
+      <Button
+        isCompact
+        variant="raised"
+        label={t(`athlete.prompts.${value}.action`)}
+        onPress={() => navigation.navigate(routeName)}
+      />
     </Banner>
   );
 }

@@ -16,7 +16,10 @@ export function PaceScreen() {
   const { t } = useTranslation();
   const { thresholdPaceSPerKm, units } = useSelector(selectUser);
   return (
-    <ValuesScreen textKey="athlete.pace" defaultValues={{ thresholdPaceSPerKm: thresholdPaceSPerKm ?? DEFAULT_PACE_S_PER_KM }}>
+    <ValuesScreen
+      textKey="athlete.pace"
+      defaultValues={{ thresholdPaceSPerKm: thresholdPaceSPerKm ?? DEFAULT_PACE_S_PER_KM }}
+    >
       <Card>
         <FormControl
           name="thresholdPaceSPerKm"

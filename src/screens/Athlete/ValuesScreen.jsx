@@ -32,7 +32,10 @@ export function ValuesScreen({ textKey, defaultValues, children }) {
 
   return (
     <FormProvider {...form}>
-      <Screen header={<BackHeader title={t('profile.title')} onBack={navigation.goBack} />} footer={<Button label={t('common.save')} onPress={save} />}>
+      <Screen
+        header={<BackHeader title={t('profile.title')} onBack={navigation.goBack} />}
+        footer={<Button label={t('common.save')} onPress={save} />}
+      >
         <Stack gap="lg">
           <Headline titleKey={`${textKey}.title`} body={t(`${textKey}.body`)} />
           {children}

@@ -18,7 +18,12 @@ import { useTask } from '../../hooks/useTask';
 import { linkProvider } from '../../store';
 import { spacing } from '../../theme';
 
-const ICON_BY_PROVIDER = { bikeComputerA: Gauge, bikeComputerB: Gauge, analysisSite: ChartLine, racingPlatform: Flag };
+const ICON_BY_PROVIDER = {
+  bikeComputerA: Gauge,
+  bikeComputerB: Gauge,
+  analysisSite: ChartLine,
+  racingPlatform: Flag,
+};
 
 /**
  * One platform: its state, its last sync, and what the rider can do about it.
@@ -34,9 +39,23 @@ export function ConnectionCard({ connection, onUnlink }) {
   const link = () => runTask(() => dispatch(linkProvider(provider)));
   const sync = () => runTask(() => dispatch(mutateOnce('syncConnection', { provider })).unwrap());
 
-  const lastSync = lastSyncAt && t('connections.lastSync', { day: formatDay(toLocalDate(lastSyncAt)), time: toLocalTime(lastSyncAt) });
+  const lastSync =
+    lastSyncAt &&
+    t('connections.lastSync', {
+      day: formatDay(toLocalDate(lastSyncAt)),
+      time: toLocalTime(lastSyncAt),
+    });
   const abilities = t(canSendSessions ? 'connections.importsAndSends' : 'connections.imports');
-  const linkButton = <Button isCompact variant="tinted" label={t('connections.link')} accessibilityLabel={t('connections.linkName', { name })} isBusy={isBusy} onPress={link} />;
+  const linkButton = (
+    <Button
+      isCompact
+      variant="tinted"
+      label={t('connections.link')}
+      accessibilityLabel={t('connections.linkName', { name })}
+      isBusy={isBusy}
+      onPress={link}
+    />
+  );
 
   return (
     <Card isFlush role="group" aria-label={name}>
@@ -44,20 +63,53 @@ export function ConnectionCard({ connection, onUnlink }) {
         icon={ICON_BY_PROVIDER[provider]}
         title={name}
         subtitle={lastSync || abilities}
-        accessory={status ? <Badge tone={status === 'linked' ? 'good' : 'caution'} label={t(`connections.statuses.${status}`)} /> : linkButton}
+        accessory={
+          status ? (
+            <Badge
+              tone={status === 'linked' ? 'good' : 'caution'}
+              label={t(`connections.statuses.${status}`)}
+            />
+          ) : (
+            linkButton
+          )
+        }
       />
       {status || error ? (
         <Stack gap="sm" style={styles.actions}>
-          {status && status !== 'linked' ? <Text variant="caption" color="caution">{t(`connections.problems.${status}`, { name })}</Text> : null}
+          {status && status !== 'linked' ? (
+            <Text variant="caption" color="caution">
+              {t(`connections.problems.${status}`, { name })}
+            </Text>
+          ) : null}
           {error ? <ErrorText>{describeApiError(error)}</ErrorText> : null}
           {status ? (
             <Row gap="sm" wrap>
               {status === 'expired' ? (
-                <Button fill isCompact variant="tinted" label={t('connections.relink')} isBusy={isBusy} onPress={link} />
+                <Button
+                  fill
+                  isCompact
+                  variant="tinted"
+                  label={t('connections.relink')}
+                  isBusy={isBusy}
+                  onPress={link}
+                />
               ) : (
-                <Button fill isCompact variant="tinted" icon={RefreshCw} label={t(isSyncing ? 'connections.syncing' : 'connections.syncNow')} isBusy={isBusy || isSyncing} onPress={sync} />
+                <Button
+                  fill
+                  isCompact
+                  variant="tinted"
+                  icon={RefreshCw}
+                  label={t(isSyncing ? 'connections.syncing' : 'connections.syncNow')}
+                  isBusy={isBusy || isSyncing}
+                  onPress={sync}
+                />
               )}
-              <Button isCompact variant="secondary" label={t('connections.unlink')} onPress={() => onUnlink(runTask)} />
+              <Button
+                isCompact
+                variant="secondary"
+                label={t('connections.unlink')}
+                onPress={() => onUnlink(runTask)}
+              />
             </Row>
           ) : null}
         </Stack>

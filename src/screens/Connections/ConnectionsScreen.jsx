@@ -30,7 +30,10 @@ export function ConnectionsScreen({ navigation, route }) {
   const { data } = api.endpoints.listConnections.useQueryState();
   const connections = data?.connections.filter((connection) => connection.isConfigured);
   const isSyncing = Boolean(connections?.some((connection) => connection.isSyncing));
-  const query = api.endpoints.listConnections.useQuery(undefined, { pollingInterval: isSyncing ? POLL_INTERVAL_MS : 0, refetchOnMountOrArgChange: true });
+  const query = api.endpoints.listConnections.useQuery(undefined, {
+    pollingInterval: isSyncing ? POLL_INTERVAL_MS : 0,
+    refetchOnMountOrArgChange: true,
+  });
 
   // The end of an import is the moment at which its rides may have changed the plan.
   const lastSyncTimes = connections?.map((connection) => connection.lastSyncAt).join();
@@ -41,20 +44,43 @@ export function ConnectionsScreen({ navigation, route }) {
   function confirmUnlink() {
     const { connection, runTask } = unlinkRequest;
     setUnlinkRequest(null);
-    runTask(() => dispatch(mutateOnce('deleteConnection', { provider: connection.provider })).unwrap());
+    runTask(() =>
+      dispatch(mutateOnce('deleteConnection', { provider: connection.provider })).unwrap(),
+    );
   }
 
   return (
     <>
-      <Screen header={<BackHeader title={t('connections.title')} onBack={navigation.goBack} />} onRefresh={query.refetch}>
-        <Headline titleKey="connections.headline" body={t(route.params?.needsDevice ? 'connections.needsDevice' : 'connections.body')} />
+      <Screen
+        header={<BackHeader title={t('connections.title')} onBack={navigation.goBack} />}
+        onRefresh={query.refetch}
+      >
+        <Headline
+          titleKey="connections.headline"
+          body={t(route.params?.needsDevice ? 'connections.needsDevice' : 'connections.body')}
+        />
         {connections ? null : <QueryFallback query={query} heights={CARD_HEIGHTS} />}
-        {connections?.length === 0 ? <Banner icon={Unplug} title={t('connections.noneTitle')} body={t('connections.noneBody')} /> : null}
+        {connections?.length === 0 ? (
+          <Banner
+            icon={Unplug}
+            title={t('connections.noneTitle')}
+            body={t('connections.noneBody')}
+          />
+        ) : null}
         {connections?.map((connection) => (
-          <ConnectionCard key={connection.provider} connection={connection} onUnlink={(runTask) => setUnlinkRequest({ connection, runTask })} />
+          <ConnectionCard
+            key={connection.provider}
+            connection={connection}
+            onUnlink={(runTask) => setUnlinkRequest({ connection, runTask })}
+          />
         ))}
         <Card isFlush>
-          <ListRow icon={FileUp} title={t('import.open')} subtitle={t('import.openHint')} onPress={() => navigation.navigate('Import')} />
+          <ListRow
+            icon={FileUp}
+            title={t('import.open')}
+            subtitle={t('import.openHint')}
+            onPress={() => navigation.navigate('Import')}
+          />
         </Card>
       </Screen>
       {unlinkRequest ? (

@@ -42,14 +42,21 @@ export function HistoryScreen({ navigation }) {
 
   const rows = useMemo(() => {
     const olderActivities = query.data?.pages.flatMap((page) => page.activities) ?? [];
-    return groupByWeek([...cachedActivities.filter(({ date }) => date >= beforeDate), ...olderActivities]);
+    return groupByWeek([
+      ...cachedActivities.filter(({ date }) => date >= beforeDate),
+      ...olderActivities,
+    ]);
   }, [cachedActivities, beforeDate, query.data]);
 
   function renderRow({ item }) {
     if (item.type === 'ride') {
       return (
         <View style={styles.ride}>
-          <DateGutter date={item.activity.date} isToday={item.activity.date === today} isDateHidden={!item.isFirstOfDay}>
+          <DateGutter
+            date={item.activity.date}
+            isToday={item.activity.date === today}
+            isDateHidden={!item.isFirstOfDay}
+          >
             <ActivityCard activity={item.activity} />
           </DateGutter>
         </View>
@@ -60,14 +67,27 @@ export function HistoryScreen({ navigation }) {
     const range = formatDayRange(item.startDate, endDate);
     return (
       <Row justify="space-between" wrap style={styles.week}>
-        <Text role="heading" variant="heading">{today.startsWith(year) ? range : `${range} ${year}`}</Text>
-        <Text variant="caption" color="secondary">{formatLoad(item)}</Text>
+        <Text role="heading" variant="heading">
+          {today.startsWith(year) ? range : `${range} ${year}`}
+        </Text>
+        <Text variant="caption" color="secondary">
+          {formatLoad(item)}
+        </Text>
       </Row>
     );
   }
 
   return (
-    <Screen hasOwnList header={<BackHeader title={t('rides.history')} onBack={navigation.goBack} action={<IconButton icon={FileUp} label={t('import.open')} onPress={openImport} />} />}>
+    <Screen
+      hasOwnList
+      header={
+        <BackHeader
+          title={t('rides.history')}
+          onBack={navigation.goBack}
+          action={<IconButton icon={FileUp} label={t('import.open')} onPress={openImport} />}
+        />
+      }
+    >
       <PagedList
         query={query}
         data={rows}

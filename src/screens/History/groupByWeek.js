@@ -8,7 +8,9 @@ export function groupByWeek(activities) {
   const rows = [];
   let week = null;
   let previousDate = null;
-  for (const activity of [...activities].sort((first, second) => Date.parse(second.start) - Date.parse(first.start))) {
+  for (const activity of [...activities].sort(
+    (first, second) => Date.parse(second.start) - Date.parse(first.start),
+  )) {
     const startDate = getWeekStartDate(activity.date);
     if (week?.startDate !== startDate) {
       week = { type: 'week', key: startDate, startDate, durationS: 0, tss: 0 };
@@ -16,7 +18,12 @@ export function groupByWeek(activities) {
     }
     week.durationS += activity.durationS;
     week.tss += activity.tss;
-    rows.push({ type: 'ride', key: activity.id, activity, isFirstOfDay: activity.date !== previousDate });
+    rows.push({
+      type: 'ride',
+      key: activity.id,
+      activity,
+      isFirstOfDay: activity.date !== previousDate,
+    });
     previousDate = activity.date;
   }
   return rows;

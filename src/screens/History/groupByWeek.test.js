@@ -1,6 +1,12 @@
 import { groupByWeek } from './groupByWeek';
 
-const buildRide = (id, start) => ({ id, start, date: start.slice(0, 10), durationS: 3600, tss: 50 });
+const buildRide = (id, start) => ({
+  id,
+  start,
+  date: start.slice(0, 10),
+  durationS: 3600,
+  tss: 50,
+});
 
 const ROWS = groupByWeek([
   buildRide('sunday', '2027-03-07T09:00:00Z'),
@@ -9,7 +15,13 @@ const ROWS = groupByWeek([
 ]);
 
 test('rides follow their week, newest first', () => {
-  expect(ROWS.map((row) => row.key)).toEqual(['2027-03-08', 'evening', 'morning', '2027-03-01', 'sunday']);
+  expect(ROWS.map((row) => row.key)).toEqual([
+    '2027-03-08',
+    'evening',
+    'morning',
+    '2027-03-01',
+    'sunday',
+  ]);
 });
 
 test('a week totals its rides', () => {

@@ -36,10 +36,16 @@ export function ImportScreen({ navigation }) {
   const { runTask, error } = useTask();
   const results = imports.flatMap((entry) => entry.results);
   // Failures come first, because they are the rows that need the rider.
-  const rows = [...results.filter(({ outcome }) => outcome === 'failed'), ...results.filter(({ outcome }) => outcome !== 'failed')];
+  const rows = [
+    ...results.filter(({ outcome }) => outcome === 'failed'),
+    ...results.filter(({ outcome }) => outcome !== 'failed'),
+  ];
   const hasBatch = imports.length > 0;
   const isRunning = imports.some(({ status }) => status !== 'finished');
-  const pickProps = { isDisabled: !isOnline || isRunning, onPress: () => runTask(() => dispatch(importFiles())) };
+  const pickProps = {
+    isDisabled: !isOnline || isRunning,
+    onPress: () => runTask(() => dispatch(importFiles())),
+  };
 
   return (
     <Screen
@@ -51,7 +57,10 @@ export function ImportScreen({ navigation }) {
           {isOnline ? null : <ErrorText>{t('import.offline')}</ErrorText>}
           {hasBatch ? (
             <>
-              <Button label={t(isRunning ? 'import.leave' : 'common.done')} onPress={navigation.goBack} />
+              <Button
+                label={t(isRunning ? 'import.leave' : 'common.done')}
+                onPress={navigation.goBack}
+              />
               <Button isCompact variant="plain" label={t('import.pickMore')} {...pickProps} />
             </>
           ) : (
@@ -74,7 +83,12 @@ export function ImportScreen({ navigation }) {
               <HeroCard isFlush>
                 <List>
                   {Object.entries(ICON_BY_TIP).map(([tip, icon]) => (
-                    <ListRow key={tip} icon={icon} title={t(`import.tips.${tip}.title`)} subtitle={t(`import.tips.${tip}.body`, IMPORT_LIMITS)} />
+                    <ListRow
+                      key={tip}
+                      icon={icon}
+                      title={t(`import.tips.${tip}.title`)}
+                      subtitle={t(`import.tips.${tip}.body`, IMPORT_LIMITS)}
+                    />
                   ))}
                 </List>
               </HeroCard>

@@ -29,18 +29,29 @@ export function ImportStatusCard({ imports }) {
   return (
     <HeroCard>
       <Stack gap="sm" aria-live="polite">
-        <Text variant="heading">{current ? t('import.running', { pct: Math.floor(share * 100) }) : t('import.finished')}</Text>
+        <Text variant="heading">
+          {current ? t('import.running', { pct: Math.floor(share * 100) }) : t('import.finished')}
+        </Text>
         {current ? (
           <>
             <ProgressBar share={share} />
-            <Text variant="caption" color="secondary" numberOfLines={1}>{current.fileName}</Text>
+            <Text variant="caption" color="secondary" numberOfLines={1}>
+              {current.fileName}
+            </Text>
           </>
         ) : null}
       </Stack>
       <StatRow>
         {Object.entries(COLOR_BY_OUTCOME).map(([outcome, color]) => {
           const count = results.filter((result) => result.outcome === outcome).length;
-          return <Stat key={outcome} label={t(`import.outcomes.${outcome}`)} value={formatNumber(count)} color={count > 0 ? color : undefined} />;
+          return (
+            <Stat
+              key={outcome}
+              label={t(`import.outcomes.${outcome}`)}
+              value={formatNumber(count)}
+              color={count > 0 ? color : undefined}
+            />
+          );
         })}
       </StatRow>
     </HeroCard>

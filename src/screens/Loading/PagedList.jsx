@@ -20,10 +20,17 @@ export function PagedList({ query, ListEmptyComponent, ...listProps }) {
   return (
     <FlashList
       onEndReached={loadNextPage}
-      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: insets.bottom + spacing.lg }}
+      contentContainerStyle={{
+        paddingHorizontal: spacing.lg,
+        paddingBottom: insets.bottom + spacing.lg,
+      }}
       maintainVisibleContentPosition={{ disabled: true }}
       ListEmptyComponent={isComplete ? ListEmptyComponent : null}
-      ListFooterComponent={isComplete ? null : <QueryFallback query={{ ...query, refetch: data ? fetchNextPage : query.refetch }} />}
+      ListFooterComponent={
+        isComplete ? null : (
+          <QueryFallback query={{ ...query, refetch: data ? fetchNextPage : query.refetch }} />
+        )
+      }
       {...listProps}
     />
   );

@@ -16,5 +16,11 @@ export function QueryFallback({ query: { error, isFetching, refetch }, heights =
   const { t } = useTranslation();
   const isOnline = useSelector(selectIsOnline);
   if (isOnline && (isFetching || !error)) return <Skeleton heights={heights} />;
-  return <ErrorState isOffline={!isOnline} message={isOnline ? describeApiError(error) : t('sync.needsConnection')} onRetry={refetch} />;
+  return (
+    <ErrorState
+      isOffline={!isOnline}
+      message={isOnline ? describeApiError(error) : t('sync.needsConnection')}
+      onRetry={refetch}
+    />
+  );
 }

@@ -13,14 +13,25 @@ export function HistoryCard() {
   const { isFirstPlan, history, ftpEstimateW } = useTrainingHistory();
   if (!isFirstPlan) return null;
 
-  const summary = history && t('onboarding.historyBody', { fitness: formatNumber(history.startFitness), longest: formatDuration(history.longestSessionS) });
+  const summary =
+    history &&
+    t('onboarding.historyBody', {
+      fitness: formatNumber(history.startFitness),
+      longest: formatDuration(history.longestSessionS),
+    });
   const estimate = ftpEstimateW && t('onboarding.historyFtp', { ftpW: ftpEstimateW });
   return (
     <Card isFlush>
       <ListRow
         icon={FileUp}
-        title={history ? t('onboarding.historyTitle', { count: history.rideCount }) : t('onboarding.importTitle')}
-        subtitle={history ? [summary, estimate].filter(Boolean).join(' ') : t('onboarding.importBody')}
+        title={
+          history
+            ? t('onboarding.historyTitle', { count: history.rideCount })
+            : t('onboarding.importTitle')
+        }
+        subtitle={
+          history ? [summary, estimate].filter(Boolean).join(' ') : t('onboarding.importBody')
+        }
         onPress={() => navigation.navigate('Import')}
       />
     </Card>

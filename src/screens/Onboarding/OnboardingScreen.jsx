@@ -80,16 +80,14 @@ export function OnboardingScreen({ navigation }) {
   }
 
   function finish() {
-if (!isFirstPlan) saveProfile();
+    if (!isFirstPlan) saveProfile();
     dispatch(startPlan(toSettings(form.getValues())));
     allowLeaving();
     if (!isFirstPlan) navigation.popTo('Tabs', { screen: 'Today' });
   }
 
   // Only the fields of the visible step are mounted, so only they are validated.
-  const submitStep = form.handleSubmit(
-    isLastStep ? finish : goForward
-  );
+  const submitStep = form.handleSubmit(isLastStep ? finish : goForward);
 
   return (
     <FormProvider {...form}>

@@ -8,6 +8,8 @@ import { selectPlan } from '../../store';
  */
 export function useTrainingHistory() {
   const isFirstPlan = useSelector(selectPlan) === null;
-  const { currentData } = api.endpoints.getTrainingHistory.useQuery(undefined, { skip: !isFirstPlan });
+  const { currentData } = api.endpoints.getTrainingHistory.useQuery(undefined, {
+    skip: !isFirstPlan,
+  });
   return { isFirstPlan, ...currentData };
 }

@@ -27,7 +27,8 @@ const ICON_BY_BENEFIT = {
   replan: CalendarSync,
   edit: ArrowLeftRight,
   reasons: MessageSquareText,
-  taper: Flag, progress: TrendingUp,
+  taper: Flag,
+  progress: TrendingUp,
 };
 
 /**
@@ -42,25 +43,23 @@ export function PaywallScreen({ navigation, route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { isTrialAvailable } = useSelector(selectUser);
-// Read once, so that the screen does not turn into the expired one while it closes.
-const [offersTrial] = useState(isTrialAvailable);
+  // Read once, so that the screen does not turn into the expired one while it closes.
+  const [offersTrial] = useState(isTrialAvailable);
   const { runTask, isBusy: isStarting, error } = useTask();
 
   async function acceptTrial() {
     const result = await runTask(() => dispatch(startTrial()));
     // The rider may have left while the request was in flight, and with that dropped the action.
     if (result.error || !navigation.isFocused()) return;
-if (nextRoute) navigation.replace(nextRoute.name, nextRoute.params);
-else navigation.goBack();
+    if (nextRoute) navigation.replace(nextRoute.name, nextRoute.params);
+    else navigation.goBack();
     dispatch(toastShown('toast.trialStarted'));
     dispatch(trigger ? applyTrigger(trigger) : reconcilePlan());
   }
 
   const trialFooter = (
     <>
-      {error ? (
-        <ErrorText>{describeApiError(error)}</ErrorText>
-      ) : null}
+      {error ? <ErrorText>{describeApiError(error)}</ErrorText> : null}
       <Button
         label={error ? t('common.retry') : t('paywall.startTrial', { dayCount: TRIAL_DAY_COUNT })}
         isBusy={isStarting}
@@ -69,7 +68,6 @@ else navigation.goBack();
       <Button isCompact variant="plain" label={t('paywall.notNow')} onPress={navigation.goBack} />
     </>
   );
-  
 
   return (
     <Screen

@@ -23,12 +23,20 @@ export function PlanHistoryScreen({ navigation }) {
   const query = api.endpoints.planVersionPages.useInfiniteQuery({ planId });
 
   return (
-    <Screen hasOwnList header={<BackHeader title={t('history.title')} onBack={navigation.goBack} />}>
+    <Screen
+      hasOwnList
+      header={<BackHeader title={t('history.title')} onBack={navigation.goBack} />}
+    >
       <PagedList
         query={query}
         data={query.data?.pages.flatMap((page) => page.versions)}
         keyExtractor={({ version }) => String(version)}
-        renderItem={({ item }) => <VersionRow version={item} onPress={() => navigation.navigate('PlanVersion', { version: item.version })} />}
+        renderItem={({ item }) => (
+          <VersionRow
+            version={item}
+            onPress={() => navigation.navigate('PlanVersion', { version: item.version })}
+          />
+        )}
         ListHeaderComponent={
           <Stack gap="md" style={styles.header}>
             <Headline titleKey="history.headline" body={t('history.body')} />

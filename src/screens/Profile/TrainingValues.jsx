@@ -28,7 +28,12 @@ export function TrainingValues() {
       <Card>
         <Stack gap="lg">
           <Field label={t('profile.targets')} hint={t('profile.targetsHint')}>
-            <ChoiceGroup label={t('profile.targets')} options={targetOptions} value={user.hasPowerMeter} onChange={(hasPowerMeter) => dispatch(updateProfile({ hasPowerMeter }))} />
+            <ChoiceGroup
+              label={t('profile.targets')}
+              options={targetOptions}
+              value={user.hasPowerMeter}
+              onChange={(hasPowerMeter) => dispatch(updateProfile({ hasPowerMeter }))}
+            />
           </Field>
           {user.strengthTable ? (
             <Field label={t('progress.table')}>
@@ -39,9 +44,19 @@ export function TrainingValues() {
       </Card>
       <Card isFlush>
         <List>
-          <ListRow icon={HeartPulse} title={t('profile.heartRate')} subtitle={user.thresholdHr ? t('profile.heartRateSummary', user) : t('profile.notSet')} onPress={() => navigation.navigate('HeartRate')} />
+          <ListRow
+            icon={HeartPulse}
+            title={t('profile.heartRate')}
+            subtitle={user.thresholdHr ? t('profile.heartRateSummary', user) : t('profile.notSet')}
+            onPress={() => navigation.navigate('HeartRate')}
+          />
           {user.thresholdPaceSPerKm ? (
-            <ListRow icon={Timer} title={t('athlete.pace.label')} subtitle={formatPace(user.thresholdPaceSPerKm, user.units)} onPress={() => navigation.navigate('Pace')} />
+            <ListRow
+              icon={Timer}
+              title={t('athlete.pace.label')}
+              subtitle={formatPace(user.thresholdPaceSPerKm, user.units)}
+              onPress={() => navigation.navigate('Pace')}
+            />
           ) : null}
         </List>
       </Card>

@@ -14,11 +14,18 @@ const PROJECTED_BAR_OPACITY = 0.6;
 /** The part of the axis where "Today" does not collide with the labels at its ends. */
 const TODAY_LABEL_SHARE = { min: 0.2, max: 0.68 };
 
-const formatValues = ({ fitness, fatigue, form }) => ({ fitness: formatNumber(fitness), fatigue: formatNumber(fatigue), form: formatSigned(form) });
+const formatValues = ({ fitness, fatigue, form }) => ({
+  fitness: formatNumber(fitness),
+  fatigue: formatNumber(fatigue),
+  form: formatSigned(form),
+});
 
 function buildChart({ days, today, taper, colors }) {
   const lastIndex = days.length - 1;
-  const todayIndex = Math.max(0, days.findIndex(({ date }) => date === today));
+  const todayIndex = Math.max(
+    0,
+    days.findIndex(({ date }) => date === today),
+  );
   const toPoints = (field) => days.map((day, x) => ({ x, y: day[field] }));
   const splitAtToday = (points) => [points.slice(0, todayIndex + 1), points.slice(todayIndex)];
   const [pastFitness, futureFitness] = splitAtToday(toPoints('fitness'));
@@ -43,8 +50,15 @@ function buildChart({ days, today, taper, colors }) {
     }),
     xTicks: [
       { x: 0, label: todayIndex === 0 ? t('today.title') : formatShortDate(days[0].date) },
-      ...(todayShare > TODAY_LABEL_SHARE.min && todayShare < TODAY_LABEL_SHARE.max ? [{ x: todayIndex, label: t('today.title') }] : []),
-      { x: lastIndex, label: endsOnGoal ? t('progress.raceDay', { form: formatSigned(taper.raceDayForm) }) : formatShortDate(days[lastIndex].date) },
+      ...(todayShare > TODAY_LABEL_SHARE.min && todayShare < TODAY_LABEL_SHARE.max
+        ? [{ x: todayIndex, label: t('today.title') }]
+        : []),
+      {
+        x: lastIndex,
+        label: endsOnGoal
+          ? t('progress.raceDay', { form: formatSigned(taper.raceDayForm) })
+          : formatShortDate(days[lastIndex].date),
+      },
     ],
   };
 }
@@ -58,22 +72,43 @@ export function FitnessCard({ period, planDays, pastDays }) {
   const { colors } = useTheme();
   const today = useSelector(selectToday);
   const taper = useSelector(selectTaper);
-  const days = useMemo(() => selectPeriodDays(period, { pastDays: pastDays ?? [], planDays, today }), [period, pastDays, planDays, today]);
-  const chart = useMemo(() => buildChart({ days, today, taper, colors }), [days, today, taper, colors]);
+  const days = useMemo(
+    () => selectPeriodDays(period, { pastDays: pastDays ?? [], planDays, today }),
+    [period, pastDays, planDays, today],
+  );
+  const chart = useMemo(
+    () => buildChart({ days, today, taper, colors }),
+    [days, today, taper, colors],
+  );
   const values = formatValues(days[chart.markerX]);
 
   return (
     <Card>
       <StatRow>
-        <Stat term="fitness" dotColor="accent" label={t('glossary.fitness.title')} value={values.fitness} />
-        <Stat term="fatigue" dotColor="caution" label={t('glossary.fatigue.title')} value={values.fatigue} />
+        <Stat
+          term="fitness"
+          dotColor="accent"
+          label={t('glossary.fitness.title')}
+          value={values.fitness}
+        />
+        <Stat
+          term="fatigue"
+          dotColor="caution"
+          label={t('glossary.fatigue.title')}
+          value={values.fatigue}
+        />
         <Stat term="form" dotColor="good" label={t('glossary.form.title')} value={values.form} />
       </StatRow>
       <LineChart
         chart={chart}
-        summary={t('progress.chartSummary', { ...values, endFitness: formatNumber(days[days.length - 1].fitness) })}
+        summary={t('progress.chartSummary', {
+          ...values,
+          endFitness: formatNumber(days[days.length - 1].fitness),
+        })}
         legend={t('progress.legend')}
-        describePoint={(index) => t('progress.readout', { day: formatDay(days[index].date), ...formatValues(days[index]) })}
+        describePoint={(index) =>
+          t('progress.readout', { day: formatDay(days[index].date), ...formatValues(days[index]) })
+        }
       />
     </Card>
   );

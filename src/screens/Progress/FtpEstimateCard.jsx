@@ -28,9 +28,16 @@ export function FtpEstimateCard({ estimate }) {
     <Card>
       <Row gap="md">
         <Stack gap="xs" fill>
-          <Text role="heading" variant="eyebrow" color="accent">{t('progress.estimate')}</Text>
+          <Text role="heading" variant="eyebrow" color="accent">
+            {t('progress.estimate')}
+          </Text>
           <Text variant="headline">{ftpW ? `${ftpW} → ${watts}` : watts}</Text>
-          <Text variant="caption" color="secondary">{t('progress.estimateBasis', { powerW: Math.round(estimate.bestPowerW), day: formatShortDate(estimate.date) })}</Text>
+          <Text variant="caption" color="secondary">
+            {t('progress.estimateBasis', {
+              powerW: Math.round(estimate.bestPowerW),
+              day: formatShortDate(estimate.date),
+            })}
+          </Text>
         </Stack>
         <Button isCompact label={t('progress.useEstimate')} onPress={confirmEstimate} />
       </Row>

@@ -19,17 +19,37 @@ import { useTheme } from '../../theme';
 export function FtpHistoryCard({ entries }) {
   const { t } = useTranslation();
   const { ftpW, weightKg } = useSelector(selectUser);
-  if (!ftpW) return <SectionCard eyebrow={t('form.ftp')} title={t('progress.noFtpTitle')} body={t('progress.noFtpBody')} />;
+  if (!ftpW)
+    return (
+      <SectionCard
+        eyebrow={t('form.ftp')}
+        title={t('progress.noFtpTitle')}
+        body={t('progress.noFtpBody')}
+      />
+    );
 
   const hasHistory = entries.length > 1;
   return (
     <Card>
       <StatRow>
         <Stat term="ftp" label={t('progress.ftpStat')} value={String(ftpW)} />
-        {weightKg ? <Stat label={t('progress.wattsPerKg')} value={(ftpW / weightKg).toFixed(2)} /> : null}
-        {hasHistory ? <Stat label={t('progress.ftpChange', { day: formatShortDate(entries[0].date) })} value={formatSigned(ftpW - entries[0].ftpW)} /> : null}
+        {weightKg ? (
+          <Stat label={t('progress.wattsPerKg')} value={(ftpW / weightKg).toFixed(2)} />
+        ) : null}
+        {hasHistory ? (
+          <Stat
+            label={t('progress.ftpChange', { day: formatShortDate(entries[0].date) })}
+            value={formatSigned(ftpW - entries[0].ftpW)}
+          />
+        ) : null}
       </StatRow>
-      {hasHistory ? <FtpChart entries={entries} /> : <Text variant="caption" color="secondary">{t('progress.ftpHint')}</Text>}
+      {hasHistory ? (
+        <FtpChart entries={entries} />
+      ) : (
+        <Text variant="caption" color="secondary">
+          {t('progress.ftpHint')}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -43,7 +63,10 @@ function FtpChart({ entries }) {
 
   const chart = useMemo(() => {
     // The line runs through today, so that a value set today has a visible step.
-    const points = [...entries, { ...latest, date: addDays(today, 1) }].map(({ date, ftpW }) => ({ x: countDaysBetween(first.date, date), y: ftpW }));
+    const points = [...entries, { ...latest, date: addDays(today, 1) }].map(({ date, ftpW }) => ({
+      x: countDaysBetween(first.date, date),
+      y: ftpW,
+    }));
     return {
       series: [{ points, color: colors.accent, width: 2.5, isStepped: true, hasArea: true }],
       xTicks: [
@@ -54,9 +77,18 @@ function FtpChart({ entries }) {
   }, [entries, first, latest, today, colors, t]);
 
   function describePoint(dayCount) {
-    const { date, ftpW } = entries.find((entry) => entry.date === addDays(first.date, dayCount)) ?? latest;
+    const { date, ftpW } =
+      entries.find((entry) => entry.date === addDays(first.date, dayCount)) ?? latest;
     return t('progress.ftpReadout', { ftpW, day: formatFullDate(date) });
   }
 
-  return <LineChart chart={chart} plotHeight={80} summary={t('progress.ftpSummary', { from: first.ftpW, to: latest.ftpW })} legend={t('rides.channels.power.legend')} describePoint={describePoint} />;
+  return (
+    <LineChart
+      chart={chart}
+      plotHeight={80}
+      summary={t('progress.ftpSummary', { from: first.ftpW, to: latest.ftpW })}
+      legend={t('rides.channels.power.legend')}
+      describePoint={describePoint}
+    />
+  );
 }

@@ -27,22 +27,46 @@ export function PowerCurveCard({ recentCurve, allTimeCurve }) {
         { points: toPoints(allTimeCurve), color: colors.muted, width: 1.5 },
         { points: toPoints(recentCurve), color: colors.accent, width: 2.5, hasArea: true },
       ],
-      xTicks: TICK_DURATIONS_S.filter((durationS) => findEffort(allTimeCurve, durationS)).map((x) => ({ x, label: formatDuration(x) })),
+      xTicks: TICK_DURATIONS_S.filter((durationS) => findEffort(allTimeCurve, durationS)).map(
+        (x) => ({ x, label: formatDuration(x) }),
+      ),
     }),
     [recentCurve, allTimeCurve, colors],
   );
-  if (allTimeCurve.length === 0) return <SectionCard eyebrow={t('progress.curve')} title={t('progress.noCurveTitle')} body={t('progress.noCurveBody')} />;
+  if (allTimeCurve.length === 0)
+    return (
+      <SectionCard
+        eyebrow={t('progress.curve')}
+        title={t('progress.noCurveTitle')}
+        body={t('progress.noCurveBody')}
+      />
+    );
 
   function describeEffort(durationS) {
     const effort = findEffort(recentCurve, durationS) ?? findEffort(allTimeCurve, durationS);
-    return t('progress.effort', { powerW: Math.round(effort.powerW), duration: formatDuration(durationS), day: formatShortDate(effort.date) });
+    return t('progress.effort', {
+      powerW: Math.round(effort.powerW),
+      duration: formatDuration(durationS),
+      day: formatShortDate(effort.date),
+    });
   }
 
-  const describePoint = (durationS) => t('progress.curveReadout', { effort: describeEffort(durationS), bestW: Math.round(findEffort(allTimeCurve, durationS).powerW) });
-  const title = describeEffort(Math.min(HEADLINE_DURATION_S, allTimeCurve[allTimeCurve.length - 1].durationS));
+  const describePoint = (durationS) =>
+    t('progress.curveReadout', {
+      effort: describeEffort(durationS),
+      bestW: Math.round(findEffort(allTimeCurve, durationS).powerW),
+    });
+  const title = describeEffort(
+    Math.min(HEADLINE_DURATION_S, allTimeCurve[allTimeCurve.length - 1].durationS),
+  );
   return (
     <SectionCard eyebrow={t('progress.curve')} title={title}>
-      <LineChart chart={chart} summary={`${t('progress.curve')}: ${title}`} legend={t('progress.curveLegend')} describePoint={describePoint} />
+      <LineChart
+        chart={chart}
+        summary={`${t('progress.curve')}: ${title}`}
+        legend={t('progress.curveLegend')}
+        describePoint={describePoint}
+      />
     </SectionCard>
   );
 }

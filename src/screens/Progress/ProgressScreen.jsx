@@ -13,7 +13,12 @@ import { Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { refreshRiderState, selectFitnessDays, selectIsAdaptationLocked, selectToday } from '../../store';
+import {
+  refreshRiderState,
+  selectFitnessDays,
+  selectIsAdaptationLocked,
+  selectToday,
+} from '../../store';
 import { QueryFallback } from '../Loading/QueryFallback';
 import { SyncStatus } from '../Today/SyncStatus';
 import { FitnessCard } from './FitnessCard';
@@ -41,7 +46,9 @@ export function ProgressScreen({ navigation }) {
   const ftpQuery = api.endpoints.getFtpHistory.useQuery();
   const progressQuery = api.endpoints.getProgress.useQuery(undefined, { skip: isLocked });
   const progress = isLocked ? undefined : progressQuery.data;
-  const pendingQuery = [ftpQuery, progressQuery].find((query) => !query.data && !query.isUninitialized);
+  const pendingQuery = [ftpQuery, progressQuery].find(
+    (query) => !query.data && !query.isUninitialized,
+  );
 
   return (
     <Screen
@@ -49,23 +56,49 @@ export function ProgressScreen({ navigation }) {
       onRefresh={() => dispatch(refreshRiderState())}
       header={
         <>
-          <TabHeader eyebrow={t(isLocked ? 'progress.freeEyebrow' : `progress.trends.${findTrend(planDays, today)}`)} title={t('progress.title')}>
-            {isLocked ? null : <Segmented label={t('progress.period')} options={PERIODS.map((value) => ({ value, label: t(`progress.periods.${value}`) }))} value={period} onChange={setPeriod} />}
+          <TabHeader
+            eyebrow={t(
+              isLocked ? 'progress.freeEyebrow' : `progress.trends.${findTrend(planDays, today)}`,
+            )}
+            title={t('progress.title')}
+          >
+            {isLocked ? null : (
+              <Segmented
+                label={t('progress.period')}
+                options={PERIODS.map((value) => ({ value, label: t(`progress.periods.${value}`) }))}
+                value={period}
+                onChange={setPeriod}
+              />
+            )}
           </TabHeader>
           <SyncStatus />
         </>
       }
     >
-      {isLocked ? null : <FitnessCard period={period} planDays={planDays} pastDays={progress?.pastDays} />}
+      {isLocked ? null : (
+        <FitnessCard period={period} planDays={planDays} pastDays={progress?.pastDays} />
+      )}
       {ftpQuery.data?.estimate ? <FtpEstimateCard estimate={ftpQuery.data.estimate} /> : null}
       <Card isFlush>
-        <ListRow icon={History} title={t('rides.history')} subtitle={t('rides.historyHint')} onPress={() => navigation.navigate('History')} />
+        <ListRow
+          icon={History}
+          title={t('rides.history')}
+          subtitle={t('rides.historyHint')}
+          onPress={() => navigation.navigate('History')}
+        />
       </Card>
       {progress ? <StrengthCard strength={progress.strength} /> : null}
       {isLocked ? null : <WeeklyLoadCard />}
-      {progress ? <PowerCurveCard recentCurve={progress.recentCurve} allTimeCurve={progress.allTimeCurve} /> : null}
+      {progress ? (
+        <PowerCurveCard recentCurve={progress.recentCurve} allTimeCurve={progress.allTimeCurve} />
+      ) : null}
       {ftpQuery.data ? <FtpHistoryCard entries={ftpQuery.data.entries} /> : null}
-      {pendingQuery ? <QueryFallback query={{ ...pendingQuery, refetch: () => dispatch(refreshRiderState()) }} heights={CARD_HEIGHTS} /> : null}
+      {pendingQuery ? (
+        <QueryFallback
+          query={{ ...pendingQuery, refetch: () => dispatch(refreshRiderState()) }}
+          heights={CARD_HEIGHTS}
+        />
+      ) : null}
       {isLocked ? (
         <HeroCard>
           <Icon glyph={Lock} color="accent" size={24} />
@@ -73,7 +106,10 @@ export function ProgressScreen({ navigation }) {
             <Text variant="headline">{t('progress.lockedTitle')}</Text>
             <Text color="secondary">{t('progress.lockedBody')}</Text>
           </Stack>
-          <Button label={t('progress.unlock')} onPress={() => navigation.navigate('Paywall', { feature: 'progress' })} />
+          <Button
+            label={t('progress.unlock')}
+            onPress={() => navigation.navigate('Paywall', { feature: 'progress' })}
+          />
         </HeroCard>
       ) : null}
     </Screen>

@@ -36,7 +36,11 @@ export function StrengthCard({ strength }) {
   const { t } = useTranslation();
   if (!strength) {
     return (
-      <SectionCard eyebrow={t('progress.strength')} title={t('progress.tableTitle')} body={t('progress.tableBody')}>
+      <SectionCard
+        eyebrow={t('progress.strength')}
+        title={t('progress.tableTitle')}
+        body={t('progress.tableBody')}
+      >
         <StrengthTablePicker />
       </SectionCard>
     );
@@ -45,14 +49,22 @@ export function StrengthCard({ strength }) {
   const { axes, riderType, weakestKey, missingKeys } = strength;
   const body = riderType
     ? `${t(`progress.types.${riderType}.body`)} ${t(`progress.workOn.${weakestKey}`)}`
-    : t('progress.missingBody', { efforts: formatList(missingKeys.map((key) => t(`progress.missing.${key}`))) });
+    : t('progress.missingBody', {
+        efforts: formatList(missingKeys.map((key) => t(`progress.missing.${key}`))),
+      });
   return (
     <Card>
       <Row gap="sm" justify="center" wrap>
         <Stack gap="xs" fill style={styles.text}>
-          <Text role="heading" variant="eyebrow" color="secondary">{t('progress.strength')}</Text>
-          <Text variant="heading">{t(riderType ? `progress.types.${riderType}.title` : 'progress.missingTitle')}</Text>
-          <Text variant="caption" color="secondary">{body}</Text>
+          <Text role="heading" variant="eyebrow" color="secondary">
+            {t('progress.strength')}
+          </Text>
+          <Text variant="heading">
+            {t(riderType ? `progress.types.${riderType}.title` : 'progress.missingTitle')}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {body}
+          </Text>
         </Stack>
         <StrengthRadar axes={axes} />
       </Row>

@@ -22,37 +22,72 @@ export function WeeklyLoadCard() {
   const begunCount = allWeeks.filter(({ startDate }) => startDate <= today).length;
   const weeks = allWeeks.slice(0, begunCount + UPCOMING_WEEK_COUNT).slice(-MAX_WEEK_COUNT);
   const currentWeek = allWeeks[Math.max(0, begunCount - 1)];
-  const maxTss = Math.max(1, ...weeks.flatMap(({ plannedTss, riddenTss }) => [plannedTss, riddenTss]));
-  const describeWeek = ({ riddenTss, plannedTss }) => t('progress.weekLoad', { ridden: formatNumber(riddenTss), planned: formatNumber(plannedTss) });
+  const maxTss = Math.max(
+    1,
+    ...weeks.flatMap(({ plannedTss, riddenTss }) => [plannedTss, riddenTss]),
+  );
+  const describeWeek = ({ riddenTss, plannedTss }) =>
+    t('progress.weekLoad', { ridden: formatNumber(riddenTss), planned: formatNumber(plannedTss) });
   const title = t('progress.thisWeek', { load: describeWeek(currentWeek) });
 
   function renderPlot({ width, touchX }) {
     const columnWidth = (width - PLOT.axisWidth) / weeks.length;
     const touchedWeek = touchX === null ? null : weeks[Math.floor(touchX / columnWidth)];
-    const placeBar = (index, tss) => ({ left: index * columnWidth, width: columnWidth - PLOT.gap, height: (tss / maxTss) * PLOT.height });
+    const placeBar = (index, tss) => ({
+      left: index * columnWidth,
+      width: columnWidth - PLOT.gap,
+      height: (tss / maxTss) * PLOT.height,
+    });
     const currentIndex = weeks.indexOf(currentWeek);
     return (
       <>
         <AxisLabel top={0} left={0} color={touchedWeek ? 'text' : 'secondary'}>
-          {touchedWeek ? `${formatDayRange(touchedWeek.startDate, addDays(touchedWeek.startDate, 6))} · ${describeWeek(touchedWeek)}` : t('progress.weeksLegend')}
+          {touchedWeek
+            ? `${formatDayRange(touchedWeek.startDate, addDays(touchedWeek.startDate, 6))} · ${describeWeek(touchedWeek)}`
+            : t('progress.weeksLegend')}
         </AxisLabel>
         {weeks.map((week, index) => (
-          <View key={`planned:${week.startDate}`} style={[styles.bar, styles.planned, placeBar(index, week.plannedTss)]} />
+          <View
+            key={`planned:${week.startDate}`}
+            style={[styles.bar, styles.planned, placeBar(index, week.plannedTss)]}
+          />
         ))}
         {weeks.map((week, index) => (
-          <View key={`ridden:${week.startDate}`} style={[styles.bar, styles.ridden, placeBar(index, week.riddenTss)]} />
+          <View
+            key={`ridden:${week.startDate}`}
+            style={[styles.bar, styles.ridden, placeBar(index, week.riddenTss)]}
+          />
         ))}
-        <AxisLabel top={PLOT.top - 5} right={0}>{formatNumber(maxTss)}</AxisLabel>
-        <AxisLabel bottom={PLOT.bottom - 5} right={0}>{t('charts.start')}</AxisLabel>
-        {currentIndex > 1 ? <AxisLabel bottom={0} left={0}>{formatShortDate(weeks[0].startDate)}</AxisLabel> : null}
-        <AxisLabel bottom={0} centerX={(currentIndex + 0.5) * columnWidth - PLOT.gap / 2} color="accent">{t('progress.now')}</AxisLabel>
+        <AxisLabel top={PLOT.top - 5} right={0}>
+          {formatNumber(maxTss)}
+        </AxisLabel>
+        <AxisLabel bottom={PLOT.bottom - 5} right={0}>
+          {t('charts.start')}
+        </AxisLabel>
+        {currentIndex > 1 ? (
+          <AxisLabel bottom={0} left={0}>
+            {formatShortDate(weeks[0].startDate)}
+          </AxisLabel>
+        ) : null}
+        <AxisLabel
+          bottom={0}
+          centerX={(currentIndex + 0.5) * columnWidth - PLOT.gap / 2}
+          color="accent"
+        >
+          {t('progress.now')}
+        </AxisLabel>
       </>
     );
   }
 
   return (
     <SectionCard eyebrow={t('progress.weeks')} title={title}>
-      <ChartSurface summary={`${t('progress.weeks')}: ${title}`} height={PLOT.top + PLOT.height + PLOT.bottom}>{renderPlot}</ChartSurface>
+      <ChartSurface
+        summary={`${t('progress.weeks')}: ${title}`}
+        height={PLOT.top + PLOT.height + PLOT.bottom}
+      >
+        {renderPlot}
+      </ChartSurface>
     </SectionCard>
   );
 }

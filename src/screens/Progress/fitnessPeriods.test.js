@@ -4,7 +4,12 @@ import { findTrend, selectPeriodDays } from './fitnessPeriods';
 const TODAY = '2027-03-09';
 
 const buildDays = (firstOffset, dayCount, getValues = () => ({})) =>
-  Array.from({ length: dayCount }, (_unused, index) => ({ date: addDays(TODAY, firstOffset + index), fitness: 40, form: 0, ...getValues(index) }));
+  Array.from({ length: dayCount }, (_unused, index) => ({
+    date: addDays(TODAY, firstOffset + index),
+    fitness: 40,
+    form: 0,
+    ...getValues(index),
+  }));
 
 const FITNESS = { pastDays: buildDays(-400, 380), planDays: buildDays(-20, 84), today: TODAY };
 

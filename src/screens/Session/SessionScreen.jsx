@@ -9,7 +9,13 @@ import { Screen } from '../../components/Screen';
 import { TextCard } from '../../components/TextCard';
 import { formatLongDay } from '../../format';
 import { isOpenSession, isRateableSession } from '../../plan/sessionStatus';
-import { selectPlan, selectRider, selectSessionActivity, selectSessionById, selectUser } from '../../store';
+import {
+  selectPlan,
+  selectRider,
+  selectSessionActivity,
+  selectSessionById,
+  selectUser,
+} from '../../store';
 import { ActivityCard } from '../Activity/ActivityCard';
 import { MissingValuePrompt } from '../Athlete/MissingValuePrompt';
 import { RatingCard } from './RatingCard';
@@ -27,7 +33,7 @@ export function SessionScreen({ navigation, route }) {
   const { sessionId } = route.params;
   const { t } = useTranslation();
   const rider = useSelector(selectRider);
-const { hasPowerMeter, thresholdHr } = useSelector(selectUser);
+  const { hasPowerMeter, thresholdHr } = useSelector(selectUser);
   const session = useSelector((state) => selectSessionById(state, sessionId));
   const activity = useSelector((state) => selectSessionActivity(state, sessionId));
   const reason = useSelector((state) => selectPlan(state).reasonBySessionId[sessionId]);
@@ -57,10 +63,16 @@ const { hasPowerMeter, thresholdHr } = useSelector(selectUser);
       </SessionHero>
       {activity ? <ActivityCard isDone activity={activity} /> : null}
       {isRateableSession(session) ? <RatingCard session={session} /> : null}
-      {!hasPowerMeter && !thresholdHr && isOpenSession(session) ? <MissingValuePrompt value="heartRate" /> : null}
-<SessionNotes session={session} />
+      {!hasPowerMeter && !thresholdHr && isOpenSession(session) ? (
+        <MissingValuePrompt value="heartRate" />
+      ) : null}
+      <SessionNotes session={session} />
       {session.intervals.length > 0 ? (
-        <StepList intervals={session.intervals} ftpW={rider.ftpW} thresholdHr={hasPowerMeter ? null : thresholdHr} />
+        <StepList
+          intervals={session.intervals}
+          ftpW={rider.ftpW}
+          thresholdHr={hasPowerMeter ? null : thresholdHr}
+        />
       ) : null}
       {workout ? (
         <>

@@ -37,7 +37,8 @@ export function StepList({ intervals, ftpW, thresholdHr }) {
               <Step
                 key={index}
                 interval={interval}
-                ftpW={ftpW} thresholdHr={thresholdHr}
+                ftpW={ftpW}
+                thresholdHr={thresholdHr}
                 isBetweenRepeats={
                   group.lacksLastRest ? index === group.intervals.length - 1 : false
                 }
@@ -72,9 +73,11 @@ function Step({ interval, ftpW, thresholdHr, isBetweenRepeats }) {
       </Stack>
       <Stack>
         <Text variant="rowTitle" align="right">
-          {thresholdHr ? t('common.bpmRange', getHeartRateTarget(targetPctFtp, { thresholdHr })) : formatPower(targetPctFtp, ftpW)}
-</Text>
-{ftpW || thresholdHr ? (
+          {thresholdHr
+            ? t('common.bpmRange', getHeartRateTarget(targetPctFtp, { thresholdHr }))
+            : formatPower(targetPctFtp, ftpW)}
+        </Text>
+        {ftpW || thresholdHr ? (
           <Text variant="caption" color="secondary" align="right">
             {formatPower(targetPctFtp, null)}
           </Text>

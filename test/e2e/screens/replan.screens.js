@@ -42,8 +42,8 @@ defineTour('rides', async (phone, capture) => {
   await phone.tap('Delete');
   await capture('ride-delete');
   await phone.tap('Cancel');
-await phone.goBack();
-await phone.tap('Add a ride');
+  await phone.goBack();
+  await phone.tap('Add a ride');
   await capture('ride-add');
   await phone.goBack();
   await phone.advanceDate(6);
