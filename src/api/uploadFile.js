@@ -21,6 +21,7 @@ export const uploadFile =
       onProgress(share);
     }
 
+    trackProgress(0);
     try {
       const { status, body } = await file.upload({
         url: http.baseUrl + path,

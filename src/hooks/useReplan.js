@@ -7,21 +7,22 @@ import { applyTrigger, selectIsAdaptationLocked } from '../store';
  * The one way that screens change the plan. A paid trigger from a free rider opens the paywall,
  * which applies the trigger once the trial has started.
  *
- * @param {{ closesScreen?: boolean }} [options] `closesScreen` leaves the calling screen or sheet.
+ * @param {{ closes?: 'sheet' | 'form' }} [options] What the caller is, if it should close. A form
+ *   stays behind the paywall, so that declining the trial keeps what the rider entered.
  * @returns {(trigger: import('@peakward/training').Trigger) => void}
  */
-export function useReplan({ closesScreen = false } = {}) {
+export function useReplan({ closes } = {}) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const isLocked = useSelector(selectIsAdaptationLocked);
 
   return function replan(trigger) {
     if (isLocked && isPaidTrigger(trigger)) {
-      const openScreen = closesScreen ? navigation.replace : navigation.navigate;
-      openScreen('Paywall', { trigger });
+      const openScreen = closes === 'sheet' ? navigation.replace : navigation.navigate;
+      openScreen('Paywall', { trigger, closesOpener: closes === 'form' });
       return;
     }
-    if (closesScreen) navigation.goBack();
+    if (closes) navigation.goBack();
     dispatch(applyTrigger(trigger));
   };
 }

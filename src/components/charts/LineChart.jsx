@@ -1,8 +1,11 @@
 import { Canvas, Circle, DashPathEffect, Group, Line, Path } from '@shopify/react-native-skia';
 import { scaleLinear, scaleLog } from 'd3-scale';
 import { area, curveLinear, curveStepAfter, line } from 'd3-shape';
+import Flag from 'lucide-react-native/icons/flag';
 import { memo, useMemo } from 'react';
+import { View } from 'react-native';
 import { useTheme } from '../../theme';
+import { Icon } from '../Icon';
 import { AxisLabel } from './AxisLabel';
 import { ChartSurface } from './ChartSurface';
 
@@ -10,6 +13,7 @@ const READOUT_HEIGHT = 22;
 const X_AXIS_HEIGHT = 20;
 const Y_AXIS_WIDTH = 32;
 const INSET = 5;
+const FLAG_SIZE = 16;
 const BAR_BAND_HEIGHT = 56;
 const Y_TICK_COUNT = 3;
 const AREA_OPACITY = 0.12;
@@ -31,10 +35,13 @@ const EDGE_LABEL_DISTANCE = 28;
  * @property {boolean} [isLogX]
  * @property {boolean} [startsAtZero]
  * @property {number} [markerX] Draws a line, for today.
+ * @property {number} [flagX] Draws a flag, for race day.
  * @property {{ points: { x: number, y: number }[], color: string, opacity?: number }[]} [bars] Drawn from zero in a band below.
  */
 
 const isDefined = ({ y }) => y !== null;
+const findMaxBar = (bars) =>
+  Math.max(1, ...bars.flatMap(({ points }) => points.map(({ y }) => Math.abs(y))));
 const findExtent = (values) => [Math.min(...values), Math.max(...values)];
 
 function buildScales({ series, isLogX, startsAtZero }, width, plotHeight) {
@@ -113,8 +120,25 @@ function Plot({ chart, legend, describePoint, plotHeight, height, width, touchX 
           {String(tick)}
         </AxisLabel>
       ))}
+      {chart.flagX === undefined ? null : (
+        <View
+          style={{
+            position: 'absolute',
+            top: READOUT_HEIGHT - FLAG_SIZE / 2,
+            left: toX(chart.flagX) - FLAG_SIZE / 2,
+          }}
+        >
+          <Icon glyph={Flag} size={FLAG_SIZE} />
+        </View>
+      )}
+      {chart.bars ? (
+        <AxisLabel
+          bottom={X_AXIS_HEIGHT + BAR_BAND_HEIGHT / 2 - 10}
+          right={0}
+        >{`±${Math.round(findMaxBar(chart.bars))}`}</AxisLabel>
+      ) : null}
       {chart.xTicks.map(({ x, label }) => (
-        <AxisLabel key={x} bottom={0} {...placeLabel(toX(x), plotWidth)}>
+        <AxisLabel key={x} bottom={0} {...getLabelPosition(toX(x), plotWidth)}>
           {label}
         </AxisLabel>
       ))}
@@ -122,7 +146,7 @@ function Plot({ chart, legend, describePoint, plotHeight, height, width, touchX 
   );
 }
 
-function placeLabel(centerX, plotWidth) {
+function getLabelPosition(centerX, plotWidth) {
   if (centerX < EDGE_LABEL_DISTANCE) return { left: 0 };
   return centerX > plotWidth - EDGE_LABEL_DISTANCE / 2 ? { right: Y_AXIS_WIDTH } : { centerX };
 }
@@ -142,7 +166,7 @@ function findTouchedPoints(series, toX, touchX) {
 
 const Marks = memo(function Marks({ chart: { series, bars = [] }, scales: { toX, toY } }) {
   const [bottom] = toY.range();
-  const maxBar = Math.max(1, ...bars.flatMap(({ points }) => points.map(({ y }) => Math.abs(y))));
+  const maxBar = findMaxBar(bars);
   const toBarY = scaleLinear([-maxBar, maxBar], [bottom + BAR_BAND_HEIGHT, bottom + INSET]);
   const getX = ({ x }) => toX(x);
   const getY = ({ y }) => toY(y);

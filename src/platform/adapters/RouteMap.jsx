@@ -20,6 +20,8 @@ export function RouteMap({ coordinates, color }) {
   return (
     <MapView
       initialRegion={{ latitude, longitude, latitudeDelta, longitudeDelta }}
+      // A map that pans would trap the scrolling of the page around it. A pinch still zooms.
+      scrollEnabled={false}
       pitchEnabled={false}
       rotateEnabled={false}
       toolbarEnabled={false}

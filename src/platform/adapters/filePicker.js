@@ -14,6 +14,8 @@ async function uploadFile({ uri, name }, { url, headers, signal, onProgress }) {
     return await file.upload(url, {
       headers,
       signal,
+      // A background session waits for a connection without ever failing.
+      sessionType: 'foreground',
       onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
     });
   } finally {

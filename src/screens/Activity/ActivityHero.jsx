@@ -5,11 +5,13 @@ import { HeroCard } from '../../components/Card';
 import { Eyebrow } from '../../components/Eyebrow';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { formatMeasure, toLocalTime } from '../../format';
+import { formatDuration, formatMeasure, formatPace, toLocalTime } from '../../format';
 import { selectRider } from '../../store';
 import { spacing } from '../../theme';
 import { ActivityStats, STAT_COLUMN_WIDTH } from './ActivityStats';
 import { getActivityColor, getActivityTitle } from './activityText';
+
+const MIN_RECORDED_SHARE = 0.95;
 
 /**
  * A ride's name and numbers, and how its load was found.
@@ -19,15 +21,20 @@ import { getActivityColor, getActivityTitle } from './activityText';
 export function ActivityHero({ activity, summary }) {
   const { t } = useTranslation();
   const { units } = useSelector(selectRider);
-  const { normPowerW, avgPowerW, ftpW, hrAvg, ascentM, loadMethod, source } = activity;
+  const { durationS, distanceM, normPowerW, avgPowerW, ftpW, hrAvg, ascentM, loadMethod, source } =
+    activity;
   const formatWatts = (value) => value && t('common.watts', { value: Math.round(value) });
+  const isRun = activity.sport === 'run';
   const details = Object.entries({
-    normPower: formatWatts(normPowerW),
+    pace: isRun && distanceM && formatPace(durationS / (distanceM / 1000), units),
+    normPower: !isRun && formatWatts(normPowerW),
     avgPower: formatWatts(avgPowerW),
     intensity: loadMethod === 'power' && normPowerW && (normPowerW / ftpW).toFixed(2),
     heartRate: hrAvg && t('common.bpm', { value: Math.round(hrAvg) }),
     cadence:
-      summary?.avgCadenceRpm && t('common.rpm', { value: Math.round(summary.avgCadenceRpm) }),
+      !isRun &&
+      summary?.avgCadenceRpm &&
+      t('common.rpm', { value: Math.round(summary.avgCadenceRpm) }),
     ascent: ascentM && formatMeasure(ascentM, 'ascent', units),
   }).filter(([, value]) => value);
 
@@ -58,6 +65,11 @@ export function ActivityHero({ activity, summary }) {
       <Text variant="caption" color="secondary">
         {t(`rides.loadMethods.${loadMethod}`, { ftpW })}
       </Text>
+      {summary && summary.durationS < durationS * MIN_RECORDED_SHARE ? (
+        <Text variant="caption" color="secondary">
+          {t('rides.partial', { duration: formatDuration(summary.durationS) })}
+        </Text>
+      ) : null}
     </HeroCard>
   );
 }

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LineChart } from '../../components/charts/LineChart';
 import { SectionCard } from '../../components/SectionCard';
-import { formatClock, formatDuration } from '../../format';
+import { formatClock } from '../../format';
 import { useTheme } from '../../theme';
 
 const CHANNELS = {
@@ -38,8 +38,8 @@ export function ChannelChart({ channel, series, average, max }) {
       ],
       xTicks: [
         { x: 0, label: t('charts.start') },
-        { x: lastIndex / 2, label: formatDuration((values.length * stepS) / 2) },
-        { x: lastIndex, label: formatDuration(values.length * stepS) },
+        { x: lastIndex / 2, label: formatClock((values.length * stepS) / 2) },
+        { x: lastIndex, label: formatClock(values.length * stepS) },
       ],
     };
   }, [values, stepS, startsAtZero, colors, color, t]);
@@ -50,7 +50,10 @@ export function ChannelChart({ channel, series, average, max }) {
         chart={chart}
         plotHeight={110}
         summary={`${t(`rides.channels.${channel}.title`)}: ${title}`}
-        legend={t(`rides.channels.${channel}.legend`)}
+        legend={t(stepS > 1 ? 'rides.averagedLegend' : 'rides.legend', {
+          unit: t(`rides.channels.${channel}.legend`),
+          stepS: Math.round(stepS),
+        })}
         describePoint={(index) => `${formatClock(index * stepS)} · ${formatValue(values[index])}`}
       />
     </SectionCard>

@@ -19,7 +19,7 @@ const STEP_S = 900;
 export function AddSessionSheet({ navigation, route }) {
   const { date } = route.params;
   const { t } = useTranslation();
-  const replan = useReplan({ closesScreen: true });
+  const replan = useReplan({ closes: 'sheet' });
   const [durationS, setDurationS] = useState(DEFAULT_DURATION_S);
   const trigger = { type: 'addSession', date, durationS };
 

@@ -16,7 +16,7 @@ import { useRouteSession } from './useRouteSession';
 export function AdjustSheet({ navigation }) {
   const { t } = useTranslation();
   const session = useRouteSession();
-  const replan = useReplan({ closesScreen: true });
+  const replan = useReplan({ closes: 'sheet' });
   const params = { sessionId: session.id };
 
   return (

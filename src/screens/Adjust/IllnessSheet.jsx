@@ -11,6 +11,7 @@ import { Sheet } from '../../components/Sheet';
 import { Stepper } from '../../components/Stepper';
 import { formatDay } from '../../format';
 import { useReplan } from '../../hooks/useReplan';
+import { getRangeEndDate } from '../../plan/dateRanges';
 import { selectToday } from '../../store';
 
 const DEFAULT_DAY_COUNT = 2;
@@ -25,7 +26,7 @@ export function IllnessSheet({ navigation, route }) {
   const illness = route.params?.illness;
   const { t } = useTranslation();
   const today = useSelector(selectToday);
-  const replan = useReplan({ closesScreen: true });
+  const replan = useReplan({ closes: 'sheet' });
   const [startDate, setStartDate] = useState(illness?.startDate ?? today);
   const pastDayCount = countDaysBetween(startDate, today);
   const [remainingDayCount, setRemainingDayCount] = useState(
@@ -60,7 +61,9 @@ export function IllnessSheet({ navigation, route }) {
           />
         </Field>
       )}
-      <Field hint={t('illness.until', { day: formatDay(addDays(startDate, dayCount - 1)) })}>
+      <Field
+        hint={t('illness.until', { day: formatDay(getRangeEndDate({ startDate, dayCount })) })}
+      >
         <Stepper
           variant="display"
           label={t('illness.dayCount')}

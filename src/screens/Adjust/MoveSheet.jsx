@@ -20,7 +20,7 @@ export function MoveSheet() {
   const session = useRouteSession();
   const plan = useSelector(selectPlan);
   const context = useSelector(selectPlanContext);
-  const replan = useReplan({ closesScreen: true });
+  const replan = useReplan({ closes: 'sheet' });
   const dates = DAY_OFFSETS.map((offset) => addDays(session.date, offset)).filter(
     (date) => date >= context.today,
   );

@@ -16,7 +16,7 @@ const TYPICAL_SHORT_RIDE_S = 2700;
 export function ShortenSheet() {
   const { t } = useTranslation();
   const session = useRouteSession();
-  const replan = useReplan({ closesScreen: true });
+  const replan = useReplan({ closes: 'sheet' });
   const { min } = LIMITS.sessionDurationS;
   const max = Math.max(min, Math.min(session.durationS - STEP_S, LIMITS.sessionDurationS.max));
   const halfDurationS = Math.round(session.durationS / 2 / STEP_S) * STEP_S;

@@ -15,7 +15,7 @@ import { useRouteSession } from './useRouteSession';
 export function SkipSheet({ navigation }) {
   const { t } = useTranslation();
   const session = useRouteSession();
-  const replan = useReplan({ closesScreen: true });
+  const replan = useReplan({ closes: 'sheet' });
 
   return (
     <SessionSheet session={session} title={t('adjust.skipTitle')}>

@@ -22,7 +22,7 @@ export function ValuesScreen({ textKey, defaultValues, children }) {
   const form = useForm({ defaultValues });
   const { discardSheet, allowLeaving } = useDiscardGuard(form.formState.isDirty);
 
-  const save = form.handleSubmit((values) => {
+  const saveValues = form.handleSubmit((values) => {
     const entries = Object.entries(values).map(([name, value]) => [name, Math.round(value)]);
     dispatch(updateProfile(Object.fromEntries(entries)));
     dispatch(toastShown('toast.saved'));
@@ -34,7 +34,7 @@ export function ValuesScreen({ textKey, defaultValues, children }) {
     <FormProvider {...form}>
       <Screen
         header={<BackHeader title={t('profile.title')} onBack={navigation.goBack} />}
-        footer={<Button label={t('common.save')} onPress={save} />}
+        footer={<Button label={t('common.save')} onPress={saveValues} />}
       >
         <Stack gap="lg">
           <Headline titleKey={`${textKey}.title`} body={t(`${textKey}.body`)} />

@@ -45,7 +45,7 @@ export function ChangeRow({ change, changes, children }) {
         ) : null}
       </Row>
       <Text variant="caption" color="secondary">
-        {describeReason(change.reason, rider)}
+        {change.isMissedTwice ? t('changes.missedTwice') : describeReason(change.reason, rider)}
       </Text>
       {children}
     </Stack>

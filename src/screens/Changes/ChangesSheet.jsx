@@ -10,6 +10,7 @@ import { Stack } from '../../components/Stack';
 import { WarningBanner } from '../../components/WarningBanner';
 import { selectIsAdaptationLocked, selectIsGoalAhead, selectRider, undoChange } from '../../store';
 import { ChangeList } from './ChangeList';
+import { collapseMissedMoves } from './collapseMissedMoves';
 import { describeCause, describeOutcome } from './describeCause';
 import { FollowUpActions } from './FollowUpActions';
 import { OutlookSummary } from './OutlookSummary';
@@ -61,7 +62,7 @@ export function ChangesSheet({ report, onClose }) {
           <WarningBanner key={warning.code} warning={warning} rider={rider} />
         ))}
         <ChangeList
-          changes={report.changes}
+          changes={collapseMissedMoves(report.changes)}
           renderActions={(change) => <FollowUpActions change={change} onLeave={onClose} />}
         />
         {isLocked ? (

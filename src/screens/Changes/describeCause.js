@@ -1,6 +1,6 @@
-import { addDays } from '@peakward/training';
 import { formatDay, formatDayRange, formatDuration } from '../../format';
 import { t } from '../../i18n';
+import { getRangeEndDate } from '../../plan/dateRanges';
 
 /** Race-day fitness may fall by this much and the goal still "holds". */
 const MAX_HARMLESS_FITNESS_LOSS = 2;
@@ -17,7 +17,7 @@ export function describeCause(cause) {
   const { startDate, dayCount, date, durationS, rating } = cause;
   return t([`changes.causes.${getCauseKey(cause)}`, 'changes.causes.sync'], {
     count: dayCount,
-    range: startDate && formatDayRange(startDate, addDays(startDate, dayCount - 1)),
+    range: startDate && formatDayRange(startDate, getRangeEndDate({ startDate, dayCount })),
     day: date && formatDay(date),
     duration: durationS && formatDuration(durationS),
     rating: rating && t(`session.ratings.${rating}`),

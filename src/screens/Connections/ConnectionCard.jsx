@@ -28,16 +28,16 @@ const ICON_BY_PROVIDER = {
 /**
  * One platform: its state, its last sync, and what the rider can do about it.
  *
- * @param {{ connection: import('../../api').Schemas['Connection'], onUnlink: (runTask: Function) => void }} props
- *   `onUnlink` gets the card's task runner, so that a failure shows on this card.
+ * @param {{ connection: import('../../api').Schemas['Connection'], onUnlink: () => void }} props
  */
 export function ConnectionCard({ connection, onUnlink }) {
   const { provider, name, status, lastSyncAt, isSyncing, canSendSessions } = connection;
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { runTask, isBusy, error } = useTask();
-  const link = () => runTask(() => dispatch(linkProvider(provider)));
-  const sync = () => runTask(() => dispatch(mutateOnce('syncConnection', { provider })).unwrap());
+  const startLink = () => runTask(() => dispatch(linkProvider(provider)));
+  const startSync = () =>
+    runTask(() => dispatch(mutateOnce('syncConnection', { provider })).unwrap());
 
   const lastSync =
     lastSyncAt &&
@@ -53,7 +53,7 @@ export function ConnectionCard({ connection, onUnlink }) {
       label={t('connections.link')}
       accessibilityLabel={t('connections.linkName', { name })}
       isBusy={isBusy}
-      onPress={link}
+      onPress={startLink}
     />
   );
 
@@ -91,7 +91,7 @@ export function ConnectionCard({ connection, onUnlink }) {
                   variant="tinted"
                   label={t('connections.relink')}
                   isBusy={isBusy}
-                  onPress={link}
+                  onPress={startLink}
                 />
               ) : (
                 <Button
@@ -101,14 +101,14 @@ export function ConnectionCard({ connection, onUnlink }) {
                   icon={RefreshCw}
                   label={t(isSyncing ? 'connections.syncing' : 'connections.syncNow')}
                   isBusy={isBusy || isSyncing}
-                  onPress={sync}
+                  onPress={startSync}
                 />
               )}
               <Button
                 isCompact
                 variant="secondary"
                 label={t('connections.unlink')}
-                onPress={() => onUnlink(runTask)}
+                onPress={onUnlink}
               />
             </Row>
           ) : null}

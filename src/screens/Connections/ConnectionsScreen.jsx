@@ -3,10 +3,11 @@ import Unplug from 'lucide-react-native/icons/unplug';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { api, mutateOnce } from '../../api';
+import { api, describeApiError } from '../../api';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ErrorText } from '../../components/ErrorText';
 import { BackHeader } from '../../components/Header';
 import { Headline } from '../../components/Headline';
 import { ListRow } from '../../components/ListRow';
@@ -26,7 +27,8 @@ const CARD_HEIGHTS = [130, 130, 130];
 export function ConnectionsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const [unlinkRequest, setUnlinkRequest] = useState(null);
+  const [connectionToUnlink, setConnectionToUnlink] = useState(null);
+  const [deleteConnection, { error: unlinkError }] = api.endpoints.deleteConnection.useMutation();
   const { data } = api.endpoints.listConnections.useQueryState();
   const connections = data?.connections.filter((connection) => connection.isConfigured);
   const isSyncing = Boolean(connections?.some((connection) => connection.isSyncing));
@@ -42,11 +44,8 @@ export function ConnectionsScreen({ navigation, route }) {
   }, [dispatch, lastSyncTimes]);
 
   function confirmUnlink() {
-    const { connection, runTask } = unlinkRequest;
-    setUnlinkRequest(null);
-    runTask(() =>
-      dispatch(mutateOnce('deleteConnection', { provider: connection.provider })).unwrap(),
-    );
+    deleteConnection({ provider: connectionToUnlink.provider });
+    setConnectionToUnlink(null);
   }
 
   return (
@@ -67,11 +66,12 @@ export function ConnectionsScreen({ navigation, route }) {
             body={t('connections.noneBody')}
           />
         ) : null}
+        {unlinkError ? <ErrorText>{describeApiError(unlinkError)}</ErrorText> : null}
         {connections?.map((connection) => (
           <ConnectionCard
             key={connection.provider}
             connection={connection}
-            onUnlink={(runTask) => setUnlinkRequest({ connection, runTask })}
+            onUnlink={() => setConnectionToUnlink(connection)}
           />
         ))}
         <Card isFlush>
@@ -83,13 +83,13 @@ export function ConnectionsScreen({ navigation, route }) {
           />
         </Card>
       </Screen>
-      {unlinkRequest ? (
+      {connectionToUnlink ? (
         <ConfirmSheet
-          title={t('connections.unlinkTitle', { name: unlinkRequest.connection.name })}
+          title={t('connections.unlinkTitle', { name: connectionToUnlink.name })}
           body={t('connections.unlinkBody')}
           confirmLabel={t('connections.unlink')}
           onConfirm={confirmUnlink}
-          onCancel={() => setUnlinkRequest(null)}
+          onCancel={() => setConnectionToUnlink(null)}
         />
       ) : null}
     </>

@@ -15,7 +15,13 @@ import { Screen, useRefreshProps } from '../../components/Screen';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatDayRange, formatLoad } from '../../format';
-import { refreshRiderState, selectActivities, selectPlan, selectToday } from '../../store';
+import {
+  refreshRiderState,
+  selectActivities,
+  selectPendingCommands,
+  selectPlan,
+  selectToday,
+} from '../../store';
 import { spacing } from '../../theme';
 import { ActivityCard } from '../Activity/ActivityCard';
 import { PagedList } from '../Loading/PagedList';
@@ -35,18 +41,22 @@ export function HistoryScreen({ navigation }) {
   const dispatch = useDispatch();
   const today = useSelector(selectToday);
   const cachedActivities = useSelector(selectActivities);
+  const pendingCommands = useSelector(selectPendingCommands);
   const beforeDate = getHistoryStartDate(useSelector(selectPlan));
   const query = api.endpoints.activityPages.useInfiniteQuery({ beforeDate });
   const refreshProps = useRefreshProps(() => dispatch(refreshRiderState()));
   const openImport = () => navigation.navigate('Import');
 
   const rows = useMemo(() => {
-    const olderActivities = query.data?.pages.flatMap((page) => page.activities) ?? [];
+    const deletedIds = pendingCommands.map((command) => command.pathParams?.activityId);
+    const olderActivities = (query.data?.pages ?? [])
+      .flatMap((page) => page.activities)
+      .filter(({ id }) => !deletedIds.includes(id));
     return groupByWeek([
       ...cachedActivities.filter(({ date }) => date >= beforeDate),
       ...olderActivities,
     ]);
-  }, [cachedActivities, beforeDate, query.data]);
+  }, [cachedActivities, beforeDate, query.data, pendingCommands]);
 
   function renderRow({ item }) {
     if (item.type === 'ride') {

@@ -15,8 +15,9 @@ import { List, ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { useTask } from '../../hooks/useTask';
-import { importFiles, selectImports, selectIsOnline } from '../../store';
+import { importFiles, selectImports, selectIsOnline, selectPlan } from '../../store';
 import { spacing } from '../../theme';
+import { HistoryFitnessCard } from '../Progress/HistoryFitnessCard';
 import { IMPORT_LIMITS } from './importLimits';
 import { ImportResultRow } from './ImportResultRow';
 import { ImportStatusCard } from './ImportStatusCard';
@@ -32,6 +33,7 @@ export function ImportScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const imports = useSelector(selectImports);
+  const hasPlan = useSelector(selectPlan) !== null;
   const isOnline = useSelector(selectIsOnline);
   const { runTask, error } = useTask();
   const results = imports.flatMap((entry) => entry.results);
@@ -78,7 +80,10 @@ export function ImportScreen({ navigation }) {
           <Stack gap="lg" style={styles.header}>
             <Headline titleKey="import.title" body={t('import.body')} />
             {hasBatch ? (
-              <ImportStatusCard imports={imports} />
+              <>
+                <ImportStatusCard imports={imports} />
+                {hasPlan && !isRunning ? <HistoryFitnessCard /> : null}
+              </>
             ) : (
               <HeroCard isFlush>
                 <List>

@@ -12,7 +12,14 @@ export function BiggestWeekCard() {
   const { plan, context } = useDraftPlan();
   if (!plan) return null;
 
-  const week = summarizeWeeks(plan, context).reduce((biggest, candidate) =>
+  // A plan that is all taper has no normal week to show.
+  const trainingWeeks = summarizeWeeks(plan, context).filter(
+    ({ phase, plannedDurationS }) =>
+      plannedDurationS > 0 && phase !== 'taper' && phase !== 'maintenance',
+  );
+  if (trainingWeeks.length === 0) return null;
+
+  const week = trainingWeeks.reduce((biggest, candidate) =>
     candidate.plannedDurationS > biggest.plannedDurationS ? candidate : biggest,
   );
   const sessions = plan.sessions.filter(

@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
@@ -47,14 +48,16 @@ export function OnboardingScreen({ navigation }) {
   const step = STEPS[stepIndex];
   const isLastStep = stepIndex === STEPS.length - 1;
 
-  useEffect(() => {
-    if (stepIndex === 0) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepIndex(stepIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [stepIndex]);
+  useFocusEffect(
+    useCallback(() => {
+      if (stepIndex === 0) return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setStepIndex(stepIndex - 1);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [stepIndex]),
+  );
 
   useEffect(() => {
     if (!history) return;
@@ -79,7 +82,7 @@ export function OnboardingScreen({ navigation }) {
     setStepIndex(stepIndex + 1);
   }
 
-  function finish() {
+  function submitPlan() {
     if (!isFirstPlan) saveProfile();
     dispatch(startPlan(toSettings(form.getValues())));
     allowLeaving();
@@ -87,7 +90,7 @@ export function OnboardingScreen({ navigation }) {
   }
 
   // Only the fields of the visible step are mounted, so only they are validated.
-  const submitStep = form.handleSubmit(isLastStep ? finish : goForward);
+  const submitStep = form.handleSubmit(isLastStep ? submitPlan : goForward);
 
   return (
     <FormProvider {...form}>

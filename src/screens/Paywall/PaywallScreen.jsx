@@ -35,11 +35,12 @@ const ICON_BY_BENEFIT = {
  * Offers the trial, then carries out what led here: a trigger, or opening `nextRoute`.
  *
  * @param {{ navigation: object, route: { params?: {
- *   trigger?: import('@peakward/training').Trigger, feature?: string, nextRoute?: { name: string, params: object }
+ *   trigger?: import('@peakward/training').Trigger, feature?: string, closesOpener?: boolean,
+ *   nextRoute?: { name: string, params: object }
  * } } }} props
  */
 export function PaywallScreen({ navigation, route }) {
-  const { trigger, feature = trigger?.type, nextRoute } = route.params ?? {};
+  const { trigger, feature = trigger?.type, nextRoute, closesOpener } = route.params ?? {};
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { isTrialAvailable } = useSelector(selectUser);
@@ -52,7 +53,7 @@ export function PaywallScreen({ navigation, route }) {
     // The rider may have left while the request was in flight, and with that dropped the action.
     if (result.error || !navigation.isFocused()) return;
     if (nextRoute) navigation.replace(nextRoute.name, nextRoute.params);
-    else navigation.goBack();
+    else navigation.pop(closesOpener ? 2 : 1);
     dispatch(toastShown('toast.trialStarted'));
     dispatch(trigger ? applyTrigger(trigger) : reconcilePlan());
   }

@@ -11,7 +11,14 @@ import { TabHeader } from '../../components/Header';
 import { Screen, useRefreshProps } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { useReplan } from '../../hooks/useReplan';
-import { refreshRiderState, selectPlanId, selectSeasonWeeks, selectToday } from '../../store';
+import {
+  refreshRiderState,
+  selectIsGoalAhead,
+  selectPlanId,
+  selectSeasonWeeks,
+  selectToday,
+  selectWeeks,
+} from '../../store';
 import { spacing } from '../../theme';
 import { SyncStatus } from '../Today/SyncStatus';
 import { DayRow } from './DayRow';
@@ -40,6 +47,8 @@ export function PlanScreen({ navigation }) {
   const planId = useSelector(selectPlanId);
   const items = useSelector(selectPlanItems);
   const seasonWeeks = useSelector(selectSeasonWeeks);
+  const allWeeks = useSelector(selectWeeks);
+  const isGoalAhead = useSelector(selectIsGoalAhead);
   const refreshProps = useRefreshProps(() => dispatch(refreshRiderState()));
   const listRef = useRef(null);
   const currentStartDate = getWeekStartDate(today);
@@ -108,7 +117,7 @@ export function PlanScreen({ navigation }) {
           </TabHeader>
           <SyncStatus />
           <WeekPicker
-            weeks={seasonWeeks}
+            weeks={isGoalAhead ? seasonWeeks : allWeeks}
             currentStartDate={currentStartDate}
             selectedStartDate={visibleStartDate}
             onSelect={scrollToWeek}

@@ -6,9 +6,15 @@ import { useServices } from '../../platform/services';
 
 const LONG_PRESS_DURATION_MS = 350;
 const EDGE_ZONE_HEIGHT = 64;
-const EDGE_SCROLL_STEP = 14;
+const MAX_EDGE_SCROLL_STEP = 14;
 const EDGE_SCROLL_INTERVAL_MS = 32;
 const MIN_EDGE_SCROLL_TRAVEL = 12;
+
+// The speed grows with the square of the depth, so a day near the edge can still be aimed at.
+function getEdgeScrollStep(y, listHeight) {
+  const getDepth = (distance) => Math.min(1, Math.max(0, 1 - distance / EDGE_ZONE_HEIGHT));
+  return Math.trunc(MAX_EDGE_SCROLL_STEP * (getDepth(listHeight - y) ** 2 - getDepth(y) ** 2));
+}
 
 function findItemAt(list, items, y) {
   const contentY = y + list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
@@ -71,11 +77,10 @@ export function useSessionDrag({ listRef, items, today, onDrop }) {
     const list = listRef.current;
     const y = fingerY.get();
     if (!dragRef.current || Math.abs(y - dragRef.current.startY) < MIN_EDGE_SCROLL_TRAVEL) return;
-    const direction =
-      Number(y > list.getWindowSize().height - EDGE_ZONE_HEIGHT) - Number(y < EDGE_ZONE_HEIGHT);
-    if (direction === 0) return;
+    const step = getEdgeScrollStep(y, list.getWindowSize().height);
+    if (step === 0) return;
     list.scrollToOffset({
-      offset: list.getAbsoluteLastScrollOffset() + direction * EDGE_SCROLL_STEP,
+      offset: list.getAbsoluteLastScrollOffset() + step,
       animated: false,
     });
     trackFinger({ y });

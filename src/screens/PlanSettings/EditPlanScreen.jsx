@@ -23,14 +23,14 @@ import { selectPlan, selectUser } from '../../store';
 export function EditPlanScreen({ navigation, route }) {
   const { section } = route.params;
   const { t } = useTranslation();
-  const replan = useReplan({ closesScreen: true });
+  const replan = useReplan({ closes: 'form' });
   const { settings } = useSelector(selectPlan);
   const user = useSelector(selectUser);
   const form = useForm({ defaultValues: toFormValues(settings, user) });
   const { isDirty } = form.formState;
   const { discardSheet, allowLeaving } = useDiscardGuard(isDirty);
 
-  const save = form.handleSubmit((values) => {
+  const saveSettings = form.handleSubmit((values) => {
     allowLeaving();
     replan({ type: 'changeSettings', settings: toSettings(values) });
   });
@@ -39,7 +39,9 @@ export function EditPlanScreen({ navigation, route }) {
     <FormProvider {...form}>
       <Screen
         header={<BackHeader title={t('settings.title')} onBack={navigation.goBack} />}
-        footer={<Button label={t('settings.rebuild')} isDisabled={!isDirty} onPress={save} />}
+        footer={
+          <Button label={t('settings.rebuild')} isDisabled={!isDirty} onPress={saveSettings} />
+        }
       >
         <Stack gap="lg">
           <Headline titleKey={`settings.sections.${section}`} body={t('settings.rebuildHint')} />

@@ -1,4 +1,3 @@
-import { addDays } from '@peakward/training';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Flag from 'lucide-react-native/icons/flag';
 import Plane from 'lucide-react-native/icons/plane';
@@ -13,11 +12,10 @@ import { Headline } from '../../components/Headline';
 import { List, ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { formatDayRange, getWeekdayNames, WEEKDAYS_FROM_MONDAY } from '../../format';
+import { getRangeEndDate } from '../../plan/dateRanges';
 import { findRangeOn } from '../../plan/findRangeOn';
 import { selectIsGoalAhead, selectPlan, selectRider } from '../../store';
 import { describeGoal } from '../Taper/taperText';
-
-const getEndDate = ({ startDate, dayCount }) => addDays(startDate, dayCount - 1);
 
 /**
  * What the plan is built around: the goal, the normal week, time off and illness.
@@ -37,34 +35,34 @@ export function PlanSettingsScreen({ navigation }) {
   return (
     <Screen header={<BackHeader title={t('settings.title')} onBack={navigation.goBack} />}>
       <Headline titleKey="settings.headline" body={t('settings.body')} />
-      {isGoalAhead ? (
-        <Card isFlush>
-          <List>
+      <Card isFlush>
+        <List>
+          {isGoalAhead ? (
             <ListRow
               icon={Flag}
               title={settings.goalEvent.name}
               subtitle={describeGoal(settings.goalEvent, rider)}
               onPress={() => navigation.navigate('EditPlan', { section: 'goal' })}
             />
-            <ListRow
-              icon={CalendarDays}
-              title={t('settings.week')}
-              subtitle={t('settings.weekSummary', { hours: settings.hoursPerWeek, days })}
-              onPress={() => navigation.navigate('EditPlan', { section: 'week' })}
-            />
-          </List>
-        </Card>
-      ) : null}
+          ) : null}
+          <ListRow
+            icon={CalendarDays}
+            title={t('settings.week')}
+            subtitle={t('settings.weekSummary', { hours: settings.hoursPerWeek, days })}
+            onPress={() => navigation.navigate('EditPlan', { section: 'week' })}
+          />
+        </List>
+      </Card>
       <Card isFlush>
         <List>
           {timeOff
-            .filter((range) => getEndDate(range) >= rider.today)
+            .filter((range) => getRangeEndDate(range) >= rider.today)
             .map((range) => (
               <ListRow
                 key={range.startDate}
                 icon={Plane}
                 title={t('timeOff.label')}
-                subtitle={formatDayRange(range.startDate, getEndDate(range))}
+                subtitle={formatDayRange(range.startDate, getRangeEndDate(range))}
                 onPress={() => navigation.navigate('TimeOff', range)}
               />
             ))}

@@ -13,6 +13,7 @@ import { Stepper } from '../../components/Stepper';
 import { TextCard } from '../../components/TextCard';
 import { formatDayRange } from '../../format';
 import { useReplan } from '../../hooks/useReplan';
+import { getRangeEndDate } from '../../plan/dateRanges';
 import { selectToday } from '../../store';
 
 const DEFAULT_DAY_COUNT = 7;
@@ -25,7 +26,7 @@ const DEFAULT_DAY_COUNT = 7;
 export function TimeOffScreen({ navigation, route }) {
   const { t } = useTranslation();
   const today = useSelector(selectToday);
-  const replan = useReplan({ closesScreen: true });
+  const replan = useReplan({ closes: 'form' });
   const isEditing = route.params?.dayCount !== undefined;
   const [startDate, setStartDate] = useState(route.params?.startDate ?? today);
   const [dayCount, setDayCount] = useState(route.params?.dayCount ?? DEFAULT_DAY_COUNT);
@@ -73,7 +74,7 @@ export function TimeOffScreen({ navigation, route }) {
         </Card>
         <TextCard
           title={t('timeOff.summaryTitle', {
-            range: formatDayRange(startDate, addDays(startDate, dayCount - 1)),
+            range: formatDayRange(startDate, getRangeEndDate({ startDate, dayCount })),
           })}
           body={t('timeOff.summaryBody')}
         />

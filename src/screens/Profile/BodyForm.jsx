@@ -19,7 +19,7 @@ export function BodyForm() {
   const { units } = useSelector(selectUser);
   const { formState, handleSubmit, reset } = useFormContext();
 
-  const save = handleSubmit((values) => {
+  const saveValues = handleSubmit((values) => {
     dispatch(updateProfile(values));
     dispatch(toastShown('toast.saved'));
     reset(values);
@@ -50,7 +50,7 @@ export function BodyForm() {
             </Stack>
           </Row>
         </Field>
-        {formState.isDirty ? <Button label={t('common.save')} onPress={save} /> : null}
+        {formState.isDirty ? <Button label={t('common.save')} onPress={saveValues} /> : null}
         <Field label={t('profile.units')}>
           <ChoiceGroup
             label={t('profile.units')}

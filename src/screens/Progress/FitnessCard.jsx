@@ -7,7 +7,7 @@ import { formatDay, formatNumber, formatShortDate, formatSigned } from '../../fo
 import { t } from '../../i18n';
 import { selectTaper, selectToday } from '../../store';
 import { useTheme } from '../../theme';
-import { selectPeriodDays } from './fitnessPeriods';
+import { selectPeriodDays, thinOutDays } from './fitnessPeriods';
 
 const PROJECTED_OPACITY = 0.4;
 const PROJECTED_BAR_OPACITY = 0.6;
@@ -35,6 +35,7 @@ function buildChart({ days, today, taper, colors }) {
 
   return {
     markerX: todayIndex,
+    flagX: endsOnGoal ? lastIndex : undefined,
     series: [
       { points: pastFatigue, color: colors.caution, width: 1.2 },
       { points: futureFatigue, color: colors.caution, width: 1.2, opacity: PROJECTED_OPACITY },
@@ -73,7 +74,8 @@ export function FitnessCard({ period, planDays, pastDays }) {
   const today = useSelector(selectToday);
   const taper = useSelector(selectTaper);
   const days = useMemo(
-    () => selectPeriodDays(period, { pastDays: pastDays ?? [], planDays, today }),
+    () =>
+      thinOutDays(selectPeriodDays(period, { pastDays: pastDays ?? [], planDays, today }), today),
     [period, pastDays, planDays, today],
   );
   const chart = useMemo(

@@ -33,7 +33,7 @@ export function PowerCurveCard({ recentCurve, allTimeCurve }) {
     }),
     [recentCurve, allTimeCurve, colors],
   );
-  if (allTimeCurve.length === 0)
+  if (allTimeCurve.length === 0) {
     return (
       <SectionCard
         eyebrow={t('progress.curve')}
@@ -41,6 +41,7 @@ export function PowerCurveCard({ recentCurve, allTimeCurve }) {
         body={t('progress.noCurveBody')}
       />
     );
+  }
 
   function describeEffort(durationS) {
     const effort = findEffort(recentCurve, durationS) ?? findEffort(allTimeCurve, durationS);
@@ -60,7 +61,11 @@ export function PowerCurveCard({ recentCurve, allTimeCurve }) {
     Math.min(HEADLINE_DURATION_S, allTimeCurve[allTimeCurve.length - 1].durationS),
   );
   return (
-    <SectionCard eyebrow={t('progress.curve')} title={title}>
+    <SectionCard
+      eyebrow={t('progress.curve')}
+      title={title}
+      body={recentCurve.length === 0 ? t('progress.noRecentCurve') : undefined}
+    >
       <LineChart
         chart={chart}
         summary={`${t('progress.curve')}: ${title}`}

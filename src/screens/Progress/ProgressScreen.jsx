@@ -25,6 +25,7 @@ import { FitnessCard } from './FitnessCard';
 import { findTrend, PERIODS } from './fitnessPeriods';
 import { FtpEstimateCard } from './FtpEstimateCard';
 import { FtpHistoryCard } from './FtpHistoryCard';
+import { HistoryFitnessCard } from './HistoryFitnessCard';
 import { PowerCurveCard } from './PowerCurveCard';
 import { StrengthCard } from './StrengthCard';
 import { WeeklyLoadCard } from './WeeklyLoadCard';
@@ -78,6 +79,7 @@ export function ProgressScreen({ navigation }) {
       {isLocked ? null : (
         <FitnessCard period={period} planDays={planDays} pastDays={progress?.pastDays} />
       )}
+      <HistoryFitnessCard />
       {ftpQuery.data?.estimate ? <FtpEstimateCard estimate={ftpQuery.data.estimate} /> : null}
       <Card isFlush>
         <ListRow

@@ -33,7 +33,7 @@ export function WeeklyLoadCard() {
   function renderPlot({ width, touchX }) {
     const columnWidth = (width - PLOT.axisWidth) / weeks.length;
     const touchedWeek = touchX === null ? null : weeks[Math.floor(touchX / columnWidth)];
-    const placeBar = (index, tss) => ({
+    const getBarStyle = (index, tss) => ({
       left: index * columnWidth,
       width: columnWidth - PLOT.gap,
       height: (tss / maxTss) * PLOT.height,
@@ -49,13 +49,13 @@ export function WeeklyLoadCard() {
         {weeks.map((week, index) => (
           <View
             key={`planned:${week.startDate}`}
-            style={[styles.bar, styles.planned, placeBar(index, week.plannedTss)]}
+            style={[styles.bar, styles.planned, getBarStyle(index, week.plannedTss)]}
           />
         ))}
         {weeks.map((week, index) => (
           <View
             key={`ridden:${week.startDate}`}
-            style={[styles.bar, styles.ridden, placeBar(index, week.riddenTss)]}
+            style={[styles.bar, styles.ridden, getBarStyle(index, week.riddenTss)]}
           />
         ))}
         <AxisLabel top={PLOT.top - 5} right={0}>

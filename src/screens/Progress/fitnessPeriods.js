@@ -1,7 +1,8 @@
-import { addDays } from '@peakward/training';
+import { addDays, countDaysBetween } from '@peakward/training';
 
 export const PERIODS = ['sixWeeks', 'season', 'year'];
 
+const MAX_DAILY_POINT_COUNT = 200;
 const TREND_DAY_COUNT = 14;
 /** A smaller change of fitness over the trend's days counts as steady. */
 const MIN_TREND_CHANGE = 1;
@@ -32,4 +33,18 @@ export function findTrend(planDays, today) {
   const change = fitness - planDays[Math.max(0, todayIndex - TREND_DAY_COUNT)].fitness;
   if (Math.abs(change) < MIN_TREND_CHANGE) return 'steady';
   return change > 0 ? 'building' : 'easing';
+}
+
+/**
+ * Over many months the weekly rhythm of fatigue is only a zigzag, so one day a week is drawn.
+ *
+ * @param {{ date: string }[]} days
+ * @param {string} today Stays in the result, as does the last day.
+ * @returns {object[]}
+ */
+export function thinOutDays(days, today) {
+  if (days.length <= MAX_DAILY_POINT_COUNT) return days;
+  return days.filter(
+    ({ date }, index) => countDaysBetween(today, date) % 7 === 0 || index === days.length - 1,
+  );
 }

@@ -26,7 +26,8 @@ import { getKindColor } from '../../theme';
 export function SessionHero({ session, note, onOpen, children }) {
   const { t } = useTranslation();
   const rider = useSelector(selectRider);
-  const name = session.role ? getSessionTitle(session) : getKindLabel(session.kind);
+  const title = getSessionTitle(session);
+  const name = session.role ? title : getKindLabel(session.kind);
   const qualifier = note ?? (isKeySession(session) ? t('session.key') : null);
   const heading = (
     <Row gap="sm">
@@ -36,6 +37,11 @@ export function SessionHero({ session, note, onOpen, children }) {
           tint={getKindColor(session.kind)}
         />
         <Text variant="headline">{getSessionHeadline(session, rider)}</Text>
+        {title.startsWith(name) ? null : (
+          <Text variant="caption" color="secondary">
+            {title}
+          </Text>
+        )}
       </Stack>
       {onOpen ? <Icon glyph={ChevronRight} color="secondary" /> : null}
     </Row>

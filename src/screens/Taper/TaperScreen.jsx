@@ -25,8 +25,9 @@ import { describeTaperSession, getFormColor } from './taperText';
 export function TaperScreen({ navigation }) {
   const { t } = useTranslation();
   const rider = useSelector(selectRider);
-  const { settings, warnings } = useSelector(selectPlan);
-  const taper = useSelector(selectTaper);
+  const { settings, startDate, warnings } = useSelector(selectPlan);
+  const fullTaper = useSelector(selectTaper);
+  const taper = { ...fullTaper, days: fullTaper.days.filter(({ date }) => date >= startDate) };
   const { goalEvent } = settings;
 
   function renderDay({ date, sessions }) {
@@ -65,10 +66,12 @@ export function TaperScreen({ navigation }) {
             label={t('taper.fitnessKept')}
             value={t('common.pct', { value: formatNumber(taper.fitnessKeptPct) })}
           />
-          <Stat
-            label={t('taper.hoursCut')}
-            value={t('common.pct', { value: formatSigned(-taper.hoursCutPct) })}
-          />
+          {taper.hoursCutPct > 0 ? (
+            <Stat
+              label={t('taper.hoursCut')}
+              value={t('common.pct', { value: formatSigned(-taper.hoursCutPct) })}
+            />
+          ) : null}
         </StatRow>
         <FormChart taper={taper} today={rider.today} />
       </HeroCard>
