@@ -28,6 +28,19 @@ describe('the FTP history', () => {
     ]);
   });
 
+  test("is in the rider state from the entry in force when the plan's history starts", async () => {
+    const phone = await signInWithTwoFtps();
+    server.clock.setDate('2027-04-10');
+    await phone.updateProfile({ ftpW: 260 });
+
+    const { body } = await phone.createPlan(SETTINGS).expect(200);
+
+    expect(body.ftpEntries).toEqual([
+      { date: '2027-03-10', ftpW: 250 },
+      { date: '2027-04-10', ftpW: 260 },
+    ]);
+  });
+
   test('keeps the last change of a day', async () => {
     const phone = await signInPhone(server);
     await phone.updateProfile({ ftpW: 520 });

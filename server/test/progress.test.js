@@ -60,6 +60,18 @@ describe('progress', () => {
     expect(allTimeCurve[0]).toMatchObject({ powerW: 300, activityId: '2026-12-01' });
   });
 
+  test("summarizes only the rides before the plan, as of the plan's start", async () => {
+    const { phone } = await onboardRider(server);
+    await saveRide(phone, '2027-02-20', { durationS: 5400 });
+    const { history } = await phone.getBody('/v1/training-history');
+    server.clock.setDate('2027-03-10');
+    await saveRide(phone, '2027-03-01', { durationS: 7200 });
+
+    const { historyStart } = await phone.getBody('/v1/progress');
+
+    expect(historyStart).toEqual({ ...history, longestSessionS: 5400 });
+  });
+
   test('ignores runs', async () => {
     const { phone } = await onboardRider(server);
     await saveRide(phone, '2027-02-20', { sport: 'run' });

@@ -1,6 +1,7 @@
 export { addActivity } from './activity/addActivity.js';
 export { buildActivity } from './activity/buildActivity.js';
 export { LOAD_METHODS } from './activity/calculateLoad.js';
+export { findFtpOn } from './activity/findFtpOn.js';
 export { findSessionOfActivity } from './activity/findSessionOfActivity.js';
 export {
   CHANGE_CODES,

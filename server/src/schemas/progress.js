@@ -10,6 +10,8 @@ const historySummarySchema = z
   })
   .meta({ id: 'HistorySummary' });
 
+export const ftpEntrySchema = z.object({ date: localDateSchema, ftpW: z.number() });
+
 const ftpEstimateSchema = z
   .looseObject({
     ftpW: z.number(),
@@ -63,13 +65,14 @@ export const trainingHistorySchema = z
 
 export const ftpHistorySchema = z
   .object({
-    entries: z.array(z.object({ date: localDateSchema, ftpW: z.number() })),
+    entries: z.array(ftpEntrySchema),
     estimate: ftpEstimateSchema.or(z.null()),
   })
   .meta({ id: 'FtpHistory' });
 
 export const progressSchema = z
   .object({
+    historyStart: historySummarySchema.or(z.null()),
     pastDays: z.array(fitnessDaySchema),
     recentCurve: z.array(bestEffortSchema),
     allTimeCurve: z.array(bestEffortSchema),

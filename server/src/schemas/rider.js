@@ -4,6 +4,7 @@ import { isTimeZone } from '../time.js';
 import { activitySchema } from './activity.js';
 import { commandIdSchema, createRangeSchema, instantSchema } from './common.js';
 import { planSchema } from './plan.js';
+import { ftpEntrySchema } from './progress.js';
 
 export const profileSchema = z.object({
   weightKg: createRangeSchema(LIMITS.weightKg).nullable(),
@@ -36,5 +37,6 @@ export const riderStateSchema = z
     planId: commandIdSchema.nullable(),
     plan: planSchema.or(z.null()),
     activities: z.array(activitySchema),
+    ftpEntries: z.array(ftpEntrySchema),
   })
   .meta({ id: 'RiderState' });

@@ -2,6 +2,7 @@ import {
   addActivity,
   buildActivity,
   calculatePowerCurve,
+  findFtpOn,
   findSessionOfActivity,
 } from '@peakward/training';
 import {
@@ -14,7 +15,6 @@ import {
 import { listFtpEntries } from '../repositories/ftpEntries.js';
 import { addRoute, getRecording, saveSamples } from '../repositories/recordings.js';
 import { getLocalDate, MINUTE_MS } from '../time.js';
-import { findFtpOn } from './ftp.js';
 
 /** @import { RiderTransaction } from '../types.js' */
 

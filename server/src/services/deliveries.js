@@ -7,7 +7,7 @@ import { getUser } from '../repositories/users.js';
 import { queueDeliveryUpdates } from './deliveryQueue.js';
 import { runWithAccount } from './providerAccounts.js';
 import { getRiderState } from './riderState.js';
-import { buildSessionWorkout, getRideableSession, isStillToRide } from './sessionWorkouts.js';
+import { buildSessionWorkout, getRideableSession, isPendingSession } from './sessionWorkouts.js';
 
 /** @import { ConnectionKey, Dependencies, RiderState } from '../types.js' */
 
@@ -53,7 +53,7 @@ export async function sendSession(dependencies, key) {
   const { pool, providers, jobQueue } = dependencies;
   const { userId, planId, sessionId } = key;
   const { plan, session } = await getRideableSession(pool, key);
-  if (!isStillToRide(session)) throw new ApiError('sessionNotRideable');
+  if (!isPendingSession(session)) throw new ApiError('sessionNotRideable');
   const connections = (await listRiderConnections(pool, userId)).filter(
     ({ providerId, status }) => status !== 'expired' && providers[providerId]?.canSendSessions,
   );
@@ -86,7 +86,7 @@ async function updateDelivery({ pool, provider, account, user, current }, delive
   }
 
   const expected =
-    session && isStillToRide(session) ? toProviderSession(user, current, session) : null;
+    session && isPendingSession(session) ? toProviderSession(user, current, session) : null;
   const contentHash = hashContent(expected);
   const isOutdated = contentHash !== delivery.contentHash;
   if (isOutdated) {

@@ -1,8 +1,13 @@
-import { addDays, buildActivity, findSessionOfActivity, LOAD_METHODS } from '@peakward/training';
+import {
+  addDays,
+  buildActivity,
+  findFtpOn,
+  findSessionOfActivity,
+  LOAD_METHODS,
+} from '@peakward/training';
 import { listEstimatedActivities, updateActivities } from '../repositories/activities.js';
 import { listFtpEntries } from '../repositories/ftpEntries.js';
 import { getRecording } from '../repositories/recordings.js';
-import { findFtpOn } from './ftp.js';
 
 // Older activities use their averages, since unpacking years of samples would outlast the request.
 // A load from power is the same either way.

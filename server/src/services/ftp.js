@@ -28,15 +28,6 @@ export function getRecentStartDate(today) {
   return addDays(today, 1 - RECENT_DAY_COUNT);
 }
 
-/**
- * @param {FtpEntry[]} entries Oldest first.
- * @param {string} date
- * @returns {number | null} The FTP in force on `date`. The first entry also covers earlier dates.
- */
-export function findFtpOn(entries, date) {
-  return (entries.findLast((entry) => entry.date <= date) ?? entries[0])?.ftpW ?? null;
-}
-
 function findLastTestDate(plan, ftpDate) {
   const test = plan?.sessions.findLast(
     ({ role, status, date }) => role === 'ftpTest' && status === 'done' && date >= ftpDate,

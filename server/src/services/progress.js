@@ -41,6 +41,13 @@ function listPastDays(loads, plan, today) {
   return calculateFitnessHistory(loads, { endDate }).filter(({ date }) => date >= firstDate);
 }
 
+function summarizeHistoryBefore(loads, { startDate }) {
+  return summarizeHistory(
+    loads.filter(({ date }) => date < startDate),
+    startDate,
+  );
+}
+
 function findStrengthProfile({ ftpW, weightKg, strengthTable }, curve) {
   if (weightKg === null || strengthTable === null) return null;
   return calculateStrengthProfile({ curve, ftpW, weightKg, table: strengthTable });
@@ -62,8 +69,10 @@ export function getProgress({ pool, clock }, userId) {
     const curves = await listPowerCurves(client, userId);
     const recentStartDate = getRecentStartDate(today);
     const recentCurve = mergePowerCurves(curves.filter(({ date }) => date >= recentStartDate));
+    const loads = await listRideLoads(client, userId);
     return {
-      pastDays: listPastDays(await listRideLoads(client, userId), current?.plan, today),
+      historyStart: current && summarizeHistoryBefore(loads, current.plan),
+      pastDays: listPastDays(loads, current?.plan, today),
       recentCurve,
       allTimeCurve: mergePowerCurves(curves),
       strength: findStrengthProfile(user, recentCurve),

@@ -3,9 +3,10 @@ import { runInSnapshot } from '../database/transaction.js';
 import { listActivitiesBetween } from '../repositories/activities.js';
 import { findCurrentPlan } from '../repositories/currentPlans.js';
 import { listDeliveries } from '../repositories/deliveries.js';
+import { listFtpEntries } from '../repositories/ftpEntries.js';
 import { getUser } from '../repositories/users.js';
 import { toPublicUser } from './publicUser.js';
-import { isStillToRide } from './sessionWorkouts.js';
+import { isPendingSession } from './sessionWorkouts.js';
 
 /** @import { Database, Dependencies, RiderState } from '../types.js' */
 
@@ -22,13 +23,22 @@ export async function listPlanActivities(database, userId, plan) {
   return listActivitiesBetween(database, userId, { firstDate: getHistoryStartDate(plan) });
 }
 
+// The entry that is in force on the history's first date may be older than that date.
+async function listPlanFtpEntries(database, userId, plan) {
+  const entries = await listFtpEntries(database, userId);
+  if (!plan) return entries;
+  const firstDate = getHistoryStartDate(plan);
+  const firstIndex = entries.findLastIndex(({ date }) => date <= firstDate);
+  return entries.slice(Math.max(firstIndex, 0));
+}
+
 // 'sent' is added only here, so the server's engine and the stored versions never see it.
 function markSentSessions({ planId, plan }, deliveries) {
   const sentIds = new Set(
     deliveries.filter((delivery) => delivery.planId === planId).map(({ sessionId }) => sessionId),
   );
   const sessions = plan.sessions.map((session) =>
-    sentIds.has(session.id) && isStillToRide(session) ? { ...session, status: 'sent' } : session,
+    sentIds.has(session.id) && isPendingSession(session) ? { ...session, status: 'sent' } : session,
   );
   return { ...plan, sessions };
 }
@@ -45,6 +55,7 @@ export function getRiderState({ pool, clock }, userId) {
     const planId = current?.planId ?? null;
     const plan = current && markSentSessions(current, await listDeliveries(client, userId));
     const activities = await listPlanActivities(client, userId, plan);
-    return { user: toPublicUser(user, clock.now()), planId, plan, activities };
+    const ftpEntries = await listPlanFtpEntries(client, userId, plan);
+    return { user: toPublicUser(user, clock.now()), planId, plan, activities, ftpEntries };
   });
 }

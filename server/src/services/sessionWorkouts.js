@@ -6,7 +6,7 @@ import { findCurrentPlan } from '../repositories/currentPlans.js';
  * @param {object} session Of a stored plan.
  * @returns {boolean}
  */
-export function isStillToRide({ status, durationS }) {
+export function isPendingSession({ status, durationS }) {
   return status === 'planned' && durationS > 0;
 }
 

@@ -1,0 +1,23 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { findFtpOn } from './findFtpOn.js';
+
+const ENTRIES = [
+  { date: '2027-03-01', ftpW: 200 },
+  { date: '2027-03-10', ftpW: 250 },
+];
+
+describe('findFtpOn', () => {
+  test('applies an entry from its own date on', () => {
+    assert.equal(findFtpOn(ENTRIES, '2027-03-09'), 200);
+    assert.equal(findFtpOn(ENTRIES, '2027-03-10'), 250);
+  });
+
+  test('applies the first entry to earlier dates', () => {
+    assert.equal(findFtpOn(ENTRIES, '2020-01-01'), 200);
+  });
+
+  test('is null without entries', () => {
+    assert.equal(findFtpOn([], '2027-03-01'), null);
+  });
+});
