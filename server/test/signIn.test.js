@@ -111,7 +111,13 @@ describe('submitting a code', () => {
 
     const response = await server.http.get('/v1/rider').auth(token, { type: 'bearer' });
 
-    expect(response.body).toEqual({ user, planId: null, plan: null, activities: [] });
+    expect(response.body).toEqual({
+      user,
+      planId: null,
+      plan: null,
+      activities: [],
+      ftpEntries: [],
+    });
   });
 
   test("keeps an existing user's time zone", async () => {

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { describe, test } from 'node:test';
+import { describe, it } from 'node:test';
 import { findFtpOn } from './findFtpOn.js';
 
 const ENTRIES = [
@@ -8,16 +8,16 @@ const ENTRIES = [
 ];
 
 describe('findFtpOn', () => {
-  test('applies an entry from its own date on', () => {
+  it('applies an entry from its own date on', () => {
     assert.equal(findFtpOn(ENTRIES, '2027-03-09'), 200);
     assert.equal(findFtpOn(ENTRIES, '2027-03-10'), 250);
   });
 
-  test('applies the first entry to earlier dates', () => {
+  it('applies the first entry to earlier dates', () => {
     assert.equal(findFtpOn(ENTRIES, '2020-01-01'), 200);
   });
 
-  test('is null without entries', () => {
+  it('is null without entries', () => {
     assert.equal(findFtpOn([], '2027-03-01'), null);
   });
 });
