@@ -1,5 +1,6 @@
 import {
   addActivity,
+  addDays,
   buildActivity,
   calculatePowerCurve,
   findFtpOn,
@@ -15,14 +16,12 @@ import {
 import { listFtpEntries } from '../repositories/ftpEntries.js';
 import { addRoute, getRecording, saveSamples } from '../repositories/recordings.js';
 import { getLocalDate, MINUTE_MS } from '../time.js';
+import { combineRecords, findRecordPair } from './manualRecords.js';
 
 /** @import { RiderTransaction } from '../types.js' */
 
 // A phone whose clock runs a little fast must not lose a ride that it has just recorded.
 const CLOCK_SKEW_TOLERANCE_MS = 15 * MINUTE_MS;
-
-// A short commute on the same day is not the session that the rider marked done.
-const MIN_RECORDED_DURATION_SHARE = 0.5;
 
 /**
  * @param {{ start: string }} input
@@ -33,37 +32,28 @@ export function isInFuture({ start }, now) {
   return new Date(start) - now > CLOCK_SKEW_TOLERANCE_MS;
 }
 
-// The start of a session marked done by hand is a guess, so the duplicate rule cannot match it.
-function isRecordingOf(manual, recorded) {
-  return (
-    manual.source === 'manual' &&
-    recorded.source !== 'manual' &&
-    Boolean(manual.sessionId) &&
-    (recorded.sessionId ?? manual.sessionId) === manual.sessionId &&
-    recorded.sport === manual.sport &&
-    recorded.durationS >= manual.durationS * MIN_RECORDED_DURATION_SHARE
-  );
-}
-
-async function buildWithLoad({ client, user }, plan, { input, date, samples }) {
+async function buildWithLoad({ client, user }, plan, { input, samples, edited }) {
+  // An edit comes without the samples that the activity already has, and keeps the FTP it used.
+  const recording =
+    edited && !samples
+      ? await getRecording(client, { userId: user.id, activityId: edited.id })
+      : { samples };
+  const usedFtpW = edited?.date === input.date ? edited.ftpW : null;
   return buildActivity(input, {
-    date,
-    ftpW: findFtpOn(await listFtpEntries(client, user.id), date),
-    session: plan && findSessionOfActivity(plan, { ...input, date }),
-    samples,
+    date: input.date,
+    ftpW: usedFtpW ?? findFtpOn(await listFtpEntries(client, user.id), input.date),
+    session: plan && findSessionOfActivity(plan, input),
+    samples: recording.samples,
     athlete: user,
   });
 }
 
-async function mergeAndSave(transaction, plan, { input, date, samples, route }) {
+// Inserts `input`, or merges it into the stored activity that has its id or is its duplicate.
+async function saveRecord(transaction, plan, { input, samples, route }) {
   const { client, user } = transaction;
   const candidates = await listMergeCandidates(client, user.id, input);
-  // An edit comes without the samples that the activity already has.
-  const keepsSamples = !samples && candidates.some(({ id }) => id === input.id);
-  const loadSamples = keepsSamples
-    ? (await getRecording(client, { userId: user.id, activityId: input.id })).samples
-    : samples;
-  const incoming = await buildWithLoad(transaction, plan, { input, date, samples: loadSamples });
+  const edited = candidates.find(({ id }) => id === input.id);
+  const incoming = await buildWithLoad(transaction, plan, { input, samples, edited });
   const { activity, isIncomingRicher } = addActivity(candidates, incoming);
 
   await upsertActivity(client, user.id, activity);
@@ -78,18 +68,7 @@ async function mergeAndSave(transaction, plan, { input, date, samples, route }) 
     });
   }
   if (route) await addRoute(client, key, route);
-  return { activity, isMerged: activity.id !== input.id };
-}
-
-async function replaceManualRecord(transaction, plan, { manual, input, ...recording }) {
-  const { client, user } = transaction;
-  await deleteActivityByAlias(client, user.id, manual.id);
-  const { activity } = await mergeAndSave(transaction, plan, {
-    ...recording,
-    input: { ...input, sessionId: manual.sessionId },
-  });
-  await saveActivityAlias(client, user.id, { aliasId: manual.id, activityId: activity.id });
-  return { activity, isMerged: true };
+  return activity;
 }
 
 /**
@@ -105,18 +84,24 @@ async function replaceManualRecord(transaction, plan, { manual, input, ...record
 export async function storeActivity(transaction, plan, { input, samples = null, route = null }) {
   const { client, user } = transaction;
   const date = getLocalDate(new Date(input.start), user.timeZone);
-  const incoming = { input, date, samples, route };
-  const sameDay = await listActivitiesBetween(client, user.id, { firstDate: date, lastDate: date });
+  const incoming = { ...input, date };
+  const dateRange = { firstDate: addDays(date, -1), lastDate: addDays(date, 1) };
+  const activities = await listActivitiesBetween(client, user.id, dateRange);
 
-  const manual = sameDay.find((stored) => isRecordingOf(stored, input));
-  if (manual) return replaceManualRecord(transaction, plan, { ...incoming, manual });
-
-  // A phone that was offline marks a session done after its recording has been imported.
-  const completingId = plan?.activityIdBySessionId[input.sessionId];
-  const recorded = sameDay.find((stored) => stored.id === completingId);
-  if (recorded && isRecordingOf(input, recorded)) {
-    await saveActivityAlias(client, user.id, { aliasId: input.id, activityId: recorded.id });
-    return { activity: recorded, isMerged: true };
+  const pair = findRecordPair(incoming, { activities, plan });
+  if (!pair) {
+    const activity = await saveRecord(transaction, plan, { input: incoming, samples, route });
+    return { activity, isMerged: activity.id !== input.id };
   }
-  return mergeAndSave(transaction, plan, incoming);
+
+  // Whichever of the pair came first, the recording stays and the manual id becomes its alias.
+  const isManualStored = pair.manual !== incoming;
+  if (isManualStored) await deleteActivityByAlias(client, user.id, pair.manual.id);
+  const activity = await saveRecord(transaction, plan, {
+    input: combineRecords(pair),
+    samples: isManualStored ? samples : null,
+    route,
+  });
+  await saveActivityAlias(client, user.id, { aliasId: pair.manual.id, activityId: activity.id });
+  return { activity, isMerged: true };
 }

@@ -23,8 +23,8 @@ const OPTIONAL_FIELDS = [
 
 const LOAD_FIELDS = ['tss', 'loadMethod', 'isLoadEstimated', 'ftpW'];
 
-// The first criterion on which two records differ decides which is richer.
-const RICHNESS_CRITERIA = [
+// The first criterion on which two records differ decides which supplies the values.
+const DETAIL_CRITERIA = [
   (activity) => Number(activity.hasSamples === true),
   rankLoadMethod,
   (activity) => Number(!activity.isLoadEstimated),
@@ -34,7 +34,7 @@ const RICHNESS_CRITERIA = [
 
 /**
  * Stores an activity. The same id replaces the stored record. The same ride from a second source
- * is merged into it: the stored id stays, and the richer record supplies the values.
+ * is merged into it: the stored id stays, and the more detailed record supplies the values.
  *
  * @param {Activity[]} activities
  * @param {Activity} activity
@@ -48,9 +48,9 @@ export function addActivity(activities, activity) {
   if (!stored) return { activities: [...activities, activity], activity, isIncomingRicher: true };
 
   const isEdit = stored.id === activity.id;
-  const isIncomingRicher = isEdit || isRicher(activity, stored);
-  const [richer, poorer] = isIncomingRicher ? [activity, stored] : [stored, activity];
-  const result = isEdit ? activity : { ...mergeActivities(richer, poorer), id: stored.id };
+  const isIncomingRicher = isEdit || hasMoreDetail(activity, stored);
+  const [primary, secondary] = isIncomingRicher ? [activity, stored] : [stored, activity];
+  const result = isEdit ? activity : { ...mergeActivities(primary, secondary), id: stored.id };
   return {
     activities: activities.map((candidate) => (candidate === stored ? result : candidate)),
     activity: result,
@@ -82,21 +82,21 @@ function parseInstantS(instant) {
   return localS + Number(second) + (sign === '-' ? offsetS : -offsetS);
 }
 
-function mergeActivities(richer, poorer) {
-  const merged = { ...richer };
+function mergeActivities(primary, secondary) {
+  const merged = { ...primary };
   for (const field of OPTIONAL_FIELDS) {
-    if (merged[field] == null && poorer[field] != null) merged[field] = poorer[field];
+    if (merged[field] == null && secondary[field] != null) merged[field] = secondary[field];
   }
   // A record can have samples and still lack the power meter that its duplicate had.
-  if (rankLoadMethod(poorer) > rankLoadMethod(richer)) {
-    for (const field of LOAD_FIELDS) merged[field] = poorer[field];
+  if (rankLoadMethod(secondary) > rankLoadMethod(primary)) {
+    for (const field of LOAD_FIELDS) merged[field] = secondary[field];
   }
-  if (poorer.rideType === 'hard') merged.rideType = 'hard';
+  if (secondary.rideType === 'hard') merged.rideType = 'hard';
   return merged;
 }
 
-function isRicher(left, right) {
-  const differences = RICHNESS_CRITERIA.map((score) => score(left) - score(right));
+function hasMoreDetail(left, right) {
+  const differences = DETAIL_CRITERIA.map((score) => score(left) - score(right));
   return differences.find((difference) => difference !== 0) > 0;
 }
 

@@ -31,7 +31,7 @@ describe('addActivity', () => {
     });
   }
 
-  it('keeps the stored id and session with the values of a richer record', () => {
+  it('keeps the stored id and session with the values of a more detailed record', () => {
     const { id, sessionId, tss } = add({
       normPowerW: 200,
       tss: 64,
@@ -51,7 +51,7 @@ describe('addActivity', () => {
     });
   });
 
-  it('keeps the stored record when its duplicate is no richer', () => {
+  it('keeps the stored record when its duplicate has no more detail', () => {
     assert.equal(add({ sessionId: 'session' }).isIncomingRicher, false);
   });
 
