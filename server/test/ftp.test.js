@@ -72,9 +72,10 @@ describe("a ride's load", () => {
     expect(await phone.listActivities()).toMatchObject([{ tss: expectedTss }]);
   });
 
-  test('stays when the FTP and the heart-rate values change', async () => {
+  test('stays when the FTP and the heart-rate values change on a later day', async () => {
     const { phone } = await onboardRider(server);
     await phone.saveActivity(createRide({ normPowerW: null, avgPowerW: 200, hrAvg: 150 }));
+    server.clock.setDate('2027-03-02');
 
     await phone.updateProfile({ ftpW: 300, thresholdHr: 170 });
 
@@ -127,6 +128,44 @@ describe("a ride's load", () => {
   });
 });
 
+describe('an FTP that is overwritten on its own date', () => {
+  test('recalculates the measured rides that used it', async () => {
+    const phone = await signInPhone(server);
+    await phone.saveActivity(createRide({ start: '2027-02-01T08:00:00Z' }), {
+      samples: createSamples(),
+    });
+    await phone.updateProfile({ ftpW: 150 });
+
+    await phone.updateProfile({ ftpW: 250 });
+
+    expect(await phone.listActivities()).toMatchObject([{ tss: 64, ftpW: 250, rideType: 'easy' }]);
+  });
+
+  test('leaves the rides of an earlier entry with the same value', async () => {
+    const phone = await signInWithTwoFtps();
+    await phone.saveActivity(createRide({ start: '2027-03-05T08:00:00Z' }));
+    await phone.updateProfile({ ftpW: 200 });
+
+    await phone.updateProfile({ ftpW: 260 });
+
+    expect(await phone.listActivities()).toMatchObject([{ tss: 100, ftpW: 200 }]);
+  });
+
+  test('reopens a session that only the wrong value completed', async () => {
+    const { phone } = await onboardRider(server);
+    server.clock.setDate('2027-03-02');
+    await phone.updateProfile({ ftpW: 110 });
+    const saved = await phone.saveActivity(
+      createRide({ start: '2027-03-02T08:00:00Z', normPowerW: 100 }),
+    );
+    expect(findSession(saved.body.plan, '2027-03-02').status).toBe('done');
+
+    const { body } = await phone.updateProfile({ ftpW: 260 });
+
+    expect(findSession(body.plan, '2027-03-02').status).toBe('planned');
+  });
+});
+
 describe('the FTP estimate', () => {
   test('is 95% of the best 20 minutes, and is not applied', async () => {
     const { phone } = await onboardRider(server);
@@ -136,6 +175,19 @@ describe('the FTP estimate', () => {
     expect((await phone.getBody('/v1/ftp')).estimate).toMatchObject({ ftpW: 258 });
     expect(body.user.ftpW).toBe(250);
   });
+
+  test.each(['2027-03-01', '2027-03-02'])(
+    'leaves a ride of %s when it is confirmed that day',
+    async (date) => {
+      const { phone } = await onboardRider(server);
+      server.clock.setDate(date);
+      const saved = await saveEffort(phone, date, 272);
+
+      const { body } = await phone.updateProfile({ ftpW: 258 });
+
+      expect(body.activities).toEqual(saved.body.activities);
+    },
+  );
 
   test('is gone once it is confirmed', async () => {
     const { phone } = await onboardRider(server);

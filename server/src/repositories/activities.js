@@ -150,6 +150,27 @@ export async function listEstimatedActivities(database, userId) {
 /**
  * @param {Database} database
  * @param {string} userId
+ * @param {number} ftpW
+ * @param {{ firstDate?: string, lastDate?: string }} range Inclusive.
+ * @returns {Promise<object[]>} The activities whose load was calculated with `ftpW`.
+ */
+export async function listActivitiesByFtp(
+  database,
+  userId,
+  ftpW,
+  { firstDate = '-infinity', lastDate = 'infinity' },
+) {
+  const { rows } = await database.query(
+    `SELECT activity FROM activities
+     WHERE user_id = $1 AND local_date BETWEEN $3 AND $4 AND (activity->>'ftpW')::float8 = $2`,
+    [userId, ftpW, firstDate, lastDate],
+  );
+  return rows.map((row) => row.activity);
+}
+
+/**
+ * @param {Database} database
+ * @param {string} userId
  * @param {object[]} activities Stored activities whose start has not changed.
  * @returns {Promise<void>}
  */

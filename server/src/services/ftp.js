@@ -7,13 +7,19 @@ import {
 import { runInSnapshot } from '../database/transaction.js';
 import { listActivitiesBetween } from '../repositories/activities.js';
 import { findCurrentPlan } from '../repositories/currentPlans.js';
-import { listFtpEntries } from '../repositories/ftpEntries.js';
+import { listFtpEntries, saveFtpEntry } from '../repositories/ftpEntries.js';
 import { listPowerCurves } from '../repositories/recordings.js';
 import { getUser } from '../repositories/users.js';
 import { getLocalDate } from '../time.js';
 
 /** @import { FtpEntry } from '../repositories/ftpEntries.js' */
-/** @import { Dependencies } from '../types.js' */
+/** @import { Dependencies, RiderTransaction } from '../types.js' */
+
+/**
+ * An overwritten FTP, and the dates whose rides must follow the new value.
+ *
+ * @typedef {{ previousFtpW: number, dateRange: { firstDate?: string, lastDate?: string } }} FtpCorrection
+ */
 
 /** The span of the recent power curve, and of the efforts that an FTP estimate may rest on. */
 const RECENT_DAY_COUNT = 90;
@@ -45,6 +51,26 @@ function hasLongBreak(activities, ftpDate) {
     );
 }
 
+async function findEstimate(database, { user, entries, today }) {
+  const firstDate = getRecentStartDate(today);
+  const current = await findCurrentPlan(database, user.id);
+  const activities = await listActivitiesBetween(database, user.id, { firstDate, lastDate: today });
+  const curves = await listPowerCurves(database, user.id, firstDate);
+
+  const efforts = curves.map(({ powersW, ...ride }) => ({
+    ...ride,
+    powerW: powersW[TWENTY_MINUTE_INDEX],
+  }));
+  // An FTP that was set after a test or a break already accounts for it.
+  const ftpDate = entries.at(-1)?.date ?? firstDate;
+  return estimateFtp(efforts, {
+    today,
+    ftpW: user.ftpW,
+    lastTestDate: findLastTestDate(current?.plan, ftpDate),
+    hadLongBreak: hasLongBreak(activities, ftpDate),
+  });
+}
+
 /**
  * @param {Dependencies} dependencies
  * @param {string} userId
@@ -52,26 +78,36 @@ function hasLongBreak(activities, ftpDate) {
  */
 export function getFtpHistory({ pool, clock }, userId) {
   return runInSnapshot(pool, async (client) => {
-    const { ftpW, timeZone } = await getUser(client, userId);
-    const today = getLocalDate(clock.now(), timeZone);
-    const firstDate = getRecentStartDate(today);
+    const user = await getUser(client, userId);
+    const today = getLocalDate(clock.now(), user.timeZone);
     const entries = await listFtpEntries(client, userId);
-    const current = await findCurrentPlan(client, userId);
-    const activities = await listActivitiesBetween(client, userId, { firstDate, lastDate: today });
-    const curves = await listPowerCurves(client, userId, firstDate);
-
-    const efforts = curves.map(({ powersW, ...ride }) => ({
-      ...ride,
-      powerW: powersW[TWENTY_MINUTE_INDEX],
-    }));
-    // An FTP that was set after a test or a break already accounts for it.
-    const ftpDate = entries.at(-1)?.date ?? firstDate;
-    const estimate = estimateFtp(efforts, {
-      today,
-      ftpW,
-      lastTestDate: findLastTestDate(current?.plan, ftpDate),
-      hadLongBreak: hasLongBreak(activities, ftpDate),
-    });
-    return { entries, estimate };
+    return { entries, estimate: await findEstimate(client, { user, entries, today }) };
   });
+}
+
+/**
+ * Adds `ftpW` to the history. A second value on the date of the latest entry overwrites that entry.
+ *
+ * @param {RiderTransaction} transaction Its `user` still has the previous FTP.
+ * @param {number} ftpW
+ * @returns {Promise<{ isFirst: boolean, correction: FtpCorrection | null }>}
+ */
+export async function recordFtp({ client, user, today }, ftpW) {
+  const entries = await listFtpEntries(client, user.id);
+  const latest = entries.at(-1);
+  if (!latest || latest.date < today) {
+    await saveFtpEntry(client, user.id, { date: today, ftpW });
+    return { isFirst: !latest, correction: null };
+  }
+
+  const estimate = await findEstimate(client, { user, entries, today });
+  // After a change of time zone, the latest entry may be dated tomorrow.
+  await saveFtpEntry(client, user.id, { date: latest.date, ftpW });
+  const dateRange = {
+    // The first entry also covers all earlier dates.
+    firstDate: entries.length > 1 ? latest.date : undefined,
+    // A confirmed estimate is a gain from today's riding, not a typing error.
+    lastDate: estimate?.ftpW === ftpW ? addDays(today, -1) : undefined,
+  };
+  return { isFirst: false, correction: { previousFtpW: latest.ftpW, dateRange } };
 }

@@ -1,37 +1,46 @@
-import { listFtpEntries, saveFtpEntry } from '../repositories/ftpEntries.js';
 import { saveProfile } from '../repositories/users.js';
 import { runCommand } from './commands.js';
 import { queueDeliveryUpdates } from './deliveryQueue.js';
-import { recalculateEstimatedLoads } from './estimatedLoads.js';
+import { recordFtp } from './ftp.js';
+import { recalculateCorrectedLoads, recalculateEstimatedLoads } from './loadRecalculation.js';
 import { findWorkingPlan, reconcilePlan } from './replan.js';
 
 const LOAD_INPUT_FIELDS = ['restingHr', 'maxHr', 'thresholdHr', 'thresholdPaceSPerKm'];
 
-async function applyNewLoadInputs(transaction) {
+async function recalculateLoads(transaction, { correction, hasNewLoadInput }) {
+  if (!correction && !hasNewLoadInput) return;
   const workingPlan = await findWorkingPlan(transaction);
-  const changedCount = await recalculateEstimatedLoads(transaction, workingPlan?.basePlan ?? null);
+  const plan = workingPlan?.basePlan ?? null;
+  let changedCount = 0;
+  if (correction) changedCount += await recalculateCorrectedLoads(transaction, plan, correction);
+  if (hasNewLoadInput) changedCount += await recalculateEstimatedLoads(transaction, plan);
   if (changedCount > 0) await reconcilePlan(transaction, workingPlan, 'updateProfile');
 }
 
 /**
- * Saves the profile, records a new FTP in its history, and improves the loads that lacked a value.
+ * Saves the profile, records a new FTP in its history, and recalculates the loads that lacked a
+ * value or used a mistyped FTP.
  *
  * @param {import('../types.js').Dependencies} dependencies
  * @param {import('../types.js').Command & { profile: object }} command Omitted fields keep their value.
  * @returns {Promise<import('../types.js').RiderState>}
  */
 export function updateProfile(dependencies, command) {
-  return runCommand(dependencies, command, async (transaction) => {
-    const { client, jobQueue, user: previousUser, today } = transaction;
+  const { timeZone } = command.profile;
+  return runCommand(dependencies, { ...command, timeZone }, async (transaction) => {
+    const { client, jobQueue, user: previousUser } = transaction;
     const user = { ...previousUser, ...command.profile };
     await saveProfile(client, user);
 
     const hasNewValue = (field) => user[field] !== null && user[field] !== previousUser[field];
-    const isFirstFtp = hasNewValue('ftpW') && (await listFtpEntries(client, user.id)).length === 0;
-    if (hasNewValue('ftpW')) await saveFtpEntry(client, user.id, { date: today, ftpW: user.ftpW });
-    if (isFirstFtp || LOAD_INPUT_FIELDS.some(hasNewValue)) {
-      await applyNewLoadInputs({ ...transaction, user });
-    }
+    const ftpChange = hasNewValue('ftpW') ? await recordFtp(transaction, user.ftpW) : null;
+    await recalculateLoads(
+      { ...transaction, user },
+      {
+        correction: ftpChange?.correction,
+        hasNewLoadInput: ftpChange?.isFirst || LOAD_INPUT_FIELDS.some(hasNewValue),
+      },
+    );
     await queueDeliveryUpdates(client, jobQueue, user.id);
   });
 }
