@@ -117,8 +117,8 @@ describe('a repeated command', () => {
 describe("a command's date", () => {
   test.each([
     ['is raisedOn for a late command', '2027-03-02', '2027-03-02'],
-    ['may be a day ahead of the server', '2027-03-04', '2027-03-04'],
-    ['is at most a day ahead of the server', '2030-01-01', '2027-03-04'],
+    ["is not the rider's tomorrow", '2027-03-04', '2027-03-03'],
+    ['is not years ahead', '2030-01-01', '2027-03-03'],
     ["is not before the previous command's", '2027-02-01', PLAN_START_DATE],
   ])('%s', async (_name, raisedOn, expectedDate) => {
     const { sendSkip, listVersions } = await onboardWithSkipCommand();
@@ -127,6 +127,29 @@ describe("a command's date", () => {
     await sendSkip({ raisedOn }).expect(200);
 
     expect((await listVersions())[0].appliedOn).toBe(expectedDate);
+  });
+
+  test('may be tomorrow for a clock that is a few minutes fast', async () => {
+    const { sendSkip, listVersions } = await onboardWithSkipCommand();
+    server.clock.setInstant('2027-03-01T23:57:00Z');
+
+    await sendSkip({ raisedOn: '2027-03-02' }).expect(200);
+
+    expect((await listVersions())[0].appliedOn).toBe('2027-03-02');
+  });
+
+  test('follows a rider who flies back a day over the date line', async () => {
+    const { phone, sendSkip, listVersions } = await onboardWithSkipCommand({
+      timeZone: 'Pacific/Auckland',
+    });
+    await phone.updateProfile({ timeZone: 'Pacific/Honolulu' }, { raisedOn: '2027-03-01' });
+
+    await sendSkip({ raisedOn: '2027-03-01' }).expect(200);
+
+    expect(await listVersions()).toMatchObject([
+      { appliedOn: '2027-03-01' },
+      { appliedOn: '2027-03-02' },
+    ]);
   });
 
   test('is at most a day before the rider signed up', async () => {

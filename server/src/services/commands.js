@@ -1,25 +1,11 @@
-import { addDays } from '@peakward/training';
 import { runInSavepoint, runInTransaction } from '../database/transaction.js';
 import { ApiError } from '../errors.js';
 import { findCommandOutcome, insertCommandOutcome } from '../repositories/commands.js';
 import { lockUser, saveLastCommandDate } from '../repositories/users.js';
-import { getLocalDate } from '../time.js';
+import { clampRiderDate } from './riderDate.js';
 import { getRiderState } from './riderState.js';
 
 /** @import { Command, Dependencies, RiderState, RiderTransaction } from '../types.js' */
-
-// A phone that has travelled may be a calendar day away from the rider's stored time zone.
-const TIME_ZONE_TOLERANCE_DAYS = 1;
-
-// The engine runs on the date that the phone used, so that both compute the same plan. The bounds
-// keep a wrong phone clock from skipping ahead or rewriting days that other commands built on.
-function clampCommandDate(raisedOn, { timeZone, createdAt, lastCommandDate }, now) {
-  const earliestDate =
-    lastCommandDate ?? addDays(getLocalDate(createdAt, timeZone), -TIME_ZONE_TOLERANCE_DAYS);
-  const latestDate = addDays(getLocalDate(now, timeZone), TIME_ZONE_TOLERANCE_DAYS);
-  const date = raisedOn < latestDate ? raisedOn : latestDate;
-  return date > earliestDate ? date : earliestDate;
-}
 
 async function attemptCommand(transaction, apply) {
   const { client, user, today } = transaction;
@@ -39,11 +25,12 @@ async function attemptCommand(transaction, apply) {
  * repeated command finds that outcome and gets the current state or the same refusal.
  *
  * @param {Dependencies} dependencies
- * @param {Command} command
+ * @param {Command & { timeZone?: string }} command `timeZone` is one that the command sets.
  * @param {(transaction: RiderTransaction) => Promise<void>} apply Refuses by throwing an `ApiError`.
  * @returns {Promise<RiderState>}
  */
-export async function runCommand(dependencies, { userId, commandId, raisedOn }, apply) {
+export async function runCommand(dependencies, command, apply) {
+  const { userId, commandId, raisedOn } = command;
   const { pool, clock, jobQueue } = dependencies;
   const { refusal } = await runInTransaction(pool, async (client) => {
     const user = await lockUser(client, userId);
@@ -51,7 +38,9 @@ export async function runCommand(dependencies, { userId, commandId, raisedOn }, 
     if (earlierOutcome) return earlierOutcome;
 
     const now = clock.now();
-    const today = clampCommandDate(raisedOn, user, now);
+    const timeZone = command.timeZone ?? user.timeZone;
+    // The engine runs on the date that the phone used, so that both compute the same plan.
+    const today = clampRiderDate(raisedOn, { ...user, timeZone }, now);
     const transaction = { client, jobQueue, user, now, today, commandId };
     const outcome = await attemptCommand(transaction, apply);
     await insertCommandOutcome(client, userId, { commandId, receivedAt: now, ...outcome });

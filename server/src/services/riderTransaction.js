@@ -1,6 +1,7 @@
 import { runInTransaction } from '../database/transaction.js';
 import { lockUser } from '../repositories/users.js';
 import { getLocalDate } from '../time.js';
+import { clampRiderDate } from './riderDate.js';
 
 /**
  * Locks a rider for work that no command asked for, such as an import.
@@ -15,9 +16,7 @@ export function runForRider({ pool, clock, jobQueue }, userId, work) {
   return runInTransaction(pool, async (client) => {
     const user = await lockUser(client, userId);
     const now = clock.now();
-    const localDate = getLocalDate(now, user.timeZone);
-    // A phone that has travelled may have moved the plan on to the next day.
-    const today = user.lastCommandDate > localDate ? user.lastCommandDate : localDate;
+    const today = clampRiderDate(getLocalDate(now, user.timeZone), user, now);
     return work({ client, jobQueue, user, now, today, commandId: null });
   });
 }
