@@ -1,6 +1,10 @@
 import { ApiError } from '../errors.js';
+import { DAY_MS, getLocalDate } from '../time.js';
 
 /** @import { UserRecord } from '../types.js' */
+
+// The phone chooses a command's date, so backdating must not extend a subscription without limit.
+const GRACE_PERIOD_MS = 7 * DAY_MS;
 
 /**
  * @param {UserRecord} user
@@ -12,13 +16,20 @@ export function getSubscriptionStatus({ subscriptionKind, subscriptionExpiresAt 
   return subscriptionExpiresAt > now ? subscriptionKind : 'expired';
 }
 
-/**
- * @param {UserRecord} user
- * @param {Date} now
- * @returns {boolean} Whether the rider may use paid features.
- */
-export function isEntitled(user, now) {
+function isEntitled(user, now) {
   return ['trial', 'active'].includes(getSubscriptionStatus(user, now));
+}
+
+/**
+ * A change that was made offline while the rider was entitled still counts when it arrives late.
+ *
+ * @param {Pick<import('../types.js').RiderTransaction, 'user' | 'now' | 'today'>} transaction
+ * @returns {boolean} Whether the plan may use paid features on `today`.
+ */
+export function isEntitledOnDate({ user, now, today }) {
+  if (getSubscriptionStatus(user, now) !== 'expired') return isEntitled(user, now);
+  const expiresAt = user.subscriptionExpiresAt;
+  return now - expiresAt <= GRACE_PERIOD_MS && today <= getLocalDate(expiresAt, user.timeZone);
 }
 
 /**

@@ -10,7 +10,7 @@ import { insertVersion } from '../repositories/planVersions.js';
 import { findPlanBeforeCommand, saveUndoPoint } from '../repositories/undoPoints.js';
 import { runCommand } from './commands.js';
 import { queueDeliveryUpdates } from './deliveryQueue.js';
-import { assertEntitled } from './entitlement.js';
+import { isEntitledOnDate } from './entitlement.js';
 import { findWorkingPlan, loadPlanContext, replan } from './replan.js';
 
 /** @import { Command, Dependencies, RiderState } from '../types.js' */
@@ -68,11 +68,12 @@ async function toEngineTrigger(client, { userId, trigger }) {
  */
 export function applyTrigger(dependencies, command) {
   return runCommand(dependencies, command, async (transaction) => {
-    const { client, user, now } = transaction;
     const workingPlan = await findWorkingPlan(transaction);
     if (workingPlan?.planId !== command.planId) throw new ApiError('planReplaced');
-    if (isPaidTrigger(command.trigger)) assertEntitled(user, now);
-    const trigger = await toEngineTrigger(client, command);
+    if (isPaidTrigger(command.trigger) && !isEntitledOnDate(transaction)) {
+      throw new ApiError('subscriptionRequired');
+    }
+    const trigger = await toEngineTrigger(transaction.client, command);
     await replan(transaction, workingPlan, { trigger, cause: command.trigger });
   });
 }

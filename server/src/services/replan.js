@@ -5,7 +5,7 @@ import { findCurrentPlan, saveCurrentPlan } from '../repositories/currentPlans.j
 import { getPlanAsOf, insertVersion, updateVersionPlan } from '../repositories/planVersions.js';
 import { saveUndoPoint } from '../repositories/undoPoints.js';
 import { queueDeliveryUpdates } from './deliveryQueue.js';
-import { isEntitled } from './entitlement.js';
+import { isEntitledOnDate } from './entitlement.js';
 import { listPlanActivities } from './riderState.js';
 
 /** @import { CurrentPlan, RiderTransaction } from '../types.js' */
@@ -40,7 +40,7 @@ export async function findWorkingPlan({ client, user, today }) {
  */
 export async function loadPlanContext({ client, user, now, today }, plan) {
   const activities = await listPlanActivities(client, user.id, plan);
-  return { today, activities, isAdaptationLocked: !isEntitled(user, now) };
+  return { today, activities, isAdaptationLocked: !isEntitledOnDate({ user, now, today }) };
 }
 
 // History is append-only, so a result computed from an older base follows the current version.
