@@ -32,6 +32,13 @@ CREATE TABLE deliveries (
   FOREIGN KEY (user_id, provider_id) REFERENCES connections ON DELETE CASCADE
 );
 
+-- Each id of an activity that its rider deleted, so that no sync imports it again.
+CREATE TABLE activity_tombstones (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  id text NOT NULL,
+  PRIMARY KEY (user_id, id)
+);
+
 -- Down Migration
 
-DROP TABLE deliveries, connections, authorization_states;
+DROP TABLE activity_tombstones, deliveries, connections, authorization_states;

@@ -209,6 +209,18 @@ describe('a sync', () => {
 });
 
 describe('unlinking', () => {
+  test('and linking again does not bring back a deleted ride', async () => {
+    const { phone } = await signInLinked();
+    const [deleted, ...remaining] = await phone.listActivities();
+    await phone.deleteActivity(deleted.id).expect(200);
+    await phone.request('delete', PATH).expect(200);
+
+    await phone.linkProvider(PROVIDER_ID);
+    await server.runJobs();
+
+    expect(await phone.listActivities()).toEqual(remaining);
+  });
+
   test('revokes the credentials and keeps the rides', async () => {
     const { phone, provider } = await signInLinked();
     const unlink = vi.spyOn(provider, 'unlink');

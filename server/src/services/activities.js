@@ -1,6 +1,7 @@
 import { summarizeSamples } from '@peakward/training';
 import { ApiError } from '../errors.js';
 import { deleteActivityByAlias } from '../repositories/activities.js';
+import { insertTombstones } from '../repositories/activityTombstones.js';
 import { isInFuture, storeActivity } from './activityStore.js';
 import { runCommand } from './commands.js';
 import { findWorkingPlan, reconcilePlan } from './replan.js';
@@ -40,6 +41,7 @@ export function saveActivity(dependencies, command) {
 export function deleteActivity(dependencies, command) {
   return runCommand(dependencies, command, async (transaction) => {
     const { client, user } = transaction;
+    await insertTombstones(client, user.id, command.activityId);
     await deleteActivityByAlias(client, user.id, command.activityId);
     await reconcilePlan(transaction, await findWorkingPlan(transaction), 'deleteActivity');
   });

@@ -1,5 +1,6 @@
 import { LIMITS } from '@peakward/training';
 import { findActivityByAlias } from '../repositories/activities.js';
+import { hasTombstone } from '../repositories/activityTombstones.js';
 import { activityInputSchema } from '../schemas/activity.js';
 import { isInFuture, storeActivity } from './activityStore.js';
 import { findWorkingPlan, reconcilePlan } from './replan.js';
@@ -52,7 +53,8 @@ export async function storeRecordedActivity(transaction, plan, { samples, route,
 }
 
 /**
- * Stores the activities whose ids are new, and reconciles the plan once, in one transaction.
+ * Stores the activities whose ids are neither stored nor deleted, and reconciles the plan once, in
+ * one transaction.
  *
  * @param {Dependencies} dependencies
  * @param {string} userId
@@ -66,6 +68,7 @@ export function importActivities(dependencies, userId, activities) {
     let hasStored = false;
     for (const activity of activities) {
       if (await findActivityByAlias(transaction.client, userId, activity.id)) continue;
+      if (await hasTombstone(transaction.client, userId, activity.id)) continue;
       const { errorCode } = await storeRecordedActivity(transaction, plan, activity);
       if (errorCode) dependencies.logger.warn({ userId, errorCode }, 'Activity skipped');
       else hasStored = true;
