@@ -4,6 +4,8 @@ CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   email text NOT NULL UNIQUE,
   created_at timestamptz NOT NULL,
+  -- Of the latest request, to within a day.
+  last_seen_at timestamptz NOT NULL,
   weight_kg double precision,
   ftp_w double precision,
   units text NOT NULL CHECK (units IN ('metric', 'imperial')),

@@ -82,6 +82,33 @@ describe('the daily check', () => {
   });
 });
 
+describe('a rider who has not been seen for four weeks', () => {
+  test('is no longer checked', async () => {
+    await onboardRider(server);
+
+    expect((await runCheckOn('2027-03-29')).checkedCount).toBe(1);
+    expect((await runCheckOn('2027-03-30')).checkedCount).toBe(0);
+  });
+
+  test('gets a reconciled plan with the next request', async () => {
+    const { phone } = await onboardRider(server);
+    server.clock.setDate('2027-04-05');
+
+    const { plan } = await phone.getState();
+
+    expect(findSession(plan, TUESDAY).status).toBe('missed');
+  });
+
+  test('is checked again after a request', async () => {
+    const { phone } = await onboardRider(server);
+    server.clock.setDate('2027-04-05');
+
+    await phone.getState();
+
+    expect((await runCheckOn('2027-04-06')).checkedCount).toBe(1);
+  });
+});
+
 describe('a phone that was offline from Monday to Saturday', () => {
   async function onboardAndGoOffline() {
     const rider = await onboardRider(server);

@@ -16,11 +16,12 @@ export async function insertSession(database, { tokenHash, userId, expiresAt }) 
  * @param {Database} database
  * @param {Buffer} tokenHash
  * @param {Date} now
- * @returns {Promise<{ userId: string, expiresAt: Date } | null>}
+ * @returns {Promise<{ userId: string, expiresAt: Date, lastSeenAt: Date } | null>}
  */
 export async function findUnexpiredSession(database, tokenHash, now) {
   const { rows } = await database.query(
-    `SELECT user_id AS "userId", expires_at AS "expiresAt" FROM auth_sessions
+    `SELECT user_id AS "userId", expires_at AS "expiresAt", last_seen_at AS "lastSeenAt"
+     FROM auth_sessions JOIN users ON users.id = user_id
      WHERE token_hash = $1 AND expires_at > $2`,
     [tokenHash, now],
   );

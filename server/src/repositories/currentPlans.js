@@ -39,14 +39,16 @@ export async function saveCurrentPlan(database, userId, current) {
  *
  * @param {Database} database
  * @param {Record<string, string>} todayByTimeZone
+ * @param {Date} seenSince Riders who were last seen earlier are left out.
  * @returns {Promise<string[]>}
  */
-export async function listUnreconciledUserIds(database, todayByTimeZone) {
+export async function listUnreconciledUserIds(database, todayByTimeZone, seenSince) {
   const { rows } = await database.query(
     `SELECT user_id FROM unnest($1::text[], $2::date[]) AS zones (time_zone, today)
      JOIN users USING (time_zone)
-     JOIN current_plans ON user_id = users.id AND reconciled_on < today`,
-    [Object.keys(todayByTimeZone), Object.values(todayByTimeZone)],
+     JOIN current_plans ON user_id = users.id AND reconciled_on < today
+     WHERE last_seen_at >= $3`,
+    [Object.keys(todayByTimeZone), Object.values(todayByTimeZone), seenSince],
   );
   return rows.map((row) => row.user_id);
 }

@@ -16,7 +16,8 @@ const USER_COLUMNS = `
 export async function findOrCreateUser(database, { email, timeZone, units, createdAt }) {
   // DO NOTHING would return no row for an existing user.
   const { rows } = await database.query(
-    `INSERT INTO users (email, time_zone, units, created_at) VALUES ($1, $2, $3, $4)
+    `INSERT INTO users (email, time_zone, units, created_at, last_seen_at)
+     VALUES ($1, $2, $3, $4, $4)
      ON CONFLICT (email) DO UPDATE SET email = excluded.email
      RETURNING ${USER_COLUMNS}`,
     [email, timeZone, units, createdAt],
@@ -99,6 +100,16 @@ export async function saveSubscription(database, userId, { kind, expiresAt }) {
  */
 export async function saveLastCommandDate(database, userId, date) {
   await database.query('UPDATE users SET last_command_date = $2 WHERE id = $1', [userId, date]);
+}
+
+/**
+ * @param {Database} database
+ * @param {string} userId
+ * @param {Date} instant
+ * @returns {Promise<void>}
+ */
+export async function saveLastSeenAt(database, userId, instant) {
+  await database.query('UPDATE users SET last_seen_at = $2 WHERE id = $1', [userId, instant]);
 }
 
 /**

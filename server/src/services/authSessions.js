@@ -8,6 +8,7 @@ import {
 } from '../repositories/authSessions.js';
 import { findOrCreateUser } from '../repositories/users.js';
 import { addMilliseconds, DAY_MS } from '../time.js';
+import { markRiderSeen } from './dailyCheck.js';
 import { toPublicUser } from './publicUser.js';
 
 /** @import { Database, Dependencies, User } from '../types.js' */
@@ -42,13 +43,14 @@ export async function openAuthSession(database, identity, now) {
 }
 
 /**
- * Checks a token and slides its expiry.
+ * Checks a token, slides its expiry, and marks its rider as seen.
  *
  * @param {Dependencies} dependencies
  * @param {string} token
  * @returns {Promise<string>} The id of the token's user.
  */
-export async function authenticateToken({ pool, clock }, token) {
+export async function authenticateToken(dependencies, token) {
+  const { pool, clock } = dependencies;
   const now = clock.now();
   const tokenHash = hashToken(token);
   const session = await findUnexpiredSession(pool, tokenHash, now);
@@ -58,6 +60,7 @@ export async function authenticateToken({ pool, clock }, token) {
   if (expiresAt - session.expiresAt >= RENEWAL_INTERVAL_MS) {
     await extendSession(pool, tokenHash, expiresAt);
   }
+  await markRiderSeen(dependencies, session);
   return session.userId;
 }
 
