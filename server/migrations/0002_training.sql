@@ -28,6 +28,8 @@ CREATE TABLE plan_versions (
   outlook_after json NOT NULL,
   -- Updated in place by a replan without changes, such as one that marks a session done.
   plan json NOT NULL,
+  -- The activities that complete a session of plan, so that a search need not read it.
+  activity_ids text[] NOT NULL,
   PRIMARY KEY (user_id, plan_id, version)
 );
 

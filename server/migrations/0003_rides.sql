@@ -24,7 +24,7 @@ UPDATE activities SET activity = activity::jsonb || jsonb_build_object(
 );
 
 -- Best mean power for each of POWER_CURVE_DURATIONS_S. Null unless it is a ride with power samples.
-ALTER TABLE activities ADD COLUMN power_curve json;
+ALTER TABLE activities ADD COLUMN power_curve integer[];
 
 -- Apart from activities, so that lists never read it.
 CREATE TABLE activity_recordings (
@@ -44,6 +44,7 @@ CREATE TABLE imports (
   id text NOT NULL,
   created_at timestamptz NOT NULL,
   file_name text NOT NULL,
+  byte_count integer NOT NULL,
   status text NOT NULL DEFAULT 'queued' CHECK (status IN ('queued', 'running', 'finished')),
   total_count integer,
   PRIMARY KEY (user_id, id)

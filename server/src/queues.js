@@ -1,5 +1,7 @@
-/** The pg-boss queues that services add jobs to. */
+/** The pg-boss queues that services add jobs to. pg-boss itself adds those of `failImport`. */
 export const QUEUES = {
+  // A dead-letter queue is created before the queue that names it.
+  failImport: 'fail-import',
   importUpload: 'import-upload',
   syncConnection: 'sync-connection',
   updateDeliveries: 'update-deliveries',

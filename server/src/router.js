@@ -24,7 +24,7 @@ export function createRouter(dependencies, routes) {
       route.hourlyLimitPerClient && createClientRateLimit(dependencies, route),
       !route.isPublic && authenticate,
       route.body && express.json({ limit: route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES }),
-      route.maxUploadBytes && createUploadParser(route.maxUploadBytes),
+      route.maxUploadBytes && createUploadParser(dependencies, route),
     ].filter(Boolean);
 
     router[route.method](toExpressPath(route.path), ...middleware, async (request, response) => {

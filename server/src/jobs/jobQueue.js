@@ -13,6 +13,12 @@ const QUEUE_OPTIONS = {
   expireInSeconds: 600,
 };
 
+/** Dead-letter jobs have no singleton key, so 'short' would keep only one of them. */
+const OVERRIDES_BY_QUEUE = {
+  [QUEUES.failImport]: { policy: 'standard' },
+  [QUEUES.importUpload]: { deadLetter: QUEUES.failImport },
+};
+
 /**
  * Connects to pg-boss and creates the queues. No job runs before `startWorkers`.
  *
@@ -23,6 +29,8 @@ export async function startJobQueue({ databaseUrl, logger, hasSchedules }) {
   const jobQueue = new PgBoss({ connectionString: databaseUrl, max: 2, schedule: hasSchedules });
   jobQueue.on('error', (err) => logger.error({ err }, 'Job queue failed'));
   await jobQueue.start();
-  for (const name of Object.values(QUEUES)) await jobQueue.createQueue(name, QUEUE_OPTIONS);
+  for (const name of Object.values(QUEUES)) {
+    await jobQueue.createQueue(name, { ...QUEUE_OPTIONS, ...OVERRIDES_BY_QUEUE[name] });
+  }
   return jobQueue;
 }

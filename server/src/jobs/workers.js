@@ -1,7 +1,7 @@
 import { QUEUES } from '../queues.js';
 import { runConnectionSync } from '../services/connectionSync.js';
 import { runDeliveryUpdate } from '../services/deliveries.js';
-import { runImport } from '../services/importJob.js';
+import { failImport, runImport } from '../services/importJob.js';
 
 /** The shortest that pg-boss allows. A rider is usually waiting for the result. */
 const POLLING_INTERVAL_S = 0.5;
@@ -9,6 +9,7 @@ const POLLING_INTERVAL_S = 0.5;
 /** With several workers, one rider's archive or slow provider does not hold up the others. */
 export const QUEUED_JOBS = [
   { queue: QUEUES.importUpload, workerCount: 3, run: runImport },
+  { queue: QUEUES.failImport, workerCount: 1, run: failImport },
   { queue: QUEUES.syncConnection, workerCount: 3, run: runConnectionSync },
   { queue: QUEUES.updateDeliveries, workerCount: 2, run: runDeliveryUpdate },
 ];

@@ -7,16 +7,34 @@ const CHUNK_BYTES = 4 * 1024 * 1024;
 /**
  * @param {Database} database
  * @param {ImportKey} key
- * @param {{ fileName: string, createdAt: Date }} fields
+ * @param {{ fileName: string, byteCount: number, createdAt: Date }} fields
  * @returns {Promise<boolean>} False if the import exists already.
  */
-export async function insertImport(database, { userId, importId }, { fileName, createdAt }) {
+export async function insertImport(
+  database,
+  { userId, importId },
+  { fileName, byteCount, createdAt },
+) {
   const { rowCount } = await database.query(
-    `INSERT INTO imports (user_id, id, file_name, created_at) VALUES ($1, $2, $3, $4)
-     ON CONFLICT DO NOTHING`,
-    [userId, importId, fileName, createdAt],
+    `INSERT INTO imports (user_id, id, file_name, byte_count, created_at)
+     VALUES ($1, $2, $3, $4, $5) ON CONFLICT DO NOTHING`,
+    [userId, importId, fileName, byteCount, createdAt],
   );
   return rowCount === 1;
+}
+
+/**
+ * @param {Database} database
+ * @param {ImportKey} key
+ * @returns {Promise<{ importCount: number, byteCount: number }>} Of the rider's other imports.
+ */
+export async function sumUnfinishedImports(database, { userId, importId }) {
+  const { rows } = await database.query(
+    `SELECT count(*)::integer AS "importCount", coalesce(sum(byte_count), 0)::float8 AS "byteCount"
+     FROM imports WHERE user_id = $1 AND id <> $2 AND status <> 'finished'`,
+    [userId, importId],
+  );
+  return rows[0];
 }
 
 /**

@@ -6,6 +6,10 @@ const SUMMARY_COLUMNS = `
   version, created_at AS "createdAt", applied_on AS "appliedOn", cause,
   change_count AS "changeCount"`;
 
+function listActivityIds(plan) {
+  return Object.values(plan.activityIdBySessionId);
+}
+
 /**
  * @param {Database} database
  * @param {PlanKey} key
@@ -18,8 +22,8 @@ const SUMMARY_COLUMNS = `
 export async function insertVersion(database, { userId, planId }, version) {
   await database.query(
     `INSERT INTO plan_versions (user_id, plan_id, version, created_at, applied_on, cause,
-       change_count, changes, outlook_before, outlook_after, plan)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
+       change_count, changes, outlook_before, outlook_after, plan, activity_ids)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)`,
     [
       userId,
       planId,
@@ -33,6 +37,7 @@ export async function insertVersion(database, { userId, planId }, version) {
       version.outlookBefore,
       version.outlookAfter,
       version.plan,
+      listActivityIds(version.plan),
     ],
   );
 }
@@ -47,8 +52,9 @@ export async function insertVersion(database, { userId, planId }, version) {
  */
 export async function updateVersionPlan(database, { userId, planId }, plan) {
   await database.query(
-    'UPDATE plan_versions SET plan = $4 WHERE user_id = $1 AND plan_id = $2 AND version = $3',
-    [userId, planId, plan.version, plan],
+    `UPDATE plan_versions SET plan = $4, activity_ids = $5
+     WHERE user_id = $1 AND plan_id = $2 AND version = $3`,
+    [userId, planId, plan.version, plan, listActivityIds(plan)],
   );
 }
 
@@ -116,21 +122,21 @@ export async function findVersionDetail(database, { userId, planId }, version) {
 }
 
 /**
- * Lists the latest version of each plan in which `id` occurs, without parsing the others.
+ * Lists the plans in whose latest version `activityId` completes a session.
  *
  * @param {Database} database
  * @param {string} userId
- * @param {string} id
+ * @param {string} activityId
  * @returns {Promise<object[]>} Newest first.
  */
-export async function listPlansMentioning(database, userId, id) {
+export async function listPlansByActivityId(database, userId, activityId) {
   const { rows } = await database.query(
-    `SELECT plan FROM (
-       SELECT DISTINCT ON (plan_id) plan, created_at FROM plan_versions WHERE user_id = $1
-       ORDER BY plan_id, version DESC
-     ) AS latest
-     WHERE strpos(plan::text, $2) > 0 ORDER BY created_at DESC`,
-    [userId, JSON.stringify(id)],
+    `SELECT plan FROM plan_versions
+     WHERE user_id = $1 AND $2 = ANY (activity_ids) AND (plan_id, version) IN (
+       SELECT plan_id, max(version) FROM plan_versions WHERE user_id = $1 GROUP BY plan_id
+     )
+     ORDER BY created_at DESC`,
+    [userId, activityId],
   );
   return rows.map((row) => row.plan);
 }

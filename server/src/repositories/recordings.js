@@ -1,7 +1,12 @@
 import { promisify } from 'node:util';
 import { constants, gunzip, gzip } from 'node:zlib';
+import { POWER_CURVE_DURATIONS_S } from '@peakward/training';
 
 /** @import { Database } from '../types.js' */
+
+/** @typedef {{ activityId: string, date: string, powersW: (number | null)[] }} PowerCurve */
+
+const CURVE_COLUMNS = 'id AS "activityId", local_date AS date, power_curve AS "powersW"';
 
 const compress = promisify(gzip);
 const decompress = promisify(gunzip);
@@ -22,7 +27,7 @@ export async function saveSamples(database, { userId, activityId }, { samples, p
   await database.query('UPDATE activities SET power_curve = $3 WHERE user_id = $1 AND id = $2', [
     userId,
     activityId,
-    powerCurve && JSON.stringify(powerCurve),
+    powerCurve,
   ]);
 }
 
@@ -57,14 +62,50 @@ export async function getRecording(database, { userId, activityId }) {
 /**
  * @param {Database} database
  * @param {string} userId
- * @param {string} [firstDate]
- * @returns {Promise<{ activityId: string, date: string, powersW: (number | null)[] }[]>} Oldest first.
+ * @param {string} firstDate
+ * @returns {Promise<PowerCurve[]>} Oldest first.
  */
-export async function listPowerCurves(database, userId, firstDate = '-infinity') {
+export async function listPowerCurves(database, userId, firstDate) {
   const { rows } = await database.query(
-    `SELECT id AS "activityId", local_date AS date, power_curve AS "powersW" FROM activities
+    `SELECT ${CURVE_COLUMNS} FROM activities
      WHERE user_id = $1 AND local_date >= $2 AND power_curve IS NOT NULL ORDER BY start_at`,
     [userId, firstDate],
+  );
+  return rows;
+}
+
+/**
+ * @param {Database} database
+ * @param {{ userId: string, activityId: string }} key
+ * @returns {Promise<PowerCurve | null>}
+ */
+export async function findPowerCurve(database, { userId, activityId }) {
+  const { rows } = await database.query(
+    `SELECT ${CURVE_COLUMNS} FROM activities
+     WHERE user_id = $1 AND id = $2 AND power_curve IS NOT NULL`,
+    [userId, activityId],
+  );
+  return rows[0] ?? null;
+}
+
+/**
+ * Lists only the curves that hold the rider's all-time maximum for one of `durationsS`.
+ *
+ * @param {Database} database
+ * @param {string} userId
+ * @param {number[]} durationsS Elements of `POWER_CURVE_DURATIONS_S`.
+ * @returns {Promise<PowerCurve[]>} Oldest first.
+ */
+export async function listRecordCurves(database, userId, durationsS) {
+  // One aggregate for each duration needs no row for each element, as unnest would.
+  const indexes = durationsS.map((durationS) => POWER_CURVE_DURATIONS_S.indexOf(durationS) + 1);
+  const maxima = indexes.map((index) => `max(power_curve[${index}]) AS max_${index}`);
+  const conditions = indexes.map((index) => `power_curve[${index}] = max_${index}`);
+  const { rows } = await database.query(
+    `WITH maxima AS MATERIALIZED (SELECT ${maxima.join(', ')} FROM activities WHERE user_id = $1)
+     SELECT ${CURVE_COLUMNS} FROM activities, maxima
+     WHERE user_id = $1 AND (${conditions.join(' OR ')}) ORDER BY start_at`,
+    [userId],
   );
   return rows;
 }

@@ -2,13 +2,13 @@ import { LIMITS } from '@peakward/training';
 import { z } from 'zod';
 import { commandIdSchema, printableTextSchema } from '../schemas/common.js';
 import { importSchema } from '../schemas/import.js';
-import { createImport, getImport } from '../services/imports.js';
+import { assertImportCapacity, createImport, getImport } from '../services/imports.js';
 
 const MAX_FILE_NAME_LENGTH = 255;
 
 const importKeySchema = z.object({ importId: commandIdSchema });
 
-/** @type {import('./index.js').Route[]} */
+/** @type {(import('./index.js').Route & import('../middleware/parseUpload.js').UploadOptions)[]} */
 export const importRoutes = [
   {
     operationId: 'createImport',
@@ -19,9 +19,11 @@ export const importRoutes = [
       fileName: printableTextSchema.min(1).max(MAX_FILE_NAME_LENGTH),
     }),
     maxUploadBytes: LIMITS.archiveBytes.max,
+    checkUpload: (dependencies, { userId, query, byteCount }) =>
+      assertImportCapacity(dependencies, { userId, importId: query.importId, byteCount }),
     status: 202,
     response: importSchema,
-    errorCodes: ['fileTooLarge'],
+    errorCodes: ['fileTooLarge', 'rateLimited'],
     handle: (dependencies, { userId, query, upload }) =>
       createImport(dependencies, { userId, ...query, upload }),
   },

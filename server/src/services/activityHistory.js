@@ -12,8 +12,8 @@ import {
   listActivitiesBetween,
   listLatestActivityDates,
 } from '../repositories/activities.js';
-import { listPlansMentioning } from '../repositories/planVersions.js';
-import { getRecording, listPowerCurves } from '../repositories/recordings.js';
+import { listPlansByActivityId } from '../repositories/planVersions.js';
+import { findPowerCurve, getRecording, listRecordCurves } from '../repositories/recordings.js';
 import { getUser } from '../repositories/users.js';
 
 /** @import { Dependencies } from '../types.js' */
@@ -54,9 +54,11 @@ export function listActivities({ pool }, { userId, beforeDate }) {
   });
 }
 
-function listBests(curves, activityId) {
-  const records = mergePowerCurves(curves);
-  return mergePowerCurves(curves.filter((curve) => curve.activityId === activityId))
+async function listBests(database, userId, activityId) {
+  const curve = await findPowerCurve(database, { userId, activityId });
+  if (!curve) return [];
+  const records = mergePowerCurves(await listRecordCurves(database, userId, BEST_DURATIONS_S));
+  return mergePowerCurves([curve])
     .filter(({ durationS }) => BEST_DURATIONS_S.includes(durationS))
     .map(({ durationS, powerW }) => ({
       durationS,
@@ -68,7 +70,7 @@ function listBests(curves, activityId) {
 }
 
 async function findCompletedSession(database, userId, activityId) {
-  const plans = await listPlansMentioning(database, userId, activityId);
+  const plans = await listPlansByActivityId(database, userId, activityId);
   const sessions = plans.flatMap((plan) =>
     plan.sessions.filter(({ id }) => plan.activityIdBySessionId[id] === activityId),
   );
@@ -87,7 +89,6 @@ export function getActivity({ pool }, { userId, activityId }) {
 
     const { thresholdHr } = await getUser(client, userId);
     const { samples, route } = await getRecording(client, { userId, activityId: activity.id });
-    const curves = samples?.powerW ? await listPowerCurves(client, userId) : [];
     return {
       activity,
       summary: samples && summarizeSamples(samples),
@@ -96,7 +97,7 @@ export function getActivity({ pool }, { userId, activityId }) {
         ? calculateTimeInZones(samples, { ftpW: activity.ftpW, thresholdHr })
         : NO_ZONES,
       route,
-      bests: listBests(curves, activity.id),
+      bests: await listBests(client, userId, activity.id),
       session: await findCompletedSession(client, userId, activity.id),
     };
   });

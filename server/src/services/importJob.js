@@ -85,3 +85,28 @@ export async function runImport(dependencies, key) {
     await deleteUpload(transaction.client, key);
   });
 }
+
+/**
+ * Finishes an import whose job has used up its retries. One failed result stands for the files
+ * that have none.
+ *
+ * @param {Dependencies} dependencies
+ * @param {ImportKey} key
+ * @returns {Promise<void>}
+ */
+export async function failImport(dependencies, key) {
+  await runForRider(dependencies, key.userId, async ({ client }) => {
+    const record = await findImport(client, key);
+    if (!record || record.status === 'finished') return;
+
+    const fileIndex = record.results.length;
+    const result = { fileName: record.fileName, ...createFailure('internalError') };
+    await insertImportResult(client, key, { fileIndex, result });
+    await saveImportProgress(client, key, { status: 'finished', totalCount: fileIndex + 1 });
+    await deleteUpload(client, key);
+  });
+  // In its own transaction, since reconciling may be the step that failed.
+  await runForRider(dependencies, key.userId, async (transaction) => {
+    await reconcilePlan(transaction, await findWorkingPlan(transaction), 'saveActivity');
+  });
+}

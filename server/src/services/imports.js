@@ -3,12 +3,34 @@ import { runInTransaction } from '../database/transaction.js';
 import { ApiError } from '../errors.js';
 import { isArchive } from '../files/readArchive.js';
 import { enqueueJob, QUEUES } from '../queues.js';
-import { findImport, insertImport, insertUpload } from '../repositories/imports.js';
+import {
+  findImport,
+  insertImport,
+  insertUpload,
+  sumUnfinishedImports,
+} from '../repositories/imports.js';
 
 /** @import { ImportKey } from '../repositories/imports.js' */
 /** @import { Dependencies } from '../types.js' */
 
 /** @typedef {import('zod').infer<typeof import('../schemas/import.js').importSchema>} Import */
+
+/** An upload stays in the database until its import has finished. */
+const MAX_UNFINISHED = { importCount: 500, byteCount: 1024 ** 3 };
+const RETRY_AFTER_S = 60;
+
+/**
+ * @param {Dependencies} dependencies
+ * @param {ImportKey & { byteCount: number }} request
+ * @returns {Promise<void>} Rejects with `rateLimited` if the upload would exceed `MAX_UNFINISHED`.
+ */
+export async function assertImportCapacity({ pool }, { byteCount, ...key }) {
+  const unfinished = await sumUnfinishedImports(pool, key);
+  const hasCapacity =
+    unfinished.importCount < MAX_UNFINISHED.importCount &&
+    unfinished.byteCount + byteCount <= MAX_UNFINISHED.byteCount;
+  if (!hasCapacity) throw new ApiError('rateLimited', { retryAfterS: RETRY_AFTER_S });
+}
 
 /**
  * @param {Dependencies} dependencies
@@ -33,9 +55,15 @@ export async function createImport(dependencies, { fileName, upload, ...key }) {
   const { pool, clock, jobQueue } = dependencies;
   const maxBytes = (isArchive(upload) ? LIMITS.archiveBytes : LIMITS.activityFileBytes).max;
   if (upload.length > maxBytes) throw new ApiError('fileTooLarge', { maxBytes });
+  // A chunked request declares no length, so the check before the body could not count it.
+  await assertImportCapacity(dependencies, { ...key, byteCount: upload.length });
 
   await runInTransaction(pool, async (client) => {
-    const isNew = await insertImport(client, key, { fileName, createdAt: clock.now() });
+    const isNew = await insertImport(client, key, {
+      fileName,
+      byteCount: upload.length,
+      createdAt: clock.now(),
+    });
     if (!isNew) return;
     await insertUpload(client, key, upload);
     await enqueueJob(client, jobQueue, { queue: QUEUES.importUpload, data: key });

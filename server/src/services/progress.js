@@ -3,12 +3,13 @@ import {
   calculateFitnessHistory,
   calculateStrengthProfile,
   mergePowerCurves,
+  POWER_CURVE_DURATIONS_S,
   summarizeHistory,
 } from '@peakward/training';
 import { runInSnapshot } from '../database/transaction.js';
 import { listRideLoads } from '../repositories/activities.js';
 import { findCurrentPlan } from '../repositories/currentPlans.js';
-import { listPowerCurves } from '../repositories/recordings.js';
+import { listPowerCurves, listRecordCurves } from '../repositories/recordings.js';
 import { getUser } from '../repositories/users.js';
 import { getLocalDate } from '../time.js';
 import { assertEntitled } from './entitlement.js';
@@ -66,15 +67,16 @@ export function getProgress({ pool, clock }, userId) {
 
     const today = getLocalDate(now, user.timeZone);
     const current = await findCurrentPlan(client, userId);
-    const curves = await listPowerCurves(client, userId);
-    const recentStartDate = getRecentStartDate(today);
-    const recentCurve = mergePowerCurves(curves.filter(({ date }) => date >= recentStartDate));
+    const recentCurve = mergePowerCurves(
+      await listPowerCurves(client, userId, getRecentStartDate(today)),
+    );
+    const recordCurves = await listRecordCurves(client, userId, POWER_CURVE_DURATIONS_S);
     const loads = await listRideLoads(client, userId);
     return {
       historyStart: current && summarizeHistoryBefore(loads, current.plan),
       pastDays: listPastDays(loads, current?.plan, today),
       recentCurve,
-      allTimeCurve: mergePowerCurves(curves),
+      allTimeCurve: mergePowerCurves(recordCurves),
       strength: findStrengthProfile(user, recentCurve),
     };
   });
