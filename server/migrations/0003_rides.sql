@@ -25,6 +25,9 @@ UPDATE activities SET activity = activity::jsonb || jsonb_build_object(
 
 -- Best mean power for each of POWER_CURVE_DURATIONS_S. Null unless it is a ride with power samples.
 ALTER TABLE activities ADD COLUMN power_curve integer[];
+-- Whether power_curve is the first with the rider's all-time maximum for some duration.
+ALTER TABLE activities ADD COLUMN has_power_record boolean NOT NULL DEFAULT false;
+CREATE INDEX ON activities (user_id) WHERE has_power_record;
 
 -- Apart from activities, so that lists never read it.
 CREATE TABLE activity_recordings (
@@ -73,7 +76,7 @@ CREATE TABLE import_results (
 -- Down Migration
 
 DROP TABLE import_results, upload_chunks, imports, activity_recordings, ftp_entries;
-ALTER TABLE activities DROP COLUMN power_curve;
+ALTER TABLE activities DROP COLUMN power_curve, DROP COLUMN has_power_record;
 ALTER TABLE users
   DROP COLUMN resting_hr,
   DROP COLUMN max_hr,

@@ -72,6 +72,20 @@ describe('progress', () => {
     expect(historyStart).toEqual({ ...history, longestSessionS: 5400 });
   });
 
+  test.each([
+    ['deleted', (phone) => phone.deleteActivity('2027-02-21')],
+    ['saved again with less power', (phone) => saveRide(phone, '2027-02-21', { powerW: 100 })],
+  ])('passes a record to the next best ride when its ride is %s', async (_name, removeRecord) => {
+    const { phone } = await onboardRider(server);
+    await saveRide(phone, '2027-02-20', { powerW: 200 });
+    await saveRide(phone, '2027-02-21', { powerW: 300 });
+
+    await removeRecord(phone);
+
+    const { allTimeCurve } = await phone.getBody('/v1/progress');
+    expect(allTimeCurve[0]).toMatchObject({ powerW: 200, activityId: '2027-02-20' });
+  });
+
   test('ignores runs', async () => {
     const { phone } = await onboardRider(server);
     await saveRide(phone, '2027-02-20', { sport: 'run' });

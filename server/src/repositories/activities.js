@@ -1,3 +1,5 @@
+import { rebuildPowerRecords } from './powerCurves.js';
+
 /** @import { Database } from '../types.js' */
 
 /**
@@ -78,11 +80,13 @@ export async function saveActivityAlias(database, userId, { aliasId, activityId 
  * @returns {Promise<void>}
  */
 export async function deleteActivityByAlias(database, userId, aliasId) {
-  await database.query(
+  const { rows } = await database.query(
     `DELETE FROM activities WHERE user_id = $1
-       AND id = (SELECT activity_id FROM activity_aliases WHERE user_id = $1 AND id = $2)`,
+       AND id = (SELECT activity_id FROM activity_aliases WHERE user_id = $1 AND id = $2)
+     RETURNING has_power_record AS "hasPowerRecord"`,
     [userId, aliasId],
   );
+  if (rows[0]?.hasPowerRecord) await rebuildPowerRecords(database, userId);
 }
 
 /**

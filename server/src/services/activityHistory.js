@@ -13,7 +13,8 @@ import {
   listLatestActivityDates,
 } from '../repositories/activities.js';
 import { listPlansByActivityId } from '../repositories/planVersions.js';
-import { findPowerCurve, getRecording, listRecordCurves } from '../repositories/recordings.js';
+import { findPowerCurve, listRecordCurves } from '../repositories/powerCurves.js';
+import { getRecording } from '../repositories/recordings.js';
 import { getUser } from '../repositories/users.js';
 
 /** @import { Dependencies } from '../types.js' */
@@ -57,7 +58,7 @@ export function listActivities({ pool }, { userId, beforeDate }) {
 async function listBests(database, userId, activityId) {
   const curve = await findPowerCurve(database, { userId, activityId });
   if (!curve) return [];
-  const records = mergePowerCurves(await listRecordCurves(database, userId, BEST_DURATIONS_S));
+  const records = mergePowerCurves(await listRecordCurves(database, userId));
   return mergePowerCurves([curve])
     .filter(({ durationS }) => BEST_DURATIONS_S.includes(durationS))
     .map(({ durationS, powerW }) => ({

@@ -14,6 +14,7 @@ import {
   upsertActivity,
 } from '../repositories/activities.js';
 import { listFtpEntries } from '../repositories/ftpEntries.js';
+import { savePowerCurve } from '../repositories/powerCurves.js';
 import { addRoute, getRecording, saveSamples } from '../repositories/recordings.js';
 import { getLocalDate, MINUTE_MS } from '../time.js';
 import { combineRecords, findRecordPair } from './manualRecords.js';
@@ -62,10 +63,8 @@ async function saveRecord(transaction, plan, { input, samples, route }) {
   if (samples && isIncomingRicher) {
     // Running power is not comparable with cycling power.
     const hasCurve = activity.sport === 'cycle' && samples.powerW !== null;
-    await saveSamples(client, key, {
-      samples,
-      powerCurve: hasCurve ? calculatePowerCurve(samples) : null,
-    });
+    await saveSamples(client, key, samples);
+    await savePowerCurve(client, key, hasCurve ? calculatePowerCurve(samples) : null);
   }
   if (route) await addRoute(client, key, route);
   return activity;

@@ -8,7 +8,7 @@ import { runInSnapshot } from '../database/transaction.js';
 import { listActivitiesBetween } from '../repositories/activities.js';
 import { findCurrentPlan } from '../repositories/currentPlans.js';
 import { listFtpEntries, saveFtpEntry } from '../repositories/ftpEntries.js';
-import { listPowerCurves } from '../repositories/recordings.js';
+import { listPowerCurves } from '../repositories/powerCurves.js';
 import { getUser } from '../repositories/users.js';
 import { getLocalDate } from '../time.js';
 

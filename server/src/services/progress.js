@@ -3,13 +3,12 @@ import {
   calculateFitnessHistory,
   calculateStrengthProfile,
   mergePowerCurves,
-  POWER_CURVE_DURATIONS_S,
   summarizeHistory,
 } from '@peakward/training';
 import { runInSnapshot } from '../database/transaction.js';
 import { listRideLoads } from '../repositories/activities.js';
 import { findCurrentPlan } from '../repositories/currentPlans.js';
-import { listPowerCurves, listRecordCurves } from '../repositories/recordings.js';
+import { listPowerCurves, listRecordCurves } from '../repositories/powerCurves.js';
 import { getUser } from '../repositories/users.js';
 import { getLocalDate } from '../time.js';
 import { assertEntitled } from './entitlement.js';
@@ -70,7 +69,7 @@ export function getProgress({ pool, clock }, userId) {
     const recentCurve = mergePowerCurves(
       await listPowerCurves(client, userId, getRecentStartDate(today)),
     );
-    const recordCurves = await listRecordCurves(client, userId, POWER_CURVE_DURATIONS_S);
+    const recordCurves = await listRecordCurves(client, userId);
     const loads = await listRideLoads(client, userId);
     return {
       historyStart: current && summarizeHistoryBefore(loads, current.plan),
