@@ -1,12 +1,14 @@
 import { compareStrings, isDeepEqual } from '../values.js';
 
-/** @import { Change, Plan } from '../types.js' */
+/** @import { Change, Plan, Session } from '../types.js' */
+
+const PENDING_STATUSES = ['planned', 'sent'];
 
 /**
  * @param {Plan} previousPlan
  * @param {Plan} nextPlan
  * @returns {Change[]} One row for each session that differs, in date order. Marking a session done
- *   needs none.
+ *   or sent needs none.
  */
 export function diffPlans(previousPlan, nextPlan) {
   const previousById = new Map(previousPlan.sessions.map((session) => [session.id, session]));
@@ -29,8 +31,23 @@ export function diffPlans(previousPlan, nextPlan) {
     }));
 }
 
+/**
+ * @param {Session} left
+ * @param {Session} right
+ * @returns {boolean} Whether they are equal, with `planned` and `sent` counting as one status.
+ */
+export function isEquivalentSession(left, right) {
+  if (left.status === right.status) return isDeepEqual(left, right);
+  return (
+    PENDING_STATUSES.includes(left.status) &&
+    PENDING_STATUSES.includes(right.status) &&
+    isDeepEqual({ ...left, status: right.status }, right)
+  );
+}
+
 function isChanged(before, after) {
   if (before === after) return false;
   if (before === null) return true;
-  return !isDeepEqual(after.status === 'done' ? { ...before, status: 'done' } : before, after);
+  const comparable = after.status === 'done' ? { ...before, status: 'done' } : before;
+  return !isEquivalentSession(comparable, after);
 }

@@ -13,6 +13,17 @@ describe('diffPlans', () => {
     assert.deepEqual(diff([SESSION], [{ ...SESSION, status: 'done' }]), []);
   });
 
+  it('has no row for a session that was only sent', () => {
+    assert.deepEqual(diff([SESSION], [{ ...SESSION, status: 'sent' }]), []);
+  });
+
+  it('has a row for a sent session that was skipped', () => {
+    assert.equal(
+      diff([{ ...SESSION, status: 'sent' }], [{ ...SESSION, status: 'skipped' }]).length,
+      1,
+    );
+  });
+
   it('ignores the order of keys', () => {
     assert.deepEqual(diff([SESSION], [Object.fromEntries(Object.entries(SESSION).reverse())]), []);
   });

@@ -1,5 +1,5 @@
-import { createDraft } from '../draft/draft.js';
-import { diffPlans } from './diffPlans.js';
+import { createDraft, indexSession } from '../draft/draft.js';
+import { diffPlans, isEquivalentSession } from './diffPlans.js';
 import { finishDraft } from './finishDraft.js';
 import { recordActivities, settlePlan } from './settlePlan.js';
 import { applyTrigger, findTriggerError } from './triggers/index.js';
@@ -22,6 +22,7 @@ export function replanSessions(plan, trigger, context) {
   const refusal = applyTrigger(draft, trigger);
   if (refusal) return { plan, changes: [], error: refusal };
   settlePlan(draft);
+  keepSentStatuses(draft, plan.sessions);
 
   // Edits can cancel out, so only a session that ends up different gets its new reason.
   const reasons = { reasonBySessionId: Object.fromEntries(draft.reasonById) };
@@ -31,4 +32,15 @@ export function replanSessions(plan, trigger, context) {
   }
   const version = plan.version + (changes.length > 0 ? 1 : 0);
   return { plan: { ...finishDraft(draft), version }, changes, error: null };
+}
+
+// A rebuild or an undo can arrive at the session that was there, and the copy on the bike computer
+// is then still the right one.
+function keepSentStatuses(draft, originals) {
+  for (const original of originals) {
+    const session = draft.sessionById.get(original.id);
+    if (session && session.status !== original.status && isEquivalentSession(original, session)) {
+      indexSession(draft, original);
+    }
+  }
 }
