@@ -115,12 +115,10 @@ export function findIllnessStage(draft, day) {
  * Gives back what an illness or time off has changed. The caller updates the list of ranges.
  *
  * @param {Draft} draft
- * @param {Break['type']} type
- * @param {DateRange} range
+ * @param {Break} range
  * @param {Reason} reason
  */
-export function withdrawBreak(draft, type, { startDate }, reason) {
-  const cause = createCause(type, startDate);
+export function withdrawBreak(draft, { cause }, reason) {
   revertCause(draft, cause, reason);
   draft.plan.handledBreakCauses = draft.plan.handledBreakCauses.filter((other) => other !== cause);
 }

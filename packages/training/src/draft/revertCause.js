@@ -55,6 +55,22 @@ export function revertCause(draft, cause, reason) {
     );
     if (wasDropped) revertCause(draft, createCause('drop', id), reason);
   }
+  for (const { id } of restores) {
+    const raceCause = findLostRaceCause(draft, id);
+    if (raceCause) revertCause(draft, raceCause, reason);
+  }
+}
+
+// A withdrawn race cannot come back once its day has passed, so it replaces no session either.
+function findLostRaceCause(draft, sessionId) {
+  if (draft.sessionById.get(sessionId)?.status !== 'replaced') return null;
+  const adjustments = draft.plan.adjustmentsBySessionId[sessionId] ?? [];
+  const cause = adjustments[adjustments.length - 1]?.cause;
+  if (!cause?.startsWith(createCause('race', ''))) return null;
+  const hasRace = [...draft.sessionById.values()].some(
+    ({ raceEntryId }) => raceEntryId !== null && createCause('race', raceEntryId) === cause,
+  );
+  return hasRace ? null : cause;
 }
 
 function isEditable(draft, session) {

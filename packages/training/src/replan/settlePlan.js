@@ -24,8 +24,9 @@ import { revertCorrectedActivities } from './rules/revertCorrectedActivities.js'
 const MAX_PASS_COUNT = 8;
 
 const ABSENCE_RULES = [
-  markIllnessDays,
+  // Time off goes first, so that the days it shares with an illness end up marked as illness.
   clearTimeOff,
+  markIllnessDays,
   rebuildAfterLongBreak,
   replaceRecoveryWeek,
   delayKeySessionsAfterIllness,

@@ -8,6 +8,7 @@ import {
 import { findActiveSession, getDayLimitS, getEndDay, isAvailableDay } from '../../draft/draft.js';
 import { createCause, createSessionId, putSession } from '../../draft/edits.js';
 import { getPlannedSessionId } from '../../plan/placeSession.js';
+import { isActiveSession } from '../../sessions.js';
 import { floorToMinutes, MINUTE_S } from '../../units.js';
 import { applyWorkout, createBlankSession } from '../../workouts/buildSession.js';
 import { RECOVERY_SPIN } from '../../workouts/library.js';
@@ -17,6 +18,7 @@ import { withdrawRaceOn } from '../races.js';
 /** @import { Draft } from '../../draft/draft.js' */
 
 const MAX_SPIN_S = 45 * MINUTE_S;
+const MARKER_ROLES = ['illness', 'afterIllness'];
 
 /**
  * The ill days and the 2 after become recovery, rest days included. Ill days carry no riding, and
@@ -45,7 +47,7 @@ function markDay(draft, day) {
   }
 
   const date = toDate(day);
-  const id = session?.id ?? createSessionId(draft, getPlannedSessionId(day));
+  const id = session?.id ?? createSessionId(draft, findMarkerId(draft, day));
   const blank = { ...createBlankSession(id, date), role };
   putSession(draft, durationS > 0 ? applyWorkout(blank, RECOVERY_SPIN, durationS) : blank, {
     ...describeDay(draft, { stage, illness, day, durationS }),
@@ -55,6 +57,16 @@ function markDay(draft, day) {
   if (session?.workout?.step == null) return;
   if (draft.isLocked) draft.plan.unhandledDrops = [...draft.plan.unhandledDrops, session];
   else carryStep(draft, session, createCause('drop', id));
+}
+
+// A day that is marked again after a rebuild keeps its id, so that it is no change.
+function findMarkerId(draft, day) {
+  const date = toDate(day);
+  const marker = draft.plan.sessions.find(
+    (session) =>
+      session.date === date && isActiveSession(session) && MARKER_ROLES.includes(session.role),
+  );
+  return marker?.id ?? getPlannedSessionId(day);
 }
 
 // A day that had no ride gets none.

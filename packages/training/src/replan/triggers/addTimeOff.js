@@ -1,8 +1,6 @@
-import { toDay } from '../../dates.js';
-import { listTimeOff, putRange, withdrawBreak } from '../../draft/breaks.js';
+import { listTimeOff, putRange } from '../../draft/breaks.js';
 import { createCause } from '../../draft/edits.js';
-import { listScheduledWeeks } from '../../plan/calendar.js';
-import { isWeekReplacedBy } from '../rules/replaceRecoveryWeek.js';
+import { withdrawBreaks } from './withdrawBreaks.js';
 
 /** @import { Draft } from '../../draft/draft.js' */
 
@@ -17,20 +15,9 @@ export function addTimeOff(draft, { startDate, dayCount }) {
   const previous = listTimeOff(draft).find((timeOff) => timeOff.startDate === startDate);
   if (previous && previous.dayCount !== dayCount) {
     const reason = { code: 'timeOffUpdated', facts: { startDate, dayCount } };
-    withdrawBreak(draft, 'timeOff', previous, reason);
-    restoreRecoveryWeeks(draft, previous);
+    withdrawBreaks(draft, previous, dayCount, reason);
   }
   if (dayCount > 0) draft.activeCauses.add(createCause('timeOff', startDate));
   draft.plan.timeOff = putRange(draft.plan.timeOff, { startDate, dayCount });
   return null;
-}
-
-function restoreRecoveryWeeks(draft, timeOff) {
-  const scheduledWeeks = listScheduledWeeks(draft);
-  draft.plan.weeks = draft.plan.weeks.map((week, index) => {
-    const startDay = toDay(week.startDate);
-    return startDay >= draft.today && isWeekReplacedBy(timeOff, startDay)
-      ? scheduledWeeks[index]
-      : week;
-  });
 }
