@@ -8,7 +8,7 @@ export const DAY_BLOCKER_CODES = [
   'unavailable', // No facts. Not one of the rider's days.
   'illness', // No facts. Includes the days without key sessions after an illness.
   'timeOff', // No facts.
-  'firstRideBack', // date, No facts. It would be the first ride after time off.
+  'firstRideBack', // No facts. It would be the first ride after time off.
   'taper', // No facts. Race week, or the easy days after the goal.
   'keySession', // kind
   'finishedRide', // No facts.
@@ -50,7 +50,7 @@ export const CHANGE_CODES = [
 
   // Time off
   'timeOff', // startDate, endDate, dayCount
-  'firstRideBack', // kind, dayCount, endDate
+  'firstRideBack', // kind, date, dayCount, endDate, isStillLong (a long ride that only loses its efforts)
   'recoveryWeekReplaced', // startDate, endDate, dayCount (all of the time off), weekStartDate
   'rebuiltAfterBreak', // cause ('illness' | 'timeOff'), dayCount, endDate, fitness
   'timeOffUpdated', // startDate, dayCount (0: cancelled). The session is back as it was planned.

@@ -2,7 +2,6 @@ import { toWeekStartDay, WEEK_DAY_COUNT } from '../dates.js';
 import { findLongestRideS } from '../draft/projection.js';
 import { getFinalLongRideTargetS, planFinalLongRide } from '../taper/finalLongRide.js';
 import { ceilDuration, clampNumber, floorDuration, HOUR_S, MINUTE_S } from '../units.js';
-
 import { chooseHardKind } from '../workouts/progressions.js';
 import { allocateWeek, getUsualLongS } from './allocateWeek.js';
 import { getDayOfWeek, getWeek, isInRaceWeek } from './calendar.js';
@@ -14,14 +13,13 @@ import {
 import { isDayOpen, placeSession } from './placeSession.js';
 import { prescribeWeek } from './prescribeWeek.js';
 import { takeNextWorkout } from './progressionState.js';
-import { getWeekdayCapacityS } from './weekTemplate.js';
+import { getWeekdayCapacityS, MIN_HOURS_FOR_TWO_HARD_DAYS } from './weekTemplate.js';
 
 /** @import { Draft } from '../draft/draft.js' */
 /** @import { BuildRange } from './placeSession.js' */
 /** @import { ProgressionState } from './progressionState.js' */
 /** @import { WeekTemplate } from './weekTemplate.js' */
 
-const MIN_WEEK_S_FOR_TWO_HARD_DAYS = 3.5 * HOUR_S;
 const USUAL_LONG_RIDE_GROWTH_S = 15 * MINUTE_S;
 
 /** One week in four is a recovery week, in which the long ride does not grow. */
@@ -61,7 +59,8 @@ export function planLoadWeek(draft, range, week) {
   const isFinalWeek = weekStartDay === toWeekStartDay(finalDay);
   const isPlannable = (day) => day < draft.goalDay && !isInRaceWeek(draft, day);
 
-  const hardCount = budgetS >= MIN_WEEK_S_FOR_TWO_HARD_DAYS ? 2 : 1;
+  // A rider who is still growing into the hours gets the second hard day only on reaching them.
+  const hardCount = budgetS >= MIN_HOURS_FOR_TWO_HARD_DAYS * HOUR_S ? 2 : 1;
   const allocate = (budget) =>
     allocateWeek(settings, template, { weekStartDay, hardCount, ...budget });
   const ordinarySlots = allocate(budgetOrdinaryWeek(draft, week));

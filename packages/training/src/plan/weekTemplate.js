@@ -24,7 +24,7 @@ const HARD_OFFSET_PREFERENCE = [
 const EASY_OFFSET_PREFERENCE = [5, 3, 1, 4, 6, 2];
 
 const MAX_RIDING_DAY_COUNT = WEEK_DAY_COUNT - 1;
-const MIN_HOURS_FOR_TWO_HARD_DAYS = 5;
+export const MIN_HOURS_FOR_TWO_HARD_DAYS = 5;
 const MIN_DAYS_FOR_TWO_HARD_DAYS = 3;
 
 /** A day limit above this makes no day better than another for a hard or an easy ride. */

@@ -1,13 +1,20 @@
 import { toDay, toWeekStartDay, WEEK_DAY_COUNT } from '../dates.js';
+import { listIllnesses } from '../draft/breaks.js';
 import { getEndDay, getSessions } from '../draft/draft.js';
 import { putSession } from '../draft/edits.js';
 import { TAPER_DAY_COUNT } from '../plan/calendar.js';
-import { isActiveSession, isAdjustableRide } from '../sessions.js';
+import { isActiveSession, isAdjustableRide, isHardSession } from '../sessions.js';
 import { applyWorkout } from '../workouts/buildSession.js';
 import { getProgressionWorkout } from '../workouts/progressions.js';
 
+/** @import { Illness } from '../draft/breaks.js' */
 /** @import { Draft } from '../draft/draft.js' */
 /** @import { Session } from '../types.js' */
+
+const MIN_ILL_DAYS_FOR_COMEBACK = 4;
+
+/** A first key session later than this is no longer a comeback. */
+const COMEBACK_DAY_COUNT = 28;
 
 /**
  * @param {Draft} draft
@@ -28,6 +35,20 @@ export function findNextRide(draft, firstDay, isMatch, lastDay = getEndDay(draft
 
 /**
  * @param {Draft} draft
+ * @param {Illness} illness
+ * @param {(session: Session) => boolean} isMatch
+ * @returns {Session | null} The first key session that matches after an illness of 4 or more days.
+ */
+export function findComebackRide(draft, { totalDayCount, keyFromDay }, isMatch) {
+  if (totalDayCount < MIN_ILL_DAYS_FOR_COMEBACK) return null;
+  // A rider who has ridden the goal event since the illness needs no easing in after it.
+  const goalLimitDay = keyFromDay <= draft.goalDay ? draft.goalDay : Infinity;
+  const lastDay = Math.min(keyFromDay + COMEBACK_DAY_COUNT, goalLimitDay);
+  return findNextRide(draft, keyFromDay, isMatch, lastDay);
+}
+
+/**
+ * @param {Draft} draft
  * @param {Session} session
  * @param {number} step
  * @returns {Session} The workout of `step` in the same time.
@@ -39,7 +60,8 @@ export function applyStep(draft, session, step) {
 
 /**
  * Hands the progression step of a lost hard session to the next one of its kind in a later week.
- * Sessions of the taper keep their own.
+ * Sessions of the taper keep their own, and so does the first after an illness, which is already
+ * cut to two thirds.
  *
  * @param {Draft} draft
  * @param {Session} dropped
@@ -55,6 +77,10 @@ export function carryStep(draft, dropped, cause) {
     draft.goalDay - TAPER_DAY_COUNT - 1,
   );
   if (!next || !isAdjustableRide(next) || next.workout.step <= workout.step) return;
+  const isComeback = listIllnesses(draft).some(
+    (illness) => findComebackRide(draft, illness, isHardSession) === next,
+  );
+  if (isComeback) return;
   putSession(draft, applyStep(draft, next, workout.step), {
     code: 'progressionStepCarried',
     facts: { kind, droppedDate: date, fromStep: next.workout.step, toStep: workout.step },

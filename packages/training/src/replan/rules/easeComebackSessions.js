@@ -3,16 +3,12 @@ import { putSession } from '../../draft/edits.js';
 import { getWorkS, isHardSession, isOpenRide } from '../../sessions.js';
 import { scaleDuration, scaleWork } from '../../workouts/buildSession.js';
 import { STEADY_LONG_RIDE } from '../../workouts/library.js';
-import { findNextRide } from '../progression.js';
+import { findComebackRide } from '../progression.js';
 
 /** @import { Draft } from '../../draft/draft.js' */
 
-const MIN_ILL_DAY_COUNT = 4;
 const HARD_WORK_SHARE = 2 / 3;
 const LONG_DURATION_SHARE = 0.75;
-
-/** A first key session later than this is no longer a comeback. */
-const COMEBACK_DAY_COUNT = 28;
 
 /** A sharpener needs 8 minutes of work, and a test all of its 20. */
 const MIN_WORK_S_BY_ROLE = { sharpener: 480, ftpTest: Infinity };
@@ -24,10 +20,10 @@ const MIN_WORK_S_BY_ROLE = { sharpener: 480, ftpTest: Infinity };
  * @param {Draft} draft
  */
 export function easeComebackSessions(draft) {
-  for (const { totalDayCount, keyFromDay, cause } of listIllnesses(draft)) {
-    if (totalDayCount < MIN_ILL_DAY_COUNT) continue;
+  for (const illness of listIllnesses(draft)) {
+    const { totalDayCount, cause } = illness;
     const findFirst = (isMatch) => {
-      const session = findNextRide(draft, keyFromDay, isMatch, keyFromDay + COMEBACK_DAY_COUNT);
+      const session = findComebackRide(draft, illness, isMatch);
       return session && isOpenRide(session) && !session.isComeback ? session : null;
     };
     const hard = findFirst(isHardSession);

@@ -35,7 +35,7 @@ export function easeFirstRideBack(draft) {
       staysLong ? applyWorkout(session, STEADY_LONG_RIDE, durationS) : convertToEasyRide(session),
       {
         code: 'firstRideBack',
-        facts: { kind, date, dayCount, endDate: toDate(lastDay) },
+        facts: { kind, date, dayCount, endDate: toDate(lastDay), isStillLong: staysLong },
         cause,
         isDerived: true,
       },
