@@ -145,6 +145,20 @@ describe('taper: race week', () => {
     assert.equal(findSessionByRole(plan, 'openers').date, '2027-05-22');
   });
 
+  it('fills the rest of a long sharpener with very easy riding', () => {
+    const { intervals } = findSessionByRole(buildPlan(), 'sharpener');
+
+    assertBetween(intervals.find(({ role }) => role === 'steady').targetPctFtp, 55, 62);
+  });
+
+  it('rides its easy days at upper endurance power for a rider who would arrive stale', () => {
+    const plan = buildPlan({ hoursPerWeek: 20, startFitness: 140, maxDurationSByWeekday: {} });
+
+    const ride = listRaceWeekRides(plan).find(({ kind }) => kind === 'endurance');
+
+    assertBetween(ride.workout.targetPctFtp, 70, 75);
+  });
+
   it('omits the openers when neither D-2 nor D-1 is available', () => {
     const plan = buildPlan({ availableDays: [WEEKDAY.sun, WEEKDAY.tue, WEEKDAY.thu] });
 

@@ -11,7 +11,7 @@ import { isAdjustableRide, isHardSession } from '../sessions.js';
 import { ceilDuration, floorDuration, HOUR_S, MINUTE_S } from '../units.js';
 import { sumField } from '../values.js';
 import { convertToEasyRide, MIN_RIDE_S } from '../workouts/buildSession.js';
-import { createWorkout, ENDURANCE_PCT_FTP, RECOVERY_SPIN } from '../workouts/library.js';
+import { createWorkout, RECOVERY_SPIN } from '../workouts/library.js';
 import {
   findMeanLoadWeekS,
   getRaceWeekRideCapS,
@@ -24,7 +24,7 @@ import {
 
 /** The two ends of race week's range: its share of the mean load week, and its easy rides. */
 const LIGHT_WEEK = { share: 0.46, easyPctFtp: 62, maxSpinS: HOUR_S };
-const FULL_WEEK = { share: MAX_RACE_WEEK_SHARE, easyPctFtp: ENDURANCE_PCT_FTP, maxSpinS: 0 };
+const FULL_WEEK = { share: MAX_RACE_WEEK_SHARE, easyPctFtp: 72, maxSpinS: 0 };
 
 /** A light week that would lift form above this wastes fitness. */
 const MAX_LIGHT_WEEK_FORM = 18;

@@ -31,6 +31,10 @@ function createInterval(role, durationS, targetPctFtp, { cadence = null, gradePc
   return { durationS, targetPctFtp, cadence, gradePct, role };
 }
 
+function getSteadyPctFtp({ id }) {
+  return WORKOUT_TEMPLATES[id].steadyPctFtp ?? ENDURANCE_PCT_FTP;
+}
+
 function getEasyMargins(durationS) {
   if (durationS < 30 * MINUTE_S) return { warmupS: 4 * MINUTE_S, cooldownS: 2 * MINUTE_S };
   return { warmupS: (durationS < 60 * MINUTE_S ? 5 : 10) * MINUTE_S, cooldownS: 5 * MINUTE_S };
@@ -48,7 +52,7 @@ function buildSteadyRide({ targetPctFtp }, durationS) {
 
 function buildEmbeddedEfforts(workout, durationS) {
   const { repetitionCount, repetitionS } = workout;
-  const { steadyPctFtp = ENDURANCE_PCT_FTP } = WORKOUT_TEMPLATES[workout.id];
+  const steadyPctFtp = getSteadyPctFtp(workout);
   const { warmupS, cooldownS } = getEasyMargins(durationS);
   const steadyS = durationS - warmupS - cooldownS - repetitionCount * repetitionS;
   const gapS = floorToMinutes(steadyS / (repetitionCount + 1));
@@ -76,7 +80,7 @@ function buildIntervalSet(workout, durationS) {
     if (index > 0) intervals.push(createInterval('rest', getRestS(workout), RECOVERY_PCT_FTP));
     intervals.push(...buildEffort(workout));
   }
-  if (fillerS > 0) intervals.push(createInterval('steady', fillerS, ENDURANCE_PCT_FTP));
+  if (fillerS > 0) intervals.push(createInterval('steady', fillerS, getSteadyPctFtp(workout)));
   intervals.push(createInterval('cooldown', afterS - fillerS, RECOVERY_PCT_FTP));
   return intervals;
 }

@@ -45,7 +45,7 @@ export const WORKOUT_TEMPLATES = {
     ],
   },
   ftpTest: { ...SUSTAINED },
-  sharpener: { ...SUSTAINED, restShare: 0.67, cadence: 95 },
+  sharpener: { ...SUSTAINED, restShare: 0.67, steadyPctFtp: 60, cadence: 95 },
 
   vo2Intervals: { ...VO2, cadence: 100 },
   hillRepeats: { ...VO2, cadence: 80, gradePct: 8 },
