@@ -48,6 +48,8 @@ export function getKindNoun(kind) {
 // The engine names each fact after its unit, so the name decides the format. First match wins.
 const FACT_FORMATTERS = [
   [/^weekStartDate$|[gG]oalDate$/, formatDay],
+  // These are read on a session of a later week, which often falls on the same weekday.
+  [/^droppedDate$|^ratedDate$/, formatDay],
   [/^date$|Date$/, (date, { formatDate }) => formatDate(date)],
   [/Dates$/, (dates, { formatDate }) => formatList(dates.map(formatDate))],
   [/^dayCount$|DayCount$|^days[A-Z]/, (count) => t('coach.days', { count })],

@@ -52,6 +52,7 @@ const SELECTOR_BY_CODE = {
   raceWithdrawn: selectByCause,
   illnessUpdated: selectIfWithdrawn,
   timeOff: selectDayRange,
+  firstRideBack: ({ isStillLong }) => ({ context: isStillLong ? 'stillLong' : '' }),
   recoveryWeekReplaced: selectDayRange,
   rebuiltAfterBreak: selectByCause,
   timeOffUpdated: selectIfWithdrawn,

@@ -42,6 +42,19 @@ describe('describeReason', () => {
     );
   });
 
+  it.each([
+    ['progressionStepCarried', { droppedDate: '2027-03-09' }],
+    ['ratedTooHard', { kind: 'threshold', ratedDate: '2027-03-09' }],
+  ])('gives the full day in %s, which is read on a session of a later week', (code, facts) => {
+    expect(describeReason({ code, facts }, RIDER)).toMatch(/on Tue 9 Mar/);
+  });
+
+  it('says that a long ride after a short break keeps its length', () => {
+    const facts = { kind: 'long', dayCount: 2, isStillLong: true };
+
+    expect(describeReason({ code: 'firstRideBack', facts }, RIDER)).toMatch(/keeps its length/);
+  });
+
   it('groups the days that were blocked for one cause, and leaves out unavailable days', () => {
     const passedOverDays = [
       { date: '2027-03-10', code: 'unavailable' },
