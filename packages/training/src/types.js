@@ -108,6 +108,8 @@
  * @property {Session[]} sessions In date order.
  * @property {{ startDate: LocalDate, phase: Phase, isRecoveryWeek: boolean }[]} weeks Up to the goal's week.
  * @property {Reason[]} warnings
+ * @property {number} startForm Form on the morning of `startDate`.
+ * @property {LocalDate | null} previousGoalDate The goal of an earlier plan, to recover from.
  * @property {DateRange[]} illnesses
  * @property {DateRange[]} timeOff
  * @property {Record<string, Reason>} reasonBySessionId Why each session last changed.
@@ -177,6 +179,7 @@
  * @property {LocalDate} today
  * @property {Activity[]} activities At least those since `getHistoryStartDate(plan)`.
  * @property {boolean} [isAdaptationLocked] True for a rider without a subscription.
+ * @property {Plan | null} [previousPlan] For createPlan: the plan that the new one replaces.
  */
 
 export {};

@@ -28,7 +28,7 @@ export function getDayTss(draft, day) {
  */
 export function projectStates(draft, lastDay) {
   const { startFitness } = draft.plan.settings;
-  const states = [{ fitness: startFitness, fatigue: startFitness }];
+  const states = [{ fitness: startFitness, fatigue: startFitness - draft.plan.startForm }];
   for (let day = draft.startDay; day < lastDay; day += 1) {
     states.push(advanceState(states[states.length - 1], getDayTss(draft, day)));
   }

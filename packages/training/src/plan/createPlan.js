@@ -5,6 +5,7 @@ import { settlePlan } from '../replan/settlePlan.js';
 import { buildGoalSession } from './buildGoalSession.js';
 import { listScheduledWeeks } from './calendar.js';
 import { findSettingsErrors } from './findSettingsErrors.js';
+import { inheritFromPlan } from './inheritFromPlan.js';
 import { getHorizonDay } from './planMaintenance.js';
 import { rebuildSessions } from './rebuildSessions.js';
 
@@ -18,11 +19,15 @@ import { rebuildSessions } from './rebuildSessions.js';
  */
 export function createPlan(settings, context) {
   assertValidInput(settings, context);
+  const inherited = context.previousPlan && inheritFromPlan(context.previousPlan, context);
   // A rider without a subscription gets the same first plan as any other.
-  const draft = createDraft(createEmptyPlan(settings, context.today), {
-    ...context,
-    isAdaptationLocked: false,
-  });
+  const draft = createDraft(
+    { ...createEmptyPlan(settings, context.today), ...inherited },
+    {
+      ...context,
+      isAdaptationLocked: false,
+    },
+  );
   const lastDay = getHorizonDay(draft);
   draft.plan.endDate = toDate(lastDay);
   draft.plan.weeks = listScheduledWeeks(draft);
@@ -52,6 +57,8 @@ function createEmptyPlan(settings, today) {
     version: 1,
     startDate: today,
     endDate: today,
+    startForm: 0,
+    previousGoalDate: null,
     settings,
     sessions: [],
     weeks: [],

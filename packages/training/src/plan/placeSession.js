@@ -1,11 +1,12 @@
-import { toDate } from '../dates.js';
+import { toDate, toDay } from '../dates.js';
 import { getSessions } from '../draft/draft.js';
 import { createSessionId, putSession } from '../draft/edits.js';
 import { applyWorkout, createBlankSession } from '../workouts/buildSession.js';
+import { easeAfterGoal } from './easeAfterGoal.js';
 
 /** @import { Draft } from '../draft/draft.js' */
 /** @import { Edit } from '../draft/edits.js' */
-/** @import { Session, Workout } from '../types.js' */
+/** @import { Session } from '../types.js' */
 
 /**
  * The days that a build may fill, and the reason that its sessions carry.
@@ -37,13 +38,23 @@ export function isDayOpen(draft, { firstDay, lastDay }, day) {
  *
  * @param {Draft} draft
  * @param {BuildRange} range
- * @param {{ day: number, workout: Workout, durationS: number }} prescription
+ * @param {import('./easeAfterGoal.js').Prescription} prescription
  * @param {Partial<Session>} [fields]
  */
-export function placeSession(draft, range, { day, workout, durationS }, fields = {}) {
+export function placeSession(draft, range, prescription, fields = {}) {
+  const { day } = prescription;
   if (!isDayOpen(draft, range, day)) return;
+  const lastGoalDay = findLastGoalDay(draft, day);
+  const eased =
+    lastGoalDay === null || fields.role ? prescription : easeAfterGoal(prescription, lastGoalDay);
+  if (!eased) return;
   const id = getPlannedSessionId(day);
   if (draft.sessionById.has(id) && !fields.role) return;
   const blank = { ...createBlankSession(createSessionId(draft, id), toDate(day)), ...fields };
-  putSession(draft, applyWorkout(blank, workout, durationS), range.edit);
+  putSession(draft, applyWorkout(blank, eased.workout, eased.durationS), range.edit);
+}
+
+function findLastGoalDay({ goalDay, plan: { previousGoalDate } }, day) {
+  if (day > goalDay) return goalDay;
+  return previousGoalDate ? toDay(previousGoalDate) : null;
 }

@@ -1,10 +1,8 @@
 import { toWeekStartDay, WEEK_DAY_COUNT } from '../dates.js';
 import { findMeanLoadWeekS } from '../taper/raceWeekVolume.js';
 import { clampNumber, floorDuration, HOUR_S } from '../units.js';
-import { ENDURANCE_RIDE, RECOVERY_SPIN } from '../workouts/library.js';
 import { getProgressionWorkout } from '../workouts/progressions.js';
 import { allocateUsualWeek } from './allocateWeek.js';
-import { EASY_DAYS_AFTER_GOAL, REST_DAYS_AFTER_GOAL } from './calendar.js';
 import { placeSession } from './placeSession.js';
 import { MIN_WEEK_S } from './planTrainingWeeks.js';
 import { prescribeWeek } from './prescribeWeek.js';
@@ -18,9 +16,6 @@ export const MAINTENANCE_PCT = 70;
 /** The plan is kept this many weeks ahead of the goal, or of today once the goal has passed. */
 const HORIZON_WEEK_COUNT = 4;
 
-const SPIN_DAYS_AFTER_GOAL = 4;
-const MAX_SPIN_S = 0.75 * HOUR_S;
-const MAX_EASY_RIDE_S = 1.5 * HOUR_S;
 const MAINTENANCE_STEPS = [1, 2, 3];
 
 /**
@@ -40,7 +35,7 @@ export function getHorizonDay({ goalDay, today }) {
 export function planMaintenance(draft, range) {
   const { settings } = draft.plan;
   const template = chooseWeekTemplate(settings);
-  const firstDay = Math.max(range.firstDay, draft.goalDay + REST_DAYS_AFTER_GOAL + 1);
+  const firstDay = Math.max(range.firstDay, draft.goalDay + 1);
   const fullWeekS = clampNumber(
     findMeanLoadWeekS(draft),
     MIN_WEEK_S,
@@ -50,7 +45,7 @@ export function planMaintenance(draft, range) {
 
   for (let day = toWeekStartDay(firstDay); day <= range.lastDay; day += WEEK_DAY_COUNT) {
     for (const prescription of prescribeMaintenanceWeek(draft, template, day, budgetS)) {
-      placeSession(draft, { ...range, firstDay }, easeAfterGoal(draft, prescription));
+      placeSession(draft, { ...range, firstDay }, prescription);
     }
   }
 }
@@ -66,13 +61,4 @@ function prescribeMaintenanceWeek(draft, template, weekStartDay, budgetS) {
     weekIndex,
     chooseHardWorkout: () => getProgressionWorkout(settings.goalEvent, kind, step),
   });
-}
-
-function easeAfterGoal({ goalDay }, prescription) {
-  const { day, durationS } = prescription;
-  if (day > goalDay + EASY_DAYS_AFTER_GOAL) return prescription;
-  if (day <= goalDay + SPIN_DAYS_AFTER_GOAL) {
-    return { day, workout: RECOVERY_SPIN, durationS: Math.min(durationS, MAX_SPIN_S) };
-  }
-  return { day, workout: ENDURANCE_RIDE, durationS: Math.min(durationS, MAX_EASY_RIDE_S) };
 }

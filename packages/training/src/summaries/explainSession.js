@@ -68,6 +68,10 @@ function explainOrdinarySession(draft, session, day) {
     return ['maintenanceRide', { kind, maintenancePct: MAINTENANCE_PCT }];
   }
   if (daysSinceGoal > 0) return ['afterGoalRide', { daysSinceGoal }];
+  const { previousGoalDate } = draft.plan;
+  if (previousGoalDate && day - toDay(previousGoalDate) <= EASY_DAYS_AFTER_GOAL) {
+    return ['afterGoalRide', { daysSinceGoal: day - toDay(previousGoalDate) }];
+  }
   if (kind === 'warmup') return ['openers', { repetitionCount: workout.repetitionCount }];
   if (isHardSession(session)) return explainHardSession(draft, session, day);
   if (isInRaceWeek(draft, day)) return ['raceWeekRide', { hoursCutPct: getHoursCutPct(draft) }];
