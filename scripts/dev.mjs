@@ -36,5 +36,7 @@ const metro = stopTogether(
 metro.stdout.on('data', (chunk) => {
   const query = process.env.PORT ? `?api=${apiUrl}` : '';
   const isReady = String(chunk).includes('Waiting on');
-  process.stdout.write(isReady ? `\nPreview: http://localhost:${metroPort}/preview.html${query}\n\n` : chunk);
+  process.stdout.write(
+    isReady ? `\nPreview: http://localhost:${metroPort}/preview.html${query}\n\n` : chunk,
+  );
 });

@@ -9,7 +9,6 @@ import { SECOND_MS } from '../time.js';
 
 // A short commute on the same day is not the session that the rider marked done.
 const MIN_SESSION_DURATION_SHARE = 0.5;
-const MIN_SIMILAR_DURATION_SHARE = 0.8;
 
 function isManual({ source }) {
   return source === 'manual';
@@ -23,11 +22,6 @@ function hasOverlap({ manual, recorded }) {
   return (
     Date.parse(manual.start) < getEndMs(recorded) && Date.parse(recorded.start) < getEndMs(manual)
   );
-}
-
-function hasSimilarDuration({ manual, recorded }) {
-  const durationsS = [manual.durationS, recorded.durationS];
-  return Math.min(...durationsS) >= Math.max(...durationsS) * MIN_SIMILAR_DURATION_SHARE;
 }
 
 function getStartDifferenceMs({ manual, recorded }) {
@@ -44,7 +38,8 @@ function isSameRide(pair) {
     if (recorded.durationS < manual.durationS * MIN_SESSION_DURATION_SHARE) return false;
     if (recordedSessionId) return isSameDay && recordedSessionId === manual.sessionId;
   }
-  return hasOverlap(pair) || (isSameDay && hasSimilarDuration(pair));
+  // The two halves of a commute share a day and a duration, so only an overlap proves one ride.
+  return hasOverlap(pair);
 }
 
 function listPairsOfManual(manual, { activities, plan }) {
