@@ -11,7 +11,7 @@ export {
 export { addDays, countDaysBetween, getWeekday, getWeekStartDate, isLocalDate } from './dates.js';
 export { getHistoryStartDate } from './draft/draft.js';
 export { LIMITS, TRIAL_DAY_COUNT } from './limits.js';
-export { estimateFinishS } from './load/finishTime.js';
+export { calculateSpeedKmh, estimateFinishS } from './load/finishTime.js';
 export { estimateStartFitness } from './load/fitness.js';
 export { calculateIntensityFactor, calculateTss, getPowerZone } from './load/intensity.js';
 export { createPlan } from './plan/createPlan.js';
