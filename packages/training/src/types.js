@@ -94,6 +94,13 @@
  */
 
 /**
+ * @typedef {object} Adjustment
+ * @property {string} cause The event or rule that changed a session.
+ * @property {string[] | null} indirectCauses The events to which a rule was reacting, else null.
+ * @property {Session | null} before Null for a session that it added.
+ */
+
+/**
  * @typedef {object} Plan
  * @property {number} version
  * @property {LocalDate} startDate
@@ -107,7 +114,7 @@
  * @property {Record<string, string>} activityIdBySessionId The activity that completed each session.
  * @property {Record<string, Rating>} ratingBySessionId
  * @property {LocalDate} endDate The last day that has been planned, some weeks after the goal.
- * @property {Record<string, { cause: string, before: Session | null }[]>} adjustmentsBySessionId
+ * @property {Record<string, Adjustment[]>} adjustmentsBySessionId
  *   What each future session was before an event changed it, for when that event is withdrawn.
  * @property {string[]} handledActivityIds Unplanned rides that were checked for fatigue.
  * @property {string[]} handledBreakCauses Long breaks after which the plan was rebuilt.
@@ -147,8 +154,10 @@
  * @property {Sport} sport
  * @property {string} start An ISO 8601 instant with an offset.
  * @property {number} durationS Timer time.
+ * @property {string | null} [name]
  * @property {number | null} [elapsedS]
  * @property {number | null} [distanceM]
+ * @property {number | null} [ascentM]
  * @property {number | null} [avgPowerW]
  * @property {number | null} [normPowerW]
  * @property {number | null} [hrAvg]
@@ -157,11 +166,24 @@
  */
 
 /**
+ * The rider's own values, for the load of an activity without power.
+ *
+ * @typedef {object} Athlete
+ * @property {number | null} [restingHr]
+ * @property {number | null} [maxHr]
+ * @property {number | null} [thresholdHr]
+ * @property {number | null} [thresholdPaceSPerKm]
+ */
+
+/** @typedef {'power' | 'pace' | 'heartRate' | 'plan' | 'duration'} LoadMethod */
+
+/**
  * An input with its local date and load. The engine reads only `id`, `date`, `sport`, `durationS`,
  * `tss`, `rideType` and `sessionId`.
  *
  * @typedef {ActivityInput & {
- *   date: LocalDate, tss: number, isLoadEstimated: boolean, rideType: 'hard' | 'long' | 'easy'
+ *   date: LocalDate, tss: number, isLoadEstimated: boolean, rideType: 'hard' | 'long' | 'easy',
+ *   loadMethod: LoadMethod, ftpW: number | null, hasSamples: boolean
  * }} Activity
  */
 

@@ -2,10 +2,10 @@ import { toWeekStartDay, WEEK_DAY_COUNT } from '../dates.js';
 import { findLongestRideS } from '../draft/projection.js';
 import { getFinalLongRideTargetS, planFinalLongRide } from '../taper/finalLongRide.js';
 import { ceilDuration, clampNumber, floorDuration, HOUR_S, MINUTE_S } from '../units.js';
-import { limitWork } from '../workouts/fitWorkout.js';
+
 import { chooseHardKind } from '../workouts/progressions.js';
 import { allocateWeek, getUsualLongS } from './allocateWeek.js';
-import { getDayOfWeek, getWeek, isInRaceWeek, TAPER_DAY_COUNT } from './calendar.js';
+import { getDayOfWeek, getWeek, isInRaceWeek } from './calendar.js';
 import {
   getLongRideLimitS,
   MAX_FINAL_LONG_RIDE_FACTOR,
@@ -42,9 +42,6 @@ const SUFFICIENT_LONG_RIDE = { durationS: 3 * HOUR_S, eventShare: 1.1 };
 /** Beside a final long ride that fills the week, the other days keep this share of their time. */
 const MIN_FINAL_WEEK_SHARE = 0.5;
 
-/** Hard sessions inside the taper keep their power and this share of their work. */
-const TAPER_WORK_SHARE = 0.7;
-
 /**
  * Plans a load week, up to the day before race week.
  *
@@ -64,11 +61,14 @@ export function planLoadWeek(draft, range, week) {
   const isFinalWeek = weekStartDay === toWeekStartDay(finalDay);
   const isPlannable = (day) => day < draft.goalDay && !isInRaceWeek(draft, day);
 
-  const slots = allocateWeek(settings, template, {
-    weekStartDay,
-    hardCount: budgetS >= MIN_WEEK_S_FOR_TWO_HARD_DAYS ? 2 : 1,
-    ...(isFinalWeek ? budgetFinalWeek(draft, week) : budgetOrdinaryWeek(draft, week)),
-  });
+  const hardCount = budgetS >= MIN_WEEK_S_FOR_TWO_HARD_DAYS ? 2 : 1;
+  const allocate = (budget) =>
+    allocateWeek(settings, template, { weekStartDay, hardCount, ...budget });
+  const ordinarySlots = allocate(budgetOrdinaryWeek(draft, week));
+  const slots = isFinalWeek
+    ? allocate(budgetFinalWeek(draft, week, ordinarySlots[0].durationS))
+    : ordinarySlots;
+
   const weekIndex = (weekStartDay - toWeekStartDay(draft.startDay)) / WEEK_DAY_COUNT;
   const chooseHardWorkout = ({ day }, slotIndex) => {
     const kind = chooseHardKind(
@@ -80,7 +80,7 @@ export function planLoadWeek(draft, range, week) {
     // A session that will not be placed must not use up a step.
     const state =
       isPlannable(day) && isDayOpen(draft, range, day) ? progression : { ...progression };
-    return taperWorkout(draft, day, takeNextWorkout(draft, state, kind, phase));
+    return takeNextWorkout(draft, state, kind, phase);
   };
   const prescriptions = prescribeWeek(settings, slots, { phase, weekIndex, chooseHardWorkout });
 
@@ -89,11 +89,6 @@ export function planLoadWeek(draft, range, week) {
     if (day !== finalDay && isPlannable(day)) placeSession(draft, range, prescription);
   }
   if (isFinalWeek) planFinalLongRide(draft, range, slots[0]);
-}
-
-function taperWorkout(draft, day, workout) {
-  if (day < draft.goalDay - TAPER_DAY_COUNT) return workout;
-  return limitWork(workout, workout.repetitionCount * workout.repetitionS * TAPER_WORK_SHARE);
 }
 
 function budgetOrdinaryWeek(draft, week) {
@@ -134,16 +129,12 @@ function chooseLongS(draft, { template, weekStartDay, budgetS }, weeksToFinal) {
   return floorDuration(Math.max(usualS, buildUpS, phase === 'peak' ? requiredS : 0));
 }
 
-function budgetFinalWeek(draft, week) {
-  const { budgetS, longS: ordinaryS, maxLongS } = budgetOrdinaryWeek(draft, week);
-  const ordinaryLongS = Math.min(ordinaryS, maxLongS, budgetS);
-  const capacityS = getWeekdayCapacityS(draft.plan.settings, week.template.longWeekday);
+// The week keeps its hours where it can: the other days give up, or take over, the difference
+// between the final long ride and the long ride that it replaces.
+function budgetFinalWeek(draft, week, ordinaryLongS) {
+  const { template, budgetS } = week;
+  const capacityS = getWeekdayCapacityS(draft.plan.settings, template.longWeekday);
   const longS = Math.min(getFinalLongRideTargetS(draft, ordinaryLongS), capacityS);
-  const ordinaryOthersS = budgetS - ordinaryLongS;
-  const othersS = clampNumber(
-    budgetS - longS,
-    floorDuration(ordinaryOthersS * MIN_FINAL_WEEK_SHARE),
-    ordinaryOthersS,
-  );
-  return { budgetS: longS + othersS, longS, maxLongS: longS };
+  const minOthersS = floorDuration((budgetS - ordinaryLongS) * MIN_FINAL_WEEK_SHARE);
+  return { budgetS: Math.max(budgetS, longS + minOthersS), longS, maxLongS: longS };
 }
