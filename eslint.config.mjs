@@ -13,10 +13,15 @@ const NATIVE_MODULES = [
   '@react-native-async-storage/async-storage',
   '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',
-  '@react-native-documents/picker', 'expo-file-system', 'expo-splash-screen', 'expo-web-browser',
+  '@react-native-documents/picker',
+  'expo-file-system',
+  'expo-splash-screen',
+  'expo-web-browser',
   'react-native-haptic-feedback',
   'react-native-keychain',
-  'react-native-localize', 'react-native-maps', 'react-native-share',
+  'react-native-localize',
+  'react-native-maps',
+  'react-native-share',
 ];
 
 const MISSING_IN_HERMES = ['toSorted', 'toReversed', 'toSpliced', 'groupBy'].map((property) => ({

@@ -21,7 +21,17 @@ if (!baseUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle 
 const services = {
   http: { baseUrl, fetch: (request) => fetch(request) },
   launchScreen: { hide },
-  browser, clock, DatePicker, filePicker, haptics, keyValueStorage, locale, network, RouteMap, secureStorage, share,
+  browser,
+  clock,
+  DatePicker,
+  filePicker,
+  haptics,
+  keyValueStorage,
+  locale,
+  network,
+  RouteMap,
+  secureStorage,
+  share,
 };
 
 preventAutoHideAsync();

@@ -2,7 +2,11 @@
 export const browser = {
   authorize: (url, returnUrl) =>
     new Promise((resolve) => {
-      const frame = Object.assign(document.createElement('iframe'), { src: url, title: 'Browser', className: 'browser' });
+      const frame = Object.assign(document.createElement('iframe'), {
+        src: url,
+        title: 'Browser',
+        className: 'browser',
+      });
       window.addEventListener('message', function finish({ source, data }) {
         if (source !== frame.contentWindow || !data.startsWith(returnUrl)) return;
         window.removeEventListener('message', finish);

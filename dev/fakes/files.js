@@ -9,7 +9,8 @@ function uploadFile(file, { url, headers, signal, onProgress }) {
     Object.entries(headers).forEach(([name, value]) => request.setRequestHeader(name, value));
     request.upload.onprogress = ({ loaded, total }) => onProgress(loaded / total);
     request.onload = () => resolve({ status: request.status, body: request.responseText });
-    request.onerror = request.onabort = () => reject(new TypeError(`Uploading ${file.name} failed.`));
+    request.onerror = request.onabort = () =>
+      reject(new TypeError(`Uploading ${file.name} failed.`));
     signal.addEventListener('abort', () => request.abort());
     request.send(file);
   });
@@ -19,9 +20,19 @@ function uploadFile(file, { url, headers, signal, onProgress }) {
 export const filePicker = {
   pickFiles: () =>
     new Promise((resolve) => {
-      const input = Object.assign(document.createElement('input'), { type: 'file', multiple: true });
+      const input = Object.assign(document.createElement('input'), {
+        type: 'file',
+        multiple: true,
+      });
       input.oncancel = () => resolve([]);
-      input.onchange = () => resolve([...input.files].map((file) => ({ name: file.name, sizeBytes: file.size, upload: (request) => uploadFile(file, request) })));
+      input.onchange = () =>
+        resolve(
+          [...input.files].map((file) => ({
+            name: file.name,
+            sizeBytes: file.size,
+            upload: (request) => uploadFile(file, request),
+          })),
+        );
       input.click();
     }),
 };

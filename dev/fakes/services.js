@@ -47,4 +47,9 @@ export const services = {
   launchScreen: { hide: () => document.getElementById('launch')?.remove() },
   keyValueStorage: createBrowserStorage(KEY_VALUE_STORAGE_PREFIX),
   secureStorage: createBrowserStorage(SECURE_STORAGE_PREFIX),
-  browser, DatePicker, filePicker, RouteMap, share, };
+  browser,
+  DatePicker,
+  filePicker,
+  RouteMap,
+  share,
+};

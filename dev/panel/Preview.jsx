@@ -115,8 +115,8 @@ export function Preview() {
             <button onClick={() => reinstallApp()}>Fresh install</button>
           </div>
         </section>
-      <Providers />
-</aside>
+        <Providers />
+      </aside>
     </>
   );
 }

@@ -13,13 +13,20 @@ export function Providers() {
         <div key={provider}>
           <label className="row">
             {name}
-            <select defaultValue={mode} onChange={(event) => callDevApi(`/providers/${provider}`, { mode: event.target.value })}>
+            <select
+              defaultValue={mode}
+              onChange={(event) =>
+                callDevApi(`/providers/${provider}`, { mode: event.target.value })
+              }
+            >
               {MODES.map((option) => (
                 <option key={option}>{option}</option>
               ))}
             </select>
           </label>
-          {sessions.length > 0 ? <p className="hint">Holds {sessions.map((session) => session.name).join(', ')}</p> : null}
+          {sessions.length > 0 ? (
+            <p className="hint">Holds {sessions.map((session) => session.name).join(', ')}</p>
+          ) : null}
         </div>
       ))}
     </section>

@@ -19,8 +19,18 @@
       * {
         scrollbar-width: none;
       }
-      .browser { position: fixed; inset: 44px 0 0; z-index: 1; width: 100%; height: calc(100% - 44px); border: 0; border-radius: 16px 16px 0 0; background: #fff; box-shadow: 0 0 0 100vh rgb(0 0 0 / 60%); }
-#launch {
+      .browser {
+        position: fixed;
+        inset: 44px 0 0;
+        z-index: 1;
+        width: 100%;
+        height: calc(100% - 44px);
+        border: 0;
+        border-radius: 16px 16px 0 0;
+        background: #fff;
+        box-shadow: 0 0 0 100vh rgb(0 0 0 / 60%);
+      }
+      #launch {
         position: fixed;
         inset: 0;
         z-index: 1;

@@ -43,7 +43,11 @@ body {
 .panel {
   display: grid;
   gap: 12px;
-  width: 340px; box-sizing: border-box; max-height: 100vh; overflow-y: auto; padding: 12px 0;
+  width: 340px;
+  box-sizing: border-box;
+  max-height: 100vh;
+  overflow-y: auto;
+  padding: 12px 0;
 }
 .panel h1 {
   margin: 0;

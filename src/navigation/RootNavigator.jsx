@@ -73,11 +73,11 @@ const SCREENS_BY_STAGE = {
       <Stack.Screen name="TimeOff" component={TimeOffScreen} />
       <Stack.Screen name="NextGoal" component={OnboardingScreen} />
       <Stack.Screen name="Activity" component={ActivityScreen} />
-<Stack.Screen name="History" component={HistoryScreen} />
-<Stack.Screen name="Profile" component={ProfileScreen} />
-<Stack.Screen name="HeartRate" component={HeartRateScreen} />
-<Stack.Screen name="Pace" component={PaceScreen} />
-<Stack.Screen name="Connections" component={ConnectionsScreen} />
+      <Stack.Screen name="History" component={HistoryScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="HeartRate" component={HeartRateScreen} />
+      <Stack.Screen name="Pace" component={PaceScreen} />
+      <Stack.Screen name="Connections" component={ConnectionsScreen} />
       <Stack.Screen
         name="Paywall"
         component={PaywallScreen}
@@ -113,7 +113,7 @@ export function RootNavigator() {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {SCREENS_BY_STAGE[stage]}
-<Stack.Screen navigationKey={stage} name="Import" component={ImportScreen} />
+        <Stack.Screen navigationKey={stage} name="Import" component={ImportScreen} />
         <Stack.Screen
           navigationKey={stage}
           name="Glossary"

@@ -36,7 +36,7 @@ export const saveActivity = (input) => (dispatch, getState) => {
   const activity = buildActivity(input, {
     date: toLocalDate(input.start),
     ftpW: selectUser(state).ftpW,
-athlete: selectUser(state),
+    athlete: selectUser(state),
     session: selectSessionById(state, input.sessionId),
   });
   const { activities } = addActivity(selectActivities(state), activity);

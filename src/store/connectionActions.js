@@ -6,12 +6,16 @@ import { mutateOnce } from '../api';
  *
  * @param {string} provider
  */
-export const linkProvider = (provider) => async (dispatch, _getState, { browser }) => {
-  const { url, returnUrl } = await dispatch(mutateOnce('startAuthorization', { provider })).unwrap();
-  const finalUrl = await browser.authorize(url, returnUrl);
-  const params = finalUrl && new URL(finalUrl).searchParams;
-  if (!params?.has('code')) return;
+export const linkProvider =
+  (provider) =>
+  async (dispatch, _getState, { browser }) => {
+    const { url, returnUrl } = await dispatch(
+      mutateOnce('startAuthorization', { provider }),
+    ).unwrap();
+    const finalUrl = await browser.authorize(url, returnUrl);
+    const params = finalUrl && new URL(finalUrl).searchParams;
+    if (!params?.has('code')) return;
 
-  const body = { code: params.get('code'), state: params.get('state') };
-  await dispatch(mutateOnce('completeAuthorization', { provider, body })).unwrap();
-};
+    const body = { code: params.get('code'), state: params.get('state') };
+    await dispatch(mutateOnce('completeAuthorization', { provider, body })).unwrap();
+  };

@@ -20,7 +20,9 @@ const rootReducer = combineSlices(
   api,
   authSlice,
   deviceSlice,
-  feedbackSlice, importSlice, outboxSlice,
+  feedbackSlice,
+  importSlice,
+  outboxSlice,
   riderSlice,
   syncSlice,
 );

@@ -12,7 +12,12 @@ const sleep = (durationMs) => new Promise((resolve) => setTimeout(resolve, durat
 const selectIsInBatch = (state, id) => selectImports(state).some((entry) => entry.id === id);
 
 const failImport = ({ id, fileName }, errorCode) =>
-  importProgressed({ id, status: 'finished', totalCount: 1, results: [{ fileName, outcome: 'failed', errorCode, activity: null }] });
+  importProgressed({
+    id,
+    status: 'finished',
+    totalCount: 1,
+    results: [{ fileName, outcome: 'failed', errorCode, activity: null }],
+  });
 
 const uploadImport = (entry, file) => async (dispatch, getState) => {
   const { id, fileName } = entry;
@@ -23,7 +28,8 @@ const uploadImport = (entry, file) => async (dispatch, getState) => {
   }
 
   const path = `/v1/imports?${new URLSearchParams({ importId: id, fileName })}`;
-  const reportProgress = (uploadedShare) => dispatch(importProgressed({ id, status: 'uploading', uploadedShare }));
+  const reportProgress = (uploadedShare) =>
+    dispatch(importProgressed({ id, status: 'uploading', uploadedShare }));
   const { data, error } = await dispatch(uploadFile(path, file, reportProgress));
   dispatch(error ? failImport(entry, error.code) : importProgressed(data));
   return !error;
@@ -44,18 +50,20 @@ const awaitImport = (entry) => async (dispatch, getState) => {
 };
 
 /** Lets the rider pick ride files, uploads them one by one, and follows the server's reading. */
-export const importFiles = () => async (dispatch, _getState, { filePicker }) => {
-  const files = await filePicker.pickFiles();
-  if (files.length === 0) return;
+export const importFiles =
+  () =>
+  async (dispatch, _getState, { filePicker }) => {
+    const files = await filePicker.pickFiles();
+    if (files.length === 0) return;
 
-  const entries = files.map((file) => ({ id: nanoid(), fileName: file.name }));
-  dispatch(importsStarted(entries));
-  // The server reads each file while the next one uploads, and is polled for one at a time.
-  let polling = Promise.resolve();
-  for (const [index, entry] of entries.entries()) {
-    const isUploaded = await dispatch(uploadImport(entry, files[index]));
-    if (isUploaded) polling = polling.then(() => dispatch(awaitImport(entry)));
-  }
-  await polling;
-  await dispatch(refreshRiderState());
-};
+    const entries = files.map((file) => ({ id: nanoid(), fileName: file.name }));
+    dispatch(importsStarted(entries));
+    // The server reads each file while the next one uploads, and is polled for one at a time.
+    let polling = Promise.resolve();
+    for (const [index, entry] of entries.entries()) {
+      const isUploaded = await dispatch(uploadImport(entry, files[index]));
+      if (isUploaded) polling = polling.then(() => dispatch(awaitImport(entry)));
+    }
+    await polling;
+    await dispatch(refreshRiderState());
+  };

@@ -19,8 +19,16 @@ export const importSlice = createSlice({
   /** @type {FileImport[]} */
   initialState: [],
   reducers: {
-    importsStarted: (_imports, { payload: files }) => files.map((file) => ({ ...file, status: 'waiting', uploadedShare: 0, totalCount: null, results: [] })),
-    importProgressed: (imports, { payload }) => imports.map((entry) => (entry.id === payload.id ? { ...entry, ...payload } : entry)),
+    importsStarted: (_imports, { payload: files }) =>
+      files.map((file) => ({
+        ...file,
+        status: 'waiting',
+        uploadedShare: 0,
+        totalCount: null,
+        results: [],
+      })),
+    importProgressed: (imports, { payload }) =>
+      imports.map((entry) => (entry.id === payload.id ? { ...entry, ...payload } : entry)),
   },
   extraReducers: (builder) => builder.addMatcher(isAnyOf(signedOut, sessionExpired), () => []),
   selectors: { selectImports: (imports) => imports },

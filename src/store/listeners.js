@@ -27,9 +27,9 @@ export function createListeners(services) {
   startListening({
     actionCreator: commandQueued,
     effect(_action, { dispatch, getState }) {
-// A running sync picks the command up by itself.
-if (!selectIsSyncing(getState())) dispatch(syncWithServer());
-},
+      // A running sync picks the command up by itself.
+      if (!selectIsSyncing(getState())) dispatch(syncWithServer());
+    },
   });
 
   startListening({
@@ -37,7 +37,8 @@ if (!selectIsSyncing(getState())) dispatch(syncWithServer());
     effect: (_action, { dispatch }) => dispatch(api.util.invalidateTags([RIDER_DATA_TAG])),
   });
 
-  startListening({ actionCreator: syncFailed,
+  startListening({
+    actionCreator: syncFailed,
     async effect(_action, { cancelActiveListeners, delay, dispatch, getState }) {
       cancelActiveListeners();
       const failureCount = selectSyncFailureCount(getState());

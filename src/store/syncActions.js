@@ -7,24 +7,26 @@ import { reportQueued } from './feedbackSlice';
 import { commandSettled, selectPendingCommands } from './outboxSlice';
 import { reconcilePlan } from './planActions';
 import { reportPlanChanges } from './reportPlanChanges';
-import { riderStateChanged, selectActivities, selectPlan, selectPlanId, selectUser } from './riderSlice';
-import {  syncFailed, syncStarted, syncSucceeded } from './syncSlice';
+import {
+  riderStateChanged,
+  selectActivities,
+  selectPlan,
+  selectPlanId,
+  selectUser,
+} from './riderSlice';
+import { syncFailed, syncStarted, syncSucceeded } from './syncSlice';
 
 const sendCommand =
   ({ operationId, commandId, raisedOn, pathParams, payload }) =>
   async (dispatch) => {
     const request = { ...pathParams, body: { commandId, raisedOn, ...payload } };
-    const { data, error } = await dispatch(
-      mutateOnce(operationId, request),
-    );
+    const { data, error } = await dispatch(mutateOnce(operationId, request));
     if (error && !error.isRefusal) return { error };
 
     dispatch(commandSettled(commandId));
     if (error) dispatch(reportQueued({ refusal: error, operationId }));
     return { data };
   };
-
-
 
 function findCauseType(changes, knownActivities, activities) {
   if (changes.some(({ after }) => after?.status === 'missed')) return 'dailyCheck';
@@ -38,7 +40,9 @@ const adoptRiderState = (riderState) => (dispatch, getState) => {
 
   const changes = diffPlans(selectPlan(previousState), riderState.plan);
   if (changes.length === 0) return;
-  const cause = { type: findCauseType(changes, selectActivities(previousState), riderState.activities) };
+  const cause = {
+    type: findCauseType(changes, selectActivities(previousState), riderState.activities),
+  };
   dispatch(reportPlanChanges(previousState, { cause, changes }));
 };
 
@@ -46,12 +50,17 @@ const adoptRiderState = (riderState) => (dispatch, getState) => {
 const drainOutbox = () => async (dispatch, getState) => {
   while (selectUserId(getState())) {
     const [command] = selectPendingCommands(getState());
-    const { data, error } = await dispatch(command ? sendCommand(command) : fetchOnce('getRiderState'));
+    const { data, error } = await dispatch(
+      command ? sendCommand(command) : fetchOnce('getRiderState'),
+    );
     if (error) {
       dispatch(syncFailed(error));
       return;
     }
-    if (data?.user.id === selectUserId(getState()) && selectPendingCommands(getState()).length === 0) {
+    if (
+      data?.user.id === selectUserId(getState()) &&
+      selectPendingCommands(getState()).length === 0
+    ) {
       dispatch(adoptRiderState(data));
       break;
     }
@@ -60,12 +69,14 @@ const drainOutbox = () => async (dispatch, getState) => {
 };
 
 /** Sends the outbox in order, then adopts the server's state. Calls run one after another. */
-export const syncWithServer = () => (dispatch, getState, { syncMutex }) =>
-  syncMutex.runExclusive(async () => {
-    if (!selectIsOnline(getState())) return;
-    dispatch(syncStarted());
-    await dispatch(drainOutbox());
-  });
+export const syncWithServer =
+  () =>
+  (dispatch, getState, { syncMutex }) =>
+    syncMutex.runExclusive(async () => {
+      if (!selectIsOnline(getState())) return;
+      dispatch(syncStarted());
+      await dispatch(drainOutbox());
+    });
 
 /**
  * Brings the phone up to date. The server goes first when it can be reached, because it may know
@@ -76,7 +87,7 @@ export const refreshRiderState =
   async (dispatch, getState, { locale }) => {
     await dispatch(syncWithServer());
     const user = selectUser(getState());
-    if (!selectUserId(getState()) || !user ) return;
+    if (!selectUserId(getState()) || !user) return;
 
     const timeZone = locale.getTimeZone();
     if (user.timeZone !== timeZone) dispatch(updateProfile({ timeZone }));

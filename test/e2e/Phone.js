@@ -65,7 +65,9 @@ export class Phone {
   async pickFiles(buttonName, files) {
     const chooserOpening = this.page.waitForEvent('filechooser');
     await this.tap(buttonName);
-    await (await chooserOpening).setFiles(files.map((file) => ({ mimeType: 'application/octet-stream', ...file })));
+    await (
+      await chooserOpening
+    ).setFiles(files.map((file) => ({ mimeType: 'application/octet-stream', ...file })));
   }
 
   async setOffline(isOffline) {

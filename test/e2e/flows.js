@@ -102,7 +102,10 @@ export async function openConnections(phone) {
  * @param {Phone} phone On Connections.
  */
 export async function linkBikeComputer(phone) {
-  await phone.page.getByRole('button', { name: /^Link / }).first().click();
+  await phone.page
+    .getByRole('button', { name: /^Link / })
+    .first()
+    .click();
   await phone.page.frameLocator('iframe').getByText('Allow', { exact: true }).click();
   await expect(phone.getText('Last synced')).toBeVisible();
 }

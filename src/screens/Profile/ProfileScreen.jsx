@@ -44,18 +44,23 @@ export function ProfileScreen({ navigation }) {
       <Screen header={<BackHeader title={t('profile.title')} onBack={navigation.goBack} />}>
         <Headline titleKey="profile.headline" body={email} />
         <BodyForm />
-<TrainingValues />
-<Card isFlush>
-<List>
-<ListRow icon={Link} title={t('connections.title')} subtitle={t('connections.hint')} onPress={() => navigation.navigate('Connections')} />
-<ListRow
-            icon={Sparkles}
-            title={t(`profile.subscriptions.${subscription}.title`)}
-            subtitle={t(`profile.subscriptions.${subscription}.body`, { day: expiryDay })}
-            onPress={isLocked ? () => navigation.navigate('Paywall') : undefined}
-          />
-</List>
-</Card>
+        <TrainingValues />
+        <Card isFlush>
+          <List>
+            <ListRow
+              icon={Link}
+              title={t('connections.title')}
+              subtitle={t('connections.hint')}
+              onPress={() => navigation.navigate('Connections')}
+            />
+            <ListRow
+              icon={Sparkles}
+              title={t(`profile.subscriptions.${subscription}.title`)}
+              subtitle={t(`profile.subscriptions.${subscription}.body`, { day: expiryDay })}
+              onPress={isLocked ? () => navigation.navigate('Paywall') : undefined}
+            />
+          </List>
+        </Card>
         <Button
           variant="raised"
           icon={LogOut}

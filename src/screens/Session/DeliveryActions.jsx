@@ -27,7 +27,8 @@ export function DeliveryActions({ session }) {
 
   async function send() {
     const result = await runTask(() => dispatch(sendSession(session.id)));
-    if (result.error?.code === 'noDeviceLinked') navigation.navigate('Connections', { needsDevice: true });
+    if (result.error?.code === 'noDeviceLinked')
+      navigation.navigate('Connections', { needsDevice: true });
   }
 
   function openExport() {
@@ -39,10 +40,27 @@ export function DeliveryActions({ session }) {
   return (
     <>
       <Row gap="sm" wrap>
-        <Button fill isCompact variant="secondary" icon={isSent ? CircleCheck : Send} label={t(isSent ? 'export.sent' : 'export.send')} isBusy={isBusy} onPress={send} />
-        <Button fill isCompact variant="secondary" icon={Share} label={t('export.open')} onPress={openExport} />
+        <Button
+          fill
+          isCompact
+          variant="secondary"
+          icon={isSent ? CircleCheck : Send}
+          label={t(isSent ? 'export.sent' : 'export.send')}
+          isBusy={isBusy}
+          onPress={send}
+        />
+        <Button
+          fill
+          isCompact
+          variant="secondary"
+          icon={Share}
+          label={t('export.open')}
+          onPress={openExport}
+        />
       </Row>
-      {error && error.code !== 'noDeviceLinked' ? <ErrorText>{describeApiError(error, rider)}</ErrorText> : null}
+      {error && error.code !== 'noDeviceLinked' ? (
+        <ErrorText>{describeApiError(error, rider)}</ErrorText>
+      ) : null}
     </>
   );
 }

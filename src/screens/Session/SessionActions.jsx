@@ -54,8 +54,8 @@ export function SessionActions({ session }) {
             onPress={() => navigation.navigate('Skip', params)}
           />
         </Row>
-) : null}
-{canAdjust ? <DeliveryActions session={session} /> : null}
+      ) : null}
+      {canAdjust ? <DeliveryActions session={session} /> : null}
     </Stack>
   );
 }
