@@ -10,13 +10,18 @@ const TEST_FILES = ['**/*.test.{js,jsx}'];
 
 /** Packages with native code that only the adapters in src/platform/adapters may import. */
 const NATIVE_MODULES = [
+  '@notifee/react-native',
   '@react-native-async-storage/async-storage',
   '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',
   '@react-native-documents/picker',
+  'expo-audio',
   'expo-file-system',
+  'expo-keep-awake',
+  'expo-screen-orientation',
   'expo-splash-screen',
   'expo-web-browser',
+  'react-native-ble-plx',
   'react-native-haptic-feedback',
   'react-native-keychain',
   'react-native-localize',

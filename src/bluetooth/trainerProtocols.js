@@ -1,7 +1,6 @@
-import { clampNumber } from './clampNumber.js';
+import { BIKE_MASS_KG, clampNumber } from '@peakward/training';
 import { fec } from './codecs/fec.js';
 import { ftms } from './codecs/ftms.js';
-import { BIKE_MASS_KG } from './codecs/road.js';
 import { wahoo } from './codecs/wahoo.js';
 import { CHARACTERISTIC } from './uuids.js';
 

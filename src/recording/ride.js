@@ -1,4 +1,4 @@
-import { clampNumber } from '../bluetooth/clampNumber.js';
+import { clampNumber } from '@peakward/training';
 import { openJournal, readJournal } from './journal.js';
 import { createRecorder } from './recorder.js';
 import { listRideIds, readFinishedRide, saveFinishedRide } from './rideFiles.js';

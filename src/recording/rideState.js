@@ -1,5 +1,4 @@
-import { calculateSpeedKmh } from '@peakward/training';
-import { BIKE_MASS_KG } from '../bluetooth/codecs/road.js';
+import { BIKE_MASS_KG, calculateSpeedKmh } from '@peakward/training';
 import { createPowerLine } from './powerLine.js';
 import { getCurrentTarget, getReferenceFtpW, getRiderMassKg } from './targets.js';
 

@@ -1,4 +1,4 @@
-import { clampNumber } from '../bluetooth/clampNumber.js';
+import { clampNumber } from '@peakward/training';
 
 /** @import { RideState } from './rideState.js' */
 

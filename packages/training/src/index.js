@@ -13,7 +13,7 @@ export {
 export { addDays, countDaysBetween, getWeekday, getWeekStartDate, isLocalDate } from './dates.js';
 export { getHistoryStartDate } from './draft/draft.js';
 export { LIMITS, TRIAL_DAY_COUNT } from './limits.js';
-export { calculateSpeedKmh, estimateFinishS } from './load/finishTime.js';
+export { BIKE_MASS_KG, calculateSpeedKmh, estimateFinishS } from './load/finishTime.js';
 export { estimateStartFitness } from './load/fitness.js';
 export { calculateFitnessHistory, summarizeHistory } from './load/fitnessHistory.js';
 export { getHeartRateTarget } from './load/heartRate.js';
@@ -43,5 +43,6 @@ export { summarizeOutlook } from './summaries/summarizeOutlook.js';
 export { summarizeRecentTraining } from './summaries/summarizeRecentTraining.js';
 export { summarizeTaper } from './summaries/summarizeTaper.js';
 export { summarizeWeeks } from './summaries/summarizeWeeks.js';
+export { clampNumber } from './units.js';
 export { isInRange } from './values.js';
 export { WORKOUT_IDS } from './workouts/library.js';

@@ -1,4 +1,4 @@
-import { clampNumber } from '../clampNumber.js';
+import { clampNumber } from '@peakward/training';
 
 /**
  * One little-endian integer of a packet.

@@ -7,7 +7,8 @@ const KMH_PER_MPS = 3.6;
 const GRAVITY_MPS2 = 9.81;
 const AIR_DENSITY_KG_PER_M3 = 1.225;
 const DRIVETRAIN_EFFICIENCY = 0.976;
-const EQUIPMENT_KG = 9;
+/** Added to the rider wherever a mass is simulated. */
+export const BIKE_MASS_KG = 9;
 
 const SURFACES = {
   road: { dragAreaM2: 0.32, rollingResistance: 0.005, maxSpeedKmh: 60, defaultSpeedKmh: 27 },
@@ -83,7 +84,7 @@ export function estimateFinishS(goalEvent, { ftpW, weightKg } = {}) {
     // Power depends on the duration and the duration on power; a few rounds converge.
     for (let count = 0; count < PACING_ITERATION_COUNT; count += 1) {
       const powerW = ftpW * estimateSustainableShare(finishS);
-      finishS = calculateCourseS(goalEvent, { powerW, massKg: weightKg + EQUIPMENT_KG, surface });
+      finishS = calculateCourseS(goalEvent, { powerW, massKg: weightKg + BIKE_MASS_KG, surface });
     }
   }
   const { min, max } = LIMITS.goalDurationS;
