@@ -2,9 +2,11 @@ import { z } from 'zod';
 import { activityInputSchema } from '../schemas/activity.js';
 import { activityDetailSchema, activityPageSchema } from '../schemas/activityHistory.js';
 import { createCommandSchema, entityIdSchema, localDateSchema } from '../schemas/common.js';
+import { exportedFileSchema } from '../schemas/exportedFile.js';
 import { riderStateSchema } from '../schemas/rider.js';
 import { rideSamplesSchema } from '../schemas/samples.js';
 import { deleteActivity, saveActivity } from '../services/activities.js';
+import { exportActivity } from '../services/activityExport.js';
 import { getActivity, listActivities } from '../services/activityHistory.js';
 
 // 48 hours of four channels, with up to 12 characters a value.
@@ -34,6 +36,18 @@ export const activityRoutes = [
     response: activityDetailSchema,
     errorCodes: ['notFound'],
     handle: (dependencies, { userId, params }) => getActivity(dependencies, { userId, ...params }),
+  },
+  {
+    operationId: 'exportActivity',
+    summary: 'Get an activity that has samples as a FIT file',
+    method: 'get',
+    path: '/v1/activities/{activityId}/exports/fit',
+    params: activityParamsSchema,
+    status: 200,
+    response: exportedFileSchema,
+    errorCodes: ['notFound'],
+    handle: (dependencies, { userId, params }) =>
+      exportActivity(dependencies, { userId, ...params }),
   },
   {
     operationId: 'saveActivity',

@@ -1,14 +1,11 @@
 import { z } from 'zod';
 import { commandIdSchema, entityIdSchema } from '../schemas/common.js';
+import { exportedFileSchema } from '../schemas/exportedFile.js';
 import { riderStateSchema } from '../schemas/rider.js';
 import { sendSession } from '../services/deliveries.js';
 import { exportSession } from '../services/sessionExport.js';
 
 const sessionParamsSchema = z.object({ planId: commandIdSchema, sessionId: entityIdSchema });
-
-const exportedFileSchema = z
-  .object({ fileName: z.string(), mimeType: z.string(), base64: z.string() })
-  .meta({ id: 'ExportedFile' });
 
 /** @type {import('./index.js').Route[]} */
 export const sessionRoutes = [
