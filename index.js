@@ -2,14 +2,21 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync, hide } from 'expo-splash-screen';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from './src/App';
+import { appSettings } from './src/platform/adapters/appSettings';
+import { audio } from './src/platform/adapters/audio';
+import { createBluetooth } from './src/platform/adapters/bluetooth';
 import { browser } from './src/platform/adapters/browser';
 import { clock } from './src/platform/adapters/clock';
 import { DatePicker } from './src/platform/adapters/DatePicker';
 import { filePicker } from './src/platform/adapters/filePicker';
+import { fileStorage } from './src/platform/adapters/fileStorage';
+import { foregroundService } from './src/platform/adapters/foregroundService';
 import { haptics } from './src/platform/adapters/haptics';
+import { keepAwake } from './src/platform/adapters/keepAwake';
 import { keyValueStorage } from './src/platform/adapters/keyValueStorage';
 import { locale } from './src/platform/adapters/locale';
 import { network } from './src/platform/adapters/network';
+import { orientation } from './src/platform/adapters/orientation';
 import { RouteMap } from './src/platform/adapters/RouteMap';
 import { secureStorage } from './src/platform/adapters/secureStorage';
 import { share } from './src/platform/adapters/share';
@@ -21,14 +28,21 @@ if (!baseUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle 
 const services = {
   http: { baseUrl, fetch: (request) => fetch(request) },
   launchScreen: { hide },
+  bluetooth: createBluetooth(),
+  appSettings,
+  audio,
   browser,
   clock,
   DatePicker,
   filePicker,
+  fileStorage,
+  foregroundService,
   haptics,
+  keepAwake,
   keyValueStorage,
   locale,
   network,
+  orientation,
   RouteMap,
   secureStorage,
   share,

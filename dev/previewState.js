@@ -4,9 +4,20 @@
 const DEFAULT_API_URL = 'http://127.0.0.1:4000';
 const OFFLINE_KEY = 'preview:offline';
 const CLOCK_OFFSET_KEY = 'preview:clockOffsetMs';
+const RIDE_CONDITIONS_KEY = 'preview:rideConditions';
+const SKIP_KEY = 'preview:skipS';
+
+const DEFAULT_RIDE_CONDITIONS = {
+  isPoweredOn: true,
+  isPermissionGranted: true,
+  isTrainerInRange: true,
+  isPedalling: true,
+  timeFactor: 1,
+};
 
 export const SECURE_STORAGE_PREFIX = 'secure:';
 export const KEY_VALUE_STORAGE_PREFIX = 'cache:';
+export const FILE_STORAGE_PREFIX = 'file:';
 
 /** The dev server's address, from `?api=` in the page's address. */
 export const apiUrl = new URLSearchParams(location.search).get('api') ?? DEFAULT_API_URL;
@@ -23,6 +34,22 @@ export const getNowMs = () => Date.now() + Number(localStorage.getItem(CLOCK_OFF
 /** @param {number} offsetMs */
 export const setClockOffset = (offsetMs) =>
   localStorage.setItem(CLOCK_OFFSET_KEY, String(offsetMs));
+
+/** @returns {typeof DEFAULT_RIDE_CONDITIONS} */
+export const getRideConditions = () => ({
+  ...DEFAULT_RIDE_CONDITIONS,
+  ...JSON.parse(localStorage.getItem(RIDE_CONDITIONS_KEY)),
+});
+
+/** @param {Partial<typeof DEFAULT_RIDE_CONDITIONS>} changes */
+export const setRideConditions = (changes) =>
+  localStorage.setItem(RIDE_CONDITIONS_KEY, JSON.stringify({ ...getRideConditions(), ...changes }));
+
+/** @returns {number} The ride time that the app has yet to skip. */
+export const getSkipS = () => Number(localStorage.getItem(SKIP_KEY));
+
+/** @param {number} durationS */
+export const setSkipS = (durationS) => localStorage.setItem(SKIP_KEY, String(durationS));
 
 /**
  * @param {() => void} onChange Called when the other frame changes any shared value.

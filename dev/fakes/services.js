@@ -1,6 +1,6 @@
 import {
   apiUrl,
-  getNowMs,
+  FILE_STORAGE_PREFIX,
   isOffline,
   KEY_VALUE_STORAGE_PREFIX,
   SECURE_STORAGE_PREFIX,
@@ -9,6 +9,8 @@ import {
 import { browser } from './browser';
 import { DatePicker } from './DatePicker';
 import { filePicker, share } from './files';
+import { createFileStorage } from './fileStorage';
+import { getRideNowMs, rideServices } from './rideServices';
 import { RouteMap } from './RouteMap';
 
 const IMPERIAL_REGIONS = ['US', 'LR', 'MM'];
@@ -30,7 +32,7 @@ export const services = {
     fetch: (request) =>
       isOffline() ? Promise.reject(new TypeError('The preview is offline.')) : fetch(request),
   },
-  clock: { now: getNowMs, subscribe: subscribeToPreviewState },
+  clock: { now: getRideNowMs, subscribe: subscribeToPreviewState },
   network: {
     subscribe(onChange) {
       const reportConnection = () => onChange(!isOffline());
@@ -47,6 +49,8 @@ export const services = {
   launchScreen: { hide: () => document.getElementById('launch')?.remove() },
   keyValueStorage: createBrowserStorage(KEY_VALUE_STORAGE_PREFIX),
   secureStorage: createBrowserStorage(SECURE_STORAGE_PREFIX),
+  fileStorage: createFileStorage(localStorage, FILE_STORAGE_PREFIX),
+  ...rideServices,
   browser,
   DatePicker,
   filePicker,

@@ -8,6 +8,7 @@ import {
   setOffline,
 } from '../previewState';
 import { Inbox } from './Inbox';
+import { IndoorRide } from './IndoorRide';
 import { getSignedInUserId, resetPhoneStorage } from './phoneStorage';
 import { Providers } from './Providers';
 
@@ -20,6 +21,7 @@ const ADVANCE_OPTIONS = [
 /** The app in a phone-sized frame, beside the controls for its stand-ins. */
 export function Preview() {
   const [launchCount, setLaunchCount] = useState(0);
+  const [isLandscape, setIsLandscape] = useState(false);
   const [riders, setRiders] = useState([]);
   const [ridesAsPlanned, setRidesAsPlanned] = useState(true);
   const [status, setStatus] = useState({ isBusy: false, error: null });
@@ -62,7 +64,7 @@ export function Preview() {
 
   return (
     <>
-      <div className="phone">
+      <div className={isLandscape ? 'phone landscape' : 'phone'}>
         <iframe key={launchCount} title="Peakward" src={`/app.html${location.search}`} />
       </div>
       <aside className="panel">
@@ -113,8 +115,10 @@ export function Preview() {
           <div className="row">
             <button onClick={relaunchApp}>Restart app</button>
             <button onClick={() => reinstallApp()}>Fresh install</button>
+            <button onClick={() => setIsLandscape(!isLandscape)}>Rotate</button>
           </div>
         </section>
+        <IndoorRide />
         <Providers />
       </aside>
     </>

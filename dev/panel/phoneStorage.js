@@ -1,6 +1,11 @@
 import { CREDENTIALS_KEY } from '../../src/store/credentialsKey';
-import { KEY_VALUE_STORAGE_PREFIX, SECURE_STORAGE_PREFIX } from '../previewState';
+import {
+  FILE_STORAGE_PREFIX,
+  KEY_VALUE_STORAGE_PREFIX,
+  SECURE_STORAGE_PREFIX,
+} from '../previewState';
 
+const STORAGE_PREFIXES = [FILE_STORAGE_PREFIX, KEY_VALUE_STORAGE_PREFIX, SECURE_STORAGE_PREFIX];
 const STORED_CREDENTIALS_KEY = SECURE_STORAGE_PREFIX + CREDENTIALS_KEY;
 
 /** @returns {string | undefined} The rider who is signed in on the previewed phone. */
@@ -14,9 +19,7 @@ export const getSignedInUserId = () =>
  */
 export function resetPhoneStorage(credentials) {
   Object.keys(localStorage)
-    .filter(
-      (key) => key.startsWith(KEY_VALUE_STORAGE_PREFIX) || key.startsWith(SECURE_STORAGE_PREFIX),
-    )
+    .filter((key) => STORAGE_PREFIXES.some((prefix) => key.startsWith(prefix)))
     .forEach((key) => localStorage.removeItem(key));
   if (credentials) localStorage.setItem(STORED_CREDENTIALS_KEY, JSON.stringify(credentials));
 }

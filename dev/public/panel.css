@@ -40,6 +40,22 @@ body {
   background: #000;
   translate: -50%;
 }
+.phone.landscape {
+  width: 844px;
+  height: 390px;
+}
+.phone.landscape::after {
+  top: 50%;
+  left: 10px;
+  width: 26px;
+  height: 104px;
+  translate: 0 -50%;
+}
+.columns {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 4px;
+}
 .panel {
   display: grid;
   gap: 12px;

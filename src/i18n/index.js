@@ -6,12 +6,23 @@ import account from './en/account.json';
 import coach from './en/coach.json';
 import common from './en/common.json';
 import errors from './en/errors.json';
+import indoor from './en/indoor.json';
 import plan from './en/plan.json';
 import replan from './en/replan.json';
 import rides from './en/rides.json';
 import setup from './en/setup.json';
 
-const translation = { coach, common, errors, ...account, ...plan, ...replan, ...rides, ...setup };
+const translation = {
+  coach,
+  common,
+  errors,
+  ...account,
+  ...indoor,
+  ...plan,
+  ...replan,
+  ...rides,
+  ...setup,
+};
 
 i18next.use(initReactI18next).init({
   lng: 'en',

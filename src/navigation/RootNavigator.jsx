@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSelector } from 'react-redux';
+import { DevicesProvider } from '../hooks/useDevices';
 import { useServices } from '../platform/services';
 import { ActivityScreen } from '../screens/Activity/ActivityScreen';
 import { AddRideScreen } from '../screens/AddRide/AddRideScreen';
@@ -15,6 +16,8 @@ import { PaceScreen } from '../screens/Athlete/PaceScreen';
 import { ReportHost } from '../screens/Changes/ReportHost';
 import { Toast } from '../screens/Changes/Toast';
 import { ConnectionsScreen } from '../screens/Connections/ConnectionsScreen';
+import { DevicesScreen } from '../screens/Devices/DevicesScreen';
+import { RideSetupScreen } from '../screens/Devices/RideSetupScreen';
 import { GlossarySheet } from '../screens/Glossary/GlossarySheet';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { ImportScreen } from '../screens/Import/ImportScreen';
@@ -27,12 +30,20 @@ import { EditPlanScreen } from '../screens/PlanSettings/EditPlanScreen';
 import { PlanSettingsScreen } from '../screens/PlanSettings/PlanSettingsScreen';
 import { TimeOffScreen } from '../screens/PlanSettings/TimeOffScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
+import { RideScreen } from '../screens/Ride/RideScreen';
+import { RideSummaryScreen } from '../screens/RideSummary/RideSummaryScreen';
 import { ExportSheet } from '../screens/Session/ExportSheet';
 import { SessionScreen } from '../screens/Session/SessionScreen';
 import { CodeScreen } from '../screens/SignIn/CodeScreen';
 import { EmailScreen } from '../screens/SignIn/EmailScreen';
 import { TaperScreen } from '../screens/Taper/TaperScreen';
-import { selectIsAuthRestored, selectPlan, selectUser, selectUserId } from '../store';
+import {
+  selectIsAuthRestored,
+  selectIsRideOpen,
+  selectPlan,
+  selectUser,
+  selectUserId,
+} from '../store';
 import { useTheme } from '../theme';
 import { TabNavigator } from './TabNavigator';
 
@@ -46,6 +57,8 @@ const SHEET_OPTIONS = {
 
 function selectStage(state) {
   if (!selectIsAuthRestored(state)) return 'restoring';
+  // A token that expires during a ride takes the rider to sign-in only after it.
+  if (selectIsRideOpen(state)) return 'planned';
   if (!selectUserId(state)) return 'signedOut';
   if (!selectUser(state)) return 'loading';
   return selectPlan(state) ? 'planned' : 'onboarding';
@@ -78,6 +91,10 @@ const SCREENS_BY_STAGE = {
       <Stack.Screen name="HeartRate" component={HeartRateScreen} />
       <Stack.Screen name="Pace" component={PaceScreen} />
       <Stack.Screen name="Connections" component={ConnectionsScreen} />
+      <Stack.Screen name="Devices" component={DevicesScreen} />
+      <Stack.Screen name="RideSetup" component={RideSetupScreen} />
+      <Stack.Screen name="Ride" component={RideScreen} />
+      <Stack.Screen name="RideSummary" component={RideSummaryScreen} />
       <Stack.Screen
         name="Paywall"
         component={PaywallScreen}
@@ -96,11 +113,15 @@ const SCREENS_BY_STAGE = {
   ),
 };
 
-/** Shows the screens that fit the rider's stage, with reports and toasts above them. */
+/**
+ * Shows the screens that fit the rider's stage, with reports and toasts above them. Reports wait
+ * for the end of a ride.
+ */
 export function RootNavigator() {
   const { launchScreen } = useServices();
   const { scheme, colors } = useTheme();
   const stage = useSelector(selectStage);
+  const isRideOpen = useSelector(selectIsRideOpen);
   if (stage === 'restoring') return null;
 
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -111,17 +132,19 @@ export function RootNavigator() {
       documentTitle={{ enabled: false }}
       onReady={launchScreen.hide}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {SCREENS_BY_STAGE[stage]}
-        <Stack.Screen navigationKey={stage} name="Import" component={ImportScreen} />
-        <Stack.Screen
-          navigationKey={stage}
-          name="Glossary"
-          component={GlossarySheet}
-          options={SHEET_OPTIONS}
-        />
-      </Stack.Navigator>
-      <ReportHost />
+      <DevicesProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {SCREENS_BY_STAGE[stage]}
+          <Stack.Screen navigationKey={stage} name="Import" component={ImportScreen} />
+          <Stack.Screen
+            navigationKey={stage}
+            name="Glossary"
+            component={GlossarySheet}
+            options={SHEET_OPTIONS}
+          />
+        </Stack.Navigator>
+      </DevicesProvider>
+      {isRideOpen ? null : <ReportHost />}
       <Toast />
     </NavigationContainer>
   );

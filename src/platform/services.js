@@ -40,6 +40,19 @@ import { createContext, useContext } from 'react';
  * @property {{ shareFile: (file: { fileName: string, mimeType: string, base64: string }) => Promise<void> }} share
  * @property {{ authorize: (url: string, returnUrl: string) => Promise<string | null> }} browser
  *   Resolves to the address that the browser returned to, or to null if the rider closed it.
+ * @property {import('../bluetooth/types').BluetoothTransport} bluetooth
+ * @property {import('../recording/types').FileStorage} fileStorage
+ * @property {{
+ *   prepare: () => Promise<void>, release: () => void,
+ *   playCue: (cue: import('../recording/types').RideCue) => Promise<void>
+ * }} audio
+ * @property {{
+ *   start: (texts: { channelName: string, title: string, body: string }) => Promise<void>,
+ *   stop: () => Promise<void>
+ * }} foregroundService
+ * @property {{ activate: () => Promise<void>, deactivate: () => Promise<void> }} keepAwake
+ * @property {{ allowRotation: () => Promise<void>, lockPortrait: () => Promise<void> }} orientation
+ * @property {{ open: () => Promise<void> }} appSettings The app's page in the system's settings.
  */
 
 export const ServicesContext = createContext(null);

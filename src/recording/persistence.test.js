@@ -1,6 +1,6 @@
 import { startRide, startSimulation } from '../../test/app/rideSimulation';
 import { findUnfinishedRide } from './ride';
-import { deleteFinishedRide, getRidePath, listRideIds, readFinishedRide } from './rideFiles';
+import { deleteRide, getRidePath, listRideIds, readRide } from './rideFiles';
 
 const STEPS = [
   [60, 60, { role: 'warmup' }],
@@ -54,9 +54,9 @@ describe('finishing', () => {
     await advanceSeconds(60);
     const finishedRide = await ride.finish();
     expect(await listRideIds(dependencies, 'journals')).toEqual([]);
-    expect(await readFinishedRide(dependencies, 'ride-1')).toEqual(finishedRide);
+    expect(await readRide(dependencies, 'finished', 'ride-1')).toEqual(finishedRide);
 
-    await deleteFinishedRide(dependencies, 'ride-1');
+    await deleteRide(dependencies, 'finished', 'ride-1');
     expect(await listRideIds(dependencies, 'finished')).toEqual([]);
   });
 
@@ -188,7 +188,7 @@ test('a 6-hour ride with 20 dropouts saves complete', async () => {
   expect(ride.getSnapshot().powerLineW.length).toBeLessThan(400);
   await ride.finish();
 
-  const saved = await readFinishedRide(dependencies, 'ride-1');
+  const saved = await readRide(dependencies, 'finished', 'ride-1');
   expect(saved.input).toMatchObject({ durationS: 21_600, elapsedS: 21_600 });
   expect(saved.samples.heartRateBpm.filter(Number.isInteger)).toHaveLength(21_600);
   expect(saved.samples.powerW.filter((powerW) => powerW > 0).length).toBeGreaterThanOrEqual(

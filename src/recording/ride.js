@@ -1,7 +1,7 @@
 import { clampNumber } from '@peakward/training';
 import { openJournal, readJournal } from './journal.js';
 import { createRecorder } from './recorder.js';
-import { listRideIds, readFinishedRide, saveFinishedRide } from './rideFiles.js';
+import { listRideIds, readRide, saveFinishedRide } from './rideFiles.js';
 import { applyEvent, createRideState } from './rideState.js';
 import { buildFinishedRide } from './rideViews.js';
 import { SETTING_RANGES } from './targets.js';
@@ -33,6 +33,7 @@ import { SETTING_RANGES } from './targets.js';
  * @property {() => Promise<FinishedRide>} finish Saves the ride as a file. If it rejects, the ride
  *   is paused and intact.
  * @property {() => Promise<void>} discard
+ * @property {() => void} close Stops recording, and leaves the journal for `findUnfinishedRide`.
  */
 
 function assembleRide(state, journal, dependencies) {
@@ -46,12 +47,18 @@ function assembleRide(state, journal, dependencies) {
     ]);
   }
 
+  function close() {
+    pause();
+    recorder.end();
+  }
+
   return {
     setup: state.setup,
     subscribe,
     getSnapshot,
     resume,
     pause,
+    close,
     skipStep: () => applyCommand(() => ['skip']),
     extendStep: (durationS) => applyCommand(() => ['extend', durationS]),
     setMode: (mode) => applyCommand(() => ['settings', { mode }]),
@@ -72,8 +79,7 @@ function assembleRide(state, journal, dependencies) {
       return finishedRide;
     },
     async discard() {
-      pause();
-      recorder.end();
+      close();
       await journal.remove();
     },
   };
@@ -120,7 +126,7 @@ export async function findUnfinishedRide(dependencies) {
     const { setup, events, nextSequence } = await readJournal(dependencies, rideId);
     const journal = openJournal(dependencies, rideId, nextSequence);
     const hasSamples = setup !== null && events.some(([type]) => type === 'sample');
-    if (hasSamples && !(await readFinishedRide(dependencies, rideId))) {
+    if (hasSamples && !(await readRide(dependencies, 'finished', rideId))) {
       const state = createRideState(setup);
       events.forEach((event) => applyEvent(state, event));
       return assembleRide(state, journal, dependencies);

@@ -1,14 +1,17 @@
 /** @import { FileStorage, FinishedRide } from './types.js' */
 
-/** @typedef {{ fileStorage: FileStorage, riderId: string }} RiderFiles */
+/**
+ * @typedef {{ fileStorage: FileStorage, riderId: string }} RiderFiles
+ * @typedef {'journals' | 'finished' | 'refused'} RideFileKind
+ */
 
-const EXTENSIONS = { journals: '.jsonl', finished: '.json' };
+const EXTENSIONS = { journals: '.jsonl', finished: '.json', refused: '.json' };
 
 const getDirectoryPath = (riderId, kind) => `rides/${riderId}/${kind}`;
 
 /**
  * @param {string} riderId
- * @param {'journals' | 'finished'} kind
+ * @param {RideFileKind} kind
  * @param {string} rideId
  * @returns {string}
  */
@@ -17,7 +20,7 @@ export const getRidePath = (riderId, kind, rideId) =>
 
 /**
  * @param {RiderFiles} files
- * @param {'journals' | 'finished'} kind
+ * @param {RideFileKind} kind
  * @returns {Promise<string[]>}
  */
 export async function listRideIds({ fileStorage, riderId }, kind) {
@@ -56,18 +59,36 @@ export function saveFinishedRide({ fileStorage, riderId }, ride) {
 
 /**
  * @param {RiderFiles} files
+ * @param {'finished' | 'refused'} kind
  * @param {string} rideId
  * @returns {Promise<FinishedRide | null>} Null if the file is missing or incomplete.
  */
-export async function readFinishedRide({ fileStorage, riderId }, rideId) {
-  return parseCompleteJson(await fileStorage.readFile(getRidePath(riderId, 'finished', rideId)));
+export async function readRide({ fileStorage, riderId }, kind, rideId) {
+  return parseCompleteJson(await fileStorage.readFile(getRidePath(riderId, kind, rideId)));
 }
 
 /**
  * @param {RiderFiles} files
+ * @param {RideFileKind} kind
  * @param {string} rideId
  * @returns {Promise<void>}
  */
-export function deleteFinishedRide({ fileStorage, riderId }, rideId) {
-  return fileStorage.deleteFile(getRidePath(riderId, 'finished', rideId));
+export function deleteRide({ fileStorage, riderId }, kind, rideId) {
+  return fileStorage.deleteFile(getRidePath(riderId, kind, rideId));
+}
+
+/**
+ * Writes the copy before it deletes the original, so that one of them always exists.
+ *
+ * @param {RiderFiles} files
+ * @param {string} rideId
+ * @param {{ from: RideFileKind, to: RideFileKind }} kinds
+ * @returns {Promise<void>}
+ */
+export async function moveRide({ fileStorage, riderId }, rideId, { from, to }) {
+  const sourcePath = getRidePath(riderId, from, rideId);
+  const text = await fileStorage.readFile(sourcePath);
+  if (text === null) return;
+  await fileStorage.writeFile(getRidePath(riderId, to, rideId), text);
+  await fileStorage.deleteFile(sourcePath);
 }

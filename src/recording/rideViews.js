@@ -63,13 +63,26 @@ function describeStep(state, index) {
   };
 }
 
+function buildSamples({ channels, durationS, resumeIndexes }) {
+  if (!Object.values(channels).some(hasValues)) return null;
+  const { powerW, cadenceRpm, heartRateBpm } = channels;
+  return {
+    // The power channel has no nulls, and work that was not measured is not credited.
+    powerW: hasValues(powerW) ? powerW.map((value) => value ?? 0) : null,
+    heartRateBpm: hasValues(heartRateBpm) ? heartRateBpm : null,
+    cadenceRpm: hasValues(cadenceRpm) ? cadenceRpm : null,
+    altitudeM: null,
+    // A pause after the last sample separates nothing.
+    resumeIndexes: resumeIndexes.filter((index) => index < durationS),
+  };
+}
+
 /**
  * @param {RideState} state With at least one sample.
  * @returns {import('./types.js').FinishedRide}
  */
 export function buildFinishedRide(state) {
-  const { setup, channels, durationS, distanceM, startMs, endMs } = state;
-  const { powerW, cadenceRpm, heartRateBpm } = channels;
+  const { setup, durationS, distanceM, startMs, endMs } = state;
   // The phone's clock may have been set back, and a ride may be resumed days later.
   const elapsedS = Math.max(Math.round((endMs - startMs) / 1000), durationS);
   return {
@@ -83,15 +96,7 @@ export function buildFinishedRide(state) {
       distanceM: distanceM === null ? null : Math.round(distanceM),
       sessionId: setup.sessionId,
     },
-    samples: {
-      // The power channel has no nulls, and work that was not measured is not credited.
-      powerW: hasValues(powerW) ? powerW.map((value) => value ?? 0) : null,
-      heartRateBpm: hasValues(heartRateBpm) ? heartRateBpm : null,
-      cadenceRpm: hasValues(cadenceRpm) ? cadenceRpm : null,
-      altitudeM: null,
-      // A pause after the last sample separates nothing.
-      resumeIndexes: state.resumeIndexes.filter((index) => index < durationS),
-    },
+    samples: buildSamples(state),
     steps: setup.intervals
       .map((_, index) => describeStep(state, index))
       .filter((step) => step.durationS > 0),

@@ -7,6 +7,9 @@ const DEFAULT_WEIGHT_KG = 75;
 const ASSUMED_FTP_W_PER_KG = 2;
 const MAX_ASSUMED_FTP_W = 180;
 
+/** Power within this share of the target is on target. */
+export const TARGET_TOLERANCE_SHARE = 0.05;
+
 /** What the rider's controls can reach. */
 export const SETTING_RANGES = {
   intensityPct: { min: 50, max: 150 },

@@ -97,7 +97,8 @@
 /**
  * @typedef {object} FinishedRide
  * @property {ActivityInput} input Without the figures that are derived from `samples`.
- * @property {import('../../packages/training/src/ride/types.js').RideSamples} samples
+ * @property {import('../../packages/training/src/ride/types.js').RideSamples | null} samples Null
+ *   if no sensor gave a reading.
  * @property {RiddenStep[]} steps
  */
 

@@ -1,48 +1,70 @@
-import { addActivity, buildActivity, replanSessions } from '@peakward/training';
+import {
+  addActivity,
+  buildActivity,
+  findSessionOfActivity,
+  replanSessions,
+} from '@peakward/training';
 import { toLocalDate } from '../format';
-import { toastShown } from './feedbackSlice';
+import { reportQueued, toastShown } from './feedbackSlice';
 import { queueCommand } from './queueCommand';
-import { reportPlanChanges } from './reportPlanChanges';
+import { buildChangeReport } from './reportPlanChanges';
 import { selectActivities, selectPlan, selectUser } from './riderSlice';
-import { selectPlanContext, selectSessionById } from './selectors';
+import { selectPlanContext } from './selectors';
 
-const applyActivities =
-  (activities, request) =>
-  (dispatch, getState, { haptics }) => {
-    const previousState = getState();
-    const context = { ...selectPlanContext(previousState), activities };
-    const { plan, changes } = replanSessions(
-      selectPlan(previousState),
-      { type: 'reconcileActivities' },
-      context,
-    );
+const applyActivities = (activities, request) => (dispatch, getState) => {
+  const previousState = getState();
+  const context = { ...selectPlanContext(previousState), activities };
+  const { plan, changes } = replanSessions(
+    selectPlan(previousState),
+    { type: 'reconcileActivities' },
+    context,
+  );
+  dispatch(queueCommand(request, { plan, activities }));
+  return buildChangeReport(previousState, getState(), {
+    cause: { type: request.operationId },
+    changes,
+  });
+};
 
+const showReport =
+  (report) =>
+  (dispatch, _getState, { haptics }) => {
     haptics.playSuccess();
-    dispatch(queueCommand(request, { plan, activities }));
     dispatch(
-      changes.length > 0
-        ? reportPlanChanges(previousState, { cause: { type: request.operationId }, changes })
-        : toastShown(`toast.${request.operationId}`),
+      report.changes.length > 0 ? reportQueued(report) : toastShown(`toast.${report.cause.type}`),
     );
   };
 
 /**
- * Stores a ride, merging it with a duplicate, and reconciles the plan.
+ * Stores a ride as the server will, and reconciles the plan. The thunk returns `activity`, which
+ * may have been merged with a duplicate, and a `report` of what changed in the plan.
+ *
+ * @param {import('@peakward/training').ActivityInput} input
+ * @param {{ samples?: object | null, request?: Partial<import('./outboxSlice').Command> }} [options]
+ */
+export const queueActivity =
+  (input, { samples, request } = {}) =>
+  (dispatch, getState) => {
+    const state = getState();
+    const athlete = selectUser(state);
+    const date = toLocalDate(input.start);
+    const session = findSessionOfActivity(selectPlan(state), { ...input, date });
+    const { activities, activity } = addActivity(
+      selectActivities(state),
+      buildActivity(input, { date, ftpW: athlete.ftpW, athlete, session, samples }),
+    );
+    const command = { ...request, operationId: 'saveActivity', payload: { activity: input } };
+    return { activity, report: dispatch(applyActivities(activities, command)) };
+  };
+
+/**
+ * Stores a ride that the rider entered, and shows what it changed.
  *
  * @param {import('@peakward/training').ActivityInput} input
  */
-export const saveActivity = (input) => (dispatch, getState) => {
-  const state = getState();
-  const activity = buildActivity(input, {
-    date: toLocalDate(input.start),
-    ftpW: selectUser(state).ftpW,
-    athlete: selectUser(state),
-    session: selectSessionById(state, input.sessionId),
-  });
-  const { activities } = addActivity(selectActivities(state), activity);
-  dispatch(
-    applyActivities(activities, { operationId: 'saveActivity', payload: { activity: input } }),
-  );
+export const saveActivity = (input) => (dispatch) => {
+  const { report } = dispatch(queueActivity(input));
+  dispatch(showReport(report));
 };
 
 /**
@@ -52,7 +74,7 @@ export const saveActivity = (input) => (dispatch, getState) => {
  */
 export const deleteActivity = (activityId) => (dispatch, getState) => {
   const activities = selectActivities(getState()).filter(({ id }) => id !== activityId);
-  dispatch(
-    applyActivities(activities, { operationId: 'deleteActivity', pathParams: { activityId } }),
-  );
+  const request = { operationId: 'deleteActivity', pathParams: { activityId } };
+  const report = dispatch(applyActivities(activities, request));
+  dispatch(showReport(report));
 };

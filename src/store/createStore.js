@@ -10,10 +10,12 @@ import { feedbackSlice, toastShown } from './feedbackSlice';
 import { importSlice } from './importSlice';
 import { createListeners } from './listeners';
 import { outboxSlice } from './outboxSlice';
+import { pairedDevicesSlice } from './pairedDevicesSlice';
 import { riderSlice } from './riderSlice';
+import { rideSlice } from './rideSlice';
 import { syncSlice } from './syncSlice';
 
-/** Raise this, and add a redux-persist migration, when the shape of `rider` or `outbox` changes. */
+/** Raise this, and add a redux-persist migration, when the shape of a persisted slice changes. */
 const CACHE_FORMAT_VERSION = 1;
 
 const rootReducer = combineSlices(
@@ -23,7 +25,9 @@ const rootReducer = combineSlices(
   feedbackSlice,
   importSlice,
   outboxSlice,
+  pairedDevicesSlice,
   riderSlice,
+  rideSlice,
   syncSlice,
 );
 
@@ -38,7 +42,7 @@ export function createStore(services) {
     key: 'peakward',
     version: CACHE_FORMAT_VERSION,
     storage: services.keyValueStorage,
-    whitelist: [riderSlice.name, outboxSlice.name],
+    whitelist: [riderSlice.name, outboxSlice.name, pairedDevicesSlice.name],
     // After a timeout the library would start empty and overwrite the outbox.
     timeout: 0,
     writeFailHandler: () => store.dispatch(toastShown('toast.storageFailed')),

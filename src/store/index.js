@@ -20,4 +20,14 @@ export { watchDevice } from './watchDevice';
 export { linkProvider } from './connectionActions';
 export { importFiles } from './importActions';
 export { selectImports } from './importSlice';
-export { exportSession, sendSession } from './workoutActions';
+export { exportActivity, exportSession, sendSession } from './workoutActions';
+export { pairedDevicesChanged, selectPairedDevices } from './pairedDevicesSlice';
+export { finishRide, prepareRide, restoreRide } from './rideActions';
+export {
+  rideClosed,
+  rideOpened,
+  selectIsRideOpen,
+  selectRefusedRides,
+  selectRideSummary,
+} from './rideSlice';
+export { discardRefusedRide, retryRefusedRide } from './rideUploadActions';

@@ -11,6 +11,7 @@ import { selectUserId } from './authSlice';
  * @property {string} operationId The API operation that receives it.
  * @property {object} [pathParams]
  * @property {object} [payload]
+ * @property {string} [rideId] The finished ride whose samples are attached when it is sent.
  */
 
 export const outboxSlice = createSlice({

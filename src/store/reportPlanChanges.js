@@ -4,6 +4,8 @@ import { reportQueued } from './feedbackSlice';
 import { selectPlan } from './riderSlice';
 import { selectPlanContext } from './selectors';
 
+/** @import { ChangeReport } from './feedbackSlice' */
+
 // After days away, "before" is the outlook that the rider last saw, in which the sessions that
 // have since been missed still counted.
 function summarizeLastSeenOutlook(plan, context) {
@@ -19,22 +21,30 @@ function summarizeLastSeenOutlook(plan, context) {
 }
 
 /**
+ * @param {object} previousState The store's state before the change.
+ * @param {object} state
+ * @param {Pick<ChangeReport, 'cause' | 'changes' | 'undo'>} report
+ * @returns {ChangeReport} `report` with the outlook of each state and the new warnings.
+ */
+export function buildChangeReport(previousState, state, report) {
+  const previousPlan = selectPlan(previousState);
+  const plan = selectPlan(state);
+  const isNewWarning = ({ code }) =>
+    previousPlan.warnings.every((warning) => warning.code !== code);
+  return {
+    ...report,
+    outlookBefore: summarizeLastSeenOutlook(previousPlan, selectPlanContext(previousState)),
+    outlookAfter: summarizeOutlook(plan, selectPlanContext(state)),
+    newWarnings: plan.warnings.filter(isNewWarning),
+  };
+}
+
+/**
  * Queues the sheet that shows how the plan in the store differs from the one in `previousState`.
  *
  * @param {object} previousState The store's state before the change.
- * @param {Pick<import('./feedbackSlice').ChangeReport, 'cause' | 'changes' | 'undo'>} report
+ * @param {Pick<ChangeReport, 'cause' | 'changes' | 'undo'>} report
  */
 export const reportPlanChanges = (previousState, report) => (dispatch, getState) => {
-  const previousPlan = selectPlan(previousState);
-  const plan = selectPlan(getState());
-  const isNewWarning = ({ code }) =>
-    previousPlan.warnings.every((warning) => warning.code !== code);
-  dispatch(
-    reportQueued({
-      ...report,
-      outlookBefore: summarizeLastSeenOutlook(previousPlan, selectPlanContext(previousState)),
-      outlookAfter: summarizeOutlook(plan, selectPlanContext(getState())),
-      newWarnings: plan.warnings.filter(isNewWarning),
-    }),
-  );
+  dispatch(reportQueued(buildChangeReport(previousState, getState(), report)));
 };

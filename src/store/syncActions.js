@@ -14,19 +14,24 @@ import {
   selectPlanId,
   selectUser,
 } from './riderSlice';
+import { loadRefusedRides, queueFinishedRides, uploadRide } from './rideUploadActions';
 import { syncFailed, syncStarted, syncSucceeded } from './syncSlice';
 
-const sendCommand =
-  ({ operationId, commandId, raisedOn, pathParams, payload }) =>
-  async (dispatch) => {
-    const request = { ...pathParams, body: { commandId, raisedOn, ...payload } };
-    const { data, error } = await dispatch(mutateOnce(operationId, request));
-    if (error && !error.isRefusal) return { error };
+const sendCommand = (command) => async (dispatch) => {
+  const { operationId, commandId, raisedOn, pathParams, payload, rideId } = command;
+  function sendRequest(fields) {
+    const body = { commandId, raisedOn, ...payload, ...fields };
+    return dispatch(mutateOnce(operationId, { ...pathParams, body }));
+  }
+  const { data, error } = await (rideId
+    ? dispatch(uploadRide(command, sendRequest))
+    : sendRequest());
+  if (error && !error.isRefusal) return { error };
 
-    dispatch(commandSettled(commandId));
-    if (error) dispatch(reportQueued({ refusal: error, operationId }));
-    return { data };
-  };
+  dispatch(commandSettled(commandId));
+  if (error) dispatch(reportQueued({ refusal: error, operationId }));
+  return { data };
+};
 
 function findCauseType(changes, knownActivities, activities) {
   if (changes.some(({ after }) => after?.status === 'missed')) return 'dailyCheck';
@@ -91,5 +96,9 @@ export const refreshRiderState =
 
     const timeZone = locale.getTimeZone();
     if (user.timeZone !== timeZone) dispatch(updateProfile({ timeZone }));
+    // A file that cannot be read now is tried again at the next refresh.
+    if (selectPlan(getState())) {
+      await Promise.allSettled([dispatch(queueFinishedRides()), dispatch(loadRefusedRides())]);
+    }
     dispatch(reconcilePlan());
   };

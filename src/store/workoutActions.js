@@ -4,12 +4,12 @@ import { selectPendingCommands } from './outboxSlice';
 import { selectPlanId } from './riderSlice';
 import { syncWithServer } from './syncActions';
 
-// The server builds the workout from its own plan, which must include the rider's latest changes.
-const requireSyncedPlan = () => async (dispatch, getState) => {
+// The server builds workouts and files from its own data, which must include the rider's latest changes.
+const requireEmptyOutbox = () => async (dispatch, getState) => {
   if (selectPendingCommands(getState()).length > 0) await dispatch(syncWithServer());
-  if (selectPendingCommands(getState()).length > 0)
+  if (selectPendingCommands(getState()).length > 0) {
     throw { code: 'offline', facts: {}, isRefusal: false };
-  return selectPlanId(getState());
+  }
 };
 
 /**
@@ -19,8 +19,9 @@ const requireSyncedPlan = () => async (dispatch, getState) => {
  */
 export const sendSession =
   (sessionId) =>
-  async (dispatch, _getState, { haptics }) => {
-    const planId = await dispatch(requireSyncedPlan());
+  async (dispatch, getState, { haptics }) => {
+    await dispatch(requireEmptyOutbox());
+    const planId = selectPlanId(getState());
     await dispatch(mutateOnce('sendSession', { planId, sessionId })).unwrap();
     await dispatch(syncWithServer());
     haptics.playSuccess();
@@ -34,9 +35,22 @@ export const sendSession =
  */
 export const exportSession =
   ({ sessionId, format }) =>
-  async (dispatch, _getState, { share }) => {
-    const planId = await dispatch(requireSyncedPlan());
+  async (dispatch, getState, { share }) => {
+    await dispatch(requireEmptyOutbox());
+    const planId = selectPlanId(getState());
     await share.shareFile(
       await dispatch(fetchOnce('exportSession', { planId, sessionId, format })).unwrap(),
     );
+  };
+
+/**
+ * Opens the share sheet with a recorded ride's FIT file. The thunk rejects with an `ApiError`.
+ *
+ * @param {string} activityId
+ */
+export const exportActivity =
+  (activityId) =>
+  async (dispatch, _getState, { share }) => {
+    await dispatch(requireEmptyOutbox());
+    await share.shareFile(await dispatch(fetchOnce('exportActivity', { activityId })).unwrap());
   };

@@ -16,7 +16,13 @@ const semibold = { fontFamily: 'Inter_600SemiBold' };
 const bold = { fontFamily: 'Inter_700Bold' };
 const heavy = { fontFamily: 'Inter_800ExtraBold' };
 
+/** Keeps a changing number from shifting sideways. */
+export const tabularFigures = { fontVariant: ['tabular-nums'] };
+
 export const typography = {
+  live: { ...heavy, fontSize: 128, lineHeight: 144, letterSpacing: -6 },
+  liveCompact: { ...heavy, fontSize: 96, lineHeight: 102, letterSpacing: -4.5 },
+  liveClock: { ...heavy, fontSize: 68, lineHeight: 84, letterSpacing: -3 },
   display: { ...heavy, fontSize: 46, lineHeight: 52, letterSpacing: -1.5 },
   title: { ...heavy, fontSize: 34, lineHeight: 39, letterSpacing: -1.2 },
   stat: { ...heavy, fontSize: 30, lineHeight: 36, letterSpacing: -0.9 },

@@ -74,6 +74,30 @@ export class Phone {
     await this.setSharedValue('preview:offline', String(isOffline));
   }
 
+  // Replaces the conditions of the simulated radio and rider. What is left out is as normal.
+  async setRideConditions(conditions) {
+    await this.setSharedValue('preview:rideConditions', JSON.stringify(conditions));
+  }
+
+  // Simulates each second of `durationS` at once.
+  async skipRideTime(durationS) {
+    await this.setSharedValue('preview:skipS', String(durationS));
+    await expect
+      .poll(() => this.readSharedValue('preview:skipS'), { timeout: 90_000, intervals: [200] })
+      .toBe('0');
+  }
+
+  async rotate() {
+    const { width, height } = this.page.viewportSize();
+    await this.page.setViewportSize({ width: height, height: width });
+  }
+
+  listFilePaths() {
+    return this.page.evaluate(() =>
+      Object.keys(localStorage).filter((key) => key.startsWith('file:')),
+    );
+  }
+
   async advanceDate(dayCount, { ridesAsPlanned = false } = {}) {
     const rideAsPlannedUserId = ridesAsPlanned ? (await this.readCredentials()).userId : null;
     const { offsetMs } = await this.callApi('/dev/clock/advance', {

@@ -109,3 +109,48 @@ export async function linkBikeComputer(phone) {
   await phone.page.frameLocator('iframe').getByText('Allow', { exact: true }).click();
   await expect(phone.getText('Last synced')).toBeVisible();
 }
+
+/** @param {Phone} phone On Today, with a session today. */
+export async function openTodaysSession(phone) {
+  await phone.tap(/ · key session/i);
+}
+
+/**
+ * @param {Phone} phone On a pairing screen.
+ * @param {'Trainer' | 'Power meter' | 'Heart rate'} role
+ */
+export async function pairDevice(phone, role) {
+  await phone.tap(`Pair: ${role}`);
+  await phone
+    .getSheet()
+    .getByRole('button', { name: / [0-9A-F]{4}$/ })
+    .click();
+  await expect(phone.getButton(new RegExp(`^${role} .* \\d+ (W|bpm)$`))).toBeVisible();
+}
+
+/**
+ * Pairs a trainer and a strap, and starts riding.
+ *
+ * @param {Phone} phone On Today.
+ * @param {'Ride indoors' | 'Free ride'} [buttonName]
+ */
+export async function startSensorRide(phone, buttonName = 'Ride indoors') {
+  await phone.tap(new RegExp(`^${buttonName}`));
+  await pairDevice(phone, 'Trainer');
+  await pairDevice(phone, 'Heart rate');
+  await phone.tap('Start ride');
+  await expect(phone.getButton('Pause')).toBeVisible();
+}
+
+/** @param {Phone} phone Riding, for a minute or more. */
+export async function saveRide(phone) {
+  await phone.tap('Pause');
+  await phone.tap('Finish');
+  await phone.tap('Save ride');
+  await expect(phone.getText('Ride summary')).toBeVisible();
+}
+
+/** @param {Phone} phone Riding the warm-up of an FTP test. */
+export async function skipToTestEffort(phone) {
+  while (!(await phone.getText('You set the power').isVisible())) await phone.tap('Skip this step');
+}

@@ -1,3 +1,4 @@
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Link from 'lucide-react-native/icons/link';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -47,6 +48,12 @@ export function ProfileScreen({ navigation }) {
         <TrainingValues />
         <Card isFlush>
           <List>
+            <ListRow
+              icon={Bluetooth}
+              title={t('devices.title')}
+              subtitle={t('devices.hint')}
+              onPress={() => navigation.navigate('Devices')}
+            />
             <ListRow
               icon={Link}
               title={t('connections.title')}

@@ -5,36 +5,30 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { describeApiError } from '../../api';
-import { Button } from '../../components/Button';
+import { Button, IconButton } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
 import { Row } from '../../components/Stack';
 import { useTask } from '../../hooks/useTask';
 import { selectIsAdaptationLocked, selectRider, sendSession } from '../../store';
 
 /**
- * The ways to take a session elsewhere: to a linked bike computer, or as a file.
+ * The button that sends a session to a linked bike computer, with its children beside it.
  *
- * @param {{ session: import('@peakward/training').Session }} props
+ * @param {{ session: import('@peakward/training').Session, children?: import('react').ReactNode }} props
  */
-export function DeliveryActions({ session }) {
+export function SendRow({ session, children }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const rider = useSelector(selectRider);
-  const isLocked = useSelector(selectIsAdaptationLocked);
   const { runTask, isBusy, error } = useTask();
   const isSent = session.status === 'sent';
 
-  async function send() {
+  async function sendToDevice() {
     const result = await runTask(() => dispatch(sendSession(session.id)));
-    if (result.error?.code === 'noDeviceLinked')
+    if (result.error?.code === 'noDeviceLinked') {
       navigation.navigate('Connections', { needsDevice: true });
-  }
-
-  function openExport() {
-    const nextRoute = { name: 'Export', params: { sessionId: session.id } };
-    if (isLocked) navigation.navigate('Paywall', { feature: 'export', nextRoute });
-    else navigation.navigate(nextRoute.name, nextRoute.params);
+    }
   }
 
   return (
@@ -47,20 +41,34 @@ export function DeliveryActions({ session }) {
           icon={isSent ? CircleCheck : Send}
           label={t(isSent ? 'export.sent' : 'export.send')}
           isBusy={isBusy}
-          onPress={send}
+          onPress={sendToDevice}
         />
-        <Button
-          fill
-          isCompact
-          variant="secondary"
-          icon={Share}
-          label={t('export.open')}
-          onPress={openExport}
-        />
+        {children}
       </Row>
       {error && error.code !== 'noDeviceLinked' ? (
         <ErrorText>{describeApiError(error, rider)}</ErrorText>
       ) : null}
     </>
+  );
+}
+
+/**
+ * Opens the export of a session as a workout file or, for a free rider, the paywall.
+ *
+ * @param {{ sessionId: string }} props
+ */
+export function ExportButton({ sessionId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isLocked = useSelector(selectIsAdaptationLocked);
+
+  function openExport() {
+    const nextRoute = { name: 'Export', params: { sessionId } };
+    if (isLocked) navigation.navigate('Paywall', { feature: 'export', nextRoute });
+    else navigation.navigate(nextRoute.name, nextRoute.params);
+  }
+
+  return (
+    <IconButton variant="secondary" icon={Share} label={t('export.open')} onPress={openExport} />
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Check from 'lucide-react-native/icons/check';
+import Play from 'lucide-react-native/icons/play';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -8,54 +9,85 @@ import { Button } from '../../components/Button';
 import { Row, Stack } from '../../components/Stack';
 import { isAdjustableSession, isOpenSession } from '../../plan/sessionStatus';
 import { selectToday } from '../../store';
-import { DeliveryActions } from './DeliveryActions';
+import { ExportButton, SendRow } from './DeliveryActions';
+
+const SECONDARY = { fill: true, isCompact: true, variant: 'secondary' };
 
 /**
  * What the rider can do with a session, given its status and date.
  *
- * @param {{ session: import('@peakward/training').Session }} props
+ * @param {{ session: import('@peakward/training').Session, hasExport?: boolean }} props
  */
-export function SessionActions({ session }) {
+export function SessionActions({ session, hasExport = true }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useSelector(selectToday);
-  const params = { sessionId: session.id };
+  const openScreen = (name) => navigation.navigate(name, { sessionId: session.id });
   const wasLeftOut = session.status === 'missed' || session.status === 'skipped';
   const canRecord =
     session.durationS > 0 && session.date <= today && (isOpenSession(session) || wasLeftOut);
   const canAdjust = isAdjustableSession(session, today);
-  if (!canRecord && !canAdjust) return null;
 
+  if (!canAdjust) {
+    return canRecord ? (
+      <Button
+        icon={Check}
+        label={t(wasLeftOut ? 'session.rodeAfterAll' : 'session.markDone')}
+        onPress={() => openScreen('AddRide')}
+      />
+    ) : null;
+  }
+
+  const exportButton = hasExport ? <ExportButton sessionId={session.id} /> : null;
+  const adjustButton = (
+    <Button
+      {...SECONDARY}
+      icon={SlidersHorizontal}
+      label={t('session.adjust')}
+      onPress={() => openScreen('Adjust')}
+    />
+  );
+  const skipButton = (
+    <Button
+      {...SECONDARY}
+      icon={CalendarX}
+      label={t('session.skipOrIll')}
+      onPress={() => openScreen('Skip')}
+    />
+  );
+
+  if (session.date > today) {
+    return (
+      <Stack gap="sm">
+        <SendRow session={session}>{exportButton}</SendRow>
+        <Row gap="sm" wrap>
+          {adjustButton}
+          {skipButton}
+        </Row>
+      </Stack>
+    );
+  }
   return (
     <Stack gap="sm">
-      {canRecord ? (
+      <Row gap="sm">
         <Button
-          icon={Check}
-          label={t(wasLeftOut ? 'session.rodeAfterAll' : 'session.markDone')}
-          onPress={() => navigation.navigate('AddRide', params)}
+          fill
+          icon={Play}
+          label={t('indoor.rideIndoors')}
+          onPress={() => openScreen('RideSetup')}
         />
-      ) : null}
-      {canAdjust ? (
-        <Row gap="sm" wrap>
-          <Button
-            fill
-            isCompact
-            variant="secondary"
-            icon={SlidersHorizontal}
-            label={t('session.adjust')}
-            onPress={() => navigation.navigate('Adjust', params)}
-          />
-          <Button
-            fill
-            isCompact
-            variant="secondary"
-            icon={CalendarX}
-            label={t('session.skipOrIll')}
-            onPress={() => navigation.navigate('Skip', params)}
-          />
-        </Row>
-      ) : null}
-      {canAdjust ? <DeliveryActions session={session} /> : null}
+        {exportButton}
+      </Row>
+      <SendRow session={session}>{adjustButton}</SendRow>
+      <Row gap="sm" wrap>
+        <Button
+          {...SECONDARY}
+          icon={Check}
+          label={t('session.markDone')}
+          onPress={() => openScreen('AddRide')}
+        />
+        {skipButton}
+      </Row>
     </Stack>
   );
 }

@@ -1,3 +1,4 @@
+import Bike from 'lucide-react-native/icons/bike';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Plus from 'lucide-react-native/icons/plus';
 import User from 'lucide-react-native/icons/user';
@@ -5,7 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner';
 import { Button, IconButton } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { TabHeader } from '../../components/Header';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { formatDay, formatLongDay } from '../../format';
 import { refreshRiderState, selectIsGoalAhead, selectPlan, selectRider } from '../../store';
@@ -22,6 +25,7 @@ import { RiddenCard } from './RiddenCard';
 import { selectTodayView } from './selectTodayView';
 import { SyncStatus } from './SyncStatus';
 import { TimeOffCard } from './TimeOffCard';
+import { useUnsavedRides } from './useUnsavedRides';
 
 /**
  * Today's session or, on a day without one, why not and the next session in full.
@@ -34,6 +38,7 @@ export function TodayScreen({ navigation }) {
   const { today, ftpW } = useSelector(selectRider);
   const isGoalAhead = useSelector(selectIsGoalAhead);
   const view = useSelector(selectTodayView);
+  const { unsavedRideCards, discardSheet } = useUnsavedRides();
   const isRaceDay = useSelector(selectPlan).settings.goalEvent.date === today;
   const isDayOff = view.sessions.length === 0;
   const shownSessions = isDayOff ? [view.nextSession].filter(Boolean) : view.sessions;
@@ -47,59 +52,71 @@ export function TodayScreen({ navigation }) {
         note={isDayOff ? t('today.next', { day: formatDay(session.date) }) : undefined}
         onOpen={() => navigation.navigate('Session', { sessionId: session.id })}
       >
-        <SessionActions session={session} />
+        <SessionActions session={session} hasExport={false} />
       </SessionHero>
     );
   }
 
   return (
-    <Screen
-      isAboveTabBar
-      onRefresh={() => dispatch(refreshRiderState())}
-      header={
-        <>
-          <TabHeader eyebrow={formatLongDay(today)} title={t('today.title')}>
-            <IconButton
-              icon={Plus}
-              label={t('ride.add')}
-              onPress={() => navigation.navigate('AddRide')}
-            />
-            <IconButton
-              icon={User}
-              label={t('profile.title')}
+    <>
+      <Screen
+        isAboveTabBar
+        onRefresh={() => dispatch(refreshRiderState())}
+        header={
+          <>
+            <TabHeader eyebrow={formatLongDay(today)} title={t('today.title')}>
+              <IconButton
+                icon={Plus}
+                label={t('ride.add')}
+                onPress={() => navigation.navigate('AddRide')}
+              />
+              <IconButton
+                icon={User}
+                label={t('profile.title')}
+                onPress={() => navigation.navigate('Profile')}
+              />
+            </TabHeader>
+            <SyncStatus />
+          </>
+        }
+      >
+        {unsavedRideCards}
+        {isGoalAhead ? null : <NextGoalCard />}
+        {view.illness ? <IllnessCard illness={view.illness} isIll={view.isIll} /> : null}
+        {view.timeOff && !view.illness ? <TimeOffCard timeOff={view.timeOff} /> : null}
+        {view.rides.map((activity) => (
+          <RiddenCard key={activity.id} activity={activity} />
+        ))}
+        {isDayOff && !view.illness && !view.timeOff && view.rides.length === 0 ? (
+          <RestDayCard />
+        ) : null}
+        {isDayOff && view.unratedSession ? <RatingCard session={view.unratedSession} /> : null}
+        {view.hasRiddenFtpTest && !ftpW ? (
+          <Banner icon={Gauge} title={t('today.ftpTitle')} body={t('today.ftpBody')}>
+            <Button
+              isCompact
+              variant="raised"
+              label={t('today.ftpAction')}
               onPress={() => navigation.navigate('Profile')}
             />
-          </TabHeader>
-          <SyncStatus />
-        </>
-      }
-    >
-      {isGoalAhead ? null : <NextGoalCard />}
-      {view.illness ? <IllnessCard illness={view.illness} isIll={view.isIll} /> : null}
-      {view.timeOff && !view.illness ? <TimeOffCard timeOff={view.timeOff} /> : null}
-      {view.rides.map((activity) => (
-        <RiddenCard key={activity.id} activity={activity} />
-      ))}
-      {isDayOff && !view.illness && !view.timeOff && view.rides.length === 0 ? (
-        <RestDayCard />
-      ) : null}
-      {isDayOff && view.unratedSession ? <RatingCard session={view.unratedSession} /> : null}
-      {view.hasRiddenFtpTest && !ftpW ? (
-        <Banner icon={Gauge} title={t('today.ftpTitle')} body={t('today.ftpBody')}>
-          <Button
-            isCompact
-            variant="raised"
-            label={t('today.ftpAction')}
-            onPress={() => navigation.navigate('Profile')}
+          </Banner>
+        ) : null}
+        {shownSessions.map(renderSession)}
+        {isGoalAhead && !isRaceDay ? <GoalCard /> : null}
+        {!isDayOff && view.unratedSession ? <RatingCard session={view.unratedSession} /> : null}
+        <Card isFlush>
+          <ListRow
+            icon={Bike}
+            title={t('indoor.freeRide')}
+            subtitle={t('indoor.freeRideHint')}
+            onPress={() => navigation.navigate('RideSetup')}
           />
-        </Banner>
-      ) : null}
-      {shownSessions.map(renderSession)}
-      {isGoalAhead && !isRaceDay ? <GoalCard /> : null}
-      {!isDayOff && view.unratedSession ? <RatingCard session={view.unratedSession} /> : null}
-      {shownSessions.map((session) => (
-        <SessionNotes key={session.id} session={session} />
-      ))}
-    </Screen>
+        </Card>
+        {shownSessions.map((session) => (
+          <SessionNotes key={session.id} session={session} />
+        ))}
+      </Screen>
+      {discardSheet}
+    </>
   );
 }

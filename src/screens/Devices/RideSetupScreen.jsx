@@ -1,0 +1,61 @@
+import Play from 'lucide-react-native/icons/play';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Button } from '../../components/Button';
+import { Headline } from '../../components/Headline';
+import { SessionCard } from '../../components/SessionCard';
+import { Text } from '../../components/Text';
+import { useDeviceValue } from '../../hooks/useDevices';
+import { selectSessionById } from '../../store';
+import { PairingLayout } from './PairingLayout';
+import { selectIsRadioUnavailable } from './RadioBanner';
+
+const selectHasPairedDevice = ({ pairedDevices }) => Object.keys(pairedDevices).length > 0;
+
+/**
+ * Pairing before a ride. Without `sessionId` the ride is a free one.
+ *
+ * @param {{ navigation: object, route: { params?: { sessionId: string } } }} props
+ */
+export function RideSetupScreen({ navigation, route }) {
+  const sessionId = route.params?.sessionId;
+  const { t } = useTranslation();
+  const session = useSelector((state) => selectSessionById(state, sessionId));
+  const isRadioUnavailable = useDeviceValue(selectIsRadioUnavailable);
+  const hasPairedDevice = useDeviceValue(selectHasPairedDevice);
+  const startRide = (isManual) => navigation.replace('Ride', { sessionId, isManual });
+
+  const footer = (
+    <>
+      {isRadioUnavailable ? null : (
+        <Button
+          icon={Play}
+          label={t('indoor.setup.start')}
+          isDisabled={!hasPairedDevice}
+          onPress={() => startRide(false)}
+        />
+      )}
+      <Button
+        variant={isRadioUnavailable ? 'primary' : 'plain'}
+        isCompact={!isRadioUnavailable}
+        label={t('indoor.setup.startManual')}
+        onPress={() => startRide(true)}
+      />
+      {isRadioUnavailable || !hasPairedDevice ? (
+        <Text variant="caption" color="secondary" align="center">
+          {t('indoor.setup.manualHint')}
+        </Text>
+      ) : null}
+    </>
+  );
+
+  return (
+    <PairingLayout title={t(session ? 'indoor.rideIndoors' : 'indoor.freeRide')} footer={footer}>
+      <Headline
+        titleKey="indoor.setup.headline"
+        body={session ? undefined : t('indoor.setup.freeRideBody')}
+      />
+      {session ? <SessionCard session={session} /> : null}
+    </PairingLayout>
+  );
+}

@@ -1,0 +1,125 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { formatClock, getUnitLabel } from '../../format';
+import { getZoneColor, useTheme } from '../../theme';
+import { LiveText } from './LiveText';
+import { useRide, useRideValue } from './RideContext';
+import { describeCurrentStep } from './stepText';
+import { TargetGauge } from './TargetGauge';
+
+const CADENCE_TOLERANCE_RPM = 5;
+
+const selectStepPctFtp = ({ intervals, stepIndex }) => intervals[stepIndex]?.targetPctFtp ?? null;
+
+/**
+ * The lead of the ride screen: the step, the 3-second power, and the target.
+ *
+ * @param {{ isCompact: boolean }} props
+ */
+export function PowerReadout({ isCompact }) {
+  const { colors } = useTheme();
+  const { isManual } = useRide().setup;
+  const stepPctFtp = useRideValue(selectStepPctFtp);
+  const tint = stepPctFtp === null ? colors.accent : getZoneColor(stepPctFtp);
+  const variant = isCompact ? 'liveCompact' : 'live';
+
+  return (
+    <Stack style={styles.readout}>
+      <LiveText
+        role="heading"
+        variant="eyebrow"
+        selectText={describeCurrentStep}
+        style={{ color: tint }}
+      />
+      {isManual ? (
+        <ManualTarget variant={variant} />
+      ) : (
+        <MeasuredPower variant={variant} tint={tint} isCompact={isCompact} />
+      )}
+    </Stack>
+  );
+}
+
+function LargeValue({ variant, selectText, unit }) {
+  return (
+    <Row accessible gap="xs" align="baseline">
+      <LiveText variant={variant} maxFontSizeMultiplier={1} selectText={selectText} />
+      {unit ? (
+        <Text variant="stat" color="secondary">
+          {unit}
+        </Text>
+      ) : null}
+    </Row>
+  );
+}
+
+function MeasuredPower({ variant, tint, isCompact }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <LargeValue
+        variant={variant}
+        unit={getUnitLabel('power', 'metric')}
+        selectText={({ powerW }) => powerW ?? t('indoor.noValue')}
+      />
+      <Stack gap={isCompact ? 'xs' : 'md'} style={styles.target}>
+        <TargetGauge tint={tint} />
+        <TargetLine />
+      </Stack>
+    </>
+  );
+}
+
+function TargetLine() {
+  const { t } = useTranslation();
+  const isErg = useRideValue((snapshot) => snapshot.mode === 'erg');
+  const targetPowerW = useRideValue((snapshot) => snapshot.targetPowerW);
+  const cadenceRpm = useRideValue((snapshot) => snapshot.targetCadenceRpm);
+  const gradePct = useRideValue((snapshot) => snapshot.gradePct);
+  const [label, value] =
+    targetPowerW === null
+      ? [t('indoor.slope'), t('common.pct', { value: gradePct })]
+      : [t(isErg ? 'indoor.target' : 'indoor.guide'), t('common.watts', { value: targetPowerW })];
+
+  return (
+    <Text color="secondary" align="center">
+      {label} <Text variant="strong">{value}</Text>
+      {cadenceRpm
+        ? ` · ${t('indoor.cadenceRange', { min: cadenceRpm - CADENCE_TOLERANCE_RPM, max: cadenceRpm + CADENCE_TOLERANCE_RPM })}`
+        : null}
+    </Text>
+  );
+}
+
+// Nothing is measured, so the large number is the target or, without one, the time.
+function ManualTarget({ variant }) {
+  const { t } = useTranslation();
+  const hasStep = useRideValue((snapshot) => snapshot.stepIndex !== null);
+  const hasFtp = useRideValue((snapshot) => snapshot.referenceFtpW !== null);
+  if (!hasStep)
+    return (
+      <LargeValue variant="liveClock" selectText={({ durationS }) => formatClock(durationS)} />
+    );
+
+  const selectTarget = (snapshot) =>
+    snapshot.targetPowerW ?? Math.round((selectStepPctFtp(snapshot) * snapshot.intensityPct) / 100);
+  return (
+    <>
+      <LargeValue
+        variant={variant}
+        unit={hasFtp ? getUnitLabel('power', 'metric') : t('indoor.pctFtpUnit')}
+        selectText={selectTarget}
+      />
+      <Text color="secondary" align="center">
+        {t('indoor.rideByFeel')}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  readout: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  target: { width: '87%' },
+});

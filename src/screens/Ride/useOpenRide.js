@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { useDevices } from '../../hooks/useDevices';
+import { prepareRide, restoreRide, rideClosed, rideOpened } from '../../store';
+
+/**
+ * Runs a ride for as long as the caller is mounted. Android may destroy the screens and keep the
+ * process, so unmounting closes the ride, and the next launch finds it unfinished.
+ *
+ * @param {{ sessionId?: string, isManual?: boolean, isRestored?: boolean }} options
+ * @returns {import('../../recording/ride').Ride | null} Null until it has loaded.
+ */
+export function useOpenRide({ sessionId, isManual, isRestored }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const devices = useDevices();
+  const [ride, setRide] = useState(null);
+
+  useEffect(() => {
+    dispatch(rideOpened());
+    const loadRide = isRestored
+      ? restoreRide(devices)
+      : prepareRide({ sessionId, isManual }, devices);
+    // A journal that cannot be read stays on disk, and Today offers it again.
+    const loading = dispatch(loadRide).catch(() => null);
+    loading.then((loadedRide) => {
+      if (!loadedRide) navigation.goBack();
+      loadedRide?.resume();
+      setRide(loadedRide);
+    });
+    return () => {
+      loading.then((loadedRide) => loadedRide?.close());
+      dispatch(rideClosed());
+    };
+  }, [devices, dispatch, isManual, isRestored, navigation, sessionId]);
+
+  return ride;
+}

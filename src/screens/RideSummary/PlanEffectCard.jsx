@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { getSessionTitle } from '../../coach';
+import { SectionCard } from '../../components/SectionCard';
+import { WarningBanner } from '../../components/WarningBanner';
+import { selectIsGoalAhead, selectRider } from '../../store';
+import { ChangeList } from '../Changes/ChangeList';
+import { OutlookSummary } from '../Changes/OutlookSummary';
+
+/**
+ * What a ride did to the plan.
+ *
+ * @param {object} props
+ * @param {import('@peakward/training').Activity} props.activity
+ * @param {import('@peakward/training').Session} [props.session] The session that it completed.
+ * @param {import('../../store/feedbackSlice').ChangeReport} props.report
+ */
+export function PlanEffectCard({ activity, session, report }) {
+  const { t } = useTranslation();
+  const rider = useSelector(selectRider);
+  const isGoalAhead = useSelector(selectIsGoalAhead);
+  const otherChanges = report.changes.filter(({ after }) => after?.status !== 'done');
+  const titleWithoutSession = t(
+    activity.sessionId ? 'indoor.summary.sessionOpen' : 'indoor.summary.extraRide',
+  );
+
+  return (
+    <SectionCard
+      eyebrow={t('indoor.summary.plan')}
+      title={
+        session
+          ? t('indoor.summary.sessionDone', { title: getSessionTitle(session) })
+          : titleWithoutSession
+      }
+      body={otherChanges.length === 0 ? t('indoor.summary.planUnchanged') : undefined}
+    >
+      <OutlookSummary
+        before={report.outlookBefore}
+        after={report.outlookAfter}
+        isGoalAhead={isGoalAhead}
+      />
+      {report.newWarnings.map((warning) => (
+        <WarningBanner key={warning.code} warning={warning} rider={rider} />
+      ))}
+      {otherChanges.length > 0 ? <ChangeList changes={otherChanges} /> : null}
+    </SectionCard>
+  );
+}

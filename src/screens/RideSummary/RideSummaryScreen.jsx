@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { api } from '../../api';
+import { Button } from '../../components/Button';
+import { BackHeader } from '../../components/Header';
+import { Headline } from '../../components/Headline';
+import { Screen } from '../../components/Screen';
+import { isRateableSession } from '../../plan/sessionStatus';
+import {
+  selectActivitySession,
+  selectPendingCommands,
+  selectRefusedRides,
+  selectRideSummary,
+} from '../../store';
+import { ActivityAnalysis } from '../Activity/ActivityAnalysis';
+import { ActivityHero } from '../Activity/ActivityHero';
+import { RatingCard } from '../Session/RatingCard';
+import { FtpTestResult } from './FtpTestResult';
+import { IntervalsCard } from './IntervalsCard';
+import { PlanEffectCard } from './PlanEffectCard';
+import { ShareActivityButton } from './ShareActivityButton';
+
+function selectUploadStatus(state, rideId) {
+  if (selectPendingCommands(state).some((command) => command.rideId === rideId)) return 'pending';
+  return selectRefusedRides(state).some(({ id }) => id === rideId) ? 'refused' : 'synced';
+}
+
+/**
+ * The ride that has just been saved. Only the personal bests wait for the server.
+ *
+ * @param {{ navigation: object }} props
+ */
+export function RideSummaryScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { rideId, activity, steps, detail, isFtpTest, ftpEstimate, report } =
+    useSelector(selectRideSummary);
+  const session = useSelector((state) => selectActivitySession(state, activity.id));
+  const uploadStatus = useSelector((state) => selectUploadStatus(state, rideId));
+  const { data: serverDetail } = api.endpoints.getActivity.useQuery(
+    { activityId: rideId },
+    { skip: !detail || uploadStatus !== 'synced' },
+  );
+
+  return (
+    <Screen
+      header={<BackHeader title={t('indoor.summary.title')} onBack={navigation.goBack} />}
+      footer={<Button label={t('common.done')} onPress={navigation.popToTop} />}
+    >
+      <Headline titleKey="indoor.summary.headline" body={t(`indoor.summary.${uploadStatus}`)} />
+      {isFtpTest ? <FtpTestResult estimate={ftpEstimate} /> : null}
+      <ActivityHero activity={activity} summary={detail?.summary} />
+      {session && isRateableSession(session) ? <RatingCard session={session} /> : null}
+      <PlanEffectCard activity={activity} session={session} report={report} />
+      {steps.some((step) => step.avgPowerW !== null) ? <IntervalsCard steps={steps} /> : null}
+      {detail ? (
+        <>
+          <ActivityAnalysis detail={{ ...detail, bests: serverDetail?.bests ?? detail.bests }} />
+          <ShareActivityButton activityId={rideId} />
+        </>
+      ) : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ErrorText } from '../../components/ErrorText';
+import { Row } from '../../components/Stack';
+import { formatClock } from '../../format';
+import { useTask } from '../../hooks/useTask';
+import { finishRide } from '../../store';
+
+/**
+ * Offers to resume or save a ride that the app was killed during.
+ *
+ * @param {{ ride: import('../../recording/ride').Ride, onDiscard: () => void }} props
+ */
+export function UnfinishedRideCard({ ride, onDiscard }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { runTask, isBusy, error } = useTask();
+  const { durationS, canSave } = ride.getSnapshot();
+
+  async function saveRide() {
+    await dispatch(finishRide(ride));
+    navigation.navigate('RideSummary');
+  }
+
+  return (
+    <Banner
+      icon={CirclePause}
+      title={t('indoor.unfinished.title')}
+      body={t('indoor.unfinished.body', { time: formatClock(durationS) })}
+    >
+      <Row gap="sm" wrap>
+        <Button
+          fill
+          isCompact
+          label={t('indoor.unfinished.resume')}
+          onPress={() => navigation.navigate('Ride', { isRestored: true })}
+        />
+        {canSave ? (
+          <Button
+            fill
+            isCompact
+            variant="raised"
+            label={t('indoor.unfinished.save')}
+            isBusy={isBusy}
+            onPress={() => runTask(saveRide)}
+          />
+        ) : null}
+        <Button
+          fill
+          isCompact
+          variant="raised"
+          label={t('indoor.end.discard')}
+          onPress={onDiscard}
+        />
+      </Row>
+      {error ? <ErrorText>{t('indoor.end.storageFailed')}</ErrorText> : null}
+    </Banner>
+  );
+}

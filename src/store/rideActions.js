@@ -1,0 +1,64 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { analyzeRide } from '../recording/analyzeRide';
+import { createRide, findUnfinishedRide } from '../recording/ride';
+import { selectUser } from './riderSlice';
+import { rideSummarized } from './rideSlice';
+import { queueRide } from './rideUploadActions';
+import { selectSessionById } from './selectors';
+
+/** @import { DeviceManager } from '../bluetooth/deviceManager' */
+
+const HAPTIC_BY_CUE = {
+  countdown: 'playSelection',
+  stepStart: 'playWarning',
+  workoutComplete: 'playSuccess',
+};
+
+function buildDependencies(state, { audio, clock, fileStorage, haptics }, devices) {
+  function onCue(cue) {
+    haptics[HAPTIC_BY_CUE[cue]]();
+    // Another app may hold the audio session, and a missed beep must not stop the ride.
+    Promise.allSettled([audio.playCue(cue)]);
+  }
+  return { riderId: selectUser(state).id, clock, devices, fileStorage, onCue };
+}
+
+/**
+ * The thunk resolves with a new `Ride`, which keeps the session as it is now.
+ *
+ * @param {{ sessionId?: string, isManual?: boolean }} options A free ride has no `sessionId`.
+ * @param {DeviceManager} devices
+ */
+export const prepareRide =
+  ({ sessionId, isManual }, devices) =>
+  async (_dispatch, getState, services) => {
+    const { ftpW, weightKg } = selectUser(getState());
+    const session = selectSessionById(getState(), sessionId);
+    const dependencies = buildDependencies(getState(), services, devices);
+    return createRide({ id: nanoid(), session, ftpW, weightKg, isManual }, dependencies);
+  };
+
+/**
+ * The thunk resolves with the `Ride` that the app was killed during, or with null.
+ *
+ * @param {DeviceManager} devices
+ */
+export const restoreRide = (devices) => (_dispatch, getState, services) =>
+  findUnfinishedRide(buildDependencies(getState(), services, devices));
+
+/**
+ * Saves a ride and stores its summary. If the thunk rejects, the ride is paused and intact.
+ *
+ * @param {import('../recording/ride').Ride} ride
+ */
+export const finishRide =
+  (ride) =>
+  async (dispatch, getState, { haptics }) => {
+    const finishedRide = await ride.finish();
+    const { activity, report } = dispatch(queueRide(finishedRide));
+    const { input, samples, steps } = finishedRide;
+    const analysis = analyzeRide(activity, samples, selectUser(getState()).thresholdHr);
+    const { isFtpTest } = ride.setup;
+    haptics.playSuccess();
+    dispatch(rideSummarized({ rideId: input.id, activity, steps, isFtpTest, report, ...analysis }));
+  };

@@ -1,0 +1,128 @@
+import {
+  fillGoal,
+  finishOnboarding,
+  openTodaysSession,
+  pairDevice,
+  saveRide,
+  skipToTestEffort,
+  startSensorRide,
+} from '../flows.js';
+import { defineTour, scrollDown } from './capture.js';
+
+defineTour('indoor pairing and a manual ride', async (phone, capture) => {
+  await phone.launchAs('subscriber');
+  await capture('indoor-today');
+  await openTodaysSession(phone);
+  await capture('indoor-session');
+  await phone.tap(/^Ride indoors/);
+  await capture('indoor-setup-empty');
+  await phone.tap('Pair: Trainer');
+  await phone.getButton('Smart Trainer').waitFor();
+  await capture('indoor-scan');
+  await phone.tap('Smart Trainer');
+  await pairDevice(phone, 'Power meter');
+  await pairDevice(phone, 'Heart rate');
+  await capture('indoor-setup');
+  await phone.tap('Power Pedals');
+  await phone.tap('Zero the meter');
+  await capture('indoor-zero-offset');
+  await phone.tap('Forget');
+  await phone.setRideConditions({ isPermissionGranted: false });
+  await capture('indoor-denied');
+  await phone.setRideConditions({ isPoweredOn: false });
+  await capture('indoor-bluetooth-off');
+  await phone.tap('Ride without sensors');
+  await phone.getButton('Pause').waitFor();
+  await phone.skipRideTime(1200);
+  await capture('indoor-manual');
+  await saveRide(phone);
+  await capture('indoor-summary-manual');
+});
+
+defineTour('indoor session', async (phone, capture) => {
+  await phone.launchAs('subscriber');
+  await startSensorRide(phone);
+  await phone.skipRideTime(2400);
+  await capture('indoor-ride');
+  await phone.rotate();
+  await capture('indoor-ride-landscape');
+  await phone.tap('Pause');
+  await capture('indoor-paused-landscape');
+  await phone.tap('Finish');
+  await capture('indoor-finish-landscape');
+  await phone.tap('Keep riding');
+  await phone.rotate();
+  await phone.setRideConditions({ isTrainerInRange: false });
+  await phone.skipRideTime(30);
+  await capture('indoor-dropout');
+  await phone.setRideConditions({});
+  await phone.skipRideTime(30);
+  await phone.setRideConditions({ isPedalling: false });
+  await phone.skipRideTime(10);
+  await capture('indoor-auto-paused');
+  await phone.setRideConditions({});
+  await phone.launch();
+  await capture('indoor-interrupted');
+  await phone.tap('Resume');
+  await phone.getButton('Pause').waitFor();
+  await phone.skipRideTime(2400);
+  await capture('indoor-complete');
+  await phone.tap('Pause');
+  await phone.tap('Finish');
+  await capture('indoor-finish');
+  await phone.tap('Save ride');
+  await capture('indoor-summary');
+  await scrollDown(phone, 800);
+  await capture('indoor-summary-middle');
+  await scrollDown(phone, 4000);
+  await capture('indoor-summary-end');
+});
+
+defineTour('indoor free ride', async (phone, capture) => {
+  await phone.launchAs('free');
+  await phone.tap('Profile');
+  await phone.tap('Trainer and sensors');
+  await pairDevice(phone, 'Power meter');
+  await capture('indoor-devices');
+  await phone.launch();
+  await startSensorRide(phone, 'Free ride');
+  await phone.skipRideTime(200);
+  await phone.choose('Gradient');
+  await phone.tap('Increase: Slope');
+  await phone.tap('Increase: Slope');
+  await phone.tap('Increase: Slope');
+  await phone.skipRideTime(200);
+  await capture('indoor-free-ride');
+  await phone.page.route('**/v1/activities', (route) =>
+    route.fulfill({
+      status: 422,
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: { error: { code: 'activityInFuture' } },
+    }),
+  );
+  await saveRide(phone);
+  await phone.tap('Got it');
+  await phone.tap(/^Done$/);
+  await scrollDown(phone, -4000);
+  await capture('indoor-refused');
+  await phone.tap('Discard');
+  await capture('indoor-discard');
+});
+
+defineTour('indoor FTP test', async (phone, capture) => {
+  await phone.launchAs('new');
+  await fillGoal(phone);
+  await phone.tap('Continue');
+  await phone.choose('Estimate later');
+  await phone.fill('Weight', '70');
+  await finishOnboarding(phone);
+  await startSensorRide(phone);
+  await phone.skipRideTime(120);
+  await capture('indoor-assumed-ftp');
+  await skipToTestEffort(phone);
+  await phone.skipRideTime(600);
+  await capture('indoor-ftp-test');
+  await phone.skipRideTime(660);
+  await saveRide(phone);
+  await capture('indoor-ftp-result');
+});
