@@ -53,6 +53,7 @@ export function Sheet({ title, eyebrow, body, children, footer, onClose }) {
           accessibilityLabel={null}
           enablePanDownToClose
           topInset={insets.top + TOP_GAP}
+          style={{ marginLeft: insets.left, marginRight: insets.right }}
           backdropComponent={Backdrop}
           backgroundComponent={Background}
           footerComponent={footer ? Footer : undefined}

@@ -1,3 +1,5 @@
+import { createSimulatedRadio } from '../../dev/fakes/bluetooth/radio';
+import { createMemoryFileStorage } from '../../dev/fakes/fileStorage';
 import { CREDENTIALS_KEY } from '../../src/store/credentialsKey';
 import { TODAY } from './builders';
 
@@ -38,5 +40,11 @@ export function createTestServices(riderState) {
     keyValueStorage: createMemoryStorage(),
     secureStorage: createMemoryStorage([[CREDENTIALS_KEY, credentials]]),
     DatePicker: () => null,
+    bluetooth: createSimulatedRadio({ now: Date.now }).transport,
+    fileStorage: createMemoryFileStorage(),
+    audio: { prepare: jest.fn(), playCue: jest.fn(), release: jest.fn() },
+    foregroundService: { start: jest.fn(), stop: jest.fn() },
+    keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
+    orientation: { allowRotation: jest.fn(), lockPortrait: jest.fn() },
   };
 }

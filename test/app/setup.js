@@ -8,3 +8,16 @@ jest.mock(
 );
 
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+
+// The real sheet's animations fail without native modules, and its own mock leaves out the footer.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...require('@gorhom/bottom-sheet/mock'),
+  __esModule: true,
+  BottomSheetFooter: ({ children }) => children,
+  default: ({ children, footerComponent: Footer }) => (
+    <>
+      {children}
+      {Footer ? <Footer /> : null}
+    </>
+  ),
+}));

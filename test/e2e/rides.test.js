@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from './fixtures.js';
-import { fillFitness, fillGoal, finishOnboarding, openImport } from './flows.js';
+import { fillFitness, fillGoal, finishOnboarding, openImport, openTodaysSession } from './flows.js';
 import { buildFitFile } from './rideFiles.js';
 
 const MONDAY_START = '2027-03-08T06:00:00.000Z';
@@ -31,7 +31,10 @@ test('rides imported during onboarding set the starting fitness', async ({ phone
   await fillFitness(phone);
   await phone.tap('Have past rides?');
   const starts = ['02-20', '02-27', '03-06'].map((day) => `2027-${day}T09:00:00Z`);
-  await phone.pickFiles('Choose files', starts.map((start) => buildFitFile({ start, durationS: 12_600 })));
+  await phone.pickFiles(
+    'Choose files',
+    starts.map((start) => buildFitFile({ start, durationS: 12_600 })),
+  );
   await phone.tap('Done');
   await expect(phone.getText('From your 3 rides')).toBeVisible();
 
@@ -39,7 +42,10 @@ test('rides imported during onboarding set the starting fitness', async ({ phone
 
   const { history } = await phone.fetchFromServer('/v1/training-history');
   await expect(phone.getButton('Hill Country Fondo')).toBeVisible();
-  expect((await phone.waitUntilSynced()).plan.settings).toMatchObject({ startFitness: history.startFitness, longestSessionS: 12_600 });
+  expect((await phone.waitUntilSynced()).plan.settings).toMatchObject({
+    startFitness: history.startFitness,
+    longestSessionS: 12_600,
+  });
 });
 
 test('a ride without power asks for heart rates, which then give its load', async ({ phone }) => {
@@ -107,6 +113,7 @@ test('an export shares the session as it is after a change', async ({ phone }) =
   await phone.tap('I have less time');
   await phone.tap('Shorten to 45 min');
   await phone.tap(/^Done$/);
+  await openTodaysSession(phone);
   await phone.tap('Export');
   const downloading = phone.page.waitForEvent('download');
   await phone.tap('ZWO workout');

@@ -43,7 +43,7 @@ export function RideSetupScreen({ navigation, route }) {
       />
       {isRadioUnavailable || !hasPairedDevice ? (
         <Text variant="caption" color="secondary" align="center">
-          {t('indoor.setup.manualHint')}
+          {t(isRadioUnavailable ? 'indoor.setup.manualHint' : 'indoor.setup.pairHint')}
         </Text>
       ) : null}
     </>

@@ -7,7 +7,7 @@ import { getZoneColor, useTheme } from '../../theme';
 import { LiveText } from './LiveText';
 import { useRide, useRideValue } from './RideContext';
 import { describeCurrentStep } from './stepText';
-import { TargetGauge } from './TargetGauge';
+import { selectShownTargetW, TargetGauge } from './TargetGauge';
 
 const CADENCE_TOLERANCE_RPM = 5;
 
@@ -44,7 +44,7 @@ export function PowerReadout({ isCompact }) {
 
 function LargeValue({ variant, selectText, unit }) {
   return (
-    <Row accessible gap="xs" align="baseline">
+    <Row accessible gap="sm" align="baseline">
       <LiveText variant={variant} maxFontSizeMultiplier={1} selectText={selectText} />
       {unit ? (
         <Text variant="stat" color="secondary">
@@ -75,7 +75,7 @@ function MeasuredPower({ variant, tint, isCompact }) {
 function TargetLine() {
   const { t } = useTranslation();
   const isErg = useRideValue((snapshot) => snapshot.mode === 'erg');
-  const targetPowerW = useRideValue((snapshot) => snapshot.targetPowerW);
+  const targetPowerW = useRideValue(selectShownTargetW);
   const cadenceRpm = useRideValue((snapshot) => snapshot.targetCadenceRpm);
   const gradePct = useRideValue((snapshot) => snapshot.gradePct);
   const [label, value] =
@@ -98,10 +98,11 @@ function ManualTarget({ variant }) {
   const { t } = useTranslation();
   const hasStep = useRideValue((snapshot) => snapshot.stepIndex !== null);
   const hasFtp = useRideValue((snapshot) => snapshot.referenceFtpW !== null);
-  if (!hasStep)
+  if (!hasStep) {
     return (
       <LargeValue variant="liveClock" selectText={({ durationS }) => formatClock(durationS)} />
     );
+  }
 
   const selectTarget = (snapshot) =>
     snapshot.targetPowerW ?? Math.round((selectStepPctFtp(snapshot) * snapshot.intensityPct) / 100);

@@ -73,7 +73,7 @@ function SettingStepper({ name }) {
   const changeSetting = useRide()[command];
   const label = t(`indoor.controls.${name}`);
   return (
-    <Row>
+    <Row fill justify="space-between" style={styles.stepper}>
       <RoundButton
         icon={Minus}
         label={t('common.decrease', { label })}
@@ -85,7 +85,6 @@ function SettingStepper({ name }) {
         align="center"
         maxFontSizeMultiplier={1}
         selectText={(snapshot) => t(unitKey, { value: snapshot[field] })}
-        style={styles.setting}
       />
       <RoundButton
         icon={Plus}
@@ -119,7 +118,7 @@ function RoundButton({ icon, label, isPrimary, onPress }) {
 
 const useStyles = createStylesHook((colors) => ({
   stepControls: { gap: 5 },
-  setting: { minWidth: 52, paddingHorizontal: 2 },
+  stepper: { maxWidth: 164, marginRight: 5 },
   button: {
     width: 47,
     height: 47,

@@ -1,5 +1,5 @@
 import { Canvas, Path, RoundedRect } from '@shopify/react-native-skia';
-import { line } from 'd3-shape';
+import { area } from 'd3-shape';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -86,13 +86,16 @@ function Plot({ width, height }) {
     height: barAreaHeight,
     gap: 1.5,
   });
-  const path = line()
+  const riddenArea = area()
     .defined((powerW) => powerW !== null)
     .x((_powerW, index) => ((index + 0.5) * pointS * width) / axisS)
-    .y((powerW) => Math.max(height - (powerW / ftpW) * (barAreaHeight - ftpY), 1))(powerLineW);
+    .y0(height)
+    .y1((powerW) => Math.max(height - (powerW / ftpW) * (barAreaHeight - ftpY), 1));
+  const path = riddenArea.lineY1()(powerLineW);
 
   return (
     <Canvas style={{ position: 'absolute', width, height }}>
+      {path ? <Path path={riddenArea(powerLineW)} color={colors.accentTint} /> : null}
       {bars.map(({ interval, y, ...rectangle }, index) =>
         interval.durationS > 0 ? (
           <RoundedRect

@@ -8,6 +8,13 @@ import { useRideValue } from './RideContext';
 const RANGE_SHARE = 0.25;
 const BAND_WIDTH_PCT = (TARGET_TOLERANCE_SHARE / RANGE_SHARE) * 100;
 
+/**
+ * @param {import('../../recording/types').RideSnapshot} snapshot
+ * @returns {number | null} Null in a first FTP test, where a guessed target would cap the result.
+ */
+export const selectShownTargetW = ({ targetPowerW, isTestStep, isFtpAssumed }) =>
+  isTestStep && isFtpAssumed ? null : targetPowerW;
+
 function selectNeedlePct({ powerW, targetPowerW }) {
   if (powerW === null) return null;
   const deviation = clampNumber((powerW / targetPowerW - 1) / RANGE_SHARE, -1, 1);
@@ -21,7 +28,7 @@ function selectNeedlePct({ powerW, targetPowerW }) {
  */
 export function TargetGauge({ tint }) {
   const styles = useStyles();
-  if (!useRideValue((snapshot) => snapshot.targetPowerW !== null)) return null;
+  if (!useRideValue((snapshot) => selectShownTargetW(snapshot) !== null)) return null;
   return (
     <View aria-hidden style={styles.track}>
       <View style={[styles.band, { backgroundColor: tint }]} />

@@ -42,7 +42,7 @@ defineTour('indoor pairing and a manual ride', async (phone, capture) => {
 defineTour('indoor session', async (phone, capture) => {
   await phone.launchAs('subscriber');
   await startSensorRide(phone);
-  await phone.skipRideTime(2400);
+  await phone.skipRideTime(1900);
   await capture('indoor-ride');
   await phone.rotate();
   await capture('indoor-ride-landscape');
@@ -65,7 +65,7 @@ defineTour('indoor session', async (phone, capture) => {
   await capture('indoor-interrupted');
   await phone.tap('Resume');
   await phone.getButton('Pause').waitFor();
-  await phone.skipRideTime(2400);
+  await phone.skipRideTime(2900);
   await capture('indoor-complete');
   await phone.tap('Pause');
   await phone.tap('Finish');

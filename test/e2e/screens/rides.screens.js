@@ -4,6 +4,7 @@ import {
   linkBikeComputer,
   openConnections,
   openImport,
+  openTodaysSession,
 } from '../flows.js';
 import { buildFitFile } from '../rideFiles.js';
 import { defineTour, scrollDown } from './capture.js';
@@ -84,6 +85,7 @@ defineTour('a rider without rides', async (phone, capture) => {
 
 defineTour('connections and export', async (phone, capture) => {
   await phone.launchAs('subscriber');
+  await openTodaysSession(phone);
   await phone.tap('Export');
   await capture('export');
   await phone.launch();
