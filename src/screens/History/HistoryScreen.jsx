@@ -15,7 +15,13 @@ import { Screen, useRefreshProps } from '../../components/Screen';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatDayRange, formatLoad } from '../../format';
-import { refreshRiderState, selectActivities, selectPlan, selectToday } from '../../store';
+import {
+  refreshRiderState,
+  selectActivities,
+  selectPendingCommands,
+  selectPlan,
+  selectToday,
+} from '../../store';
 import { spacing } from '../../theme';
 import { ActivityCard } from '../Activity/ActivityCard';
 import { PagedList } from '../Loading/PagedList';
@@ -35,21 +41,32 @@ export function HistoryScreen({ navigation }) {
   const dispatch = useDispatch();
   const today = useSelector(selectToday);
   const cachedActivities = useSelector(selectActivities);
+  const pendingCommands = useSelector(selectPendingCommands);
   const beforeDate = getHistoryStartDate(useSelector(selectPlan));
   const query = api.endpoints.activityPages.useInfiniteQuery({ beforeDate });
   const refreshProps = useRefreshProps(() => dispatch(refreshRiderState()));
   const openImport = () => navigation.navigate('Import');
 
   const rows = useMemo(() => {
-    const olderActivities = query.data?.pages.flatMap((page) => page.activities) ?? [];
-    return groupByWeek([...cachedActivities.filter(({ date }) => date >= beforeDate), ...olderActivities]);
-  }, [cachedActivities, beforeDate, query.data]);
+    const deletedIds = pendingCommands.map((command) => command.pathParams?.activityId);
+    const olderActivities = (query.data?.pages ?? [])
+      .flatMap((page) => page.activities)
+      .filter(({ id }) => !deletedIds.includes(id));
+    return groupByWeek([
+      ...cachedActivities.filter(({ date }) => date >= beforeDate),
+      ...olderActivities,
+    ]);
+  }, [cachedActivities, beforeDate, query.data, pendingCommands]);
 
   function renderRow({ item }) {
     if (item.type === 'ride') {
       return (
         <View style={styles.ride}>
-          <DateGutter date={item.activity.date} isToday={item.activity.date === today} isDateHidden={!item.isFirstOfDay}>
+          <DateGutter
+            date={item.activity.date}
+            isToday={item.activity.date === today}
+            isDateHidden={!item.isFirstOfDay}
+          >
             <ActivityCard activity={item.activity} />
           </DateGutter>
         </View>
@@ -60,14 +77,27 @@ export function HistoryScreen({ navigation }) {
     const range = formatDayRange(item.startDate, endDate);
     return (
       <Row justify="space-between" wrap style={styles.week}>
-        <Text role="heading" variant="heading">{today.startsWith(year) ? range : `${range} ${year}`}</Text>
-        <Text variant="caption" color="secondary">{formatLoad(item)}</Text>
+        <Text role="heading" variant="heading">
+          {today.startsWith(year) ? range : `${range} ${year}`}
+        </Text>
+        <Text variant="caption" color="secondary">
+          {formatLoad(item)}
+        </Text>
       </Row>
     );
   }
 
   return (
-    <Screen hasOwnList header={<BackHeader title={t('rides.history')} onBack={navigation.goBack} action={<IconButton icon={FileUp} label={t('import.open')} onPress={openImport} />} />}>
+    <Screen
+      hasOwnList
+      header={
+        <BackHeader
+          title={t('rides.history')}
+          onBack={navigation.goBack}
+          action={<IconButton icon={FileUp} label={t('import.open')} onPress={openImport} />}
+        />
+      }
+    >
       <PagedList
         query={query}
         data={rows}

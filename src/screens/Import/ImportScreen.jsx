@@ -15,8 +15,9 @@ import { List, ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { useTask } from '../../hooks/useTask';
-import { importFiles, selectImports, selectIsOnline } from '../../store';
+import { importFiles, selectImports, selectIsOnline, selectPlan } from '../../store';
 import { spacing } from '../../theme';
+import { HistoryFitnessCard } from '../Progress/HistoryFitnessCard';
 import { IMPORT_LIMITS } from './importLimits';
 import { ImportResultRow } from './ImportResultRow';
 import { ImportStatusCard } from './ImportStatusCard';
@@ -32,14 +33,21 @@ export function ImportScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const imports = useSelector(selectImports);
+  const hasPlan = useSelector(selectPlan) !== null;
   const isOnline = useSelector(selectIsOnline);
   const { runTask, error } = useTask();
   const results = imports.flatMap((entry) => entry.results);
   // Failures come first, because they are the rows that need the rider.
-  const rows = [...results.filter(({ outcome }) => outcome === 'failed'), ...results.filter(({ outcome }) => outcome !== 'failed')];
+  const rows = [
+    ...results.filter(({ outcome }) => outcome === 'failed'),
+    ...results.filter(({ outcome }) => outcome !== 'failed'),
+  ];
   const hasBatch = imports.length > 0;
   const isRunning = imports.some(({ status }) => status !== 'finished');
-  const pickProps = { isDisabled: !isOnline || isRunning, onPress: () => runTask(() => dispatch(importFiles())) };
+  const pickProps = {
+    isDisabled: !isOnline || isRunning,
+    onPress: () => runTask(() => dispatch(importFiles())),
+  };
 
   return (
     <Screen
@@ -51,7 +59,10 @@ export function ImportScreen({ navigation }) {
           {isOnline ? null : <ErrorText>{t('import.offline')}</ErrorText>}
           {hasBatch ? (
             <>
-              <Button label={t(isRunning ? 'import.leave' : 'common.done')} onPress={navigation.goBack} />
+              <Button
+                label={t(isRunning ? 'import.leave' : 'common.done')}
+                onPress={navigation.goBack}
+              />
               <Button isCompact variant="plain" label={t('import.pickMore')} {...pickProps} />
             </>
           ) : (
@@ -69,12 +80,20 @@ export function ImportScreen({ navigation }) {
           <Stack gap="lg" style={styles.header}>
             <Headline titleKey="import.title" body={t('import.body')} />
             {hasBatch ? (
-              <ImportStatusCard imports={imports} />
+              <>
+                <ImportStatusCard imports={imports} />
+                {hasPlan && !isRunning ? <HistoryFitnessCard /> : null}
+              </>
             ) : (
               <HeroCard isFlush>
                 <List>
                   {Object.entries(ICON_BY_TIP).map(([tip, icon]) => (
-                    <ListRow key={tip} icon={icon} title={t(`import.tips.${tip}.title`)} subtitle={t(`import.tips.${tip}.body`, IMPORT_LIMITS)} />
+                    <ListRow
+                      key={tip}
+                      icon={icon}
+                      title={t(`import.tips.${tip}.title`)}
+                      subtitle={t(`import.tips.${tip}.body`, IMPORT_LIMITS)}
+                    />
                   ))}
                 </List>
               </HeroCard>

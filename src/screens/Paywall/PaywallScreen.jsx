@@ -27,40 +27,40 @@ const ICON_BY_BENEFIT = {
   replan: CalendarSync,
   edit: ArrowLeftRight,
   reasons: MessageSquareText,
-  taper: Flag, progress: TrendingUp,
+  taper: Flag,
+  progress: TrendingUp,
 };
 
 /**
  * Offers the trial, then carries out what led here: a trigger, or opening `nextRoute`.
  *
  * @param {{ navigation: object, route: { params?: {
- *   trigger?: import('@peakward/training').Trigger, feature?: string, nextRoute?: { name: string, params: object }
+ *   trigger?: import('@peakward/training').Trigger, feature?: string, closesOpener?: boolean,
+ *   nextRoute?: { name: string, params: object }
  * } } }} props
  */
 export function PaywallScreen({ navigation, route }) {
-  const { trigger, feature = trigger?.type, nextRoute } = route.params ?? {};
+  const { trigger, feature = trigger?.type, nextRoute, closesOpener } = route.params ?? {};
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { isTrialAvailable } = useSelector(selectUser);
-// Read once, so that the screen does not turn into the expired one while it closes.
-const [offersTrial] = useState(isTrialAvailable);
+  // Read once, so that the screen does not turn into the expired one while it closes.
+  const [offersTrial] = useState(isTrialAvailable);
   const { runTask, isBusy: isStarting, error } = useTask();
 
   async function acceptTrial() {
     const result = await runTask(() => dispatch(startTrial()));
     // The rider may have left while the request was in flight, and with that dropped the action.
     if (result.error || !navigation.isFocused()) return;
-if (nextRoute) navigation.replace(nextRoute.name, nextRoute.params);
-else navigation.goBack();
+    if (nextRoute) navigation.replace(nextRoute.name, nextRoute.params);
+    else navigation.pop(closesOpener ? 2 : 1);
     dispatch(toastShown('toast.trialStarted'));
     dispatch(trigger ? applyTrigger(trigger) : reconcilePlan());
   }
 
   const trialFooter = (
     <>
-      {error ? (
-        <ErrorText>{describeApiError(error)}</ErrorText>
-      ) : null}
+      {error ? <ErrorText>{describeApiError(error)}</ErrorText> : null}
       <Button
         label={error ? t('common.retry') : t('paywall.startTrial', { dayCount: TRIAL_DAY_COUNT })}
         isBusy={isStarting}
@@ -69,7 +69,6 @@ else navigation.goBack();
       <Button isCompact variant="plain" label={t('paywall.notNow')} onPress={navigation.goBack} />
     </>
   );
-  
 
   return (
     <Screen
