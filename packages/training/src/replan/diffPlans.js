@@ -6,7 +6,7 @@ import { compareStrings, isDeepEqual } from '../values.js';
  * @param {Plan} previousPlan
  * @param {Plan} nextPlan
  * @returns {Change[]} One row for each session that differs, in date order. Marking a session done
- *   needs none.
+ *   or sent needs none.
  */
 export function diffPlans(previousPlan, nextPlan) {
   const previousById = new Map(previousPlan.sessions.map((session) => [session.id, session]));
@@ -32,5 +32,7 @@ export function diffPlans(previousPlan, nextPlan) {
 function isChanged(before, after) {
   if (before === after) return false;
   if (before === null) return true;
-  return !isDeepEqual(after.status === 'done' ? { ...before, status: 'done' } : before, after);
+  const isSent = before.status === 'planned' && after.status === 'sent';
+  const status = isSent || after.status === 'done' ? after.status : before.status;
+  return !isDeepEqual(status === before.status ? before : { ...before, status }, after);
 }

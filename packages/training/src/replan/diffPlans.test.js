@@ -13,6 +13,10 @@ describe('diffPlans', () => {
     assert.deepEqual(diff([SESSION], [{ ...SESSION, status: 'done' }]), []);
   });
 
+  it('has no row for a session that was sent to a device', () => {
+    assert.deepEqual(diff([SESSION], [{ ...SESSION, status: 'sent' }]), []);
+  });
+
   it('ignores the order of keys', () => {
     assert.deepEqual(diff([SESSION], [Object.fromEntries(Object.entries(SESSION).reverse())]), []);
   });
