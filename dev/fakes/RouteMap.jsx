@@ -50,8 +50,9 @@ export function RouteMap({ coordinates, color }) {
   const [camera, setCamera] = useState({ x: 0, y: 0, zoom: 1 });
 
   function pan({ buttons, movementX, movementY }) {
-    if (buttons)
+    if (buttons) {
       setCamera(({ x, y, zoom }) => ({ x: x - movementX / zoom, y: y - movementY / zoom, zoom }));
+    }
   }
 
   function listenForZoom(element) {

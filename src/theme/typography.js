@@ -20,9 +20,9 @@ const heavy = { fontFamily: 'Inter_800ExtraBold' };
 export const tabularFigures = { fontVariant: ['tabular-nums'] };
 
 export const typography = {
-  live: { ...heavy, fontSize: 128, lineHeight: 144, letterSpacing: -6 },
-  liveCompact: { ...heavy, fontSize: 96, lineHeight: 102, letterSpacing: -4.5 },
-  liveClock: { ...heavy, fontSize: 68, lineHeight: 84, letterSpacing: -3 },
+  live: { ...heavy, fontSize: 128, lineHeight: 144, letterSpacing: -4 },
+  liveCompact: { ...heavy, fontSize: 96, lineHeight: 102, letterSpacing: -3 },
+  liveClock: { ...heavy, fontSize: 68, lineHeight: 84, letterSpacing: -2 },
   display: { ...heavy, fontSize: 46, lineHeight: 52, letterSpacing: -1.5 },
   title: { ...heavy, fontSize: 34, lineHeight: 39, letterSpacing: -1.2 },
   stat: { ...heavy, fontSize: 30, lineHeight: 36, letterSpacing: -0.9 },

@@ -42,8 +42,9 @@ export function EndRideSheet({ onClose }) {
     onClose();
   }
 
-  if (isDiscarding)
+  if (isDiscarding) {
     return <DiscardRideSheet onConfirm={discardRide} onCancel={() => setIsDiscarding(false)} />;
+  }
   return (
     <Sheet
       title={t(canSave ? 'indoor.end.title' : 'indoor.end.shortTitle')}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatClock, getUnitLabel } from '../../format';
+import { useDeviceValue } from '../../hooks/useDevices';
 import { getZoneColor, useTheme } from '../../theme';
 import { LiveText } from './LiveText';
 import { useRide, useRideValue } from './RideContext';
@@ -11,6 +12,8 @@ import { selectShownTargetW, TargetGauge } from './TargetGauge';
 
 const CADENCE_TOLERANCE_RPM = 5;
 
+const selectHasPowerSource = ({ pairedDevices }) =>
+  Boolean(pairedDevices.trainer ?? pairedDevices.powerMeter);
 const selectStepPctFtp = ({ intervals, stepIndex }) => intervals[stepIndex]?.targetPctFtp ?? null;
 
 /**
@@ -21,6 +24,7 @@ const selectStepPctFtp = ({ intervals, stepIndex }) => intervals[stepIndex]?.tar
 export function PowerReadout({ isCompact }) {
   const { colors } = useTheme();
   const { isManual } = useRide().setup;
+  const hasPowerSource = useDeviceValue(selectHasPowerSource);
   const stepPctFtp = useRideValue(selectStepPctFtp);
   const tint = stepPctFtp === null ? colors.accent : getZoneColor(stepPctFtp);
   const variant = isCompact ? 'liveCompact' : 'live';
@@ -33,7 +37,7 @@ export function PowerReadout({ isCompact }) {
         selectText={describeCurrentStep}
         style={{ color: tint }}
       />
-      {isManual ? (
+      {isManual || !hasPowerSource ? (
         <ManualTarget variant={variant} />
       ) : (
         <MeasuredPower variant={variant} tint={tint} isCompact={isCompact} />
@@ -93,7 +97,7 @@ function TargetLine() {
   );
 }
 
-// Nothing is measured, so the large number is the target or, without one, the time.
+// Power is not measured, so the large number is the target or, without one, the time.
 function ManualTarget({ variant }) {
   const { t } = useTranslation();
   const hasStep = useRideValue((snapshot) => snapshot.stepIndex !== null);

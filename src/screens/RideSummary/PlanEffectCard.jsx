@@ -19,7 +19,6 @@ export function PlanEffectCard({ activity, session, report }) {
   const { t } = useTranslation();
   const rider = useSelector(selectRider);
   const isGoalAhead = useSelector(selectIsGoalAhead);
-  const otherChanges = report.changes.filter(({ after }) => after?.status !== 'done');
   const titleWithoutSession = t(
     activity.sessionId ? 'indoor.summary.sessionOpen' : 'indoor.summary.extraRide',
   );
@@ -32,7 +31,7 @@ export function PlanEffectCard({ activity, session, report }) {
           ? t('indoor.summary.sessionDone', { title: getSessionTitle(session) })
           : titleWithoutSession
       }
-      body={otherChanges.length === 0 ? t('indoor.summary.planUnchanged') : undefined}
+      body={report.changes.length === 0 ? t('indoor.summary.planUnchanged') : undefined}
     >
       <OutlookSummary
         before={report.outlookBefore}
@@ -42,7 +41,7 @@ export function PlanEffectCard({ activity, session, report }) {
       {report.newWarnings.map((warning) => (
         <WarningBanner key={warning.code} warning={warning} rider={rider} />
       ))}
-      {otherChanges.length > 0 ? <ChangeList changes={otherChanges} /> : null}
+      {report.changes.length > 0 ? <ChangeList changes={report.changes} /> : null}
     </SectionCard>
   );
 }

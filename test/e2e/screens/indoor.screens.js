@@ -55,6 +55,8 @@ defineTour('indoor session', async (phone, capture) => {
   await phone.setRideConditions({ isTrainerInRange: false });
   await phone.skipRideTime(30);
   await capture('indoor-dropout');
+  await phone.setRideConditions({ isPoweredOn: false });
+  await capture('indoor-ride-bluetooth-off');
   await phone.setRideConditions({});
   await phone.skipRideTime(30);
   await phone.setRideConditions({ isPedalling: false });
