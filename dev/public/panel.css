@@ -59,7 +59,7 @@ body {
 .panel {
   display: grid;
   gap: 12px;
-  width: 340px;
+  width: 380px;
   box-sizing: border-box;
   max-height: 100vh;
   overflow-y: auto;

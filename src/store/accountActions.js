@@ -1,8 +1,16 @@
 import { mutateOnce } from '../api';
 import { noSessionFound, signedIn, signedOut } from './authSlice';
 import { CREDENTIALS_KEY } from './credentialsKey';
+import { selectToday } from './deviceSlice';
 import { queueCommand } from './queueCommand';
-import { riderStateChanged, selectUser } from './riderSlice';
+import { riderStateChanged, selectFtpEntries, selectUser } from './riderSlice';
+
+function addFtpEntry(state, ftpW) {
+  const entries = selectFtpEntries(state);
+  if (!ftpW || ftpW === selectUser(state).ftpW) return entries;
+  const date = selectToday(state);
+  return [...entries.filter((entry) => entry.date < date), { date, ftpW }];
+}
 
 /** Resumes the session of the previous launch, if there is one. */
 export const restoreSession =
@@ -37,7 +45,10 @@ export const signOut = () => async (dispatch) => {
 /** @param {Partial<import('../api').Schemas['User']>} profile */
 export const updateProfile = (profile) => (dispatch, getState) => {
   const user = { ...selectUser(getState()), ...profile };
-  dispatch(queueCommand({ operationId: 'updateProfile', payload: { profile } }, { user }));
+  const ftpEntries = addFtpEntry(getState(), profile.ftpW);
+  dispatch(
+    queueCommand({ operationId: 'updateProfile', payload: { profile } }, { user, ftpEntries }),
+  );
 };
 
 /** Asks the server for the free trial. The thunk rejects with an `ApiError`. */

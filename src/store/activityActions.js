@@ -1,6 +1,7 @@
 import {
   addActivity,
   buildActivity,
+  findFtpOn,
   findSessionOfActivity,
   replanSessions,
 } from '@peakward/training';
@@ -8,7 +9,7 @@ import { toLocalDate } from '../format';
 import { reportQueued, toastShown } from './feedbackSlice';
 import { queueCommand } from './queueCommand';
 import { buildChangeReport } from './reportPlanChanges';
-import { selectActivities, selectPlan, selectUser } from './riderSlice';
+import { selectActivities, selectFtpEntries, selectPlan, selectUser } from './riderSlice';
 import { selectPlanContext } from './selectors';
 
 const applyActivities = (activities, request) => (dispatch, getState) => {
@@ -48,10 +49,11 @@ export const queueActivity =
     const state = getState();
     const athlete = selectUser(state);
     const date = toLocalDate(input.start);
+    const ftpW = findFtpOn(selectFtpEntries(state), date) ?? athlete.ftpW;
     const session = findSessionOfActivity(selectPlan(state), { ...input, date });
     const { activities, activity } = addActivity(
       selectActivities(state),
-      buildActivity(input, { date, ftpW: athlete.ftpW, athlete, session, samples }),
+      buildActivity(input, { date, ftpW, athlete, session, samples }),
     );
     const command = { ...request, operationId: 'saveActivity', payload: { activity: input } };
     return { activity, report: dispatch(applyActivities(activities, command)) };

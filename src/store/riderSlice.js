@@ -3,7 +3,7 @@ import { signedIn, signedOut } from './authSlice';
 import { commandQueued } from './outboxSlice';
 
 /** @type {import('../api').Schemas['RiderState']} `user` is null until the first fetch. */
-const initialState = { user: null, planId: null, plan: null, activities: [] };
+const initialState = { user: null, planId: null, plan: null, activities: [], ftpEntries: [] };
 
 /** What the rider sees: the server's last state with the outbox's commands applied on top. */
 export const riderSlice = createSlice({
@@ -24,8 +24,11 @@ export const riderSlice = createSlice({
     selectPlanId: (state) => state.planId,
     selectPlan: (state) => state.plan,
     selectActivities: (state) => state.activities,
+    // A cache may predate this field.
+    selectFtpEntries: (state) => state.ftpEntries ?? initialState.ftpEntries,
   },
 });
 
 export const { riderStateChanged } = riderSlice.actions;
-export const { selectUser, selectPlanId, selectPlan, selectActivities } = riderSlice.selectors;
+export const { selectUser, selectPlanId, selectPlan, selectActivities, selectFtpEntries } =
+  riderSlice.selectors;

@@ -8,6 +8,8 @@ import {
   applyTrigger,
   createStore,
   refreshRiderState,
+  saveActivity,
+  selectActivities,
   selectCurrentReport,
   selectPendingCommands,
   selectPlan,
@@ -53,6 +55,21 @@ test('a replan shows at once while offline', () => {
 
   expect(select(selectPlan).illnesses).toHaveLength(1);
   expect(select(selectCurrentReport).cause).toEqual(ILLNESS);
+});
+
+test.each([
+  ['2027-03-01', 250],
+  [TODAY, 280],
+])('after a new FTP today, a ride on %s gets an FTP of %i W', async (date, expectedFtpW) => {
+  riderState.ftpEntries = [{ date: '2027-01-01', ftpW: 250 }];
+  await launchApp();
+  store.dispatch(connectionChanged(false));
+  store.dispatch(updateProfile({ ftpW: 280 }));
+
+  const ride = { id: 'ride-1', source: 'manual', sport: 'cycle', durationS: 3600, normPowerW: 200 };
+  store.dispatch(saveActivity({ ...ride, start: `${date}T12:00:00Z` }));
+
+  expect(select(selectActivities)).toMatchObject([{ ftpW: expectedFtpW }]);
 });
 
 test('a refused trigger queues no command', () => {

@@ -44,5 +44,6 @@ export function buildRiderState(userOverrides) {
     planId: 'plan-0001',
     plan: createPlan(SETTINGS, { today: TODAY, activities: [] }),
     activities: [],
+    ftpEntries: [],
   };
 }

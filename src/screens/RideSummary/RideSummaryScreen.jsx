@@ -7,6 +7,7 @@ import { Headline } from '../../components/Headline';
 import { Screen } from '../../components/Screen';
 import { isRateableSession } from '../../plan/sessionStatus';
 import {
+  selectActivityById,
   selectActivitySession,
   selectPendingCommands,
   selectRefusedRides,
@@ -34,6 +35,8 @@ export function RideSummaryScreen({ navigation }) {
   const { t } = useTranslation();
   const { rideId, activity, steps, detail, isFtpTest, ftpEstimate, report } =
     useSelector(selectRideSummary);
+  // The server may recalculate the load, as it does for a first FTP.
+  const currentActivity = useSelector((state) => selectActivityById(state, activity.id));
   const session = useSelector((state) => selectActivitySession(state, activity.id));
   const uploadStatus = useSelector((state) => selectUploadStatus(state, rideId));
   const { data: serverDetail } = api.endpoints.getActivity.useQuery(
@@ -48,7 +51,7 @@ export function RideSummaryScreen({ navigation }) {
     >
       <Headline titleKey="indoor.summary.headline" body={t(`indoor.summary.${uploadStatus}`)} />
       {isFtpTest ? <FtpTestResult estimate={ftpEstimate} /> : null}
-      <ActivityHero activity={activity} summary={detail?.summary} />
+      <ActivityHero activity={currentActivity ?? activity} summary={detail?.summary} />
       {session && isRateableSession(session) ? <RatingCard session={session} /> : null}
       <PlanEffectCard activity={activity} session={session} report={report} />
       {steps.some((step) => step.avgPowerW !== null) ? <IntervalsCard steps={steps} /> : null}
