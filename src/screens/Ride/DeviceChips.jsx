@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -11,7 +11,7 @@ import { createStylesHook, radii, spacing, TOUCH_TARGET_SIZE } from '../../theme
 import { ROLES } from '../Devices/roles';
 import { useRide } from './RideContext';
 
-/** More chips than this fit beside the mode switch only as icons. */
+/** More chips than this, or larger text, fit beside the mode switch only as icons. */
 const MAX_LABELLED_CHIP_COUNT = 2;
 
 /** Whether each paired device is connected. A tap opens pairing over the ride. */
@@ -22,6 +22,8 @@ export function DeviceChips() {
   const { isManual } = useRide().setup;
   const pairedDevices = useDeviceValue((snapshot) => snapshot.pairedDevices);
   const roles = Object.keys(ROLES).filter((role) => pairedDevices[role]);
+  const { fontScale } = useWindowDimensions();
+  const hasLabels = roles.length <= MAX_LABELLED_CHIP_COUNT && fontScale <= 1;
   const emptyChip = <Chip color="secondary" icon={BluetoothOff} label={t('indoor.chips.manual')} />;
 
   if (isManual) return <View style={styles.chips}>{emptyChip}</View>;
@@ -33,7 +35,7 @@ export function DeviceChips() {
     >
       {roles.length === 0 ? emptyChip : null}
       {roles.map((role) => (
-        <DeviceChip key={role} role={role} hasLabel={roles.length <= MAX_LABELLED_CHIP_COUNT} />
+        <DeviceChip key={role} role={role} hasLabel={hasLabels} />
       ))}
     </Touchable>
   );

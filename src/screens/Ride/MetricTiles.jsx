@@ -41,7 +41,7 @@ function MetricTile({ metric }) {
   const isWide = useRideValue((snapshot) => String(selectText(snapshot)).length > '59:59'.length);
   return (
     <View accessible style={[styles.tile, isWide && styles.wide]}>
-      <Text variant="caption" color="secondary" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Text variant="caption" color="secondary" numberOfLines={1} adjustsFontSizeToFit>
         {t(`indoor.tiles.${metric}`)}
       </Text>
       <LiveText variant="stat" numberOfLines={1} adjustsFontSizeToFit selectText={selectText} />

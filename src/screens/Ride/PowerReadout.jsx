@@ -51,7 +51,7 @@ function LargeValue({ variant, selectText, unit }) {
     <Row accessible gap="sm" align="baseline">
       <LiveText variant={variant} maxFontSizeMultiplier={1} selectText={selectText} />
       {unit ? (
-        <Text variant="stat" color="secondary">
+        <Text variant="stat" color="secondary" maxFontSizeMultiplier={1}>
           {unit}
         </Text>
       ) : null}
@@ -61,10 +61,11 @@ function LargeValue({ variant, selectText, unit }) {
 
 function MeasuredPower({ variant, tint, isCompact }) {
   const { t } = useTranslation();
+  const hasFourDigits = useRideValue(({ powerW }) => powerW >= 1000);
   return (
     <>
       <LargeValue
-        variant={variant}
+        variant={hasFourDigits ? 'liveCompact' : variant}
         unit={getUnitLabel('power', 'metric')}
         selectText={({ powerW }) => powerW ?? t('indoor.noValue')}
       />

@@ -33,40 +33,55 @@ export function RideDashboard({ onFinish }) {
   const notice = <RideNotice onFinish={onFinish} />;
 
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      contentContainerStyle={[styles.content, padding, { gap: spacing[gap] }]}
-    >
+    <Stack fill gap={gap} style={padding}>
       <Row gap="sm" justify="space-between">
         <DeviceChips />
         <ModeSwitch />
       </Row>
       {width > height ? (
-        <Row gap="lg" align="stretch" style={styles.content}>
-          <Stack gap={gap} fill>
+        <Row fill gap="lg" align="stretch">
+          <ScrollingColumn gap={gap}>
             {readout}
             {notice}
-          </Stack>
-          <Stack gap={gap} fill style={styles.controlColumn}>
-            <MetricTiles />
-            <RideGraph />
+          </ScrollingColumn>
+          <Stack fill gap={gap} style={styles.controlColumn}>
+            <ScrollingColumn gap={gap}>
+              <MetricTiles />
+              <RideGraph />
+            </ScrollingColumn>
             <RideControls />
           </Stack>
         </Row>
       ) : (
         <>
-          {readout}
-          <MetricTiles />
-          <RideGraph />
-          {notice}
+          <ScrollingColumn gap={gap}>
+            {readout}
+            <MetricTiles />
+            <RideGraph />
+            {notice}
+          </ScrollingColumn>
           <RideControls />
         </>
       )}
+    </Stack>
+  );
+}
+
+// With large text the numbers scroll, and the controls stay in reach.
+function ScrollingColumn({ gap, children }) {
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={styles.column}
+      contentContainerStyle={[styles.content, { gap: spacing[gap] }]}
+    >
+      {children}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  column: { flex: 1 },
   content: { flexGrow: 1 },
   controlColumn: { minWidth: MIN_CONTROLS_WIDTH },
 });

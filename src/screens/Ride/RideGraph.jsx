@@ -57,6 +57,8 @@ export function RideGraph() {
           variant="caption"
           color="secondary"
           align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
           selectText={describeNextStep}
           style={styles.nextStep}
         />
