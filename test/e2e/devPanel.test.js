@@ -15,7 +15,11 @@ test('the dev panel signs in a demo rider and moves the date for the app', async
   await expect(app.getByText('Wednesday 10 March')).toBeVisible();
 });
 
-test('the dev panel switches Bluetooth off and skips ride time', async ({ page, apiUrl, previewUrl }) => {
+test('the dev panel switches Bluetooth off and skips ride time', async ({
+  page,
+  apiUrl,
+  previewUrl,
+}) => {
   await page.setViewportSize({ width: 1400, height: 900 });
   await page.goto(`${previewUrl}/preview.html?api=${apiUrl}`);
   const app = page.frameLocator('iframe');
