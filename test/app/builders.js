@@ -34,7 +34,8 @@ export function buildRiderState(userOverrides) {
       email: 'rider@example.com',
       weightKg: 75,
       ftpW: 250,
-      units: 'metric', hasPowerMeter: true,
+      units: 'metric',
+      hasPowerMeter: true,
       timeZone: 'Europe/London',
       subscription: 'active',
       isTrialAvailable: false,
@@ -43,5 +44,6 @@ export function buildRiderState(userOverrides) {
     planId: 'plan-0001',
     plan: createPlan(SETTINGS, { today: TODAY, activities: [] }),
     activities: [],
+    ftpEntries: [],
   };
 }
