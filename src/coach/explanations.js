@@ -56,5 +56,7 @@ const SELECTOR_BY_CODE = {
  */
 export function describeExplanation(explanation, rider) {
   const code = PROGRESSION_CODES.includes(explanation.code) ? 'progression' : explanation.code;
-  return translateCode('explanations', { ...explanation, code }, rider, SELECTOR_BY_CODE);
+  // These sentences compare powers, which a rider who trains by heart rate reads as % FTP.
+  const powerRider = rider.thresholdHr ? { ...rider, ftpW: null, thresholdHr: null } : rider;
+  return translateCode('explanations', { ...explanation, code }, powerRider, SELECTOR_BY_CODE);
 }

@@ -6,6 +6,7 @@ import {
   formatList,
   formatNumber,
   formatSigned,
+  formatTarget,
   formatWeekday,
 } from '../format';
 import { t } from '../i18n';
@@ -14,6 +15,7 @@ import { t } from '../i18n';
  * @typedef {object} Rider
  * @property {'metric' | 'imperial'} units
  * @property {number | null} ftpW
+ * @property {number | null} [thresholdHr] Set only for a rider whose targets are heart rates.
  * @property {string} today
  */
 
@@ -29,12 +31,6 @@ function chooseDayFormatter(facts, today) {
   const dates = Object.values(facts).flat().filter(isLocalDate);
   const isCurrentWeek = dates.every((date) => getWeekStartDate(date) === getWeekStartDate(today));
   return isCurrentWeek ? formatWeekday : formatDay;
-}
-
-function formatPower(pctFtp, { ftpW }) {
-  return ftpW
-    ? t('coach.power.watts', { value: formatNumber((ftpW * pctFtp) / 100) })
-    : t('coach.power.pctFtp', { value: formatNumber(pctFtp) });
 }
 
 /**
@@ -57,7 +53,7 @@ const FACT_FORMATTERS = [
   [/^step$|Step$/, (index) => index + 1],
   [/^form|Form$/, formatSigned],
   [/^fitness$|Tss$|Pct$/, formatNumber],
-  [/PctFtp$/, formatPower],
+  [/PctFtp$/, formatTarget],
   [/[a-z]S$/, formatDuration],
   [/[a-z]M$/, (distanceM, { units }) => formatDistance(distanceM, units)],
 ];

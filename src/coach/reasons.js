@@ -86,5 +86,10 @@ const SELECTOR_BY_CODE = {
  */
 export function describeReason(reason, rider) {
   // A reason is read again after the FTP has changed, when watts from the new FTP would be wrong.
-  return translateCode('reasons', reason, { ...rider, ftpW: null }, SELECTOR_BY_CODE).trim();
+  return translateCode(
+    'reasons',
+    reason,
+    { ...rider, ftpW: null, thresholdHr: null },
+    SELECTOR_BY_CODE,
+  ).trim();
 }

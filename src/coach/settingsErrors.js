@@ -10,7 +10,7 @@ const DURATION_FIELDS = ['estFinishS', 'longestSessionS', 'maxDurationSByWeekday
 // `roundInwards` keeps a converted bound inside the range, so that a rider can type it as shown.
 function formatBound(value, field, units, roundInwards) {
   if (DURATION_FIELDS.includes(field)) return formatDuration(value);
-  if (field === 'ftpW') return t('coach.power.watts', { value });
+  if (field === 'ftpW') return t('common.watts', { value });
   const measure = MEASURE_BY_FIELD[field];
   if (!measure) return formatNumber(value);
   const displayValue = roundInwards(toDisplayUnit(value, measure, units));

@@ -22,6 +22,7 @@ export {
   formatNumber,
   formatPower,
   formatSigned,
+  formatTarget,
 } from './numbers';
 export {
   formatDistance,

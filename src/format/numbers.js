@@ -1,3 +1,4 @@
+import { getHeartRateTarget } from '@peakward/training';
 import { t } from '../i18n';
 
 /**
@@ -80,4 +81,15 @@ export function formatClock(durationS) {
   return totalS < 3600
     ? `${Math.floor(totalS / 60)}:${seconds}`
     : `${formatHours(totalS - (totalS % 60))}:${seconds}`;
+}
+
+/**
+ * @param {number} pctFtp
+ * @param {{ ftpW: number | null, thresholdHr?: number | null }} rider
+ * @returns {string} A heart-rate range for a rider with `thresholdHr`, else as `formatPower`.
+ */
+export function formatTarget(pctFtp, { ftpW, thresholdHr }) {
+  return thresholdHr
+    ? t('common.bpmRange', getHeartRateTarget(pctFtp, { thresholdHr }))
+    : formatPower(pctFtp, ftpW);
 }

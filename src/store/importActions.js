@@ -1,10 +1,13 @@
 import { LIMITS } from '@peakward/training';
 import { nanoid } from '@reduxjs/toolkit';
 import { fetchOnce, uploadFile } from '../api';
+import { selectIsOnline } from './deviceSlice';
 import { importProgressed, importsStarted, selectImports } from './importSlice';
 import { refreshRiderState } from './syncActions';
 
 const POLL_INTERVAL_MS = 500;
+const RETRY_DELAY_MS = 1000;
+const MAX_UPLOAD_ATTEMPT_COUNT = 4;
 
 const sleep = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
 
@@ -19,6 +22,19 @@ const failImport = ({ id, fileName }, errorCode) =>
     results: [{ fileName, outcome: 'failed', errorCode, activity: null }],
   });
 
+// Repeating an upload is harmless, because the server knows it by its id. Time offline is waited out.
+const retryUpload = (id, upload) => async (dispatch, getState) => {
+  for (let attempt = 1; ; attempt += 1) {
+    const answer = await dispatch(upload);
+    if (!answer.error || answer.error.isRefusal || attempt === MAX_UPLOAD_ATTEMPT_COUNT) {
+      return answer;
+    }
+    await sleep(attempt * RETRY_DELAY_MS);
+    while (!selectIsOnline(getState())) await sleep(POLL_INTERVAL_MS);
+    if (!selectIsInBatch(getState(), id)) return answer;
+  }
+};
+
 const uploadImport = (entry, file) => async (dispatch, getState) => {
   const { id, fileName } = entry;
   if (!selectIsInBatch(getState(), id)) return false;
@@ -30,7 +46,7 @@ const uploadImport = (entry, file) => async (dispatch, getState) => {
   const path = `/v1/imports?${new URLSearchParams({ importId: id, fileName })}`;
   const reportProgress = (uploadedShare) =>
     dispatch(importProgressed({ id, status: 'uploading', uploadedShare }));
-  const { data, error } = await dispatch(uploadFile(path, file, reportProgress));
+  const { data, error } = await dispatch(retryUpload(id, uploadFile(path, file, reportProgress)));
   dispatch(error ? failImport(entry, error.code) : importProgressed(data));
   return !error;
 };

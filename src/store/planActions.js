@@ -4,14 +4,14 @@ import { reportQueued, toastShown } from './feedbackSlice';
 import { queueCommand } from './queueCommand';
 import { reportPlanChanges } from './reportPlanChanges';
 import { riderStateChanged, selectPlan, selectPlanId } from './riderSlice';
-import { selectPlanContext } from './selectors';
+import { selectNewPlanContext, selectPlanContext } from './selectors';
 
 const TOAST_KEY_BY_TRIGGER_TYPE = {
   rateSession: 'toast.ratingSaved',
   changeSettings: 'toast.saved',
 };
 
-const runEngine = (state, trigger) =>
+const computeReplan = (state, trigger) =>
   replanSessions(selectPlan(state), trigger, selectPlanContext(state));
 
 const queueTrigger = (trigger, plan) => (dispatch, getState) => {
@@ -27,7 +27,7 @@ const queueTrigger = (trigger, plan) => (dispatch, getState) => {
  * @param {import('@peakward/training').PlanSettings} settings
  */
 export const startPlan = (settings) => (dispatch, getState) => {
-  const plan = createPlan(settings, selectPlanContext(getState()));
+  const plan = createPlan(settings, selectNewPlanContext(getState()));
   // The server uses the command's id as the plan's, so later triggers can name it while offline.
   const commandId = nanoid();
   dispatch(
@@ -47,7 +47,7 @@ export const applyTrigger =
   (trigger) =>
   (dispatch, getState, { haptics }) => {
     const previousState = getState();
-    const { plan, changes, error } = runEngine(previousState, trigger);
+    const { plan, changes, error } = computeReplan(previousState, trigger);
     if (error) {
       haptics.playWarning();
       dispatch(reportQueued({ refusal: error }));
@@ -72,7 +72,7 @@ export const applyTrigger =
 export const undoChange =
   ({ commandId, previousPlan }) =>
   (dispatch, getState) => {
-    const { plan, error } = runEngine(getState(), { type: 'restoreVersion', previousPlan });
+    const { plan, error } = computeReplan(getState(), { type: 'restoreVersion', previousPlan });
     if (error) {
       dispatch(reportQueued({ refusal: error }));
       return;
@@ -87,7 +87,7 @@ export const reconcilePlan = () => (dispatch, getState) => {
   if (!selectPlan(previousState)) return;
 
   const trigger = { type: 'reconcileActivities' };
-  const { plan, changes } = runEngine(previousState, trigger);
+  const { plan, changes } = computeReplan(previousState, trigger);
   if (changes.length === 0) {
     dispatch(riderStateChanged({ plan }));
     return;

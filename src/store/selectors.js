@@ -16,14 +16,30 @@ export const selectPlanContext = createSelector(
   (today, activities, isAdaptationLocked) => ({ today, activities, isAdaptationLocked }),
 );
 
+/** The `context` argument of createPlan, whose plan replaces the current one. */
+export const selectNewPlanContext = createSelector(
+  [selectPlanContext, selectPlan],
+  (context, previousPlan) => ({ ...context, previousPlan }),
+);
+
+function selectTargetThresholdHr(state) {
+  const user = selectUser(state);
+  return user && !user.hasPowerMeter ? user.thresholdHr : null;
+}
+
 /**
  * The `rider` argument of the coach's wording functions.
  *
- * @type {(state: object) => { units: string, ftpW: number | null, today: string }}
+ * @type {(state: object) => import('../coach/facts').Rider}
  */
 export const selectRider = createSelector(
-  [(state) => selectUser(state)?.units, (state) => selectUser(state)?.ftpW, selectToday],
-  (units, ftpW, today) => ({ units, ftpW, today }),
+  [
+    (state) => selectUser(state)?.units,
+    (state) => selectUser(state)?.ftpW,
+    selectTargetThresholdHr,
+    selectToday,
+  ],
+  (units, ftpW, thresholdHr, today) => ({ units, ftpW, thresholdHr, today }),
 );
 
 export const selectWeeks = createSelector([selectPlan, selectPlanContext], summarizeWeeks);

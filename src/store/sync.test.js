@@ -114,6 +114,29 @@ test('a server fault keeps the command and retries it under the same id', async 
   );
 });
 
+test('a command that only ever faults is reported and stops blocking the outbox', async () => {
+  services.http.fetch.mockImplementation(async ({ url }) =>
+    url.endsWith('/triggers')
+      ? buildErrorResponse(500, 'internalError')
+      : Response.json(riderState),
+  );
+  store.dispatch(applyTrigger(ILLNESS));
+  await advanceTime(600_000);
+
+  expect(select(selectPendingCommands)).toEqual([]);
+  expect(store.getState().feedback.reports.map((report) => report.refusal?.code)).toContain(
+    'internalError',
+  );
+});
+
+test('an outage of the whole server never drops a command', async () => {
+  services.http.fetch.mockImplementation(async () => buildErrorResponse(500, 'internalError'));
+  store.dispatch(applyTrigger(ILLNESS));
+  await advanceTime(3_600_000);
+
+  expect(select(selectPendingCommands)).toHaveLength(1);
+});
+
 test("a captive portal's 403 is not taken for a refusal", async () => {
   services.http.fetch.mockImplementation(
     async () => new Response('<html>Log in</html>', { status: 403 }),

@@ -15,13 +15,27 @@ import {
   selectUser,
 } from './riderSlice';
 import { loadRefusedRides, queueFinishedRides, uploadRide } from './rideUploadActions';
-import { syncFailed, syncStarted, syncSucceeded } from './syncSlice';
+import { selectServerFaultCount, syncFailed, syncStarted, syncSucceeded } from './syncSlice';
+
+const MAX_SERVER_FAULT_COUNT = 6;
+
+// A command that keeps failing while the server answers other requests would block the outbox for
+// ever, so it then counts as refused.
+const classifyAnswer = (answer) => async (dispatch, getState) => {
+  const isRepeatedFault =
+    answer.error?.code === 'internalError' &&
+    selectServerFaultCount(getState()) >= MAX_SERVER_FAULT_COUNT;
+  if (!isRepeatedFault) return answer;
+  const probe = await dispatch(fetchOnce('getRiderState'));
+  return { error: { ...answer.error, isRefusal: !probe.error } };
+};
 
 const sendCommand = (command) => async (dispatch) => {
   const { operationId, commandId, raisedOn, pathParams, payload, rideId } = command;
-  function sendRequest(fields) {
+  async function sendRequest(fields) {
     const body = { commandId, raisedOn, ...payload, ...fields };
-    return dispatch(mutateOnce(operationId, { ...pathParams, body }));
+    const answer = await dispatch(mutateOnce(operationId, { ...pathParams, body }));
+    return dispatch(classifyAnswer(answer));
   }
   const { data, error } = await (rideId
     ? dispatch(uploadRide(command, sendRequest))
@@ -83,22 +97,29 @@ export const syncWithServer =
       await dispatch(drainOutbox());
     });
 
+// The server checks each command's date against the profile's time zone, so a change goes first.
+const updateTimeZone =
+  () =>
+  (dispatch, getState, { locale }) => {
+    const user = selectUserId(getState()) && selectUser(getState());
+    const timeZone = locale.getTimeZone();
+    if (user && user.timeZone !== timeZone) dispatch(updateProfile({ timeZone }));
+  };
+
 /**
  * Brings the phone up to date. The server goes first when it can be reached, because it may know
  * of rides that turn a seemingly missed session into a done one.
  */
-export const refreshRiderState =
-  () =>
-  async (dispatch, getState, { locale }) => {
-    await dispatch(syncWithServer());
-    const user = selectUser(getState());
-    if (!selectUserId(getState()) || !user) return;
+export const refreshRiderState = () => async (dispatch, getState) => {
+  dispatch(updateTimeZone());
+  await dispatch(syncWithServer());
+  if (!selectUserId(getState()) || !selectUser(getState())) return;
 
-    const timeZone = locale.getTimeZone();
-    if (user.timeZone !== timeZone) dispatch(updateProfile({ timeZone }));
-    // A file that cannot be read now is tried again at the next refresh.
-    if (selectPlan(getState())) {
-      await Promise.allSettled([dispatch(queueFinishedRides()), dispatch(loadRefusedRides())]);
-    }
-    dispatch(reconcilePlan());
-  };
+  // The first fetch after sign-in may have brought another time zone.
+  dispatch(updateTimeZone());
+  // A file that cannot be read now is tried again at the next refresh.
+  if (selectPlan(getState())) {
+    await Promise.allSettled([dispatch(queueFinishedRides()), dispatch(loadRefusedRides())]);
+  }
+  dispatch(reconcilePlan());
+};

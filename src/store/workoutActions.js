@@ -3,12 +3,14 @@ import { toastShown } from './feedbackSlice';
 import { selectPendingCommands } from './outboxSlice';
 import { selectPlanId } from './riderSlice';
 import { syncWithServer } from './syncActions';
+import { selectSyncError } from './syncSlice';
 
 // The server builds workouts and files from its own data, which must include the rider's latest changes.
 const requireEmptyOutbox = () => async (dispatch, getState) => {
   if (selectPendingCommands(getState()).length > 0) await dispatch(syncWithServer());
   if (selectPendingCommands(getState()).length > 0) {
-    throw { code: 'offline', facts: {}, isRefusal: false };
+    const { code, facts } = selectSyncError(getState()) ?? { code: 'offline', facts: {} };
+    throw Object.assign(new Error('The outbox could not be sent.'), { code, facts });
   }
 };
 

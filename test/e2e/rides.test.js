@@ -122,3 +122,13 @@ test('an export shares the session as it is after a change', async ({ phone }) =
   const durationsS = [...workout.matchAll(/ Duration="(\d+)"/g)].map((match) => Number(match[1]));
   expect(durationsS.reduce((sum, durationS) => sum + durationS)).toBe(2700);
 });
+
+test('an upload that loses its connection is sent again', async ({ phone }) => {
+  await phone.launchAs('free');
+  await openImport(phone);
+  await phone.page.route('**/v1/imports?*', (route) => route.abort(), { times: 1 });
+
+  await phone.pickFiles('Choose files', [buildFitFile({ start: MONDAY_START })]);
+
+  await expect(phone.getText('Mon 8 Mar 2027 · 1:00 h · 64 TSS')).toBeVisible();
+});

@@ -29,3 +29,29 @@ test('the next goal starts from the fitness that the last season built', async (
   const { plan } = await phone.waitUntilSynced();
   expect(plan.settings.startFitness).toBeGreaterThan(previous.plan.settings.startFitness);
 });
+
+test('a rider who is ill on race day is offered another date', async ({ phone }) => {
+  await rideUntilDaysAfterGoal(phone, 0);
+  await expect(phone.getText(/^Race day$/)).toBeVisible();
+  await phone.openTab('Plan');
+  await phone.tap('Plan settings');
+  await phone.tap('I’m ill');
+  await phone.tap('Ill for 2 days');
+  await phone.waitUntilSynced();
+  await phone.launch();
+
+  await expect(phone.getButton('Move my goal')).toBeVisible();
+});
+
+test('the week can still be changed after the goal', async ({ phone }) => {
+  await rideUntilDaysAfterGoal(phone, 12);
+  await expect(phone.getButton('Set my next goal')).toBeVisible();
+  await phone.openTab('Plan');
+  await phone.tap('Plan settings');
+  await phone.tap('Days and hours');
+  await phone.page.getByRole('checkbox', { name: 'Thursday' }).click();
+  await phone.tap('Rebuild my plan');
+
+  await expect(phone.getText('Week or goal changed')).toBeVisible();
+  expect((await phone.waitUntilSynced()).plan.settings.availableDays).not.toContain(4);
+});

@@ -12,6 +12,7 @@ import { isRateableSession } from '../../plan/sessionStatus';
 import { deleteActivity, selectActivityById, selectActivitySession } from '../../store';
 import { MissingValuePrompt, findMissingValue } from '../Athlete/MissingValuePrompt';
 import { QueryFallback } from '../Loading/QueryFallback';
+import { ShareActivityButton } from '../RideSummary/ShareActivityButton';
 import { RatingCard } from '../Session/RatingCard';
 import { ActivityAnalysis } from './ActivityAnalysis';
 import { ActivityHero } from './ActivityHero';
@@ -63,6 +64,7 @@ export function ActivityScreen({ navigation, route }) {
           <RatingCard session={currentSession} />
         ) : null}
         {query.data ? <ActivityAnalysis detail={query.data} /> : null}
+        {query.data?.series ? <ShareActivityButton activityId={activityId} /> : null}
         {needsDetail && !query.data ? (
           <QueryFallback query={query} heights={CHART_HEIGHTS} />
         ) : null}

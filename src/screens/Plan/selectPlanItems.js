@@ -1,6 +1,6 @@
 import { addDays } from '@peakward/training';
 import { createSelector } from '@reduxjs/toolkit';
-import { findRangeOn } from '../../plan/findRangeOn';
+import { findRangeOn } from '../../plan/dateRanges';
 import { selectActivities, selectPlan, selectWeeks } from '../../store';
 
 /**

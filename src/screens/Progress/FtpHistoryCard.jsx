@@ -19,7 +19,7 @@ import { useTheme } from '../../theme';
 export function FtpHistoryCard({ entries }) {
   const { t } = useTranslation();
   const { ftpW, weightKg } = useSelector(selectUser);
-  if (!ftpW)
+  if (!ftpW) {
     return (
       <SectionCard
         eyebrow={t('form.ftp')}
@@ -27,6 +27,7 @@ export function FtpHistoryCard({ entries }) {
         body={t('progress.noFtpBody')}
       />
     );
+  }
 
   const hasHistory = entries.length > 1;
   return (

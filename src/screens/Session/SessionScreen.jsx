@@ -68,11 +68,7 @@ export function SessionScreen({ navigation, route }) {
       ) : null}
       <SessionNotes session={session} />
       {session.intervals.length > 0 ? (
-        <StepList
-          intervals={session.intervals}
-          ftpW={rider.ftpW}
-          thresholdHr={hasPowerMeter ? null : thresholdHr}
-        />
+        <StepList intervals={session.intervals} ftpW={rider.ftpW} thresholdHr={rider.thresholdHr} />
       ) : null}
       {workout ? (
         <>

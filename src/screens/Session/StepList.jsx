@@ -1,4 +1,3 @@
-import { getHeartRateTarget } from '@peakward/training';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +7,7 @@ import { Card } from '../../components/Card';
 import { List } from '../../components/ListRow';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { formatDuration, formatPower } from '../../format';
+import { formatDuration, formatPower, formatTarget } from '../../format';
 import { getZoneColor, spacing } from '../../theme';
 import { groupRepeats } from './groupRepeats';
 
@@ -73,9 +72,7 @@ function Step({ interval, ftpW, thresholdHr, isBetweenRepeats }) {
       </Stack>
       <Stack>
         <Text variant="rowTitle" align="right">
-          {thresholdHr
-            ? t('common.bpmRange', getHeartRateTarget(targetPctFtp, { thresholdHr }))
-            : formatPower(targetPctFtp, ftpW)}
+          {formatTarget(targetPctFtp, { ftpW, thresholdHr })}
         </Text>
         {ftpW || thresholdHr ? (
           <Text variant="caption" color="secondary" align="right">

@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween } from '@peakward/training';
+import { countDaysBetween } from '@peakward/training';
 import { useNavigation } from '@react-navigation/native';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { formatDay } from '../../format';
 import { useReplan } from '../../hooks/useReplan';
+import { getRangeEndDate } from '../../plan/dateRanges';
 import { selectToday } from '../../store';
 import { DayCard } from './DayCard';
 
@@ -19,7 +20,7 @@ export function IllnessCard({ illness, isIll }) {
   const navigation = useNavigation();
   const replan = useReplan();
   const today = useSelector(selectToday);
-  const { startDate, dayCount } = illness;
+  const { startDate } = illness;
   const endIllness = () =>
     replan({ type: 'reportIllness', startDate, dayCount: countDaysBetween(startDate, today) });
 
@@ -28,7 +29,7 @@ export function IllnessCard({ illness, isIll }) {
       icon={Thermometer}
       title={
         isIll
-          ? t('illness.restingUntil', { day: formatDay(addDays(startDate, dayCount - 1)) })
+          ? t('illness.restingUntil', { day: formatDay(getRangeEndDate(illness)) })
           : t('illness.recovering')
       }
       body={t(isIll ? 'illness.restingBody' : 'illness.recoveringBody')}

@@ -1,12 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { Button } from '../../components/Button';
 
 import { HeroCard } from '../../components/Card';
 import { Eyebrow } from '../../components/Eyebrow';
 import { Stack } from '../../components/Stack';
 import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
-import { formatHours, formatNumber, formatPower, formatSigned } from '../../format';
+import { formatHours, formatNumber, formatSigned, formatTarget } from '../../format';
+import { findRangeOn } from '../../plan/dateRanges';
 import { selectPlan, selectRider, selectTaper } from '../../store';
 import { getKindColor } from '../../theme';
 import { SessionActions } from '../Session/SessionActions';
@@ -20,7 +23,12 @@ import { describeGoal, getFormColor } from '../Taper/taperText';
 export function RaceDayHero({ session }) {
   const { t } = useTranslation();
   const rider = useSelector(selectRider);
-  const { goalEvent } = useSelector(selectPlan).settings;
+  const navigation = useNavigation();
+  const {
+    settings: { goalEvent },
+    illnesses,
+  } = useSelector(selectPlan);
+  const isIll = Boolean(findRangeOn(illnesses, session.date));
   const taper = useSelector(selectTaper);
 
   return (
@@ -49,11 +57,20 @@ export function RaceDayHero({ session }) {
       </StatRow>
       <Stack gap="xs">
         <Text variant="strong">
-          {t('today.racePace', { power: formatPower(session.workout.targetPctFtp, rider.ftpW) })}
+          {isIll
+            ? t('today.raceIllTitle')
+            : t('today.racePace', { power: formatTarget(session.workout.targetPctFtp, rider) })}
         </Text>
-        <Text color="secondary">{t('today.raceAdvice')}</Text>
+        <Text color="secondary">{t(isIll ? 'today.raceIllAdvice' : 'today.raceAdvice')}</Text>
       </Stack>
-      <SessionActions session={session} />
+      {isIll ? (
+        <Button
+          label={t('today.moveGoal')}
+          onPress={() => navigation.navigate('EditPlan', { section: 'goal' })}
+        />
+      ) : (
+        <SessionActions session={session} />
+      )}
     </HeroCard>
   );
 }

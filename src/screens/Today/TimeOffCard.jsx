@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween } from '@peakward/training';
+import { countDaysBetween } from '@peakward/training';
 import { useNavigation } from '@react-navigation/native';
 import Plane from 'lucide-react-native/icons/plane';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { formatDay } from '../../format';
 import { useReplan } from '../../hooks/useReplan';
+import { getRangeEndDate } from '../../plan/dateRanges';
 import { selectToday } from '../../store';
 import { DayCard } from './DayCard';
 
@@ -19,14 +20,14 @@ export function TimeOffCard({ timeOff }) {
   const navigation = useNavigation();
   const replan = useReplan();
   const today = useSelector(selectToday);
-  const { startDate, dayCount } = timeOff;
+  const { startDate } = timeOff;
   const endTimeOff = () =>
     replan({ type: 'addTimeOff', startDate, dayCount: countDaysBetween(startDate, today) });
 
   return (
     <DayCard
       icon={Plane}
-      title={t('timeOff.awayUntil', { day: formatDay(addDays(startDate, dayCount - 1)) })}
+      title={t('timeOff.awayUntil', { day: formatDay(getRangeEndDate(timeOff)) })}
       body={t('timeOff.awayBody')}
     >
       <Button

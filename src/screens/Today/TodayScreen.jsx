@@ -104,6 +104,9 @@ export function TodayScreen({ navigation }) {
         {shownSessions.map(renderSession)}
         {isGoalAhead && !isRaceDay ? <GoalCard /> : null}
         {!isDayOff && view.unratedSession ? <RatingCard session={view.unratedSession} /> : null}
+        {isRaceDay && view.isIll
+          ? null
+          : shownSessions.map((session) => <SessionNotes key={session.id} session={session} />)}
         <Card isFlush>
           <ListRow
             icon={Bike}
@@ -112,9 +115,6 @@ export function TodayScreen({ navigation }) {
             onPress={() => navigation.navigate('RideSetup')}
           />
         </Card>
-        {shownSessions.map((session) => (
-          <SessionNotes key={session.id} session={session} />
-        ))}
       </Screen>
       {discardSheet}
     </>
