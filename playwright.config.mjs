@@ -27,5 +27,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.test.js' },
     { name: 'screenshots', testMatch: '*.screens.js', timeout: 300_000 },
+    { name: 'timings', testMatch: '*.timing.js', timeout: 300_000 },
   ],
 });
