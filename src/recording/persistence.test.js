@@ -49,6 +49,16 @@ describe('finishing', () => {
     ]);
   });
 
+  test('bridges a short dropout', async () => {
+    const { ride, radio, advanceSeconds } = await startRide({ steps: STEPS });
+    await advanceSeconds(30);
+    radio.setConditions({ isTrainerInRange: false });
+    await advanceSeconds(15);
+    radio.setConditions({ isTrainerInRange: true });
+    await advanceSeconds(30);
+    expect((await ride.finish()).samples.powerW).not.toContain(0);
+  });
+
   test('replaces the journal by a file that lasts until it is deleted', async () => {
     const { ride, dependencies, advanceSeconds } = await startRide();
     await advanceSeconds(60);

@@ -1,4 +1,5 @@
 import { LIMITS } from '@peakward/training';
+import { bridgeDropouts } from './bridgeDropouts.js';
 import { getStepRemainingS } from './rideState.js';
 import { getCurrentTarget, getReferenceFtpW, getStepPowerW, isTestStep } from './targets.js';
 
@@ -67,8 +68,7 @@ function buildSamples({ channels, durationS, resumeIndexes }) {
   if (!Object.values(channels).some(hasValues)) return null;
   const { powerW, cadenceRpm, heartRateBpm } = channels;
   return {
-    // The power channel has no nulls, and work that was not measured is not credited.
-    powerW: hasValues(powerW) ? powerW.map((value) => value ?? 0) : null,
+    powerW: hasValues(powerW) ? bridgeDropouts(powerW, resumeIndexes) : null,
     heartRateBpm: hasValues(heartRateBpm) ? heartRateBpm : null,
     cadenceRpm: hasValues(cadenceRpm) ? cadenceRpm : null,
     altitudeM: null,
