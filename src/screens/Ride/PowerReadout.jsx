@@ -46,10 +46,10 @@ export function PowerReadout({ isCompact }) {
   );
 }
 
-function LargeValue({ variant, selectText, unit }) {
+function LargeValue({ variant, color, selectText, unit }) {
   return (
     <Row accessible gap="sm" align="baseline">
-      <LiveText variant={variant} maxFontSizeMultiplier={1} selectText={selectText} />
+      <LiveText variant={variant} color={color} maxFontSizeMultiplier={1} selectText={selectText} />
       {unit ? (
         <Text variant="stat" color="secondary" maxFontSizeMultiplier={1}>
           {unit}
@@ -62,10 +62,12 @@ function LargeValue({ variant, selectText, unit }) {
 function MeasuredPower({ variant, tint, isCompact }) {
   const { t } = useTranslation();
   const hasFourDigits = useRideValue(({ powerW }) => powerW >= 1000);
+  const hasReading = useRideValue(({ powerW }) => powerW !== null);
   return (
     <>
       <LargeValue
         variant={hasFourDigits ? 'liveCompact' : variant}
+        color={hasReading ? 'text' : 'muted'}
         unit={getUnitLabel('power', 'metric')}
         selectText={({ powerW }) => powerW ?? t('indoor.noValue')}
       />

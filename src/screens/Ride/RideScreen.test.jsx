@@ -1,9 +1,10 @@
 import { replanSessions } from '@peakward/training';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { TODAY } from '../../../test/app/builders';
 import { buildErrorResponse } from '../../../test/app/createTestServices';
 import { pressButton, startRideInApp } from '../../../test/app/rideApp';
 import { listRideIds } from '../../recording/rideFiles';
+import { darkColors } from '../../theme';
 
 afterEach(() => jest.clearAllTimers());
 
@@ -49,6 +50,16 @@ test('the last three seconds of a step sound and vibrate', async () => {
     'stepStart',
   ]);
   expect(services.haptics.playWarning).toHaveBeenCalledTimes(1);
+});
+
+test('the power is dimmed during a dropout', async () => {
+  const { radio, advanceSeconds } = await startRideInApp();
+
+  await act(async () => radio.setConditions({ isTrainerInRange: false }));
+  await advanceSeconds(8);
+
+  const [power] = screen.getAllByText('–');
+  expect(power).toHaveStyle({ color: darkColors.muted });
 });
 
 test('a saved ride releases what it held on the phone', async () => {
