@@ -70,6 +70,14 @@ describe('finishing', () => {
     expect(await listRideIds(dependencies, 'finished')).toEqual([]);
   });
 
+  test('twice writes the file once', async () => {
+    const { ride, dependencies, advanceSeconds } = await startRide();
+    await advanceSeconds(60);
+    const writeFile = jest.spyOn(dependencies.fileStorage, 'writeFile');
+    await Promise.all([ride.finish(), ride.finish()]);
+    expect(writeFile).toHaveBeenCalledTimes(1);
+  });
+
   test('is refused for a ride under a minute', async () => {
     const { ride, advanceSeconds } = await startRide();
     await advanceSeconds(59);

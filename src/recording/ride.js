@@ -30,8 +30,8 @@ import { SETTING_RANGES } from './targets.js';
  * @property {(deltaPct: number) => void} changeIntensity Scales the steps' targets.
  * @property {(deltaW: number) => void} changePower On a free ride, and after the last step.
  * @property {(deltaPct: number) => void} changeGrade In gradient mode.
- * @property {() => Promise<FinishedRide>} finish Saves the ride as a file. If it rejects, the ride
- *   is paused and intact.
+ * @property {() => Promise<FinishedRide>} finish Saves the ride as a file, once. If it rejects,
+ *   the ride is paused and intact.
  * @property {() => Promise<void>} discard
  * @property {() => void} close Stops recording, and leaves the journal for `findUnfinishedRide`.
  */
@@ -39,6 +39,7 @@ import { SETTING_RANGES } from './targets.js';
 function assembleRide(state, journal, dependencies) {
   const recorder = createRecorder({ ...dependencies, state, journal });
   const { subscribe, getSnapshot, resume, pause, applyCommand } = recorder;
+  let saving = null;
 
   function changeSetting(name, delta, { min, max }) {
     applyCommand(() => [
@@ -50,6 +51,19 @@ function assembleRide(state, journal, dependencies) {
   function close() {
     pause();
     recorder.end();
+  }
+
+  async function saveRide() {
+    pause();
+    if (!getSnapshot().canSave) {
+      throw new Error(`durationS of ${state.durationS} is too short for an activity.`);
+    }
+    const finishedRide = buildFinishedRide(state);
+    await saveFinishedRide(dependencies, finishedRide);
+    recorder.end();
+    // The ride is safe by now, and `findUnfinishedRide` removes a journal that is left over.
+    await Promise.allSettled([journal.remove()]);
+    return finishedRide;
   }
 
   return {
@@ -66,17 +80,13 @@ function assembleRide(state, journal, dependencies) {
       changeSetting('intensityPct', deltaPct, SETTING_RANGES.intensityPct),
     changePower: (deltaW) => changeSetting('freePowerW', deltaW, SETTING_RANGES.freePowerW),
     changeGrade: (deltaPct) => changeSetting('gradeOffsetPct', deltaPct, SETTING_RANGES.gradePct),
-    async finish() {
-      pause();
-      if (!getSnapshot().canSave) {
-        throw new Error(`durationS of ${state.durationS} is too short for an activity.`);
-      }
-      const finishedRide = buildFinishedRide(state);
-      await saveFinishedRide(dependencies, finishedRide);
-      recorder.end();
-      // The ride is safe by now, and `findUnfinishedRide` removes a journal that is left over.
-      await Promise.allSettled([journal.remove()]);
-      return finishedRide;
+    finish() {
+      // A second write would truncate the file, which by then is the ride's only copy.
+      saving ??= saveRide().catch((error) => {
+        saving = null;
+        throw error;
+      });
+      return saving;
     },
     async discard() {
       close();

@@ -2,7 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import { analyzeRide } from '../recording/analyzeRide';
 import { createRide, findUnfinishedRide } from '../recording/ride';
 import { selectUser } from './riderSlice';
-import { rideSummarized } from './rideSlice';
+import { rideSummarized, selectRideSummary } from './rideSlice';
 import { queueRide } from './rideUploadActions';
 import { selectSessionById } from './selectors';
 
@@ -55,6 +55,9 @@ export const finishRide =
   (ride) =>
   async (dispatch, getState, { haptics }) => {
     const finishedRide = await ride.finish();
+    // A double tap finishes the ride twice.
+    if (selectRideSummary(getState())?.rideId === finishedRide.input.id) return;
+
     const { activity, report } = dispatch(queueRide(finishedRide));
     const { input, samples, steps } = finishedRide;
     const analysis = analyzeRide(activity, samples, selectUser(getState()).thresholdHr);

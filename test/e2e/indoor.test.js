@@ -106,6 +106,24 @@ test('leaving asks first, and the rider can keep riding', async ({ phone }) => {
   await expect(phone.getButton('Pause')).toBeVisible();
 });
 
+test('a double tap on Save queues the ride once', async ({ phone }) => {
+  await phone.launchAs('free');
+  await phone.setOffline(true);
+  await startSensorRide(phone);
+  await phone.skipRideTime(60);
+  await phone.tap('Pause');
+  await phone.tap('Finish');
+
+  // Both taps arrive before the button can render as busy.
+  await phone.getButton('Save ride').evaluate((button) => {
+    button.click();
+    button.click();
+  });
+
+  await expect(phone.getText('Ride summary')).toBeVisible();
+  await expect.poll(async () => (await phone.readCache()).outbox).toHaveLength(1);
+});
+
 test('a free rider shares a ride as a FIT activity', async ({ phone }) => {
   await phone.launchAs('free');
   await startSensorRide(phone, 'Free ride');
