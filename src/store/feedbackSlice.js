@@ -41,10 +41,11 @@ export const feedbackSlice = createSlice({
   extraReducers: (builder) =>
     builder.addMatcher(isAnyOf(signedOut, sessionExpired), () => initialState),
   selectors: {
+    selectReports: (state) => state.reports,
     selectCurrentReport: (state) => state.reports[0],
     selectToast: (state) => state.toast,
   },
 });
 
 export const { reportQueued, reportDismissed, toastShown, toastExpired } = feedbackSlice.actions;
-export const { selectCurrentReport, selectToast } = feedbackSlice.selectors;
+export const { selectReports, selectCurrentReport, selectToast } = feedbackSlice.selectors;

@@ -1,6 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { analyzeRide } from '../recording/analyzeRide';
 import { createRide, findUnfinishedRide } from '../recording/ride';
+import { reportDismissed, selectReports } from './feedbackSlice';
 import { selectUser } from './riderSlice';
 import { rideSummarized, selectRideSummary } from './rideSlice';
 import { queueRide } from './rideUploadActions';
@@ -46,6 +47,15 @@ export const prepareRide =
 export const restoreRide = (devices) => (_dispatch, getState, services) =>
   findUnfinishedRide(buildDependencies(getState(), services, devices));
 
+// Midnight marks a session as missed while it is being ridden, and that report waits for the ride.
+const dismissMissedReports = (sessionId) => (dispatch, getState) => {
+  if (selectSessionById(getState(), sessionId)?.status !== 'done') return;
+  const isMissed = ({ after }) => after?.id === sessionId && after.status === 'missed';
+  for (const { id, changes } of selectReports(getState())) {
+    if (changes?.some(isMissed)) dispatch(reportDismissed(id));
+  }
+};
+
 /**
  * Saves a ride and stores its summary. If the thunk rejects, the ride is paused and intact.
  *
@@ -60,6 +70,7 @@ export const finishRide =
 
     const { activity, report } = dispatch(queueRide(finishedRide));
     const { input, samples, steps } = finishedRide;
+    dispatch(dismissMissedReports(input.sessionId));
     const analysis = analyzeRide(activity, samples, selectUser(getState()).thresholdHr);
     const { isFtpTest } = ride.setup;
     haptics.playSuccess();

@@ -31,6 +31,22 @@ test('a session ridden in ERG is on target and completes the session', async ({ 
   expect(plan.sessions.find(({ date }) => date === '2027-03-09').status).toBe('done');
 });
 
+test('a session ridden across midnight is not reported as missed', async ({ phone }) => {
+  await phone.launchAs('subscriber');
+  await startSensorRide(phone);
+  await phone.skipRideTime(3600);
+  await phone.advanceDate(1);
+  await expect
+    .poll(async () => (await phone.readCache()).rider.plan.sessions)
+    .toContainEqual(expect.objectContaining({ date: '2027-03-09', status: 'missed' }));
+
+  await saveRide(phone);
+
+  const { plan } = await phone.waitUntilSynced();
+  expect(plan.sessions.find(({ date }) => date === '2027-03-09').status).toBe('done');
+  await expect(phone.getText('While you were away')).toBeHidden();
+});
+
 test('remembered devices start a ride in two taps', async ({ phone }) => {
   await phone.launchAs('free');
   await phone.tap('Profile');
