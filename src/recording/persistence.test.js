@@ -49,6 +49,16 @@ describe('finishing', () => {
     ]);
   });
 
+  test('bridges a short dropout', async () => {
+    const { ride, radio, advanceSeconds } = await startRide({ steps: STEPS });
+    await advanceSeconds(30);
+    radio.setConditions({ isTrainerInRange: false });
+    await advanceSeconds(15);
+    radio.setConditions({ isTrainerInRange: true });
+    await advanceSeconds(30);
+    expect((await ride.finish()).samples.powerW).not.toContain(0);
+  });
+
   test('replaces the journal by a file that lasts until it is deleted', async () => {
     const { ride, dependencies, advanceSeconds } = await startRide();
     await advanceSeconds(60);
@@ -58,6 +68,14 @@ describe('finishing', () => {
 
     await deleteRide(dependencies, 'finished', 'ride-1');
     expect(await listRideIds(dependencies, 'finished')).toEqual([]);
+  });
+
+  test('twice writes the file once', async () => {
+    const { ride, dependencies, advanceSeconds } = await startRide();
+    await advanceSeconds(60);
+    const writeFile = jest.spyOn(dependencies.fileStorage, 'writeFile');
+    await Promise.all([ride.finish(), ride.finish()]);
+    expect(writeFile).toHaveBeenCalledTimes(1);
   });
 
   test('is refused for a ride under a minute', async () => {

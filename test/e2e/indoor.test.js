@@ -31,6 +31,22 @@ test('a session ridden in ERG is on target and completes the session', async ({ 
   expect(plan.sessions.find(({ date }) => date === '2027-03-09').status).toBe('done');
 });
 
+test('a session ridden across midnight is not reported as missed', async ({ phone }) => {
+  await phone.launchAs('subscriber');
+  await startSensorRide(phone);
+  await phone.skipRideTime(3600);
+  await phone.advanceDate(1);
+  await expect
+    .poll(async () => (await phone.readCache()).rider.plan.sessions)
+    .toContainEqual(expect.objectContaining({ date: '2027-03-09', status: 'missed' }));
+
+  await saveRide(phone);
+
+  const { plan } = await phone.waitUntilSynced();
+  expect(plan.sessions.find(({ date }) => date === '2027-03-09').status).toBe('done');
+  await expect(phone.getText('While you were away')).toBeHidden();
+});
+
 test('remembered devices start a ride in two taps', async ({ phone }) => {
   await phone.launchAs('free');
   await phone.tap('Profile');
@@ -104,6 +120,24 @@ test('leaving asks first, and the rider can keep riding', async ({ phone }) => {
   await phone.tap('Keep riding');
 
   await expect(phone.getButton('Pause')).toBeVisible();
+});
+
+test('a double tap on Save queues the ride once', async ({ phone }) => {
+  await phone.launchAs('free');
+  await phone.setOffline(true);
+  await startSensorRide(phone);
+  await phone.skipRideTime(60);
+  await phone.tap('Pause');
+  await phone.tap('Finish');
+
+  // Both taps arrive before the button can render as busy.
+  await phone.getButton('Save ride').evaluate((button) => {
+    button.click();
+    button.click();
+  });
+
+  await expect(phone.getText('Ride summary')).toBeVisible();
+  await expect.poll(async () => (await phone.readCache()).outbox).toHaveLength(1);
 });
 
 test('a free rider shares a ride as a FIT activity', async ({ phone }) => {
