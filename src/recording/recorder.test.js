@@ -35,6 +35,19 @@ describe('pausing', () => {
   });
 });
 
+test.each([
+  [10, false],
+  [120, true],
+])('a dropout of %i s is reported as unmeasured: %s', async (dropoutS, expected) => {
+  const { ride, radio, advanceSeconds } = await startRide({ steps: STEPS });
+  await advanceSeconds(60);
+  radio.setConditions({ isTrainerInRange: false });
+  await advanceSeconds(dropoutS);
+  radio.setConditions({ isTrainerInRange: true });
+  await advanceSeconds(30);
+  expect((await ride.finish()).unmeasuredS >= dropoutS).toBe(expected);
+});
+
 test('a low cadence releases ERG and says so', async () => {
   const { ride, radio, advanceSeconds } = await startRide({ steps: STEPS });
   radio.setConditions({ cadenceRpm: 40 });

@@ -85,6 +85,8 @@ export function buildFinishedRide(state) {
   const { setup, durationS, distanceM, startMs, endMs } = state;
   // The phone's clock may have been set back, and a ride may be resumed days later.
   const elapsedS = Math.max(Math.round((endMs - startMs) / 1000), durationS);
+  const samples = buildSamples(state);
+  const isUnmeasured = (powerW, index) => powerW === 0 && state.channels.powerW[index] === null;
   return {
     input: {
       id: setup.id,
@@ -96,7 +98,8 @@ export function buildFinishedRide(state) {
       distanceM: distanceM === null ? null : Math.round(distanceM),
       sessionId: setup.sessionId,
     },
-    samples: buildSamples(state),
+    samples,
+    unmeasuredS: samples?.powerW?.filter(isUnmeasured).length ?? 0,
     steps: setup.intervals
       .map((_, index) => describeStep(state, index))
       .filter((step) => step.durationS > 0),

@@ -99,6 +99,7 @@
  * @property {ActivityInput} input Without the figures that are derived from `samples`.
  * @property {import('../../packages/training/src/ride/types.js').RideSamples | null} samples Null
  *   if no sensor gave a reading.
+ * @property {number} unmeasuredS Seconds saved as 0 W because a dropout could not be bridged.
  * @property {RiddenStep[]} steps
  */
 

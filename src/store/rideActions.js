@@ -69,10 +69,20 @@ export const finishRide =
     if (selectRideSummary(getState())?.rideId === finishedRide.input.id) return;
 
     const { activity, report } = dispatch(queueRide(finishedRide));
-    const { input, samples, steps } = finishedRide;
+    const { input, samples, steps, unmeasuredS } = finishedRide;
     dispatch(dismissMissedReports(input.sessionId));
     const analysis = analyzeRide(activity, samples, selectUser(getState()).thresholdHr);
     const { isFtpTest } = ride.setup;
     haptics.playSuccess();
-    dispatch(rideSummarized({ rideId: input.id, activity, steps, isFtpTest, report, ...analysis }));
+    dispatch(
+      rideSummarized({
+        rideId: input.id,
+        activity,
+        steps,
+        unmeasuredS,
+        isFtpTest,
+        report,
+        ...analysis,
+      }),
+    );
   };

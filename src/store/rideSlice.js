@@ -8,6 +8,7 @@ import { signedIn } from './authSlice';
  *   rideId: string,
  *   activity: import('@peakward/training').Activity,
  *   steps: import('../recording/types').RiddenStep[],
+ *   unmeasuredS: number,
  *   isFtpTest: boolean,
  *   report: import('./feedbackSlice').ChangeReport
  * }} RideSummary

@@ -34,7 +34,7 @@ export function ActivityStats({ activity }) {
   return (
     <Row align="flex-start" wrap>
       {stats.filter(Boolean).map((stat) => (
-        <View key={stat.label} style={{ minWidth: STAT_COLUMN_WIDTH, paddingRight: spacing.sm }}>
+        <View key={stat.label} style={{ minWidth: STAT_COLUMN_WIDTH, paddingRight: spacing.md }}>
           <Stat {...stat} />
         </View>
       ))}

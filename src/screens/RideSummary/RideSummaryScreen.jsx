@@ -1,10 +1,13 @@
+import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { api } from '../../api';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { BackHeader } from '../../components/Header';
 import { Headline } from '../../components/Headline';
 import { Screen } from '../../components/Screen';
+import { formatDuration } from '../../format';
 import { isRateableSession } from '../../plan/sessionStatus';
 import {
   selectActivityById,
@@ -21,6 +24,8 @@ import { IntervalsCard } from './IntervalsCard';
 import { PlanEffectCard } from './PlanEffectCard';
 import { ShareActivityButton } from './ShareActivityButton';
 
+const MIN_REPORTED_DROPOUT_S = 30;
+
 function selectUploadStatus(state, rideId) {
   if (selectPendingCommands(state).some((command) => command.rideId === rideId)) return 'pending';
   return selectRefusedRides(state).some(({ id }) => id === rideId) ? 'refused' : 'synced';
@@ -33,7 +38,7 @@ function selectUploadStatus(state, rideId) {
  */
 export function RideSummaryScreen({ navigation }) {
   const { t } = useTranslation();
-  const { rideId, activity, steps, detail, isFtpTest, ftpEstimate, report } =
+  const { rideId, activity, steps, unmeasuredS, detail, isFtpTest, ftpEstimate, report } =
     useSelector(selectRideSummary);
   // The server may recalculate the load, as it does for a first FTP.
   const currentActivity = useSelector((state) => selectActivityById(state, activity.id));
@@ -52,6 +57,14 @@ export function RideSummaryScreen({ navigation }) {
       <Headline titleKey="indoor.summary.headline" body={t(`indoor.summary.${uploadStatus}`)} />
       {isFtpTest ? <FtpTestResult estimate={ftpEstimate} /> : null}
       <ActivityHero activity={currentActivity ?? activity} summary={detail?.summary} />
+      {unmeasuredS >= MIN_REPORTED_DROPOUT_S ? (
+        <Banner
+          tone="caution"
+          icon={BluetoothOff}
+          title={t('indoor.summary.dropoutTitle', { duration: formatDuration(unmeasuredS) })}
+          body={t('indoor.summary.dropoutBody')}
+        />
+      ) : null}
       {session && isRateableSession(session) ? <RatingCard session={session} /> : null}
       <PlanEffectCard activity={activity} session={session} report={report} />
       {steps.some((step) => step.avgPowerW !== null) ? <IntervalsCard steps={steps} /> : null}
