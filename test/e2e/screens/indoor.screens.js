@@ -53,7 +53,7 @@ defineTour('indoor session', async (phone, capture) => {
   await phone.tap('Keep riding');
   await phone.rotate();
   await phone.setRideConditions({ isTrainerInRange: false });
-  await phone.skipRideTime(30);
+  await phone.skipRideTime(45);
   await capture('indoor-dropout');
   await phone.setRideConditions({ isPoweredOn: false });
   await capture('indoor-ride-bluetooth-off');
