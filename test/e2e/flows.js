@@ -154,3 +154,13 @@ export async function saveRide(phone) {
 export async function skipToTestEffort(phone) {
   while (!(await phone.getText('You set the power').isVisible())) await phone.tap('Skip this step');
 }
+
+/** @param {Phone} phone */
+export async function onboardWithoutFtp(phone) {
+  await phone.launchAs('new');
+  await fillGoal(phone);
+  await phone.tap('Continue');
+  await phone.choose('Estimate later');
+  await phone.fill('Weight', '70');
+  await finishOnboarding(phone);
+}

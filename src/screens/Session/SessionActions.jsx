@@ -23,16 +23,16 @@ export function SessionActions({ session, hasExport = true }) {
   const navigation = useNavigation();
   const today = useSelector(selectToday);
   const openScreen = (name) => navigation.navigate(name, { sessionId: session.id });
-  const wasLeftOut = session.status === 'missed' || session.status === 'skipped';
+  const isMissedOrSkipped = session.status === 'missed' || session.status === 'skipped';
   const canRecord =
-    session.durationS > 0 && session.date <= today && (isOpenSession(session) || wasLeftOut);
+    session.durationS > 0 && session.date <= today && (isOpenSession(session) || isMissedOrSkipped);
   const canAdjust = isAdjustableSession(session, today);
 
   if (!canAdjust) {
     return canRecord ? (
       <Button
         icon={Check}
-        label={t(wasLeftOut ? 'session.rodeAfterAll' : 'session.markDone')}
+        label={t(isMissedOrSkipped ? 'session.rodeAfterAll' : 'session.markDone')}
         onPress={() => openScreen('AddRide')}
       />
     ) : null;

@@ -1,6 +1,5 @@
 import {
-  fillGoal,
-  finishOnboarding,
+  onboardWithoutFtp,
   openTodaysSession,
   pairDevice,
   saveRide,
@@ -112,12 +111,7 @@ defineTour('indoor free ride', async (phone, capture) => {
 });
 
 defineTour('indoor FTP test', async (phone, capture) => {
-  await phone.launchAs('new');
-  await fillGoal(phone);
-  await phone.tap('Continue');
-  await phone.choose('Estimate later');
-  await phone.fill('Weight', '70');
-  await finishOnboarding(phone);
+  await onboardWithoutFtp(phone);
   await startSensorRide(phone);
   await phone.skipRideTime(120);
   await capture('indoor-assumed-ftp');

@@ -85,6 +85,17 @@ defineTour('race day and after', async (phone, capture) => {
   await phone.waitUntilSynced();
   await scrollDown(phone, -2000);
   await capture('today-race-day');
+  await phone.openTab('Plan');
+  await phone.tap('Plan settings');
+  await phone.tap('I’m ill');
+  await phone.tap('Ill for 2 days');
+  await phone.tap(/^Done$/);
+  await phone.goBack();
+  await phone.openTab('Today');
+  await capture('today-race-day-ill');
+  await phone.tap('Better already');
+  await phone.tap(/^Done$/);
+  await phone.waitUntilSynced();
   await phone.advanceDate(1, { ridesAsPlanned: true });
   await phone.waitUntilSynced();
   await capture('today-after-goal');

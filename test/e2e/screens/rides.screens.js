@@ -1,6 +1,5 @@
 import {
-  fillGoal,
-  finishOnboarding,
+  onboardWithoutFtp,
   linkBikeComputer,
   openConnections,
   openImport,
@@ -63,12 +62,7 @@ defineTour('import', async (phone, capture) => {
 });
 
 defineTour('a rider without rides', async (phone, capture) => {
-  await phone.launchAs('new');
-  await fillGoal(phone);
-  await phone.tap('Continue');
-  await phone.choose('Estimate later');
-  await phone.fill('Weight', '70');
-  await finishOnboarding(phone);
+  await onboardWithoutFtp(phone);
   await phone.openTab('Progress');
   await phone.tap('Unlock progress');
   await phone.tap('free trial');
@@ -81,6 +75,20 @@ defineTour('a rider without rides', async (phone, capture) => {
   await capture('progress-empty-end');
   await phone.tap('Ride history');
   await capture('rides-empty');
+  await phone.tap('Import rides');
+  const longRides = [2, 4, 6, 7].map((day) =>
+    buildFitFile({ start: `2027-03-0${day}T09:00:00Z`, durationS: 10_800 }),
+  );
+  await phone.pickFiles('Choose files', [
+    ...longRides,
+    buildFitFile({ start: '2027-03-08T09:00:00Z', sport: 'run', powerW: null, name: 'run.fit' }),
+  ]);
+  await phone.getButton('Rebuild from my rides').waitFor();
+  await capture('import-history-rebuild');
+  await phone.tap('run.fit');
+  await capture('run');
+  await phone.tap('Enter my pace');
+  await capture('pace');
 });
 
 defineTour('connections and export', async (phone, capture) => {
