@@ -1,100 +1,132 @@
 import { geoGraticule, geoMercator, geoPath } from 'd3-geo';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { feature } from 'topojson-client';
 import world from 'world-atlas/countries-50m.json';
+import { findMapRegion } from '../../src/platform/findMapRegion';
 import { useTheme } from '../../src/theme';
 
-const VIEW = { width: 360, height: 220 };
-const MARGIN = 24;
-const GRID_STEP_DEGREES = 0.05;
-const ZOOM_PER_WHEEL_PIXEL = 0.003;
 const COUNTRIES = feature(world, world.objects.countries);
+const GRID_CELL_COUNT = 6;
+const MAX_GRID_SPAN_DEGREES = 4;
+const MAX_LATITUDE = 80;
+const MAX_TAP_MOVEMENT_PX = 4;
+const ZOOM_PER_WHEEL_PIXEL = 0.003;
+const LINE = { vectorEffect: 'non-scaling-stroke', strokeLinejoin: 'round' };
 
-function drawLayers(coordinates) {
-  const route = {
-    type: 'LineString',
-    coordinates: coordinates.map((point) => [point.longitude, point.latitude]),
-  };
-  const projection = geoMercator().fitExtent(
-    [
-      [MARGIN, MARGIN],
-      [VIEW.width - MARGIN, VIEW.height - MARGIN],
-    ],
-    route,
-  );
+const toPosition = ({ longitude, latitude }) => [longitude, latitude];
+
+function listCorners({ latitude, longitude, latitudeDelta, longitudeDelta }, factor) {
+  return [-factor, factor].map((offset) => [
+    longitude + offset * longitudeDelta,
+    Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, latitude + offset * latitudeDelta)),
+  ]);
+}
+
+function drawBackground(region, { width, height }) {
+  const corners = { type: 'MultiPoint', coordinates: listCorners(region, 0.5) };
+  const projection = geoMercator().fitSize([width, height], corners);
   const toPath = geoPath(projection);
-  const [longitude, latitude] = route.coordinates[0];
+  const span = Math.max(region.latitudeDelta, region.longitudeDelta);
   const grid = geoGraticule()
-    .step([GRID_STEP_DEGREES, GRID_STEP_DEGREES])
-    .extent([
-      [longitude - 2, latitude - 2],
-      [longitude + 2, latitude + 2],
-    ]);
-  return {
-    land: toPath(COUNTRIES),
-    grid: toPath(grid()),
-    route: toPath(route),
-    start: projection(route.coordinates[0]),
-  };
+    .step([span / GRID_CELL_COUNT, span / GRID_CELL_COUNT])
+    .extent(listCorners({ ...region, latitudeDelta: span, longitudeDelta: span }, 8));
+  const gridPath = span < MAX_GRID_SPAN_DEGREES ? toPath(grid()) : '';
+  return { projection, landPath: toPath(COUNTRIES), gridPath };
 }
 
 /**
- * Stands in for the system's map: the route over Natural Earth outlines. Drag to pan, and hold
- * Ctrl (or pinch) to zoom.
+ * Stands in for the system's map, over Natural Earth outlines. Drag to pan. The wheel zooms an
+ * interactive map; hold Ctrl (or pinch) for any other.
  *
  * @param {import('../../src/platform/services').RouteMapProps} props
  */
-export function RouteMap({ coordinates, color }) {
+export function RouteMap(props) {
+  const [region] = useState(() => findMapRegion(props));
+  const [size, setSize] = useState(null);
+  return (
+    <View
+      style={StyleSheet.absoluteFill}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}
+    >
+      {size ? <MapDrawing {...props} region={region} size={size} /> : null}
+    </View>
+  );
+}
+
+function MapDrawing(props) {
+  const { coordinates = [], color, markers = [], center, isInteractive, onPress } = props;
+  const { region, size } = props;
   const { colors } = useTheme();
-  const layers = useMemo(() => drawLayers(coordinates), [coordinates]);
+  const background = useMemo(() => drawBackground(region, size), [region, size]);
+  const { projection } = background;
+  const routePath = useMemo(
+    () => geoPath(projection)({ type: 'LineString', coordinates: coordinates.map(toPosition) }),
+    [coordinates, projection],
+  );
   const [camera, setCamera] = useState({ x: 0, y: 0, zoom: 1 });
+  const dragDistancePx = useRef(0);
+
+  const { zoom } = camera;
+  const [focusX, focusY] = center
+    ? projection(toPosition(center))
+    : [size.width / 2, size.height / 2];
+  const left = focusX + camera.x - size.width / zoom / 2;
+  const top = focusY + camera.y - size.height / zoom / 2;
 
   function pan({ buttons, movementX, movementY }) {
-    if (buttons) {
-      setCamera(({ x, y, zoom }) => ({ x: x - movementX / zoom, y: y - movementY / zoom, zoom }));
-    }
+    if (!buttons) return;
+    dragDistancePx.current += Math.hypot(movementX, movementY);
+    setCamera(({ x, y }) => ({ x: x - movementX / zoom, y: y - movementY / zoom, zoom }));
+  }
+
+  function reportTap({ clientX, clientY, currentTarget }) {
+    if (dragDistancePx.current > MAX_TAP_MOVEMENT_PX) return;
+    const { x, y } = currentTarget.getBoundingClientRect();
+    const point = [left + (clientX - x) / zoom, top + (clientY - y) / zoom];
+    const [longitude, latitude] = projection.invert(point);
+    onPress?.({ latitude, longitude });
   }
 
   function listenForZoom(element) {
-    function zoom(event) {
-      if (!event.ctrlKey) return;
+    function changeZoom(event) {
+      if (!event.ctrlKey && !isInteractive) return;
       event.preventDefault();
-      setCamera((current) => ({
-        ...current,
-        zoom: current.zoom * Math.exp(-event.deltaY * ZOOM_PER_WHEEL_PIXEL),
-      }));
+      const factor = Math.exp(-event.deltaY * ZOOM_PER_WHEEL_PIXEL);
+      setCamera((current) => ({ ...current, zoom: current.zoom * factor }));
     }
-    element.addEventListener('wheel', zoom, { passive: false });
-    return () => element.removeEventListener('wheel', zoom);
+    element.addEventListener('wheel', changeZoom, { passive: false });
+    return () => element.removeEventListener('wheel', changeZoom);
   }
 
-  const [width, height] = [VIEW.width / camera.zoom, VIEW.height / camera.zoom];
-  const viewBox = [
-    camera.x + (VIEW.width - width) / 2,
-    camera.y + (VIEW.height - height) / 2,
-    width,
-    height,
-  ].join(' ');
-  const line = { vectorEffect: 'non-scaling-stroke', strokeLinejoin: 'round' };
   return (
     <svg
       ref={listenForZoom}
-      viewBox={viewBox}
+      viewBox={`${left} ${top} ${size.width / zoom} ${size.height / zoom}`}
+      onPointerDown={() => (dragDistancePx.current = 0)}
       onPointerMove={pan}
+      onClick={reportTap}
       style={{ width: '100%', height: '100%', background: colors.accentTint }}
     >
-      <path d={layers.land} fill={colors.goodTint} stroke={colors.muted} {...line} />
-      <path d={layers.grid} fill="none" stroke={colors.card} opacity={0.7} {...line} />
-      <path d={layers.route} fill="none" stroke={color} strokeWidth={4} {...line} />
-      <circle
-        cx={layers.start[0]}
-        cy={layers.start[1]}
-        r={6 / camera.zoom}
-        fill={colors.good}
-        stroke={colors.card}
-        strokeWidth={2}
-        {...line}
-      />
+      <path d={background.landPath} fill={colors.goodTint} stroke={colors.muted} {...LINE} />
+      <path d={background.gridPath} fill="none" stroke={colors.card} opacity={0.7} {...LINE} />
+      <path d={routePath} fill="none" stroke={color} strokeWidth={4} {...LINE} />
+      {markers.map(({ id, coordinate, color: markerColor, label }) => (
+        <g
+          key={id}
+          transform={`translate(${projection(toPosition(coordinate))}) scale(${1 / zoom})`}
+        >
+          <circle r={7} fill={markerColor} stroke="white" strokeWidth={2.5} />
+          <text
+            y={-13}
+            fill={colors.text}
+            textAnchor="middle"
+            style={{ font: '700 12px sans-serif' }}
+          >
+            {label}
+          </text>
+        </g>
+      ))}
     </svg>
   );
 }

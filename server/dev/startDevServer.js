@@ -31,6 +31,7 @@ function createConfig(url) {
   return {
     signInSecret: randomBytes(32).toString('hex'),
     credentialsKey: CREDENTIALS_KEY,
+    publicUrl: url,
     authorizationReturnUrl: `${url}/dev${RETURN_PATH}`,
     trustedProxyCount: 0,
     clientLimitFactor: CLIENT_LIMIT_FACTOR,

@@ -13,6 +13,10 @@ const environmentSchema = z.object({
     .string()
     .regex(/^[0-9a-f]{64}$/i, 'must be 64 hexadecimal digits')
     .optional(),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'must be an https:// URL' })
+    .transform((url) => new URL(url).origin)
+    .optional(),
   AUTHORIZATION_RETURN_URL: z.url('must be a URL').default('peakward://connections'),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(4000),
   TRUSTED_PROXY_COUNT: z.coerce.number('must be a count').int().min(0).default(0),
@@ -39,6 +43,7 @@ export function parseConfig(environment) {
     mailFrom: data.MAIL_FROM,
     signInSecret: data.SIGN_IN_SECRET,
     credentialsKey: data.CREDENTIALS_KEY ? Buffer.from(data.CREDENTIALS_KEY, 'hex') : null,
+    publicUrl: data.PUBLIC_URL ?? null,
     authorizationReturnUrl: data.AUTHORIZATION_RETURN_URL,
     port: data.PORT,
     trustedProxyCount: data.TRUSTED_PROXY_COUNT,

@@ -1,5 +1,6 @@
 import { OpenApiGeneratorV31, OpenAPIRegistry } from '@asteasolutions/zod-to-openapi';
 import { ERRORS } from './errors.js';
+import { findPaidFeature } from './paidFeatures.js';
 import { errorResponseSchema } from './schemas/common.js';
 
 const SECURITY_SCHEME = 'bearerToken';
@@ -16,10 +17,11 @@ function describeBody({ body, maxUploadBytes }) {
   return body && { required: true, content: describeJson(body) };
 }
 
-function describeErrors({ isPublic, params, query, body, errorCodes = [] }) {
+function describeErrors({ operationId, isPublic, params, query, body, errorCodes = [] }) {
   const codes = [
     ...(params || query || body ? ['invalidRequest'] : []),
     ...(isPublic ? [] : ['unauthorized']),
+    ...(findPaidFeature(operationId) ? ['subscriptionRequired'] : []),
     ...errorCodes,
   ];
   const content = describeJson(errorResponseSchema);

@@ -3,6 +3,7 @@ import { createAuthenticator } from './middleware/authenticate.js';
 import { createClientRateLimit } from './middleware/clientRateLimit.js';
 import { parseInput } from './middleware/parseInput.js';
 import { createUploadParser } from './middleware/parseUpload.js';
+import { createSubscriptionGuard } from './middleware/requireSubscription.js';
 
 const DEFAULT_MAX_BODY_BYTES = 16 * 1024;
 
@@ -23,6 +24,7 @@ export function createRouter(dependencies, routes) {
     const middleware = [
       route.hourlyLimitPerClient && createClientRateLimit(dependencies, route),
       !route.isPublic && authenticate,
+      createSubscriptionGuard(dependencies, route),
       route.body && express.json({ limit: route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES }),
       route.maxUploadBytes && createUploadParser(dependencies, route),
     ].filter(Boolean);

@@ -23,6 +23,8 @@
  * @typedef {object} Config
  * @property {string} signInSecret
  * @property {Buffer | null} credentialsKey Required as soon as there is a provider.
+ * @property {string | null} publicUrl The origin that riders reach. Without it there are no
+ *   passkeys, and links use the app's own scheme.
  * @property {string} authorizationReturnUrl
  * @property {number} trustedProxyCount
  * @property {number} clientLimitFactor

@@ -17,8 +17,18 @@ import { createContext, useContext } from 'react';
  * @property {(request: {
  *   url: string, headers: object, signal: AbortSignal, onProgress: (share: number) => void
  * }) => Promise<{ status: number, body: string }>} upload Posts the file as the request's body.
+ */
+
+/**
+ * @typedef {{ latitude: number, longitude: number }} Coordinate
  *
- * @typedef {{ coordinates: { latitude: number, longitude: number }[], color: string }} RouteMapProps
+ * @typedef {object} RouteMapProps The map frames its content once. Change its `key` to frame again.
+ * @property {Coordinate[]} [coordinates] The line.
+ * @property {string} [color]
+ * @property {{ id: string, coordinate: Coordinate, color: string, label?: string }[]} [markers]
+ * @property {Coordinate} [center] The map follows it.
+ * @property {boolean} [isInteractive] The rider can pan it.
+ * @property {(coordinate: Coordinate) => void} [onPress]
  */
 
 /**

@@ -37,7 +37,7 @@ test('history imported after onboarding offers a rebuild from the real fitness',
   await fillFitness(phone);
   await finishOnboarding(phone);
   await phone.openTab('Progress');
-  await phone.tap('Unlock progress');
+  await phone.tap('Try it free');
   await phone.tap('free trial');
   await openImport(phone);
   const starts = [2, 4, 6, 7].map((day) => `2027-03-0${day}T09:00:00Z`);

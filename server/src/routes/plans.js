@@ -37,7 +37,7 @@ export const planRoutes = [
     body: createCommandSchema({ trigger: triggerSchema }),
     status: 200,
     response: riderStateSchema,
-    errorCodes: ['subscriptionRequired', 'planReplaced', 'undoOutdated'],
+    errorCodes: ['planReplaced', 'undoOutdated'],
     handle: (dependencies, { userId, params, body }) =>
       applyTrigger(dependencies, { userId, ...params, ...body }),
   },

@@ -29,7 +29,6 @@ export const progressRoutes = [
     path: '/v1/progress',
     status: 200,
     response: progressSchema,
-    errorCodes: ['subscriptionRequired'],
     handle: (dependencies, { userId }) => getProgress(dependencies, userId),
   },
 ];

@@ -17,7 +17,7 @@ export const sessionRoutes = [
     params: sessionParamsSchema.extend({ format: z.enum(['fit', 'zwo']) }),
     status: 200,
     response: exportedFileSchema,
-    errorCodes: ['subscriptionRequired', 'notFound', 'planReplaced', 'sessionNotRideable'],
+    errorCodes: ['notFound', 'planReplaced', 'sessionNotRideable'],
     handle: (dependencies, { userId, params }) =>
       exportSession(dependencies, { userId, ...params }),
   },

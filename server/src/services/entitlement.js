@@ -1,4 +1,5 @@
 import { ApiError } from '../errors.js';
+import { getUser } from '../repositories/users.js';
 import { DAY_MS, getLocalDate } from '../time.js';
 
 /** @import { UserRecord } from '../types.js' */
@@ -16,7 +17,12 @@ export function getSubscriptionStatus({ subscriptionKind, subscriptionExpiresAt 
   return subscriptionExpiresAt > now ? subscriptionKind : 'expired';
 }
 
-function isEntitled(user, now) {
+/**
+ * @param {UserRecord} user
+ * @param {Date} now
+ * @returns {boolean}
+ */
+export function isEntitled(user, now) {
   return ['trial', 'active'].includes(getSubscriptionStatus(user, now));
 }
 
@@ -33,11 +39,11 @@ export function isEntitledOnDate({ user, now, today }) {
 }
 
 /**
- * @param {UserRecord} user
- * @param {Date} now
- * @returns {void}
- * @throws {ApiError} `subscriptionRequired`.
+ * @param {import('../types.js').Dependencies} dependencies
+ * @param {string} userId
+ * @returns {Promise<void>} Rejects with `subscriptionRequired`.
  */
-export function assertEntitled(user, now) {
-  if (!isEntitled(user, now)) throw new ApiError('subscriptionRequired');
+export async function assertEntitled({ pool, clock }, userId) {
+  if (!isEntitled(await getUser(pool, userId), clock.now()))
+    throw new ApiError('subscriptionRequired');
 }

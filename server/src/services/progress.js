@@ -11,7 +11,6 @@ import { findCurrentPlan } from '../repositories/currentPlans.js';
 import { listPowerCurves, listRecordCurves } from '../repositories/powerCurves.js';
 import { getUser } from '../repositories/users.js';
 import { getLocalDate } from '../time.js';
-import { assertEntitled } from './entitlement.js';
 import { getFtpHistory, getRecentStartDate } from './ftp.js';
 
 /** @import { Dependencies } from '../types.js' */
@@ -61,10 +60,7 @@ function findStrengthProfile({ ftpW, weightKg, strengthTable }, curve) {
 export function getProgress({ pool, clock }, userId) {
   return runInSnapshot(pool, async (client) => {
     const user = await getUser(client, userId);
-    const now = clock.now();
-    assertEntitled(user, now);
-
-    const today = getLocalDate(now, user.timeZone);
+    const today = getLocalDate(clock.now(), user.timeZone);
     const current = await findCurrentPlan(client, userId);
     const recentCurve = mergePowerCurves(
       await listPowerCurves(client, userId, getRecentStartDate(today)),

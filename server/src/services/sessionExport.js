@@ -1,7 +1,6 @@
 import { writeFitWorkout } from '../files/writeFitWorkout.js';
 import { writeZwoWorkout } from '../files/writeZwoWorkout.js';
 import { getUser } from '../repositories/users.js';
-import { assertEntitled } from './entitlement.js';
 import { buildSessionWorkout, getRideableSession } from './sessionWorkouts.js';
 
 const FORMATS = {
@@ -14,10 +13,8 @@ const FORMATS = {
  * @param {{ userId: string, planId: string, sessionId: string, format: 'fit' | 'zwo' }} request
  * @returns {Promise<{ fileName: string, mimeType: string, base64: string }>}
  */
-export async function exportSession({ pool, clock }, { format, ...key }) {
+export async function exportSession({ pool }, { format, ...key }) {
   const user = await getUser(pool, key.userId);
-  assertEntitled(user, clock.now());
-
   const { plan, session } = await getRideableSession(pool, key);
   const { mimeType, write } = FORMATS[format];
   const content = write(buildSessionWorkout(user, plan, session));

@@ -107,6 +107,7 @@ export function setUpTestServer() {
       config: {
         signInSecret: 'test-secret',
         credentialsKey: randomBytes(32),
+        publicUrl: 'https://peakward.example',
         authorizationReturnUrl: 'peakward://connections',
         trustedProxyCount: 1,
         clientLimitFactor: 1,

@@ -1,33 +1,53 @@
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { Polyline } from 'react-native-maps';
+import MapView, { Marker, Polyline } from 'react-native-maps';
+import { findMapRegion } from '../findMapRegion';
 
-const MARGIN_FACTOR = 1.3;
-const MIN_SPAN_DEGREES = 0.005;
-
-function measureSpan(values) {
-  const [min, max] = [Math.min(...values), Math.max(...values)];
-  return [(min + max) / 2, Math.max(MIN_SPAN_DEGREES, (max - min) * MARGIN_FACTOR)];
-}
+const FOLLOW_ANIMATION_MS = 500;
 
 /**
- * A route on the system's map. It fills its parent.
+ * A route and pins on the system's map. It fills its parent.
  *
  * @param {import('../services').RouteMapProps} props
  */
-export function RouteMap({ coordinates, color }) {
-  const [latitude, latitudeDelta] = measureSpan(coordinates.map((point) => point.latitude));
-  const [longitude, longitudeDelta] = measureSpan(coordinates.map((point) => point.longitude));
+export function RouteMap(props) {
+  const { coordinates = [], color, markers = [], center, isInteractive = false, onPress } = props;
+  const mapRef = useRef(null);
+  const [initialRegion] = useState(() => findMapRegion(props));
+  const { latitude, longitude } = center ?? {};
+
+  useEffect(() => {
+    if (latitude === undefined) return;
+    const camera = { center: { latitude, longitude } };
+    mapRef.current.animateCamera(camera, { duration: FOLLOW_ANIMATION_MS });
+  }, [latitude, longitude]);
+
+  const reportPress = ({ nativeEvent }) => onPress?.(nativeEvent.coordinate);
   return (
     <MapView
-      initialRegion={{ latitude, longitude, latitudeDelta, longitudeDelta }}
+      ref={mapRef}
+      initialRegion={initialRegion}
       // A map that pans would trap the scrolling of the page around it. A pinch still zooms.
-      scrollEnabled={false}
+      scrollEnabled={isInteractive}
       pitchEnabled={false}
       rotateEnabled={false}
       toolbarEnabled={false}
+      onPress={reportPress}
+      // Google's map reports a tap on a place's label only here.
+      onPoiClick={reportPress}
       style={StyleSheet.absoluteFill}
     >
-      <Polyline coordinates={coordinates} strokeColor={color} strokeWidth={4} />
+      {coordinates.length > 1 ? (
+        <Polyline coordinates={coordinates} strokeColor={color} strokeWidth={4} />
+      ) : null}
+      {markers.map((marker) => (
+        <Marker
+          key={marker.id}
+          coordinate={marker.coordinate}
+          pinColor={marker.color}
+          title={marker.label}
+        />
+      ))}
     </MapView>
   );
 }

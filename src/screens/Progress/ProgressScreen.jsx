@@ -4,15 +4,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { api } from '../../api';
-import { Button } from '../../components/Button';
-import { Card, HeroCard } from '../../components/Card';
+import { Card } from '../../components/Card';
 import { TabHeader } from '../../components/Header';
-import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
-import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import {
   refreshRiderState,
   selectFitnessDays,
@@ -20,6 +16,7 @@ import {
   selectToday,
 } from '../../store';
 import { QueryFallback } from '../Loading/QueryFallback';
+import { LockedState } from '../Paywall/LockedState';
 import { SyncStatus } from '../Today/SyncStatus';
 import { FitnessCard } from './FitnessCard';
 import { findTrend, PERIODS } from './fitnessPeriods';
@@ -102,17 +99,12 @@ export function ProgressScreen({ navigation }) {
         />
       ) : null}
       {isLocked ? (
-        <HeroCard>
-          <Icon glyph={Lock} color="accent" size={24} />
-          <Stack gap="xs">
-            <Text variant="headline">{t('progress.lockedTitle')}</Text>
-            <Text color="secondary">{t('progress.lockedBody')}</Text>
-          </Stack>
-          <Button
-            label={t('progress.unlock')}
-            onPress={() => navigation.navigate('Paywall', { feature: 'progress' })}
-          />
-        </HeroCard>
+        <LockedState
+          feature="progress"
+          icon={Lock}
+          title={t('progress.lockedTitle')}
+          body={t('progress.lockedBody')}
+        />
       ) : null}
     </Screen>
   );

@@ -64,7 +64,7 @@ defineTour('import', async (phone, capture) => {
 defineTour('a rider without rides', async (phone, capture) => {
   await onboardWithoutFtp(phone);
   await phone.openTab('Progress');
-  await phone.tap('Unlock progress');
+  await phone.tap('Try it free');
   await phone.tap('free trial');
   await phone.getText('Your trial has started.').waitFor();
   await phone.getText('Your trial has started.').waitFor({ state: 'hidden' });

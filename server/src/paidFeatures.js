@@ -1,0 +1,30 @@
+/**
+ * What a subscription unlocks, as the operations of each feature. Every other operation is free.
+ *
+ * @type {Record<string, string[]>}
+ */
+export const OPERATION_IDS_BY_PAID_FEATURE = {
+  // Paid for the triggers that the engine's `isPaidTrigger` names, and judged on the command's date.
+  adaptation: ['replanSessions'],
+
+  coach: [],
+
+  races: [],
+
+  course: [],
+
+  recovery: [],
+
+  progress: ['getProgress'],
+  exports: ['exportSession'],
+};
+
+/**
+ * @param {string} operationId
+ * @returns {string | undefined} Undefined for a free operation.
+ */
+export function findPaidFeature(operationId) {
+  return Object.keys(OPERATION_IDS_BY_PAID_FEATURE).find((feature) =>
+    OPERATION_IDS_BY_PAID_FEATURE[feature].includes(operationId),
+  );
+}
