@@ -5,6 +5,7 @@ import { providerIdSchema } from '../src/schemas/connection.js';
 import { profileSchema } from '../src/schemas/rider.js';
 import { runDailyCheck } from '../src/services/dailyCheck.js';
 import { DAY_MS } from '../src/time.js';
+import { DEV_ACCOUNT_ROUTES } from './accountRoutes.js';
 import { DEMO_RIDERS, recreateDemoRider } from './demoRiders.js';
 import { rideTodayAsPlanned } from './rideAsPlanned.js';
 
@@ -50,6 +51,7 @@ function setProviderMode(dependencies, { params, body }) {
 
 /** The dev panel's API. Its handlers also need `inbox`, a movable `clock` and fake `providers`. */
 export const DEV_ROUTES = [
+  ...DEV_ACCOUNT_ROUTES,
   { method: 'get', path: '/inbox', handle: listMessages },
   { method: 'get', path: '/clock', handle: getClockOffset },
   {

@@ -15,6 +15,8 @@ import { createRouter } from '../src/router.js';
 import { createFileReader } from '../src/workers/fileReader.js';
 import { createMissingDemoRiders } from './demoRiders.js';
 import { DEV_ROUTES } from './devRoutes.js';
+import { createFakePush } from './fakePush.js';
+import { createFakeStore } from './fakeStore.js';
 import { startInbox } from './inbox.js';
 import { createMovableClock } from './movableClock.js';
 import { createConsentRouter, RETURN_PATH } from './providers/consentPages.js';
@@ -32,6 +34,9 @@ function createConfig(url) {
     signInSecret: randomBytes(32).toString('hex'),
     credentialsKey: CREDENTIALS_KEY,
     publicUrl: url,
+    appleAppId: null,
+    androidFingerprints: [],
+    contactEmail: 'support@example.com',
     authorizationReturnUrl: `${url}/dev${RETURN_PATH}`,
     trustedProxyCount: 0,
     clientLimitFactor: CLIENT_LIMIT_FACTOR,
@@ -69,7 +74,8 @@ export async function startDevServer({ databaseUrl, port, startInstant, demoTime
   await once(server, 'listening');
   const url = `http://${HOST}:${server.address().port}`;
   const providers = createFakeProviders({ clock, baseUrl: url });
-  const dependencies = { ...services, providers, config: createConfig(url) };
+  const vendors = { providers, billingVerifier: createFakeStore(clock), push: createFakePush() };
+  const dependencies = { ...services, ...vendors, config: createConfig(url) };
   const devRouter = createRouter({ ...dependencies, inbox }, DEV_ROUTES);
   app
     .use(cors({ origin: LOCALHOST_ORIGIN }))

@@ -4,6 +4,7 @@ import helmet from 'helmet';
 import { ApiError } from './errors.js';
 import { handleError } from './middleware/errorHandler.js';
 import { createRequestLogger } from './middleware/requestLogger.js';
+import { PAGE_ROUTER_FACTORIES } from './pages/index.js';
 import { createRouter } from './router.js';
 import { ROUTES } from './routes/index.js';
 
@@ -22,6 +23,7 @@ export function createApp(dependencies) {
   app.use(helmet());
   app.use(compression());
   app.use(createRouter(dependencies, ROUTES));
+  app.use(PAGE_ROUTER_FACTORIES.map((createPageRouter) => createPageRouter(dependencies)));
   app.use(() => {
     throw new ApiError('notFound');
   });

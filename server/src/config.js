@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
+const SHA256_FINGERPRINT = /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/;
 
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
@@ -17,6 +18,19 @@ const environmentSchema = z.object({
     .url({ protocol: /^https?$/, error: 'must be an https:// URL' })
     .transform((url) => new URL(url).origin)
     .optional(),
+  APPLE_APP_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'must be TEAMID.bundleId')
+    .optional(),
+  ANDROID_CERT_FINGERPRINTS: z
+    .string()
+    .transform((text) => text.split(',').map((entry) => entry.trim().toUpperCase()))
+    .refine(
+      (entries) => entries.every((entry) => SHA256_FINGERPRINT.test(entry)),
+      'must be SHA-256 fingerprints (AB:CD:...), separated by commas',
+    )
+    .default([]),
+  CONTACT_EMAIL: z.email('must be an e-mail address').optional(),
   AUTHORIZATION_RETURN_URL: z.url('must be a URL').default('peakward://connections'),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(4000),
   TRUSTED_PROXY_COUNT: z.coerce.number('must be a count').int().min(0).default(0),
@@ -44,6 +58,9 @@ export function parseConfig(environment) {
     signInSecret: data.SIGN_IN_SECRET,
     credentialsKey: data.CREDENTIALS_KEY ? Buffer.from(data.CREDENTIALS_KEY, 'hex') : null,
     publicUrl: data.PUBLIC_URL ?? null,
+    appleAppId: data.APPLE_APP_ID ?? null,
+    androidFingerprints: data.ANDROID_CERT_FINGERPRINTS,
+    contactEmail: data.CONTACT_EMAIL ?? data.MAIL_FROM,
     authorizationReturnUrl: data.AUTHORIZATION_RETURN_URL,
     port: data.PORT,
     trustedProxyCount: data.TRUSTED_PROXY_COUNT,

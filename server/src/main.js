@@ -28,9 +28,9 @@ async function startServer(config) {
   const jobQueue = await runExclusively(pool, 'job-queue-start', () =>
     startJobQueue({ databaseUrl: config.databaseUrl, logger, hasSchedules: true }),
   );
-  // docs/providers.md shows how to add one.
-  const providers = {};
-  const dependencies = { pool, mailer, clock, logger, jobQueue, fileReader, providers, config };
+  // A deployment supplies these: see docs/providers.md and docs/account.md.
+  const vendors = { providers: {}, billingVerifier: null, push: null };
+  const dependencies = { pool, mailer, clock, logger, jobQueue, fileReader, config, ...vendors };
   await runExclusively(pool, 'job-queue-start', () => startScheduler(dependencies));
   await startWorkers(dependencies);
   const server = createApp(dependencies).listen(config.port);

@@ -9,11 +9,17 @@ function describeJson(schema) {
   return schema && { 'application/json': { schema } };
 }
 
+function describeFile(mediaType) {
+  return { [mediaType]: { schema: { type: 'string', format: 'binary' } } };
+}
+
+function describeSuccess({ response, downloadType }) {
+  const content = downloadType ? describeFile(downloadType) : describeJson(response);
+  return { description: 'Success', content };
+}
+
 function describeBody({ body, maxUploadBytes }) {
-  if (maxUploadBytes) {
-    const schema = { type: 'string', format: 'binary' };
-    return { required: true, content: { 'application/octet-stream': { schema } } };
-  }
+  if (maxUploadBytes) return { required: true, content: describeFile('application/octet-stream') };
   return body && { required: true, content: describeJson(body) };
 }
 
@@ -54,7 +60,7 @@ export function buildOpenapiDocument(routes) {
       security: route.isPublic ? [] : [{ [SECURITY_SCHEME]: [] }],
       request: { params, query, body: describeBody(route) },
       responses: {
-        [route.status]: { description: 'Success', content: describeJson(route.response) },
+        [route.status]: describeSuccess(route),
         ...describeErrors(route),
       },
     });

@@ -3,6 +3,7 @@ export const QUEUES = {
   // A dead-letter queue is created before the queue that names it.
   failImport: 'fail-import',
   importUpload: 'import-upload',
+  pushPlanChange: 'push-plan-change',
   syncConnection: 'sync-connection',
   updateDeliveries: 'update-deliveries',
 };

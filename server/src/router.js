@@ -1,3 +1,4 @@
+import { pipeline } from 'node:stream/promises';
 import express from 'express';
 import { createAuthenticator } from './middleware/authenticate.js';
 import { createClientRateLimit } from './middleware/clientRateLimit.js';
@@ -33,7 +34,9 @@ export function createRouter(dependencies, routes) {
       const { auth, upload } = response.locals;
       const input = { ...parseInput(route, request), ...auth, upload };
       const result = await route.handle(dependencies, input);
-      response.status(route.status).set('Cache-Control', 'no-store').json(result);
+      response.status(route.status).set('Cache-Control', 'no-store');
+      if (route.downloadType) await pipeline(result.stream, response.attachment(result.fileName));
+      else response.json(result);
     });
   }
   return router;

@@ -6,6 +6,28 @@
  */
 
 /**
+ * What a store says about a subscription now.
+ *
+ * @typedef {object} VerifiedPurchase
+ * @property {string} purchaseId The same through all renewals.
+ * @property {string} planId
+ * @property {Date} expiresAt Includes a grace period. After a refund, the time of the refund.
+ * @property {boolean} willRenew
+ * @property {boolean} isPending Not paid yet.
+ */
+
+/**
+ * `verifyReceipt` gives null for a receipt that is not genuine, and rejects if the store fails.
+ *
+ * @typedef {{ verifyReceipt: (receipt: string) => Promise<VerifiedPurchase | null> }} BillingVerifier
+ */
+
+/**
+ * @typedef {{ type: string, title: string, body: string }} PushMessage
+ * @typedef {{ send: (pushToken: string, message: PushMessage) => Promise<{ isTokenValid: boolean }> }} Push
+ */
+
+/**
  * What every service receives as its first parameter.
  *
  * @typedef {object} Dependencies
@@ -16,6 +38,8 @@
  * @property {import('pg-boss')} jobQueue
  * @property {import('./workers/fileReader.js').FileReader} fileReader
  * @property {Record<string, import('./providers/types.js').Provider>} providers The configured ones, by id.
+ * @property {BillingVerifier | null} billingVerifier
+ * @property {Push | null} push
  * @property {Config} config
  */
 
@@ -25,6 +49,9 @@
  * @property {Buffer | null} credentialsKey Required as soon as there is a provider.
  * @property {string | null} publicUrl The origin that riders reach. Without it there are no
  *   passkeys, and links use the app's own scheme.
+ * @property {string | null} appleAppId
+ * @property {string[]} androidFingerprints
+ * @property {string} contactEmail
  * @property {string} authorizationReturnUrl
  * @property {number} trustedProxyCount
  * @property {number} clientLimitFactor
@@ -49,6 +76,7 @@
  * @property {string} timeZone
  * @property {'trial' | 'active' | null} subscriptionKind
  * @property {Date | null} subscriptionExpiresAt
+ * @property {boolean} willSubscriptionRenew
  * @property {string | null} lastCommandDate
  */
 

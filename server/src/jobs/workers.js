@@ -2,6 +2,7 @@ import { QUEUES } from '../queues.js';
 import { runConnectionSync } from '../services/connectionSync.js';
 import { runDeliveryUpdate } from '../services/deliveries.js';
 import { failImport, runImport } from '../services/importJob.js';
+import { pushPlanChange } from '../services/push.js';
 
 /** The shortest that pg-boss allows. A rider is usually waiting for the result. */
 const POLLING_INTERVAL_S = 0.5;
@@ -10,6 +11,7 @@ const POLLING_INTERVAL_S = 0.5;
 export const QUEUED_JOBS = [
   { queue: QUEUES.importUpload, workerCount: 3, run: runImport },
   { queue: QUEUES.failImport, workerCount: 1, run: failImport },
+  { queue: QUEUES.pushPlanChange, workerCount: 1, run: pushPlanChange },
   { queue: QUEUES.syncConnection, workerCount: 3, run: runConnectionSync },
   { queue: QUEUES.updateDeliveries, workerCount: 2, run: runDeliveryUpdate },
 ];

@@ -1,3 +1,5 @@
+import { ApiError } from '../errors.js';
+
 /** @import { Database, UserRecord } from '../types.js' */
 
 const USER_COLUMNS = `
@@ -5,7 +7,7 @@ const USER_COLUMNS = `
   resting_hr AS "restingHr", max_hr AS "maxHr", threshold_hr AS "thresholdHr",
   threshold_pace_s_per_km AS "thresholdPaceSPerKm", strength_table AS "strengthTable",
   has_power_meter AS "hasPowerMeter", time_zone AS "timeZone",
-  subscription_kind AS "subscriptionKind",
+  subscription_kind AS "subscriptionKind", will_subscription_renew AS "willSubscriptionRenew",
   subscription_expires_at AS "subscriptionExpiresAt", last_command_date AS "lastCommandDate"`;
 
 /**
@@ -42,13 +44,14 @@ export async function getUser(database, userId) {
  *
  * @param {import('pg').PoolClient} client
  * @param {string} userId
- * @returns {Promise<UserRecord>}
+ * @returns {Promise<UserRecord>} Rejects with `unauthorized` if the account has just been deleted.
  */
 export async function lockUser(client, userId) {
   const { rows } = await client.query(
     `SELECT ${USER_COLUMNS} FROM users WHERE id = $1 FOR NO KEY UPDATE`,
     [userId],
   );
+  if (rows.length === 0) throw new ApiError('unauthorized');
   return rows[0];
 }
 
@@ -82,13 +85,15 @@ export async function saveProfile(database, user) {
 /**
  * @param {Database} database
  * @param {string} userId
- * @param {{ kind: 'trial' | 'active', expiresAt: Date }} subscription
+ * @param {{ kind: 'trial' | 'active', expiresAt: Date, willRenew?: boolean }} subscription
  * @returns {Promise<void>}
  */
-export async function saveSubscription(database, userId, { kind, expiresAt }) {
+export async function saveSubscription(database, userId, { kind, expiresAt, willRenew = false }) {
   await database.query(
-    'UPDATE users SET subscription_kind = $2, subscription_expires_at = $3 WHERE id = $1',
-    [userId, kind, expiresAt],
+    `UPDATE users SET subscription_kind = $2, subscription_expires_at = $3,
+       will_subscription_renew = $4
+     WHERE id = $1`,
+    [userId, kind, expiresAt, willRenew],
   );
 }
 

@@ -1,13 +1,9 @@
-import { LIMITS } from '@peakward/training';
 import { z } from 'zod';
-import { profileSchema, userSchema } from '../schemas/rider.js';
+import { authSessionSchema, emailCodeSchema, emailSchema } from '../schemas/auth.js';
+import { profileSchema } from '../schemas/rider.js';
 import { revokeAuthSession } from '../services/authSessions.js';
-import { requestSignInCode, signInWithCode } from '../services/signIn.js';
-
-const MAX_EMAIL_LENGTH = 254;
-
-const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).check(z.email());
-const codeSchema = z.string().regex(new RegExp(`^[0-9]{${LIMITS.signInCodeLength.max}}$`));
+import { sendCode } from '../services/emailCodes.js';
+import { signInWithCode } from '../services/signIn.js';
 
 /** @type {import('./index.js').Route[]} */
 export const authRoutes = [
@@ -22,7 +18,7 @@ export const authRoutes = [
     status: 202,
     response: z.object({ resendAfterS: z.int() }),
     errorCodes: ['resendTooSoon', 'rateLimited', 'mailUnavailable'],
-    handle: (dependencies, { body }) => requestSignInCode(dependencies, body.email),
+    handle: (dependencies, { body }) => sendCode(dependencies, { ...body, purpose: 'signIn' }),
   },
   {
     operationId: 'createAuthSession',
@@ -33,12 +29,12 @@ export const authRoutes = [
     hourlyLimitPerClient: 120,
     body: z.object({
       email: emailSchema,
-      code: codeSchema,
+      code: emailCodeSchema,
       timeZone: profileSchema.shape.timeZone,
       units: profileSchema.shape.units,
     }),
     status: 201,
-    response: z.object({ token: z.string(), user: userSchema }),
+    response: authSessionSchema,
     errorCodes: ['invalidCode', 'rateLimited'],
     handle: (dependencies, { body }) => signInWithCode(dependencies, body),
   },

@@ -1,12 +1,15 @@
+import { accountRoutes } from './account.js';
 import { activityRoutes } from './activities.js';
 import { authRoutes } from './auth.js';
 import { connectionRoutes } from './connections.js';
 import { healthRoutes } from './health.js';
 import { importRoutes } from './imports.js';
+import { passkeyRoutes } from './passkeys.js';
 import { planRoutes } from './plans.js';
 import { progressRoutes } from './progress.js';
 import { riderRoutes } from './rider.js';
 import { sessionRoutes } from './sessions.js';
+import { subscriptionRoutes } from './subscription.js';
 
 /**
  * One declaration, from which both the Express route and its OpenAPI operation are built.
@@ -25,6 +28,7 @@ import { sessionRoutes } from './sessions.js';
  * @property {number} [maxUploadBytes] Makes the body a file, which the handler gets as `upload`.
  * @property {number} status Of a successful response.
  * @property {import('zod').ZodType} [response]
+ * @property {string} [downloadType] The media type of a response for which `handle` gives a `Download`.
  * @property {string[]} [errorCodes] Besides `invalidRequest`, `unauthorized` and `internalError`.
  * @property {(dependencies: import('../types.js').Dependencies, input: RouteInput) => Promise<unknown>} handle
  */
@@ -37,10 +41,15 @@ import { sessionRoutes } from './sessions.js';
  * }} RouteInput
  */
 
+/** @typedef {{ fileName: string, stream: import('node:stream').Readable }} Download */
+
 /** @type {Route[]} */
 export const ROUTES = [
   ...healthRoutes,
   ...authRoutes,
+  ...passkeyRoutes,
+  ...accountRoutes,
+  ...subscriptionRoutes,
   ...riderRoutes,
   ...planRoutes,
   ...sessionRoutes,

@@ -2,7 +2,6 @@ import { createCommandSchema } from '../schemas/common.js';
 import { profileSchema, riderStateSchema } from '../schemas/rider.js';
 import { updateProfile } from '../services/profile.js';
 import { getRiderState } from '../services/riderState.js';
-import { startTrial } from '../services/trial.js';
 
 /** @type {import('./index.js').Route[]} */
 export const riderRoutes = [
@@ -24,15 +23,5 @@ export const riderRoutes = [
     status: 200,
     response: riderStateSchema,
     handle: (dependencies, { userId, body }) => updateProfile(dependencies, { userId, ...body }),
-  },
-  {
-    operationId: 'startTrial',
-    summary: 'Start the free trial',
-    method: 'post',
-    path: '/v1/subscription/trial',
-    status: 200,
-    response: riderStateSchema,
-    errorCodes: ['trialAlreadyUsed'],
-    handle: (dependencies, { userId }) => startTrial(dependencies, userId),
   },
 ];

@@ -27,6 +27,7 @@ export const userSchema = z
     ...profileSchema.shape,
     subscription: z.enum(['none', 'trial', 'active', 'expired']),
     subscriptionExpiresAt: instantSchema.nullable(),
+    willSubscriptionRenew: z.boolean(),
     isTrialAvailable: z.boolean(),
   })
   .meta({ id: 'User' });

@@ -4,20 +4,31 @@ import { findActivityByAlias } from '../repositories/activities.js';
 import { getRecording } from '../repositories/recordings.js';
 
 /**
+ * @param {import('../types.js').Dependencies} dependencies
+ * @param {string} userId
+ * @param {object} activity One that has samples.
+ * @returns {Promise<Buffer>} A FIT file.
+ */
+export async function buildActivityFile({ pool }, userId, activity) {
+  const { samples } = await getRecording(pool, { userId, activityId: activity.id });
+  return writeFitActivity({ ...activity, samples });
+}
+
+/**
  * A rider's own recording needs no subscription.
  *
  * @param {import('../types.js').Dependencies} dependencies
  * @param {{ userId: string, activityId: string }} request `activityId` may be that of a duplicate.
  * @returns {Promise<{ fileName: string, mimeType: string, base64: string }>}
  */
-export async function exportActivity({ pool }, { userId, activityId }) {
-  const activity = await findActivityByAlias(pool, userId, activityId);
+export async function exportActivity(dependencies, { userId, activityId }) {
+  const activity = await findActivityByAlias(dependencies.pool, userId, activityId);
   if (!activity?.hasSamples) throw new ApiError('notFound');
 
-  const { samples } = await getRecording(pool, { userId, activityId: activity.id });
+  const content = await buildActivityFile(dependencies, userId, activity);
   return {
     fileName: `peakward-${activity.date}-${activity.sport}.fit`,
     mimeType: 'application/vnd.ant.fit',
-    base64: writeFitActivity({ ...activity, samples }).toString('base64'),
+    base64: content.toString('base64'),
   };
 }

@@ -18,8 +18,13 @@ const SESSION_LIFETIME_MS = 180 * DAY_MS;
 // Sliding the expiry on every request would add a write to every read.
 const RENEWAL_INTERVAL_MS = DAY_MS;
 
-// A 256-bit random token cannot be guessed from its hash, so the hash needs no key.
-function hashToken(token) {
+/**
+ * A 256-bit random token cannot be guessed from its hash, so the hash needs no key.
+ *
+ * @param {string} token
+ * @returns {Buffer}
+ */
+export function hashToken(token) {
   return createHash('sha256').update(token).digest();
 }
 
@@ -33,6 +38,16 @@ function hashToken(token) {
  */
 export async function openAuthSession(database, identity, now) {
   const user = await findOrCreateUser(database, { ...identity, createdAt: now });
+  return issueAuthSession(database, user, now);
+}
+
+/**
+ * @param {Database} database
+ * @param {import('../types.js').UserRecord} user
+ * @param {Date} now
+ * @returns {Promise<{ token: string, user: User }>}
+ */
+export async function issueAuthSession(database, user, now) {
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
   await insertSession(database, {
     tokenHash: hashToken(token),

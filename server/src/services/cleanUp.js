@@ -1,6 +1,7 @@
 import { deleteExpiredStates } from '../repositories/authorizationStates.js';
 import { deleteExpiredSessions } from '../repositories/authSessions.js';
 import { deleteImportsBefore } from '../repositories/imports.js';
+import { deleteExpiredChallenges } from '../repositories/passkeys.js';
 import { deleteExpiredHits } from '../repositories/rateLimits.js';
 import { deleteExpiredCodes } from '../repositories/signInCodes.js';
 import { addMilliseconds, DAY_MS } from '../time.js';
@@ -8,7 +9,7 @@ import { addMilliseconds, DAY_MS } from '../time.js';
 const IMPORT_RETENTION_MS = 7 * DAY_MS;
 
 /**
- * Deletes expired sign-in codes, sessions, rate-limit counters, authorizations and import reports.
+ * Deletes expired codes, challenges, sessions, rate-limit counters, authorizations and import reports.
  *
  * @param {import('../types.js').Dependencies} dependencies
  * @returns {Promise<void>}
@@ -19,5 +20,6 @@ export async function deleteExpiredRows({ pool, clock }) {
   await deleteExpiredSessions(pool, now);
   await deleteExpiredHits(pool, now);
   await deleteExpiredStates(pool, now);
+  await deleteExpiredChallenges(pool, now);
   await deleteImportsBefore(pool, addMilliseconds(now, -IMPORT_RETENTION_MS));
 }

@@ -121,15 +121,29 @@ export async function syncConnection(dependencies, key) {
  * @returns {Promise<ConnectionList>}
  */
 export async function deleteConnection(dependencies, key) {
-  const { pool, logger } = dependencies;
-  const connection = await findConnection(pool, key);
+  const connection = await findConnection(dependencies.pool, key);
   if (connection) {
-    await removeConnection(pool, key);
-    try {
-      await getProvider(dependencies, key.providerId).unlink(openAccount(dependencies, connection));
-    } catch (err) {
-      logger.warn({ err, ...key }, 'Provider did not revoke the credentials');
-    }
+    await removeConnection(dependencies.pool, key);
+    await revokeConnection(dependencies, connection);
   }
   return listConnections(dependencies, key.userId);
+}
+
+/**
+ * Asks the provider to revoke the credentials. A failure is only logged.
+ *
+ * @param {Dependencies} dependencies
+ * @param {import('../repositories/connections.js').ConnectionRecord} connection
+ * @returns {Promise<void>}
+ */
+export async function revokeConnection(dependencies, connection) {
+  const { userId, providerId } = connection;
+  try {
+    await getProvider(dependencies, providerId).unlink(openAccount(dependencies, connection));
+  } catch (err) {
+    dependencies.logger.warn(
+      { err, userId, providerId },
+      'Provider did not revoke the credentials',
+    );
+  }
 }

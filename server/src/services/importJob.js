@@ -9,8 +9,9 @@ import {
   readUpload,
   saveImportProgress,
 } from '../repositories/imports.js';
+import { reconcileImport } from './push.js';
 import { createFailure, storeRecordedActivity } from './recordedActivities.js';
-import { findWorkingPlan, reconcilePlan } from './replan.js';
+import { findWorkingPlan } from './replan.js';
 import { runForRider } from './riderTransaction.js';
 
 /** @import { ImportKey } from '../repositories/imports.js' */
@@ -80,7 +81,7 @@ export async function runImport(dependencies, key) {
   }
 
   await runForRider(dependencies, key.userId, async (transaction) => {
-    await reconcilePlan(transaction, await findWorkingPlan(transaction), 'saveActivity');
+    await reconcileImport(transaction, await findWorkingPlan(transaction));
     await saveImportProgress(transaction.client, key, { status: 'finished', totalCount });
     await deleteUpload(transaction.client, key);
   });
@@ -107,6 +108,6 @@ export async function failImport(dependencies, key) {
   });
   // In its own transaction, since reconciling may be the step that failed.
   await runForRider(dependencies, key.userId, async (transaction) => {
-    await reconcilePlan(transaction, await findWorkingPlan(transaction), 'saveActivity');
+    await reconcileImport(transaction, await findWorkingPlan(transaction));
   });
 }

@@ -17,6 +17,7 @@ export function toPublicUser(user, now) {
     ...Object.fromEntries(PROFILE_FIELDS.map((field) => [field, user[field]])),
     subscription,
     subscriptionExpiresAt: user.subscriptionExpiresAt?.toISOString() ?? null,
+    willSubscriptionRenew: user.willSubscriptionRenew,
     isTrialAvailable: subscription === 'none',
   };
 }

@@ -3,7 +3,8 @@ import { findActivityByAlias } from '../repositories/activities.js';
 import { hasTombstone } from '../repositories/activityTombstones.js';
 import { activityInputSchema } from '../schemas/activity.js';
 import { isInFuture, storeActivity } from './activityStore.js';
-import { findWorkingPlan, reconcilePlan } from './replan.js';
+import { reconcileImport } from './push.js';
+import { findWorkingPlan } from './replan.js';
 import { runForRider } from './riderTransaction.js';
 
 /** @import { Dependencies, RecordedActivity, RiderTransaction } from '../types.js' */
@@ -73,6 +74,6 @@ export function importActivities(dependencies, userId, activities) {
       if (errorCode) dependencies.logger.warn({ userId, errorCode }, 'Activity skipped');
       else hasStored = true;
     }
-    if (hasStored) await reconcilePlan(transaction, workingPlan, 'saveActivity');
+    if (hasStored) await reconcileImport(transaction, workingPlan);
   });
 }

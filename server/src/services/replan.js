@@ -56,7 +56,7 @@ function rebaseResult(result, currentPlan) {
  * @param {RiderTransaction} transaction
  * @param {WorkingPlan} workingPlan
  * @param {{ trigger: object, cause: object }} request `cause` is what the plan's history shows.
- * @returns {Promise<void>} Rejects with an `ApiError` when the engine refuses the trigger.
+ * @returns {Promise<object[]>} The changes. Rejects with an `ApiError` when the engine refuses the trigger.
  */
 export async function replan(transaction, workingPlan, { trigger, cause }) {
   const { client, jobQueue, user, now, today, commandId } = transaction;
@@ -92,6 +92,7 @@ export async function replan(transaction, workingPlan, { trigger, cause }) {
     reconciledOn: today,
   });
   await queueDeliveryUpdates(client, jobQueue, user.id);
+  return changes;
 }
 
 /**
@@ -100,10 +101,10 @@ export async function replan(transaction, workingPlan, { trigger, cause }) {
  * @param {RiderTransaction} transaction
  * @param {WorkingPlan | null} workingPlan Null for a rider without a plan.
  * @param {string} causeType What the plan's history shows.
- * @returns {Promise<void>}
+ * @returns {Promise<object[]>} The changes.
  */
 export async function reconcilePlan(transaction, workingPlan, causeType) {
-  if (!workingPlan) return;
+  if (!workingPlan) return [];
   const trigger = { type: 'reconcileActivities' };
-  await replan(transaction, workingPlan, { trigger, cause: { type: causeType } });
+  return replan(transaction, workingPlan, { trigger, cause: { type: causeType } });
 }

@@ -1,94 +1,20 @@
-import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
-import { LIMITS } from '@peakward/training';
 import { runInTransaction } from '../database/transaction.js';
 import { ApiError } from '../errors.js';
-import { buildSignInMail } from '../mail/signInMail.js';
-import { addHit, removeHit } from '../repositories/rateLimits.js';
-import { countGuess, deleteCode, getCodeSentAt, replaceCode } from '../repositories/signInCodes.js';
-import { addMilliseconds, countSecondsBetween, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time.js';
 import { openAuthSession } from './authSessions.js';
-
-/** @import { Dependencies, User } from '../types.js' */
-
-const CODE_LENGTH = LIMITS.signInCodeLength.max;
-const CODE_LIFETIME_MINUTES = 10;
-const MAX_GUESS_COUNT = 5;
-const RESEND_AFTER_S = 30;
-const HOURLY_CODE_LIMIT_PER_ADDRESS = 10;
-
-function generateCode() {
-  return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-}
-
-// Without the key, a copy of the table would give away each code within a million hashes.
-function hashCode({ signInSecret }, email, code) {
-  return createHmac('sha256', signInSecret).update(`${email}:${code}`).digest();
-}
-
-function getAddressLimitKey(email) {
-  return `address:${email}`;
-}
-
-// Both limits are checked in one transaction: a refused request neither replaces the valid code
-// nor counts towards the address's limit.
-function storeCode({ pool, clock }, email, codeHash) {
-  return runInTransaction(pool, async (client) => {
-    const now = clock.now();
-    const resendAfterMs = RESEND_AFTER_S * SECOND_MS;
-    const expiresAt = addMilliseconds(now, CODE_LIFETIME_MINUTES * MINUTE_MS);
-    const code = { email, codeHash, sentAt: now, expiresAt };
-    if (!(await replaceCode(client, code, addMilliseconds(now, -resendAfterMs)))) {
-      const resendAt = addMilliseconds(await getCodeSentAt(client, email), resendAfterMs);
-      throw new ApiError('resendTooSoon', { retryAfterS: countSecondsBetween(now, resendAt) });
-    }
-
-    const key = getAddressLimitKey(email);
-    const hits = await addHit(client, { key, now, expiresAt: addMilliseconds(now, HOUR_MS) });
-    if (hits.hitCount > HOURLY_CODE_LIMIT_PER_ADDRESS) {
-      throw new ApiError('rateLimited', { retryAfterS: countSecondsBetween(now, hits.expiresAt) });
-    }
-  });
-}
+import { consumeCode } from './emailCodes.js';
 
 /**
- * E-mails a new code. It never reads `users`, so known and unknown addresses get the same answer.
- *
- * @param {Dependencies} dependencies
- * @param {string} email Trimmed and in lower case.
- * @returns {Promise<{ resendAfterS: number }>}
- */
-export async function requestSignInCode(dependencies, email) {
-  const { pool, mailer, logger, config } = dependencies;
-  const code = generateCode();
-  const codeHash = hashCode(config, email, code);
-  await storeCode(dependencies, email, codeHash);
-
-  try {
-    await mailer.send(buildSignInMail({ email, code, lifetimeMinutes: CODE_LIFETIME_MINUTES }));
-  } catch (error) {
-    // The error's message may quote the address.
-    logger.error({ code: error.code, responseCode: error.responseCode }, 'Sign-in mail failed');
-    await deleteCode(pool, codeHash, email);
-    await removeHit(pool, getAddressLimitKey(email));
-    throw new ApiError('mailUnavailable');
-  }
-  return { resendAfterS: RESEND_AFTER_S };
-}
-
-/**
- * @param {Dependencies} dependencies
+ * @param {import('../types.js').Dependencies} dependencies
  * @param {{ email: string, code: string, timeZone: string, units: string }} attempt
- * @returns {Promise<{ token: string, user: User }>}
+ * @returns {Promise<{ token: string, user: import('../types.js').User }>}
  */
-export async function signInWithCode({ pool, clock, config }, { code, ...identity }) {
-  const { email } = identity;
-  const now = clock.now();
+export async function signInWithCode(dependencies, { code, ...identity }) {
+  const { pool, clock } = dependencies;
+  const attempt = { email: identity.email, code, purpose: 'signIn' };
   const session = await runInTransaction(pool, async (client) => {
-    const codeHash = await countGuess(client, { email, now, maxGuessCount: MAX_GUESS_COUNT });
     // Throwing here would roll back the counted guess.
-    if (!codeHash || !timingSafeEqual(codeHash, hashCode(config, email, code))) return null;
-    await deleteCode(client, codeHash, email);
-    return openAuthSession(client, identity, now);
+    if (!(await consumeCode(dependencies, client, attempt))) return null;
+    return openAuthSession(client, identity, clock.now());
   });
   if (!session) throw new ApiError('invalidCode');
   return session;

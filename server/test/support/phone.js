@@ -49,6 +49,7 @@ export async function signInPhone(server, { email = 'rider@example.com', timeZon
     listVersions: (planId, query) => getBody(`/v1/plans/${planId}/versions`, query),
     getVersion: (planId, version) => getBody(`/v1/plans/${planId}/versions/${version}`),
     startTrial: () => request('post', '/v1/subscription/trial'),
+    verifyPurchase: (receipt) => request('post', '/v1/subscription/purchases').send({ receipt }),
     updateProfile: (profile, command) =>
       sendCommand('patch', '/v1/profile', { profile, ...command }),
     createPlan: (settings, command) => sendCommand('post', '/v1/plans', { settings, ...command }),

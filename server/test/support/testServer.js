@@ -5,6 +5,8 @@ import express from 'express';
 import { middleware as createOpenapiValidator } from 'express-openapi-validator';
 import supertest from 'supertest';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { createFakePush } from '../../dev/fakePush.js';
+import { createFakeStore } from '../../dev/fakeStore.js';
 import { startInbox } from '../../dev/inbox.js';
 import { createFakeProviders } from '../../dev/providers/fakeProvider.js';
 import { createScratchDatabase } from '../../dev/scratchDatabase.js';
@@ -108,6 +110,9 @@ export function setUpTestServer() {
         signInSecret: 'test-secret',
         credentialsKey: randomBytes(32),
         publicUrl: 'https://peakward.example',
+        appleAppId: 'ABCDE12345.app.peakward',
+        androidFingerprints: [Array(32).fill('AB').join(':')],
+        contactEmail: 'support@example.com',
         authorizationReturnUrl: 'peakward://connections',
         trustedProxyCount: 1,
         clientLimitFactor: 1,
@@ -121,13 +126,15 @@ export function setUpTestServer() {
 
   beforeEach(async () => {
     await server.pool.query(
-      'DELETE FROM users; DELETE FROM sign_in_codes; DELETE FROM rate_limits',
+      'DELETE FROM users; DELETE FROM sign_in_codes; DELETE FROM rate_limits; DELETE FROM passkey_challenges',
     );
     for (const { queue } of QUEUED_JOBS) await server.dependencies.jobQueue.purgeQueue(queue);
     Object.assign(
       server.providers,
       createFakeProviders({ clock: server.clock, baseUrl: server.url }),
     );
+    server.dependencies.billingVerifier = createFakeStore(server.clock);
+    server.dependencies.push = createFakePush();
     server.clock.setDate(PLAN_START_DATE);
     server.inbox.messages.length = 0;
     server.logLines.length = 0;

@@ -1,4 +1,5 @@
 import { buffer as readStream } from 'node:stream/consumers';
+import yauzl from 'yauzl';
 import { ZipFile } from 'yazl';
 import { writeFitActivity } from '../../src/files/writeFitActivity.js';
 import { createSamples, PLAN_START_DATE } from './fixtures.js';
@@ -21,4 +22,17 @@ export function createZipFile(contentByName) {
   for (const [name, content] of Object.entries(contentByName)) archive.addBuffer(content, name);
   archive.end();
   return readStream(archive.outputStream);
+}
+
+/**
+ * @param {Buffer} archive
+ * @returns {Promise<Record<string, Buffer>>} The content of each entry, by its path.
+ */
+export async function readZipFile(archive) {
+  const zipFile = await yauzl.fromBufferPromise(archive);
+  const contentByName = {};
+  for await (const entry of zipFile.eachEntry()) {
+    contentByName[entry.fileName] = await readStream(await zipFile.openReadStreamPromise(entry));
+  }
+  return contentByName;
 }

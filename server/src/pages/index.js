@@ -1,0 +1,10 @@
+import { createDeletionRouter } from './accountDeletion.js';
+import { createLegalRouter } from './legal.js';
+import { createWellKnownRouter } from './wellKnown.js';
+
+/** What the server serves to browsers and operating systems, outside the API. */
+export const PAGE_ROUTER_FACTORIES = [
+  createDeletionRouter,
+  createLegalRouter,
+  createWellKnownRouter,
+];

@@ -1,0 +1,43 @@
+/** @import { Database } from '../types.js' */
+
+/** The columns that a rider's export holds, by table. Credentials and receipts are left out. */
+export const EXPORTED_COLUMNS_BY_TABLE = {
+  activities: 'activity',
+  activity_recordings: 'activity_id, route',
+  connections: 'provider_id, status, last_sync_at',
+  deliveries: 'provider_id, plan_id, session_id',
+  ftp_entries: 'local_date, ftp_w',
+  imports: 'created_at, file_name, status',
+  passkeys: 'platform, created_at, last_used_at',
+  plan_versions: 'plan_id, version, created_at, applied_on, cause, changes',
+  purchases: 'plan_id, expires_at, will_renew',
+};
+
+/**
+ * @param {Database} database
+ * @param {string} userId
+ * @param {keyof typeof EXPORTED_COLUMNS_BY_TABLE} table
+ * @returns {Promise<string>} The rider's rows, as the text of a JSON array.
+ */
+export async function readTableAsJson(database, userId, table) {
+  const { rows } = await database.query(
+    `SELECT coalesce(json_agg(exported), '[]')::text AS text
+     FROM (SELECT ${EXPORTED_COLUMNS_BY_TABLE[table]} FROM ${table} WHERE user_id = $1) AS exported`,
+    [userId],
+  );
+  return rows[0].text;
+}
+
+/**
+ * @param {Database} database
+ * @param {string} userId
+ * @returns {Promise<object[]>} The activities that have samples, oldest first.
+ */
+export async function listRecordedActivities(database, userId) {
+  const { rows } = await database.query(
+    `SELECT activity FROM activities
+     WHERE user_id = $1 AND (activity->>'hasSamples')::boolean ORDER BY start_at`,
+    [userId],
+  );
+  return rows.map((row) => row.activity);
+}

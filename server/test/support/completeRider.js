@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import { createPasskey } from '../../dev/softwareAuthenticator.js';
+import { createRide, createSamples, createSkipTrigger, findSession, SETTINGS } from './fixtures.js';
+import { signInPhone } from './phone.js';
+import { createFitFile } from './uploads.js';
+
+/** Each name that the complete rider enters contains this. */
+export const PRIVATE_TEXT = 'Private';
+
+const EMAIL = 'complete@example.com';
+
+async function addTraining(phone, resources) {
+  await phone.updateProfile({ ftpW: SETTINGS.ftpW, weightKg: 70 }).expect(200);
+  const goalEvent = { ...SETTINGS.goalEvent, name: `${PRIVATE_TEXT} goal` };
+  const { planId, plan } = (await phone.createPlan({ ...SETTINGS, goalEvent }).expect(200)).body;
+  const trigger = createSkipTrigger(plan, '2027-03-09');
+  await phone.sendTrigger(planId, trigger).expect(200);
+
+  const ride = createRide({ name: `${PRIVATE_TEXT} ride`, start: '2027-02-27T08:00:00Z' });
+  await phone.saveActivity(ride, { samples: createSamples() }).expect(200);
+  const deletedRide = createRide({ start: '2027-02-20T08:00:00Z' });
+  await phone.saveActivity(deletedRide).expect(200);
+  await phone.deleteActivity(deletedRide.id).expect(200);
+
+  const sessionId = findSession(plan, '2027-03-02').id;
+  Object.assign(resources, { planId, version: 1, sessionId, activityId: ride.id, format: 'fit' });
+}
+
+async function addImports(phone, resources) {
+  const file = createFitFile({ start: '2027-02-10T08:00:00Z' });
+  resources.importId = (await phone.importFile(file, { fileName: `${PRIVATE_TEXT}.fit` })).id;
+  await phone.upload(file).expect(202);
+}
+
+async function addConnection(phone, resources) {
+  resources.provider = 'bikeComputerA';
+  await phone.linkProvider(resources.provider);
+  await phone.sendSession(resources.planId, resources.sessionId).expect(200);
+  resources.grant = await phone.authorize(resources.provider);
+}
+
+async function addSignInMethods(phone, resources, server) {
+  const startRegistration = async () =>
+    createPasskey((await phone.request('post', '/v1/passkey-challenges').expect(201)).body);
+  const { key, credential } = await startRegistration();
+  await phone.request('post', '/v1/passkeys').send(credential).expect(201);
+  resources.passkeyId = key.id;
+  resources.unregisteredCredential = (await startRegistration()).credential;
+  await phone.request('post', '/v1/push-token').send({ pushToken: randomUUID() }).expect(204);
+  await server.http.post('/v1/auth/codes').send({ email: EMAIL }).expect(202);
+}
+
+/**
+ * Creates a subscriber who has a row in every table of rider data, and waiting jobs.
+ *
+ * @param {import('./testServer.js').TestServer} server
+ * @returns {Promise<{ phone: object, userId: string, email: string, resources: object }>}
+ *   `resources` has a value for each path parameter of the API.
+ */
+export async function createCompleteRider(server) {
+  const phone = await signInPhone(server, { email: EMAIL });
+  const resources = { receipt: server.dependencies.billingVerifier.sell('yearly') };
+  await phone.verifyPurchase(resources.receipt).expect(200);
+  for (const addData of [addTraining, addImports, addConnection, addSignInMethods]) {
+    await addData(phone, resources, server);
+  }
+  return { phone, userId: phone.userId, email: EMAIL, resources };
+}
