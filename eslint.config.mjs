@@ -26,6 +26,7 @@ const NATIVE_MODULES = [
   'react-native-keychain',
   'react-native-localize',
   'react-native-maps',
+  'react-native-passkey',
   'react-native-share',
 ];
 

@@ -11,7 +11,7 @@ module.exports = {
   },
   // These packages publish ES modules or untranspiled source.
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@?expo|@shopify|@gorhom|lucide|@reduxjs|immer|react-redux|standard-navigation|d3-|internmap))',
+    'node_modules/(?!(@?react-native|@notifee|@react-navigation|@?expo|@shopify|@gorhom|lucide|@reduxjs|immer|react-redux|standard-navigation|d3-|internmap))',
   ],
   // The first test of a file also pays for compiling the screens that it renders.
   testTimeout: 60_000,

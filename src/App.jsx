@@ -2,10 +2,10 @@ import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Provider } from 'react-redux';
+import { Provider, useSelector } from 'react-redux';
 import { RootNavigator } from './navigation/RootNavigator';
-import { ServicesContext } from './platform/services';
-import { createStore, watchDevice } from './store';
+import { ServicesContext, useServices } from './platform/services';
+import { createStore, selectPreferences, watchDevice } from './store';
 import { FONT_FILES, ThemeProvider } from './theme';
 
 /**
@@ -14,7 +14,6 @@ import { FONT_FILES, ThemeProvider } from './theme';
  * @param {{ services: import('./platform/services').Services }} props
  */
 export function App({ services }) {
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const [store] = useState(() => createStore(services));
 
@@ -24,12 +23,25 @@ export function App({ services }) {
     <GestureHandlerRootView>
       <ServicesContext value={services}>
         <Provider store={store}>
-          <ThemeProvider scheme={scheme}>
-            <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
-            {areFontsLoaded || fontError ? <RootNavigator /> : null}
-          </ThemeProvider>
+          <PreferredTheme>{areFontsLoaded || fontError ? <RootNavigator /> : null}</PreferredTheme>
         </Provider>
       </ServicesContext>
     </GestureHandlerRootView>
+  );
+}
+
+function PreferredTheme({ children }) {
+  const { appearance } = useServices();
+  const preference = useSelector((state) => selectPreferences(state).appearance);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = preference === 'system' ? systemScheme : preference;
+
+  useEffect(() => appearance.setScheme(preference), [appearance, preference]);
+
+  return (
+    <ThemeProvider scheme={scheme}>
+      <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
+      {children}
+    </ThemeProvider>
   );
 }

@@ -15,4 +15,6 @@ export const browser = {
       });
       document.body.append(frame);
     }),
+  openPage: async (url) => window.open(url),
+  openStoreSubscriptions: async () => alert('On a phone, this opens the store’s subscriptions.'),
 };

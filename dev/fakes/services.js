@@ -6,6 +6,7 @@ import {
   SECURE_STORAGE_PREFIX,
   subscribeToPreviewState,
 } from '../previewState';
+import { accountServices } from './accountServices';
 import { browser } from './browser';
 import { DatePicker } from './DatePicker';
 import { filePicker, share } from './files';
@@ -50,6 +51,7 @@ export const services = {
   keyValueStorage: createBrowserStorage(KEY_VALUE_STORAGE_PREFIX),
   secureStorage: createBrowserStorage(SECURE_STORAGE_PREFIX),
   fileStorage: createFileStorage(localStorage, FILE_STORAGE_PREFIX),
+  ...accountServices,
   ...rideServices,
   browser,
   DatePicker,

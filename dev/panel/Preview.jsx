@@ -7,6 +7,7 @@ import {
   setClockOffset,
   setOffline,
 } from '../previewState';
+import { Account } from './Account';
 import { Inbox } from './Inbox';
 import { IndoorRide } from './IndoorRide';
 import { getSignedInUserId, resetPhoneStorage } from './phoneStorage';
@@ -118,6 +119,7 @@ export function Preview() {
             <button onClick={() => setIsLandscape(!isLandscape)}>Rotate</button>
           </div>
         </section>
+        <Account />
         <IndoorRide />
         <Providers />
       </aside>

@@ -5,6 +5,8 @@ import { generatedApi } from './generated/endpoints';
 /** Marks queries that are computed from the rider's data, so that each sync reloads them. */
 export const RIDER_DATA_TAG = 'RiderData';
 
+const PASSKEYS_TAG = 'Passkeys';
+
 const providesRiderData = { providesTags: [RIDER_DATA_TAG] };
 
 // The generator emits one-page queries. This chains one of them by its cursor.
@@ -23,10 +25,24 @@ function definePagedQuery(build, { operationId, cursorName, nextCursorName }) {
   });
 }
 
+// A plan is on sale only if the server can verify its purchase.
+async function fetchBillingPlans(_args, { dispatch, extra: { billing } }) {
+  const { data, error } = await dispatch(fetchOnce('getCapabilities'));
+  if (error) return { error };
+  if (!data.hasStore) return { data: [] };
+  return billing.getPlans().then(
+    (plans) => ({ data: plans }),
+    () => ({ error: { code: 'storeUnavailable', facts: {} } }),
+  );
+}
+
 export const api = generatedApi
   .enhanceEndpoints({
-    addTagTypes: [RIDER_DATA_TAG],
+    addTagTypes: [RIDER_DATA_TAG, PASSKEYS_TAG],
     endpoints: {
+      listPasskeys: { providesTags: [PASSKEYS_TAG] },
+      registerPasskey: { invalidatesTags: [PASSKEYS_TAG] },
+      deletePasskey: { invalidatesTags: [PASSKEYS_TAG] },
       getActivity: providesRiderData,
       getFtpHistory: providesRiderData,
       getProgress: providesRiderData,
@@ -39,6 +55,7 @@ export const api = generatedApi
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      getBillingPlans: build.query({ queryFn: fetchBillingPlans }),
       planVersionPages: definePagedQuery(build, {
         operationId: 'listPlanVersions',
         cursorName: 'beforeVersion',

@@ -5,7 +5,7 @@ import { Text } from './Text';
 /**
  * A screen's opening words. The translation marks its blue word with `<accent>`.
  *
- * @param {{ titleKey: string, body?: string }} props
+ * @param {{ titleKey: string | string[], body?: string }} props
  */
 export function Headline({ titleKey, body }) {
   return (

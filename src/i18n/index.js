@@ -10,7 +10,9 @@ import indoor from './en/indoor.json';
 import plan from './en/plan.json';
 import replan from './en/replan.json';
 import rides from './en/rides.json';
+import settings from './en/settings.json';
 import setup from './en/setup.json';
+import subscription from './en/subscription.json';
 
 const translation = {
   coach,
@@ -21,7 +23,9 @@ const translation = {
   ...plan,
   ...replan,
   ...rides,
+  ...settings,
   ...setup,
+  ...subscription,
 };
 
 i18next.use(initReactI18next).init({

@@ -21,21 +21,29 @@ import { RideSetupScreen } from '../screens/Devices/RideSetupScreen';
 import { GlossarySheet } from '../screens/Glossary/GlossarySheet';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { ImportScreen } from '../screens/Import/ImportScreen';
+import { LicencesScreen } from '../screens/Licences/LicencesScreen';
 import { LoadingScreen } from '../screens/Loading/LoadingScreen';
+import { NotificationRouter } from '../screens/Notifications/NotificationRouter';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
+import { PasskeysScreen } from '../screens/Passkeys/PasskeysScreen';
 import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
 import { PlanHistoryScreen } from '../screens/PlanHistory/PlanHistoryScreen';
 import { PlanVersionScreen } from '../screens/PlanHistory/PlanVersionScreen';
 import { EditPlanScreen } from '../screens/PlanSettings/EditPlanScreen';
 import { PlanSettingsScreen } from '../screens/PlanSettings/PlanSettingsScreen';
 import { TimeOffScreen } from '../screens/PlanSettings/TimeOffScreen';
+import { NumbersScreen } from '../screens/Profile/NumbersScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
 import { RideScreen } from '../screens/Ride/RideScreen';
 import { RideSummaryScreen } from '../screens/RideSummary/RideSummaryScreen';
 import { ExportSheet } from '../screens/Session/ExportSheet';
 import { SessionScreen } from '../screens/Session/SessionScreen';
+import { DeleteAccountScreen } from '../screens/Settings/DeleteAccountScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { SignOutSheet } from '../screens/Settings/SignOutSheet';
 import { CodeScreen } from '../screens/SignIn/CodeScreen';
 import { EmailScreen } from '../screens/SignIn/EmailScreen';
+import { SubscriptionScreen } from '../screens/Subscription/SubscriptionScreen';
 import { TaperScreen } from '../screens/Taper/TaperScreen';
 import {
   selectIsAuthRestored,
@@ -88,6 +96,12 @@ const SCREENS_BY_STAGE = {
       <Stack.Screen name="Activity" component={ActivityScreen} />
       <Stack.Screen name="History" component={HistoryScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="Numbers" component={NumbersScreen} />
+      <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Passkeys" component={PasskeysScreen} />
+      <Stack.Screen name="Licences" component={LicencesScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="HeartRate" component={HeartRateScreen} />
       <Stack.Screen name="Pace" component={PaceScreen} />
       <Stack.Screen name="Connections" component={ConnectionsScreen} />
@@ -101,6 +115,7 @@ const SCREENS_BY_STAGE = {
         options={{ animation: 'slide_from_bottom' }}
       />
       <Stack.Group screenOptions={SHEET_OPTIONS}>
+        <Stack.Screen name="SignOut" component={SignOutSheet} />
         <Stack.Screen name="Export" component={ExportSheet} />
         <Stack.Screen name="AddSession" component={AddSessionSheet} />
         <Stack.Screen name="Adjust" component={AdjustSheet} />
@@ -145,6 +160,7 @@ export function RootNavigator() {
         </Stack.Navigator>
       </DevicesProvider>
       {isRideOpen ? null : <ReportHost />}
+      {stage === 'planned' ? <NotificationRouter /> : null}
       <Toast />
     </NavigationContainer>
   );

@@ -48,8 +48,16 @@ import { createContext, useContext } from 'react';
  * @property {import('react').ComponentType<RouteMapProps>} RouteMap
  * @property {{ pickFiles: () => Promise<PickedFile[]> }} filePicker Cancelling gives no files.
  * @property {{ shareFile: (file: { fileName: string, mimeType: string, base64: string }) => Promise<void> }} share
- * @property {{ authorize: (url: string, returnUrl: string) => Promise<string | null> }} browser
- *   Resolves to the address that the browser returned to, or to null if the rider closed it.
+ * @property {import('./accountServices').Billing} billing
+ * @property {import('./accountServices').Push} push
+ * @property {import('./accountServices').Notifications} notifications
+ * @property {import('./accountServices').Passkeys} passkeys
+ * @property {import('./accountServices').Downloads} downloads
+ * @property {{ setScheme: (scheme: 'system' | 'light' | 'dark') => void }} appearance
+ * @property {{
+ *   authorize: (url: string, returnUrl: string) => Promise<string | null>,
+ *   openPage: (url: string) => Promise<unknown>, openStoreSubscriptions: () => Promise<unknown>
+ * }} browser `authorize` resolves to the address that the browser returned to, or to null if the rider closed it.
  * @property {import('../bluetooth/types').BluetoothTransport} bluetooth
  * @property {import('../recording/types').FileStorage} fileStorage
  * @property {{

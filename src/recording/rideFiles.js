@@ -92,3 +92,13 @@ export async function moveRide({ fileStorage, riderId }, rideId, { from, to }) {
   await fileStorage.writeFile(getRidePath(riderId, to, rideId), text);
   await fileStorage.deleteFile(sourcePath);
 }
+
+/**
+ * @param {RiderFiles} files
+ * @returns {Promise<void>}
+ */
+export async function deleteAllRides(files) {
+  for (const kind of Object.keys(EXTENSIONS)) {
+    for (const rideId of await listRideIds(files, kind)) await deleteRide(files, kind, rideId);
+  }
+}

@@ -3,7 +3,7 @@ import { noSessionFound, signedIn, signedOut } from './authSlice';
 import { CREDENTIALS_KEY } from './credentialsKey';
 import { selectToday } from './deviceSlice';
 import { queueCommand } from './queueCommand';
-import { riderStateChanged, selectFtpEntries, selectUser } from './riderSlice';
+import { selectFtpEntries, selectUser } from './riderSlice';
 
 function addFtpEntry(state, ftpW) {
   const entries = selectFtpEntries(state);
@@ -21,6 +21,15 @@ export const restoreSession =
     dispatch(stored ? signedIn(JSON.parse(stored)) : noSessionFound());
   };
 
+/** @param {{ token: string, user: { id: string } }} session As the server issued it. */
+export const beginSession =
+  ({ token, user }) =>
+  async (dispatch, _getState, { secureStorage }) => {
+    const credentials = { token, userId: user.id };
+    await secureStorage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
+    dispatch(signedIn(credentials));
+  };
+
 /**
  * Exchanges an e-mail code for a session. The thunk rejects with an `ApiError`.
  *
@@ -28,12 +37,10 @@ export const restoreSession =
  */
 export const signIn =
   ({ email, code }) =>
-  async (dispatch, _getState, { locale, secureStorage }) => {
+  async (dispatch, _getState, { locale }) => {
     const body = { email, code, timeZone: locale.getTimeZone(), units: locale.getUnits() };
-    const { token, user } = await dispatch(mutateOnce('createAuthSession', { body })).unwrap();
-    const credentials = { token, userId: user.id };
-    await secureStorage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
-    dispatch(signedIn(credentials));
+    const session = await dispatch(mutateOnce('createAuthSession', { body })).unwrap();
+    await dispatch(beginSession(session));
   };
 
 /** Revokes the token if the server can be reached, and signs out either way. */
@@ -49,13 +56,4 @@ export const updateProfile = (profile) => (dispatch, getState) => {
   dispatch(
     queueCommand({ operationId: 'updateProfile', payload: { profile } }, { user, ftpEntries }),
   );
-};
-
-/** Asks the server for the free trial. The thunk rejects with an `ApiError`. */
-export const startTrial = () => async (dispatch, getState) => {
-  const { user } = await dispatch(mutateOnce('startTrial')).unwrap();
-  // The rest of the answer does not include what still waits in the outbox.
-  const { subscription, subscriptionExpiresAt, isTrialAvailable } = user;
-  const entitlement = { subscription, subscriptionExpiresAt, isTrialAvailable };
-  dispatch(riderStateChanged({ user: { ...selectUser(getState()), ...entitlement } }));
 };

@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice } from '@reduxjs/toolkit';
 
 /** Never persisted: between launches the token lives in secure storage. */
 export const authSlice = createSlice({
@@ -26,3 +26,6 @@ export const authSlice = createSlice({
 export const { signedIn, signedOut, sessionExpired, noSessionFound } = authSlice.actions;
 export const { selectIsAuthRestored, selectToken, selectUserId, selectHasSessionExpired } =
   authSlice.selectors;
+
+/** Its payload is the rider's id. A slice that outlives sign-out drops that rider's data. */
+export const accountDeleted = createAction('auth/accountDeleted');

@@ -11,6 +11,7 @@ import { importSlice } from './importSlice';
 import { createListeners } from './listeners';
 import { outboxSlice } from './outboxSlice';
 import { pairedDevicesSlice } from './pairedDevicesSlice';
+import { preferencesSlice } from './preferencesSlice';
 import { riderSlice } from './riderSlice';
 import { rideSlice } from './rideSlice';
 import { syncSlice } from './syncSlice';
@@ -26,6 +27,7 @@ const rootReducer = combineSlices(
   importSlice,
   outboxSlice,
   pairedDevicesSlice,
+  preferencesSlice,
   riderSlice,
   rideSlice,
   syncSlice,
@@ -42,7 +44,7 @@ export function createStore(services) {
     key: 'peakward',
     version: CACHE_FORMAT_VERSION,
     storage: services.keyValueStorage,
-    whitelist: [riderSlice.name, outboxSlice.name, pairedDevicesSlice.name],
+    whitelist: [riderSlice.name, outboxSlice.name, pairedDevicesSlice.name, preferencesSlice.name],
     // After a timeout the library would start empty and overwrite the outbox.
     timeout: 0,
     writeFailHandler: () => store.dispatch(toastShown('toast.storageFailed')),

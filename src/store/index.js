@@ -1,4 +1,4 @@
-export { signIn, signOut, startTrial, updateProfile } from './accountActions';
+export { signIn, signOut, updateProfile } from './accountActions';
 export { deleteActivity, saveActivity } from './activityActions';
 export { selectHasSessionExpired, selectIsAuthRestored, selectUserId } from './authSlice';
 export { createStore } from './createStore';
@@ -10,6 +10,16 @@ export {
   toastExpired,
   toastShown,
 } from './feedbackSlice';
+export { deleteAccount, exportAccount } from './accountDataActions';
+export { addPasskey, signInWithPasskey } from './passkeyActions';
+export { preferencesChanged, selectPreferences } from './preferencesSlice';
+export {
+  acceptEntitlementChange,
+  purchasePlan,
+  restorePurchases,
+  startTrial,
+  verifyReceipt,
+} from './subscriptionActions';
 export { selectPendingCommands } from './outboxSlice';
 export { applyTrigger, reconcilePlan, startPlan, undoChange } from './planActions';
 export { selectActivities, selectPlan, selectPlanId, selectUser } from './riderSlice';

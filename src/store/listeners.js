@@ -3,6 +3,7 @@ import { api, RIDER_DATA_TAG } from '../api';
 import { sessionExpired, signedIn, signedOut } from './authSlice';
 import { CREDENTIALS_KEY } from './credentialsKey';
 import { connectionChanged, dateChanged } from './deviceSlice';
+import { addNotificationListeners } from './notificationListeners';
 import { commandQueued } from './outboxSlice';
 import { refreshRiderState, syncWithServer } from './syncActions';
 import { selectIsSyncing, selectSyncFailureCount, syncFailed, syncSucceeded } from './syncSlice';
@@ -55,5 +56,6 @@ export function createListeners(services) {
     },
   });
 
+  addNotificationListeners(startListening, services);
   return middleware;
 }

@@ -1,5 +1,5 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
-import { selectUserId } from './authSlice';
+import { accountDeleted, selectUserId } from './authSlice';
 
 /**
  * A write that the server has not acknowledged yet. This is a stored format.
@@ -24,6 +24,10 @@ export const outboxSlice = createSlice({
     commandSettled: (commands, { payload: commandId }) =>
       commands.filter((command) => command.commandId !== commandId),
   },
+  extraReducers: (builder) =>
+    builder.addCase(accountDeleted, (commands, { payload: userId }) =>
+      commands.filter((command) => command.userId !== userId),
+    ),
 });
 
 export const { commandQueued, commandSettled } = outboxSlice.actions;

@@ -81,17 +81,23 @@ export const undoChange =
     dispatch(toastShown('toast.undone'));
   };
 
-/** Finds the days that were missed since the plan was last checked, and replans around them. */
-export const reconcilePlan = () => (dispatch, getState) => {
-  const previousState = getState();
-  if (!selectPlan(previousState)) return;
+/**
+ * Finds the days that were missed since the plan was last checked, and replans around them.
+ *
+ * @param {string} [causeType] Names the cause in the diff sheet.
+ */
+export const reconcilePlan =
+  (causeType = 'reconcileActivities') =>
+  (dispatch, getState) => {
+    const previousState = getState();
+    if (!selectPlan(previousState)) return;
 
-  const trigger = { type: 'reconcileActivities' };
-  const { plan, changes } = computeReplan(previousState, trigger);
-  if (changes.length === 0) {
-    dispatch(riderStateChanged({ plan }));
-    return;
-  }
-  dispatch(queueTrigger(trigger, plan));
-  dispatch(reportPlanChanges(previousState, { cause: trigger, changes }));
-};
+    const trigger = { type: 'reconcileActivities' };
+    const { plan, changes } = computeReplan(previousState, trigger);
+    if (changes.length === 0) {
+      dispatch(riderStateChanged({ plan }));
+      return;
+    }
+    dispatch(queueTrigger(trigger, plan));
+    dispatch(reportPlanChanges(previousState, { cause: { type: causeType }, changes }));
+  };

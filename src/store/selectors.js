@@ -1,14 +1,25 @@
 import { projectFitness, summarizeTaper, summarizeWeeks } from '@peakward/training';
 import { createSelector } from '@reduxjs/toolkit';
+import { toLocalDate } from '../format';
 import { selectToday } from './deviceSlice';
 import { selectActivities, selectPlan, selectUser } from './riderSlice';
+
+/**
+ * Offline, the phone ends a subscription that will not renew after its last day, as the server does.
+ *
+ * @type {(state: object) => 'none' | 'trial' | 'active' | 'expired' | undefined}
+ */
+export const selectSubscriptionStatus = createSelector([selectUser, selectToday], (user, today) => {
+  const endsAt = !user?.willSubscriptionRenew && user?.subscriptionExpiresAt;
+  return endsAt && toLocalDate(endsAt) < today ? 'expired' : user?.subscription;
+});
 
 /**
  * @param {object} state
  * @returns {boolean} The rider has neither a trial nor a subscription.
  */
 export const selectIsAdaptationLocked = (state) =>
-  !['trial', 'active'].includes(selectUser(state)?.subscription);
+  !['trial', 'active'].includes(selectSubscriptionStatus(state));
 
 /** The `context` argument of the engine's functions. */
 export const selectPlanContext = createSelector(

@@ -5,8 +5,8 @@ import { selectPlanId } from './riderSlice';
 import { syncWithServer } from './syncActions';
 import { selectSyncError } from './syncSlice';
 
-// The server builds workouts and files from its own data, which must include the rider's latest changes.
-const requireEmptyOutbox = () => async (dispatch, getState) => {
+/** The server builds files from its own data, which must include the rider's latest changes. */
+export const requireEmptyOutbox = () => async (dispatch, getState) => {
   if (selectPendingCommands(getState()).length > 0) await dispatch(syncWithServer());
   if (selectPendingCommands(getState()).length > 0) {
     const { code, facts } = selectSyncError(getState()) ?? { code: 'offline', facts: {} };

@@ -1,5 +1,6 @@
 import { createSimulatedRadio } from '../../dev/fakes/bluetooth/radio';
 import { createMemoryFileStorage } from '../../dev/fakes/fileStorage';
+import { billing, push } from '../../src/platform/adapters/unconfiguredVendors';
 import { CREDENTIALS_KEY } from '../../src/store/credentialsKey';
 import { TODAY } from './builders';
 
@@ -39,6 +40,11 @@ export function createTestServices(riderState) {
     launchScreen: { hide: jest.fn() },
     keyValueStorage: createMemoryStorage(),
     secureStorage: createMemoryStorage([[CREDENTIALS_KEY, credentials]]),
+    appearance: { setScheme: jest.fn() },
+    billing: { ...billing },
+    push: { ...push },
+    passkeys: { isSupported: () => true },
+    notifications: { replaceReminders: jest.fn(), onReminderOpen: ignoreSubscription },
     DatePicker: () => null,
     bluetooth: createSimulatedRadio({ now: Date.now }).transport,
     fileStorage: createMemoryFileStorage(),

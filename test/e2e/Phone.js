@@ -58,6 +58,10 @@ export class Phone {
     await this.page.getByRole('textbox', { name }).fill(text);
   }
 
+  async toggle(name) {
+    await this.page.getByRole('switch', { name }).last().click();
+  }
+
   async openTab(name) {
     await this.page.getByRole('tab', { name }).click();
   }
@@ -77,6 +81,27 @@ export class Phone {
   // Replaces the conditions of the simulated radio and rider. What is left out is as normal.
   async setRideConditions(conditions) {
     await this.setSharedValue('preview:rideConditions', JSON.stringify(conditions));
+  }
+
+  async readAccountConditions() {
+    return JSON.parse(await this.readSharedValue('preview:account')) ?? {};
+  }
+
+  // Changes the fake store, passkeys or notifications.
+  async setAccountConditions(changes) {
+    const conditions = { ...(await this.readAccountConditions()), ...changes };
+    await this.setSharedValue('preview:account', JSON.stringify(conditions));
+  }
+
+  async sendAccountEvent(name, value) {
+    await this.setSharedValue('preview:accountEvent', JSON.stringify({ name, value }));
+  }
+
+  async setSubscription(status) {
+    const { userId } = await this.readCredentials();
+    await this.callApi('/dev/subscription', { body: { userId, status } });
+    await this.sendAccountEvent('entitlementChange', null);
+    await expect.poll(async () => (await this.readCache()).rider.user.subscription).toBe(status);
   }
 
   // Simulates each second of `durationS` at once.

@@ -96,6 +96,18 @@ export async function openConnections(phone) {
   await phone.tap('Connections');
 }
 
+/** @param {Phone} phone On Today. */
+export async function openSettings(phone) {
+  await phone.tap('Profile');
+  await phone.tap('Settings');
+}
+
+/** @param {Phone} phone On Settings. */
+export async function signOut(phone) {
+  await phone.tap('Sign out');
+  await phone.getSheet().getByRole('button', { name: 'Sign out' }).click();
+}
+
 /**
  * Links the first unlinked platform, which is a bike computer's, and waits for its first import.
  *

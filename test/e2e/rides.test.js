@@ -100,7 +100,9 @@ test("a free rider's Progress has history and FTP, and no fitness chart", async 
 test('a rider without a power meter gets heart-rate targets', async ({ phone }) => {
   await phone.launchAs('subscriber');
   await phone.tap('Profile');
+  await phone.tap('Your numbers');
   await phone.choose('Heart rate');
+  await phone.goBack();
   await phone.goBack();
   await phone.tap('key session');
 

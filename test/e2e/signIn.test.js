@@ -1,5 +1,5 @@
 import { expect, test } from './fixtures.js';
-import { requestCode, signInByEmail, skipTodaysSession } from './flows.js';
+import { requestCode, signInByEmail, skipTodaysSession, openSettings, signOut } from './flows.js';
 
 test('a wrong code shows an error and holds back a new code', async ({ phone }) => {
   await phone.launch();
@@ -33,9 +33,8 @@ test('a refused token returns to sign-in, and the outbox syncs after the next on
 
 test('the next rider on a phone sees nothing of the previous one', async ({ phone }) => {
   await phone.launchAs('subscriber');
-  await phone.tap('Profile');
-  await phone.tap('Sign out');
-  await phone.getSheet().getByRole('button', { name: 'Sign out' }).click();
+  await openSettings(phone);
+  await signOut(phone);
   await signInByEmail(phone, 'other@example.com');
 
   await expect(phone.page.getByRole('heading', { name: /What are you/ })).toBeVisible();

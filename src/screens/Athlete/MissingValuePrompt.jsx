@@ -7,7 +7,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 
 const PROMPTS = {
-  ftp: { icon: Gauge, routeName: 'Profile' },
+  ftp: { icon: Gauge, routeName: 'Numbers' },
   heartRate: { icon: HeartPulse, routeName: 'HeartRate' },
   pace: { icon: Timer, routeName: 'Pace' },
 };

@@ -1,38 +1,37 @@
-import { TRIAL_DAY_COUNT } from '@peakward/training';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import CalendarSync from 'lucide-react-native/icons/calendar-sync';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Flag from 'lucide-react-native/icons/flag';
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { describeApiError } from '../../api';
+import { api, describeApiError } from '../../api';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { HeroCard } from '../../components/Card';
 import { ErrorText } from '../../components/ErrorText';
 import { BackHeader } from '../../components/Header';
 import { Headline } from '../../components/Headline';
-import { List, ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useTask } from '../../hooks/useTask';
-import { applyTrigger, reconcilePlan, selectUser, startTrial, toastShown } from '../../store';
-
+import { useLegalPages } from '../../hooks/useLegalPages';
+import {
+  applyTrigger,
+  purchasePlan,
+  reconcilePlan,
+  restorePurchases,
+  selectSubscriptionStatus,
+  selectUser,
+  startTrial,
+  toastShown,
+} from '../../store';
+import { BenefitList } from './BenefitList';
+import { listOffers } from './listOffers';
+import { OfferPicker } from './OfferPicker';
 import { ReplanTeaser } from './ReplanTeaser';
-
-const ICON_BY_BENEFIT = {
-  replan: CalendarSync,
-  edit: ArrowLeftRight,
-  reasons: MessageSquareText,
-  taper: Flag,
-  progress: TrendingUp,
-};
+import { StoreNotice } from './StoreNotice';
+import { useBillingTask } from './useBillingTask';
 
 /**
- * Offers the trial, then carries out what led here: a trigger, or opening `nextRoute`.
+ * Offers the trial and the store's plans, then carries out what led here: a trigger, or opening
+ * `nextRoute`.
  *
  * @param {{ navigation: object, route: { params?: {
  *   trigger?: import('@peakward/training').Trigger, feature?: string, closesOpener?: boolean,
@@ -43,74 +42,95 @@ export function PaywallScreen({ navigation, route }) {
   const { trigger, feature = trigger?.type, nextRoute, closesOpener } = route.params ?? {};
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { isTrialAvailable } = useSelector(selectUser);
-  // Read once, so that the screen does not turn into the expired one while it closes.
-  const [offersTrial] = useState(isTrialAvailable);
-  const { runTask, isBusy: isStarting, error } = useTask();
+  const { openTerms, openPrivacy } = useLegalPages();
+  // Read once, so that the offers do not change while the screen closes.
+  const [isTrialAvailable] = useState(useSelector(selectUser).isTrialAvailable);
+  const [status] = useState(useSelector(selectSubscriptionStatus));
+  const plansQuery = api.endpoints.getBillingPlans.useQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
+  const offers = listOffers(plansQuery.data ?? [], isTrialAvailable);
+  const [planId, setPlanId] = useState(null);
+  const offer = offers.find((candidate) => candidate.planId === planId) ?? offers[0];
+  const task = useBillingTask(resumeAction);
+  const isPaid = Boolean(task.error?.facts?.receipt);
 
-  async function acceptTrial() {
-    const result = await runTask(() => dispatch(startTrial()));
+  function resumeAction() {
     // The rider may have left while the request was in flight, and with that dropped the action.
-    if (result.error || !navigation.isFocused()) return;
-    if (nextRoute) navigation.replace(nextRoute.name, nextRoute.params);
-    else navigation.pop(closesOpener ? 2 : 1);
-    dispatch(toastShown('toast.trialStarted'));
-    dispatch(trigger ? applyTrigger(trigger) : reconcilePlan());
+    const isWaiting = navigation.isFocused();
+    if (isWaiting && nextRoute) navigation.replace(nextRoute.name, nextRoute.params);
+    else if (isWaiting) navigation.pop(closesOpener ? 2 : 1);
+    dispatch(toastShown('paywall.unlocked'));
+    dispatch(isWaiting && trigger ? applyTrigger(trigger) : reconcilePlan('subscriptionStarted'));
   }
 
-  const trialFooter = (
+  function selectOffer(selected) {
+    setPlanId(selected.planId);
+    if (!isPaid && !task.isBusy) task.reset();
+  }
+
+  function takeOffer() {
+    if (task.error) task.retryAction();
+    else task.runAction(offer.planId ? purchasePlan(offer.planId) : startTrial());
+  }
+
+  const footer = (
     <>
-      {error ? <ErrorText>{describeApiError(error)}</ErrorText> : null}
-      <Button
-        label={error ? t('common.retry') : t('paywall.startTrial', { dayCount: TRIAL_DAY_COUNT })}
-        isBusy={isStarting}
-        onPress={acceptTrial}
-      />
+      {task.error ? (
+        <ErrorText>{isPaid ? t('paywall.unconfirmed') : describeApiError(task.error)}</ErrorText>
+      ) : null}
+      {task.outcome === 'nothingToRestore' ? (
+        <ErrorText>{t('paywall.nothingToRestore')}</ErrorText>
+      ) : null}
+      {task.outcome === 'pending' ? (
+        <Banner
+          icon={Hourglass}
+          title={t('paywall.pendingTitle')}
+          body={t('paywall.pendingBody')}
+        />
+      ) : null}
+      {offer ? (
+        <>
+          <Button
+            label={task.error || task.outcome === 'pending' ? t('common.retry') : offer.action}
+            isBusy={task.isBusy}
+            onPress={takeOffer}
+          />
+          <Text variant="caption" color="secondary" align="center">
+            {offer.terms}
+          </Text>
+        </>
+      ) : null}
       <Button isCompact variant="plain" label={t('paywall.notNow')} onPress={navigation.goBack} />
     </>
   );
 
   return (
     <Screen
-      header={<BackHeader title={t('paywall.header')} onBack={navigation.goBack} />}
-      footer={
-        offersTrial ? (
-          trialFooter
-        ) : (
-          <Button variant="raised" label={t('paywall.keepPlan')} onPress={navigation.goBack} />
-        )
-      }
+      header={<BackHeader title={t('subscription.title')} onBack={navigation.goBack} />}
+      footer={footer}
     >
       <Headline
-        titleKey="paywall.title"
-        body={t([`paywall.actions.${feature}`, 'paywall.actions.general'])}
+        titleKey={[`paywall.titles.${feature}`, 'paywall.titles.general']}
+        body={t([`paywall.actions.${feature}`, `paywall.intros.${status}`])}
       />
-      {offersTrial ? null : (
-        <Banner
-          tone="caution"
-          icon={CircleAlert}
-          title={t('paywall.expiredTitle')}
-          body={t('paywall.expiredBody')}
-        />
-      )}
-      {trigger && offersTrial ? <ReplanTeaser trigger={trigger} /> : null}
-      <HeroCard isFlush>
-        <List>
-          {Object.entries(ICON_BY_BENEFIT).map(([benefit, icon]) => (
-            <ListRow
-              key={benefit}
-              icon={icon}
-              title={t(`paywall.benefits.${benefit}.title`)}
-              subtitle={t(`paywall.benefits.${benefit}.body`)}
-            />
-          ))}
-        </List>
-      </HeroCard>
-      {offersTrial ? (
-        <Text variant="caption" color="secondary" align="center">
-          {t('paywall.terms')}
-        </Text>
-      ) : null}
+      {trigger ? <ReplanTeaser trigger={trigger} /> : null}
+      {offer ? <OfferPicker offers={offers} selected={offer} onSelect={selectOffer} /> : null}
+      <StoreNotice query={plansQuery} />
+      <BenefitList />
+      <Row justify="center" wrap>
+        {plansQuery.data?.length > 0 ? (
+          <Button
+            isCompact
+            variant="quiet"
+            label={t('paywall.restore')}
+            isDisabled={task.isBusy}
+            onPress={() => task.runAction(restorePurchases())}
+          />
+        ) : null}
+        <Button isCompact variant="quiet" label={t('paywall.terms')} onPress={openTerms} />
+        <Button isCompact variant="quiet" label={t('preferences.privacy')} onPress={openPrivacy} />
+      </Row>
     </Screen>
   );
 }

@@ -1,22 +1,18 @@
 import { LIMITS } from '@peakward/training';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { Field } from '../../components/Field';
 import { Row, Stack } from '../../components/Stack';
 import { NumberInput } from '../../forms/NumberInput';
-import { selectUser, toastShown, updateProfile } from '../../store';
+import { toastShown, updateProfile } from '../../store';
 
-const UNIT_SYSTEMS = ['metric', 'imperial'];
-
-/** The rider's FTP, weight and units. */
+/** The rider's FTP and weight. */
 export function BodyForm() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { units } = useSelector(selectUser);
   const { formState, handleSubmit, reset } = useFormContext();
 
   const saveValues = handleSubmit((values) => {
@@ -41,7 +37,6 @@ export function BodyForm() {
             </Stack>
             <Stack fill>
               <NumberInput
-                key={units}
                 name="weightKg"
                 label={t('form.weight')}
                 measure="weight"
@@ -51,17 +46,6 @@ export function BodyForm() {
           </Row>
         </Field>
         {formState.isDirty ? <Button label={t('common.save')} onPress={saveValues} /> : null}
-        <Field label={t('profile.units')}>
-          <ChoiceGroup
-            label={t('profile.units')}
-            options={UNIT_SYSTEMS.map((value) => ({
-              value,
-              label: t(`profile.unitSystems.${value}`),
-            }))}
-            value={units}
-            onChange={(value) => dispatch(updateProfile({ units: value }))}
-          />
-        </Field>
       </Stack>
     </Card>
   );

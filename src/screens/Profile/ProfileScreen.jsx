@@ -1,95 +1,70 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import Gauge from 'lucide-react-native/icons/gauge';
 import Link from 'lucide-react-native/icons/link';
-import LogOut from 'lucide-react-native/icons/log-out';
+import Settings from 'lucide-react-native/icons/settings';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useState } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
-import { Button } from '../../components/Button';
+import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { BackHeader } from '../../components/Header';
-import { Headline } from '../../components/Headline';
 import { List, ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { formatFullDate, toLocalDate } from '../../format';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { selectIsAdaptationLocked, selectPendingCommands, selectUser, signOut } from '../../store';
-import { BodyForm } from './BodyForm';
-import { TrainingValues } from './TrainingValues';
+import { Section } from '../../components/Section';
+import { selectIsAdaptationLocked } from '../../store';
+import { useSubscriptionSummary } from '../Subscription/useSubscriptionSummary';
+import { ProfileHero } from './ProfileHero';
+
+const TRAINING_ROWS = [
+  { routeName: 'Numbers', icon: Gauge, textKey: 'numbers' },
+  { routeName: 'Devices', icon: Bluetooth, textKey: 'devices' },
+  { routeName: 'Connections', icon: Link, textKey: 'connections' },
+];
 
 /**
- * The rider's numbers, subscription and sign-out.
+ * The rider's main numbers, and the way to everything about the account.
  *
  * @param {{ navigation: object }} props
  */
 export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const { email, ftpW, weightKg, subscription, subscriptionExpiresAt } = useSelector(selectUser);
   const isLocked = useSelector(selectIsAdaptationLocked);
-  const pendingCount = useSelector(selectPendingCommands).length;
-  const form = useForm({ defaultValues: { ftpW, weightKg } });
-  const { discardSheet } = useDiscardGuard(form.formState.isDirty);
-  const [signOutStage, setSignOutStage] = useState('idle');
-  const expiryDay = subscriptionExpiresAt && formatFullDate(toLocalDate(subscriptionExpiresAt));
-
-  function confirmSignOut() {
-    setSignOutStage('signingOut');
-    dispatch(signOut());
-  }
-
+  const subscription = useSubscriptionSummary();
   return (
-    <FormProvider {...form}>
-      <Screen header={<BackHeader title={t('profile.title')} onBack={navigation.goBack} />}>
-        <Headline titleKey="profile.headline" body={email} />
-        <BodyForm />
-        <TrainingValues />
+    <Screen header={<BackHeader title={t('profile.title')} onBack={navigation.goBack} />}>
+      <ProfileHero />
+      <Section title={t('profile.training')}>
+        <Card isFlush>
+          <List>
+            {TRAINING_ROWS.map(({ routeName, icon, textKey }) => (
+              <ListRow
+                key={routeName}
+                icon={icon}
+                title={t(`${textKey}.title`)}
+                subtitle={t(`${textKey}.hint`)}
+                onPress={() => navigation.navigate(routeName)}
+              />
+            ))}
+          </List>
+        </Card>
+      </Section>
+      <Section title={t('profile.account')}>
         <Card isFlush>
           <List>
             <ListRow
-              icon={Bluetooth}
-              title={t('devices.title')}
-              subtitle={t('devices.hint')}
-              onPress={() => navigation.navigate('Devices')}
-            />
-            <ListRow
-              icon={Link}
-              title={t('connections.title')}
-              subtitle={t('connections.hint')}
-              onPress={() => navigation.navigate('Connections')}
-            />
-            <ListRow
               icon={Sparkles}
-              title={t(`profile.subscriptions.${subscription}.title`)}
-              subtitle={t(`profile.subscriptions.${subscription}.body`, { day: expiryDay })}
-              onPress={isLocked ? () => navigation.navigate('Paywall') : undefined}
+              title={t('subscription.title')}
+              subtitle={subscription.title}
+              onPress={() => navigation.navigate(isLocked ? 'Paywall' : 'Subscription')}
+            />
+            <ListRow
+              icon={Settings}
+              title={t('preferences.title')}
+              subtitle={t('preferences.hint')}
+              onPress={() => navigation.navigate('Settings')}
             />
           </List>
         </Card>
-        <Button
-          variant="raised"
-          icon={LogOut}
-          label={t('profile.signOut')}
-          isBusy={signOutStage === 'signingOut'}
-          onPress={() => setSignOutStage('confirming')}
-        />
-      </Screen>
-      {signOutStage === 'confirming' ? (
-        <ConfirmSheet
-          title={t('profile.signOutTitle')}
-          body={
-            pendingCount > 0
-              ? t('profile.signOutPending', { count: pendingCount })
-              : t('profile.signOutBody')
-          }
-          confirmLabel={t('profile.signOut')}
-          onConfirm={confirmSignOut}
-          onCancel={() => setSignOutStage('idle')}
-        />
-      ) : null}
-      {discardSheet}
-    </FormProvider>
+      </Section>
+    </Screen>
   );
 }

@@ -12,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { selectHasSessionExpired } from '../../store';
+import { PasskeyButton } from './PasskeyButton';
 import { PeakArtwork } from './PeakArtwork';
 
 // Catches slips before a round trip. The server decides what is a valid address.
@@ -75,6 +76,7 @@ export function EmailScreen({ navigation }) {
             onSubmitEditing={submit}
           />
           <Button label={t('signIn.sendCode')} isBusy={formState.isSubmitting} onPress={submit} />
+          <PasskeyButton />
         </Stack>
       }
     >

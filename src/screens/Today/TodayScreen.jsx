@@ -97,7 +97,7 @@ export function TodayScreen({ navigation }) {
               isCompact
               variant="raised"
               label={t('today.ftpAction')}
-              onPress={() => navigation.navigate('Profile')}
+              onPress={() => navigation.navigate('Numbers')}
             />
           </Banner>
         ) : null}

@@ -18,11 +18,6 @@ defineTour('today, session and taper', async (phone, capture) => {
   await phone.tap('Load, TSS');
   await capture('glossary');
   await phone.tap('Got it');
-  await phone.goBack();
-  await phone.tap('Profile');
-  await capture('profile');
-  await phone.tap('Sign out');
-  await capture('profile-sign-out');
 });
 
 defineTour('plan and moving', async (phone, capture) => {

@@ -66,8 +66,8 @@ defineTour('a rider without rides', async (phone, capture) => {
   await phone.openTab('Progress');
   await phone.tap('Try it free');
   await phone.tap('free trial');
-  await phone.getText('Your trial has started.').waitFor();
-  await phone.getText('Your trial has started.').waitFor({ state: 'hidden' });
+  await phone.getText('Everything is unlocked.').waitFor();
+  await phone.getText('Everything is unlocked.').waitFor({ state: 'hidden' });
   await capture('progress-empty');
   await phone.choose('Women');
   await phone.getText('Not enough yet').waitFor();

@@ -1,0 +1,49 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Button } from '../../components/Button';
+import { BackHeader } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useServices } from '../../platform/services';
+import { selectSubscriptionStatus } from '../../store';
+import { BenefitList } from '../Paywall/BenefitList';
+import { useSubscriptionSummary } from './useSubscriptionSummary';
+
+/**
+ * What an entitled rider has, until when, and where to change it.
+ *
+ * @param {{ navigation: object }} props
+ */
+export function SubscriptionScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { browser } = useServices();
+  const status = useSelector(selectSubscriptionStatus);
+  const { title, body } = useSubscriptionSummary();
+  const footer =
+    status === 'active' ? (
+      <Button
+        variant="raised"
+        icon={ExternalLink}
+        label={t('subscription.manage')}
+        onPress={browser.openStoreSubscriptions}
+      />
+    ) : (
+      <Button label={t('paywall.seePlans')} onPress={() => navigation.navigate('Paywall')} />
+    );
+  return (
+    <Screen
+      header={<BackHeader title={t('subscription.title')} onBack={navigation.goBack} />}
+      footer={footer}
+    >
+      <Stack gap="sm">
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <Text color="secondary">{body}</Text>
+      </Stack>
+      <BenefitList />
+    </Screen>
+  );
+}

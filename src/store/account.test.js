@@ -1,0 +1,107 @@
+import { buildRiderState, TODAY } from '../../test/app/builders';
+import { buildErrorResponse, createTestServices } from '../../test/app/createTestServices';
+import { signedOut } from './authSlice';
+import { connectionChanged, dateChanged } from './deviceSlice';
+import {
+  createStore,
+  deleteAccount,
+  preferencesChanged,
+  purchasePlan,
+  selectIsAdaptationLocked,
+  updateProfile,
+} from '.';
+
+const advanceTime = (durationMs = 1000) => jest.advanceTimersByTimeAsync(durationMs);
+
+async function launchApp(userOverrides) {
+  const services = createTestServices(buildRiderState(userOverrides));
+  const store = createStore(services);
+  await advanceTime();
+  return { store, services };
+}
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
+afterEach(() => jest.clearAllTimers());
+
+describe('offline on the day after the expiry', () => {
+  test.each([
+    ['a trial locks', { subscription: 'trial' }, true],
+    ['a subscription that renews stays unlocked', { willSubscriptionRenew: true }, false],
+  ])('%s', async (_name, user, isLocked) => {
+    const { store } = await launchApp({ ...user, subscriptionExpiresAt: `${TODAY}T12:00:00Z` });
+    store.dispatch(connectionChanged(false));
+
+    store.dispatch(dateChanged('2027-03-03'));
+
+    expect(selectIsAdaptationLocked(store.getState())).toBe(isLocked);
+  });
+});
+
+test('a paid purchase that the server could not verify keeps its receipt for the retry', async () => {
+  const { store, services } = await launchApp({ subscription: 'none' });
+  services.billing.purchase = async () => ({ status: 'purchased', receipt: 'receipt-1' });
+  services.http.fetch.mockImplementation(async () => buildErrorResponse(503, 'storeUnavailable'));
+
+  const failure = store.dispatch(purchasePlan('monthly')).catch((error) => error);
+  await advanceTime(10_000);
+
+  expect((await failure).facts).toEqual({ receipt: 'receipt-1' });
+});
+
+describe('reminders', () => {
+  async function launchWithReminders(reminderTime) {
+    const { store, services } = await launchApp();
+    store.dispatch(preferencesChanged({ hasReminders: true, reminderTime }));
+    await advanceTime();
+    return { store, readReminders: () => services.notifications.replaceReminders.mock.lastCall[0] };
+  }
+
+  test.each([
+    ['19:00', `${TODAY}T19:00`],
+    ['07:00', '2027-03-04T07:00'],
+  ])('set to %s at 18:00 first appear at %s', async (time, expectedTime) => {
+    const { readReminders } = await launchWithReminders(time);
+
+    expect(readReminders()[0].timestampMs).toBe(new Date(expectedTime).getTime());
+  });
+
+  test('are cancelled on sign-out', async () => {
+    const { store, readReminders } = await launchWithReminders('07:00');
+
+    store.dispatch(signedOut());
+    await advanceTime();
+
+    expect(readReminders()).toEqual([]);
+  });
+});
+
+describe('deleting the account', () => {
+  const RIDE_PATH = 'rides/rider-1/refused/ride-1.json';
+
+  async function launchWithUnsentData() {
+    const { store, services } = await launchApp();
+    store.dispatch(connectionChanged(false));
+    store.dispatch(updateProfile({ weightKg: 70 }));
+    await services.fileStorage.writeFile(RIDE_PATH, '{}');
+    return { store, services };
+  }
+
+  test('erases the unsent commands and rides', async () => {
+    const { store, services } = await launchWithUnsentData();
+
+    await store.dispatch(deleteAccount());
+
+    expect(store.getState().outbox).toEqual([]);
+    expect(await services.fileStorage.readFile(RIDE_PATH)).toBeNull();
+  });
+
+  test('erases nothing when the server fails', async () => {
+    const { store, services } = await launchWithUnsentData();
+    services.http.fetch.mockImplementation(async () => buildErrorResponse(500, 'internalError'));
+
+    store.dispatch(deleteAccount()).catch(() => {});
+    await advanceTime(10_000);
+
+    expect(store.getState().outbox).toHaveLength(1);
+  });
+});

@@ -1,0 +1,26 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+/**
+ * @typedef {object} Preferences
+ * @property {'system' | 'light' | 'dark'} appearance
+ * @property {boolean} hasReminders
+ * @property {string} reminderTime `HH:mm`.
+ * @property {boolean} hasPlanAlerts Push messages when an import changes the plan.
+ */
+
+/** Settings of this phone, not of the account. */
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  /** @type {Preferences} */
+  initialState: {
+    appearance: 'system',
+    hasReminders: false,
+    reminderTime: '07:00',
+    hasPlanAlerts: false,
+  },
+  reducers: { preferencesChanged: (state, { payload }) => ({ ...state, ...payload }) },
+  selectors: { selectPreferences: (state) => state },
+});
+
+export const { preferencesChanged } = preferencesSlice.actions;
+export const { selectPreferences } = preferencesSlice.selectors;

@@ -1,0 +1,78 @@
+import { openSettings, signOut } from '../flows.js';
+import { defineTour, scrollDown } from './capture.js';
+
+defineTour('profile and settings', async (phone, capture) => {
+  await phone.launchAs('subscriber');
+  await phone.tap('Profile');
+  await capture('profile');
+  await phone.tap('Your numbers');
+  await capture('numbers');
+  await phone.goBack();
+  await phone.tap('Subscription');
+  await capture('subscription');
+  await phone.goBack();
+  await phone.tap('Settings');
+  await phone.toggle('Session reminder');
+  await capture('settings');
+  await phone.setAccountConditions({ areNotificationsAllowed: false });
+  await phone.toggle('Plan changes');
+  await capture('settings-blocked');
+  await scrollDown(phone, 2000);
+  await capture('settings-end');
+  await phone.tap('licences');
+  await capture('licences');
+  await phone.tap('@babel/core');
+  await capture('licence');
+  await phone.launch();
+  await openSettings(phone);
+  await phone.tap('Delete account');
+  await capture('delete-account');
+  await phone.tap('Delete my account');
+  await capture('delete-account-confirm');
+});
+
+defineTour('passkeys', async (phone, capture) => {
+  await phone.launchAs('free');
+  await openSettings(phone);
+  await phone.tap('Passkeys');
+  await capture('passkeys-empty');
+  await phone.tap('Add a passkey');
+  await phone.getText('Passkey added.').waitFor();
+  await phone.getText('Passkey added.').waitFor({ state: 'hidden' });
+  await capture('passkeys');
+  await phone.goBack();
+  await phone.tap('Sign out');
+  await capture('sign-out');
+  await phone.tap('Cancel');
+  await signOut(phone);
+  await phone.setAccountConditions({ passkeyKeys: [] });
+  await phone.tap('Sign in with a passkey');
+  await capture('sign-in-no-passkey');
+});
+
+defineTour('purchases', async (phone, capture) => {
+  await phone.launchAs('free');
+  await phone.tap('Profile');
+  await phone.tap('Subscription');
+  await capture('paywall-plans');
+  await phone.choose(/Yearly/);
+  await phone.setAccountConditions({ storeMode: 'failing' });
+  await phone.tap('Subscribe for');
+  await capture('paywall-failed');
+  await phone.setAccountConditions({ storeMode: 'pending' });
+  await phone.tap('Try again');
+  await scrollDown(phone, 2000);
+  await capture('paywall-pending');
+  await phone.goBack();
+  await phone.setAccountConditions({ storeMode: 'absent' });
+  await phone.setSubscription('expired');
+  await phone.tap('Subscription');
+  await capture('paywall-no-store');
+});
+
+defineTour('web pages', async ({ page, apiUrl }, capture) => {
+  for (const path of ['delete-account', 'privacy', 'terms']) {
+    await page.goto(`${apiUrl}/${path}`);
+    await capture(`page-${path}`);
+  }
+});
