@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider, useSelector } from 'react-redux';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ServicesContext, useServices } from './platform/services';
+import { CrashBoundary } from './screens/Crash/CrashBoundary';
 import { createStore, selectPreferences, watchDevice } from './store';
 import { FONT_FILES, ThemeProvider } from './theme';
 
@@ -23,7 +24,13 @@ export function App({ services }) {
     <GestureHandlerRootView>
       <ServicesContext value={services}>
         <Provider store={store}>
-          <PreferredTheme>{areFontsLoaded || fontError ? <RootNavigator /> : null}</PreferredTheme>
+          <PreferredTheme>
+            {areFontsLoaded || fontError ? (
+              <CrashBoundary>
+                <RootNavigator />
+              </CrashBoundary>
+            ) : null}
+          </PreferredTheme>
         </Provider>
       </ServicesContext>
     </GestureHandlerRootView>

@@ -47,6 +47,9 @@ async function startServer(config) {
     // In this order, an import that is still running fails as a whole, not as one unreadable file.
     await pool.end();
     await fileReader.close();
+    logger.info('Server stopped');
+    // pg-boss leaves a worker polling if it is stopped while that worker is still starting.
+    process.exit(0);
   }
   process.once('SIGTERM', stopServer);
   process.once('SIGINT', stopServer);

@@ -6,7 +6,7 @@ import { OPERATIONS, PRIVATE_OPERATIONS } from './support/operations.js';
 import { onboardRider } from './support/phone.js';
 import { findRowsOfRider } from './support/tables.js';
 import { setUpTestServer } from './support/testServer.js';
-import { sendValidRequest } from './support/validRequests.js';
+import { buildValidInput, sendRequest } from './support/validRequests.js';
 
 const server = setUpTestServer();
 
@@ -18,12 +18,8 @@ async function sendEachOperation(resources, { isFree }) {
   for (const operation of PRIVATE_OPERATIONS) {
     const email = `${operation.operationId.toLowerCase()}@example.com`;
     const { phone, planId } = await onboardRider(server, { email, isFree });
-    const targets = isFree ? { ...resources, planId } : resources;
-    responseByOperationId[operation.operationId] = await sendValidRequest(
-      phone,
-      operation,
-      targets,
-    );
+    const input = buildValidInput(operation, isFree ? { ...resources, planId } : resources);
+    responseByOperationId[operation.operationId] = await sendRequest(phone, operation, input);
   }
   return responseByOperationId;
 }

@@ -1,13 +1,10 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
-import { fileURLToPath } from 'node:url';
 import PgBoss from 'pg-boss';
 import supertest from 'supertest';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { startInbox } from '../dev/inbox.js';
 import { createScratchDatabase } from '../dev/scratchDatabase.js';
+import { spawnScript, startServerProcess } from '../dev/serverProcess.js';
 
 let database;
 let inbox;
@@ -22,31 +19,15 @@ afterAll(async () => {
   await database.drop();
 });
 
-function spawnScript(path, environment) {
-  const file = fileURLToPath(new URL(path, import.meta.url));
-  const child = spawn(process.execPath, [file], { env: environment });
-  const exitCode = once(child, 'exit').then(([code]) => code);
-  onTestFinished(async () => {
-    child.kill();
-    await exitCode;
-  });
-  return { child, exitCode };
-}
-
 async function startProductionServer() {
-  const { child, exitCode } = spawnScript('../src/main.js', {
-    DATABASE_URL: database.databaseUrl,
-    SMTP_URL: inbox.smtpUrl,
-    MAIL_FROM: 'sign-in@example.com',
-    SIGN_IN_SECRET: 's'.repeat(32),
-    PORT: '0',
+  const server = await startServerProcess({
+    databaseUrl: database.databaseUrl,
+    smtpUrl: inbox.smtpUrl,
   });
-  const entries = [];
-  createInterface({ input: child.stdout }).on('line', (line) => entries.push(JSON.parse(line)));
-  const waitForLog = (isMatch) => vi.waitUntil(() => entries.find(isMatch), { timeout: 20_000 });
-
-  const { port } = await waitForLog(({ msg }) => msg === 'Server listening');
-  return { child, exitCode, waitForLog, http: supertest(`http://127.0.0.1:${port}`) };
+  onTestFinished(server.stop);
+  const waitForLog = (isMatch) =>
+    vi.waitUntil(() => server.logEntries.find(isMatch), { timeout: 20_000 });
+  return { ...server, waitForLog, http: supertest(server.url) };
 }
 
 async function connectScheduler() {
@@ -84,6 +65,7 @@ describe('the production server', () => {
     expect(schedules.map(({ name }) => name).sort()).toEqual([
       'clean-up',
       'daily-check',
+      'refresh-purchases',
       'sync-all-connections',
     ]);
   });
@@ -106,7 +88,7 @@ describe('the production server', () => {
   });
 
   test('names every invalid setting in one line, without its value', async () => {
-    const { child, exitCode } = spawnScript('../src/main.js', { SIGN_IN_SECRET: 'short-secret' });
+    const { child, exitCode } = spawnScript('src/main.js', { SIGN_IN_SECRET: 'short-secret' });
 
     const output = await text(child.stderr);
 
@@ -121,7 +103,7 @@ test('the dev server reports an unreachable database in one line', async () => {
   await closedInbox.close();
   const { host } = new URL(closedInbox.smtpUrl);
 
-  const { child, exitCode } = spawnScript('../dev/main.js', {
+  const { child, exitCode } = spawnScript('dev/main.js', {
     DATABASE_URL: `postgres://postgres@${host}/peakward`,
   });
 

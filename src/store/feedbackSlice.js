@@ -36,6 +36,7 @@ export const feedbackSlice = createSlice({
       prepare: (messageKey) => addId({ messageKey }),
       reducer: (state, { payload: toast }) => ({ ...state, toast }),
     },
+    feedbackCleared: () => initialState,
     toastExpired: (state) => ({ ...state, toast: null }),
   },
   extraReducers: (builder) =>
@@ -47,5 +48,6 @@ export const feedbackSlice = createSlice({
   },
 });
 
-export const { reportQueued, reportDismissed, toastShown, toastExpired } = feedbackSlice.actions;
+export const { feedbackCleared, reportQueued, reportDismissed, toastShown, toastExpired } =
+  feedbackSlice.actions;
 export const { selectReports, selectCurrentReport, selectToast } = feedbackSlice.selectors;

@@ -4,6 +4,7 @@ export { selectHasSessionExpired, selectIsAuthRestored, selectUserId } from './a
 export { createStore } from './createStore';
 export { selectIsOnline, selectToday } from './deviceSlice';
 export {
+  feedbackCleared,
   reportDismissed,
   selectCurrentReport,
   selectToast,

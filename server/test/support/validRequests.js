@@ -23,20 +23,32 @@ const INPUT_BUILDERS = {
   verifyPurchase: ({ receipt }) => ({ body: { receipt } }),
 };
 
+const PATH_PARAMETER = /\{(\w+)\}/g;
+
+/** @typedef {{ params: object, query?: object, body?: object, upload?: Buffer }} RequestInput */
+
 /**
- * Sends a well-formed request for any operation of the API.
- *
- * @param {object} phone The sender.
- * @param {{ operationId: string, method: string, path: string }} operation
+ * @param {{ operationId: string, path: string }} operation Any operation of the API.
  * @param {object} resources What the request refers to, from `createCompleteRider`.
+ * @returns {RequestInput} A well-formed one.
+ */
+export function buildValidInput({ operationId, path }, resources) {
+  const params = {};
+  for (const [, name] of path.matchAll(PATH_PARAMETER)) {
+    if (!(name in resources)) throw new Error(`resources has no path parameter ${name}.`);
+    params[name] = resources[name];
+  }
+  return { params, ...INPUT_BUILDERS[operationId]?.(resources) };
+}
+
+/**
+ * @param {object} phone The sender.
+ * @param {{ method: string, path: string }} operation
+ * @param {RequestInput} input
  * @returns {import('supertest').Test}
  */
-export function sendValidRequest(phone, { operationId, method, path }, resources) {
-  const { body, query = {}, upload } = INPUT_BUILDERS[operationId]?.(resources) ?? {};
-  const url = path.replaceAll(/\{(\w+)\}/g, (_match, name) => {
-    if (!(name in resources)) throw new Error(`resources has no path parameter ${name}.`);
-    return encodeURIComponent(resources[name]);
-  });
+export function sendRequest(phone, { method, path }, { params, query = {}, body, upload }) {
+  const url = path.replaceAll(PATH_PARAMETER, (_match, name) => encodeURIComponent(params[name]));
   const request = phone.request(method, url).query(query);
   return upload ? request.type('application/octet-stream').send(upload) : request.send(body);
 }

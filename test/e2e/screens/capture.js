@@ -1,4 +1,5 @@
-import { test } from '../fixtures.js';
+import { expect, test } from '../fixtures.js';
+import { findAccessibilityFaults } from './accessibility.js';
 
 const SETTLE_MS = 500;
 
@@ -32,6 +33,7 @@ function scaleText(fontScale) {
 
 /**
  * Runs a walk through the app once per scheme and size, saving into `screenshots/<variant>/`.
+ * Each capture also checks labels, contrast and touch targets.
  *
  * @param {string} title
  * @param {(phone: import('../Phone.js').Phone, capture: (name: string) => Promise<void>) => Promise<void>} walk
@@ -48,6 +50,7 @@ export function defineTour(title, walk) {
             await phone.page.waitForTimeout(SETTLE_MS);
           }
           await phone.page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
+          expect.soft(await findAccessibilityFaults(phone.page), name).toEqual([]);
         }),
       );
     });
