@@ -8,7 +8,7 @@ const EARTH_RADIUS_M = 6_371_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 // Altitude is noisy: summing every rise of a recorded ride overstates its ascent by a third.
-const PROFILE_STEP_M = 10;
+export const PROFILE_STEP_M = 10;
 const SMOOTHING_STEP_COUNT = 10;
 
 /** About 5 m, which a map of the whole ride cannot show. */
@@ -49,7 +49,8 @@ export function measureAscentM(segments) {
     .filter((points) => points.length > 0);
   const lengthM = sumValues(profiles.map(measureSpanM));
   if (profiles.length === 0 || !isInRange(lengthM, LIMITS.activityDistanceM)) return null;
-  return sumValues(profiles.map((points) => sumRises(smoothProfile(resampleProfile(points)))));
+  const resampled = profiles.map((points) => resampleTrack(points, 'altitudeM', PROFILE_STEP_M));
+  return sumValues(resampled.map((altitudesM) => sumRises(smoothProfile(altitudesM))));
 }
 
 /**
@@ -86,23 +87,32 @@ function calculateHaversineM(from, to) {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, share)));
 }
 
-// Returns the altitude at every PROFILE_STEP_M of distance.
-function resampleProfile(points) {
-  const altitudesM = [];
+/**
+ * @param {TrackPoint[]} points Each with a `distanceM` and a value for `field`.
+ * @param {'altitudeM' | 'latitude' | 'longitude'} field
+ * @param {number} stepM
+ * @returns {number[]} The value at every `stepM` from the first point, up to but excluding the last.
+ */
+export function resampleTrack(points, field, stepM) {
+  const values = [];
   let nextM = points[0].distanceM;
   for (let index = 1; index < points.length; index += 1) {
     const from = points[index - 1];
     const to = points[index];
     const lengthM = to.distanceM - from.distanceM;
-    for (; nextM < to.distanceM; nextM += PROFILE_STEP_M) {
+    for (; nextM < to.distanceM; nextM += stepM) {
       const share = (nextM - from.distanceM) / lengthM;
-      altitudesM.push(from.altitudeM + (to.altitudeM - from.altitudeM) * share);
+      values.push(from[field] + (to[field] - from[field]) * share);
     }
   }
-  return altitudesM;
+  return values;
 }
 
-function smoothProfile(altitudesM) {
+/**
+ * @param {number[]} altitudesM At every PROFILE_STEP_M.
+ * @returns {number[]} Their centred mean over about 200 m.
+ */
+export function smoothProfile(altitudesM) {
   return altitudesM.map((_, index) => {
     const firstIndex = Math.max(0, index - SMOOTHING_STEP_COUNT);
     const window = altitudesM.slice(firstIndex, index + SMOOTHING_STEP_COUNT + 1);
@@ -110,7 +120,11 @@ function smoothProfile(altitudesM) {
   });
 }
 
-function sumRises(altitudesM) {
+/**
+ * @param {number[]} altitudesM
+ * @returns {number}
+ */
+export function sumRises(altitudesM) {
   const risesM = altitudesM.slice(1).map((altitudeM, index) => altitudeM - altitudesM[index]);
   return sumValues(risesM.filter((riseM) => riseM > 0));
 }

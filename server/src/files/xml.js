@@ -8,6 +8,7 @@ import { FileError } from './fileError.js';
 const MAX_TAG_COUNT = 2_000_000;
 
 const FIRST_ELEMENT_PATTERN = /<(?:[\w.-]{1,64}:)?(\w{1,64})[\s/>]/;
+const COMMENT_PATTERN = /<!--[^]*?(?:-->|$)/g;
 
 // Some exporters write their locale's decimal comma, or add the unit that the format implies.
 const NUMBER_PATTERN = /^([-+]?\d+(?:[.,]\d+)?(?:e[-+]?\d+)?) ?(?:m|s|w|bpm|rpm)?$/i;
@@ -18,7 +19,8 @@ const INSTANT_PATTERN = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d(?:\.\d+)?) ?(Z|[+
  * @returns {string | null} The root element's name without its prefix, or null if `text` is not XML.
  */
 export function findRootName(text) {
-  return text.startsWith('<') ? (FIRST_ELEMENT_PATTERN.exec(text)?.[1] ?? null) : null;
+  if (!text.startsWith('<')) return null;
+  return FIRST_ELEMENT_PATTERN.exec(text.replace(COMMENT_PATTERN, ''))?.[1] ?? null;
 }
 
 /**

@@ -7,27 +7,32 @@ const MAX_THREAD_COUNT = 2;
 /**
  * @typedef {object} FileReader
  * @property {(buffer: Buffer) => Promise<import('../types.js').RecordedActivity>} readActivity
- *   Rejects with a `FileError` for a bad file.
+ * @property {(buffer: Buffer) => Promise<import('../files/buildCourse.js').CourseFile>} readCourse
  * @property {() => Promise<void>} close
  */
 
 /**
  * Parses files in worker threads, so that requests keep their latency. Threads start on demand.
+ * Each reader rejects with a `FileError` for a bad file.
  *
  * @returns {FileReader}
  */
 export function createFileReader() {
   const threadPool = new Piscina({
-    filename: new URL('./readActivityTask.js', import.meta.url).href,
+    filename: new URL('./readFileTask.js', import.meta.url).href,
     minThreads: 0,
     maxThreads: MAX_THREAD_COUNT,
     idleTimeout: MINUTE_MS,
   });
 
-  async function readActivity(buffer) {
-    const { activity, errorCode } = await threadPool.run(buffer);
+  async function readFile(kind, bytes) {
+    const { content, errorCode } = await threadPool.run({ kind, bytes });
     if (errorCode) throw new FileError(errorCode);
-    return activity;
+    return content;
   }
-  return { readActivity, close: () => threadPool.destroy() };
+  return {
+    readActivity: (buffer) => readFile('activity', buffer),
+    readCourse: (buffer) => readFile('course', buffer),
+    close: () => threadPool.destroy(),
+  };
 }

@@ -26,11 +26,14 @@ const SUSTAINABLE_POWER = [
 // Without a course file, the ascent is one climb, its descent, and flat road for the rest.
 const DEFAULT_ASCENT_M_PER_KM = 8;
 const TYPICAL_CLIMB_GRADE = 0.05;
+
+// Shares of the day's power, at TYPICAL_CLIMB_GRADE or steeper.
 const CLIMB_POWER_SHARE = 1.05;
 const DESCENT_POWER_SHARE = 0.5;
 
 const SPEED_BISECTION_COUNT = 24;
-const PACING_ITERATION_COUNT = 4;
+/** Power depends on the duration and the duration on power; a few rounds converge. */
+export const PACING_ITERATION_COUNT = 4;
 
 /**
  * @param {number} durationS
@@ -68,6 +71,33 @@ export function calculateSpeedKmh({ powerW, massKg, grade, surface }) {
 }
 
 /**
+ * @param {number} lengthM
+ * @param {Parameters<typeof calculateSpeedKmh>[0]} ride
+ * @returns {number} The time for `lengthM` at a steady power and grade.
+ */
+export function calculateRideS(lengthM, ride) {
+  return (lengthM * KMH_PER_MPS) / calculateSpeedKmh(ride);
+}
+
+/**
+ * @param {number} grade
+ * @returns {number} The share of the day's power at that grade: 1 on the flat, more uphill and less
+ *   downhill.
+ */
+export function getTerrainPowerShare(grade) {
+  const steepness = Math.min(Math.abs(grade) / TYPICAL_CLIMB_GRADE, 1);
+  return 1 + ((grade > 0 ? CLIMB_POWER_SHARE : DESCENT_POWER_SHARE) - 1) * steepness;
+}
+
+/**
+ * @param {GoalEvent['type']} goalType
+ * @returns {'road' | 'gravel'}
+ */
+export function getSurface(goalType) {
+  return goalType === 'gravel' ? 'gravel' : 'road';
+}
+
+/**
  * @param {GoalEvent} goalEvent
  * @param {{ ftpW?: number | null, weightKg?: number | null }} [rider]
  * @returns {number | null} The event's own `estFinishS`, else an estimate in whole minutes, else
@@ -78,10 +108,9 @@ export function estimateFinishS(goalEvent, { ftpW, weightKg } = {}) {
   if (estFinishS) return estFinishS;
   if (!distanceM) return null;
 
-  const surface = type === 'gravel' ? 'gravel' : 'road';
+  const surface = getSurface(type);
   let finishS = (distanceM * KMH_PER_MPS) / SURFACES[surface].defaultSpeedKmh;
   if (ftpW && weightKg) {
-    // Power depends on the duration and the duration on power; a few rounds converge.
     for (let count = 0; count < PACING_ITERATION_COUNT; count += 1) {
       const powerW = ftpW * estimateSustainableShare(finishS);
       finishS = calculateCourseS(goalEvent, { powerW, massKg: weightKg + BIKE_MASS_KG, surface });
@@ -96,8 +125,7 @@ function calculateCourseS({ distanceM, ascentM }, ride) {
   const climbM = Math.min(totalAscentM / TYPICAL_CLIMB_GRADE, distanceM / 2);
   const grade = climbM > 0 ? totalAscentM / climbM : 0;
   const calculateSectionS = (lengthM, sectionGrade, powerShare) =>
-    (lengthM * KMH_PER_MPS) /
-    calculateSpeedKmh({ ...ride, grade: sectionGrade, powerW: ride.powerW * powerShare });
+    calculateRideS(lengthM, { ...ride, grade: sectionGrade, powerW: ride.powerW * powerShare });
   return (
     calculateSectionS(climbM, grade, CLIMB_POWER_SHARE) +
     calculateSectionS(climbM, -grade, DESCENT_POWER_SHARE) +

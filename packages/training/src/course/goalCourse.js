@@ -1,0 +1,88 @@
+import { LIMITS } from '../limits.js';
+import { estimateFinishS } from '../load/finishTime.js';
+import { clampNumber } from '../units.js';
+import { analyzeCourse } from './analyzeCourse.js';
+
+/** @import { PlanSettings } from '../types.js' */
+/** @import { Course } from './types.js' */
+
+/** A runner's own target time still applies to a course that is this close to the goal's distance. */
+const MAX_RUN_DISTANCE_DEVIATION = 0.05;
+
+/**
+ * @param {PlanSettings} settings With the rider's present FTP and weight.
+ * @param {Course & { id: string }} course
+ * @returns {PlanSettings} With a goal of the course's size. What the rider had entered is kept in
+ *   `enteredSize`, for `detachCourse`.
+ */
+export function attachCourse(settings, course) {
+  const entered = detachCourse(settings).goalEvent;
+  const goalEvent = {
+    ...entered,
+    courseId: course.id,
+    enteredSize: selectSize(entered),
+    distanceM: course.distanceM,
+    ascentM: course.ascentM ?? entered.ascentM ?? null,
+    estFinishS: estimateGoalFinishS(course, { ...settings, goalEvent: entered }),
+  };
+  return { ...settings, goalEvent };
+}
+
+/**
+ * @param {PlanSettings} settings
+ * @returns {PlanSettings} With the goal as the rider had entered it.
+ */
+export function detachCourse(settings) {
+  const { courseId, enteredSize, ...goalEvent } = settings.goalEvent;
+  return courseId ? { ...settings, goalEvent: { ...goalEvent, ...enteredSize } } : settings;
+}
+
+/**
+ * @param {PlanSettings} edited From a form, which knows no course.
+ * @param {PlanSettings} previous
+ * @returns {PlanSettings} With the previous course, unless the rider entered another size.
+ */
+export function carryCourseOver(edited, previous) {
+  const { courseId, enteredSize, type } = previous.goalEvent;
+  const [before, after] = [previous.goalEvent, edited.goalEvent].map(selectSize);
+  if (!courseId || before.distanceM !== after.distanceM || before.ascentM !== after.ascentM) {
+    return edited;
+  }
+  // The course's estimate holds only for the surface that it was made for.
+  const courseFinishS = edited.goalEvent.type === type ? before.estFinishS : null;
+  const estFinishS = after.estFinishS ?? courseFinishS;
+  return { ...edited, goalEvent: { ...edited.goalEvent, courseId, enteredSize, estFinishS } };
+}
+
+/**
+ * @param {PlanSettings} previous
+ * @param {PlanSettings} next
+ * @param {string[]} changedFields
+ * @returns {object} Facts of `settingsChanged` that name the course where it changed the goal.
+ */
+export function getCourseChangeFacts(previous, next, changedFields) {
+  const { goalEvent } = next;
+  if (!goalEvent.courseId && !previous.goalEvent.courseId) return {};
+  const courseField = goalEvent.courseId ? 'courseAttached' : 'courseDetached';
+  return {
+    changedFields: changedFields.map((field) => (field === 'goalEvent' ? courseField : field)),
+    distanceM: goalEvent.distanceM ?? null,
+    estFinishS: estimateFinishS(goalEvent, next),
+  };
+}
+
+function selectSize({ distanceM = null, ascentM = null, estFinishS = null }) {
+  return { distanceM, ascentM, estFinishS };
+}
+
+// Null leaves the estimate to the plan, which makes it from the distance and the ascent.
+function estimateGoalFinishS(course, { goalEvent, ftpW, weightKg }) {
+  if (goalEvent.type === 'run') {
+    const deviation = Math.abs(course.distanceM / goalEvent.distanceM - 1);
+    return deviation <= MAX_RUN_DISTANCE_DEVIATION ? (goalEvent.estFinishS ?? null) : null;
+  }
+  if (!course.altitudesM) return null;
+  const { finish } = analyzeCourse(course, { ftpW, weightKg, goalType: goalEvent.type });
+  const { min, max } = LIMITS.goalDurationS;
+  return finish && clampNumber(finish.estimateS, min, max);
+}
