@@ -1,7 +1,7 @@
 import polyline from '@mapbox/polyline';
 import { findClimbs, interpolateAltitudeM, LIMITS } from '@peakward/training';
 import { FileError } from './fileError.js';
-import { cleanName, cleanPoint } from './summarizeRecording.js';
+import { cleanName } from './summarizeRecording.js';
 import { addDistances, PROFILE_STEP_M, resampleTrack, smoothProfile, sumRises } from './track.js';
 
 /** @import { Course } from '@peakward/training/src/course/types.js' */
@@ -22,7 +22,7 @@ const MAX_STORED_STEP_COUNT = 2000;
  * @throws {FileError}
  */
 export function buildCourse({ name, segments }) {
-  const points = joinSegments(segments.map((segment) => addDistances(segment.map(cleanPoint))));
+  const points = joinSegments(segments.map(addDistances));
   const distanceM = Math.round(points.at(-1)?.distanceM ?? 0);
   if (distanceM < LIMITS.courseDistanceM.min) throw new FileError('tooFewPoints');
   if (distanceM > LIMITS.courseDistanceM.max) throw new FileError('courseTooLong');
@@ -70,7 +70,8 @@ function joinSegments(segments) {
     const shiftM = (lastAltitudeM ?? firstAltitudeM) - firstAltitudeM;
     for (const point of points) {
       const altitudeM = hasAltitude(point) ? point.altitudeM + shiftM : null;
-      joined.push({ ...point, distanceM: offsetM + point.distanceM, altitudeM });
+      const { latitude, longitude } = point;
+      joined.push({ latitude, longitude, altitudeM, distanceM: offsetM + point.distanceM });
       lastAltitudeM = altitudeM ?? lastAltitudeM;
     }
   }

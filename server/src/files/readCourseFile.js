@@ -1,8 +1,9 @@
-import { LIMITS } from '@peakward/training';
+import { isInRange, LIMITS } from '@peakward/training';
 import { buildCourse } from './buildCourse.js';
 import { FileError } from './fileError.js';
 import { readGpxRecording } from './readGpxRecording.js';
-import { findRootName, parseXml } from './xml.js';
+import { POSITION_RANGES } from './track.js';
+import { findRootName, parseXml, readNumber } from './xml.js';
 
 /**
  * Reads the tracks of a GPX file, or its routes if it has none. Waypoints are not a course.
@@ -18,5 +19,19 @@ export function readCourseFile(buffer) {
   const rootName = findRootName(text);
   if (rootName === null) throw new FileError('damagedFile');
   if (rootName !== 'gpx') throw new FileError('unsupportedFormat');
-  return buildCourse(readGpxRecording(parseXml(text, rootName)));
+  return buildCourse(readGpxRecording(parseXml(text, rootName), readPosition));
+}
+
+function readPosition({ lat, lon, ele }) {
+  return {
+    latitude: readWithin(lat, POSITION_RANGES.latitude),
+    longitude: readWithin(lon, POSITION_RANGES.longitude),
+    altitudeM: readWithin(ele, POSITION_RANGES.altitudeM),
+    distanceM: null,
+  };
+}
+
+function readWithin(element, range) {
+  const value = readNumber(element);
+  return isInRange(value, range) ? value : null;
 }

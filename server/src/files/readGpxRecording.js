@@ -8,9 +8,10 @@ const OTHER_TYPE_PATTERN = /hik|walk|swim|ski|row|kayak|paddl|skat|motor|^(4|10)
 
 /**
  * @param {object} gpx The root element.
+ * @param {(element: object) => object} [readPoint] For a caller that needs less of each point.
  * @returns {Recording}
  */
-export function readGpxRecording(gpx) {
+export function readGpxRecording(gpx, readPoint = readTimedPoint) {
   const tracks = listChildren(gpx, 'trk');
   const routes = listChildren(gpx, 'rte');
   const trackSegments = tracks
@@ -32,7 +33,7 @@ function identifySport(type) {
 }
 
 // GPX has no sensor fields, so each exporter uses one of these extensions.
-function readPoint({ time, lat, lon, ele, extensions }) {
+function readTimedPoint({ time, lat, lon, ele, extensions }) {
   const sensors = { ...extensions, ...extensions?.TrackPointExtension };
   return {
     timeS: readTimeS(time),

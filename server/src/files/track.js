@@ -4,6 +4,13 @@ import simplify from 'simplify-js';
 
 /** @import { TrackPoint } from './types.js' */
 
+/** A value outside its range is a sensor fault or a format's marker for "no value". */
+export const POSITION_RANGES = {
+  latitude: { min: -90, max: 90 },
+  longitude: { min: -180, max: 180 },
+  altitudeM: { min: -499, max: 9_000 },
+};
+
 const EARTH_RADIUS_M = 6_371_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 

@@ -18,6 +18,8 @@ import { getStepM, sliceProfile } from './profile.js';
 const SHORT_CLIMB = { durationS: 5 * MINUTE_S, headroomShare: 0.5 };
 const LONG_CLIMB = { durationS: HOUR_S, headroomShare: 0.2 };
 
+const GRADE_BIN_WIDTH = 0.01;
+
 /**
  * Simulates the course at the power that the rider can hold to the finish.
  *
@@ -62,8 +64,8 @@ export function paceCourse(course, { ftpW, weightKg, surface }) {
 function listSections(course) {
   const createSection = (startM, endM, isClimb) => {
     const lengthM = endM - startM;
-    const sliceCount = Math.ceil(lengthM / getStepM(course));
-    return { isClimb, durationS: 0, slices: sliceProfile(course, { startM, lengthM }, sliceCount) };
+    const slices = sliceProfile(course, { startM, lengthM }, Math.ceil(lengthM / getStepM(course)));
+    return { isClimb, durationS: 0, slices: mergeByGrade(slices) };
   };
   const sections = [];
   let topM = 0;
@@ -73,6 +75,22 @@ function listSections(course) {
     sections.push(createSection(startM, topM, true));
   }
   return [...sections, createSection(topM, course.distanceM, false)];
+}
+
+// Solving for the speed is the costly step, so slices of about the same grade share one solution.
+function mergeByGrade(slices) {
+  const totalsByBin = new Map();
+  for (const { lengthM, grade } of slices) {
+    const bin = Math.round(grade / GRADE_BIN_WIDTH);
+    const totals = totalsByBin.get(bin) ?? { lengthM: 0, riseM: 0 };
+    totals.lengthM += lengthM;
+    totals.riseM += lengthM * grade;
+    totalsByBin.set(bin, totals);
+  }
+  return [...totalsByBin.values()].map(({ lengthM, riseM }) => ({
+    lengthM,
+    grade: riseM / lengthM,
+  }));
 }
 
 function getClimbShare(durationS, dayShare) {

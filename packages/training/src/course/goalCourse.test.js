@@ -1,0 +1,110 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import { buildCourse, buildCourseWithoutElevation } from '../../testing/courses.js';
+import { buildRiderA } from '../../testing/riders.js';
+import { applyTrigger, startSeason } from '../../testing/season.js';
+import { analyzeCourse } from './analyzeCourse.js';
+import { attachCourse, carryCourseOver, detachCourse } from './goalCourse.js';
+
+const changeGoal = (settings, changes) => ({
+  ...settings,
+  goalEvent: { ...settings.goalEvent, ...changes },
+});
+
+const SETTINGS = changeGoal({ ...buildRiderA(), weightKg: 75 }, { ascentM: 900 });
+const COURSE = buildCourse([30_000, 0], [8000, 6], [8000, -6], [24_000, 0]);
+const ATTACHED = attachCourse(SETTINGS, COURSE);
+
+describe('attachCourse', () => {
+  it("gives the goal the course's distance, ascent and finish time", () => {
+    const { finish } = analyzeCourse(COURSE, { ...SETTINGS, goalType: 'road' });
+    const { courseId, distanceM, ascentM, estFinishS } = ATTACHED.goalEvent;
+
+    assert.deepEqual(
+      { courseId, distanceM, ascentM, estFinishS },
+      { courseId: COURSE.id, distanceM: 70_000, ascentM: 480, estFinishS: finish.estimateS },
+    );
+  });
+
+  it('keeps the entered ascent for a course without elevation', () => {
+    const { goalEvent } = attachCourse(ATTACHED, buildCourseWithoutElevation(90_000));
+
+    assert.equal(goalEvent.ascentM, 900);
+  });
+
+  it('leaves the finish time to the plan without an FTP', () => {
+    assert.equal(attachCourse({ ...SETTINGS, ftpW: null }, COURSE).goalEvent.estFinishS, null);
+  });
+
+  for (const [distanceM, expectedS] of [
+    [21_300, 6300],
+    [42_200, null],
+  ]) {
+    it(`gives a half marathon in 6300 s the time ${expectedS} on ${distanceM} m`, () => {
+      const run = changeGoal(SETTINGS, { type: 'run', distanceM: 21_097, estFinishS: 6300 });
+
+      assert.equal(attachCourse(run, buildCourse([distanceM, 0])).goalEvent.estFinishS, expectedS);
+    });
+  }
+});
+
+describe('detachCourse', () => {
+  it('restores the entered goal, also after a second course', () => {
+    const replaced = attachCourse(ATTACHED, buildCourseWithoutElevation(90_000));
+
+    assert.deepEqual(detachCourse(replaced), SETTINGS);
+  });
+});
+
+describe('carryCourseOver', () => {
+  const edited = changeGoal(SETTINGS, { distanceM: 70_000, ascentM: 480, estFinishS: null });
+
+  it('keeps the course when its size was not edited', () => {
+    assert.deepEqual(carryCourseOver(edited, ATTACHED), ATTACHED);
+  });
+
+  it('drops the course for another distance', () => {
+    const longer = changeGoal(edited, { distanceM: 80_000 });
+
+    assert.deepEqual(carryCourseOver(longer, ATTACHED), longer);
+  });
+
+  it('drops the finish time for another surface', () => {
+    const { goalEvent } = carryCourseOver(changeGoal(edited, { type: 'gravel' }), ATTACHED);
+
+    assert.deepEqual([goalEvent.courseId, goalEvent.estFinishS], [COURSE.id, null]);
+  });
+});
+
+describe('replanning for a course', () => {
+  const before = startSeason(SETTINGS);
+  const after = applyTrigger(before, { type: 'changeSettings', settings: ATTACHED });
+  const findByRole = ({ plan }, role) =>
+    plan.sessions.find((session) => session.role === role && session.status === 'planned');
+  const findFacts = ({ changes }) =>
+    changes.map(({ reason }) => reason).find(({ code }) => code === 'settingsChanged').facts;
+
+  it("gives the goal session the course's time", () => {
+    assert.equal(findByRole(after, 'goalEvent').durationS, ATTACHED.goalEvent.estFinishS);
+  });
+
+  it('shortens the final long ride for a shorter course', () => {
+    const [beforeS, afterS] = [before, after].map(
+      (step) => findByRole(step, 'finalLongRide').durationS,
+    );
+
+    assert.ok(afterS < beforeS);
+  });
+
+  it('names the course as the reason', () => {
+    const { changedFields, distanceM } = findFacts(after);
+
+    assert.deepEqual([changedFields, distanceM], [['courseAttached'], 70_000]);
+  });
+
+  it('names its removal as the reason', () => {
+    const detached = applyTrigger(after, { type: 'changeSettings', settings: SETTINGS });
+
+    assert.deepEqual(findFacts(detached).changedFields, ['courseDetached']);
+  });
+});

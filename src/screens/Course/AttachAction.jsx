@@ -1,0 +1,34 @@
+import { isInRange, LIMITS } from '@peakward/training';
+import Flag from 'lucide-react-native/icons/flag';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
+import { formatDistance, formatMeasure } from '../../format';
+import { selectUser } from '../../store';
+import { useGoalCourse } from './useGoalCourse';
+
+/**
+ * Builds the plan on a course, or says why this one cannot be a goal.
+ *
+ * @param {{ course: import('../../api').Schemas['Course'] }} props
+ */
+export function AttachAction({ course }) {
+  const { t } = useTranslation();
+  const { units } = useSelector(selectUser);
+  const { attach } = useGoalCourse(course.id);
+  const { goalDistanceM, goalAscentM } = LIMITS;
+
+  if (isInRange(course.distanceM, goalDistanceM) && isInRange(course.ascentM ?? 0, goalAscentM)) {
+    return <Button icon={Flag} label={t('course.goal.attach')} onPress={() => attach(course)} />;
+  }
+  return (
+    <Text variant="caption" color="secondary" align="center">
+      {t('course.goal.outOfRange', {
+        min: formatDistance(goalDistanceM.min, units),
+        max: formatDistance(goalDistanceM.max, units),
+        maxAscent: formatMeasure(goalAscentM.max, 'ascent', units),
+      })}
+    </Text>
+  );
+}

@@ -1,0 +1,101 @@
+import {
+  buildCourseFile,
+  FONDO,
+  openCourseList,
+  openGoalCourse,
+  scrubProfile,
+  uploadCourse,
+} from '../courseFlows.js';
+import { onboardWithoutFtp } from '../flows.js';
+import { defineTour, scrollDown } from './capture.js';
+
+const MANY_HILLS = Array.from({ length: 14 }, (_, index) => ({
+  topM: 16_000 + index * 21_000,
+  halfWidthM: 2500 + (index % 3) * 1200,
+  heightM: 180 + ((index * 5) % 7) * 70,
+}));
+
+defineTour('course analysis', async (phone, capture) => {
+  await phone.launchAs('subscriber');
+  await scrollDown(phone, 3000);
+  await capture('course-goal-card');
+  await phone.tap('Lakes Gran Fondo');
+  await capture('course-taper');
+  await openGoalCourse(phone);
+  await phone.getText('How it will be decided').waitFor();
+  await capture('course');
+  await scrollDown(phone, 3000);
+  await capture('course-end');
+  await phone.tap('Decisive');
+  await capture('course-climb');
+  await phone.tap('Done');
+  await phone.tap('Open the map');
+  await capture('course-map');
+  await scrubProfile(phone, 0.53);
+  await capture('course-map-scrubbed');
+  await phone.goBack();
+  await phone.tap('All courses');
+  await uploadCourse(phone, FONDO);
+  await capture('course-new');
+  await phone.tap('Use for my goal');
+  await capture('course-replanned');
+  await phone.tap('Done');
+  await phone.goBack();
+  await uploadCourse(phone, { name: 'Polder Loop', distanceM: 69_000, hills: null });
+  await capture('course-no-elevation');
+  await phone.tap('Rename');
+  await capture('course-rename');
+  await phone.goBack();
+  await phone.tap('Delete course');
+  await capture('course-delete');
+  await phone.tap('Cancel');
+  await phone.goBack();
+  await capture('courses');
+});
+
+defineTour('course states', async (phone, capture) => {
+  await onboardWithoutFtp(phone);
+  await openGoalCourse(phone);
+  await capture('courses-locked');
+  await phone.tap(/free/i);
+  await phone.tap('free trial');
+  await phone.getText('Your trial has started.').waitFor();
+  await phone.getText('Your trial has started.').waitFor({ state: 'hidden' });
+  await capture('courses-empty');
+  await phone.pickFiles('Choose a GPX file', [{ name: 'race.gpx', buffer: Buffer.from('<<') }]);
+  await phone.page.getByRole('alert').waitFor();
+  await capture('courses-refused');
+  const heldRoutes = [];
+  await phone.page.route('**/v1/courses?*', (route) => heldRoutes.push(route));
+  const name = 'Three Hundred Kilometres of the Northern Highlands';
+  await phone.pickFiles('Choose a GPX file', [
+    buildCourseFile({ name, distanceM: 312_000, hills: MANY_HILLS }),
+  ]);
+  await capture('courses-uploading');
+  await Promise.all(heldRoutes.map((route) => route.continue()));
+  await phone.page.unrouteAll();
+  await phone.getText('How it will be decided').waitFor();
+  await capture('course-no-ftp');
+  await scrollDown(phone, 620);
+  await capture('course-no-ftp-end');
+});
+
+defineTour('course in miles and offline', async (phone, capture) => {
+  await phone.launchAs('subscriber');
+  await phone.tap('Profile');
+  await phone.fill('FTP', '320');
+  await phone.tap('Save');
+  await phone.choose('Imperial');
+  await phone.goBack();
+  await phone.waitUntilSynced();
+  await phone.setOffline(true);
+  await openGoalCourse(phone);
+  await capture('course-offline');
+  await phone.setOffline(false);
+  await phone.getText('Your finish time has moved').waitFor();
+  await capture('course-outdated');
+  await phone.goBack();
+  await phone.setOffline(true);
+  await openCourseList(phone);
+  await capture('courses-offline');
+});
