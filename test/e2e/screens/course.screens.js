@@ -88,6 +88,7 @@ defineTour('course in miles and offline', async (phone, capture) => {
   await phone.choose('Imperial');
   await phone.goBack();
   await phone.waitUntilSynced();
+  await phone.getText('Saved.').waitFor({ state: 'hidden' });
   await phone.setOffline(true);
   await openGoalCourse(phone);
   await capture('course-offline');

@@ -1,5 +1,4 @@
 import { LIMITS } from '../limits.js';
-import { estimateFinishS } from '../load/finishTime.js';
 import { clampNumber } from '../units.js';
 import { analyzeCourse } from './analyzeCourse.js';
 
@@ -45,29 +44,31 @@ export function detachCourse(settings) {
 export function carryCourseOver(edited, previous) {
   const { courseId, enteredSize, type } = previous.goalEvent;
   const [before, after] = [previous.goalEvent, edited.goalEvent].map(selectSize);
-  if (!courseId || before.distanceM !== after.distanceM || before.ascentM !== after.ascentM) {
+  const ascentM = after.ascentM ?? before.ascentM;
+  if (!courseId || after.distanceM !== before.distanceM || ascentM !== before.ascentM)
     return edited;
-  }
-  // The course's estimate holds only for the surface that it was made for.
-  const courseFinishS = edited.goalEvent.type === type ? before.estFinishS : null;
-  const estFinishS = after.estFinishS ?? courseFinishS;
-  return { ...edited, goalEvent: { ...edited.goalEvent, courseId, enteredSize, estFinishS } };
+
+  // The course's estimate holds only for its surface, and a runner's time is the runner's own.
+  const hasCourseTime = type !== 'run' && edited.goalEvent.type === type;
+  const estFinishS = after.estFinishS ?? (hasCourseTime ? before.estFinishS : null);
+  const goalEvent = { ...edited.goalEvent, courseId, enteredSize, ascentM, estFinishS };
+  return { ...edited, goalEvent };
 }
 
 /**
  * @param {PlanSettings} previous
  * @param {PlanSettings} next
- * @param {string[]} changedFields
+ * @param {{ changedFields: string[], finishS: number }} change
  * @returns {object} Facts of `settingsChanged` that name the course where it changed the goal.
  */
-export function getCourseChangeFacts(previous, next, changedFields) {
+export function getCourseChangeFacts(previous, next, { changedFields, finishS }) {
   const { goalEvent } = next;
   if (!goalEvent.courseId && !previous.goalEvent.courseId) return {};
   const courseField = goalEvent.courseId ? 'courseAttached' : 'courseDetached';
   return {
     changedFields: changedFields.map((field) => (field === 'goalEvent' ? courseField : field)),
     distanceM: goalEvent.distanceM ?? null,
-    estFinishS: estimateFinishS(goalEvent, next),
+    estFinishS: finishS,
   };
 }
 

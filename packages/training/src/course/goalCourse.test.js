@@ -63,6 +63,10 @@ describe('carryCourseOver', () => {
     assert.deepEqual(carryCourseOver(edited, ATTACHED), ATTACHED);
   });
 
+  it('keeps the course for a form without an ascent', () => {
+    assert.deepEqual(carryCourseOver(changeGoal(edited, { ascentM: null }), ATTACHED), ATTACHED);
+  });
+
   it('drops the course for another distance', () => {
     const longer = changeGoal(edited, { distanceM: 80_000 });
 
@@ -97,9 +101,12 @@ describe('replanning for a course', () => {
   });
 
   it('names the course as the reason', () => {
-    const { changedFields, distanceM } = findFacts(after);
+    const { changedFields, distanceM, estFinishS } = findFacts(after);
 
-    assert.deepEqual([changedFields, distanceM], [['courseAttached'], 70_000]);
+    assert.deepEqual(
+      [changedFields, distanceM, estFinishS],
+      [['courseAttached'], 70_000, ATTACHED.goalEvent.estFinishS],
+    );
   });
 
   it('names its removal as the reason', () => {
