@@ -45,8 +45,9 @@ export function carryCourseOver(edited, previous) {
   const { courseId, enteredSize, type } = previous.goalEvent;
   const [before, after] = [previous.goalEvent, edited.goalEvent].map(selectSize);
   const ascentM = after.ascentM ?? before.ascentM;
-  if (!courseId || after.distanceM !== before.distanceM || ascentM !== before.ascentM)
+  if (!courseId || after.distanceM !== before.distanceM || ascentM !== before.ascentM) {
     return edited;
+  }
 
   // The course's estimate holds only for its surface, and a runner's time is the runner's own.
   const hasCourseTime = type !== 'run' && edited.goalEvent.type === type;
