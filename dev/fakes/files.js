@@ -18,11 +18,11 @@ function uploadFile(file, { url, headers, signal, onProgress }) {
 
 /** Picks files with the browser's own dialog. */
 export const filePicker = {
-  pickFiles: () =>
+  pickFiles: ({ allowsMultiple = true } = {}) =>
     new Promise((resolve) => {
       const input = Object.assign(document.createElement('input'), {
         type: 'file',
-        multiple: true,
+        multiple: allowsMultiple,
       });
       input.oncancel = () => resolve([]);
       input.onchange = () =>

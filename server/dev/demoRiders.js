@@ -7,6 +7,7 @@ import { updateProfile } from '../src/services/profile.js';
 import { getTrainingHistory } from '../src/services/progress.js';
 import { importActivities } from '../src/services/recordedActivities.js';
 import { addMilliseconds, DAY_MS, getLocalDate, HOUR_MS } from '../src/time.js';
+import { addDemoCourse } from './demoCourse.js';
 import { recordPlannedRides, recordUnplannedRides } from './demoRides.js';
 import {
   buildFreeRiderSettings,
@@ -99,6 +100,7 @@ async function createSubscriber(dependencies, identity) {
 
   await rider.saveProfile(startDate, SUBSCRIBER_PROFILE);
   const settings = findSubscriberSettings(today, await rider.getStartingPoint(startDate));
+  settings.goalEvent = await addDemoCourse(dependencies, rider.userId, settings.goalEvent);
   const { plan } = await rider.startPlan(startDate, settings);
   await rider.importRides(
     today,

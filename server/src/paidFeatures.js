@@ -11,7 +11,7 @@ export const OPERATION_IDS_BY_PAID_FEATURE = {
 
   races: [],
 
-  course: [],
+  course: ['createCourse', 'listCourses', 'getCourse', 'renameCourse'],
 
   recovery: [],
 

@@ -5,6 +5,7 @@ import { initReactI18next } from 'react-i18next';
 import account from './en/account.json';
 import coach from './en/coach.json';
 import common from './en/common.json';
+import course from './en/course.json';
 import errors from './en/errors.json';
 import indoor from './en/indoor.json';
 import plan from './en/plan.json';
@@ -17,6 +18,7 @@ const translation = {
   common,
   errors,
   ...account,
+  ...course,
   ...indoor,
   ...plan,
   ...replan,

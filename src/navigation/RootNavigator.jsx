@@ -16,6 +16,10 @@ import { PaceScreen } from '../screens/Athlete/PaceScreen';
 import { ReportHost } from '../screens/Changes/ReportHost';
 import { Toast } from '../screens/Changes/Toast';
 import { ConnectionsScreen } from '../screens/Connections/ConnectionsScreen';
+import { CourseMapScreen } from '../screens/Course/CourseMapScreen';
+import { CourseScreen } from '../screens/Course/CourseScreen';
+import { CoursesScreen } from '../screens/Course/CoursesScreen';
+import { RenameCourseScreen } from '../screens/Course/RenameCourseScreen';
 import { DevicesScreen } from '../screens/Devices/DevicesScreen';
 import { RideSetupScreen } from '../screens/Devices/RideSetupScreen';
 import { GlossarySheet } from '../screens/Glossary/GlossarySheet';
@@ -78,6 +82,10 @@ const SCREENS_BY_STAGE = {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Session" component={SessionScreen} />
       <Stack.Screen name="Taper" component={TaperScreen} />
+      <Stack.Screen name="Courses" component={CoursesScreen} />
+      <Stack.Screen name="Course" component={CourseScreen} />
+      <Stack.Screen name="CourseMap" component={CourseMapScreen} />
+      <Stack.Screen name="RenameCourse" component={RenameCourseScreen} />
       <Stack.Screen name="AddRide" component={AddRideScreen} />
       <Stack.Screen name="PlanHistory" component={PlanHistoryScreen} />
       <Stack.Screen name="PlanVersion" component={PlanVersionScreen} />

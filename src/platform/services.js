@@ -46,7 +46,7 @@ import { createContext, useContext } from 'react';
  * @property {import('redux-persist').Storage} secureStorage
  * @property {import('react').ComponentType<DatePickerProps>} DatePicker
  * @property {import('react').ComponentType<RouteMapProps>} RouteMap
- * @property {{ pickFiles: () => Promise<PickedFile[]> }} filePicker Cancelling gives no files.
+ * @property {{ pickFiles: (options?: { allowsMultiple?: boolean }) => Promise<PickedFile[]> }} filePicker Cancelling gives no files.
  * @property {{ shareFile: (file: { fileName: string, mimeType: string, base64: string }) => Promise<void> }} share
  * @property {{ authorize: (url: string, returnUrl: string) => Promise<string | null> }} browser
  *   Resolves to the address that the browser returned to, or to null if the rider closed it.

@@ -90,7 +90,7 @@ export const CHANGE_CODES = [
   'raceWeekLimit', // kind, date, meanWeekS, fromDurationS, toDurationS (0: dropped)
 
   // The whole plan
-  'settingsChanged', // changedFields ('hoursPerWeek' | 'availableDays' | 'maxDurationSByWeekday' | 'goalDate' | 'goalEvent'), hoursPerWeek, dayCount, goalDate, previousGoalDate, fitness
+  'settingsChanged', // changedFields ('hoursPerWeek' | 'availableDays' | 'maxDurationSByWeekday' | 'goalDate' | 'goalEvent' | 'courseAttached' | 'courseDetached'), hoursPerWeek, dayCount, goalDate, previousGoalDate, fitness; with a course also distanceM, estFinishS
   'versionRestored', // version
   'planExtended', // endDate, maintenancePct
   'changedElsewhere', // No facts. Only from diffPlans.

@@ -11,6 +11,10 @@ export {
   SETTINGS_ERROR_CODES,
   WARNING_CODES,
 } from './codes.js';
+export { analyzeCourse } from './course/analyzeCourse.js';
+export { findClimbs } from './course/findClimbs.js';
+export { attachCourse, carryCourseOver, detachCourse } from './course/goalCourse.js';
+export { interpolateAltitudeM, sliceProfile } from './course/profile.js';
 export { addDays, countDaysBetween, getWeekday, getWeekStartDate, isLocalDate } from './dates.js';
 export { getHistoryStartDate } from './draft/draft.js';
 export { LIMITS, TRIAL_DAY_COUNT } from './limits.js';

@@ -23,6 +23,8 @@
  * @property {number | null} [distanceM] Only a custom challenge may omit it.
  * @property {number | null} [estFinishS] Estimated from the distance when omitted.
  * @property {number | null} [ascentM]
+ * @property {string | null} [courseId] The course that gave the three values above.
+ * @property {object | null} [enteredSize] Those values as they were before the course.
  * @property {'endurance' | 'climbing' | 'speed' | 'punch' | null} [focus] For a custom challenge.
  */
 

@@ -7,7 +7,13 @@ import {
 } from '@peakward/training';
 import { SECOND_MS } from '../time.js';
 import { FileError } from './fileError.js';
-import { addDistances, encodeRoute, measureAscentM, measureDistanceM } from './track.js';
+import {
+  addDistances,
+  encodeRoute,
+  measureAscentM,
+  measureDistanceM,
+  POSITION_RANGES,
+} from './track.js';
 
 /** @import { RideSamples } from '@peakward/training/src/ride/types.js' */
 /** @import { Recording } from './types.js' */
@@ -30,10 +36,8 @@ import { addDistances, encodeRoute, measureAscentM, measureDistanceM } from './t
 
 /** A value outside its range is a sensor fault or a format's marker for "no value". */
 const PLAUSIBLE_RANGES = Object.entries({
-  latitude: { min: -90, max: 90 },
-  longitude: { min: -180, max: 180 },
+  ...POSITION_RANGES,
   distanceM: LIMITS.activityDistanceM,
-  altitudeM: { min: -499, max: 9_000 },
   powerW: { min: 0, max: 3_000 },
   heartRateBpm: { min: 20, max: 250 },
   cadenceRpm: { min: 0, max: 250 },
@@ -110,7 +114,11 @@ function listSegmentGaps(segments) {
   }));
 }
 
-function cleanName(name) {
+/**
+ * @param {string | null} [name]
+ * @returns {string | null} One printable line within LIMITS.nameLength.
+ */
+export function cleanName(name) {
   const words = String(name ?? '').replace(/[\s\p{Cc}]+/gu, ' ');
   return words.slice(0, LIMITS.nameLength.max).toWellFormed().trim() || null;
 }

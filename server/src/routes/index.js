@@ -1,6 +1,7 @@
 import { activityRoutes } from './activities.js';
 import { authRoutes } from './auth.js';
 import { connectionRoutes } from './connections.js';
+import { courseRoutes } from './courses.js';
 import { healthRoutes } from './health.js';
 import { importRoutes } from './imports.js';
 import { planRoutes } from './plans.js';
@@ -46,6 +47,7 @@ export const ROUTES = [
   ...sessionRoutes,
   ...activityRoutes,
   ...importRoutes,
+  ...courseRoutes,
   ...progressRoutes,
   ...connectionRoutes,
 ];

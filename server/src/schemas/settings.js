@@ -1,6 +1,7 @@
 import { LIMITS } from '@peakward/training';
 import { z } from 'zod';
 import { createRangeSchema, localDateSchema, nameSchema, sportSchema } from './common.js';
+import { goalCourseShape } from './course.js';
 
 const goalEventSchema = z
   .object({
@@ -11,6 +12,7 @@ const goalEventSchema = z
     estFinishS: createRangeSchema(LIMITS.goalDurationS).nullish(),
     ascentM: createRangeSchema(LIMITS.goalAscentM).nullish(),
     focus: z.enum(['endurance', 'climbing', 'speed', 'punch']).nullish(),
+    ...goalCourseShape,
   })
   .meta({ id: 'GoalEvent' });
 

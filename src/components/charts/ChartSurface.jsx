@@ -10,13 +10,17 @@ const SCRUB_START_DISTANCE = 6;
  * @param {object} props
  * @param {string} props.summary The chart in words, for screen readers.
  * @param {number} props.height
+ * @param {(share: number) => void} [props.onScrub] Gets the finger's position, from 0 to 1.
  * @param {(surface: { width: number, touchX: number | null }) => import('react').ReactNode} props.children
  */
-export function ChartSurface({ summary, height, children }) {
+export function ChartSurface({ summary, height, onScrub, children }) {
   const [width, setWidth] = useState(0);
   const [touchX, setTouchX] = useState(null);
 
-  const trackTouch = ({ x }) => setTouchX(Math.min(Math.max(x, 0), width - 1));
+  function trackTouch({ x }) {
+    setTouchX(Math.min(Math.max(x, 0), width - 1));
+    onScrub?.(Math.min(Math.max(x / width, 0), 1));
+  }
   const scrub = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SCRUB_START_DISTANCE, SCRUB_START_DISTANCE])

@@ -25,9 +25,9 @@ async function uploadFile({ uri, name }, { url, headers, signal, onProgress }) {
 
 /** The system's document picker. It offers every type, because neither system knows FIT or TCX. */
 export const filePicker = {
-  async pickFiles() {
+  async pickFiles({ allowsMultiple = true } = {}) {
     try {
-      const documents = await pick({ allowMultiSelection: true });
+      const documents = await pick({ allowMultiSelection: allowsMultiple });
       return documents.map(({ uri, name, size }) => {
         const document = { uri, name: name ?? uri.split('/').pop() };
         return {

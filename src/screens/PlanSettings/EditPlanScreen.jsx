@@ -1,3 +1,4 @@
+import { carryCourseOver } from '@peakward/training';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -32,7 +33,7 @@ export function EditPlanScreen({ navigation, route }) {
 
   const saveSettings = form.handleSubmit((values) => {
     allowLeaving();
-    replan({ type: 'changeSettings', settings: toSettings(values) });
+    replan({ type: 'changeSettings', settings: carryCourseOver(toSettings(values), settings) });
   });
 
   return (

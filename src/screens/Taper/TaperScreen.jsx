@@ -14,6 +14,7 @@ import { Text } from '../../components/Text';
 import { WarningBanner } from '../../components/WarningBanner';
 import { formatDayRange, formatNumber, formatSigned } from '../../format';
 import { selectPlan, selectRider, selectTaper } from '../../store';
+import { GoalCourseCard } from '../Course/GoalCourseCard';
 import { FormChart } from './FormChart';
 import { describeTaperSession, getFormColor } from './taperText';
 
@@ -75,6 +76,7 @@ export function TaperScreen({ navigation }) {
         </StatRow>
         <FormChart taper={taper} today={rider.today} />
       </HeroCard>
+      <GoalCourseCard />
       {warnings.map((warning) => (
         <WarningBanner key={warning.code} warning={warning} rider={rider} />
       ))}

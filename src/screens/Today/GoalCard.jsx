@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { describeWarning } from '../../coach';
 import { Badge } from '../../components/Badge';
-import { Card } from '../../components/Card';
 import { SeasonStrip } from '../../components/charts/SeasonStrip';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatSigned } from '../../format';
 import { selectPlan, selectRider, selectSeasonWeeks, selectTaper } from '../../store';
+import { GoalCourseCard } from '../Course/GoalCourseCard';
 import { describeGoal, getFormColor } from '../Taper/taperText';
 
 /** The goal, its countdown and the season so far. A tap opens the taper. */
@@ -24,7 +24,10 @@ export function GoalCard() {
   const dayCount = countDaysBetween(rider.today, settings.goalEvent.date);
 
   return (
-    <Card accessibilityHint={t('today.goalHint')} onPress={() => navigation.navigate('Taper')}>
+    <GoalCourseCard
+      accessibilityHint={t('today.goalHint')}
+      onPress={() => navigation.navigate('Taper')}
+    >
       <Row gap="md" align="flex-start">
         <Stack fill>
           <Text variant="rowTitle">{settings.goalEvent.name}</Text>
@@ -54,6 +57,6 @@ export function GoalCard() {
           />
         </Row>
       ))}
-    </Card>
+    </GoalCourseCard>
   );
 }

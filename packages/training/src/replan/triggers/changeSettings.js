@@ -1,3 +1,4 @@
+import { getCourseChangeFacts } from '../../course/goalCourse.js';
 import { toDate, toDay, toWeekStartDay, WEEK_DAY_COUNT } from '../../dates.js';
 import { listIllnesses, listTimeOff } from '../../draft/breaks.js';
 import { getEndDay, listSessions, setSettings } from '../../draft/draft.js';
@@ -54,6 +55,7 @@ export function changeSettings(draft, { settings }) {
       goalDate: settings.goalEvent.date,
       previousGoalDate: previous.goalEvent.date,
       fitness: roundNumber(projectState(draft, draft.today).fitness),
+      ...getCourseChangeFacts(previous, settings, { changedFields, finishS: draft.finishS }),
     },
   };
   // The absence rules apply again to the new sessions, so that they can still be given back.
