@@ -46,7 +46,7 @@ import { createContext, useContext } from 'react';
  * @property {import('redux-persist').Storage} secureStorage
  * @property {import('react').ComponentType<DatePickerProps>} DatePicker
  * @property {import('react').ComponentType<RouteMapProps>} RouteMap
- * @property {{ pickFiles: () => Promise<PickedFile[]> }} filePicker Cancelling gives no files.
+ * @property {{ pickFiles: (options?: { allowsMultiple?: boolean }) => Promise<PickedFile[]> }} filePicker Cancelling gives no files.
  * @property {{ shareFile: (file: { fileName: string, mimeType: string, base64: string }) => Promise<void> }} share
  * @property {import('./accountServices').Billing} billing
  * @property {import('./accountServices').Push} push

@@ -2,6 +2,7 @@ import { accountRoutes } from './account.js';
 import { activityRoutes } from './activities.js';
 import { authRoutes } from './auth.js';
 import { connectionRoutes } from './connections.js';
+import { courseRoutes } from './courses.js';
 import { healthRoutes } from './health.js';
 import { importRoutes } from './imports.js';
 import { passkeyRoutes } from './passkeys.js';
@@ -55,6 +56,7 @@ export const ROUTES = [
   ...sessionRoutes,
   ...activityRoutes,
   ...importRoutes,
+  ...courseRoutes,
   ...progressRoutes,
   ...connectionRoutes,
 ];
