@@ -99,6 +99,43 @@ describe('addRace', () => {
   }
 });
 
+describe('addRace with an entry', () => {
+  const ENTRY = {
+    name: 'Ridge Hill Climb',
+    start: `${THURSDAY}T19:30:00Z`,
+    type: 'race',
+    profile: 'climb',
+    category: 'C',
+    externalEventId: 'event-1',
+  };
+
+  function addEntry(entry) {
+    const race = { id: 'entry-1', date: THURSDAY, durationS: 3000, entry };
+    const step = applyTrigger(startOn(MONDAY), { type: 'addRace', race });
+    const [warmup, session] = step.plan.sessions.filter(({ raceEntryId }) => raceEntryId);
+    return { step, warmup, session };
+  }
+
+  it('stores the entry on the race and its warm-up', () => {
+    const { warmup, session } = addEntry(ENTRY);
+
+    assert.deepEqual([warmup.raceEntry, session.raceEntry], [ENTRY, ENTRY]);
+  });
+
+  it("builds the warm-up from the race's demand and that morning's form", () => {
+    const { step, warmup } = addEntry(ENTRY);
+
+    assert.equal(warmup.warmupBasis.demand, 'sustained');
+    assert.equal(warmup.warmupBasis.form, Math.round(projectFitness(step)(THURSDAY).form));
+  });
+
+  it('plans less load for a group event than for a race', () => {
+    const groupTss = addEntry({ ...ENTRY, type: 'group' }).session.plannedTss;
+
+    assertBetween(groupTss, 1, addEntry(ENTRY).session.plannedTss - 1);
+  });
+});
+
 describe('removeRace', () => {
   it('restores the replaced session and removes the warm-up', () => {
     const before = startOn(MONDAY);
