@@ -1,9 +1,10 @@
 import { addDays, getWeekStartDate } from '@peakward/training';
 import { createRandom } from '../rides/random.js';
 import { buildEasyRide, buildHillRide, buildTrainerRide } from '../rides/rideTemplates.js';
+import { simulateRace } from '../rides/simulateRace.js';
 import { simulateRide } from '../rides/simulateRide.js';
 
-/** @import { ProviderActivity, ProviderEvent } from '../../src/providers/types.js' */
+/** @import { ProviderActivity, ProviderRaceResult } from '../../src/providers/types.js' */
 
 const FTP_W = 250;
 
@@ -19,13 +20,11 @@ export const FAKE_PLATFORMS = {
       { day: -12, time: '11:05:00', name: 'Reservoir climb', buildTemplate: buildHillRide },
       SHARED_RIDE,
     ],
-    events: [],
   },
   bikeComputerB: {
     name: 'Cadenza',
     canSendSessions: true,
     rides: [{ day: -7, time: '11:20:00', name: 'Orchard lanes', buildTemplate: buildEasyRide }],
-    events: [],
   },
   analysisSite: {
     name: 'Wattledger',
@@ -35,7 +34,6 @@ export const FAKE_PLATFORMS = {
       // The bike computer's ride again, from a clock that is 20 seconds off.
       { ...SHARED_RIDE, time: '11:00:20' },
     ],
-    events: [],
   },
   racingPlatform: {
     name: 'Pixel Circuit',
@@ -43,16 +41,19 @@ export const FAKE_PLATFORMS = {
     rides: [
       { day: -21, time: '11:30:00', name: 'Virtual group ride', buildTemplate: buildTrainerRide },
     ],
-    events: [
-      { day: 8, time: '18:30:00', name: 'Harbour Criterium', durationS: 2400 },
-      { day: 10, time: '19:00:00', name: 'Summit Time Trial', durationS: 3000 },
-      { day: 12, time: '09:00:00', name: 'Saturday Social', durationS: 5400 },
-    ],
+    races: [{ day: -11, time: '12:10:00', script: 'strong' }],
+    hasCalendar: true,
   },
 };
 
 function toInstant(linkedOn, { day, time }) {
   return `${addDays(getWeekStartDate(linkedOn), day)}T${time}Z`;
+}
+
+function listRaces(providerId, linkedOn) {
+  return (FAKE_PLATFORMS[providerId].races ?? []).map((race) =>
+    simulateRace({ script: race.script, start: toInstant(linkedOn, race), ftpW: FTP_W }),
+  );
 }
 
 /**
@@ -61,22 +62,23 @@ function toInstant(linkedOn, { day, time }) {
  * @returns {ProviderActivity[]} Oldest first.
  */
 export function listFakeRides(providerId, linkedOn) {
-  return FAKE_PLATFORMS[providerId].rides.map((ride) => {
+  const rides = FAKE_PLATFORMS[providerId].rides.map((ride) => {
     const { name, buildTemplate } = ride;
-    const start = toInstant(linkedOn, ride);
     const template = buildTemplate(createRandom(name));
-    return { ...simulateRide({ ...template, name, start, ftpW: FTP_W }), externalId: start };
+    return simulateRide({ ...template, name, start: toInstant(linkedOn, ride), ftpW: FTP_W });
   });
+  const races = listRaces(providerId, linkedOn).map(({ activity }) => activity);
+  return [...rides, ...races].map((activity) => ({ ...activity, externalId: activity.start }));
 }
 
 /**
  * @param {string} providerId
  * @param {string} linkedOn
- * @returns {ProviderEvent[]}
+ * @returns {ProviderRaceResult[]}
  */
-export function listFakeEvents(providerId, linkedOn) {
-  return FAKE_PLATFORMS[providerId].events.map((event) => {
-    const start = toInstant(linkedOn, event);
-    return { externalId: start, name: event.name, start, durationS: event.durationS };
-  });
+export function listFakeRaceResults(providerId, linkedOn) {
+  return listRaces(providerId, linkedOn).map(({ activity, result }) => ({
+    ...result,
+    activityExternalId: activity.start,
+  }));
 }

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { CredentialsRejectedError } from '../../src/providers/errors.js';
 import { getLocalDate } from '../../src/time.js';
-import { FAKE_PLATFORMS, listFakeEvents, listFakeRides } from './fakeData.js';
+import { FAKE_PLATFORMS, listFakeRaceResults, listFakeRides } from './fakeData.js';
+import { listFakeEvents } from './fakeEvents.js';
 
 /** @import { Provider, ProviderSession } from '../../src/providers/types.js' */
 /** @import { Clock } from '../../src/types.js' */
@@ -83,8 +84,15 @@ function createFakeProvider(providerId, { clock, baseUrl }) {
       sessionById.delete(sessionId);
     },
 
-    async listEvents(account) {
-      return listFakeEvents(providerId, authenticate(account).linkedOn);
+    async listEvents(account, period) {
+      authenticate(account);
+      return FAKE_PLATFORMS[providerId].hasCalendar ? listFakeEvents(period) : [];
+    },
+
+    async listRaceResults(account, { since }) {
+      return listFakeRaceResults(providerId, authenticate(account).linkedOn).filter(
+        ({ start }) => since === null || new Date(start) >= since,
+      );
     },
   };
   return provider;

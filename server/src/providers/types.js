@@ -23,7 +23,25 @@
  * @property {string} externalId
  * @property {string} name
  * @property {string} start An ISO 8601 instant.
- * @property {number} durationS
+ * @property {number} durationS Expected, in whole seconds.
+ * @property {'race' | 'group'} type
+ * @property {'flat' | 'punchy' | 'climb' | 'timeTrial'} profile
+ * @property {string | null} category An event with several is listed once for each.
+ * @property {number | null} distanceM
+ * @property {number | null} ascentM
+ */
+
+/**
+ * @typedef {object} ProviderRaceResult
+ * @property {string} activityExternalId Of the rider's recording, which may start earlier.
+ * @property {string} start The start of the race, as an ISO 8601 instant.
+ * @property {number} durationS The rider's finish time, in whole seconds.
+ * @property {string | null} category
+ * @property {number} position Within the category, from 1.
+ * @property {number} finisherCount Of the category, the rider included.
+ * @property {number | null} weightKg The rider's weight in that race.
+ * @property {number[] | null} packWPerKg The mean of the category's main group, for each second
+ *   from `start`. Null if the platform does not publish it.
  */
 
 /**
@@ -41,7 +59,13 @@
  * ) => Promise<ProviderActivityPage>} listActivities Those that the provider received since `since`.
  * @property {(account: ProviderAccount, session: ProviderSession) => Promise<void>} sendSession
  * @property {(account: ProviderAccount, sessionId: string) => Promise<void>} deleteSession
- * @property {(account: ProviderAccount) => Promise<ProviderEvent[]>} listEvents
+ * @property {(
+ *   account: ProviderAccount, period: { from: Date, until: Date }
+ * ) => Promise<ProviderEvent[]>} listEvents Those that start in `period`.
+ * @property {(
+ *   account: ProviderAccount, filter: { since: Date | null }
+ * ) => Promise<ProviderRaceResult[]>} listRaceResults Those that were published or corrected since
+ *   `since`, or whose recording was received since then.
  */
 
 export {};
