@@ -43,6 +43,10 @@ describe('summarizeRaceRoom', () => {
     assert.equal(summarizeStep(startOn(TIRED_MONDAY)).nextWeekStartDate, FRESH_MONDAY);
   });
 
+  it("suggests the day of that week's first hard session", () => {
+    assert.equal(summarizeStep(startOn(TIRED_MONDAY)).nextWeekBestDate, '2027-03-30');
+  });
+
   it('explains a recovery week by its lack of a hard session', () => {
     assert.equal(summarizeStep(startOn(RECOVERY_MONDAY)).refusal.code, 'noHardSessionLeft');
   });

@@ -20,7 +20,7 @@ function smoothValues(values) {
 }
 
 function findMedian(values) {
-  return [...values].sort((left, right) => left - right)[Math.floor(values.length / 2)];
+  return Float64Array.from(values).sort()[Math.floor(values.length / 2)];
 }
 
 function listRangesAbove(values, threshold) {

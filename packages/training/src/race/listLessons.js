@@ -57,9 +57,9 @@ function findDraftingLesson({ surges, powerW, packWPerKg, weightKg }) {
   if (!surges) return null;
   const firstMissS = surges.find(({ isAnswered }) => !isAnswered)?.startS ?? Infinity;
   const endS = Math.min(firstMissS, powerW.length, packWPerKg.length);
-  const isCalm = (_, second) =>
-    second < endS &&
-    !surges.some(({ startS, durationS }) => second >= startS && second < startS + durationS);
+  const calmFlags = new Array(endS).fill(true);
+  for (const { startS, durationS } of surges) calmFlags.fill(false, startS, startS + durationS);
+  const isCalm = (_, second) => calmFlags[second];
   const packW = calculateMean(packWPerKg.filter(isCalm)) * weightKg;
   const excessW = calculateMean(powerW.filter(isCalm)) - packW;
   return excessW > packW * MIN_WASTED_SHARE

@@ -24,6 +24,7 @@ import { checkRaceDay } from './checkRaceDay.js';
  *   on the requested date or, if that is refused, on the week's best day.
  * @property {Reason | null} refusal Without room: why.
  * @property {LocalDate | null} nextWeekStartDate Of the next week with room, if the plan has one.
+ * @property {LocalDate | null} nextWeekBestDate The best day of that week for a race.
  * @property {RaceDay[]} days Monday to Sunday.
  */
 
@@ -61,8 +62,8 @@ export function summarizeRaceRoom(plan, context, date) {
     ({ kind }) => kind === 'race',
   );
   const openDays = days.filter(isOpenDay);
-  const bestDay =
-    openDays.find((day) => day.date === date) ?? openDays.find(isHardDay) ?? openDays[0];
+  const bestDay = openDays.find((day) => day.date === date) ?? findBestDay(days);
+  const nextWeekDays = findNextWeekWithRoom(draft, weekStartDay);
   const hasRoomForTwo =
     races.length === 0 &&
     openDays.some((day) => isHardDay(day) && leavesRoom(plan, unlockedContext, day.date));
@@ -73,7 +74,8 @@ export function summarizeRaceRoom(plan, context, date) {
     roomCount: hasRoomForTwo ? 2 : Math.min(openDays.length, 1),
     replacedSession: bestDay?.replacedSession ?? null,
     refusal: bestDay ? null : selectWeekRefusal(days, context.today),
-    nextWeekStartDate: findNextWeekWithRoom(draft, weekStartDay),
+    nextWeekStartDate: nextWeekDays && nextWeekDays[0].date,
+    nextWeekBestDate: nextWeekDays && findBestDay(nextWeekDays).date,
     days,
   };
 }
@@ -96,6 +98,11 @@ function checkWeek(draft, weekStartDay) {
   });
 }
 
+// A race on the day of a hard session disturbs the week the least.
+function findBestDay(days) {
+  return days.find(isHardDay) ?? days.find(isOpenDay);
+}
+
 function leavesRoom(plan, context, date) {
   const trigger = { type: 'addRace', race: { ...TYPICAL_RACE, date } };
   const draft = createDraft(replanSessions(plan, trigger, context).plan, context);
@@ -114,7 +121,7 @@ function selectWeekRefusal(days, today) {
 function findNextWeekWithRoom(draft, weekStartDay) {
   const firstDay = Math.max(weekStartDay + WEEK_DAY_COUNT, draft.today);
   for (let day = firstDay; day <= getEndDay(draft); day += 1) {
-    if (isOpenDay(checkRaceDay(draft, day))) return toDate(toWeekStartDay(day));
+    if (isOpenDay(checkRaceDay(draft, day))) return checkWeek(draft, toWeekStartDay(day));
   }
   return null;
 }

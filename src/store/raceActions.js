@@ -1,0 +1,23 @@
+import { selectPendingCommands } from './outboxSlice';
+import { queueCommand } from './queueCommand';
+
+/**
+ * Says whether a ride was a race.
+ *
+ * @param {string} activityId
+ * @param {boolean} isRace
+ */
+export const markRace = (activityId, isRace) =>
+  queueCommand({ operationId: 'markRace', pathParams: { activityId }, payload: { isRace } }, {});
+
+/**
+ * @param {object} state
+ * @param {string} activityId
+ * @returns {boolean | undefined} The rider's latest mark that has not synced.
+ */
+export function selectPendingRaceMark(state, activityId) {
+  return selectPendingCommands(state)
+    .filter(({ operationId }) => operationId === 'markRace')
+    .filter(({ pathParams }) => pathParams.activityId === activityId)
+    .pop()?.payload.isRace;
+}

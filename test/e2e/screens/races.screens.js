@@ -1,0 +1,111 @@
+import { addRaceByHand, openLinkedCalendar, openOrdinaryRide } from '../raceFlows.js';
+import { defineTour, scrollDown } from './capture.js';
+
+const setPlatformMode = (phone, mode) =>
+  phone.callApi('/dev/providers/racingPlatform', { body: { mode } });
+
+defineTour('races: calendar and entry', async (phone, capture) => {
+  await phone.launchAs('subscriber');
+  await openLinkedCalendar(phone);
+  await phone.getText('Surges answered').waitFor();
+  await capture('races');
+  await phone.tap(/^19:30.*Ridge Hill Climb/);
+  await capture('races-event');
+  await phone.tap('Add to my plan');
+  await capture('races-added');
+  await phone.tap(/^Done$/);
+  await phone.choose('Friday 12 March');
+  await capture('races-day-refused');
+  await phone.tap(/^18:10.*Harbour Crit/);
+  await capture('races-refused');
+  await phone.tap(/^Show \d+–/);
+  await phone.page.getByRole('checkbox', { name: 'Fits my plan' }).click();
+  await capture('races-filtered');
+  await phone.choose('Wednesday 17 March');
+  await capture('races-no-match');
+  await phone.tap('Next week');
+  await phone.tap('Next week');
+  await capture('races-no-room');
+  await phone.openTab('Plan');
+  await capture('races-plan');
+  await phone.openTab('Today');
+  await capture('races-today');
+  await phone.tap(/^Race Ridge Hill Climb/i);
+  await capture('races-session');
+  await scrollDown(phone, 600);
+  await capture('races-session-end');
+});
+
+defineTour('races: by hand', async (phone, capture) => {
+  await phone.launchAs('subscriber');
+  await phone.openTab('Races');
+  await phone.getText('Surges answered').waitFor();
+  await capture('races-unlinked');
+  await phone.choose('Wednesday 10 March');
+  await phone.tap('Add a race by hand');
+  await phone.tap('Add to my plan');
+  await capture('races-by-hand');
+  await scrollDown(phone, 3000);
+  await capture('races-by-hand-end');
+  await phone.goBack();
+  await phone.choose('Tuesday 9 March');
+  await addRaceByHand(phone, 'North Downs Wheelers Tuesday night winter league, round 12');
+  await phone.tap(/^Done$/);
+  await phone.tap('Add a race by hand');
+  await capture('races-by-hand-refused');
+  await phone.goBack();
+  await phone.openTab('Today');
+  await phone.tap('Mark as done');
+  await phone.tap('Save ride');
+  await phone.waitUntilSynced();
+  await phone.launch();
+  await phone.openTab('Races');
+  await phone.getText('Surges answered').waitFor();
+  await capture('races-ridden');
+  await phone.tap(/^Last race/i);
+  await capture('races-analysis-no-power');
+});
+
+defineTour('races: analysis', async (phone, capture) => {
+  await phone.launchAs('subscriber');
+  await phone.openTab('Races');
+  await phone.tap(/^Last race/i);
+  await capture('races-analysis');
+  await scrollDown(phone, 700);
+  await capture('races-analysis-surges');
+  await scrollDown(phone, 3000);
+  await capture('races-analysis-end');
+  await phone.goBack();
+  await openOrdinaryRide(phone);
+  await phone.getText('Best efforts').waitFor();
+  await scrollDown(phone, 3000);
+  await capture('races-ride-unmarked');
+  await phone.tap('Analyse as a race');
+  await phone.getText('What to take from it').waitFor();
+  await capture('races-analysis-no-field');
+  await phone.goBack();
+  await scrollDown(phone, -3000);
+  await capture('races-ride');
+});
+
+defineTour('races: states', async (phone, capture) => {
+  await phone.launchAs('subscriber');
+  await phone.setOffline(true);
+  await phone.openTab('Races');
+  await capture('races-offline');
+  await phone.setOffline(false);
+  await openLinkedCalendar(phone);
+  await setPlatformMode(phone, 'failing');
+  await phone.launch();
+  await phone.openTab('Races');
+  await capture('races-loading');
+  await phone.getText('The calendar didn’t load').waitFor();
+  await capture('races-failed');
+  await setPlatformMode(phone, 'expired');
+  await phone.tap('Try again');
+  await phone.getButton('Link again').waitFor();
+  await capture('races-expired');
+  await phone.launchAs('free');
+  await phone.openTab('Races');
+  await capture('races-locked');
+});
