@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Stack } from '../../components/Stack';
-import { StatRow } from '../../components/Stat';
+import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatNumber } from '../../format';
 import { typography } from '../../theme';
@@ -22,7 +21,7 @@ export function RaceStats({ analysis }) {
     field: formatFieldStanding(analysis),
   };
   return (
-    <StatRow>
+    <Row gap="sm" align="flex-start" justify="space-between" wrap>
       {Object.entries(valueByKey).map(([key, value]) => (
         <Stack key={key} accessible>
           <Text variant="caption" color="secondary">
@@ -37,7 +36,7 @@ export function RaceStats({ analysis }) {
           )}
         </Stack>
       ))}
-    </StatRow>
+    </Row>
   );
 }
 

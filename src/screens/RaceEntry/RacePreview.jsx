@@ -1,12 +1,12 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { describeRefusal, getSessionHeadline } from '../../coach';
+import { describeRefusal } from '../../coach';
 import { Banner } from '../../components/Banner';
 import { Field } from '../../components/Field';
 import { SessionCard } from '../../components/SessionCard';
 import { formatDay, formatLoad } from '../../format';
-import { formatStartTime, isRaceWarmup } from '../../plan/raceTimes';
+import { isRaceWarmup } from '../../plan/raceTimes';
 import { selectRider } from '../../store';
 import { ChangeList } from '../Changes/ChangeList';
 import { describeAlternatives } from '../Races/raceText';
@@ -53,7 +53,6 @@ export function RacePreview({ preview: { changes, error }, room, isInset }) {
         <SessionCard
           isInset={isInset}
           session={warmup}
-          subtitle={`${formatStartTime(warmup)} · ${getSessionHeadline(warmup, rider)}`}
         />
       </Field>
       {otherChanges.length > 0 ? (
