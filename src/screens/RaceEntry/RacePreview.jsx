@@ -50,10 +50,7 @@ export function RacePreview({ preview: { changes, error }, room, isInset }) {
         ))}
       </Field>
       <Field label={t('races.add.warmup')}>
-        <SessionCard
-          isInset={isInset}
-          session={warmup}
-        />
+        <SessionCard isInset={isInset} session={warmup} />
       </Field>
       {otherChanges.length > 0 ? (
         <Field label={t('races.add.otherChanges')}>
