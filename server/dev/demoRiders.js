@@ -7,6 +7,7 @@ import { updateProfile } from '../src/services/profile.js';
 import { getTrainingHistory } from '../src/services/progress.js';
 import { importActivities } from '../src/services/recordedActivities.js';
 import { addMilliseconds, DAY_MS, getLocalDate, HOUR_MS } from '../src/time.js';
+import { importDemoRaces } from './demoRaces.js';
 import { recordPlannedRides, recordUnplannedRides } from './demoRides.js';
 import {
   buildFreeRiderSettings,
@@ -104,6 +105,12 @@ async function createSubscriber(dependencies, identity) {
     today,
     recordPlannedRides(plan, { today, timeZone, ftpW: DEMO_PROFILE.ftpW }),
   );
+  const { userId } = rider;
+  await importDemoRaces(dependencies, {
+    userId,
+    planStartDate: startDate,
+    ftpW: EARLIER_FTPS_W.at(-1),
+  });
 }
 
 export const DEMO_RIDERS = [

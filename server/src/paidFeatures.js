@@ -9,7 +9,7 @@ export const OPERATION_IDS_BY_PAID_FEATURE = {
 
   coach: [],
 
-  races: [],
+  races: ['getRaceCalendar', 'listRaces', 'getRaceAnalysis', 'markRace'],
 
   course: [],
 

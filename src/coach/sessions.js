@@ -28,6 +28,7 @@ function formatWorkoutFacts({ workout, durationS, targetDistanceM }, rider) {
  */
 export function getSessionTitle(session) {
   if (!session.workout) return getKindLabel(session.kind);
+  if (session.kind === 'race' && session.raceEntry) return session.raceEntry.name;
   const { repetitionCount, repetitionS } = session.workout;
   return t(`coach.workouts.${getWorkoutId(session)}.title`, {
     defaultValue: getKindLabel(session.kind),

@@ -2,6 +2,7 @@ import { isActiveSession } from '@peakward/training';
 import { useTranslation } from 'react-i18next';
 import { getSessionTitle } from '../coach';
 import { formatLoad } from '../format';
+import { formatStartTime } from '../plan/raceTimes';
 import { isOpenSession } from '../plan/sessionStatus';
 import { getKindColor } from '../theme';
 import { Badge } from './Badge';
@@ -22,7 +23,7 @@ export function SessionCard({ session, activity, subtitle, ...cardProps }) {
   const isOpen = isOpenSession(session);
   const load = activity ?? { durationS: session.durationS, tss: session.plannedTss };
   const details = [
-    isOpen ? null : t(`session.status.${session.status}`),
+    isOpen ? formatStartTime(session) : t(`session.status.${session.status}`),
     load.durationS > 0 ? formatLoad(load) : t('session.noRiding'),
   ];
   return (

@@ -8,6 +8,7 @@ import common from './en/common.json';
 import errors from './en/errors.json';
 import indoor from './en/indoor.json';
 import plan from './en/plan.json';
+import races from './en/races.json';
 import replan from './en/replan.json';
 import rides from './en/rides.json';
 import settings from './en/settings.json';
@@ -21,6 +22,7 @@ const translation = {
   ...account,
   ...indoor,
   ...plan,
+  ...races,
   ...replan,
   ...rides,
   ...settings,

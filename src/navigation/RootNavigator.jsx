@@ -34,6 +34,9 @@ import { PlanSettingsScreen } from '../screens/PlanSettings/PlanSettingsScreen';
 import { TimeOffScreen } from '../screens/PlanSettings/TimeOffScreen';
 import { NumbersScreen } from '../screens/Profile/NumbersScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
+import { RaceAnalysisScreen } from '../screens/RaceAnalysis/RaceAnalysisScreen';
+import { AddRaceScreen } from '../screens/RaceEntry/AddRaceScreen';
+import { RaceEventSheet } from '../screens/RaceEntry/RaceEventSheet';
 import { RideScreen } from '../screens/Ride/RideScreen';
 import { RideSummaryScreen } from '../screens/RideSummary/RideSummaryScreen';
 import { ExportSheet } from '../screens/Session/ExportSheet';
@@ -87,6 +90,8 @@ const SCREENS_BY_STAGE = {
       <Stack.Screen name="Session" component={SessionScreen} />
       <Stack.Screen name="Taper" component={TaperScreen} />
       <Stack.Screen name="AddRide" component={AddRideScreen} />
+      <Stack.Screen name="AddRace" component={AddRaceScreen} />
+      <Stack.Screen name="RaceAnalysis" component={RaceAnalysisScreen} />
       <Stack.Screen name="PlanHistory" component={PlanHistoryScreen} />
       <Stack.Screen name="PlanVersion" component={PlanVersionScreen} />
       <Stack.Screen name="PlanSettings" component={PlanSettingsScreen} />
@@ -121,6 +126,7 @@ const SCREENS_BY_STAGE = {
         <Stack.Screen name="Adjust" component={AdjustSheet} />
         <Stack.Screen name="Illness" component={IllnessSheet} />
         <Stack.Screen name="Move" component={MoveSheet} />
+        <Stack.Screen name="RaceEvent" component={RaceEventSheet} />
         <Stack.Screen name="Shorten" component={ShortenSheet} />
         <Stack.Screen name="Skip" component={SkipSheet} />
       </Stack.Group>

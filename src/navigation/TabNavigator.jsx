@@ -1,24 +1,29 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Flag from 'lucide-react-native/icons/flag';
 import Sun from 'lucide-react-native/icons/sun';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { Icon } from '../components/Icon';
 import { Row } from '../components/Stack';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { PlanScreen } from '../screens/Plan/PlanScreen';
 import { ProgressScreen } from '../screens/Progress/ProgressScreen';
+import { RacesScreen } from '../screens/Races/RacesScreen';
 import { TodayScreen } from '../screens/Today/TodayScreen';
+import { selectPlan } from '../store';
 import { createStylesHook, spacing, ThemeProvider } from '../theme';
 
 const Tabs = createBottomTabNavigator();
 
-const ICON_BY_ROUTE_NAME = { Today: Sun, Plan: CalendarDays, Progress: TrendingUp };
+const ICON_BY_ROUTE_NAME = { Today: Sun, Plan: CalendarDays, Races: Flag, Progress: TrendingUp };
 
 /** The main tabs, above a bar that is dark in both schemes. */
 export function TabNavigator() {
   const { t } = useTranslation();
+  const isRunner = useSelector((state) => selectPlan(state)?.settings.sport === 'run');
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
@@ -26,6 +31,9 @@ export function TabNavigator() {
     >
       <Tabs.Screen name="Today" component={TodayScreen} options={{ title: t('today.title') }} />
       <Tabs.Screen name="Plan" component={PlanScreen} options={{ title: t('plan.title') }} />
+      {isRunner ? null : (
+        <Tabs.Screen name="Races" component={RacesScreen} options={{ title: t('races.title') }} />
+      )}
       <Tabs.Screen
         name="Progress"
         component={ProgressScreen}

@@ -22,6 +22,7 @@ export {
 } from './subscriptionActions';
 export { selectPendingCommands } from './outboxSlice';
 export { applyTrigger, reconcilePlan, startPlan, undoChange } from './planActions';
+export { markRace, selectPendingRaceMark } from './raceActions';
 export { selectActivities, selectPlan, selectPlanId, selectUser } from './riderSlice';
 export * from './selectors';
 export { refreshRiderState } from './syncActions';

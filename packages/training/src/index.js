@@ -28,6 +28,16 @@ export {
   mergePowerCurves,
   POWER_CURVE_DURATIONS_S,
 } from './power/powerCurve.js';
+export { analyzeRace } from './race/analyzeRace.js';
+export { WARMUP_GAP_S } from './race/buildRaceWarmup.js';
+export {
+  classifyRace,
+  matchesSessionFocus,
+  RACE_PROFILES,
+  RACE_TYPES,
+} from './race/classifyRace.js';
+export { RACE_LESSON_CODES } from './race/listLessons.js';
+export { summarizeRaceRoom } from './race/summarizeRaceRoom.js';
 export { diffPlans } from './replan/diffPlans.js';
 export { findMoveRefusal } from './replan/findMoveRefusal.js';
 export { replanSessions } from './replan/replanSessions.js';

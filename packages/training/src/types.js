@@ -82,6 +82,8 @@
  * @property {LocalDate | null} movedFromDate
  * @property {number | null} targetDistanceM
  * @property {string | null} raceEntryId On a virtual race and its warm-up.
+ * @property {import('./race/types.js').RaceEntry} [raceEntry] On a virtual race and its warm-up.
+ * @property {import('./race/types.js').WarmupBasis} [warmupBasis] On a race's warm-up.
  * @property {string | null} originalSessionId On the moved copy of a missed or skipped session.
  * @property {string | null} replacedSessionId On a virtual race.
  * @property {boolean} isComeback Reduced as the first hard session or long ride after an illness.
@@ -141,7 +143,7 @@
  *   | { type: 'shortenSession', sessionId: string, durationS: number }
  *   | { type: 'addSession', date: LocalDate, durationS: number }
  *   | { type: 'rateSession', sessionId: string, rating: Rating }
- *   | { type: 'addRace', race: { id: string, date: LocalDate, durationS: number } }
+ *   | { type: 'addRace', race: { id: string, date: LocalDate, durationS: number, entry?: import('./race/types.js').RaceEntry } }
  *   | { type: 'removeRace', raceId: string }
  *   | { type: 'changeSettings', settings: PlanSettings }
  *   | { type: 'restoreVersion', previousPlan: Plan }} Trigger

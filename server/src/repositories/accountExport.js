@@ -11,6 +11,7 @@ export const EXPORTED_COLUMNS_BY_TABLE = {
   passkeys: 'platform, created_at, last_used_at',
   plan_versions: 'plan_id, version, created_at, applied_on, cause, changes',
   purchases: 'plan_id, expires_at, will_renew',
+  race_activities: 'activity_id, is_race, result',
 };
 
 /**

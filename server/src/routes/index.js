@@ -7,6 +7,7 @@ import { importRoutes } from './imports.js';
 import { passkeyRoutes } from './passkeys.js';
 import { planRoutes } from './plans.js';
 import { progressRoutes } from './progress.js';
+import { raceRoutes } from './races.js';
 import { riderRoutes } from './rider.js';
 import { sessionRoutes } from './sessions.js';
 import { subscriptionRoutes } from './subscription.js';
@@ -56,5 +57,6 @@ export const ROUTES = [
   ...activityRoutes,
   ...importRoutes,
   ...progressRoutes,
+  ...raceRoutes,
   ...connectionRoutes,
 ];

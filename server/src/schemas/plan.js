@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { factsSchema, localDateSchema } from './common.js';
+import { raceEntrySchema } from './race.js';
 import { planSettingsSchema } from './settings.js';
 
 // These schemas describe the engine's output. They are loose because the engine may add fields.
@@ -67,6 +68,7 @@ export const sessionSchema = z
     movedFromDate: localDateSchema.nullable(),
     targetDistanceM: z.number().nullable(),
     raceEntryId: z.string().nullable(),
+    raceEntry: raceEntrySchema.optional(),
   })
   .meta({ id: 'Session' });
 

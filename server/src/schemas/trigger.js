@@ -2,6 +2,7 @@ import { LIMITS } from '@peakward/training';
 import { z } from 'zod';
 import { commandIdSchema, createRangeSchema, entityIdSchema, localDateSchema } from './common.js';
 import { ratingSchema } from './plan.js';
+import { raceEntrySchema } from './race.js';
 import { planSettingsSchema } from './settings.js';
 
 const sessionDurationSchema = createRangeSchema(LIMITS.sessionDurationS).int();
@@ -27,6 +28,7 @@ const FIELDS_BY_TRIGGER_TYPE = {
       id: entityIdSchema,
       date: localDateSchema,
       durationS: createRangeSchema(LIMITS.raceDurationS).int(),
+      entry: raceEntrySchema.optional(),
     }),
   },
   removeRace: { raceId: entityIdSchema },

@@ -7,6 +7,7 @@ import {
 } from '../repositories/connections.js';
 import { queueDeliveryUpdates } from './deliveryQueue.js';
 import { runWithAccount } from './providerAccounts.js';
+import { importRaceResults } from './raceResults.js';
 import { importActivities } from './recordedActivities.js';
 
 /** @import { ConnectionKey, Dependencies } from '../types.js' */
@@ -44,6 +45,11 @@ export async function runConnectionSync(dependencies, key) {
       await importActivities(dependencies, userId, activities);
       cursor = page.nextCursor;
     } while (cursor !== null);
+    await importRaceResults(
+      dependencies,
+      { userId, toActivityId: (externalId) => toActivityId(providerId, externalId) },
+      await provider.listRaceResults(account, { since: connection.lastSyncAt }),
+    );
 
     await updateConnection(pool, key, {
       status: 'linked',

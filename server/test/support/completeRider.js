@@ -18,6 +18,10 @@ async function addTraining(phone, resources) {
 
   const ride = createRide({ name: `${PRIVATE_TEXT} ride`, start: '2027-02-27T08:00:00Z' });
   await phone.saveActivity(ride, { samples: createSamples() }).expect(200);
+  await phone
+    .request('post', `/v1/activities/${ride.id}/race-mark`)
+    .send({ commandId: randomUUID(), raisedOn: plan.startDate, isRace: true })
+    .expect(200);
   const deletedRide = createRide({ start: '2027-02-20T08:00:00Z' });
   await phone.saveActivity(deletedRide).expect(200);
   await phone.deleteActivity(deletedRide.id).expect(200);

@@ -15,6 +15,7 @@ const INPUT_BUILDERS = {
   }),
   createPlan: ({ planId }) => buildCommand({ commandId: planId, settings: SETTINGS }),
   deleteActivity: () => buildCommand(),
+  markRace: () => buildCommand({ isRace: false }),
   registerPasskey: ({ unregisteredCredential }) => ({ body: unregisteredCredential }),
   replanSessions: ({ sessionId }) => buildCommand({ trigger: { type: 'skipSession', sessionId } }),
   saveActivity: ({ activityId }) => buildCommand({ activity: createRide({ id: activityId }) }),

@@ -12,6 +12,7 @@ import { isRateableSession } from '../../plan/sessionStatus';
 import { deleteActivity, selectActivityById, selectActivitySession } from '../../store';
 import { MissingValuePrompt, findMissingValue } from '../Athlete/MissingValuePrompt';
 import { QueryFallback } from '../Loading/QueryFallback';
+import { MarkRaceButton, RaceAnalysisLink } from '../RaceAnalysis/RaceLinks';
 import { ShareActivityButton } from '../RideSummary/ShareActivityButton';
 import { RatingCard } from '../Session/RatingCard';
 import { ActivityAnalysis } from './ActivityAnalysis';
@@ -58,6 +59,7 @@ export function ActivityScreen({ navigation, route }) {
         }
       >
         {activity ? <ActivityHero activity={activity} summary={query.data?.summary} /> : null}
+        <RaceAnalysisLink activityId={activityId} />
         {missingValue ? <MissingValuePrompt value={missingValue} /> : null}
         {session ? <ComparisonCard session={session} activity={activity} /> : null}
         {currentSession && isRateableSession(currentSession) ? (
@@ -65,6 +67,7 @@ export function ActivityScreen({ navigation, route }) {
         ) : null}
         {query.data ? <ActivityAnalysis detail={query.data} /> : null}
         {query.data?.series ? <ShareActivityButton activityId={activityId} /> : null}
+        {activity?.sport === 'cycle' ? <MarkRaceButton activityId={activityId} /> : null}
         {needsDetail && !query.data ? (
           <QueryFallback query={query} heights={CHART_HEIGHTS} />
         ) : null}

@@ -18,6 +18,7 @@ import {
 } from '../../store';
 import { ActivityCard } from '../Activity/ActivityCard';
 import { MissingValuePrompt } from '../Athlete/MissingValuePrompt';
+import { RaceSessionScreen } from '../RaceEntry/RaceSessionScreen';
 import { RatingCard } from './RatingCard';
 import { SessionActions } from './SessionActions';
 import { SessionHero } from './SessionHero';
@@ -51,6 +52,8 @@ export function SessionScreen({ navigation, route }) {
       </Screen>
     );
   }
+
+  if (session.raceEntryId) return <RaceSessionScreen session={session} />;
 
   const workout = describeWorkout(session, rider);
   return (

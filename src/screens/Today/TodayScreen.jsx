@@ -12,6 +12,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { formatDay, formatLongDay } from '../../format';
 import { refreshRiderState, selectIsGoalAhead, selectPlan, selectRider } from '../../store';
+import { RaceHero } from '../RaceEntry/RaceHero';
 import { RatingCard } from '../Session/RatingCard';
 import { SessionActions } from '../Session/SessionActions';
 import { SessionHero } from '../Session/SessionHero';
@@ -45,13 +46,13 @@ export function TodayScreen({ navigation }) {
 
   function renderSession(session) {
     if (session.role === 'goalEvent') return <RaceDayHero key={session.id} session={session} />;
+    const heroProps = {
+      note: isDayOff ? t('today.next', { day: formatDay(session.date) }) : undefined,
+      onOpen: () => navigation.navigate('Session', { sessionId: session.id }),
+    };
+    if (session.raceEntryId) return <RaceHero key={session.id} race={session} {...heroProps} />;
     return (
-      <SessionHero
-        key={session.id}
-        session={session}
-        note={isDayOff ? t('today.next', { day: formatDay(session.date) }) : undefined}
-        onOpen={() => navigation.navigate('Session', { sessionId: session.id })}
-      >
+      <SessionHero key={session.id} session={session} {...heroProps}>
         <SessionActions session={session} hasExport={false} />
       </SessionHero>
     );

@@ -1,6 +1,7 @@
 import { addDays } from '@peakward/training';
 import { createSelector } from '@reduxjs/toolkit';
 import { findRangeOn } from '../../plan/dateRanges';
+import { isRaceWarmup } from '../../plan/raceTimes';
 import { isOpenSession, isRateableSession } from '../../plan/sessionStatus';
 import { selectActivities, selectPlan, selectToday } from '../../store';
 
@@ -13,7 +14,7 @@ export const selectTodayView = createSelector(
   [selectPlan, selectActivities, selectToday],
   (plan, activities, today) => {
     const openRides = plan.sessions.filter(
-      (session) => isOpenSession(session) && session.durationS > 0,
+      (session) => isOpenSession(session) && session.durationS > 0 && !isRaceWarmup(session),
     );
     const earliestRatingDate = addDays(today, -RATING_PROMPT_DAY_COUNT);
     return {
