@@ -47,8 +47,10 @@ test('the profile and the map share one cursor', async ({ phone }) => {
 test('the analysis follows a new FTP, and offers to update the plan', async ({ phone }) => {
   await phone.launchAs('subscriber');
   await phone.tap('Profile');
+  await phone.tap('Your numbers');
   await phone.fill('FTP', '320');
   await phone.tap('Save');
+  await phone.goBack();
   await phone.goBack();
 
   await openGoalCourse(phone);

@@ -1,5 +1,4 @@
 import { ApiError } from '../errors.js';
-import { writeFitActivity } from '../files/writeFitActivity.js';
 import { findActivityByAlias } from '../repositories/activities.js';
 import { getRecording } from '../repositories/recordings.js';
 
@@ -9,9 +8,9 @@ import { getRecording } from '../repositories/recordings.js';
  * @param {object} activity One that has samples.
  * @returns {Promise<Buffer>} A FIT file.
  */
-export async function buildActivityFile({ pool }, userId, activity) {
+export async function buildActivityFile({ pool, fileReader }, userId, activity) {
   const { samples } = await getRecording(pool, { userId, activityId: activity.id });
-  return writeFitActivity({ ...activity, samples });
+  return fileReader.writeActivity({ ...activity, samples });
 }
 
 /**

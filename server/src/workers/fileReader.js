@@ -3,16 +3,18 @@ import { FileError } from '../files/fileError.js';
 import { MINUTE_MS } from '../time.js';
 
 const MAX_THREAD_COUNT = 2;
+const WRITE_TASK_URL = new URL('./writeActivityTask.js', import.meta.url).href;
 
 /**
  * @typedef {object} FileReader
  * @property {(buffer: Buffer) => Promise<import('../types.js').RecordedActivity>} readActivity
  * @property {(buffer: Buffer) => Promise<import('../files/buildCourse.js').CourseFile>} readCourse
+ * @property {(activity: object) => Promise<Buffer>} writeActivity A FIT file.
  * @property {() => Promise<void>} close
  */
 
 /**
- * Parses files in worker threads, so that requests keep their latency. Threads start on demand.
+ * Parses and writes files in worker threads, so that requests keep their latency. Threads start on demand.
  * Each reader rejects with a `FileError` for a bad file.
  *
  * @returns {FileReader}
@@ -33,6 +35,8 @@ export function createFileReader() {
   return {
     readActivity: (buffer) => readFile('activity', buffer),
     readCourse: (buffer) => readFile('course', buffer),
+    writeActivity: async (activity) =>
+      Buffer.from(await threadPool.run(activity, { filename: WRITE_TASK_URL })),
     close: () => threadPool.destroy(),
   };
 }

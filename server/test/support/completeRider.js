@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { buildCourseGpx } from '../../dev/demoCourse.js';
 import { createPasskey } from '../../dev/softwareAuthenticator.js';
 import { createRide, createSamples, createSkipTrigger, findSession, SETTINGS } from './fixtures.js';
 import { signInPhone } from './phone.js';
@@ -36,6 +37,16 @@ async function addImports(phone, resources) {
   await phone.upload(file).expect(202);
 }
 
+async function addCourse(phone, resources) {
+  resources.courseId = randomUUID();
+  await phone
+    .request('post', '/v1/courses')
+    .query({ courseId: resources.courseId, fileName: 'course.gpx' })
+    .type('application/octet-stream')
+    .send(buildCourseGpx({ name: `${PRIVATE_TEXT} course`, distanceM: 20_000, hills: [] }))
+    .expect(201);
+}
+
 async function addConnection(phone, resources) {
   resources.provider = 'bikeComputerA';
   await phone.linkProvider(resources.provider);
@@ -65,7 +76,7 @@ export async function createCompleteRider(server) {
   const phone = await signInPhone(server, { email: EMAIL });
   const resources = { receipt: server.dependencies.billingVerifier.sell('yearly') };
   await phone.verifyPurchase(resources.receipt).expect(200);
-  for (const addData of [addTraining, addImports, addConnection, addSignInMethods]) {
+  for (const addData of [addTraining, addImports, addCourse, addConnection, addSignInMethods]) {
     await addData(phone, resources, server);
   }
   return { phone, userId: phone.userId, email: EMAIL, resources };

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { buildCourseGpx } from '../../dev/demoCourse.js';
 import { createRide, PLAN_START_DATE, SETTINGS } from './fixtures.js';
 import { createFitFile } from './uploads.js';
 
@@ -9,6 +10,10 @@ function buildCommand(fields) {
 // An operation that needs a body or a query, and has no entry, fails the tests that walk the API.
 const INPUT_BUILDERS = {
   completeAuthorization: ({ grant }) => ({ body: grant }),
+  createCourse: ({ courseId }) => ({
+    query: { courseId, fileName: 'course.gpx' },
+    upload: buildCourseGpx({ name: 'Loop', distanceM: 20_000, hills: [] }),
+  }),
   createImport: ({ importId }) => ({
     query: { importId, fileName: 'ride.fit' },
     upload: createFitFile(),
@@ -17,6 +22,7 @@ const INPUT_BUILDERS = {
   deleteActivity: () => buildCommand(),
   markRace: () => buildCommand({ isRace: false }),
   registerPasskey: ({ unregisteredCredential }) => ({ body: unregisteredCredential }),
+  renameCourse: () => ({ body: { name: 'Renamed' } }),
   replanSessions: ({ sessionId }) => buildCommand({ trigger: { type: 'skipSession', sessionId } }),
   saveActivity: ({ activityId }) => buildCommand({ activity: createRide({ id: activityId }) }),
   savePushToken: () => ({ body: { pushToken: randomUUID() } }),

@@ -38,7 +38,7 @@ export function FinishCard({ course, analysis, onSurfaceChange }) {
           isCompact
           variant="raised"
           label={t('course.finish.missingAction', { fields })}
-          onPress={() => navigation.navigate('Profile')}
+          onPress={() => navigation.navigate('Numbers')}
         />
       </Banner>
     );

@@ -1,6 +1,7 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Link from 'lucide-react-native/icons/link';
+import Mountain from 'lucide-react-native/icons/mountain';
 import Settings from 'lucide-react-native/icons/settings';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +17,7 @@ import { ProfileHero } from './ProfileHero';
 
 const TRAINING_ROWS = [
   { routeName: 'Numbers', icon: Gauge, textKey: 'numbers' },
+  { routeName: 'Courses', icon: Mountain, textKey: 'profile.courses' },
   { routeName: 'Devices', icon: Bluetooth, textKey: 'devices' },
   { routeName: 'Connections', icon: Link, textKey: 'connections' },
 ];

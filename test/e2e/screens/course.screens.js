@@ -83,9 +83,13 @@ defineTour('course states', async (phone, capture) => {
 defineTour('course in miles and offline', async (phone, capture) => {
   await phone.launchAs('subscriber');
   await phone.tap('Profile');
+  await phone.tap('Your numbers');
   await phone.fill('FTP', '320');
   await phone.tap('Save');
+  await phone.goBack();
+  await phone.tap('Settings');
   await phone.choose('Imperial');
+  await phone.goBack();
   await phone.goBack();
   await phone.waitUntilSynced();
   await phone.getText('Saved.').waitFor({ state: 'hidden' });

@@ -1,0 +1,1 @@
+export { writeFitActivity as default } from '../files/writeFitActivity.js';
