@@ -1,3 +1,4 @@
+import { setOutdoorConditions } from '../outdoorState';
 import {
   getNowMs,
   getRideConditions,
@@ -7,6 +8,7 @@ import {
   subscribeToPreviewState,
 } from '../previewState';
 import { createSimulatedRadio } from './bluetooth/radio';
+import { createOutdoorServices } from './outdoorServices';
 
 const PACKET_INTERVAL_MS = 1000;
 const PROMISE_CHAIN_LENGTH = 30;
@@ -22,10 +24,13 @@ export const getRideNowMs = () => getNowMs() + skippedMs;
 
 const radio = createSimulatedRadio({ now: getRideNowMs });
 
+const outdoors = createOutdoorServices({ now: getRideNowMs });
+
 const ignoreCall = async () => {};
 
 async function skipSecond() {
   skippedMs += PACKET_INTERVAL_MS;
+  outdoors.advanceSecond();
   radio.emitPackets();
   // Lets the trainer's command and its response complete, without the delay of a timer.
   for (let count = 0; count < PROMISE_CHAIN_LENGTH; count += 1) await null;
@@ -48,23 +53,27 @@ async function skipRequestedTime() {
 function applyPreviewState() {
   const { isPedalling, ...conditions } = getRideConditions();
   radio.setConditions({ ...conditions, cadenceRpm: isPedalling ? undefined : 0 });
+  outdoors.applyConditions();
   skipRequestedTime();
 }
 
 applyPreviewState();
 subscribeToPreviewState(applyPreviewState);
 setInterval(() => {
+  outdoors.advanceSecond();
   radio.emitPackets();
   if (isRiding && !isSkipping) setSkipS(getSkipS() + getRideConditions().timeFactor - 1);
   skipRequestedTime();
 }, PACKET_INTERVAL_MS);
 
-/** The stand-ins for what an indoor ride needs. The dev panel sets their conditions. */
+/** The stand-ins for what a ride or a run needs. The dev panel sets their conditions. */
 export const rideServices = {
   bluetooth: radio.transport,
+  ...outdoors.services,
   appSettings: {
     async open() {
       setRideConditions({ isPermissionGranted: true });
+      setOutdoorConditions({ access: 'granted' });
       applyPreviewState();
     },
   },

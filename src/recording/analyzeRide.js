@@ -1,11 +1,13 @@
 import {
   calculatePowerCurve,
+  calculateSplitsByUnits,
   calculateTimeInZones,
   downsampleRide,
   estimateFtp,
   mergePowerCurves,
   summarizeSamples,
 } from '@peakward/training';
+import { encodeRoute } from './outdoor/route.js';
 
 const SERIES_POINT_COUNT = 300;
 const FTP_EFFORT_S = 1200;
@@ -13,8 +15,8 @@ const BEST_DURATIONS_S = [5, 60, 300, FTP_EFFORT_S];
 
 /**
  * @typedef {object} RideAnalysis
- * @property {object | null} detail The `summary`, `series`, `zones` and `bests` of the API's
- *   `ActivityDetail`. No best is marked as a personal best, because that needs every other ride.
+ * @property {object | null} detail The `summary`, `series`, `zones`, `route`, `splits` and `bests`
+ *   of the API's `ActivityDetail`. No best is marked as a personal best, because that needs every other ride.
  * @property {ReturnType<typeof estimateFtp>} ftpEstimate Null without 20 unbroken minutes of power.
  */
 
@@ -24,7 +26,7 @@ const BEST_DURATIONS_S = [5, 60, 300, FTP_EFFORT_S];
  * @param {number | null} thresholdHr
  * @returns {RideAnalysis}
  */
-export function analyzeRide({ id: activityId, date, ftpW }, samples, thresholdHr) {
+export function analyzeRide({ id: activityId, date, ftpW, sport }, samples, thresholdHr) {
   if (!samples) return { detail: null, ftpEstimate: null };
 
   const efforts = mergePowerCurves([{ activityId, date, powersW: calculatePowerCurve(samples) }]);
@@ -34,6 +36,8 @@ export function analyzeRide({ id: activityId, date, ftpW }, samples, thresholdHr
       summary: summarizeSamples(samples),
       series: downsampleRide(samples, SERIES_POINT_COUNT),
       zones: calculateTimeInZones(samples, { ftpW, thresholdHr }),
+      route: encodeRoute(samples),
+      splits: calculateSplitsByUnits(samples, sport),
       bests: efforts.filter(({ durationS }) => BEST_DURATIONS_S.includes(durationS)),
     },
     // Without a current FTP to compare with, an estimate below it is returned too.

@@ -1,6 +1,8 @@
 import { LIMITS } from '@peakward/training';
 import { READING_LIFETIME_MS } from '../bluetooth/readings.js';
 import { createSnapshotStore } from '../bluetooth/snapshotStore.js';
+import { createOutdoorSensors } from './outdoor/sensors.js';
+import { describeOutdoorProgress } from './outdoor/views.js';
 import { createResistance } from './resistance.js';
 import { applyEvent, getStepRemainingS, SAMPLE_INTERVAL_MS } from './rideState.js';
 import { describeProgress, getSmoothedPowerW } from './rideViews.js';
@@ -15,7 +17,8 @@ const AUTO_PAUSE_AFTER_S = 5;
 const COUNTDOWN_S = 3;
 
 // The longest time without a wake-up that counts as riding. With sensors, such silence means that
-// the rider has left. A manual ride has nothing to wake the app while the phone is locked.
+// the rider has left. A manual ride has nothing to wake the app while the phone is locked, and an
+// outdoor one goes on without a signal.
 const MAX_SENSOR_GAP_MS = 5 * 60_000;
 const MAX_MANUAL_GAP_MS = 6 * 3_600_000;
 
@@ -32,26 +35,30 @@ const NO_READINGS = { powerW: null, cadenceRpm: null, heartRateBpm: null };
  */
 
 /**
- * Advances a ride by the clock. A timer and every Bluetooth packet only prompt it to record the
- * seconds that have passed, so it does not matter how many of them arrive.
+ * Advances a ride by the clock. A timer, every Bluetooth packet and every GPS fix only prompt it to
+ * record the seconds that have passed, so it does not matter how many of them arrive.
  *
  * @param {object} options
  * @param {import('./rideState.js').RideState} options.state
  * @param {import('./journal.js').Journal} options.journal
  * @param {import('../bluetooth/deviceManager.js').DeviceManager} options.devices
  * @param {{ now: () => number }} options.clock
+ * @param {import('./gps/types.js').LocationService} [options.location] For an outdoor ride.
  * @param {(cue: RideCue) => void} [options.onCue]
  * @returns {Recorder}
  */
-export function createRecorder({ state, journal, devices, clock, onCue }) {
-  const { isManual } = state.setup;
-  const resistance = isManual ? null : createResistance(state, devices);
+export function createRecorder({ state, journal, devices, clock, location, onCue }) {
+  const { isManual, outdoor } = state.setup;
+  const resistance = isManual || outdoor ? null : createResistance(state, devices);
+  const outdoorSensors = outdoor ? createOutdoorSensors(state, { devices, clock, location }) : null;
+  const maxGapMs = isManual || outdoor ? MAX_MANUAL_GAP_MS : MAX_SENSOR_GAP_MS;
   /** @type {RideStatus} */
   let status = state.durationS > 0 ? 'paused' : 'ready';
   let readings = NO_READINGS;
   let coastingS = 0;
   let pollTimer = null;
   let unsubscribeFromPackets = null;
+  let unsubscribeFromGps = null;
 
   const { subscribe, getSnapshot, publish } = createSnapshotStore(() => ({
     ...describeProgress(state),
@@ -63,6 +70,7 @@ export function createRecorder({ state, journal, devices, clock, onCue }) {
       status === 'riding' && state.speedKmh !== null ? Math.round(state.speedKmh * 10) / 10 : null,
     isErgReleased: resistance?.isErgReleased() ?? false,
     isJournalFailing: journal.isFailing(),
+    ...(outdoor && describeOutdoorProgress(state, outdoorSensors.getGpsState())),
   }));
 
   const flushJournal = () => journal.flush().then(publish);
@@ -73,6 +81,7 @@ export function createRecorder({ state, journal, devices, clock, onCue }) {
   }
 
   function startRiding(nowMs) {
+    outdoorSensors?.discardPausedDistance({ wasAutoPaused: status === 'autoPaused' });
     status = 'riding';
     coastingS = 0;
     recordEvent(['resume', nowMs]);
@@ -103,16 +112,17 @@ export function createRecorder({ state, journal, devices, clock, onCue }) {
     // Missing power is a dropout rather than a stop, and coasting downhill is riding.
     const isCoasting = powerW === 0 && !cadenceRpm && getCurrentTarget(state).gradePct >= 0;
     coastingS = isCoasting ? coastingS + 1 : 0;
-    // Nothing shows whether a manual ride goes on after its last step.
-    const isManualRideOver = isManual && cue === 'workoutComplete';
-    if (isManualRideOver || state.durationS >= LIMITS.activityDurationS.max) stopRiding('paused');
-    else if (coastingS >= AUTO_PAUSE_AFTER_S) stopRiding('autoPaused');
+    const hasStopped = outdoor ? outdoorSensors.hasStopped() : coastingS >= AUTO_PAUSE_AFTER_S;
+    // Nothing shows whether a manual or timed ride goes on after its last step.
+    const isOver = (isManual || outdoor?.hasGps === false) && cue === 'workoutComplete';
+    if (isOver || state.durationS >= LIMITS.activityDurationS.max) stopRiding('paused');
+    else if (hasStopped) stopRiding('autoPaused');
     return cue;
   }
 
   function recordElapsedSeconds(nowMs) {
-    if (nowMs - state.recordedUntilMs > (isManual ? MAX_MANUAL_GAP_MS : MAX_SENSOR_GAP_MS)) {
-      stopRiding(isManual ? 'paused' : 'autoPaused');
+    if (nowMs - state.recordedUntilMs > maxGapMs) {
+      stopRiding(isManual || outdoor ? 'paused' : 'autoPaused');
       return;
     }
     let cue = null;
@@ -120,6 +130,8 @@ export function createRecorder({ state, journal, devices, clock, onCue }) {
       const isRecent = nowMs - state.recordedUntilMs <= READING_LIFETIME_MS;
       cue = recordSecond(isRecent ? readings : NO_READINGS);
     }
+    const pointEvent = outdoorSensors?.takePointEvent();
+    if (pointEvent) recordEvent(pointEvent);
     if (status === 'riding') resistance?.holdTarget(nowMs);
     // Only the newest second sounds, so that catching up is silent.
     if (cue && nowMs - state.recordedUntilMs < SAMPLE_INTERVAL_MS) onCue?.(cue);
@@ -132,9 +144,10 @@ export function createRecorder({ state, journal, devices, clock, onCue }) {
       if (nowMs < state.recordedUntilMs) recordEvent(['resume', nowMs]);
       if (nowMs - state.recordedUntilMs < SAMPLE_INTERVAL_MS) return;
     }
-    readings = isManual ? NO_READINGS : devices.getReadings();
+    readings = isManual ? NO_READINGS : (outdoorSensors ?? devices).getReadings();
+    const isMoving = outdoor ? outdoorSensors.isMoving() : readings.powerW > 0;
     if (status === 'riding') recordElapsedSeconds(nowMs);
-    else if (status === 'autoPaused' && readings.powerW > 0) startRiding(nowMs);
+    else if (status === 'autoPaused' && isMoving) startRiding(nowMs);
     publish();
   }
 
@@ -146,6 +159,7 @@ export function createRecorder({ state, journal, devices, clock, onCue }) {
       if (state.durationS >= LIMITS.activityDurationS.max) return;
       pollTimer ??= setInterval(catchUp, POLL_INTERVAL_MS);
       if (!isManual) unsubscribeFromPackets ??= devices.subscribeToPackets(catchUp);
+      unsubscribeFromGps ??= outdoorSensors?.subscribe(catchUp);
       startRiding(clock.now());
       publish();
     },
@@ -166,6 +180,7 @@ export function createRecorder({ state, journal, devices, clock, onCue }) {
     end() {
       clearInterval(pollTimer);
       unsubscribeFromPackets?.();
+      unsubscribeFromGps?.();
       status = 'ended';
       publish();
     },

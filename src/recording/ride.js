@@ -1,5 +1,6 @@
 import { clampNumber } from '@peakward/training';
 import { openJournal, readJournal } from './journal.js';
+import { addOutdoorResults } from './outdoor/results.js';
 import { createRecorder } from './recorder.js';
 import { listRideIds, readRide, saveFinishedRide } from './rideFiles.js';
 import { applyEvent, createRideState } from './rideState.js';
@@ -8,12 +9,15 @@ import { SETTING_RANGES } from './targets.js';
 
 /** @import { FileStorage, FinishedRide, RideCue, RideSetup, RideSnapshot } from './types.js' */
 
+const TEST_WORKOUT_IDS = ['ftpTest', 'paceTest'];
+
 /**
  * @typedef {object} RideDependencies
  * @property {string} riderId
  * @property {FileStorage} fileStorage
  * @property {import('../bluetooth/deviceManager.js').DeviceManager} devices
  * @property {{ now: () => number }} clock
+ * @property {import('./gps/types.js').LocationService} [location] For an outdoor ride.
  * @property {(cue: RideCue) => void} [onCue]
  */
 
@@ -58,7 +62,9 @@ function assembleRide(state, journal, dependencies) {
     if (!getSnapshot().canSave) {
       throw new Error(`durationS of ${state.durationS} is too short for an activity.`);
     }
-    const finishedRide = buildFinishedRide(state);
+    const finishedRide = state.setup.outdoor
+      ? addOutdoorResults(buildFinishedRide(state), state)
+      : buildFinishedRide(state);
     await saveFinishedRide(dependencies, finishedRide);
     recorder.end();
     // The ride is safe by now, and `findUnfinishedRide` removes a journal that is left over.
@@ -103,21 +109,23 @@ function assembleRide(state, journal, dependencies) {
  * @param {number | null} [options.ftpW]
  * @param {number | null} [options.weightKg]
  * @param {boolean} [options.isManual] Runs the timer and the steps, and ignores every device.
+ * @param {import('./types.js').OutdoorSetup} [options.outdoor] Absent indoors.
  * @param {RideDependencies} dependencies
  * @returns {Ride} With the status `ready`.
  */
 export function createRide(
-  { id, session = null, ftpW = null, weightKg = null, isManual = false },
+  { id, session = null, ftpW = null, weightKg = null, isManual = false, outdoor },
   dependencies,
 ) {
   const setup = {
     id,
     sessionId: session?.id ?? null,
     intervals: session?.intervals ?? [],
-    isFtpTest: session?.workout?.id === 'ftpTest',
+    isFtpTest: TEST_WORKOUT_IDS.includes(session?.workout?.id),
     isManual,
     ftpW,
     weightKg,
+    outdoor,
   };
   const journal = openJournal(dependencies, id);
   journal.addEntry(['setup', setup]);

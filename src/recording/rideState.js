@@ -1,4 +1,5 @@
 import { BIKE_MASS_KG, calculateSpeedKmh } from '@peakward/training';
+import { addTrackPoint, addTrackSecond, createTrack, resumeTrack } from './outdoor/track.js';
 import { createPowerLine } from './powerLine.js';
 import { getCurrentTarget, getReferenceFtpW, getRiderMassKg } from './targets.js';
 
@@ -31,6 +32,7 @@ const FREE_POWER_STEP_W = 5;
  * @property {number | null} speedKmh
  * @property {number | null} distanceM
  * @property {ReturnType<typeof createPowerLine>} powerLine
+ * @property {import('./outdoor/track.js').Track | null} track Null unless it uses GPS.
  */
 
 /**
@@ -58,6 +60,7 @@ export function createRideState(setup) {
     speedKmh: null,
     distanceM: null,
     powerLine: createPowerLine(plannedS),
+    track: setup.outdoor?.hasGps ? createTrack(setup.outdoor) : null,
   };
   leaveCompletedSteps(state);
   return state;
@@ -100,7 +103,8 @@ function addSample(state, powerW, cadenceRpm, heartRateBpm) {
   state.durationS += 1;
   state.recordedUntilMs += SAMPLE_INTERVAL_MS;
   state.endMs = state.recordedUntilMs;
-  if (powerW === null) state.speedKmh = null;
+  if (state.track) addTrackSecond(state.track);
+  if (powerW === null || state.setup.outdoor) state.speedKmh = null;
   else addDistance(state, powerW, gradePct);
 
   const totals = state.stepTotals[state.stepIndex];
@@ -114,6 +118,7 @@ function addSample(state, powerW, cadenceRpm, heartRateBpm) {
 
 function resumeRecording(state, atMs) {
   state.recordedUntilMs = atMs;
+  if (state.track) resumeTrack(state.track);
   if (state.durationS === 0) state.startMs = atMs;
   else if (state.resumeIndexes.at(-1) !== state.durationS) {
     state.resumeIndexes.push(state.durationS);
@@ -122,6 +127,7 @@ function resumeRecording(state, atMs) {
 
 const EVENT_HANDLERS = {
   sample: addSample,
+  point: (state, ...values) => addTrackPoint(state.track, ...values),
   resume: resumeRecording,
   skip: (state) => resizeStep(state, -getStepRemainingS(state)),
   extend: resizeStep,

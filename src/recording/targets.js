@@ -25,10 +25,10 @@ export const getRiderMassKg = ({ weightKg }) => weightKg ?? DEFAULT_WEIGHT_KG;
 
 /**
  * @param {import('./types.js').RideSetup} setup
- * @returns {number | null} ERG needs watts, so an FTP is assumed unless the ride is manual.
+ * @returns {number | null} ERG needs watts, so a ride on a trainer assumes an FTP.
  */
 export function getReferenceFtpW(setup) {
-  if (setup.ftpW !== null || setup.isManual) return setup.ftpW;
+  if (setup.ftpW !== null || setup.isManual || setup.outdoor) return setup.ftpW;
   return Math.min(Math.round(getRiderMassKg(setup) * ASSUMED_FTP_W_PER_KG), MAX_ASSUMED_FTP_W);
 }
 
@@ -61,7 +61,8 @@ export function getCurrentTarget(state) {
   const { setup, intervals, stepIndex, settings } = state;
   const interval = intervals[stepIndex];
   const mode = isTestStep(state, stepIndex) ? 'gradient' : settings.mode;
-  const freePowerW = mode === 'erg' && !setup.isManual ? settings.freePowerW : null;
+  const freePowerW =
+    mode === 'erg' && !setup.isManual && !setup.outdoor ? settings.freePowerW : null;
   const { min, max } = SETTING_RANGES.gradePct;
   const gradePct = clampNumber((interval?.gradePct ?? 0) + settings.gradeOffsetPct, min, max);
   return {

@@ -18,17 +18,31 @@
  * @property {string} id
  * @property {string | null} sessionId
  * @property {Interval[]} intervals Empty for a free ride.
- * @property {boolean} isFtpTest
+ * @property {boolean} isFtpTest On a run, it tests the threshold pace.
  * @property {boolean} isManual
  * @property {number | null} ftpW
  * @property {number | null} weightKg
+ * @property {OutdoorSetup} [outdoor] Absent indoors.
+ */
+
+/**
+ * @typedef {object} OutdoorSetup
+ * @property {'run' | 'cycle'} sport
+ * @property {boolean} hasGps False for a timed run or ride.
+ * @property {boolean} hasAutoPause
+ * @property {'pace' | 'power' | 'heartRate' | null} targetMetric Null guides by effort.
+ * @property {number | null} thresholdPaceSPerKm
+ * @property {number | null} thresholdHr
+ * @property {'metric' | 'imperial'} units Of the splits.
  */
 
 /**
  * Replaying a ride's events rebuilds its state. A `sample` is one second of power, cadence and
- * heart rate, and a `resume` holds the time at which the next sample starts.
+ * heart rate, and a `resume` holds the time at which the next sample starts. A `point` holds the
+ * last sample's latitude, longitude and altitude, and the metres since the previous point.
  *
  * @typedef {['sample', number | null, number | null, number | null]
+ *   | ['point', number, number, number | null, number]
  *   | ['resume', number]
  *   | ['skip']
  *   | ['extend', number]
@@ -50,7 +64,8 @@
 
 /**
  * Each field is a primitive, or an array that keeps its identity until its content changes. The
- * step fields are null on a free ride and after the last step.
+ * step fields are null on a free ride and after the last step. An outdoor ride adds the fields of
+ * `OutdoorProgress`.
  *
  * @typedef {object} RideSnapshot
  * @property {RideStatus} status
@@ -101,6 +116,7 @@
  *   if no sensor gave a reading.
  * @property {number} unmeasuredS Seconds saved as 0 W because a dropout could not be bridged.
  * @property {RiddenStep[]} steps
+ * @property {import('./outdoor/results.js').OutdoorResults} [outdoor] Absent indoors.
  */
 
 export {};

@@ -2,6 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import { analyzeRide } from '../recording/analyzeRide';
 import { createRide, findUnfinishedRide } from '../recording/ride';
 import { reportDismissed, selectReports } from './feedbackSlice';
+import { selectOutdoorSetup } from './outdoorSlice';
 import { selectUser } from './riderSlice';
 import { rideSummarized, selectRideSummary } from './rideSlice';
 import { queueRide } from './rideUploadActions';
@@ -15,28 +16,31 @@ const HAPTIC_BY_CUE = {
   workoutComplete: 'playSuccess',
 };
 
-function buildDependencies(state, { audio, clock, fileStorage, haptics }, devices) {
+function buildDependencies(state, { audio, clock, fileStorage, haptics, location }, devices) {
   function onCue(cue) {
     haptics[HAPTIC_BY_CUE[cue]]();
     // Another app may hold the audio session, and a missed beep must not stop the ride.
     Promise.allSettled([audio.playCue(cue)]);
   }
-  return { riderId: selectUser(state).id, clock, devices, fileStorage, onCue };
+  return { riderId: selectUser(state).id, clock, devices, fileStorage, location, onCue };
 }
 
 /**
  * The thunk resolves with a new `Ride`, which keeps the session as it is now.
  *
- * @param {{ sessionId?: string, isManual?: boolean }} options A free ride has no `sessionId`.
+ * @param {{
+ *   sessionId?: string, isManual?: boolean, outdoor?: { sport: 'run' | 'cycle', hasGps: boolean }
+ * }} options A free ride has no `sessionId`.
  * @param {DeviceManager} devices
  */
 export const prepareRide =
-  ({ sessionId, isManual }, devices) =>
+  ({ sessionId, isManual, outdoor: outdoorChoice }, devices) =>
   async (_dispatch, getState, services) => {
     const { ftpW, weightKg } = selectUser(getState());
     const session = selectSessionById(getState(), sessionId);
     const dependencies = buildDependencies(getState(), services, devices);
-    return createRide({ id: nanoid(), session, ftpW, weightKg, isManual }, dependencies);
+    const outdoor = outdoorChoice && selectOutdoorSetup(getState(), outdoorChoice);
+    return createRide({ id: nanoid(), session, ftpW, weightKg, isManual, outdoor }, dependencies);
   };
 
 /**
@@ -69,7 +73,7 @@ export const finishRide =
     if (selectRideSummary(getState())?.rideId === finishedRide.input.id) return;
 
     const { activity, report } = dispatch(queueRide(finishedRide));
-    const { input, samples, steps, unmeasuredS } = finishedRide;
+    const { input, samples, steps, unmeasuredS, outdoor } = finishedRide;
     dispatch(dismissMissedReports(input.sessionId));
     const analysis = analyzeRide(activity, samples, selectUser(getState()).thresholdHr);
     const { isFtpTest } = ride.setup;
@@ -80,6 +84,7 @@ export const finishRide =
         activity,
         steps,
         unmeasuredS,
+        outdoor,
         isFtpTest,
         report,
         ...analysis,

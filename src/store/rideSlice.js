@@ -9,6 +9,7 @@ import { signedIn } from './authSlice';
  *   activity: import('@peakward/training').Activity,
  *   steps: import('../recording/types').RiddenStep[],
  *   unmeasuredS: number,
+ *   outdoor?: import('../recording/outdoor/results').OutdoorResults,
  *   isFtpTest: boolean,
  *   report: import('./feedbackSlice').ChangeReport
  * }} RideSummary
@@ -16,7 +17,7 @@ import { signedIn } from './authSlice';
 
 const initialState = { isOpen: false, summary: null, refusedRides: [] };
 
-/** What the app knows about indoor rides. Live values change too often for the store. */
+/** What the app knows about recorded rides. Live values change too often for the store. */
 export const rideSlice = createSlice({
   name: 'ride',
   initialState,

@@ -24,10 +24,11 @@ function getAverages(samples) {
  * @param {string} [commandId] The ride's own id, so that the server ignores a second queueing.
  */
 export const queueRide =
-  ({ input, samples }, commandId = input.id) =>
+  ({ input, samples, outdoor }, commandId = input.id) =>
   (dispatch, getState) => {
     const session = selectSessionById(getState(), input.sessionId);
-    const name = session ? getSessionTitle(session) : t('indoor.freeRide');
+    const freeName = t(outdoor ? `outdoor.freeName.${input.sport}` : 'indoor.freeRide');
+    const name = session ? getSessionTitle(session) : freeName;
     const activity = { ...input, name, ...(samples && getAverages(samples)) };
     // The token may have expired during the ride, so the rider comes from the cache.
     const request = { commandId, rideId: input.id, userId: selectUser(getState()).id };

@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { List } from '../../components/ListRow';
 import { SectionCard } from '../../components/SectionCard';
-import { Row, Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import { formatClock, formatSigned } from '../../format';
 import { TARGET_TOLERANCE_SHARE } from '../../recording/targets';
-import { getZoneColor, spacing } from '../../theme';
+import { getZoneColor } from '../../theme';
 import { getStepName } from '../Ride/stepText';
+import { StepResultRow } from './StepResultRow';
 
 const isOnTarget = ({ avgPowerW, targetPowerW }) =>
   avgPowerW !== null && Math.abs(avgPowerW / targetPowerW - 1) <= TARGET_TOLERANCE_SHARE;
@@ -56,32 +54,19 @@ function StepRow({ step, name }) {
     power: formatWatts(targetPowerW),
   });
 
+  const hasResult = avgPowerW !== null && !isTestStep;
+  const result = isOnTarget(step)
+    ? t('indoor.summary.stepOnTarget')
+    : formatWatts(formatSigned(avgPowerW - targetPowerW));
+
   return (
-    <Row accessible gap="md" style={styles.row}>
-      <View style={[styles.bar, { backgroundColor: getZoneColor(targetPctFtp) }]} />
-      <Stack fill>
-        <Text variant="strong">{name}</Text>
-        <Text variant="caption" color="secondary">
-          {isTestStep ? formatClock(durationS) : target}
-        </Text>
-      </Stack>
-      <Stack>
-        <Text variant="rowTitle" align="right">
-          {avgPowerW === null ? t('indoor.noValue') : formatWatts(avgPowerW)}
-        </Text>
-        {avgPowerW === null || isTestStep ? null : (
-          <Text variant="label" align="right" color={isOnTarget(step) ? 'good' : 'caution'}>
-            {isOnTarget(step)
-              ? t('indoor.summary.stepOnTarget')
-              : formatWatts(formatSigned(avgPowerW - targetPowerW))}
-          </Text>
-        )}
-      </Stack>
-    </Row>
+    <StepResultRow
+      name={name}
+      tint={getZoneColor(targetPctFtp)}
+      target={isTestStep ? formatClock(durationS) : target}
+      average={avgPowerW === null ? null : formatWatts(avgPowerW)}
+      result={hasResult ? result : null}
+      isOnTarget={isOnTarget(step)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.sm },
-  bar: { width: 4, alignSelf: 'stretch', borderRadius: 2 },
-});

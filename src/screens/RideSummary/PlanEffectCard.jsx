@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { getSessionTitle } from '../../coach';
 import { SectionCard } from '../../components/SectionCard';
 import { WarningBanner } from '../../components/WarningBanner';
-import { selectIsGoalAhead, selectRider } from '../../store';
+import { useSportTranslation } from '../../hooks/useSportTranslation';
+import { selectIsGoalAhead, selectPlan, selectRider } from '../../store';
 import { ChangeList } from '../Changes/ChangeList';
 import { OutlookSummary } from '../Changes/OutlookSummary';
 
@@ -16,12 +16,12 @@ import { OutlookSummary } from '../Changes/OutlookSummary';
  * @param {import('../../store/feedbackSlice').ChangeReport} props.report
  */
 export function PlanEffectCard({ activity, session, report }) {
-  const { t } = useTranslation();
+  const { t } = useSportTranslation(activity.sport);
   const rider = useSelector(selectRider);
   const isGoalAhead = useSelector(selectIsGoalAhead);
-  const titleWithoutSession = t(
-    activity.sessionId ? 'indoor.summary.sessionOpen' : 'indoor.summary.extraRide',
-  );
+  const isPlanSport = useSelector(selectPlan).settings.sport === activity.sport;
+  const extraKey = isPlanSport ? 'indoor.summary.extraRide' : 'indoor.summary.otherSport';
+  const titleWithoutSession = t(activity.sessionId ? 'indoor.summary.sessionOpen' : extraKey);
 
   return (
     <SectionCard

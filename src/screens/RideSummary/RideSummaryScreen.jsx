@@ -1,5 +1,4 @@
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { api } from '../../api';
 import { Banner } from '../../components/Banner';
@@ -8,6 +7,7 @@ import { BackHeader } from '../../components/Header';
 import { Headline } from '../../components/Headline';
 import { Screen } from '../../components/Screen';
 import { formatDuration } from '../../format';
+import { useSportTranslation } from '../../hooks/useSportTranslation';
 import { isRateableSession } from '../../plan/sessionStatus';
 import {
   selectActivityById,
@@ -18,9 +18,12 @@ import {
 } from '../../store';
 import { ActivityAnalysis } from '../Activity/ActivityAnalysis';
 import { ActivityHero } from '../Activity/ActivityHero';
+import { RouteCard } from '../Activity/RouteCard';
 import { RatingCard } from '../Session/RatingCard';
 import { FtpTestResult } from './FtpTestResult';
 import { IntervalsCard } from './IntervalsCard';
+import { OutdoorNotices } from './OutdoorNotices';
+import { OutdoorStepsCard } from './OutdoorStepsCard';
 import { PlanEffectCard } from './PlanEffectCard';
 import { ShareActivityButton } from './ShareActivityButton';
 
@@ -32,14 +35,14 @@ function selectUploadStatus(state, rideId) {
 }
 
 /**
- * The ride that has just been saved. Only the personal bests wait for the server.
+ * The ride or run that has just been saved. Only the personal bests wait for the server.
  *
  * @param {{ navigation: object }} props
  */
 export function RideSummaryScreen({ navigation }) {
-  const { t } = useTranslation();
-  const { rideId, activity, steps, unmeasuredS, detail, isFtpTest, ftpEstimate, report } =
+  const { rideId, activity, steps, unmeasuredS, outdoor, detail, isFtpTest, ftpEstimate, report } =
     useSelector(selectRideSummary);
+  const { t } = useSportTranslation(activity.sport);
   // The server may recalculate the load, as it does for a first FTP.
   const currentActivity = useSelector((state) => selectActivityById(state, activity.id));
   const session = useSelector((state) => selectActivitySession(state, activity.id));
@@ -55,7 +58,7 @@ export function RideSummaryScreen({ navigation }) {
       footer={<Button label={t('common.done')} onPress={navigation.popToTop} />}
     >
       <Headline titleKey="indoor.summary.headline" body={t(`indoor.summary.${uploadStatus}`)} />
-      {isFtpTest ? <FtpTestResult estimate={ftpEstimate} /> : null}
+      {isFtpTest && activity.sport === 'cycle' ? <FtpTestResult estimate={ftpEstimate} /> : null}
       <ActivityHero activity={currentActivity ?? activity} summary={detail?.summary} />
       {unmeasuredS >= MIN_REPORTED_DROPOUT_S ? (
         <Banner
@@ -65,12 +68,24 @@ export function RideSummaryScreen({ navigation }) {
           body={t('indoor.summary.dropoutBody')}
         />
       ) : null}
+      {outdoor ? <OutdoorNotices results={outdoor} activity={activity} /> : null}
+      {detail?.route ? <RouteCard route={detail.route} /> : null}
       {session && isRateableSession(session) ? <RatingCard session={session} /> : null}
       <PlanEffectCard activity={activity} session={session} report={report} />
-      {steps.some((step) => step.avgPowerW !== null) ? <IntervalsCard steps={steps} /> : null}
+      {outdoor ? <OutdoorStepsCard steps={steps} results={outdoor} /> : null}
+      {!outdoor && steps.some((step) => step.avgPowerW !== null) ? (
+        <IntervalsCard steps={steps} />
+      ) : null}
       {detail ? (
         <>
-          <ActivityAnalysis detail={{ ...detail, bests: serverDetail?.bests ?? detail.bests }} />
+          <ActivityAnalysis
+            detail={{
+              ...detail,
+              activity,
+              route: null,
+              bests: serverDetail?.bests ?? detail.bests,
+            }}
+          />
           <ShareActivityButton activityId={rideId} />
         </>
       ) : null}

@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { formatClock, formatNumber, getUnitLabel, toDisplayUnit } from '../../format';
+import { createStylesHook, radii, spacing } from '../../theme';
+import { LiveText } from '../Ride/LiveText';
+import { useRide } from '../Ride/RideContext';
+import { getLeadMetric } from './LeadReadout';
+import { formatDistanceValue, formatMetricValue, getMetricUnit } from './metricText';
+import { usePairedRoles } from './sensorRoles';
+
+const MAX_STAT_COUNT = 4;
+const MAX_LARGE_STAT_COUNT = 3;
+/** Over less, the mean pace is mostly the wait for the first position. */
+const MIN_MEAN_DISTANCE_M = 50;
+
+const getMeanSpeedMps = ({ distanceM, durationS }) =>
+  distanceM >= MIN_MEAN_DISTANCE_M ? distanceM / durationS : null;
+
+const FORMATTERS = {
+  distance: ({ distanceM }, units) => formatDistanceValue(distanceM, units),
+  time: ({ durationS }) => formatClock(durationS),
+  speed: ({ speedMps }, units) => formatMetricValue(speedMps, 'speed', units),
+  meanPace: (snapshot, units) => formatMetricValue(getMeanSpeedMps(snapshot), 'pace', units),
+  heartRate: ({ heartRateBpm }, units) => formatMetricValue(heartRateBpm, 'heartRate', units),
+  power: ({ powerW }, units) => formatMetricValue(powerW, 'power', units),
+  ascent: ({ ascentM }, units) => formatNumber(toDisplayUnit(ascentM ?? 0, 'ascent', units)),
+};
+
+function listStatNames(setup, pairedRoles) {
+  const { sport, hasGps } = setup.outdoor;
+  const isShownByName = {
+    distance: hasGps,
+    time: hasGps,
+    speed: hasGps && sport === 'cycle',
+    meanPace: hasGps && sport === 'run',
+    power: pairedRoles.includes('powerMeter'),
+    heartRate: pairedRoles.includes('heartRate'),
+    ascent: hasGps && sport === 'cycle',
+  };
+  return Object.keys(isShownByName)
+    .filter((name) => isShownByName[name] && name !== getLeadMetric(setup))
+    .slice(0, MAX_STAT_COUNT);
+}
+
+/** The totals, and the sensors' values that are not the large number. */
+export function LiveStats() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { setup } = useRide();
+  const { sport, units } = setup.outdoor;
+  const names = listStatNames(setup, usePairedRoles(sport));
+  if (names.length === 0) return null;
+
+  const unitLabels = {
+    distanceUnit: getUnitLabel('distance', units),
+    ascentUnit: getUnitLabel('ascent', units),
+    speedUnit: getMetricUnit('speed', units),
+  };
+  return (
+    <Row gap="sm" justify="space-around" wrap style={styles.card}>
+      {names.map((name) => (
+        <View key={name} accessible style={styles.stat}>
+          <Text variant="caption" color="secondary">
+            {t(`outdoor.stats.${name}`, unitLabels)}
+          </Text>
+          <LiveText
+            variant={names.length > MAX_LARGE_STAT_COUNT ? 'heading' : 'headline'}
+            selectText={(snapshot) => FORMATTERS[name](snapshot, units)}
+          />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: {
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 10,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+  stat: { alignItems: 'center' },
+}));

@@ -1,0 +1,75 @@
+import {
+  openOutdoorSetup,
+  pairSensors,
+  saveRecording,
+  setOutdoorConditions,
+  startFreeRun,
+} from '../outdoorFlows.js';
+import { defineTour, scrollDown } from './capture.js';
+
+defineTour('outdoor free run', async (phone, capture) => {
+  await phone.launchAs('subscriber');
+  await setOutdoorConditions(phone, { reception: 'none' });
+  await openOutdoorSetup(phone, 'free');
+  await phone.choose('Run');
+  await capture('outdoor-setup-searching');
+  await setOutdoorConditions(phone, {});
+  await phone.getText('GPS good').waitFor();
+  await capture('outdoor-setup');
+  await pairSensors(phone, ['Heart rate']);
+  await phone.tap('Start run');
+  await phone.getButton(/^Pause$/).waitFor();
+  for (const speedKmh of [9, 11, 13, 11]) {
+    await setOutdoorConditions(phone, { speedKmh });
+    await phone.skipRideTime(420);
+  }
+  await capture('outdoor-run');
+  await phone.tap('Last split');
+  await capture('outdoor-splits');
+  await phone.tap('Close');
+  await setOutdoorConditions(phone, { reception: 'none' });
+  await phone.skipRideTime(70);
+  await capture('outdoor-signal-lost');
+  await setOutdoorConditions(phone, { reception: 'poor', speedKmh: 0 });
+  await phone.skipRideTime(20);
+  await capture('outdoor-auto-paused');
+  await phone.tap('Finish');
+  await capture('outdoor-finish');
+  await phone.tap('Save run');
+  await capture('outdoor-summary');
+  await scrollDown(phone, 700);
+  await capture('outdoor-summary-splits');
+});
+
+defineTour('outdoor guided ride', async (phone, capture) => {
+  await phone.launchAs('subscriber');
+  await setOutdoorConditions(phone, { speedKmh: 28 });
+  await openOutdoorSetup(phone, 'session');
+  await capture('outdoor-setup-ride-empty');
+  await pairSensors(phone, ['Power meter', 'Heart rate']);
+  await capture('outdoor-setup-ride');
+  await phone.tap('Start ride');
+  await phone.getButton(/^Pause$/).waitFor();
+  await phone.skipRideTime(240);
+  await capture('outdoor-ride-warm-up');
+  await phone.skipRideTime(1260);
+  await capture('outdoor-ride');
+  await saveRecording(phone, 'ride');
+  await scrollDown(phone, 900);
+  await capture('outdoor-summary-steps');
+});
+
+defineTour('outdoor timed run', async (phone, capture) => {
+  await phone.launchAs('subscriber');
+  await setOutdoorConditions(phone, { access: 'denied' });
+  await openOutdoorSetup(phone, 'free');
+  await phone.choose('Run');
+  await capture('outdoor-denied');
+  await phone.goBack();
+  await startFreeRun(phone, 'Start a timed run');
+  await phone.skipRideTime(754);
+  await capture('outdoor-timed');
+  await phone.launch();
+  await phone.getText('Your run was interrupted').waitFor();
+  await capture('outdoor-interrupted');
+});
