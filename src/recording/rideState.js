@@ -60,8 +60,9 @@ export function createRideState(setup) {
     speedKmh: null,
     distanceM: null,
     powerLine: createPowerLine(plannedS),
-    track: setup.outdoor?.hasGps ? createTrack(setup.outdoor) : null,
+    track: null,
   };
+  if (setup.outdoor?.hasGps) state.track = createTrack(setup.outdoor, state.channels.heartRateBpm);
   leaveCompletedSteps(state);
   return state;
 }

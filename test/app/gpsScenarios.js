@@ -77,8 +77,9 @@ export function measureDistanceErrorPct({ shape, noise, seed, sport = 'run' }) {
   }
 
   for (const { atM, durationS } of [...STOPS, { atM: DISTANCE_M, durationS: 0 }]) {
-    while (gps.getDistanceM() < atM)
+    while (gps.getDistanceM() < atM) {
       advanceSecond(meanSpeedMps * (1 + 0.2 * Math.sin(nowMs / 1e5)));
+    }
     for (let second = 0; second < durationS; second += 1) advanceSecond(0);
   }
   return (reading.distanceM / gps.getDistanceM() - 1) * 100;

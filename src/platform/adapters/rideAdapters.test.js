@@ -9,7 +9,10 @@ import { keepAwake } from './keepAwake';
 import { orientation } from './orientation';
 
 jest.mock('@notifee/react-native', () => ({
-  AndroidForegroundServiceType: { FOREGROUND_SERVICE_TYPE_CONNECTED_DEVICE: 'connectedDevice' },
+  AndroidForegroundServiceType: {
+    FOREGROUND_SERVICE_TYPE_CONNECTED_DEVICE: 'connectedDevice',
+    FOREGROUND_SERVICE_TYPE_LOCATION: 'location',
+  },
   AndroidImportance: { LOW: 'low' },
   createChannel: jest.fn(),
   displayNotification: jest.fn(),
@@ -46,6 +49,13 @@ test('Android runs a foreground service of the connected-device type', async () 
     asForegroundService: true,
     foregroundServiceTypes: ['connectedDevice'],
   });
+});
+
+test('an outdoor recording asks for the service types that it names', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  await foregroundService.start(TEXTS, ['location']);
+  const { android } = notifee.displayNotification.mock.lastCall[0];
+  expect(android.foregroundServiceTypes).toEqual(['location']);
 });
 
 test('iOS shows no notification for a ride', async () => {

@@ -48,8 +48,9 @@ function buildSamples(sensorSamples, state, { hasDistance, isPowerDiscarded }) {
 function calculateStepAverage(step, startS, { samples, targetMetric }) {
   const endS = startS + step.durationS;
   if (targetMetric === 'power') return step.avgPowerW;
-  if (targetMetric === 'heartRate')
+  if (targetMetric === 'heartRate') {
     return calculateMean(samples?.heartRateBpm?.slice(startS, endS));
+  }
   if (!samples?.distanceM) return null;
   return (samples.distanceM[endS - 1] - (samples.distanceM[startS - 1] ?? 0)) / step.durationS;
 }

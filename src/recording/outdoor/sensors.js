@@ -31,7 +31,8 @@ export function createOutdoorSensors(state, { devices, clock, location }) {
   const { sport, hasGps, hasAutoPause } = state.setup.outdoor;
   const gps = hasGps ? createGpsReceiver(sport, { location, clock }) : NO_GPS;
   let takenReading = null;
-  let takenM = 0;
+  // Null until the first reading after a resume without a signal, whose gap includes the pause.
+  let takenM = null;
   // A user who resumes while standing still expects the timer to run.
   let hasMovedSinceResume = false;
 
@@ -55,6 +56,7 @@ export function createOutdoorSensors(state, { devices, clock, location }) {
       const { reading } = gps.getState();
       if (reading === takenReading) return null;
       const { position, altitudeM, distanceM } = reading;
+      takenM ??= distanceM;
       const gainedM = roundTo(Math.max(distanceM - takenM, 0), 1);
       takenReading = reading;
       takenM += gainedM;
@@ -68,8 +70,10 @@ export function createOutdoorSensors(state, { devices, clock, location }) {
       ];
     },
     discardPausedDistance({ wasAutoPaused }) {
-      const distanceM = gps.getState().reading?.distanceM ?? 0;
-      if (!wasAutoPaused || distanceM - takenM > MAX_RESTART_M) takenM = distanceM;
+      const { reading, isCurrent } = gps.getState();
+      const isRestart = wasAutoPaused && reading.distanceM - takenM <= MAX_RESTART_M;
+      if (!isRestart) takenM = isCurrent ? reading.distanceM : null;
+      takenReading = reading;
       hasMovedSinceResume = false;
     },
     hasStopped() {

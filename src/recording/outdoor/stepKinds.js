@@ -6,6 +6,7 @@ import { getPowerZone } from '@peakward/training';
 // In percent of threshold speed.
 const PACE_ZONE_LOWER_BOUNDS_PCT = [0, 80, 87, 95, 105, 119];
 const WALK_PCT = 55;
+const MAX_EASY_ZONE = 2;
 
 /**
  * @param {Interval} step
@@ -23,8 +24,10 @@ export function getStepZone({ targetPctFtp }, sport) {
  * @returns {'test' | 'walk' | 'easy' | 'effort'} A test has no target, which would cap its result,
  *   and nor has a walk. An easy step has only an upper bound.
  */
-export function getStepKind({ role, targetPctFtp }, { isFtpTest, outdoor }) {
+export function getStepKind(step, { isFtpTest, outdoor }) {
+  const { role, targetPctFtp } = step;
   if (isFtpTest && role === 'work') return 'test';
   if (outdoor.sport === 'run' && targetPctFtp <= WALK_PCT) return 'walk';
-  return role === 'work' || role === 'steady' ? 'effort' : 'easy';
+  const isMainStep = role === 'work' || role === 'steady';
+  return isMainStep || getStepZone(step, outdoor.sport) > MAX_EASY_ZONE ? 'effort' : 'easy';
 }

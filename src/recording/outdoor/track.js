@@ -13,6 +13,7 @@ const MAX_POINT_GAP_S = MAX_FIX_GAP_MS / 1000;
  * @property {number} distanceM
  * @property {number} lastPointS The timer time of the last point.
  * @property {number} trackedS The time between points that no gap separates.
+ * @property {(number | null)[]} heartRateBpm The ride's own channel.
  * @property {number} splitLengthM
  * @property {object[]} splits The complete ones.
  * @property {ReturnType<typeof createAscentCounter>} ascent
@@ -21,14 +22,16 @@ const MAX_POINT_GAP_S = MAX_FIX_GAP_MS / 1000;
 
 /**
  * @param {import('../types.js').OutdoorSetup} setup
+ * @param {Track['heartRateBpm']} heartRateBpm
  * @returns {Track}
  */
-export function createTrack({ sport, units }) {
+export function createTrack({ sport, units }, heartRateBpm) {
   return {
     channels: { latitude: [], longitude: [], altitudeM: [], distanceM: [] },
     distanceM: 0,
     lastPointS: 0,
     trackedS: 0,
+    heartRateBpm,
     splitLengthM: getSplitLengthM(sport, units),
     splits: [],
     ascent: createAscentCounter(),
@@ -70,7 +73,7 @@ function spreadDistance(track, gainedM) {
  * @param {number} gainedM Since the previous point.
  */
 export function addTrackPoint(track, latitude, longitude, altitudeM, gainedM) {
-  const { channels, splitLengthM } = track;
+  const { channels, heartRateBpm, splitLengthM } = track;
   const index = channels.distanceM.length - 1;
   channels.latitude[index] = latitude;
   channels.longitude[index] = longitude;
@@ -81,6 +84,9 @@ export function addTrackPoint(track, latitude, longitude, altitudeM, gainedM) {
 
   const splitCount = Math.floor(track.distanceM / splitLengthM);
   if (splitCount > track.splits.length) {
-    track.splits = calculateSplits(channels, splitLengthM).slice(0, splitCount);
+    track.splits = calculateSplits({ ...channels, heartRateBpm }, splitLengthM).slice(
+      0,
+      splitCount,
+    );
   }
 }

@@ -8,6 +8,7 @@ import { createStylesHook, useTheme } from '../../theme';
 import { LiveText } from '../Ride/LiveText';
 import { useRide, useRideValue } from '../Ride/RideContext';
 import { describeStep, getOutdoorStepName } from './stepText';
+import { useIsSpacious } from './useIsSpacious';
 
 const UPCOMING_OPACITY = 0.3;
 
@@ -25,6 +26,7 @@ export function CurrentStep() {
   const getStepColor = useStepColor();
   const stepIndex = useRideValue((snapshot) => snapshot.stepIndex);
   const nextStepIndex = useRideValue((snapshot) => snapshot.nextStepIndex);
+  const isSpacious = useIsSpacious();
   if (setup.intervals.length === 0) return null;
   if (stepIndex === null) {
     return (
@@ -41,7 +43,7 @@ export function CurrentStep() {
           <Text variant="eyebrow" style={{ color: getStepColor(stepIndex) }}>
             {getOutdoorStepName(setup, stepIndex)}
           </Text>
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant={isSpacious ? 'headline' : 'heading'}>
             {describeStep(setup, stepIndex)}
           </Text>
         </Stack>

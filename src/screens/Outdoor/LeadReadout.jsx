@@ -1,10 +1,10 @@
 import { clampNumber } from '@peakward/training';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Badge } from '../../components/Badge';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { getStepKind } from '../../recording/outdoor/stepKinds';
 import {
   getTargetedValue,
   getTargetRange,
@@ -16,8 +16,8 @@ import { useRide, useRideValue } from '../Ride/RideContext';
 import { useStepColor } from './CurrentStep';
 import { formatMetricValue, formatTargetRange, getMetricUnit, getSpeedMetric } from './metricText';
 import { describeStepFeel } from './stepText';
+import { useIsSpacious } from './useIsSpacious';
 
-const MIN_SPACIOUS_HEIGHT = 740;
 const BAND_WIDTH_PCT = 24;
 const FIELD_BY_METRIC = {
   pace: 'speedMps',
@@ -43,8 +43,8 @@ export function LeadReadout() {
   const { units } = setup.outdoor;
   const metric = getLeadMetric(setup);
   const stepIndex = useRideValue((snapshot) => snapshot.stepIndex);
-  const hasReading = useRideValue((snapshot) => snapshot[FIELD_BY_METRIC[metric]] !== null);
-  const isSpacious = useSafeAreaFrame().height >= MIN_SPACIOUS_HEIGHT;
+  const hasReading = useRideValue((snapshot) => snapshot[FIELD_BY_METRIC[metric]] > 0);
+  const isSpacious = useIsSpacious();
   if (!metric && stepIndex === null) return null;
 
   return (
@@ -105,6 +105,7 @@ function RangeGauge({ range: { min, max }, stepIndex }) {
   const styles = useStyles();
   const { setup } = useRide();
   const getStepColor = useStepColor();
+  const isEasy = getStepKind(setup.intervals[stepIndex], setup) === 'easy';
   const leftPct = useRideValue((snapshot) => {
     const value = getTargetedValue(setup, snapshot);
     if (value === null) return null;
@@ -113,7 +114,13 @@ function RangeGauge({ range: { min, max }, stepIndex }) {
   });
   return (
     <View aria-hidden style={styles.track}>
-      <View style={[styles.band, { backgroundColor: getStepColor(stepIndex) }]} />
+      <View
+        style={[
+          styles.band,
+          isEasy && styles.openBand,
+          { backgroundColor: getStepColor(stepIndex) },
+        ]}
+      />
       {leftPct === null ? null : <View style={[styles.needle, { left: `${leftPct}%` }]} />}
     </View>
   );
@@ -131,6 +138,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.inset,
   },
   band: { width: `${BAND_WIDTH_PCT}%`, height: '100%', borderRadius: radii.pill },
+  openBand: { alignSelf: 'flex-start', width: `${50 + BAND_WIDTH_PCT / 2}%` },
   needle: {
     position: 'absolute',
     top: -6,

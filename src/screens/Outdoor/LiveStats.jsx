@@ -9,9 +9,9 @@ import { useRide } from '../Ride/RideContext';
 import { getLeadMetric } from './LeadReadout';
 import { formatDistanceValue, formatMetricValue, getMetricUnit } from './metricText';
 import { usePairedRoles } from './sensorRoles';
+import { useIsSpacious } from './useIsSpacious';
 
 const MAX_STAT_COUNT = 4;
-const MAX_LARGE_STAT_COUNT = 3;
 /** Over less, the mean pace is mostly the wait for the first position. */
 const MIN_MEAN_DISTANCE_M = 50;
 
@@ -51,22 +51,28 @@ export function LiveStats() {
   const { setup } = useRide();
   const { sport, units } = setup.outdoor;
   const names = listStatNames(setup, usePairedRoles(sport));
+  const hasRoom = useIsSpacious() || setup.intervals.length === 0;
   if (names.length === 0) return null;
 
-  const unitLabels = {
+  const isGrid = names.length === MAX_STAT_COUNT && hasRoom;
+  const isCompact = names.length === MAX_STAT_COUNT && !hasRoom;
+  const variant = isGrid ? 'stat' : 'headline';
+
+  const labelValues = {
+    context: isCompact ? 'compact' : undefined,
     distanceUnit: getUnitLabel('distance', units),
     ascentUnit: getUnitLabel('ascent', units),
     speedUnit: getMetricUnit('speed', units),
   };
   return (
-    <Row gap="sm" justify="space-around" wrap style={styles.card}>
+    <Row justify="space-around" wrap style={styles.card}>
       {names.map((name) => (
-        <View key={name} accessible style={styles.stat}>
+        <View key={name} accessible style={[styles.stat, isGrid && styles.gridStat]}>
           <Text variant="caption" color="secondary">
-            {t(`outdoor.stats.${name}`, unitLabels)}
+            {t(`outdoor.stats.${name}`, labelValues)}
           </Text>
           <LiveText
-            variant={names.length > MAX_LARGE_STAT_COUNT ? 'heading' : 'headline'}
+            variant={isCompact ? 'heading' : variant}
             selectText={(snapshot) => FORMATTERS[name](snapshot, units)}
           />
         </View>
@@ -77,10 +83,12 @@ export function LiveStats() {
 
 const useStyles = createStylesHook((colors) => ({
   card: {
+    rowGap: spacing.sm,
     paddingHorizontal: spacing.xs,
     paddingVertical: 10,
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
-  stat: { alignItems: 'center' },
+  stat: { alignItems: 'center', paddingHorizontal: spacing.xs },
+  gridStat: { width: '50%' },
 }));

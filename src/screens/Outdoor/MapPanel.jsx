@@ -6,16 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { IconButton } from '../../components/Button';
 import { Row, Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { formatClock } from '../../format';
 import { useServices } from '../../platform/services';
 import { outdoorOptionsChanged, selectOutdoorOptions } from '../../store';
 import { createStylesHook, radii, spacing } from '../../theme';
-import { LiveText } from '../Ride/LiveText';
 import { useRide, useRideValue } from '../Ride/RideContext';
 import { GpsBadge } from './GpsBadge';
 import { OutdoorNotice } from './OutdoorNotice';
 import { PositionMap } from './PositionMap';
+import { TimerDial } from './TimerDial';
 
 /** The map or, without GPS, the timer, under the signal, the sound switch and any notice. */
 export function MapPanel() {
@@ -39,18 +37,7 @@ export function MapPanel() {
           <VoiceButton />
         </Row>
       </Row>
-      {hasGps ? null : (
-        <Stack accessible style={styles.timer}>
-          <Text variant="eyebrow" color="secondary">
-            {t(`outdoor.timed.${sport}`)}
-          </Text>
-          <LiveText
-            variant="liveClock"
-            maxFontSizeMultiplier={1}
-            selectText={({ durationS }) => formatClock(durationS)}
-          />
-        </Stack>
-      )}
+      {hasGps ? null : <TimerDial />}
       <OutdoorNotice />
     </Stack>
   );
@@ -93,5 +80,4 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.inset,
   },
   overlay: { pointerEvents: 'box-none' },
-  timer: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingBottom: spacing.lg },
 }));

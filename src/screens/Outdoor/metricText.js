@@ -33,7 +33,7 @@ export const getSpeedMetric = (sport) => (sport === 'run' ? 'pace' : 'speed');
  */
 export function formatMetricValue(value, metric, units) {
   const isMissing = value === null || (metric === 'pace' && value < MIN_PACE_SPEED_MPS);
-  if (isMissing) return t('outdoor.noValue', { context: metric });
+  if (isMissing) return t('indoor.noValue');
   return VALUE_FORMATTERS[metric](value, units);
 }
 

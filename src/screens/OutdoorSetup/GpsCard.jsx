@@ -61,9 +61,10 @@ export function NoLocationBanner({ signal, sport }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  card: { padding: spacing.sm },
+  card: { flexGrow: 1, padding: spacing.sm },
   map: {
-    height: 150,
+    flexGrow: 1,
+    minHeight: 130,
     overflow: 'hidden',
     padding: spacing.sm,
     borderRadius: radii.row,
