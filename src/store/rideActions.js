@@ -2,7 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import { analyzeRide } from '../recording/analyzeRide';
 import { createRide, findUnfinishedRide } from '../recording/ride';
 import { reportDismissed, selectReports } from './feedbackSlice';
-import { selectOutdoorSetup } from './outdoorSlice';
+import { selectOutdoorSetup } from './outdoorSelectors';
 import { selectUser } from './riderSlice';
 import { rideSummarized, selectRideSummary } from './rideSlice';
 import { queueRide } from './rideUploadActions';

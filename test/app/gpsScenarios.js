@@ -20,7 +20,7 @@ const listBend = (centerEastM, startAngle) =>
 const pairValues = (values) =>
   Array.from({ length: values.length / 2 }, (_, index) => values.slice(2 * index, 2 * index + 2));
 
-/** The filter's constants were chosen on other shapes and noise models than these. */
+/** The smoothing constants were chosen on other shapes and noise models than these. */
 export const SHAPES = {
   'park loop': parkLoop,
   'out and back': createLoop(pairValues([0, 0, 1500, 300, 2400, 0, 1500, 300])),

@@ -7,7 +7,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { IconButton } from '../../components/Button';
 import { Row, Stack } from '../../components/Stack';
 import { useServices } from '../../platform/services';
-import { outdoorOptionsChanged, selectOutdoorOptions } from '../../store';
+import { preferencesChanged, selectOutdoorOptions } from '../../store';
 import { createStylesHook, radii, spacing } from '../../theme';
 import { useRide, useRideValue } from '../Ride/RideContext';
 import { GpsBadge } from './GpsBadge';
@@ -57,7 +57,7 @@ function VoiceButton() {
 
   function toggleVoice() {
     speech.stop();
-    dispatch(outdoorOptionsChanged({ hasVoice: !hasVoice }));
+    dispatch(preferencesChanged({ hasVoice: !hasVoice }));
   }
 
   return (

@@ -31,6 +31,7 @@ async function openRunSetup({ access = 'granted', ...user } = {}) {
   Object.assign(services, {
     location: gps.location,
     speech: { speak: jest.fn(), stop: jest.fn() },
+    appSettings: { open: jest.fn() },
     RouteMap: () => null,
   });
 

@@ -3,13 +3,12 @@ import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Card } from '../../components/Card';
 import { List, ListRow } from '../../components/ListRow';
+import { SwitchRow } from '../../components/SwitchRow';
 import { useDeviceConnections } from '../../hooks/useDevices';
-import { outdoorOptionsChanged, selectOutdoorOptions } from '../../store';
-import { useTheme } from '../../theme';
+import { preferencesChanged, selectOutdoorOptions } from '../../store';
 import { DeviceStatus } from '../Devices/DeviceRow';
 import { ROLES } from '../Devices/roles';
 import { usePairedRoles } from '../Outdoor/sensorRoles';
@@ -55,23 +54,15 @@ export function OptionsCard({ sport, hasGps }) {
 
 function OptionRow({ name, icon }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const dispatch = useDispatch();
-  const isOn = useSelector(selectOutdoorOptions)[name];
-  const title = t(`outdoor.options.${name}.title`);
+  const options = useSelector(selectOutdoorOptions);
   return (
-    <ListRow
+    <SwitchRow
       icon={icon}
-      title={title}
+      title={t(`outdoor.options.${name}.title`)}
       subtitle={t(`outdoor.options.${name}.hint`)}
-      accessory={
-        <Switch
-          aria-label={title}
-          value={isOn}
-          trackColor={{ false: colors.muted, true: colors.button }}
-          onValueChange={(value) => dispatch(outdoorOptionsChanged({ [name]: value }))}
-        />
-      }
+      value={options[name]}
+      onChange={(value) => dispatch(preferencesChanged({ [name]: value }))}
     />
   );
 }

@@ -11,7 +11,7 @@ import { BackHeader } from '../../components/Header';
 import { Headline } from '../../components/Headline';
 import { Screen } from '../../components/Screen';
 import { SessionCard } from '../../components/SessionCard';
-import { selectOutdoorSetup, selectPlan, selectSessionById } from '../../store';
+import { selectPlan, selectSessionById, selectTargetMetric } from '../../store';
 import { GpsCard, NoLocationBanner } from './GpsCard';
 import { OptionsCard } from './OptionsCard';
 import { useGpsPreview } from './useGpsPreview';
@@ -29,10 +29,7 @@ export function OutdoorSetupScreen({ navigation, route }) {
   const session = useSelector((state) => selectSessionById(state, route.params?.sessionId));
   const planSport = useSelector(selectPlan).settings.sport;
   const [sport, setSport] = useState(planSport);
-  const { targetMetric } = useSelector(
-    (state) => selectOutdoorSetup(state, { sport, hasGps: true }),
-    (left, right) => left.targetMetric === right.targetMetric,
-  );
+  const targetMetric = useSelector((state) => selectTargetMetric(state, sport));
   const { signal, reading } = useGpsPreview(planSport);
   const hasNoAccess = signal === 'denied' || signal === 'off';
   const startRecording = (hasGps) =>

@@ -1,19 +1,21 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import { selectPairedDevices } from './pairedDevicesSlice';
+import { selectPreferences } from './preferencesSlice';
 import { selectUser } from './riderSlice';
 
-/** How this phone records outdoors. Signing out keeps it. */
-export const outdoorSlice = createSlice({
-  name: 'outdoor',
-  initialState: { hasVoice: true, hasAutoPause: true },
-  reducers: { outdoorOptionsChanged: (state, { payload }) => ({ ...state, ...payload }) },
-});
+/** The preferences for recording outdoors. Both are on until the user has changed them. */
+export const selectOutdoorOptions = createSelector(
+  [selectPreferences],
+  ({ hasVoice = true, hasAutoPause = true }) => ({ hasVoice, hasAutoPause }),
+);
 
-export const { outdoorOptionsChanged } = outdoorSlice.actions;
-export const selectOutdoorOptions = outdoorSlice.selectSlice;
-
-// A target needs both a threshold and something that measures against it.
-function selectTargetMetric(state, sport) {
+/**
+ * @param {object} state
+ * @param {'run' | 'cycle'} sport
+ * @returns {import('../recording/types').OutdoorSetup['targetMetric']} A cyclist's target needs
+ *   both a threshold and a sensor that measures against it.
+ */
+export function selectTargetMetric(state, sport) {
   const { ftpW, thresholdHr, thresholdPaceSPerKm } = selectUser(state);
   const { powerMeter, heartRate } = selectPairedDevices(state);
   if (sport === 'run') return thresholdPaceSPerKm ? 'pace' : null;
