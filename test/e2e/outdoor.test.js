@@ -25,7 +25,7 @@ test('a free run is saved with its distance, and reopens with its map and splits
   const [run] = await listRecordings(phone);
 
   await phone.launch();
-  await phone.tap(/^Free run.*km/);
+  await phone.tap(/today Free run$/);
 
   expect(Math.abs(run.distanceM / run.durationS / SIMULATED_SPEED_MPS - 1)).toBeLessThan(0.02);
   await expect(phone.page.getByRole('img', { name: /map/i })).toBeVisible();

@@ -23,11 +23,7 @@ export function createLoop(vertices) {
   };
 }
 
-/**
- * @param {(angle: number) => number} getRadiusM
- * @returns {ReturnType<typeof createLoop>}
- */
-export function createPolarLoop(getRadiusM) {
+function createPolarLoop(getRadiusM) {
   return createLoop(
     Array.from({ length: CURVE_POINT_COUNT }, (_, index) => {
       const angle = (2 * Math.PI * index) / CURVE_POINT_COUNT;

@@ -5,7 +5,8 @@ import { getTargetStatus } from './targetRange.js';
 /** The time after a step's start in which its metric has yet to respond. */
 const RESPONSE_S_BY_METRIC = { pace: 15, power: 5, heartRate: 90 };
 const OFF_TARGET_AFTER_S = 15;
-const OFF_TARGET_REPEAT_S = 90;
+/** It doubles with each correction in a step, so that a long hill is not nagged about. */
+const FIRST_REPEAT_S = 90;
 /** A correction later than this before the end of a step would be of no use. */
 const MIN_REMAINING_S = 15;
 /** An underpass is not worth a mention. */
@@ -32,6 +33,7 @@ function createTargetWatcher(setup) {
   let respondsAtS = 0;
   let dueS = 0;
   let quietUntilS = 0;
+  let repeatS = FIRST_REPEAT_S;
 
   return function findTargetCue(snapshot) {
     const { durationS, stepIndex, stepRemainingS } = snapshot;
@@ -39,6 +41,7 @@ function createTargetWatcher(setup) {
     if (stepIndex !== watched.stepIndex) {
       respondsAtS = durationS + RESPONSE_S_BY_METRIC[setup.outdoor.targetMetric];
       quietUntilS = 0;
+      repeatS = FIRST_REPEAT_S;
     }
     if (stepIndex !== watched.stepIndex || targetStatus !== watched.targetStatus) {
       dueS = Math.max(durationS, respondsAtS) + OFF_TARGET_AFTER_S;
@@ -48,7 +51,8 @@ function createTargetWatcher(setup) {
     const isOffTarget = targetStatus === 'below' || targetStatus === 'above';
     const isDue = durationS >= Math.max(dueS, quietUntilS) && stepRemainingS >= MIN_REMAINING_S;
     if (!isOffTarget || !isDue) return null;
-    quietUntilS = durationS + OFF_TARGET_REPEAT_S;
+    quietUntilS = durationS + repeatS;
+    repeatS *= 2;
     return targetStatus;
   };
 }

@@ -47,9 +47,9 @@ test.each([
   expect(texts.at(-1)).toBe(expectedText);
 });
 
-test('a pace that is too slow is corrected once in 90 s', async () => {
+test('a pace that is too slow is corrected at intervals that double', async () => {
   const { texts, advanceSeconds } = await startListening({ steps: [[600, 105]] });
-  await advanceSeconds(150);
+  await advanceSeconds(290);
   expect(texts.slice(2)).toEqual(['Speed up a little.', 'Speed up a little.']);
 });
 
