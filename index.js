@@ -17,6 +17,7 @@ import { haptics } from './src/platform/adapters/haptics';
 import { keepAwake } from './src/platform/adapters/keepAwake';
 import { keyValueStorage } from './src/platform/adapters/keyValueStorage';
 import { locale } from './src/platform/adapters/locale';
+import { location } from './src/platform/adapters/location';
 import { network } from './src/platform/adapters/network';
 import { createNotifications } from './src/platform/adapters/notifications';
 import { orientation } from './src/platform/adapters/orientation';
@@ -24,6 +25,7 @@ import { passkeys } from './src/platform/adapters/passkeys';
 import { RouteMap } from './src/platform/adapters/RouteMap';
 import { secureStorage } from './src/platform/adapters/secureStorage';
 import { share } from './src/platform/adapters/share';
+import { speech } from './src/platform/adapters/speech';
 import { billing, push } from './src/platform/adapters/unconfiguredVendors';
 
 const baseUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -52,11 +54,13 @@ const services = {
   keepAwake,
   keyValueStorage,
   locale,
+  location,
   network,
   orientation,
   RouteMap,
   secureStorage,
   share,
+  speech,
 };
 
 preventAutoHideAsync();

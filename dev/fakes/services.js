@@ -46,7 +46,12 @@ export const services = {
     getUnits: () =>
       IMPERIAL_REGIONS.includes(new Intl.Locale(navigator.language).region) ? 'imperial' : 'metric',
   },
-  haptics: { playSelection: ignoreCall, playSuccess: ignoreCall, playWarning: ignoreCall },
+  haptics: {
+    playSelection: ignoreCall,
+    playSuccess: ignoreCall,
+    playWarning: ignoreCall,
+    vibrate: ignoreCall,
+  },
   launchScreen: { hide: () => document.getElementById('launch')?.remove() },
   keyValueStorage: createBrowserStorage(KEY_VALUE_STORAGE_PREFIX),
   secureStorage: createBrowserStorage(SECURE_STORAGE_PREFIX),

@@ -10,6 +10,7 @@ import {
 import { Account } from './Account';
 import { Inbox } from './Inbox';
 import { IndoorRide } from './IndoorRide';
+import { Outdoors } from './Outdoors';
 import { getSignedInUserId, resetPhoneStorage } from './phoneStorage';
 import { Providers } from './Providers';
 
@@ -121,6 +122,7 @@ export function Preview() {
         </section>
         <Account />
         <IndoorRide />
+        <Outdoors />
         <Providers />
       </aside>
     </>

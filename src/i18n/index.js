@@ -7,6 +7,7 @@ import coach from './en/coach.json';
 import common from './en/common.json';
 import errors from './en/errors.json';
 import indoor from './en/indoor.json';
+import outdoor from './en/outdoor.json';
 import plan from './en/plan.json';
 import replan from './en/replan.json';
 import rides from './en/rides.json';
@@ -20,6 +21,7 @@ const translation = {
   errors,
   ...account,
   ...indoor,
+  ...outdoor,
   ...plan,
   ...replan,
   ...rides,

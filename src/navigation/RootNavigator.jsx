@@ -25,6 +25,9 @@ import { LicencesScreen } from '../screens/Licences/LicencesScreen';
 import { LoadingScreen } from '../screens/Loading/LoadingScreen';
 import { NotificationRouter } from '../screens/Notifications/NotificationRouter';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
+import { OutdoorScreen } from '../screens/Outdoor/OutdoorScreen';
+import { OutdoorSensorsScreen } from '../screens/OutdoorSetup/OutdoorSensorsScreen';
+import { OutdoorSetupScreen } from '../screens/OutdoorSetup/OutdoorSetupScreen';
 import { PasskeysScreen } from '../screens/Passkeys/PasskeysScreen';
 import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
 import { PlanHistoryScreen } from '../screens/PlanHistory/PlanHistoryScreen';
@@ -108,6 +111,9 @@ const SCREENS_BY_STAGE = {
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="RideSetup" component={RideSetupScreen} />
       <Stack.Screen name="Ride" component={RideScreen} />
+      <Stack.Screen name="OutdoorSetup" component={OutdoorSetupScreen} />
+      <Stack.Screen name="OutdoorSensors" component={OutdoorSensorsScreen} />
+      <Stack.Screen name="Outdoor" component={OutdoorScreen} />
       <Stack.Screen name="RideSummary" component={RideSummaryScreen} />
       <Stack.Screen
         name="Paywall"

@@ -40,7 +40,10 @@ import { createContext, useContext } from 'react';
  * @property {{ now: () => number, subscribe: (onTick: () => void) => () => void }} clock
  * @property {{ subscribe: (onChange: (isOnline: boolean) => void) => () => void }} network
  * @property {{ getTimeZone: () => string, getUnits: () => 'metric' | 'imperial' }} locale
- * @property {{ playSelection: () => void, playSuccess: () => void, playWarning: () => void }} haptics
+ * @property {{
+ *   playSelection: () => void, playSuccess: () => void, playWarning: () => void,
+ *   vibrate: (pulseCount: number) => void
+ * }} haptics
  * @property {{ hide: () => void }} launchScreen
  * @property {import('redux-persist').Storage} keyValueStorage
  * @property {import('redux-persist').Storage} secureStorage
@@ -60,12 +63,15 @@ import { createContext, useContext } from 'react';
  * }} browser `authorize` resolves to the address that the browser returned to, or to null if the rider closed it.
  * @property {import('../bluetooth/types').BluetoothTransport} bluetooth
  * @property {import('../recording/types').FileStorage} fileStorage
+ * @property {import('../recording/gps/types').LocationService} location
+ * @property {{ speak: (text: string) => void, stop: () => Promise<void> }} speech
  * @property {{
  *   prepare: () => Promise<void>, release: () => void,
  *   playCue: (cue: import('../recording/types').RideCue) => Promise<void>
  * }} audio
  * @property {{
- *   start: (texts: { channelName: string, title: string, body: string }) => Promise<void>,
+ *   start: (texts: { channelName: string, title: string, body: string },
+ *     types?: ('connectedDevice' | 'location')[]) => Promise<void>,
  *   stop: () => Promise<void>
  * }} foregroundService
  * @property {{ activate: () => Promise<void>, deactivate: () => Promise<void> }} keepAwake

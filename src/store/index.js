@@ -32,6 +32,7 @@ export { importFiles } from './importActions';
 export { selectImports } from './importSlice';
 export { exportActivity, exportSession, sendSession } from './workoutActions';
 export { pairedDevicesChanged, selectPairedDevices } from './pairedDevicesSlice';
+export { selectOutdoorOptions, selectTargetMetric } from './outdoorSelectors';
 export { finishRide, prepareRide, restoreRide } from './rideActions';
 export {
   rideClosed,

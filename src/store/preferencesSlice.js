@@ -6,6 +6,8 @@ import { createSlice } from '@reduxjs/toolkit';
  * @property {boolean} hasReminders
  * @property {string} reminderTime `HH:mm`.
  * @property {boolean} hasPlanAlerts Push messages when an import changes the plan.
+ * @property {boolean} [hasVoice] Outdoors, like the next.
+ * @property {boolean} [hasAutoPause]
  */
 
 /** Settings of this phone, not of the account. */

@@ -32,8 +32,13 @@ export { diffPlans } from './replan/diffPlans.js';
 export { findMoveRefusal } from './replan/findMoveRefusal.js';
 export { replanSessions } from './replan/replanSessions.js';
 export { isPaidTrigger } from './replan/triggers/index.js';
+export {
+  calculateSplits,
+  calculateSplitsByUnits,
+  getSplitLengthM,
+} from './ride/calculateSplits.js';
 export { calculateTimeInZones } from './ride/calculateTimeInZones.js';
-export { countSamples } from './ride/channels.js';
+export { calculateMean, countSamples } from './ride/channels.js';
 export { downsampleRide } from './ride/downsampleRide.js';
 export { measureTimerS, resampleRecords } from './ride/resampleRecords.js';
 export { summarizeSamples } from './ride/summarizeSamples.js';

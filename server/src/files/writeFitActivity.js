@@ -2,6 +2,7 @@ import { Profile } from '@garmin/fitsdk';
 import { countSamples } from '@peakward/training';
 import { SECOND_MS } from '../time.js';
 import { encodeFit, FIT_SPORTS, SEMICIRCLES_PER_DEGREE } from './fit.js';
+import { buildTrackFields } from './sampledTrack.js';
 
 /** @import { RideSamples } from '@peakward/training/src/ride/types.js' */
 
@@ -48,6 +49,7 @@ export function writeFitActivity({ start, sport, samples, distanceM, positions, 
       timestamp: getTime(offsetS),
       distance: distanceM && distanceM * share,
       ...buildSensorFields(samples, index),
+      ...buildTrackFields(samples, index),
       ...(positions?.length > 0 && buildPositionFields(positions, share)),
     });
     offsetS += 1;

@@ -9,8 +9,8 @@ import { deleteActivity, saveActivity } from '../services/activities.js';
 import { exportActivity } from '../services/activityExport.js';
 import { getActivity, listActivities } from '../services/activityHistory.js';
 
-// 48 hours of four channels, with up to 12 characters a value.
-const MAX_RECORDED_RIDE_BYTES = 8 * 1024 * 1024;
+// 48 hours of seven channels, with up to 12 characters a value.
+const MAX_RECORDED_RIDE_BYTES = 14 * 1024 * 1024;
 
 const activityParamsSchema = z.object({ activityId: entityIdSchema });
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { activitySchema } from './activity.js';
 import { localDateSchema } from './common.js';
 import { sessionSchema } from './plan.js';
+import { splitsSchema } from './splits.js';
 
 const measurementSchema = z.number().nullable();
 const channelSchema = z.array(measurementSchema).nullable();
@@ -40,6 +41,7 @@ export const activityDetailSchema = z
     series: rideSeriesSchema.or(z.null()),
     zones: z.object({ powerS: zoneTimesSchema, heartRateS: zoneTimesSchema }),
     route: z.string().nullable().meta({ description: 'An encoded polyline' }),
+    splits: splitsSchema.or(z.null()),
     bests: z.array(
       z.object({ durationS: z.int(), powerW: z.number(), isPersonalBest: z.boolean() }),
     ),

@@ -1,5 +1,6 @@
 import { LIMITS } from '@peakward/training';
 import { z } from 'zod';
+import { hasConsistentTrack } from '../files/sampledTrack.js';
 import { createRangeSchema } from './common.js';
 
 const POWER_RANGE_W = { min: 0, max: 5000 };
@@ -33,8 +34,12 @@ export const rideSamplesSchema = z
     heartRateBpm: createChannelSchema(createRangeSchema(HEART_RATE_RANGE_BPM).nullable()),
     cadenceRpm: createChannelSchema(createRangeSchema(CADENCE_RANGE_RPM).nullable()),
     altitudeM: createChannelSchema(createRangeSchema(ALTITUDE_RANGE_M).nullable()),
+    latitude: createChannelSchema(z.number().min(-90).max(90).nullable()).optional(),
+    longitude: createChannelSchema(z.number().min(-180).max(180).nullable()).optional(),
+    distanceM: createChannelSchema(createRangeSchema(LIMITS.activityDistanceM)).optional(),
     resumeIndexes: z.array(z.int()).max(LIMITS.activityDurationS.max),
   })
+  .refine(hasConsistentTrack, 'Expected both coordinates, and a distanceM that never decreases')
   .refine(hasOneLength, 'Expected one or more channels, all of the same length')
   .refine(hasOrderedResumeIndexes, 'Expected ascending resumeIndexes within the channels')
   .meta({ id: 'RideSamples' });

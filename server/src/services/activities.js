@@ -1,5 +1,6 @@
 import { summarizeSamples } from '@peakward/training';
 import { ApiError } from '../errors.js';
+import { encodeSampledRoute } from '../files/sampledTrack.js';
 import { deleteActivityByAlias } from '../repositories/activities.js';
 import { insertTombstones } from '../repositories/activityTombstones.js';
 import { isInFuture, storeActivity } from './activityStore.js';
@@ -28,7 +29,8 @@ export function saveActivity(dependencies, command) {
 
     const input = samples ? applySampleSummary(activity, samples) : activity;
     const workingPlan = await findWorkingPlan(transaction);
-    await storeActivity(transaction, workingPlan?.basePlan ?? null, { input, samples });
+    const route = encodeSampledRoute(samples);
+    await storeActivity(transaction, workingPlan?.basePlan ?? null, { input, samples, route });
     await reconcilePlan(transaction, workingPlan, 'saveActivity');
   });
 }

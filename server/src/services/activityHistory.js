@@ -1,4 +1,5 @@
 import {
+  calculateSplitsByUnits,
   calculateTimeInZones,
   downsampleRide,
   getWeekStartDate,
@@ -98,6 +99,7 @@ export function getActivity({ pool }, { userId, activityId }) {
         ? calculateTimeInZones(samples, { ftpW: activity.ftpW, thresholdHr })
         : NO_ZONES,
       route,
+      splits: samples && calculateSplitsByUnits(samples, activity.sport),
       bests: await listBests(client, userId, activity.id),
       session: await findCompletedSession(client, userId, activity.id),
     };

@@ -1,6 +1,7 @@
 import { BestsCard } from './BestsCard';
 import { ChannelChart } from './ChannelChart';
 import { RouteCard } from './RouteCard';
+import { SplitsCard } from './SplitsCard';
 import { ZonesCard } from './ZonesCard';
 
 const hasTime = (durationsS) => durationsS?.some((durationS) => durationS > 0);
@@ -10,10 +11,13 @@ const hasTime = (durationsS) => durationsS?.some((durationS) => durationS > 0);
  *
  * @param {{ detail: import('../../api').Schemas['ActivityDetail'] }} props
  */
-export function ActivityAnalysis({ detail: { route, series, summary, zones, bests } }) {
+export function ActivityAnalysis({
+  detail: { activity, route, splits, series, summary, zones, bests },
+}) {
   return (
     <>
       {route ? <RouteCard route={route} /> : null}
+      {splits ? <SplitsCard splitsByUnits={splits} sport={activity.sport} /> : null}
       {series?.powerW ? (
         <ChannelChart
           channel="power"

@@ -14,9 +14,9 @@ import { ScanSheet } from './ScanSheet';
 /**
  * A screen that connects the devices and lists them by role, below its children.
  *
- * @param {{ title: string, children: import('react').ReactNode, footer?: import('react').ReactNode }} props
+ * @param {{ title: string, children: import('react').ReactNode, footer?: import('react').ReactNode, roles?: string[] }} props
  */
-export function PairingLayout({ title, children, footer }) {
+export function PairingLayout({ title, children, footer, roles = Object.keys(ROLES) }) {
   const navigation = useNavigation();
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
@@ -30,7 +30,7 @@ export function PairingLayout({ title, children, footer }) {
         <RadioBanner />
         <Card isFlush>
           <List>
-            {Object.keys(ROLES).map((role) => (
+            {roles.map((role) => (
               <DeviceRow
                 key={role}
                 role={role}

@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { useSportTranslation } from '../../hooks/useSportTranslation';
 
 /**
  * Asks before a recording is deleted.
  *
- * @param {{ onConfirm: () => void, onCancel: () => void }} props
+ * @param {{ sport?: string, onConfirm: () => void, onCancel: () => void }} props
  */
-export function DiscardRideSheet({ onConfirm, onCancel }) {
-  const { t } = useTranslation();
+export function DiscardRideSheet({ sport, onConfirm, onCancel }) {
+  const { t } = useSportTranslation(sport);
   return (
     <ConfirmSheet
       title={t('indoor.end.discardTitle')}

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
 import { Sheet } from '../../components/Sheet';
 import { formatClock } from '../../format';
+import { useSportTranslation } from '../../hooks/useSportTranslation';
 import { useTask } from '../../hooks/useTask';
 import { finishRide } from '../../store';
 import { DiscardRideSheet } from './DiscardRideSheet';
@@ -17,10 +17,11 @@ import { useRide, useRideValue } from './RideContext';
  * @param {{ onClose: () => void }} props
  */
 export function EndRideSheet({ onClose }) {
-  const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const ride = useRide();
+  const sport = ride.setup.outdoor?.sport;
+  const { t } = useSportTranslation(sport);
   const canSave = useRideValue((snapshot) => snapshot.canSave);
   const time = useRideValue((snapshot) => formatClock(snapshot.durationS));
   const [isDiscarding, setIsDiscarding] = useState(false);
@@ -43,7 +44,13 @@ export function EndRideSheet({ onClose }) {
   }
 
   if (isDiscarding) {
-    return <DiscardRideSheet onConfirm={discardRide} onCancel={() => setIsDiscarding(false)} />;
+    return (
+      <DiscardRideSheet
+        sport={sport}
+        onConfirm={discardRide}
+        onCancel={() => setIsDiscarding(false)}
+      />
+    );
   }
   return (
     <Sheet

@@ -78,6 +78,11 @@ export function SessionActions({ session, hasExport = true }) {
         />
         {exportButton}
       </Row>
+      <Button
+        {...SECONDARY}
+        label={t('outdoor.title.cycle')}
+        onPress={() => openScreen('OutdoorSetup')}
+      />
       <SendRow session={session}>{adjustButton}</SendRow>
       <Row gap="sm" wrap>
         <Button

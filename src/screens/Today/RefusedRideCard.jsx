@@ -1,11 +1,11 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
 import { Row } from '../../components/Stack';
 import { formatDay, formatDuration, toLocalDate } from '../../format';
+import { useSportTranslation } from '../../hooks/useSportTranslation';
 import { useTask } from '../../hooks/useTask';
 import { retryRefusedRide } from '../../store';
 
@@ -15,7 +15,7 @@ import { retryRefusedRide } from '../../store';
  * @param {{ input: import('@peakward/training').ActivityInput, onDiscard: () => void }} props
  */
 export function RefusedRideCard({ input, onDiscard }) {
-  const { t } = useTranslation();
+  const { t } = useSportTranslation(input.sport);
   const dispatch = useDispatch();
   const { runTask, isBusy, error } = useTask();
   const body = t('indoor.refused.body', {

@@ -114,6 +114,11 @@ export function TodayScreen({ navigation }) {
             subtitle={t('indoor.freeRideHint')}
             onPress={() => navigation.navigate('RideSetup')}
           />
+          <ListRow
+            icon={Bike}
+            title={t('outdoor.title.free')}
+            onPress={() => navigation.navigate('OutdoorSetup')}
+          />
         </Card>
       </Screen>
       {discardSheet}

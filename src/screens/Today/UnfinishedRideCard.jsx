@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
 import { Row } from '../../components/Stack';
 import { formatClock } from '../../format';
+import { useSportTranslation } from '../../hooks/useSportTranslation';
 import { useTask } from '../../hooks/useTask';
 import { finishRide } from '../../store';
 
@@ -16,7 +16,7 @@ import { finishRide } from '../../store';
  * @param {{ ride: import('../../recording/ride').Ride, onDiscard: () => void }} props
  */
 export function UnfinishedRideCard({ ride, onDiscard }) {
-  const { t } = useTranslation();
+  const { t } = useSportTranslation(ride.setup.outdoor?.sport);
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { runTask, isBusy, error } = useTask();
@@ -38,7 +38,9 @@ export function UnfinishedRideCard({ ride, onDiscard }) {
           fill
           isCompact
           label={t('indoor.unfinished.resume')}
-          onPress={() => navigation.navigate('Ride', { isRestored: true })}
+          onPress={() =>
+            navigation.navigate(ride.setup.outdoor ? 'Outdoor' : 'Ride', { isRestored: true })
+          }
         />
         {canSave ? (
           <Button

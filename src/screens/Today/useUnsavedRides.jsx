@@ -32,20 +32,31 @@ export function useUnsavedRides() {
         {ride ? (
           <UnfinishedRideCard
             ride={ride}
-            onDiscard={() => setPending({ discard: discardUnfinishedRide })}
+            onDiscard={() =>
+              setPending({ discard: discardUnfinishedRide, sport: ride.setup.outdoor?.sport })
+            }
           />
         ) : null}
         {refusedRides.map((input) => (
           <RefusedRideCard
             key={input.id}
             input={input}
-            onDiscard={() => setPending({ discard: () => dispatch(discardRefusedRide(input.id)) })}
+            onDiscard={() =>
+              setPending({
+                discard: () => dispatch(discardRefusedRide(input.id)),
+                sport: input.sport,
+              })
+            }
           />
         ))}
       </>
     ),
     discardSheet: pending ? (
-      <DiscardRideSheet onConfirm={confirmDiscard} onCancel={() => setPending(null)} />
+      <DiscardRideSheet
+        sport={pending.sport}
+        onConfirm={confirmDiscard}
+        onCancel={() => setPending(null)}
+      />
     ) : null,
   };
 }

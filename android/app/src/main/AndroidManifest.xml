@@ -10,12 +10,14 @@
   <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION"/>
   <uses-permission android:name="android.permission.FOREGROUND_SERVICE"/>
   <uses-permission android:name="android.permission.FOREGROUND_SERVICE_CONNECTED_DEVICE"/>
+  <uses-permission android:name="android.permission.FOREGROUND_SERVICE_LOCATION"/>
   <uses-permission android:name="android.permission.POST_NOTIFICATIONS"/>
   <uses-permission android:name="android.permission.RECORD_AUDIO" tools:node="remove"/>
   <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove"/>
   <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove"/>
   <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove"/>
   <uses-feature android:name="android.hardware.bluetooth_le" android:required="false"/>
+  <uses-feature android:name="android.hardware.location.gps" android:required="false"/>
   <queries>
     <intent>
       <action android:name="android.intent.action.VIEW"/>
@@ -39,6 +41,6 @@
       </intent-filter>
     </activity>
     <!-- Notifee's own type, shortService, ends after about 3 minutes on Android 14 and later. -->
-    <service android:name="app.notifee.core.ForegroundService" android:foregroundServiceType="connectedDevice" tools:replace="android:foregroundServiceType"/>
+    <service android:name="app.notifee.core.ForegroundService" android:foregroundServiceType="connectedDevice|location" tools:replace="android:foregroundServiceType"/>
   </application>
 </manifest>

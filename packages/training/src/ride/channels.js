@@ -7,7 +7,7 @@ export const CHANNEL_KEYS = ['powerW', 'heartRateBpm', 'cadenceRpm', 'altitudeM'
  * @returns {number} The seconds that `samples` covers, or 0 without any channel.
  */
 export function countSamples(samples) {
-  return Math.max(...CHANNEL_KEYS.map((key) => samples[key]?.length ?? 0));
+  return Math.max(...[...CHANNEL_KEYS, 'distanceM'].map((key) => samples[key]?.length ?? 0));
 }
 
 /**

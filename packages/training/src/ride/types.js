@@ -7,6 +7,9 @@
  * @property {(number | null)[] | null} heartRateBpm
  * @property {(number | null)[] | null} cadenceRpm
  * @property {(number | null)[] | null} altitudeM
+ * @property {(number | null)[]} [latitude] This and the next two come from the phone's GPS.
+ * @property {(number | null)[]} [longitude]
+ * @property {number[]} [distanceM] From the start to the end of each second.
  * @property {number[]} resumeIndexes The first sample after each pause. No effort spans one.
  */
 
