@@ -8,6 +8,7 @@ import common from './en/common.json';
 import course from './en/course.json';
 import errors from './en/errors.json';
 import indoor from './en/indoor.json';
+import outdoor from './en/outdoor.json';
 import plan from './en/plan.json';
 import races from './en/races.json';
 import replan from './en/replan.json';
@@ -23,6 +24,7 @@ const translation = {
   ...account,
   ...course,
   ...indoor,
+  ...outdoor,
   ...plan,
   ...races,
   ...replan,
