@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { createCommandSchema, entityIdSchema } from '../schemas/common.js';
+import { gameRunInputSchema, guessSchema } from '../schemas/gameRun.js';
+import { riderStateSchema } from '../schemas/rider.js';
+import { saveGameGuess, saveGameRun } from '../services/gameRuns.js';
+
+/** @type {import('./index.js').Route[]} */
+export const gameRunRoutes = [
+  {
+    operationId: 'saveGameRun',
+    summary: 'Save the game of a ride, unless that ride already has one',
+    method: 'post',
+    path: '/v1/game-runs',
+    body: createCommandSchema({ gameRun: gameRunInputSchema }),
+    status: 200,
+    response: riderStateSchema,
+    handle: (dependencies, { userId, body }) => saveGameRun(dependencies, { userId, ...body }),
+  },
+  {
+    operationId: 'saveGameGuess',
+    summary: 'Save the guess and score of a Secret Stage, unless it already has them',
+    method: 'post',
+    path: '/v1/game-runs/{runId}/guess',
+    params: z.object({ runId: entityIdSchema }),
+    body: createCommandSchema({ guess: guessSchema }),
+    status: 200,
+    response: riderStateSchema,
+    errorCodes: ['notFound'],
+    handle: (dependencies, { userId, params, body }) =>
+      saveGameGuess(dependencies, { userId, ...params, ...body }),
+  },
+];
