@@ -14,9 +14,12 @@ import { useRide, useRideValue } from './RideContext';
 /**
  * The only way out of a ride. Recording goes on behind it.
  *
- * @param {{ onClose: () => void }} props
+ * @param {object} props
+ * @param {import('react').ReactNode} [props.note] What else saving does.
+ * @param {() => void} [props.onSaved] Called once the summary has replaced the ride.
+ * @param {() => void} props.onClose
  */
-export function EndRideSheet({ onClose }) {
+export function EndRideSheet({ note, onSaved, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -29,6 +32,7 @@ export function EndRideSheet({ onClose }) {
   async function saveRide() {
     await dispatch(finishRide(ride));
     navigation.replace('RideSummary');
+    onSaved?.();
   }
 
   async function discardRide() {
@@ -71,6 +75,7 @@ export function EndRideSheet({ onClose }) {
         </>
       }
     >
+      {canSave ? note : null}
       {error ? <ErrorText>{t('indoor.end.storageFailed')}</ErrorText> : null}
       {canSave ? (
         <Button

@@ -3,18 +3,13 @@ import { StyleSheet } from 'react-native';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatClock, getUnitLabel } from '../../format';
-import { useDeviceValue } from '../../hooks/useDevices';
-import { getZoneColor, useTheme } from '../../theme';
 import { LiveText } from './LiveText';
-import { useRide, useRideValue } from './RideContext';
+import { selectManualTarget, useIsPowerMeasured, useStepTint } from './readoutValues';
+import { useRideValue } from './RideContext';
 import { describeCurrentStep } from './stepText';
 import { selectShownTargetW, TargetGauge } from './TargetGauge';
 
 const CADENCE_TOLERANCE_RPM = 5;
-
-const selectHasPowerSource = ({ pairedDevices }) =>
-  Boolean(pairedDevices.trainer ?? pairedDevices.powerMeter);
-const selectStepPctFtp = ({ intervals, stepIndex }) => intervals[stepIndex]?.targetPctFtp ?? null;
 
 /**
  * The lead of the ride screen: the step, the 3-second power, and the target.
@@ -22,11 +17,8 @@ const selectStepPctFtp = ({ intervals, stepIndex }) => intervals[stepIndex]?.tar
  * @param {{ isCompact: boolean }} props
  */
 export function PowerReadout({ isCompact }) {
-  const { colors } = useTheme();
-  const { isManual } = useRide().setup;
-  const hasPowerSource = useDeviceValue(selectHasPowerSource);
-  const stepPctFtp = useRideValue(selectStepPctFtp);
-  const tint = stepPctFtp === null ? colors.accent : getZoneColor(stepPctFtp);
+  const isPowerMeasured = useIsPowerMeasured();
+  const tint = useStepTint();
   const variant = isCompact ? 'liveCompact' : 'live';
 
   return (
@@ -37,10 +29,10 @@ export function PowerReadout({ isCompact }) {
         selectText={describeCurrentStep}
         style={{ color: tint }}
       />
-      {isManual || !hasPowerSource ? (
-        <ManualTarget variant={variant} />
-      ) : (
+      {isPowerMeasured ? (
         <MeasuredPower variant={variant} tint={tint} isCompact={isCompact} />
+      ) : (
+        <ManualTarget variant={variant} />
       )}
     </Stack>
   );
@@ -79,7 +71,8 @@ function MeasuredPower({ variant, tint, isCompact }) {
   );
 }
 
-function TargetLine() {
+/** The target or the slope in words, with the step's cadence. */
+export function TargetLine() {
   const { t } = useTranslation();
   const isErg = useRideValue((snapshot) => snapshot.mode === 'erg');
   const targetPowerW = useRideValue(selectShownTargetW);
@@ -111,14 +104,12 @@ function ManualTarget({ variant }) {
     );
   }
 
-  const selectTarget = (snapshot) =>
-    snapshot.targetPowerW ?? Math.round((selectStepPctFtp(snapshot) * snapshot.intensityPct) / 100);
   return (
     <>
       <LargeValue
         variant={variant}
         unit={hasFtp ? getUnitLabel('power', 'metric') : t('indoor.pctFtpUnit')}
-        selectText={selectTarget}
+        selectText={selectManualTarget}
       />
       <Text color="secondary" align="center">
         {t('indoor.rideByFeel')}

@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row, Stack } from '../../components/Stack';
 import { spacing } from '../../theme';
+import { CompactReadout } from './CompactReadout';
 import { DeviceChips } from './DeviceChips';
 import { MetricTiles } from './MetricTiles';
 import { ModeSwitch } from './ModeSwitch';
@@ -12,13 +13,15 @@ import { RideNotice } from './RideNotice';
 
 const MIN_SPACIOUS_HEIGHT = 740;
 const MIN_CONTROLS_WIDTH = 320;
+const COMPACT_PLOT_HEIGHT = 26;
 
 /**
  * Lays out a ride for portrait or landscape. It reads no live value, so it does not re-render.
  *
- * @param {{ onFinish: () => void }} props
+ * @param {{ onFinish: () => void, panel?: import('react').ReactNode }} props `panel` gets the top
+ *   of the screen, or its left in landscape, and may grow into it. The numbers shrink to make room.
  */
-export function RideDashboard({ onFinish }) {
+export function RideDashboard({ onFinish, panel }) {
   const { width, height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const isCompact = height < MIN_SPACIOUS_HEIGHT;
@@ -29,8 +32,7 @@ export function RideDashboard({ onFinish }) {
     paddingRight: Math.max(insets.right, spacing.lg),
   };
   const gap = isCompact ? 'sm' : 'lg';
-  const readout = <PowerReadout isCompact={isCompact} />;
-  const notice = <RideNotice onFinish={onFinish} />;
+  const layout = { gap, isCompact, isLandscape: width > height, onFinish };
 
   return (
     <Stack fill gap={gap} style={padding}>
@@ -38,32 +40,80 @@ export function RideDashboard({ onFinish }) {
         <DeviceChips />
         <ModeSwitch />
       </Row>
-      {width > height ? (
-        <Row fill gap="lg" align="stretch">
-          <ScrollingColumn gap={gap}>
-            {readout}
-            {notice}
-          </ScrollingColumn>
-          <Stack fill gap={gap} style={styles.controlColumn}>
-            <ScrollingColumn gap={gap}>
-              <MetricTiles />
-              <RideGraph />
-            </ScrollingColumn>
-            <RideControls />
-          </Stack>
-        </Row>
-      ) : (
-        <>
-          <ScrollingColumn gap={gap}>
-            {readout}
-            <MetricTiles />
-            <RideGraph />
-            {notice}
-          </ScrollingColumn>
-          <RideControls />
-        </>
-      )}
+      {panel ? <PanelLayout {...layout} panel={panel} /> : <PlainLayout {...layout} />}
     </Stack>
+  );
+}
+
+function PlainLayout({ gap, isCompact, isLandscape, onFinish }) {
+  const readout = <PowerReadout isCompact={isCompact} />;
+  const notice = <RideNotice onFinish={onFinish} />;
+  if (isLandscape) {
+    return (
+      <TwoColumns
+        gap={gap}
+        left={
+          <>
+            {readout}
+            {notice}
+          </>
+        }
+      >
+        <MetricTiles />
+        <RideGraph />
+      </TwoColumns>
+    );
+  }
+  return (
+    <>
+      <ScrollingColumn gap={gap}>
+        {readout}
+        <MetricTiles />
+        <RideGraph />
+        {notice}
+      </ScrollingColumn>
+      <RideControls />
+    </>
+  );
+}
+
+// A panel that does not fit scrolls by itself, so that it never pushes the watts out of sight.
+function PanelLayout({ gap, isCompact, isLandscape, onFinish, panel }) {
+  const readout = <CompactReadout isLarge={!isCompact} />;
+  const smallGraph = <RideGraph minPlotHeight={COMPACT_PLOT_HEIGHT} />;
+  const graphAndNotice = (
+    <>
+      {isCompact ? null : <RideGraph />}
+      <RideNotice onFinish={onFinish} fallback={isCompact ? smallGraph : null} />
+    </>
+  );
+  if (isLandscape) {
+    return (
+      <TwoColumns gap={gap} left={panel}>
+        {readout}
+        {graphAndNotice}
+      </TwoColumns>
+    );
+  }
+  return (
+    <>
+      <ScrollingColumn gap={gap}>{panel}</ScrollingColumn>
+      {readout}
+      <Stack gap="sm">{graphAndNotice}</Stack>
+      <RideControls />
+    </>
+  );
+}
+
+function TwoColumns({ gap, left, children }) {
+  return (
+    <Row fill gap="lg" align="stretch">
+      <ScrollingColumn gap={gap}>{left}</ScrollingColumn>
+      <Stack fill gap={gap} style={styles.controlColumn}>
+        <ScrollingColumn gap={gap}>{children}</ScrollingColumn>
+        <RideControls />
+      </Stack>
+    </Row>
   );
 }
 

@@ -22,8 +22,12 @@ function selectAxisS({ plannedS, durationS }) {
   return plannedS + extraS || AXIS_STEP_S;
 }
 
-/** The workout's steps with the ridden line and a cursor, above the times and the next step. */
-export function RideGraph() {
+/**
+ * The workout's steps with the ridden line and a cursor, above the times and the next step.
+ *
+ * @param {{ minPlotHeight?: number }} props
+ */
+export function RideGraph({ minPlotHeight = 56 }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [size, setSize] = useState(null);
@@ -38,7 +42,7 @@ export function RideGraph() {
         role="img"
         aria-label={t('indoor.graphSummary')}
         onLayout={handleLayout}
-        style={styles.plot}
+        style={[styles.plot, { minHeight: minPlotHeight }]}
       >
         {size ? (
           <>
@@ -129,7 +133,6 @@ const useStyles = createStylesHook((colors) => ({
   graph: { flexGrow: 2 },
   plot: {
     flexGrow: 1,
-    minHeight: 56,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.hairline,
   },

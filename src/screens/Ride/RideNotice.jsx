@@ -35,15 +35,16 @@ function useNotice() {
 /**
  * What needs the rider's attention or, when nothing does, the speed and how the step should feel.
  *
- * @param {{ onFinish: () => void }} props
+ * @param {{ onFinish: () => void, fallback?: import('react').ReactNode }} props `fallback` replaces
+ *   the speed and the advice.
  */
-export function RideNotice({ onFinish }) {
+export function RideNotice({ onFinish, fallback = <StepAdvice /> }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { retakeControl } = useDevices();
   const ftpW = useRideValue((snapshot) => snapshot.referenceFtpW);
   const notice = useNotice();
-  if (!notice) return <StepAdvice />;
+  if (!notice) return fallback;
 
   const { key, icon, isWarning, action } = notice;
   const color = isWarning ? 'caution' : 'accent';

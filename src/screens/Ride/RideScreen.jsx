@@ -2,6 +2,9 @@ import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation
 import { useState } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { darkColors, ThemeProvider } from '../../theme';
+import { GameEndNote } from '../Games/GameEndNote';
+import { GamePanel } from '../Games/GamePanel';
+import { GameContext, useLiveGame } from '../Games/useLiveGame';
 import { EndRideSheet } from './EndRideSheet';
 import { RideContext } from './RideContext';
 import { RideDashboard } from './RideDashboard';
@@ -11,7 +14,8 @@ import { useRideServices } from './useRideServices';
 /**
  * A ride in progress, dark in both schemes.
  *
- * @param {{ route: { params: Parameters<typeof useOpenRide>[0] } }} props
+ * @param {{ route: { params: Parameters<typeof useOpenRide>[0] & { game?: object } } }} props
+ *   `game` is the choice that `useLiveGame` takes.
  */
 export function RideScreen({ route }) {
   const ride = useOpenRide(route.params);
@@ -20,15 +24,16 @@ export function RideScreen({ route }) {
     <ThemeProvider scheme="dark">
       <View style={styles.screen}>
         {isFocused ? <StatusBar barStyle="light-content" /> : null}
-        {ride ? <OpenRide ride={ride} /> : null}
+        {ride ? <OpenRide ride={ride} gameChoice={route.params.game} /> : null}
       </View>
     </ThemeProvider>
   );
 }
 
-function OpenRide({ ride }) {
+function OpenRide({ ride, gameChoice }) {
   const navigation = useNavigation();
   const [isEnding, setIsEnding] = useState(false);
+  const game = useLiveGame(ride, gameChoice);
   useRideServices(!ride.setup.isManual);
 
   usePreventRemove(true, ({ data: { action } }) => {
@@ -36,10 +41,23 @@ function OpenRide({ ride }) {
     else setIsEnding(true);
   });
 
+  function openGuess() {
+    if (game?.getSnapshot().mode !== 'secret') return;
+    navigation.navigate('SecretStage', { runId: ride.setup.id });
+  }
+
   return (
     <RideContext value={ride}>
-      <RideDashboard onFinish={() => setIsEnding(true)} />
-      {isEnding ? <EndRideSheet onClose={() => setIsEnding(false)} /> : null}
+      <GameContext value={game}>
+        <RideDashboard panel={game ? <GamePanel /> : null} onFinish={() => setIsEnding(true)} />
+        {isEnding ? (
+          <EndRideSheet
+            note={game ? <GameEndNote /> : null}
+            onSaved={openGuess}
+            onClose={() => setIsEnding(false)}
+          />
+        ) : null}
+      </GameContext>
     </RideContext>
   );
 }

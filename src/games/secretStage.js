@@ -1,0 +1,95 @@
+import { LIMITS } from '@peakward/training';
+import { getDistance } from 'geolib';
+
+/**
+ * @import { Coordinate, GameRoute } from './routes/types.js'
+ * @import { GameRun, RideSecond, SecretStage } from './types.js'
+ */
+
+/** Most of the first clue is given, so that it comes in the warm-up. */
+const START_CLUE_PROGRESS = 0.8;
+/** What a whole session of such seconds adds to `clueProgress`. */
+const CLUES_PER_SESSION = { onTarget: 6.5, unmeasured: 5.5, offTarget: 4 };
+const FREE_RIDE_PLANNED_S = 45 * 60;
+const MIN_CLUE_SPACING_S = 20;
+
+const FULL_SCORE_RADIUS_M = 25_000;
+const SCORE_HALVING_DISTANCE_M = 400_000;
+
+/**
+ * @param {GameRoute} route
+ * @param {number} plannedS 0 for a free ride.
+ * @returns {SecretStage}
+ */
+export function startSecretStage(route, plannedS) {
+  return {
+    mode: 'secret',
+    routeId: route.id,
+    elapsedS: 0,
+    plannedS: plannedS || FREE_RIDE_PLANNED_S,
+    clueProgress: START_CLUE_PROGRESS,
+    shownCount: 0,
+    nextShowS: 0,
+    isOnTarget: false,
+  };
+}
+
+/**
+ * @param {SecretStage} game
+ * @returns {number}
+ */
+export const countUnlockedClues = ({ clueProgress }) => Math.floor(clueProgress);
+
+/**
+ * @param {SecretStage} game
+ * @param {GameRoute} route
+ * @param {RideSecond} second
+ * @returns {SecretStage} One second later.
+ */
+export function advanceSecretStage(game, route, { accuracy, isEasy }) {
+  const gain = CLUES_PER_SESSION[accuracy] / game.plannedS;
+  const next = {
+    ...game,
+    elapsedS: game.elapsedS + 1,
+    clueProgress: Math.min(game.clueProgress + gain, route.clues.length),
+    isOnTarget: accuracy === 'onTarget',
+  };
+  const isClueWaiting = countUnlockedClues(next) > next.shownCount;
+  if (!isClueWaiting || !isEasy || next.elapsedS < next.nextShowS) return next;
+  return {
+    ...next,
+    shownCount: next.shownCount + 1,
+    nextShowS: next.elapsedS + MIN_CLUE_SPACING_S,
+  };
+}
+
+/**
+ * @param {GameRoute} route
+ * @param {Coordinate} pin
+ * @returns {{ distanceM: number, score: number }}
+ */
+export function scoreGuess(route, pin) {
+  const distanceM = getDistance(pin, route.location);
+  const halvingCount = Math.max(distanceM - FULL_SCORE_RADIUS_M, 0) / SCORE_HALVING_DISTANCE_M;
+  return { distanceM, score: Math.round(LIMITS.gameScore.max / 2 ** halvingCount) };
+}
+
+/**
+ * Picks a route that has not been played in the current round. A round ends when all have been
+ * played, and the next one does not start with the route that ended it.
+ *
+ * @param {GameRoute[]} routes
+ * @param {GameRun[]} runs Oldest first.
+ * @param {number} randomShare From 0 up to, but not including, 1.
+ * @returns {GameRoute}
+ */
+export function pickSecretRoute(routes, runs, randomShare) {
+  const playedIds = runs.filter(({ mode }) => mode === 'secret').map(({ routeId }) => routeId);
+  let unplayedRoutes = routes;
+  for (const routeId of playedIds) {
+    unplayedRoutes = unplayedRoutes.filter(({ id }) => id !== routeId);
+    if (unplayedRoutes.length === 0) unplayedRoutes = routes;
+  }
+  const candidates = unplayedRoutes.filter(({ id }) => id !== playedIds.at(-1));
+  return candidates[Math.floor(randomShare * candidates.length)] ?? unplayedRoutes[0];
+}

@@ -1,0 +1,103 @@
+import { clampNumber } from '@peakward/training';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { countUnlockedClues } from '../../games/secretStage';
+import { createStylesHook, radii, spacing, useTheme } from '../../theme';
+import { useIsPowerMeasured } from '../Ride/readoutValues';
+import { useRideValue } from '../Ride/RideContext';
+import { ClueDeck } from './ClueDeck';
+import { SecretArtwork } from './SecretArtwork';
+import { useAnnouncement } from './useAnnouncement';
+import { useGame, useGameValue } from './useLiveGame';
+
+/** A bar moves in this many steps, so that it does not re-render each second. */
+const BAR_STEP_COUNT = 25;
+
+/** Secret Stage during the ride. Nothing in it depends on the route but the clues shown so far. */
+export function SecretPanel() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { clues } = useGame().route;
+  const shownCount = useGameValue((game) => game.shownCount);
+  useAnnouncement(clues[shownCount - 1]);
+
+  return (
+    <View style={styles.panel}>
+      <View style={styles.scene}>
+        <SecretArtwork />
+        <Text role="heading" variant="eyebrow">
+          {t('games.modes.secret')}
+        </Text>
+      </View>
+      <Stack gap="sm" style={styles.body}>
+        {shownCount === 0 ? (
+          <Text variant="heading">{t('games.secret.opening')}</Text>
+        ) : (
+          <ClueDeck
+            key={shownCount}
+            clues={clues.slice(0, shownCount)}
+            totalCount={clues.length}
+            variant="heading"
+          />
+        )}
+        <Row gap="xs" style={styles.bars}>
+          {clues.map((_clue, index) => (
+            <ClueBar key={index} index={index} />
+          ))}
+        </Row>
+        <ClueStatus />
+      </Stack>
+    </View>
+  );
+}
+
+function ClueBar({ index }) {
+  const { colors } = useTheme();
+  const share = useGameValue(
+    ({ clueProgress }) =>
+      Math.floor(clampNumber(clueProgress - index, 0, 1) * BAR_STEP_COUNT) / BAR_STEP_COUNT,
+  );
+  return (
+    <Stack fill>
+      <ProgressBar share={share} height={6} tint={share < 1 ? colors.muted : colors.accent} />
+    </Stack>
+  );
+}
+
+function findStatus(game, route, canBeOnTarget) {
+  if (game.shownCount === route.clues.length) return 'complete';
+  if (countUnlockedClues(game) > game.shownCount) return 'waiting';
+  if (!canBeOnTarget) return 'unmeasured';
+  return game.isOnTarget ? 'onTarget' : 'offTarget';
+}
+
+function ClueStatus() {
+  const { t } = useTranslation();
+  const isPowerMeasured = useIsPowerMeasured();
+  const hasTarget = useRideValue(
+    ({ targetPowerW, isTestStep }) => targetPowerW !== null && !isTestStep,
+  );
+  const status = useGameValue((game, route) =>
+    findStatus(game, route, isPowerMeasured && hasTarget),
+  );
+  return (
+    <Text variant="label" color={status === 'onTarget' ? 'good' : 'secondary'}>
+      {t(`games.secret.statuses.${status}`)}
+    </Text>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  panel: {
+    flexGrow: 1,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+  scene: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  body: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  bars: { paddingTop: spacing.xs },
+}));

@@ -1,0 +1,114 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton, startRideInApp } from '../../../test/app/rideApp';
+import { GAME_ROUTES } from '../../games/routes';
+
+const mockRenders = [];
+
+jest.mock('../../games/routes', () => {
+  const route = require('../../../test/app/gameRoute').buildGameRoute();
+  return { GAME_ROUTES: [route], findGameRoute: (id) => (id === route.id ? route : undefined) };
+});
+
+jest.mock('../../components/Text', () => {
+  const { Profiler, useId } = require('react');
+  const { Text } = jest.requireActual('../../components/Text');
+  return {
+    Text: function ProfiledText(props) {
+      const recordRender = (id) => mockRenders.push({ id, text: String(props.children) });
+      return (
+        <Profiler id={useId()} onRender={recordRender}>
+          <Text {...props} />
+        </Profiler>
+      );
+    },
+  };
+});
+
+const [ROUTE] = GAME_ROUTES;
+const RouteMap = jest.fn(() => null);
+
+afterEach(() => jest.clearAllTimers());
+
+// The server is out of reach, so that its fixed answer does not replace the stored run.
+const startGameInApp = (name, buttonName = 'Start ride') =>
+  startRideInApp(buttonName, (services) => {
+    services.RouteMap = RouteMap;
+    services.http.fetch.mockImplementation(() => new Promise(() => {}));
+    fireEvent.press(screen.getByRole('radio', { name }));
+  });
+
+async function saveRide() {
+  await pressButton('Pause');
+  await pressButton('Finish');
+  await pressButton('Save ride');
+}
+
+test.each(['Secret Stage', 'Explore'])(
+  'with %s, a text re-renders only when it has changed',
+  async (name) => {
+    const { advanceSeconds } = await startGameInApp(name);
+    const startIndex = mockRenders.length;
+
+    await advanceSeconds(60);
+
+    const findPreviousText = (id, index) =>
+      mockRenders.slice(0, index).findLast((render) => render.id === id)?.text;
+    const unchangedRenders = mockRenders.filter(
+      ({ id, text }, index) => index >= startIndex && text === findPreviousText(id, index),
+    );
+    expect(unchangedRenders).toEqual([]);
+  },
+);
+
+describe('Secret Stage', () => {
+  async function rideToGuess() {
+    const { advanceSeconds } = await startGameInApp('Secret Stage', 'Ride without sensors');
+    await advanceSeconds(240);
+    await saveRide();
+  }
+
+  test('shows only the unlocked clues until the guess', async () => {
+    mockRenders.length = 0;
+
+    await rideToGuess();
+
+    const shownText = mockRenders.map(({ text }) => text).join('\n');
+    const secrets = [ROUTE.name, ROUTE.country, ROUTE.region, ...ROUTE.clues];
+    expect(secrets.filter((secret) => shownText.includes(secret))).toEqual([ROUTE.clues[0]]);
+  });
+
+  test('tells the map nothing about the route', async () => {
+    await rideToGuess();
+
+    expect(RouteMap.mock.lastCall[0]).toEqual({
+      isInteractive: true,
+      color: 'transparent',
+      markers: [],
+      onPress: expect.any(Function),
+    });
+  });
+});
+
+describe('Explore', () => {
+  test.each([
+    ['Correct answer', 'Correct · +100 points'],
+    ['Wrong answer', 'Not quite. The answer:'],
+  ])('responds to "%s" with "%s"', async (answer, expectedVerdict) => {
+    const { advanceSeconds } = await startGameInApp('Explore');
+    await advanceSeconds(70);
+
+    await pressButton(answer);
+
+    expect(screen.getByText(expectedVerdict)).toBeOnTheScreen();
+  });
+
+  test('says how far the finish is before a ride is saved short of it', async () => {
+    const { advanceSeconds } = await startGameInApp('Explore');
+    await advanceSeconds(70);
+
+    await pressButton('Pause');
+    await pressButton('Finish');
+
+    expect(screen.getByText(/^The finish is \d\.\d km away/)).toBeOnTheScreen();
+  });
+});
