@@ -1,7 +1,14 @@
+import { boxHill } from './boxHill';
+import { chapmansPeak } from './chapmansPeak';
+import { craterLake } from './craterLake';
 import { montVentoux } from './montVentoux';
+import { mountFuji } from './mountFuji';
+import { muur } from './muur';
+import { saCalobra } from './saCalobra';
+import { stelvio } from './stelvio';
 
 /** @type {import('./types').GameRoute[]} */
-export const GAME_ROUTES = [montVentoux];
+export const GAME_ROUTES = [montVentoux, chapmansPeak, mountFuji, saCalobra, muur, craterLake, stelvio, boxHill];
 
 /**
  * @param {string} id

@@ -4,4 +4,5 @@ export { Road } from './Road';
 export { Scatter } from './Scatter';
 export { Placed, Shape, Stroke } from './shapes';
 export { Band, Bird, Cloud, Sun } from './sky';
-export { Hill, Ridge, Rock } from './terrain';
+export { Hill, Ridge, Rock, Strata } from './terrain';
+export { Pine, Tree } from './trees';

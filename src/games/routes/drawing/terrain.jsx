@@ -64,3 +64,26 @@ export function Hill({ points, fill, base = CANVAS.height }) {
   const skyline = sampleSpline(parsePoints(points));
   return <Shape d={`${formatPath(skyline)}V${base}H${skyline[0][0]}Z`} fill={fill} />;
 }
+
+/**
+ * Ledges of sedimentary rock, each with a lit top and a shadow below it.
+ *
+ * @param {{ ledges: string[], light: string, shade: string }} props Each ledge is a line of points.
+ */
+export function Strata({ ledges, light, shade }) {
+  const formatLedges = (thickness) =>
+    ledges
+      .map((ledge) => {
+        const random = createRandom(ledge);
+        const edge = roughenLine(parsePoints(ledge), 1.4);
+        const offsetEdge = edge.map(([x, y]) => [x - 2, y + thickness * random() ** 2]);
+        return formatPath([...edge, ...offsetEdge.reverse()]);
+      })
+      .join('');
+  return (
+    <>
+      <Shape d={formatLedges(13)} fill={shade} opacity={0.45} />
+      <Shape d={formatLedges(-4)} fill={light} opacity={0.6} />
+    </>
+  );
+}

@@ -1,19 +1,5 @@
 import { Fragment } from 'react';
-import {
-  Band,
-  Cloud,
-  Hill,
-  House,
-  Placed,
-  RearRider,
-  Ridge,
-  Road,
-  Rock,
-  Scatter,
-  Shape,
-  Stroke,
-  Sun,
-} from '../drawing';
+import { Band, Cloud, Hill, House, Placed, RearRider, Ridge, Road, Rock, Scatter, Shape, Stroke, Sun } from '../drawing';
 
 const LAVENDER_ROW_XS = [-900, -690, -500, -330, -180, -45, 85, 215];
 
@@ -114,8 +100,8 @@ export function LavenderFields() {
             <Scatter
               kind="bush"
               area={`${farX - 8},266 ${farX + 8},266 ${x + 34},410 ${x - 34},410`}
-              count={520}
-              sizes={[3, 23]}
+              count={900}
+              sizes={[3, 15]}
               fill="#8f70c8 #53399f"
               light="#d3aeea #9774d8"
             />
@@ -148,7 +134,7 @@ export function LavenderFields() {
         d="M530 306c-20-30-10-90 3-128 12 40 24 98 7 128ZM566 322c-26-40-12-122 4-172 16 54 30 132 8 172ZM504 284c-12-20-6-54 2-78 8 24 14 58 4 78Z"
         fill="#5c7a4c #1f3d3c #1b3238"
       />
-      <RearRider x={408} y={338} scale={1.45} jersey="#ffcf2e" />
+      <RearRider x={400} y={342} scale={1.45} jersey="#ffcf2e" />
     </>
   );
 }
@@ -159,10 +145,10 @@ export function BareSummit() {
     <>
       <Band bottom={280} fill="#12479e #3f8bd6 #cfe8f2" />
       <Cloud kind="stratus" x={120} y={84} scale={1.3} angle={-6} fill="#fff/0.8 #fff/0.2" />
-      <Cloud x={530} y={196} scale={1.4} fill="#fff #c4def2" />
+      <Cloud x={530} y={224} scale={1.4} fill="#fff #c4def2" />
       <Ridge points="0,226 50,216 110,228 200,220" fill="#9dbfe2 #cfe4f0" base={290} />
       <Hill points="0,254 60,244 130,256 220,250" fill="#7aa2cf #b9d6e6" base={320} />
-      <Cloud x={50} y={282} scale={1.1} fill="#fff #d8e9f3" />
+      <Cloud x={50} y={290} scale={1.1} fill="#fff #d8e9f3/0" />
       <Ridge
         points="0,316 110,268 220,206 300,162 372,158 450,190 600,222"
         fill="#fff6e0 #ecd5ae #d5b78f"
@@ -202,7 +188,7 @@ export function BareSummit() {
       <Scatter
         kind="stone"
         area="400,400 450,330 540,270 600,250 600,400"
-        count={260}
+        count={150}
         sizes={[3, 19]}
         fill="#a8919a"
         light="#fff6e0"
