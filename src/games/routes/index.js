@@ -8,7 +8,16 @@ import { saCalobra } from './saCalobra';
 import { stelvio } from './stelvio';
 
 /** @type {import('./types').GameRoute[]} */
-export const GAME_ROUTES = [montVentoux, chapmansPeak, mountFuji, saCalobra, muur, craterLake, stelvio, boxHill];
+export const GAME_ROUTES = [
+  montVentoux,
+  chapmansPeak,
+  mountFuji,
+  saCalobra,
+  muur,
+  craterLake,
+  stelvio,
+  boxHill,
+];
 
 /**
  * @param {string} id

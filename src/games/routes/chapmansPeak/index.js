@@ -1,4 +1,140 @@
 import { createRoute } from '../createRoute';
 import { SentinelBay, SunsetCliffs } from './drawings';
 
-export const chapmansPeak = createRoute({"id": "chapmans-peak", "name": "Chapman’s Peak Drive", "country": "South Africa", "region": "Western Cape", "summary": "From Hout Bay to Noordhoek on a ledge in the cliffs, high above the Atlantic.", "distanceM": 9900, "startElevationM": 10, "climbM": 160, "gradePctByKm": [3.1, 3.1, 3.1, 3.1, 3.1, -0.9, -4, -4, -4, -4], "location": {"latitude": -34.087, "longitude": 18.361}, "waypoints": [{"name": "Hout Bay", "distanceM": 0, "latitude": -34.049, "longitude": 18.355}, {"name": "Chapman’s Peak", "distanceM": 6500, "latitude": -34.087, "longitude": 18.361}, {"name": "Noordhoek", "distanceM": 9900, "latitude": -34.102, "longitude": 18.38}], "bends": [], "clues": ["Convicts carved this road out of the cliffs between 1915 and 1922.", "It has 114 bends in about 9 km. Cars pay a toll, and cyclists do not.", "A bronze leopard watches over one end of it.", "It runs above the Atlantic, in the southern hemisphere.", "The world’s largest timed bike race comes this way every March.", "Riders in Cape Town call it Chappies."], "facts": [{"distanceM": 400, "title": "The leopard", "text": "A bronze leopard has sat beside the bay since 1963. It recalls the wildlife that once lived in the forests here."}, {"distanceM": 2000, "title": "A sailor’s name", "text": "In 1607 an English ship lay becalmed in the bay. John Chapman was sent ashore for provisions, and his name stayed."}, {"distanceM": 3700, "title": "Seven years of work", "text": "Convicts chipped and blasted the road out of the cliff. It opened on 6 May 1922."}, {"distanceM": 5400, "title": "The lookout", "text": "From the top of the road you look back over Hout Bay to the peak called the Sentinel."}, {"distanceM": 7000, "title": "Nets and roofs", "text": "Rockfalls closed the road in 2000. It now has catch nets, and roofs that carry falling rock over the traffic."}, {"distanceM": 9300, "title": "The Cycle Tour", "text": "The road is part of the 109 km Cape Town Cycle Tour. With about 35,000 riders, it is the world’s largest timed bike race."}], "questions": [{"distanceM": 1200, "text": "Which ocean is below you?", "answers": ["The Indian", "The Atlantic", "The Pacific"], "correctIndex": 1, "explanation": "The road follows the Atlantic side of the Cape Peninsula."}, {"distanceM": 2900, "text": "How many bends does the drive have?", "answers": ["41", "76", "114"], "correctIndex": 2, "explanation": "There are 114 of them in about 9 km."}, {"distanceM": 4600, "text": "What toll do cyclists pay?", "answers": ["Nothing", "Half the car toll", "The same as cars"], "correctIndex": 0, "explanation": "It is a toll road, but cyclists ride it for free."}, {"distanceM": 6200, "text": "Which rock is the road built on?", "answers": ["Chalk", "Granite", "Basalt"], "correctIndex": 1, "explanation": "The road rests on solid granite, and was cut into the softer layers above it."}, {"distanceM": 8200, "text": "Which running race also uses the road?", "answers": ["Two Oceans", "Comrades", "Marathon des Sables"], "correctIndex": 0, "explanation": "The Two Oceans is an ultramarathon of 56 km."}], "pictures": [{"distanceM": 0, "caption": "Hout Bay and the Sentinel", "description": "A coast road lined with proteas runs above a turquoise bay, opposite a peak shaped like a shark’s fin.", drawing: SentinelBay}, {"distanceM": 5800, "caption": "The road in the cliffs, at sunset", "description": "A road curves under a concrete roof in orange cliffs, as the sun sets over the ocean.", drawing: SunsetCliffs}], "sources": [{"url": "https://www.cyclingcapetown.com/climbs/chapmans-peak-drive-chappies", "covers": "The name, the toll, and each side’s length and rise, which the gradients average"}, {"url": "https://fencelesstravel.com/destinations/chapmans-peak-drive/", "covers": "The coordinates of the peak"}, {"url": "https://www.iol.co.za/weekend-argus/lifestyle/chapmans-peak-drive-celebrates-centenary-anniversary-34a9f659-9146-4ecb-a1ed-70789f3952f6", "covers": "The opening, the bends, the closure"}, {"url": "https://geogypsytraveler.com/category/places-ive-been/world-travels/south-africa/page/42", "covers": "The granite, the canopies and fences"}, {"url": "https://wetu.com/Itinerary/Content/fb3efd30-4aba-42aa-9494-a5230557c565?contentEntityId=123&legId=1", "covers": "The Sentinel and the two races"}, {"url": "https://holidaytravel.cc/Article/travelguides/africa/southafrica/201602/6055.html", "covers": "The leopard"}]});
+export const chapmansPeak = createRoute({
+  id: 'chapmans-peak',
+  name: 'Chapman’s Peak Drive',
+  country: 'South Africa',
+  region: 'Western Cape',
+  summary: 'From Hout Bay to Noordhoek on a ledge in the cliffs, high above the Atlantic.',
+  distanceM: 9900,
+  startElevationM: 10,
+  climbM: 160,
+  gradePctByKm: [3.1, 3.1, 3.1, 3.1, 3.1, -0.9, -4, -4, -4, -4],
+  location: { latitude: -34.087, longitude: 18.361 },
+  waypoints: [
+    { name: 'Hout Bay', distanceM: 0, latitude: -34.049, longitude: 18.355 },
+    { name: 'Chapman’s Peak', distanceM: 6500, latitude: -34.087, longitude: 18.361 },
+    { name: 'Noordhoek', distanceM: 9900, latitude: -34.102, longitude: 18.38 },
+  ],
+  bends: [],
+  clues: [
+    'Convicts carved this road out of the cliffs between 1915 and 1922.',
+    'It has 114 bends in about 9 km. Cars pay a toll, and cyclists do not.',
+    'A bronze leopard watches over one end of it.',
+    'It runs above the Atlantic, in the southern hemisphere.',
+    'The world’s largest timed bike race comes this way every March.',
+    'Riders in Cape Town call it Chappies.',
+  ],
+  facts: [
+    {
+      distanceM: 400,
+      title: 'The leopard',
+      text: 'A bronze leopard has sat beside the bay since 1963. It recalls the wildlife that once lived in the forests here.',
+    },
+    {
+      distanceM: 2000,
+      title: 'A sailor’s name',
+      text: 'In 1607 an English ship lay becalmed in the bay. John Chapman was sent ashore for provisions, and his name stayed.',
+    },
+    {
+      distanceM: 3700,
+      title: 'Seven years of work',
+      text: 'Convicts chipped and blasted the road out of the cliff. It opened on 6 May 1922.',
+    },
+    {
+      distanceM: 5400,
+      title: 'The lookout',
+      text: 'From the top of the road you look back over Hout Bay to the peak called the Sentinel.',
+    },
+    {
+      distanceM: 7000,
+      title: 'Nets and roofs',
+      text: 'Rockfalls closed the road in 2000. It now has catch nets, and roofs that carry falling rock over the traffic.',
+    },
+    {
+      distanceM: 9300,
+      title: 'The Cycle Tour',
+      text: 'The road is part of the 109 km Cape Town Cycle Tour. With about 35,000 riders, it is the world’s largest timed bike race.',
+    },
+  ],
+  questions: [
+    {
+      distanceM: 1200,
+      text: 'Which ocean is below you?',
+      answers: ['The Indian', 'The Atlantic', 'The Pacific'],
+      correctIndex: 1,
+      explanation: 'The road follows the Atlantic side of the Cape Peninsula.',
+    },
+    {
+      distanceM: 2900,
+      text: 'How many bends does the drive have?',
+      answers: ['41', '76', '114'],
+      correctIndex: 2,
+      explanation: 'There are 114 of them in about 9 km.',
+    },
+    {
+      distanceM: 4600,
+      text: 'What toll do cyclists pay?',
+      answers: ['Nothing', 'Half the car toll', 'The same as cars'],
+      correctIndex: 0,
+      explanation: 'It is a toll road, but cyclists ride it for free.',
+    },
+    {
+      distanceM: 6200,
+      text: 'Which rock is the road built on?',
+      answers: ['Chalk', 'Granite', 'Basalt'],
+      correctIndex: 1,
+      explanation: 'The road rests on solid granite, and was cut into the softer layers above it.',
+    },
+    {
+      distanceM: 8200,
+      text: 'Which running race also uses the road?',
+      answers: ['Two Oceans', 'Comrades', 'Marathon des Sables'],
+      correctIndex: 0,
+      explanation: 'The Two Oceans is an ultramarathon of 56 km.',
+    },
+  ],
+  pictures: [
+    {
+      distanceM: 0,
+      caption: 'Hout Bay and the Sentinel',
+      description:
+        'A coast road lined with proteas runs above a turquoise bay, opposite a peak shaped like a shark’s fin.',
+      drawing: SentinelBay,
+    },
+    {
+      distanceM: 5800,
+      caption: 'The road in the cliffs, at sunset',
+      description:
+        'A road curves under a concrete roof in orange cliffs, as the sun sets over the ocean.',
+      drawing: SunsetCliffs,
+    },
+  ],
+  sources: [
+    {
+      url: 'https://www.cyclingcapetown.com/climbs/chapmans-peak-drive-chappies',
+      covers: 'The name, the toll, and each side’s length and rise, which the gradients average',
+    },
+    {
+      url: 'https://fencelesstravel.com/destinations/chapmans-peak-drive/',
+      covers: 'The coordinates of the peak',
+    },
+    {
+      url: 'https://www.iol.co.za/weekend-argus/lifestyle/chapmans-peak-drive-celebrates-centenary-anniversary-34a9f659-9146-4ecb-a1ed-70789f3952f6',
+      covers: 'The opening, the bends, the closure',
+    },
+    {
+      url: 'https://geogypsytraveler.com/category/places-ive-been/world-travels/south-africa/page/42',
+      covers: 'The granite, the canopies and fences',
+    },
+    {
+      url: 'https://wetu.com/Itinerary/Content/fb3efd30-4aba-42aa-9494-a5230557c565?contentEntityId=123&legId=1',
+      covers: 'The Sentinel and the two races',
+    },
+    {
+      url: 'https://holidaytravel.cc/Article/travelguides/africa/southafrica/201602/6055.html',
+      covers: 'The leopard',
+    },
+  ],
+});

@@ -1,4 +1,164 @@
 import { createRoute } from '../createRoute';
 import { PhantomShip, WizardIsland } from './drawings';
 
-export const craterLake = createRoute({"id": "crater-lake", "name": "Crater Lake Rim Drive", "country": "United States", "region": "Oregon", "summary": "A rolling loop around the rim of a collapsed volcano, high above deep blue water.", "distanceM": 51000, "startElevationM": 2155, "climbM": 1000, "gradePctByKm": [-0.8, 2.7, 1.2, 2.9, 6.1, 4.6, 0.5, -5.9, -4.5, 2.2, 1.4, -4.8, -5.2, -2.6, -3.9, -3.4, 4.0, 0.9, -4.6, -0.3, -1.3, 6.0, 5.9, 5.6, 4.3, 6.3, 1.7, -4.3, -4.0, -0.7, -6.5, -6.4, -6.5, 2.4, 5.6, 5.4, 5.2, -2.9, -5.4, -5.3, -6.6, -3.2, 3.1, 1.1, -6.6, -3.7, 4.9, 6.3, 5.8, 2.4, 1.5], "location": {"latitude": 42.94, "longitude": -122.1}, "waypoints": [{"name": "Rim Village", "distanceM": 0, "latitude": 42.913, "longitude": -122.15}, {"name": "Watchman Overlook", "distanceM": 5700, "latitude": 42.945, "longitude": -122.171}, {"name": "North Junction", "distanceM": 9100, "latitude": 42.965, "longitude": -122.153}, {"name": "Cleetwood Cove", "distanceM": 16500, "latitude": 42.98, "longitude": -122.084}, {"name": "Cloudcap junction", "distanceM": 27200, "latitude": 42.929, "longitude": -122.034}, {"name": "Phantom Ship Overlook", "distanceM": 33000, "latitude": 42.914, "longitude": -122.071}, {"name": "Park headquarters", "distanceM": 46800, "latitude": 42.899, "longitude": -122.133}, {"name": "Rim Village finish", "distanceM": 51000, "latitude": 42.912, "longitude": -122.149}], "bends": [[2000, 42.923, -122.166], [4000, 42.939, -122.173], [12000, 42.982, -122.132], [18000, 42.977, -122.068], [22000, 42.955, -122.046], [30000, 42.921, -122.059], [32000, 42.909, -122.062], [37000, 42.885, -122.079], [40000, 42.897, -122.1], [42000, 42.881, -122.102], [44500, 42.881, -122.125]], "clues": ["This loop runs round a mountain that is no longer there.", "The water beside it comes only from rain and snow.", "An old tree trunk has floated upright here for over a century.", "You pass a Wizard and a Phantom Ship, both of them islands.", "The water is 592 m deep, the deepest in the United States.", "It is the only national park in Oregon."], "facts": [{"distanceM": 1500, "title": "A mountain fell in", "text": "About 7,700 years ago Mount Mazama, some 3,700 m high, erupted and collapsed. You are riding round the hole that it left."}, {"distanceM": 5700, "title": "Wizard Island", "text": "The island below is a cinder cone, a small volcano inside the large one. It rises about 230 m from the water."}, {"distanceM": 16500, "title": "The only way down", "text": "The steep trail to Cleetwood Cove is the only one that leads from the rim to the shore."}, {"distanceM": 25000, "title": "Rain and snow", "text": "No river feeds the lake. It is filled by rain and melting snow alone, and is famous for its clear blue water."}, {"distanceM": 33000, "title": "Phantom Ship", "text": "This island is as tall as a 16-storey building. At 400,000 years old, it is the oldest exposed rock in the caldera."}, {"distanceM": 46800, "title": "A park since 1902", "text": "The national park was founded in 1902, and is the only one in Oregon. One last climb leads back to Rim Village."}], "questions": [{"distanceM": 3500, "text": "How deep is Crater Lake?", "answers": ["192 m", "592 m", "1,192 m"], "correctIndex": 1, "explanation": "At 592 m, or 1,943 feet, it is the deepest lake in the United States."}, {"distanceM": 11000, "text": "Which mountain range are you in?", "answers": ["The Rockies", "The Appalachians", "The Cascades"], "correctIndex": 2, "explanation": "The lake lies in the Cascade Range of southern Oregon."}, {"distanceM": 20500, "text": "Who is the Old Man of the Lake?", "answers": ["A floating tree", "A park ranger", "A giant trout"], "correctIndex": 0, "explanation": "This hemlock trunk has drifted upright for more than a century."}, {"distanceM": 29500, "text": "How wide is the lake?", "answers": ["3 km", "10 km", "25 km"], "correctIndex": 1, "explanation": "It is about 10 km, or 6 miles, across."}, {"distanceM": 40000, "text": "Who gave Mount Mazama its name?", "answers": ["A president", "A gold miner", "A climbing club"], "correctIndex": 2, "explanation": "A climbing club from Portland named the volcano after itself."}], "pictures": [{"distanceM": 0, "caption": "Wizard Island from the west rim", "description": "A wooded volcanic cone stands in a deep blue lake, ringed by cliffs and tall conifers.", drawing: WizardIsland}, {"distanceM": 30000, "caption": "Phantom Ship by moonlight", "description": "A rider with a lamp passes a moonlit lake, where an island of rock spires looks like a sailing ship.", drawing: PhantomShip}], "sources": [{"url": "https://github.com/cagnulein/qdomyos-zwift", "covers": "Coordinates and gradients"}, {"url": "https://ourtimetoexplore.com/?p=4002", "covers": "The eruption, depth, width and 1902"}, {"url": "https://www.rvcookingmadesimple.com/2018/06/18/crater-lake-national-park/", "covers": "The water, Watchman Overlook, Wizard Island"}, {"url": "https://www.thefreelibrary.com/Bicycling+around+Crater+Lake+National+Park%3A+Rim+Drive%27s+...-a088748180", "covers": "The loop, the Cascades, Oregon’s only park"}, {"url": "https://waterfallhero.blogspot.com/2013/09/crater-lake.html", "covers": "Cleetwood Cove"}, {"url": "https://outdoorproject.com/gallery/nojs/891", "covers": "Phantom Ship"}, {"url": "http://kingbirdfeeders.blogspot.com/2011/06/wizard-and-phantom.html", "covers": "The cinder cone"}, {"url": "https://lowellsilverman.wordpress.com/2015/07/20/sights-around-crater-lake/", "covers": "The name Mazama"}, {"url": "https://truyenhinhcapsongthu.net/en/10-things-you-probably-didn-t-know-about-crater-lake-nationa/OPqa8i4TYI4b4Rwr", "covers": "The Old Man of the Lake"}]});
+export const craterLake = createRoute({
+  id: 'crater-lake',
+  name: 'Crater Lake Rim Drive',
+  country: 'United States',
+  region: 'Oregon',
+  summary: 'A rolling loop around the rim of a collapsed volcano, high above deep blue water.',
+  distanceM: 51000,
+  startElevationM: 2155,
+  climbM: 1000,
+  gradePctByKm: [
+    -0.8, 2.7, 1.2, 2.9, 6.1, 4.6, 0.5, -5.9, -4.5, 2.2, 1.4, -4.8, -5.2, -2.6, -3.9, -3.4, 4.0,
+    0.9, -4.6, -0.3, -1.3, 6.0, 5.9, 5.6, 4.3, 6.3, 1.7, -4.3, -4.0, -0.7, -6.5, -6.4, -6.5, 2.4,
+    5.6, 5.4, 5.2, -2.9, -5.4, -5.3, -6.6, -3.2, 3.1, 1.1, -6.6, -3.7, 4.9, 6.3, 5.8, 2.4, 1.5,
+  ],
+  location: { latitude: 42.94, longitude: -122.1 },
+  waypoints: [
+    { name: 'Rim Village', distanceM: 0, latitude: 42.913, longitude: -122.15 },
+    { name: 'Watchman Overlook', distanceM: 5700, latitude: 42.945, longitude: -122.171 },
+    { name: 'North Junction', distanceM: 9100, latitude: 42.965, longitude: -122.153 },
+    { name: 'Cleetwood Cove', distanceM: 16500, latitude: 42.98, longitude: -122.084 },
+    { name: 'Cloudcap junction', distanceM: 27200, latitude: 42.929, longitude: -122.034 },
+    { name: 'Phantom Ship Overlook', distanceM: 33000, latitude: 42.914, longitude: -122.071 },
+    { name: 'Park headquarters', distanceM: 46800, latitude: 42.899, longitude: -122.133 },
+    { name: 'Rim Village finish', distanceM: 51000, latitude: 42.912, longitude: -122.149 },
+  ],
+  bends: [
+    [2000, 42.923, -122.166],
+    [4000, 42.939, -122.173],
+    [12000, 42.982, -122.132],
+    [18000, 42.977, -122.068],
+    [22000, 42.955, -122.046],
+    [30000, 42.921, -122.059],
+    [32000, 42.909, -122.062],
+    [37000, 42.885, -122.079],
+    [40000, 42.897, -122.1],
+    [42000, 42.881, -122.102],
+    [44500, 42.881, -122.125],
+  ],
+  clues: [
+    'This loop runs round a mountain that is no longer there.',
+    'The water beside it comes only from rain and snow.',
+    'An old tree trunk has floated upright here for over a century.',
+    'You pass a Wizard and a Phantom Ship, both of them islands.',
+    'The water is 592 m deep, the deepest in the United States.',
+    'It is the only national park in Oregon.',
+  ],
+  facts: [
+    {
+      distanceM: 1500,
+      title: 'A mountain fell in',
+      text: 'About 7,700 years ago Mount Mazama, some 3,700 m high, erupted and collapsed. You are riding round the hole that it left.',
+    },
+    {
+      distanceM: 5700,
+      title: 'Wizard Island',
+      text: 'The island below is a cinder cone, a small volcano inside the large one. It rises about 230 m from the water.',
+    },
+    {
+      distanceM: 16500,
+      title: 'The only way down',
+      text: 'The steep trail to Cleetwood Cove is the only one that leads from the rim to the shore.',
+    },
+    {
+      distanceM: 25000,
+      title: 'Rain and snow',
+      text: 'No river feeds the lake. It is filled by rain and melting snow alone, and is famous for its clear blue water.',
+    },
+    {
+      distanceM: 33000,
+      title: 'Phantom Ship',
+      text: 'This island is as tall as a 16-storey building. At 400,000 years old, it is the oldest exposed rock in the caldera.',
+    },
+    {
+      distanceM: 46800,
+      title: 'A park since 1902',
+      text: 'The national park was founded in 1902, and is the only one in Oregon. One last climb leads back to Rim Village.',
+    },
+  ],
+  questions: [
+    {
+      distanceM: 3500,
+      text: 'How deep is Crater Lake?',
+      answers: ['192 m', '592 m', '1,192 m'],
+      correctIndex: 1,
+      explanation: 'At 592 m, or 1,943 feet, it is the deepest lake in the United States.',
+    },
+    {
+      distanceM: 11000,
+      text: 'Which mountain range are you in?',
+      answers: ['The Rockies', 'The Appalachians', 'The Cascades'],
+      correctIndex: 2,
+      explanation: 'The lake lies in the Cascade Range of southern Oregon.',
+    },
+    {
+      distanceM: 20500,
+      text: 'Who is the Old Man of the Lake?',
+      answers: ['A floating tree', 'A park ranger', 'A giant trout'],
+      correctIndex: 0,
+      explanation: 'This hemlock trunk has drifted upright for more than a century.',
+    },
+    {
+      distanceM: 29500,
+      text: 'How wide is the lake?',
+      answers: ['3 km', '10 km', '25 km'],
+      correctIndex: 1,
+      explanation: 'It is about 10 km, or 6 miles, across.',
+    },
+    {
+      distanceM: 40000,
+      text: 'Who gave Mount Mazama its name?',
+      answers: ['A president', 'A gold miner', 'A climbing club'],
+      correctIndex: 2,
+      explanation: 'A climbing club from Portland named the volcano after itself.',
+    },
+  ],
+  pictures: [
+    {
+      distanceM: 0,
+      caption: 'Wizard Island from the west rim',
+      description:
+        'A wooded volcanic cone stands in a deep blue lake, ringed by cliffs and tall conifers.',
+      drawing: WizardIsland,
+    },
+    {
+      distanceM: 30000,
+      caption: 'Phantom Ship by moonlight',
+      description:
+        'A rider with a lamp passes a moonlit lake, where an island of rock spires looks like a sailing ship.',
+      drawing: PhantomShip,
+    },
+  ],
+  sources: [
+    { url: 'https://github.com/cagnulein/qdomyos-zwift', covers: 'Coordinates and gradients' },
+    { url: 'https://ourtimetoexplore.com/?p=4002', covers: 'The eruption, depth, width and 1902' },
+    {
+      url: 'https://www.rvcookingmadesimple.com/2018/06/18/crater-lake-national-park/',
+      covers: 'The water, Watchman Overlook, Wizard Island',
+    },
+    {
+      url: 'https://www.thefreelibrary.com/Bicycling+around+Crater+Lake+National+Park%3A+Rim+Drive%27s+...-a088748180',
+      covers: 'The loop, the Cascades, Oregon’s only park',
+    },
+    {
+      url: 'https://waterfallhero.blogspot.com/2013/09/crater-lake.html',
+      covers: 'Cleetwood Cove',
+    },
+    { url: 'https://outdoorproject.com/gallery/nojs/891', covers: 'Phantom Ship' },
+    {
+      url: 'http://kingbirdfeeders.blogspot.com/2011/06/wizard-and-phantom.html',
+      covers: 'The cinder cone',
+    },
+    {
+      url: 'https://lowellsilverman.wordpress.com/2015/07/20/sights-around-crater-lake/',
+      covers: 'The name Mazama',
+    },
+    {
+      url: 'https://truyenhinhcapsongthu.net/en/10-things-you-probably-didn-t-know-about-crater-lake-nationa/OPqa8i4TYI4b4Rwr',
+      covers: 'The Old Man of the Lake',
+    },
+  ],
+});

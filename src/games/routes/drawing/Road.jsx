@@ -4,7 +4,7 @@ import { Shape } from './shapes';
 const HAIRPIN_STEP_COUNT = 8;
 const COBBLES_PER_ROW = 13;
 
-/** Offsets the centre line sideways by `offset` road widths and down by `drop` road widths. */
+// Offsets the centre line sideways by `offset` road widths and down by `drop` road widths.
 function offsetLine(centerLine, foreshortening, offset, drop = 0) {
   return centerLine.map(([x, y, width], index) => {
     const [previousX, previousY] = centerLine[index - 1] ?? [x, y];
@@ -17,7 +17,7 @@ function offsetLine(centerLine, foreshortening, offset, drop = 0) {
   });
 }
 
-/** Replaces each inner point with half an ellipse that climbs the slope. */
+// Replaces each inner point with half an ellipse that climbs the slope.
 function roundHairpins(points) {
   return points.flatMap(([x, y, width], index) => {
     if (index === 0 || index === points.length - 1) return [[x, y, width]];
@@ -33,7 +33,7 @@ function roundHairpins(points) {
   });
 }
 
-/** Returns staggered rows of stones between two edges, one row for each sample. */
+// Returns staggered rows of stones between two edges, one row for each sample.
 function formatCobbles(leftEdge, rightEdge) {
   const random = createRandom('cobbles');
   const locatePoint = (row, along, across) =>
@@ -45,7 +45,14 @@ function formatCobbles(leftEdge, rightEdge) {
   const stones = leftEdge.slice(1).flatMap((_, row) =>
     Array.from({ length: COBBLES_PER_ROW - (row % 2) }, (_stone, index) => {
       const start = index + (row % 2) / 2 + random() * 0.12;
-      const corners = [[0.3, 0], [0.08, 0.15], [0.08, 0.7], [0.4, 0.86], [0.8, 0.7], [0.8, 0.12]];
+      const corners = [
+        [0.3, 0],
+        [0.08, 0.15],
+        [0.08, 0.7],
+        [0.4, 0.86],
+        [0.8, 0.7],
+        [0.8, 0.12],
+      ];
       return formatPath(corners.map(([along, across]) => locatePoint(row, along, start + across)));
     }),
   );
@@ -65,7 +72,16 @@ function formatCobbles(leftEdge, rightEdge) {
  * @param {boolean} [props.hasHairpins] Makes each inner point a hairpin, with straights between.
  * @param {number} [props.foreshortening] 1 is a view from above; less is a lower viewpoint.
  */
-export function Road({ points, fill, edge, marking, wall, cobbles, hasHairpins = false, foreshortening = 0.35 }) {
+export function Road({
+  points,
+  fill,
+  edge,
+  marking,
+  wall,
+  cobbles,
+  hasHairpins = false,
+  foreshortening = 0.35,
+}) {
   const centerLine = (hasHairpins ? roundHairpins : sampleSpline)(parsePoints(points));
   const getEdges = (line, halfWidth, drop) =>
     [-halfWidth, halfWidth].map((offset) => offsetLine(line, foreshortening, offset, drop));

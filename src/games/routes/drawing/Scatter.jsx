@@ -24,7 +24,7 @@ const SPRITES = {
   crack: { body: '0,-.5 .06,-.15 .02,.1 .05,.5 -.05,.12 -.02,-.2' },
 };
 
-/** Returns `[x, y, size]` for each of `count` random points of the bounding box inside `polygon`. */
+// Returns `[x, y, size]` for each of `count` random points of the bounding box inside `polygon`.
 function placeSprites(polygon, count, [topSize, bottomSize], random) {
   const xs = polygon.map(([x]) => x);
   const ys = polygon.map(([, y]) => y);

@@ -1,6 +1,9 @@
 import { useId } from 'react';
 import { Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 
+const LEFT_TO_RIGHT = { x2: '100%', y2: '0%' };
+const TOP_TO_BOTTOM = { x2: '0%', y2: '100%' };
+
 /**
  * A filled path. Several colours make a gradient from top to bottom, or from left to right.
  *
@@ -14,7 +17,7 @@ export function Shape({ d, fill, opacity, isHorizontal = false }) {
   return (
     <>
       <Defs>
-        <LinearGradient id={gradientId} x2={isHorizontal ? 1 : 0} y2={isHorizontal ? 0 : 1}>
+        <LinearGradient id={gradientId} {...(isHorizontal ? LEFT_TO_RIGHT : TOP_TO_BOTTOM)}>
           {stops.map(([color, stopOpacity = 1], index) => (
             <Stop
               key={index}

@@ -18,7 +18,7 @@ export function Rock({ points, roughness = 2, ...paint }) {
   return <Shape d={formatPath(roughenLine([...corners, corners[0]], roughness))} {...paint} />;
 }
 
-/** Outlines the slope that descends to the right of the point at `index` + 1. */
+// Outlines the slope that descends to the right of the skyline point at `index`.
 function formatShadedFace(skyline, index, roughness, random) {
   const [peak, saddle] = skyline.slice(index, index + 2);
   const width = saddle[0] - peak[0];

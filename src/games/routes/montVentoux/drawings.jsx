@@ -1,5 +1,19 @@
 import { Fragment } from 'react';
-import { Band, Cloud, Hill, House, Placed, RearRider, Ridge, Road, Rock, Scatter, Shape, Stroke, Sun } from '../drawing';
+import {
+  Band,
+  Cloud,
+  Hill,
+  House,
+  Placed,
+  RearRider,
+  Ridge,
+  Road,
+  Rock,
+  Scatter,
+  Shape,
+  Stroke,
+  Sun,
+} from '../drawing';
 
 const LAVENDER_ROW_XS = [-900, -690, -500, -330, -180, -45, 85, 215];
 
@@ -100,8 +114,8 @@ export function LavenderFields() {
             <Scatter
               kind="bush"
               area={`${farX - 8},266 ${farX + 8},266 ${x + 34},410 ${x - 34},410`}
-              count={900}
-              sizes={[3, 15]}
+              count={600}
+              sizes={[3, 18]}
               fill="#8f70c8 #53399f"
               light="#d3aeea #9774d8"
             />
@@ -171,7 +185,7 @@ export function BareSummit() {
         fill="#b7a4a0"
         opacity={0.7}
       />
-      <SummitTower x={335} y={160} scale={0.94} />
+      <SummitTower x={335} y={160} scale={0.9} />
       <Road
         points="470,268,30 380,250,21 250,226,14 232,212,12 300,194,9 386,180,7 378,169,5"
         fill="#77799a"

@@ -1,4 +1,154 @@
 import { createRoute } from '../createRoute';
 import { BosbergWood, ChapelBend } from './drawings';
 
-export const muur = createRoute({"id": "muur-van-geraardsbergen", "name": "Muur van Geraardsbergen", "country": "Belgium", "region": "Flanders", "summary": "The classic Flemish finale: up the cobbles to the chapel, over the Bosberg and on to Ninove.", "distanceM": 19900, "startElevationM": 39, "climbM": 140, "gradePctByKm": [0.0, -1.5, 0.5, 7.6, -2.3, -3.2, -0.7, 5.6, -0.9, -1.4, -1.2, -0.2, -0.6, -0.7, -1.1, 0.2, 0.0, -1.3, -1.2, -0.2], "location": {"latitude": 50.772, "longitude": 3.89}, "waypoints": [{"name": "Road to Geraardsbergen", "distanceM": 0, "latitude": 50.783, "longitude": 3.848}, {"name": "River Dender", "distanceM": 2850, "latitude": 50.772, "longitude": 3.88}, {"name": "Oudenberg chapel", "distanceM": 4000, "latitude": 50.772, "longitude": 3.89}, {"name": "Bosberg", "distanceM": 8000, "latitude": 50.769, "longitude": 3.94}, {"name": "Ninove", "distanceM": 19900, "latitude": 50.831, "longitude": 4.013}], "bends": [[1400, 50.774, 3.861], [4800, 50.775, 3.899], [6600, 50.768, 3.92], [12400, 50.788, 3.991], [15400, 50.799, 4.024], [18300, 50.825, 4.026]], "clues": ["The town on this route has its own pastry, protected by the EU.", "The famous climb takes the best riders about three minutes.", "When a race dropped it in 2012, fans carried coffins up it in protest.", "Its cobbles reach almost 20%, and end at a chapel.", "Cancellara rode away from Boonen here in 2010.", "Known as the Wall, it decided the Tour of Flanders for decades."], "facts": [{"distanceM": 900, "title": "The old finale", "text": "Until 2011 the Tour of Flanders ended this way: the Muur, the Bosberg, then the run to Meerbeke, beside Ninove."}, {"distanceM": 2900, "title": "Why a wall?", "text": "Muur means wall. A local historian traces the name to the town wall that once stood on this slope."}, {"distanceM": 4000, "title": "The chapel", "text": "The cobbles reach almost 20% before the chapel on the Oudenberg, 110 m above the sea."}, {"distanceM": 8000, "title": "The Bosberg", "text": "Its name means wood hill. It is never steeper than 11%, but it comes only 12 km from the finish."}, {"distanceM": 12500, "title": "A funeral for a hill", "text": "When the Tour of Flanders dropped the Muur in 2012, fans carried mock coffins up it. The race came back in 2017."}, {"distanceM": 18000, "title": "A new home", "text": "Omloop Het Nieuwsblad, the opening race of the classics season, took over this finale in 2018."}], "questions": [{"distanceM": 1900, "text": "Which river do you cross at the foot of the Muur?", "answers": ["The Meuse", "The Dender", "The Rhine"], "correctIndex": 1, "explanation": "The climb starts by the Dender, at 18 m, and gains about 90 m."}, {"distanceM": 5800, "text": "Who dropped Tom Boonen on the Muur in 2010?", "answers": ["Philippe Gilbert", "Peter Sagan", "Fabian Cancellara"], "correctIndex": 2, "explanation": "Cancellara surged away on the cobbles and won that Tour of Flanders."}, {"distanceM": 10000, "text": "Who earned the nickname “Eddy Bosberg”?", "answers": ["Edwig Van Hooydonck", "Eddy Merckx", "Wout van Aert"], "correctIndex": 0, "explanation": "He attacked there to win the Tour of Flanders in 1989, and again in 1991."}, {"distanceM": 14300, "text": "What is a mattentaart?", "answers": ["A cobblestone", "A local pastry", "A headwind"], "correctIndex": 1, "explanation": "Geraardsbergen’s speciality was the first Flemish dish to get protected status from the EU."}, {"distanceM": 16200, "text": "Geraardsbergen has its own version of which Brussels sight?", "answers": ["The Atomium", "The Royal Palace", "Manneken Pis"], "correctIndex": 2, "explanation": "The town dates its statue to 1459, long before the one in Brussels."}], "pictures": [{"distanceM": 0, "caption": "The last bend below the chapel", "description": "Spectators line a cobbled bend that climbs to a brick chapel with a slate dome.", drawing: ChapelBend}, {"distanceM": 6800, "caption": "The cobbles of the Bosberg", "description": "Two riders climb a straight cobbled road through a misty wood.", drawing: BosbergWood}], "sources": [{"url": "https://github.com/tomedwrds/Waaiers", "covers": "Coordinates and gradients (Omloop Het Nieuwsblad 2023)"}, {"url": "https://vcpcycling.com/what-is-the-kapelmuur-from-the-tour-of-flanders-to-omloop-het-nieuwsblad", "covers": "Race history"}, {"url": "https://memim.com/muur-van-geraardsbergen.html", "covers": "The steepest gradient, the old finale"}, {"url": "http://absoluteastronomy.com/topics/Muur_van_Geraardsbergen", "covers": "The Dender and the heights"}, {"url": "https://www.irozhlas.cz/sport/ostatni-sporty/kdo-ji-vyjede-jako-prvni-vyhraje-cely-zavod-zed-v-geraardsbergenu-je-vrcholem_1804011024_tat", "covers": "The name, the time of the best riders"}, {"url": "https://inrng.com/2011/04/the-bosberg/", "covers": "The Bosberg and Van Hooydonck"}, {"url": "http://cyclinginflanders.cc/geraardsbergen-breathtaking-in-any-sense/", "covers": "The mattentaart and Manneken Pis"}]});
+export const muur = createRoute({
+  id: 'muur-van-geraardsbergen',
+  name: 'Muur van Geraardsbergen',
+  country: 'Belgium',
+  region: 'Flanders',
+  summary:
+    'The classic Flemish finale: up the cobbles to the chapel, over the Bosberg and on to Ninove.',
+  distanceM: 19900,
+  startElevationM: 39,
+  climbM: 140,
+  gradePctByKm: [
+    0.0, -1.5, 0.5, 7.6, -2.3, -3.2, -0.7, 5.6, -0.9, -1.4, -1.2, -0.2, -0.6, -0.7, -1.1, 0.2, 0.0,
+    -1.3, -1.2, -0.2,
+  ],
+  location: { latitude: 50.772, longitude: 3.89 },
+  waypoints: [
+    { name: 'Road to Geraardsbergen', distanceM: 0, latitude: 50.783, longitude: 3.848 },
+    { name: 'River Dender', distanceM: 2850, latitude: 50.772, longitude: 3.88 },
+    { name: 'Oudenberg chapel', distanceM: 4000, latitude: 50.772, longitude: 3.89 },
+    { name: 'Bosberg', distanceM: 8000, latitude: 50.769, longitude: 3.94 },
+    { name: 'Ninove', distanceM: 19900, latitude: 50.831, longitude: 4.013 },
+  ],
+  bends: [
+    [1400, 50.774, 3.861],
+    [4800, 50.775, 3.899],
+    [6600, 50.768, 3.92],
+    [12400, 50.788, 3.991],
+    [15400, 50.799, 4.024],
+    [18300, 50.825, 4.026],
+  ],
+  clues: [
+    'The town on this route has its own pastry, protected by the EU.',
+    'The famous climb takes the best riders about three minutes.',
+    'When a race dropped it in 2012, fans carried coffins up it in protest.',
+    'Its cobbles reach almost 20%, and end at a chapel.',
+    'Cancellara rode away from Boonen here in 2010.',
+    'Known as the Wall, it decided the Tour of Flanders for decades.',
+  ],
+  facts: [
+    {
+      distanceM: 900,
+      title: 'The old finale',
+      text: 'Until 2011 the Tour of Flanders ended this way: the Muur, the Bosberg, then the run to Meerbeke, beside Ninove.',
+    },
+    {
+      distanceM: 2900,
+      title: 'Why a wall?',
+      text: 'Muur means wall. A local historian traces the name to the town wall that once stood on this slope.',
+    },
+    {
+      distanceM: 4000,
+      title: 'The chapel',
+      text: 'The cobbles reach almost 20% before the chapel on the Oudenberg, 110 m above the sea.',
+    },
+    {
+      distanceM: 8000,
+      title: 'The Bosberg',
+      text: 'Its name means wood hill. It is never steeper than 11%, but it comes only 12 km from the finish.',
+    },
+    {
+      distanceM: 12500,
+      title: 'A funeral for a hill',
+      text: 'When the Tour of Flanders dropped the Muur in 2012, fans carried mock coffins up it. The race came back in 2017.',
+    },
+    {
+      distanceM: 18000,
+      title: 'A new home',
+      text: 'Omloop Het Nieuwsblad, the opening race of the classics season, took over this finale in 2018.',
+    },
+  ],
+  questions: [
+    {
+      distanceM: 1900,
+      text: 'Which river do you cross at the foot of the Muur?',
+      answers: ['The Meuse', 'The Dender', 'The Rhine'],
+      correctIndex: 1,
+      explanation: 'The climb starts by the Dender, at 18 m, and gains about 90 m.',
+    },
+    {
+      distanceM: 5800,
+      text: 'Who dropped Tom Boonen on the Muur in 2010?',
+      answers: ['Philippe Gilbert', 'Peter Sagan', 'Fabian Cancellara'],
+      correctIndex: 2,
+      explanation: 'Cancellara surged away on the cobbles and won that Tour of Flanders.',
+    },
+    {
+      distanceM: 10000,
+      text: 'Who earned the nickname “Eddy Bosberg”?',
+      answers: ['Edwig Van Hooydonck', 'Eddy Merckx', 'Wout van Aert'],
+      correctIndex: 0,
+      explanation: 'He attacked there to win the Tour of Flanders in 1989, and again in 1991.',
+    },
+    {
+      distanceM: 14300,
+      text: 'What is a mattentaart?',
+      answers: ['A cobblestone', 'A local pastry', 'A headwind'],
+      correctIndex: 1,
+      explanation:
+        'Geraardsbergen’s speciality was the first Flemish dish to get protected status from the EU.',
+    },
+    {
+      distanceM: 16200,
+      text: 'Geraardsbergen has its own version of which Brussels sight?',
+      answers: ['The Atomium', 'The Royal Palace', 'Manneken Pis'],
+      correctIndex: 2,
+      explanation: 'The town dates its statue to 1459, long before the one in Brussels.',
+    },
+  ],
+  pictures: [
+    {
+      distanceM: 0,
+      caption: 'The last bend below the chapel',
+      description:
+        'Spectators line a cobbled bend that climbs to a brick chapel with a slate dome.',
+      drawing: ChapelBend,
+    },
+    {
+      distanceM: 6800,
+      caption: 'The cobbles of the Bosberg',
+      description: 'Two riders climb a straight cobbled road through a misty wood.',
+      drawing: BosbergWood,
+    },
+  ],
+  sources: [
+    {
+      url: 'https://github.com/tomedwrds/Waaiers',
+      covers: 'Coordinates and gradients (Omloop Het Nieuwsblad 2023)',
+    },
+    {
+      url: 'https://vcpcycling.com/what-is-the-kapelmuur-from-the-tour-of-flanders-to-omloop-het-nieuwsblad',
+      covers: 'Race history',
+    },
+    {
+      url: 'https://memim.com/muur-van-geraardsbergen.html',
+      covers: 'The steepest gradient, the old finale',
+    },
+    {
+      url: 'http://absoluteastronomy.com/topics/Muur_van_Geraardsbergen',
+      covers: 'The Dender and the heights',
+    },
+    {
+      url: 'https://www.irozhlas.cz/sport/ostatni-sporty/kdo-ji-vyjede-jako-prvni-vyhraje-cely-zavod-zed-v-geraardsbergenu-je-vrcholem_1804011024_tat',
+      covers: 'The name, the time of the best riders',
+    },
+    { url: 'https://inrng.com/2011/04/the-bosberg/', covers: 'The Bosberg and Van Hooydonck' },
+    {
+      url: 'http://cyclinginflanders.cc/geraardsbergen-breathtaking-in-any-sense/',
+      covers: 'The mattentaart and Manneken Pis',
+    },
+  ],
+});
