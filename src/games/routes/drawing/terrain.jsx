@@ -18,7 +18,7 @@ export function Rock({ points, roughness = 2, ...paint }) {
   return <Shape d={formatPath(roughenLine([...corners, corners[0]], roughness))} {...paint} />;
 }
 
-/** Outlines the slope that descends to the right of the point at `index` + 1. */
+// Outlines the slope that descends to the right of the skyline point at `index`.
 function formatShadedFace(skyline, index, roughness, random) {
   const [peak, saddle] = skyline.slice(index, index + 2);
   const width = saddle[0] - peak[0];
@@ -63,4 +63,27 @@ export function Ridge({ points, fill, shade, roughness = 1.6, base = CANVAS.heig
 export function Hill({ points, fill, base = CANVAS.height }) {
   const skyline = sampleSpline(parsePoints(points));
   return <Shape d={`${formatPath(skyline)}V${base}H${skyline[0][0]}Z`} fill={fill} />;
+}
+
+/**
+ * Ledges of sedimentary rock, each with a lit top and a shadow below it.
+ *
+ * @param {{ ledges: string[], light: string, shade: string }} props Each ledge is a line of points.
+ */
+export function Strata({ ledges, light, shade }) {
+  const formatLedges = (thickness) =>
+    ledges
+      .map((ledge) => {
+        const random = createRandom(ledge);
+        const edge = roughenLine(parsePoints(ledge), 1.4);
+        const offsetEdge = edge.map(([x, y]) => [x - 2, y + thickness * random() ** 2]);
+        return formatPath([...edge, ...offsetEdge.reverse()]);
+      })
+      .join('');
+  return (
+    <>
+      <Shape d={formatLedges(13)} fill={shade} opacity={0.45} />
+      <Shape d={formatLedges(-4)} fill={light} opacity={0.6} />
+    </>
+  );
 }
