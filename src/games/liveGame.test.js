@@ -61,6 +61,16 @@ describe('the trainer', () => {
     expect(radio.getTrainerLoad()).toEqual({ gradePct });
   });
 
+  test("adds the rider's adjustment to the road, to a tenth of a percent", async () => {
+    const route = buildGameRoute({ gradePctByKm: [3.2, 0, 0, 0] });
+    const { ride } = await startGame('explore', { route });
+    ride.setMode('gradient');
+
+    ride.changeGrade(-3);
+
+    expect(ride.getSnapshot().gradePct).toBe(0.2);
+  });
+
   test('follows the road into its next kilometre', async () => {
     const { ride, game, radio, advanceSeconds } = await startGame('explore');
     ride.setMode('gradient');

@@ -12,6 +12,6 @@ export function BestScoreBadge({ mode, routeId }) {
   const score = useSelector((state) => findBestScore(selectGameRuns(state), { mode, routeId }));
   if (score === null) return <Badge tone="neutral" label={t('games.noScore')} />;
   return (
-    <Badge tone="good" icon={Trophy} label={t('games.best', { score: formatNumber(score) })} />
+    <Badge tone="neutral" icon={Trophy} label={t('games.best', { score: formatNumber(score) })} />
   );
 }

@@ -1,4 +1,5 @@
 import { LIMITS } from '@peakward/training';
+import { findNearest } from 'geolib';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -28,7 +29,11 @@ export function RunResult({ run, children }) {
   const { units } = useSelector(selectRider);
   const isBest = useSelector((state) => isNewBest(selectGameRuns(state), run));
   const route = findGameRoute(run.routeId);
-  const picture = findPictureAt(route, run.distanceM ?? route.distanceM);
+  // The place that Explore reached, or the one that Secret Stage asked for.
+  const picture = findPictureAt(
+    route,
+    run.distanceM ?? findNearest(route.location, route.waypoints).distanceM,
+  );
 
   return (
     <Card style={styles.card}>
