@@ -10,7 +10,7 @@ const KMH_PER_MPS = 3.6;
 const CARD_DURATION_S = { fact: 45, question: 60, answer: 15 };
 
 /** Riding the whole route earns this, and a part of it earns its share. */
-export const ROUTE_POINTS = 500;
+const ROUTE_POINTS = 500;
 /** For each correct answer. */
 export const ANSWER_POINTS = 100;
 
@@ -18,7 +18,7 @@ export const ANSWER_POINTS = 100;
  * @param {GameRoute} route
  * @returns {{ type: LandmarkCard['type'], index: number, distanceM: number }[]} In riding order.
  */
-export function listLandmarks({ facts, questions }) {
+function listLandmarks({ facts, questions }) {
   return [
     ...facts.map(({ distanceM }, index) => ({ type: 'fact', index, distanceM })),
     ...questions.map(({ distanceM }, index) => ({ type: 'question', index, distanceM })),
