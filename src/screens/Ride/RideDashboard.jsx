@@ -12,6 +12,7 @@ import { RideGraph } from './RideGraph';
 import { RideNotice } from './RideNotice';
 
 const MIN_SPACIOUS_HEIGHT = 740;
+const MIN_SPACIOUS_HEIGHT_WITH_PANEL = 820;
 const MIN_CONTROLS_WIDTH = 320;
 const COMPACT_PLOT_HEIGHT = 26;
 
@@ -24,7 +25,7 @@ const COMPACT_PLOT_HEIGHT = 26;
 export function RideDashboard({ onFinish, panel }) {
   const { width, height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const isCompact = height < MIN_SPACIOUS_HEIGHT;
+  const isCompact = height < (panel ? MIN_SPACIOUS_HEIGHT_WITH_PANEL : MIN_SPACIOUS_HEIGHT);
   const padding = {
     paddingTop: insets.top + spacing.xs,
     paddingBottom: insets.bottom + (isCompact ? spacing.xs : spacing.lg),
