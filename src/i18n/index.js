@@ -6,6 +6,7 @@ import account from './en/account.json';
 import coach from './en/coach.json';
 import common from './en/common.json';
 import errors from './en/errors.json';
+import games from './en/games.json';
 import indoor from './en/indoor.json';
 import plan from './en/plan.json';
 import replan from './en/replan.json';
@@ -19,6 +20,7 @@ const translation = {
   common,
   errors,
   ...account,
+  ...games,
   ...indoor,
   ...plan,
   ...replan,

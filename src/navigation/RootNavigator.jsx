@@ -18,6 +18,9 @@ import { Toast } from '../screens/Changes/Toast';
 import { ConnectionsScreen } from '../screens/Connections/ConnectionsScreen';
 import { DevicesScreen } from '../screens/Devices/DevicesScreen';
 import { RideSetupScreen } from '../screens/Devices/RideSetupScreen';
+import { CityPickerScreen } from '../screens/Games/CityPickerScreen';
+import { RoutePickerScreen } from '../screens/Games/RoutePickerScreen';
+import { SecretStageScreen } from '../screens/Games/SecretStageScreen';
 import { GlossarySheet } from '../screens/Glossary/GlossarySheet';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { ImportScreen } from '../screens/Import/ImportScreen';
@@ -109,6 +112,9 @@ const SCREENS_BY_STAGE = {
       <Stack.Screen name="RideSetup" component={RideSetupScreen} />
       <Stack.Screen name="Ride" component={RideScreen} />
       <Stack.Screen name="RideSummary" component={RideSummaryScreen} />
+      <Stack.Screen name="CityPicker" component={CityPickerScreen} />
+      <Stack.Screen name="RoutePicker" component={RoutePickerScreen} />
+      <Stack.Screen name="SecretStage" component={SecretStageScreen} />
       <Stack.Screen
         name="Paywall"
         component={PaywallScreen}

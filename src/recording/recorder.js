@@ -25,6 +25,7 @@ const NO_READINGS = { powerW: null, cadenceRpm: null, heartRateBpm: null };
  * @typedef {object} Recorder
  * @property {(listener: () => void) => () => void} subscribe
  * @property {() => RideSnapshot} getSnapshot
+ * @property {(event: RideEvent) => void} recordEvent
  * @property {() => void} resume
  * @property {() => void} pause
  * @property {(buildEvent: () => RideEvent) => void} applyCommand
@@ -141,6 +142,7 @@ export function createRecorder({ state, journal, devices, clock, onCue }) {
   return {
     subscribe,
     getSnapshot,
+    recordEvent,
     resume() {
       if (status === 'riding' || status === 'ended') return;
       if (state.durationS >= LIMITS.activityDurationS.max) return;

@@ -30,6 +30,8 @@ import { SETTING_RANGES } from './targets.js';
  * @property {(deltaPct: number) => void} changeIntensity Scales the steps' targets.
  * @property {(deltaW: number) => void} changePower On a free ride, and after the last step.
  * @property {(deltaPct: number) => void} changeGrade In gradient mode.
+ * @property {(game: object, roadGradePct: number | null) => void} saveGame Into the journal.
+ * @property {() => object | undefined} getSavedGame
  * @property {() => Promise<FinishedRide>} finish Saves the ride as a file, once. If it rejects,
  *   the ride is paused and intact.
  * @property {() => Promise<void>} discard
@@ -80,6 +82,12 @@ function assembleRide(state, journal, dependencies) {
       changeSetting('intensityPct', deltaPct, SETTING_RANGES.intensityPct),
     changePower: (deltaW) => changeSetting('freePowerW', deltaW, SETTING_RANGES.freePowerW),
     changeGrade: (deltaPct) => changeSetting('gradeOffsetPct', deltaPct, SETTING_RANGES.gradePct),
+    saveGame(game, roadGradePct) {
+      // Not a command, which would run the ERG regulator a second time within its second.
+      recorder.recordEvent(['settings', { game, roadGradePct }]);
+      journal.flush();
+    },
+    getSavedGame: () => state.settings.game,
     finish() {
       // A second write would truncate the file, which by then is the ride's only copy.
       saving ??= saveRide().catch((error) => {

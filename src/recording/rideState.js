@@ -101,7 +101,7 @@ function addSample(state, powerW, cadenceRpm, heartRateBpm) {
   state.recordedUntilMs += SAMPLE_INTERVAL_MS;
   state.endMs = state.recordedUntilMs;
   if (powerW === null) state.speedKmh = null;
-  else addDistance(state, powerW, gradePct);
+  else addDistance(state, powerW, state.settings.roadGradePct ?? gradePct);
 
   const totals = state.stepTotals[state.stepIndex];
   if (!totals) return;

@@ -99,6 +99,7 @@ export function buildFinishedRide(state) {
       sessionId: setup.sessionId,
     },
     samples,
+    game: state.settings.game,
     unmeasuredS: samples?.powerW?.filter(isUnmeasured).length ?? 0,
     steps: setup.intervals
       .map((_, index) => describeStep(state, index))

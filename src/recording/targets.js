@@ -63,7 +63,9 @@ export function getCurrentTarget(state) {
   const mode = isTestStep(state, stepIndex) ? 'gradient' : settings.mode;
   const freePowerW = mode === 'erg' && !setup.isManual ? settings.freePowerW : null;
   const { min, max } = SETTING_RANGES.gradePct;
-  const gradePct = clampNumber((interval?.gradePct ?? 0) + settings.gradeOffsetPct, min, max);
+  const baseGradePct = settings.roadGradePct ?? interval?.gradePct ?? 0;
+  const totalGradePct = Math.round((baseGradePct + settings.gradeOffsetPct) * 10) / 10;
+  const gradePct = clampNumber(totalGradePct, min, max);
   return {
     mode,
     targetPowerW: interval ? getStepPowerW(state, stepIndex) : freePowerW,

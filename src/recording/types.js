@@ -41,6 +41,8 @@
  * @property {number} intensityPct
  * @property {number} freePowerW The ERG target where no step gives one.
  * @property {number} gradeOffsetPct Added to the step's slope.
+ * @property {import('../games/types.js').Game} [game]
+ * @property {number | null} [roadGradePct] The slope of a game's road, which replaces the step's.
  */
 
 /**
@@ -101,6 +103,7 @@
  *   if no sensor gave a reading.
  * @property {number} unmeasuredS Seconds saved as 0 W because a dropout could not be bridged.
  * @property {RiddenStep[]} steps
+ * @property {import('../games/types.js').Game} [game]
  */
 
 export {};

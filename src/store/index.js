@@ -20,6 +20,8 @@ export {
   startTrial,
   verifyReceipt,
 } from './subscriptionActions';
+export { submitGuess } from './gameActions';
+export { selectGameRunById, selectGameRuns, selectUnguessedRun } from './gameSelectors';
 export { selectPendingCommands } from './outboxSlice';
 export { applyTrigger, reconcilePlan, startPlan, undoChange } from './planActions';
 export { selectActivities, selectPlan, selectPlanId, selectUser } from './riderSlice';

@@ -4,6 +4,7 @@ import { getSessionTitle } from '../coach';
 import { t } from '../i18n';
 import { deleteRide, listRideIds, moveRide, readRide } from '../recording/rideFiles';
 import { queueActivity } from './activityActions';
+import { queueGameRun } from './gameActions';
 import { selectPendingCommands } from './outboxSlice';
 import { selectUser } from './riderSlice';
 import { refusedRidesLoaded } from './rideSlice';
@@ -24,13 +25,14 @@ function getAverages(samples) {
  * @param {string} [commandId] The ride's own id, so that the server ignores a second queueing.
  */
 export const queueRide =
-  ({ input, samples }, commandId = input.id) =>
+  ({ input, samples, game }, commandId = input.id) =>
   (dispatch, getState) => {
     const session = selectSessionById(getState(), input.sessionId);
     const name = session ? getSessionTitle(session) : t('indoor.freeRide');
     const activity = { ...input, name, ...(samples && getAverages(samples)) };
     // The token may have expired during the ride, so the rider comes from the cache.
     const request = { commandId, rideId: input.id, userId: selectUser(getState()).id };
+    if (game) dispatch(queueGameRun(input.id, game));
     return dispatch(queueActivity(activity, { samples, request }));
   };
 

@@ -18,9 +18,10 @@ export async function pressButton(name) {
  * Renders the whole app on fake timers, pairs the simulated trainer, and starts today's session.
  *
  * @param {'Start ride' | 'Ride without sensors'} [buttonName]
+ * @param {(services: object) => void} [prepareRide] Called on the screen before the ride.
  * @returns {Promise<object>}
  */
-export async function startRideInApp(buttonName = 'Start ride') {
+export async function startRideInApp(buttonName = 'Start ride', prepareRide) {
   jest.useFakeTimers({
     now: new Date(`${TODAY}T18:00`),
     doNotFake: ['nextTick', 'queueMicrotask'],
@@ -47,6 +48,7 @@ export async function startRideInApp(buttonName = 'Start ride') {
   await pressButton('Pair: Trainer');
   await advanceSeconds(1);
   await pressButton(/Smart Trainer/);
+  prepareRide?.(services);
   await pressButton(buttonName);
   await advanceSeconds(3);
 

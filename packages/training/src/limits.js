@@ -27,6 +27,7 @@ export const LIMITS = {
   maxHr: { min: 120, max: 230 },
   thresholdHr: { min: 100, max: 210 },
   thresholdPaceSPerKm: { min: 150, max: 720 },
+  gameScore: { min: 0, max: 1_000 },
   signInCodeLength: { min: 6, max: 6 },
 };
 

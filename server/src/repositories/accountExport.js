@@ -7,6 +7,8 @@ export const EXPORTED_COLUMNS_BY_TABLE = {
   connections: 'provider_id, status, last_sync_at',
   deliveries: 'provider_id, plan_id, session_id',
   ftp_entries: 'local_date, ftp_w',
+  game_runs:
+    'id, created_at, mode, route_id, score, clue_count, guess_lat, guess_lon, distance_m, correct_count, finish_s',
   imports: 'created_at, file_name, status',
   passkeys: 'platform, created_at, last_used_at',
   plan_versions: 'plan_id, version, created_at, applied_on, cause, changes',

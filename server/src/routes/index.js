@@ -2,6 +2,7 @@ import { accountRoutes } from './account.js';
 import { activityRoutes } from './activities.js';
 import { authRoutes } from './auth.js';
 import { connectionRoutes } from './connections.js';
+import { gameRunRoutes } from './gameRuns.js';
 import { healthRoutes } from './health.js';
 import { importRoutes } from './imports.js';
 import { passkeyRoutes } from './passkeys.js';
@@ -54,6 +55,7 @@ export const ROUTES = [
   ...planRoutes,
   ...sessionRoutes,
   ...activityRoutes,
+  ...gameRunRoutes,
   ...importRoutes,
   ...progressRoutes,
   ...connectionRoutes,

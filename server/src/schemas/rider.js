@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { isTimeZone } from '../time.js';
 import { activitySchema } from './activity.js';
 import { commandIdSchema, createRangeSchema, instantSchema } from './common.js';
+import { gameRunSchema } from './gameRun.js';
 import { planSchema } from './plan.js';
 import { ftpEntrySchema } from './progress.js';
 
@@ -39,5 +40,6 @@ export const riderStateSchema = z
     plan: planSchema.or(z.null()),
     activities: z.array(activitySchema),
     ftpEntries: z.array(ftpEntrySchema),
+    gameRuns: z.array(gameRunSchema),
   })
   .meta({ id: 'RiderState' });

@@ -3,6 +3,7 @@ import { createPasskey } from '../../dev/softwareAuthenticator.js';
 import { createRide, createSamples, createSkipTrigger, findSession, SETTINGS } from './fixtures.js';
 import { signInPhone } from './phone.js';
 import { createFitFile } from './uploads.js';
+import { sendValidRequest } from './validRequests.js';
 
 /** Each name that the complete rider enters contains this. */
 export const PRIVATE_TEXT = 'Private';
@@ -24,6 +25,12 @@ async function addTraining(phone, resources) {
 
   const sessionId = findSession(plan, '2027-03-02').id;
   Object.assign(resources, { planId, version: 1, sessionId, activityId: ride.id, format: 'fit' });
+}
+
+async function addGameRun(phone, resources) {
+  resources.runId = resources.activityId;
+  const operation = { operationId: 'saveGameRun', method: 'post', path: '/v1/game-runs' };
+  await sendValidRequest(phone, operation, resources).expect(200);
 }
 
 async function addImports(phone, resources) {
@@ -61,7 +68,7 @@ export async function createCompleteRider(server) {
   const phone = await signInPhone(server, { email: EMAIL });
   const resources = { receipt: server.dependencies.billingVerifier.sell('yearly') };
   await phone.verifyPurchase(resources.receipt).expect(200);
-  for (const addData of [addTraining, addImports, addConnection, addSignInMethods]) {
+  for (const addData of [addTraining, addGameRun, addImports, addConnection, addSignInMethods]) {
     await addData(phone, resources, server);
   }
   return { phone, userId: phone.userId, email: EMAIL, resources };

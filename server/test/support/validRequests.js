@@ -18,6 +18,9 @@ const INPUT_BUILDERS = {
   registerPasskey: ({ unregisteredCredential }) => ({ body: unregisteredCredential }),
   replanSessions: ({ sessionId }) => buildCommand({ trigger: { type: 'skipSession', sessionId } }),
   saveActivity: ({ activityId }) => buildCommand({ activity: createRide({ id: activityId }) }),
+  saveGameGuess: () => buildCommand({ guess: { guessLat: 45, guessLon: 6, score: 900 } }),
+  saveGameRun: ({ runId }) =>
+    buildCommand({ gameRun: { id: runId, mode: 'secret', routeId: 'route', clueCount: 6 } }),
   savePushToken: () => ({ body: { pushToken: randomUUID() } }),
   updateProfile: () => buildCommand({ profile: { weightKg: 80 } }),
   verifyPurchase: ({ receipt }) => ({ body: { receipt } }),

@@ -11,6 +11,7 @@ import { formatFullDate } from '../../format';
 import { isRateableSession } from '../../plan/sessionStatus';
 import { deleteActivity, selectActivityById, selectActivitySession } from '../../store';
 import { MissingValuePrompt, findMissingValue } from '../Athlete/MissingValuePrompt';
+import { GameRunCard } from '../Games/GameRunCard';
 import { QueryFallback } from '../Loading/QueryFallback';
 import { ShareActivityButton } from '../RideSummary/ShareActivityButton';
 import { RatingCard } from '../Session/RatingCard';
@@ -58,6 +59,7 @@ export function ActivityScreen({ navigation, route }) {
         }
       >
         {activity ? <ActivityHero activity={activity} summary={query.data?.summary} /> : null}
+        <GameRunCard rideId={activityId} />
         {missingValue ? <MissingValuePrompt value={missingValue} /> : null}
         {session ? <ComparisonCard session={session} activity={activity} /> : null}
         {currentSession && isRateableSession(currentSession) ? (

@@ -18,6 +18,7 @@ import {
 } from '../../store';
 import { ActivityAnalysis } from '../Activity/ActivityAnalysis';
 import { ActivityHero } from '../Activity/ActivityHero';
+import { GameRunCard } from '../Games/GameRunCard';
 import { RatingCard } from '../Session/RatingCard';
 import { FtpTestResult } from './FtpTestResult';
 import { IntervalsCard } from './IntervalsCard';
@@ -56,6 +57,7 @@ export function RideSummaryScreen({ navigation }) {
     >
       <Headline titleKey="indoor.summary.headline" body={t(`indoor.summary.${uploadStatus}`)} />
       {isFtpTest ? <FtpTestResult estimate={ftpEstimate} /> : null}
+      <GameRunCard rideId={rideId} />
       <ActivityHero activity={currentActivity ?? activity} summary={detail?.summary} />
       {unmeasuredS >= MIN_REPORTED_DROPOUT_S ? (
         <Banner

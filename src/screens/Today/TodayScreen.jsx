@@ -12,6 +12,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { formatDay, formatLongDay } from '../../format';
 import { refreshRiderState, selectIsGoalAhead, selectPlan, selectRider } from '../../store';
+import { UnguessedStageCard } from '../Games/GameRunCard';
 import { RatingCard } from '../Session/RatingCard';
 import { SessionActions } from '../Session/SessionActions';
 import { SessionHero } from '../Session/SessionHero';
@@ -81,6 +82,7 @@ export function TodayScreen({ navigation }) {
         }
       >
         {unsavedRideCards}
+        <UnguessedStageCard />
         {isGoalAhead ? null : <NextGoalCard />}
         {view.illness ? <IllnessCard illness={view.illness} isIll={view.isIll} /> : null}
         {view.timeOff && !view.illness ? <TimeOffCard timeOff={view.timeOff} /> : null}
