@@ -7,6 +7,7 @@ import coach from './en/coach.json';
 import common from './en/common.json';
 import course from './en/course.json';
 import errors from './en/errors.json';
+import games from './en/games.json';
 import indoor from './en/indoor.json';
 import outdoor from './en/outdoor.json';
 import plan from './en/plan.json';
@@ -23,6 +24,7 @@ const translation = {
   errors,
   ...account,
   ...course,
+  ...games,
   ...indoor,
   ...outdoor,
   ...plan,

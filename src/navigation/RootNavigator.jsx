@@ -22,6 +22,9 @@ import { CoursesScreen } from '../screens/Course/CoursesScreen';
 import { RenameCourseScreen } from '../screens/Course/RenameCourseScreen';
 import { DevicesScreen } from '../screens/Devices/DevicesScreen';
 import { RideSetupScreen } from '../screens/Devices/RideSetupScreen';
+import { CityPickerScreen } from '../screens/Games/CityPickerScreen';
+import { RoutePickerScreen } from '../screens/Games/RoutePickerScreen';
+import { SecretStageScreen } from '../screens/Games/SecretStageScreen';
 import { GlossarySheet } from '../screens/Glossary/GlossarySheet';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { ImportScreen } from '../screens/Import/ImportScreen';
@@ -128,6 +131,9 @@ const SCREENS_BY_STAGE = {
       <Stack.Screen name="OutdoorSensors" component={OutdoorSensorsScreen} />
       <Stack.Screen name="Outdoor" component={OutdoorScreen} />
       <Stack.Screen name="RideSummary" component={RideSummaryScreen} />
+      <Stack.Screen name="CityPicker" component={CityPickerScreen} />
+      <Stack.Screen name="RoutePicker" component={RoutePickerScreen} />
+      <Stack.Screen name="SecretStage" component={SecretStageScreen} />
       <Stack.Screen
         name="Paywall"
         component={PaywallScreen}

@@ -106,7 +106,7 @@ function addSample(state, powerW, cadenceRpm, heartRateBpm) {
   state.endMs = state.recordedUntilMs;
   if (state.track) addTrackSecond(state.track);
   if (powerW === null || state.setup.outdoor) state.speedKmh = null;
-  else addDistance(state, powerW, gradePct);
+  else addDistance(state, powerW, state.settings.roadGradePct ?? gradePct);
 
   const totals = state.stepTotals[state.stepIndex];
   if (!totals) return;

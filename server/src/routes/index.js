@@ -3,6 +3,7 @@ import { activityRoutes } from './activities.js';
 import { authRoutes } from './auth.js';
 import { connectionRoutes } from './connections.js';
 import { courseRoutes } from './courses.js';
+import { gameRunRoutes } from './gameRuns.js';
 import { healthRoutes } from './health.js';
 import { importRoutes } from './imports.js';
 import { passkeyRoutes } from './passkeys.js';
@@ -56,6 +57,7 @@ export const ROUTES = [
   ...planRoutes,
   ...sessionRoutes,
   ...activityRoutes,
+  ...gameRunRoutes,
   ...importRoutes,
   ...courseRoutes,
   ...progressRoutes,

@@ -11,6 +11,7 @@ import { formatFullDate } from '../../format';
 import { isRateableSession } from '../../plan/sessionStatus';
 import { deleteActivity, selectActivityById, selectActivitySession } from '../../store';
 import { MissingValuePrompt, findMissingValue } from '../Athlete/MissingValuePrompt';
+import { GameRunCard } from '../Games/GameRunCard';
 import { QueryFallback } from '../Loading/QueryFallback';
 import { MarkRaceButton, RaceAnalysisLink } from '../RaceAnalysis/RaceLinks';
 import { ShareActivityButton } from '../RideSummary/ShareActivityButton';
@@ -60,6 +61,7 @@ export function ActivityScreen({ navigation, route }) {
       >
         {activity ? <ActivityHero activity={activity} summary={query.data?.summary} /> : null}
         <RaceAnalysisLink activityId={activityId} />
+        <GameRunCard rideId={activityId} />
         {missingValue ? <MissingValuePrompt value={missingValue} /> : null}
         {session ? <ComparisonCard session={session} activity={activity} /> : null}
         {currentSession && isRateableSession(currentSession) ? (

@@ -19,6 +19,7 @@ import {
 import { ActivityAnalysis } from '../Activity/ActivityAnalysis';
 import { ActivityHero } from '../Activity/ActivityHero';
 import { RouteCard } from '../Activity/RouteCard';
+import { GameRunCard } from '../Games/GameRunCard';
 import { RatingCard } from '../Session/RatingCard';
 import { FtpTestResult } from './FtpTestResult';
 import { IntervalsCard } from './IntervalsCard';
@@ -59,6 +60,7 @@ export function RideSummaryScreen({ navigation }) {
     >
       <Headline titleKey="indoor.summary.headline" body={t(`indoor.summary.${uploadStatus}`)} />
       {isFtpTest && activity.sport === 'cycle' ? <FtpTestResult estimate={ftpEstimate} /> : null}
+      <GameRunCard rideId={rideId} />
       <ActivityHero activity={currentActivity ?? activity} summary={detail?.summary} />
       {unmeasuredS >= MIN_REPORTED_DROPOUT_S ? (
         <Banner

@@ -13,6 +13,7 @@ import { Screen } from '../../components/Screen';
 import { formatDay, formatLongDay } from '../../format';
 import { refreshRiderState, selectIsGoalAhead, selectPlan, selectRider } from '../../store';
 import { RaceHero } from '../RaceEntry/RaceHero';
+import { UnguessedStageCard } from '../Games/GameRunCard';
 import { RatingCard } from '../Session/RatingCard';
 import { SessionActions } from '../Session/SessionActions';
 import { SessionHero } from '../Session/SessionHero';
@@ -82,6 +83,7 @@ export function TodayScreen({ navigation }) {
         }
       >
         {unsavedRideCards}
+        <UnguessedStageCard />
         {isGoalAhead ? null : <NextGoalCard />}
         {view.illness ? <IllnessCard illness={view.illness} isIll={view.isIll} /> : null}
         {view.timeOff && !view.illness ? <TimeOffCard timeOff={view.timeOff} /> : null}
