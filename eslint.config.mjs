@@ -129,6 +129,8 @@ export default [
       ],
     },
   },
+  // Each picture has its own palette, which is the same in both schemes.
+  { files: ['src/games/routes/*/*.jsx'], rules: { 'no-restricted-syntax': 'off' } },
   {
     files: ['packages/training/src/**/*.js'],
     ignores: TEST_FILES,
