@@ -1,11 +1,13 @@
 import { deleteExpiredRows } from '../services/cleanUp.js';
 import { queueAllSyncs } from '../services/connectionSync.js';
 import { runDailyCheck } from '../services/dailyCheck.js';
+import { purgeRecoveryDays } from '../services/recoveryStore.js';
 
 const JOBS = [
   // Midnight falls on a quarter hour of UTC in every time zone.
   { name: 'daily-check', cron: '*/15 * * * *', run: runDailyCheck },
   { name: 'clean-up', cron: '7 * * * *', run: deleteExpiredRows },
+  { name: 'purge-recovery', cron: '10 0 * * *', run: purgeRecoveryDays },
   // Shortly before midnight too, so that the daily check sees the evening's rides.
   { name: 'sync-all-connections', cron: '20,50 * * * *', run: queueAllSyncs },
 ];

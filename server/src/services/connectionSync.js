@@ -2,18 +2,24 @@ import { createHash } from 'node:crypto';
 import { enqueueJob, QUEUES } from '../queues.js';
 import {
   findConnection,
+  listRiderConnections,
   listUnexpiredConnectionKeys,
   updateConnection,
 } from '../repositories/connections.js';
 import { queueDeliveryUpdates } from './deliveryQueue.js';
 import { runWithAccount } from './providerAccounts.js';
 import { importActivities } from './recordedActivities.js';
+import { syncRecoveryDays } from './recoverySync.js';
 
-/** @import { ConnectionKey, Dependencies } from '../types.js' */
+/** @import { ConnectionKey, Database, Dependencies } from '../types.js' */
 
-// A provider's own ids may have any length and characters.
-function toActivityId(providerId, externalId) {
-  return `${providerId}-${createHash('sha256').update(externalId).digest('base64url')}`;
+/**
+ * @param {string} source
+ * @param {string} externalId The source's own id, which may have any length and characters.
+ * @returns {string}
+ */
+export function toActivityId(source, externalId) {
+  return `${source}-${createHash('sha256').update(externalId).digest('base64url')}`;
 }
 
 /**
@@ -44,6 +50,7 @@ export async function runConnectionSync(dependencies, key) {
       await importActivities(dependencies, userId, activities);
       cursor = page.nextCursor;
     } while (cursor !== null);
+    await syncRecoveryDays(dependencies, key, { provider, account });
 
     await updateConnection(pool, key, {
       status: 'linked',
@@ -64,4 +71,21 @@ export async function queueAllSyncs({ pool, jobQueue, providers }) {
   const keys = allKeys.filter(({ providerId }) => providers[providerId]);
   for (const data of keys) await enqueueJob(pool, jobQueue, { queue: QUEUES.syncConnection, data });
   return { queuedCount: keys.length };
+}
+
+/**
+ * Queues a sync of each usable connection of one rider, and marks it as syncing.
+ *
+ * @param {Database} database
+ * @param {Dependencies} dependencies
+ * @param {string} userId
+ * @returns {Promise<void>}
+ */
+export async function queueRiderSyncs(database, { jobQueue, providers }, userId) {
+  for (const { providerId, status } of await listRiderConnections(database, userId)) {
+    if (status === 'expired' || !providers[providerId]) continue;
+    const data = { userId, providerId };
+    await updateConnection(database, data, { isSyncing: true });
+    await enqueueJob(database, jobQueue, { queue: QUEUES.syncConnection, data });
+  }
 }
