@@ -1,4 +1,12 @@
-import { Canvas, Circle, DashPathEffect, Group, Line, Path } from '@shopify/react-native-skia';
+import {
+  Canvas,
+  Circle,
+  DashPathEffect,
+  Group,
+  Line,
+  Path,
+  RoundedRect,
+} from '@shopify/react-native-skia';
 import { scaleLinear, scaleLog } from 'd3-scale';
 import { area, curveLinear, curveStepAfter, line } from 'd3-shape';
 import Flag from 'lucide-react-native/icons/flag';
@@ -18,6 +26,7 @@ const BAR_BAND_HEIGHT = 56;
 const Y_TICK_COUNT = 3;
 const AREA_OPACITY = 0.12;
 const EDGE_LABEL_DISTANCE = 28;
+const MIN_TICK_DISTANCE = 12;
 
 /**
  * @typedef {object} Series
@@ -33,6 +42,10 @@ const EDGE_LABEL_DISTANCE = 28;
  * @property {Series[]} series
  * @property {{ x: number, label: string }[]} xTicks
  * @property {boolean} [isLogX]
+ * @property {[number, number]} [xDomain] By default, that of the points.
+ * @property {{ min: number, max: number, color: string } | null} [band] A shaded range, whose bounds replace the grid.
+ * @property {{ x: number, y: number, color: string }} [dot] Marks one point.
+ * @property {(y: number) => string} [formatY]
  * @property {boolean} [startsAtZero]
  * @property {number} [markerX] Draws a line, for today.
  * @property {number} [flagX] Draws a flag, for race day.
@@ -44,11 +57,12 @@ const findMaxBar = (bars) =>
   Math.max(1, ...bars.flatMap(({ points }) => points.map(({ y }) => Math.abs(y))));
 const findExtent = (values) => [Math.min(...values), Math.max(...values)];
 
-function buildScales({ series, isLogX, startsAtZero }, width, plotHeight) {
+function buildScales({ series, isLogX, startsAtZero, xDomain, band }, width, plotHeight) {
   const points = series.flatMap((entry) => entry.points);
-  const [minY, maxY] = findExtent(points.filter(isDefined).map(({ y }) => y));
+  const bandBounds = band ? [band.min, band.max] : [];
+  const [minY, maxY] = findExtent([...points.filter(isDefined).map(({ y }) => y), ...bandBounds]);
   return {
-    toX: (isLogX ? scaleLog : scaleLinear)(findExtent(points.map(({ x }) => x)), [
+    toX: (isLogX ? scaleLog : scaleLinear)(xDomain ?? findExtent(points.map(({ x }) => x)), [
       INSET,
       width - Y_AXIS_WIDTH - INSET,
     ]),
@@ -83,14 +97,26 @@ function Plot({ chart, legend, describePoint, plotHeight, height, width, touchX 
   const scales = useMemo(() => buildScales(chart, width, plotHeight), [chart, width, plotHeight]);
   const { toX, toY } = scales;
   const plotWidth = width - Y_AXIS_WIDTH;
-  const yTicks = toY.ticks(Y_TICK_COUNT).filter(Number.isInteger);
+  const { band, dot, formatY = String } = chart;
+  const gridTicks = band ? [] : toY.ticks(Y_TICK_COUNT).filter(Number.isInteger);
+  const yTicks = band ? listBandTicks(band, toY) : gridTicks;
   const touched = touchX === null ? null : findTouchedPoints(chart.series, toX, touchX);
   const markerX = touched?.x ?? chart.markerX;
 
   return (
     <>
       <Canvas style={{ width, height }}>
-        {yTicks.map((tick) => (
+        {band ? (
+          <RoundedRect
+            x={0}
+            y={toY(band.max)}
+            width={plotWidth}
+            height={toY(band.min) - toY(band.max)}
+            r={INSET}
+            color={band.color}
+          />
+        ) : null}
+        {gridTicks.map((tick) => (
           <Line
             key={tick}
             p1={{ x: 0, y: toY(tick) }}
@@ -100,6 +126,7 @@ function Plot({ chart, legend, describePoint, plotHeight, height, width, touchX 
           />
         ))}
         <Marks chart={chart} scales={scales} />
+        {dot ? <Circle cx={toX(dot.x)} cy={toY(dot.y)} r={INSET} color={dot.color} /> : null}
         {markerX === undefined ? null : (
           <Line
             p1={{ x: toX(markerX), y: READOUT_HEIGHT }}
@@ -117,7 +144,7 @@ function Plot({ chart, legend, describePoint, plotHeight, height, width, touchX 
       </AxisLabel>
       {yTicks.map((tick) => (
         <AxisLabel key={tick} top={toY(tick) - 7} right={0}>
-          {String(tick)}
+          {formatY(tick)}
         </AxisLabel>
       ))}
       {chart.flagX === undefined ? null : (
@@ -144,6 +171,10 @@ function Plot({ chart, legend, describePoint, plotHeight, height, width, touchX 
       ))}
     </>
   );
+}
+
+function listBandTicks({ min, max }, toY) {
+  return toY(min) - toY(max) < MIN_TICK_DISTANCE ? [max] : [min, max];
 }
 
 function getLabelPosition(centerX, plotWidth) {

@@ -15,6 +15,7 @@ import { Screen } from '../../components/Screen';
 import { refreshRiderState } from '../../store';
 import { QueryFallback } from '../Loading/QueryFallback';
 import { ConnectionCard } from './ConnectionCard';
+import { HealthStoreCard } from './HealthStoreCard';
 
 const POLL_INTERVAL_MS = 1500;
 const CARD_HEIGHTS = [130, 130, 130];
@@ -74,6 +75,7 @@ export function ConnectionsScreen({ navigation, route }) {
             onUnlink={() => setConnectionToUnlink(connection)}
           />
         ))}
+        <HealthStoreCard scope="workouts" />
         <Card isFlush>
           <ListRow
             icon={FileUp}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Globe from 'lucide-react-native/icons/globe';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { api } from '../../api';
+import { Banner } from '../../components/Banner';
+import { Headline } from '../../components/Headline';
+import {
+  selectIsAdaptationLocked,
+  selectIsOnline,
+  selectIsRecoveryDeletionPending,
+} from '../../store';
+import { PrivacyCard } from './PrivacyCard';
+import { RecoveryLockedState } from './RecoveryLockedState';
+import { SwitchCard } from './SwitchCard';
+
+/**
+ * Recovery while it is off: what it gives, the switch, and the terms.
+ *
+ * @param {{ onEnable: () => void }} props
+ */
+export function RecoveryConsent({ onEnable }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isLocked = useSelector(selectIsAdaptationLocked);
+  const isOnline = useSelector(selectIsOnline);
+  const isDeletionPending = useSelector(selectIsRecoveryDeletionPending);
+  const isUnavailable = api.endpoints.getRecoverySwitch.useQuery().data?.isAvailable === false;
+
+  return (
+    <>
+      {isLocked && !isUnavailable ? (
+        <RecoveryLockedState />
+      ) : (
+        <Headline titleKey="recovery.consent.headline" body={t('recovery.consent.body')} />
+      )}
+      {isDeletionPending ? (
+        <Banner
+          tone="caution"
+          icon={CloudOff}
+          title={t('recovery.consent.deletionTitle')}
+          body={t('recovery.consent.deletionBody')}
+        />
+      ) : null}
+      {isUnavailable ? (
+        <Banner
+          icon={Globe}
+          title={t('recovery.consent.unavailableTitle')}
+          body={t('errors.recoveryUnavailable')}
+        />
+      ) : null}
+      <SwitchCard
+        isOn={false}
+        isDisabled={isUnavailable || !isOnline}
+        hint={t(isOnline ? 'recovery.switch.hintOff' : 'recovery.switch.hintOffline')}
+        onToggle={
+          isLocked ? () => navigation.navigate('Paywall', { feature: 'recovery' }) : onEnable
+        }
+      />
+      <PrivacyCard />
+    </>
+  );
+}

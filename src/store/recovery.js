@@ -1,0 +1,4 @@
+export { connectHealthStore, disconnectHealthStore, readHealthStore } from './healthActions';
+export { selectHealthRead } from './healthReadSlice';
+export * from './recoveryActions';
+export * from './recoverySelectors';

@@ -1,0 +1,81 @@
+import { openConnections } from '../flows.js';
+import {
+  buildRecoveryFile,
+  importRecoveryFile,
+  openRecovery,
+  setHealthStoreMode,
+  switchRecoveryOff,
+  switchRecoveryOn,
+} from '../recoveryFlows.js';
+import { defineTour, scrollDown } from './capture.js';
+
+async function returnToToday(phone) {
+  await phone.goBack();
+  await phone.goBack();
+}
+
+defineTour('recovery status', async (phone, capture) => {
+  await phone.launchAs('subscriber');
+  await openRecovery(phone);
+  await capture('recovery-off');
+  await returnToToday(phone);
+  await switchRecoveryOn(phone, 'granted');
+  await capture('recovery-good');
+  await returnToToday(phone);
+  await capture('recovery-today-good');
+  await setHealthStoreMode(phone, 'lowDay');
+  await phone.tap('Recovery good');
+  await phone.getText('Lower than').waitFor();
+  await capture('recovery-low');
+  await phone.choose('Sleep');
+  await scrollDown(phone, 3000);
+  await capture('recovery-end');
+  await phone.tap('Sources and privacy');
+  await capture('recovery-settings');
+  await returnToToday(phone);
+  await capture('recovery-today-low');
+  await phone.setOffline(true);
+  await phone.launch();
+  await phone.tap(/^Recovery$/);
+  await capture('recovery-offline');
+  await phone.page.getByRole('switch').click();
+  await capture('recovery-confirm');
+  await phone.tap('Cancel');
+  await switchRecoveryOff(phone);
+  await capture('recovery-deletion-pending');
+});
+
+defineTour('recovery files', async (phone, capture) => {
+  await phone.launchAs('subscriber');
+  await switchRecoveryOn(phone, 'noData');
+  await capture('recovery-empty');
+  await importRecoveryFile(phone, 9);
+  await phone.getText('Recovery days saved').waitFor({ state: 'hidden' });
+  await capture('recovery-calibrating');
+  await phone.tap('Sources and privacy');
+  await phone.tap('Import a file');
+  await capture('recovery-import');
+  const buffer = Buffer.from('Date,HRV\n01/02/2027,55\n02/02/2027,61');
+  await phone.pickFiles('Choose a file', [{ name: 'february.csv', buffer }]);
+  await phone.getText('either way round').waitFor();
+  await capture('recovery-import-error');
+  await phone.pickFiles('Choose a file', [buildRecoveryFile(200)]);
+  await phone.getText('days found').waitFor();
+  await capture('recovery-preview');
+  await phone.tap('Save 180 days');
+  await phone.getText('Close to').waitFor();
+  await phone.getText('Recovery days saved').waitFor({ state: 'hidden' });
+  await capture('recovery-normal');
+});
+
+defineTour('recovery locked and health workouts', async (phone, capture) => {
+  await phone.launchAs('free');
+  await openRecovery(phone);
+  await capture('recovery-locked');
+  await returnToToday(phone);
+  await setHealthStoreMode(phone, 'noData');
+  await openConnections(phone);
+  await phone.tap('Connect Apple Health');
+  await phone.getText('No recent runs').waitFor();
+  await capture('connections-health-empty');
+});
