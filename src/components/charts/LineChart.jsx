@@ -61,15 +61,16 @@ function buildScales({ series, isLogX, startsAtZero, xDomain, band }, width, plo
   const points = series.flatMap((entry) => entry.points);
   const bandBounds = band ? [band.min, band.max] : [];
   const [minY, maxY] = findExtent([...points.filter(isDefined).map(({ y }) => y), ...bandBounds]);
+  const toY = scaleLinear(
+    [startsAtZero ? 0 : minY - 1, maxY + 1],
+    [READOUT_HEIGHT + plotHeight, READOUT_HEIGHT + INSET],
+  );
   return {
     toX: (isLogX ? scaleLog : scaleLinear)(xDomain ?? findExtent(points.map(({ x }) => x)), [
       INSET,
       width - Y_AXIS_WIDTH - INSET,
     ]),
-    toY: scaleLinear(
-      [startsAtZero ? 0 : minY - 1, maxY + 1],
-      [READOUT_HEIGHT + plotHeight, READOUT_HEIGHT + INSET],
-    ).nice(Y_TICK_COUNT + 1),
+    toY: band ? toY : toY.nice(Y_TICK_COUNT + 1),
   };
 }
 

@@ -10,6 +10,7 @@ import {
   selectIsAdaptationLocked,
   selectIsOnline,
   selectIsRecoveryDeletionPending,
+  selectSyncError,
 } from '../../store';
 import { PrivacyCard } from './PrivacyCard';
 import { RecoveryLockedState } from './RecoveryLockedState';
@@ -26,6 +27,7 @@ export function RecoveryConsent({ onEnable }) {
   const isLocked = useSelector(selectIsAdaptationLocked);
   const isOnline = useSelector(selectIsOnline);
   const isDeletionPending = useSelector(selectIsRecoveryDeletionPending);
+  const hasSyncFailed = useSelector(selectSyncError) !== null;
   const isUnavailable = api.endpoints.getRecoverySwitch.useQuery().data?.isAvailable === false;
 
   return (
@@ -35,7 +37,7 @@ export function RecoveryConsent({ onEnable }) {
       ) : (
         <Headline titleKey="recovery.consent.headline" body={t('recovery.consent.body')} />
       )}
-      {isDeletionPending ? (
+      {isDeletionPending && (!isOnline || hasSyncFailed) ? (
         <Banner
           tone="caution"
           icon={CloudOff}

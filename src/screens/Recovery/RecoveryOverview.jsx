@@ -10,10 +10,12 @@ import { Skeleton } from '../../components/Skeleton';
 import { Stack } from '../../components/Stack';
 import {
   refreshRiderState,
+  selectHasHealthOptIn,
   selectHealthRead,
   selectIsRecoveryActive,
   selectSyncError,
 } from '../../store';
+import { HealthStoreCard } from '../Connections/HealthStoreCard';
 import { QueryFallback } from '../Loading/QueryFallback';
 import { MeasuresCard } from './MeasuresCard';
 import { ResponsesCard } from './ResponsesCard';
@@ -64,25 +66,30 @@ export function RecoveryOverview({ isConnecting }) {
 function NoData() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasOptIn = useSelector((state) => selectHasHealthOptIn(state, 'recovery'));
+  const { status } = useSelector((state) => selectHealthRead(state, 'recovery'));
   return (
-    <MessageState
-      icon={HeartPulse}
-      title={t('recovery.empty.title')}
-      body={t('recovery.empty.body')}
-    >
-      <Stack gap="sm">
-        <Button
-          icon={Link}
-          label={t('recovery.sources.platform')}
-          onPress={() => navigation.navigate('Connections')}
-        />
-        <Button
-          variant="raised"
-          icon={FileUp}
-          label={t('recovery.sources.file')}
-          onPress={() => navigation.navigate('RecoveryImport')}
-        />
-      </Stack>
-    </MessageState>
+    <>
+      <MessageState
+        icon={HeartPulse}
+        title={t('recovery.empty.title')}
+        body={t('recovery.empty.body')}
+      >
+        <Stack gap="sm">
+          <Button
+            icon={Link}
+            label={t('recovery.sources.platform')}
+            onPress={() => navigation.navigate('Connections')}
+          />
+          <Button
+            variant="raised"
+            icon={FileUp}
+            label={t('recovery.sources.file')}
+            onPress={() => navigation.navigate('RecoveryImport')}
+          />
+        </Stack>
+      </MessageState>
+      {hasOptIn && status !== 'failed' ? null : <HealthStoreCard scope="recovery" />}
+    </>
   );
 }
