@@ -125,6 +125,12 @@ test('refuses a file over 5 MB', () => {
   expect(() => readText('x'.repeat(5_000_001))).toThrow(matchError('fileTooLarge'));
 });
 
+test('refuses a file of over 20,000 lines', () => {
+  const text = `date,hrv${'\n2027-01-09,50'.repeat(20_000)}`;
+
+  expect(() => readText(text)).toThrow(matchError('tooManyLines'));
+});
+
 test('the app has a sentence for each error', () => {
   expect(Object.keys(appTexts.recovery.file.errors)).toEqual(RECOVERY_FILE_ERROR_CODES);
 });

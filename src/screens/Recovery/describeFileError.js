@@ -1,6 +1,6 @@
 import { RECOVERY_LIMITS } from '@peakward/training';
 import { describeApiError } from '../../api';
-import { formatDay } from '../../format';
+import { formatDay, formatNumber } from '../../format';
 import { t } from '../../i18n';
 
 /**
@@ -16,6 +16,7 @@ export function describeFileError(error) {
       ...facts,
       day: facts.date && formatDay(facts.date),
       dayCount: RECOVERY_LIMITS.retentionDayCount,
+      lineCount: formatNumber(RECOVERY_LIMITS.maxFileLineCount),
       sizeMb: RECOVERY_LIMITS.maxFileBytes / 1e6,
     },
   });

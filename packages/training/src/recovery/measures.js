@@ -36,6 +36,7 @@ export const RECOVERY_LIMITS = {
   trendDayCount: 56,
   minResponseRideCount: 3,
   maxFileBytes: 5_000_000,
+  maxFileLineCount: 20_000,
 };
 
 /**

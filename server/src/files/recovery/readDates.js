@@ -19,7 +19,7 @@ const MONTH_NAMES = [
 ];
 
 // A date is taken as written: applying a zone offset would move local midnight to the day before.
-const TIME_SUFFIX = /(?:t|,? )\d{1,2}:\d\d.*$/;
+const TIME_SUFFIX = /(?:t|,? )\d{1,2}:\d\d.*$/s;
 const WEEKDAY_PREFIX = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /;
 
 /** `first` and `second` are day and month, in an order that only the whole column can show. */

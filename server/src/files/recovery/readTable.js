@@ -1,3 +1,4 @@
+import { RECOVERY_LIMITS } from '@peakward/training';
 import Papa from 'papaparse';
 import { countKnownFields } from './columns.js';
 import { RecoveryFileError } from './recoveryFileError.js';
@@ -46,7 +47,13 @@ export function readTable(bytes) {
   const { delimiter, index: headerIndex, fieldCount } = locateHeader(text);
   if (fieldCount === 0) throw new RecoveryFileError('noMeasureColumn');
   const transform = (cell) => cell.normalize('NFKC').trim();
-  const { data, errors } = Papa.parse(text, { delimiter, transform });
+  const { maxFileLineCount } = RECOVERY_LIMITS;
+  const { data, errors } = Papa.parse(text, {
+    delimiter,
+    transform,
+    preview: maxFileLineCount + 1,
+  });
+  if (data.length > maxFileLineCount) throw new RecoveryFileError('tooManyLines');
   if (errors.length > 0) throw new RecoveryFileError('malformedRow', { line: errors[0].row + 1 });
 
   const header = data[headerIndex];

@@ -1,6 +1,7 @@
 const MESSAGE_BY_CODE = {
   emptyFile: 'The file has no content.',
   fileTooLarge: 'The file exceeds RECOVERY_LIMITS.maxFileBytes.',
+  tooManyLines: 'The file exceeds RECOVERY_LIMITS.maxFileLineCount.',
   noMeasureColumn: 'No header names an HRV, resting heart rate, sleep or breathing measurement.',
   noDateColumn: 'The header has no date column.',
   duplicateColumn: 'The header has facts.column more than once.',
