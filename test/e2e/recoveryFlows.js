@@ -27,7 +27,7 @@ export async function setHealthStoreMode(phone, mode) {
 /** @param {Phone} phone On Today. */
 export async function openRecovery(phone) {
   await phone.tap('Profile');
-  await phone.tap(/^Recovery O/);
+  await phone.tap(/^Recovery HRV/);
 }
 
 /**
