@@ -93,11 +93,11 @@ function RangeTrack({ summary, color }) {
 
 const useStyles = createStylesHook((colors) => ({
   row: { paddingVertical: spacing.md },
-  name: { flex: 39 },
-  value: { flex: 29 },
+  name: { flex: 41 },
+  value: { flex: 31 },
   unit: { letterSpacing: 0 },
   track: {
-    flex: 32,
+    flex: 28,
     height: TRACK_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',

@@ -7,7 +7,7 @@ import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { selectIsRecoveryActive } from '../../store';
-import { radii, TOUCH_TARGET_SIZE, useTheme } from '../../theme';
+import { radii, spacing, TOUCH_TARGET_SIZE, useTheme } from '../../theme';
 import { TONE_BY_STATUS } from './statusTones';
 import { useRecoverySummary } from './useRecoverySummary';
 
@@ -35,7 +35,7 @@ export function RecoveryChip() {
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
-  chip: { paddingHorizontal: 10, paddingVertical: 5, borderRadius: radii.pill },
+  chip: { paddingHorizontal: spacing.sm, paddingVertical: 5, borderRadius: radii.pill },
   dot: { width: 6, height: 6, borderRadius: 3 },
-  label: { fontSize: 12 },
+  label: { fontSize: 12, letterSpacing: -0.3 },
 });

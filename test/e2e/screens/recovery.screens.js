@@ -66,6 +66,8 @@ defineTour('recovery files', async (phone, capture) => {
   await phone.getText('Close to').waitFor();
   await phone.getText('Recovery days saved').waitFor({ state: 'hidden' });
   await capture('recovery-normal');
+  await returnToToday(phone);
+  await capture('recovery-today-normal');
 });
 
 defineTour('recovery locked and health workouts', async (phone, capture) => {

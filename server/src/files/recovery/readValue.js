@@ -53,8 +53,9 @@ export function readValue(cell, column) {
     field === 'sleepMin'
       ? listSleepMinutes(text, column)
       : listInterpretations(text.replace(UNIT_SUFFIX_BY_MEASURE[field], ''));
-  if (values.length === 0)
+  if (values.length === 0) {
     throw new RecoveryFileError('unreadableValue', { ...cell, column: name });
+  }
   if (values.every((value) => value === 0)) return null;
   return values.find((value) => isInRange(value, RECOVERY_MEASURES[field])) ?? values[0];
 }
