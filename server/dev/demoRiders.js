@@ -7,6 +7,8 @@ import { updateProfile } from '../src/services/profile.js';
 import { getTrainingHistory } from '../src/services/progress.js';
 import { importActivities } from '../src/services/recordedActivities.js';
 import { addMilliseconds, DAY_MS, getLocalDate, HOUR_MS } from '../src/time.js';
+import { addDemoCourse } from './demoCourse.js';
+import { importDemoRaces } from './demoRaces.js';
 import { recordPlannedRides, recordUnplannedRides } from './demoRides.js';
 import {
   buildFreeRiderSettings,
@@ -99,11 +101,18 @@ async function createSubscriber(dependencies, identity) {
 
   await rider.saveProfile(startDate, SUBSCRIBER_PROFILE);
   const settings = findSubscriberSettings(today, await rider.getStartingPoint(startDate));
+  settings.goalEvent = await addDemoCourse(dependencies, rider.userId, settings.goalEvent);
   const { plan } = await rider.startPlan(startDate, settings);
   await rider.importRides(
     today,
     recordPlannedRides(plan, { today, timeZone, ftpW: DEMO_PROFILE.ftpW }),
   );
+  const { userId } = rider;
+  await importDemoRaces(dependencies, {
+    userId,
+    planStartDate: startDate,
+    ftpW: EARLIER_FTPS_W.at(-1),
+  });
 }
 
 export const DEMO_RIDERS = [

@@ -5,9 +5,11 @@ import { initReactI18next } from 'react-i18next';
 import account from './en/account.json';
 import coach from './en/coach.json';
 import common from './en/common.json';
+import course from './en/course.json';
 import errors from './en/errors.json';
 import indoor from './en/indoor.json';
 import plan from './en/plan.json';
+import races from './en/races.json';
 import replan from './en/replan.json';
 import rides from './en/rides.json';
 import settings from './en/settings.json';
@@ -19,8 +21,10 @@ const translation = {
   common,
   errors,
   ...account,
+  ...course,
   ...indoor,
   ...plan,
+  ...races,
   ...replan,
   ...rides,
   ...settings,

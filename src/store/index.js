@@ -4,6 +4,7 @@ export { selectHasSessionExpired, selectIsAuthRestored, selectUserId } from './a
 export { createStore } from './createStore';
 export { selectIsOnline, selectToday } from './deviceSlice';
 export {
+  feedbackCleared,
   reportDismissed,
   selectCurrentReport,
   selectToast,
@@ -22,6 +23,7 @@ export {
 } from './subscriptionActions';
 export { selectPendingCommands } from './outboxSlice';
 export { applyTrigger, reconcilePlan, startPlan, undoChange } from './planActions';
+export { markRace, selectPendingRaceMark } from './raceActions';
 export { selectActivities, selectPlan, selectPlanId, selectUser } from './riderSlice';
 export * from './selectors';
 export { refreshRiderState } from './syncActions';

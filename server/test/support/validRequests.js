@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { buildCourseGpx } from '../../dev/demoCourse.js';
 import { createRide, PLAN_START_DATE, SETTINGS } from './fixtures.js';
 import { createFitFile } from './uploads.js';
 
@@ -9,13 +10,19 @@ function buildCommand(fields) {
 // An operation that needs a body or a query, and has no entry, fails the tests that walk the API.
 const INPUT_BUILDERS = {
   completeAuthorization: ({ grant }) => ({ body: grant }),
+  createCourse: ({ courseId }) => ({
+    query: { courseId, fileName: 'course.gpx' },
+    upload: buildCourseGpx({ name: 'Loop', distanceM: 20_000, hills: [] }),
+  }),
   createImport: ({ importId }) => ({
     query: { importId, fileName: 'ride.fit' },
     upload: createFitFile(),
   }),
   createPlan: ({ planId }) => buildCommand({ commandId: planId, settings: SETTINGS }),
   deleteActivity: () => buildCommand(),
+  markRace: () => buildCommand({ isRace: false }),
   registerPasskey: ({ unregisteredCredential }) => ({ body: unregisteredCredential }),
+  renameCourse: () => ({ body: { name: 'Renamed' } }),
   replanSessions: ({ sessionId }) => buildCommand({ trigger: { type: 'skipSession', sessionId } }),
   saveActivity: ({ activityId }) => buildCommand({ activity: createRide({ id: activityId }) }),
   savePushToken: () => ({ body: { pushToken: randomUUID() } }),
@@ -23,20 +30,32 @@ const INPUT_BUILDERS = {
   verifyPurchase: ({ receipt }) => ({ body: { receipt } }),
 };
 
+const PATH_PARAMETER = /\{(\w+)\}/g;
+
+/** @typedef {{ params: object, query?: object, body?: object, upload?: Buffer }} RequestInput */
+
 /**
- * Sends a well-formed request for any operation of the API.
- *
- * @param {object} phone The sender.
- * @param {{ operationId: string, method: string, path: string }} operation
+ * @param {{ operationId: string, path: string }} operation Any operation of the API.
  * @param {object} resources What the request refers to, from `createCompleteRider`.
+ * @returns {RequestInput} A well-formed one.
+ */
+export function buildValidInput({ operationId, path }, resources) {
+  const params = {};
+  for (const [, name] of path.matchAll(PATH_PARAMETER)) {
+    if (!(name in resources)) throw new Error(`resources has no path parameter ${name}.`);
+    params[name] = resources[name];
+  }
+  return { params, ...INPUT_BUILDERS[operationId]?.(resources) };
+}
+
+/**
+ * @param {object} phone The sender.
+ * @param {{ method: string, path: string }} operation
+ * @param {RequestInput} input
  * @returns {import('supertest').Test}
  */
-export function sendValidRequest(phone, { operationId, method, path }, resources) {
-  const { body, query = {}, upload } = INPUT_BUILDERS[operationId]?.(resources) ?? {};
-  const url = path.replaceAll(/\{(\w+)\}/g, (_match, name) => {
-    if (!(name in resources)) throw new Error(`resources has no path parameter ${name}.`);
-    return encodeURIComponent(resources[name]);
-  });
+export function sendRequest(phone, { method, path }, { params, query = {}, body, upload }) {
+  const url = path.replaceAll(PATH_PARAMETER, (_match, name) => encodeURIComponent(params[name]));
   const request = phone.request(method, url).query(query);
   return upload ? request.type('application/octet-stream').send(upload) : request.send(body);
 }
