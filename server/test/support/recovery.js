@@ -60,3 +60,19 @@ export async function onboardConsentingPhone(server, options) {
   await phone.enableRecovery().expect(200);
   return phone;
 }
+
+/**
+ * Switches recovery on for a signed-in subscriber, and stores one day.
+ *
+ * @param {object} phone
+ * @param {object} resources Receives `recoveryConsentId`.
+ * @returns {Promise<void>}
+ */
+export async function addRecovery(phone, resources) {
+  const consentId = randomUUID();
+  const command = { commandId: consentId, raisedOn: PLAN_START_DATE };
+  await phone.request('post', '/v1/recovery/consent').send(command).expect(200);
+  const upload = { consentId, source: 'health', days: [createRecoveryDay()] };
+  await phone.request('post', '/v1/recovery/days').send(upload).expect(204);
+  resources.recoveryConsentId = consentId;
+}
