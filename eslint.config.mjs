@@ -10,6 +10,7 @@ const TEST_FILES = ['**/*.test.{js,jsx}'];
 
 /** Packages with native code that only the adapters in src/platform/adapters may import. */
 const NATIVE_MODULES = [
+  '@kingstinct/react-native-healthkit',
   '@notifee/react-native',
   '@react-native-async-storage/async-storage',
   '@react-native-community/datetimepicker',
@@ -23,6 +24,7 @@ const NATIVE_MODULES = [
   'expo-web-browser',
   'react-native-ble-plx',
   'react-native-haptic-feedback',
+  'react-native-health-connect',
   'react-native-keychain',
   'react-native-localize',
   'react-native-maps',

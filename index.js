@@ -14,6 +14,7 @@ import { filePicker } from './src/platform/adapters/filePicker';
 import { fileStorage } from './src/platform/adapters/fileStorage';
 import { foregroundService } from './src/platform/adapters/foregroundService';
 import { haptics } from './src/platform/adapters/haptics';
+import { healthStore } from './src/platform/adapters/healthStore';
 import { keepAwake } from './src/platform/adapters/keepAwake';
 import { keyValueStorage } from './src/platform/adapters/keyValueStorage';
 import { locale } from './src/platform/adapters/locale';
@@ -49,6 +50,7 @@ const services = {
   fileStorage,
   foregroundService,
   haptics,
+  healthStore,
   keepAwake,
   keyValueStorage,
   locale,

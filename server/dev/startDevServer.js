@@ -38,6 +38,7 @@ function createConfig(url) {
     androidFingerprints: [],
     contactEmail: 'support@example.com',
     authorizationReturnUrl: `${url}/dev${RETURN_PATH}`,
+    dataRegion: 'EU',
     trustedProxyCount: 0,
     clientLimitFactor: CLIENT_LIMIT_FACTOR,
   };

@@ -32,6 +32,10 @@ const environmentSchema = z.object({
     .default([]),
   CONTACT_EMAIL: z.email('must be an e-mail address').optional(),
   AUTHORIZATION_RETURN_URL: z.url('must be a URL').default('peakward://connections'),
+  DATA_REGION: z
+    .string()
+    .regex(/^[A-Z]{2}$/, 'must be a two-letter country code, or EU')
+    .optional(),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(4000),
   TRUSTED_PROXY_COUNT: z.coerce.number('must be a count').int().min(0).default(0),
   CLIENT_LIMIT_FACTOR: z.coerce.number('must be a count').int().min(1).default(1),
@@ -62,6 +66,7 @@ export function parseConfig(environment) {
     androidFingerprints: data.ANDROID_CERT_FINGERPRINTS,
     contactEmail: data.CONTACT_EMAIL ?? data.MAIL_FROM,
     authorizationReturnUrl: data.AUTHORIZATION_RETURN_URL,
+    dataRegion: data.DATA_REGION ?? null,
     port: data.PORT,
     trustedProxyCount: data.TRUSTED_PROXY_COUNT,
     clientLimitFactor: data.CLIENT_LIMIT_FACTOR,

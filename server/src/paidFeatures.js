@@ -13,7 +13,13 @@ export const OPERATION_IDS_BY_PAID_FEATURE = {
 
   course: ['createCourse', 'listCourses', 'getCourse', 'renameCourse'],
 
-  recovery: [],
+  recovery: [
+    'enableRecovery',
+    'ignoreRecoverySuggestion',
+    'listRecoveryDays',
+    'previewRecoveryFile',
+    'saveRecoveryDays',
+  ],
 
   progress: ['getProgress'],
   exports: ['exportSession'],

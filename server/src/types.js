@@ -53,6 +53,7 @@
  * @property {string[]} androidFingerprints
  * @property {string} contactEmail
  * @property {string} authorizationReturnUrl
+ * @property {string | null} dataRegion The country of the database.
  * @property {number} trustedProxyCount
  * @property {number} clientLimitFactor
  */

@@ -65,6 +65,7 @@ describe('the production server', () => {
     expect(schedules.map(({ name }) => name).sort()).toEqual([
       'clean-up',
       'daily-check',
+      'purge-recovery',
       'refresh-purchases',
       'sync-all-connections',
     ]);

@@ -117,6 +117,7 @@ describe('submitting a code', () => {
       plan: null,
       activities: [],
       ftpEntries: [],
+      recoveryConsentId: null,
     });
   });
 

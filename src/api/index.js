@@ -49,6 +49,9 @@ export const api = generatedApi
       getRaceAnalysis: providesRiderData,
       getRaceCalendar: providesRiderData,
       listRaces: providesRiderData,
+      getRecoverySwitch: providesRiderData,
+      // Switching recovery off must leave none of its values in memory.
+      listRecoveryDays: { ...providesRiderData, keepUnusedDataFor: 0 },
       getTrainingHistory: providesRiderData,
       listConnections: providesRiderData,
       completeAuthorization: { invalidatesTags: [RIDER_DATA_TAG] },

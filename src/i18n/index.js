@@ -10,6 +10,7 @@ import errors from './en/errors.json';
 import indoor from './en/indoor.json';
 import plan from './en/plan.json';
 import races from './en/races.json';
+import recovery from './en/recovery.json';
 import replan from './en/replan.json';
 import rides from './en/rides.json';
 import settings from './en/settings.json';
@@ -25,6 +26,7 @@ const translation = {
   ...indoor,
   ...plan,
   ...races,
+  ...recovery,
   ...replan,
   ...rides,
   ...settings,

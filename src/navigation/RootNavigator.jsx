@@ -41,6 +41,9 @@ import { ProfileScreen } from '../screens/Profile/ProfileScreen';
 import { RaceAnalysisScreen } from '../screens/RaceAnalysis/RaceAnalysisScreen';
 import { AddRaceScreen } from '../screens/RaceEntry/AddRaceScreen';
 import { RaceEventSheet } from '../screens/RaceEntry/RaceEventSheet';
+import { RecoveryImportScreen } from '../screens/Recovery/RecoveryImportScreen';
+import { RecoveryScreen } from '../screens/Recovery/RecoveryScreen';
+import { RecoverySettingsScreen } from '../screens/Recovery/RecoverySettingsScreen';
 import { RideScreen } from '../screens/Ride/RideScreen';
 import { RideSummaryScreen } from '../screens/RideSummary/RideSummaryScreen';
 import { ExportSheet } from '../screens/Session/ExportSheet';
@@ -118,6 +121,9 @@ const SCREENS_BY_STAGE = {
       <Stack.Screen name="HeartRate" component={HeartRateScreen} />
       <Stack.Screen name="Pace" component={PaceScreen} />
       <Stack.Screen name="Connections" component={ConnectionsScreen} />
+      <Stack.Screen name="Recovery" component={RecoveryScreen} />
+      <Stack.Screen name="RecoverySettings" component={RecoverySettingsScreen} />
+      <Stack.Screen name="RecoveryImport" component={RecoveryImportScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="RideSetup" component={RideSetupScreen} />
       <Stack.Screen name="Ride" component={RideScreen} />

@@ -59,6 +59,7 @@ import { createContext, useContext } from 'react';
  *   openPage: (url: string) => Promise<unknown>, openStoreSubscriptions: () => Promise<unknown>
  * }} browser `authorize` resolves to the address that the browser returned to, or to null if the rider closed it.
  * @property {import('../bluetooth/types').BluetoothTransport} bluetooth
+ * @property {import('./healthStoreTypes').HealthStore} healthStore
  * @property {import('../recording/types').FileStorage} fileStorage
  * @property {{
  *   prepare: () => Promise<void>, release: () => void,

@@ -7,6 +7,8 @@ import { restoreSession } from './accountActions';
 import { authSlice } from './authSlice';
 import { deviceSlice } from './deviceSlice';
 import { feedbackSlice, toastShown } from './feedbackSlice';
+import { healthOptInSlice } from './healthOptInSlice';
+import { healthReadSlice } from './healthReadSlice';
 import { importSlice } from './importSlice';
 import { createListeners } from './listeners';
 import { outboxSlice } from './outboxSlice';
@@ -24,6 +26,8 @@ const rootReducer = combineSlices(
   authSlice,
   deviceSlice,
   feedbackSlice,
+  healthOptInSlice,
+  healthReadSlice,
   importSlice,
   outboxSlice,
   pairedDevicesSlice,
@@ -44,7 +48,13 @@ export function createStore(services) {
     key: 'peakward',
     version: CACHE_FORMAT_VERSION,
     storage: services.keyValueStorage,
-    whitelist: [riderSlice.name, outboxSlice.name, pairedDevicesSlice.name, preferencesSlice.name],
+    whitelist: [
+      riderSlice.name,
+      outboxSlice.name,
+      pairedDevicesSlice.name,
+      preferencesSlice.name,
+      healthOptInSlice.name,
+    ],
     // After a timeout the library would start empty and overwrite the outbox.
     timeout: 0,
     writeFailHandler: () => store.dispatch(toastShown('toast.storageFailed')),

@@ -24,6 +24,7 @@ export {
 export { selectPendingCommands } from './outboxSlice';
 export { applyTrigger, reconcilePlan, startPlan, undoChange } from './planActions';
 export { markRace, selectPendingRaceMark } from './raceActions';
+export * from './recovery';
 export { selectActivities, selectPlan, selectPlanId, selectUser } from './riderSlice';
 export * from './selectors';
 export { refreshRiderState } from './syncActions';

@@ -3,6 +3,7 @@ import { api, RIDER_DATA_TAG } from '../api';
 import { sessionExpired, signedIn, signedOut } from './authSlice';
 import { CREDENTIALS_KEY } from './credentialsKey';
 import { connectionChanged, dateChanged } from './deviceSlice';
+import { readHealthStoreIfDue } from './healthActions';
 import { addNotificationListeners } from './notificationListeners';
 import { commandQueued } from './outboxSlice';
 import { refreshRiderState, syncWithServer } from './syncActions';
@@ -36,6 +37,11 @@ export function createListeners(services) {
   startListening({
     actionCreator: syncSucceeded,
     effect: (_action, { dispatch }) => dispatch(api.util.invalidateTags([RIDER_DATA_TAG])),
+  });
+
+  startListening({
+    actionCreator: syncSucceeded,
+    effect: (_action, { dispatch }) => dispatch(readHealthStoreIfDue()),
   });
 
   startListening({

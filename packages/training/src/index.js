@@ -42,6 +42,7 @@ export {
 } from './race/classifyRace.js';
 export { RACE_LESSON_CODES } from './race/listLessons.js';
 export { summarizeRaceRoom } from './race/summarizeRaceRoom.js';
+export * from './recovery/index.js';
 export { diffPlans } from './replan/diffPlans.js';
 export { findMoveRefusal } from './replan/findMoveRefusal.js';
 export { replanSessions } from './replan/replanSessions.js';

@@ -3,6 +3,7 @@ import { CredentialsRejectedError } from '../../src/providers/errors.js';
 import { getLocalDate } from '../../src/time.js';
 import { FAKE_PLATFORMS, listFakeRaceResults, listFakeRides } from './fakeData.js';
 import { listFakeEvents } from './fakeEvents.js';
+import { listFakeRecoveryDays } from './fakeRecoveryDays.js';
 
 /** @import { Provider, ProviderSession } from '../../src/providers/types.js' */
 /** @import { Clock } from '../../src/types.js' */
@@ -72,6 +73,11 @@ function createFakeProvider(providerId, { clock, baseUrl }) {
         activities: rides.slice(Number(cursor), endIndex),
         nextCursor: endIndex < rides.length ? String(endIndex) : null,
       };
+    },
+
+    async listRecoveryDays(account, range) {
+      authenticate(account);
+      return listFakeRecoveryDays(providerId, range);
     },
 
     async sendSession(account, session) {

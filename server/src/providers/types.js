@@ -11,6 +11,8 @@
  * @typedef {{ activities: ProviderActivity[], nextCursor: string | null }} ProviderActivityPage
  */
 
+/** @typedef {import('zod').infer<typeof import('../schemas/recovery.js').recoveryValuesSchema>} ProviderRecoveryDay */
+
 /**
  * @typedef {object} ProviderSession
  * @property {string} id Sending the same id again replaces the workout.
@@ -57,6 +59,9 @@
  * @property {(
  *   account: ProviderAccount, page: { since: Date | null, cursor: string | null }
  * ) => Promise<ProviderActivityPage>} listActivities Those that the provider received since `since`.
+ * @property {(
+ *   account: ProviderAccount, range: { firstDate: string, lastDate: string }
+ * ) => Promise<ProviderRecoveryDay[]>} listRecoveryDays By date of waking. Empty if it has no such data.
  * @property {(account: ProviderAccount, session: ProviderSession) => Promise<void>} sendSession
  * @property {(account: ProviderAccount, sessionId: string) => Promise<void>} deleteSession
  * @property {(

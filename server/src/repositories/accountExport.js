@@ -13,6 +13,9 @@ export const EXPORTED_COLUMNS_BY_TABLE = {
   plan_versions: 'plan_id, version, created_at, applied_on, cause, changes',
   purchases: 'plan_id, expires_at, will_renew',
   race_activities: 'activity_id, is_race, result',
+  recovery_consents: 'given_at, suggestion_ignored_on',
+  recovery_days:
+    'local_date, source, hrv_ms, hrv_metric, hrv_origin, resting_hr, sleep_min, breath_rate',
 };
 
 /**

@@ -4,11 +4,13 @@ import { authRoutes } from './auth.js';
 import { connectionRoutes } from './connections.js';
 import { courseRoutes } from './courses.js';
 import { healthRoutes } from './health.js';
+import { healthWorkoutRoutes } from './healthWorkouts.js';
 import { importRoutes } from './imports.js';
 import { passkeyRoutes } from './passkeys.js';
 import { planRoutes } from './plans.js';
 import { progressRoutes } from './progress.js';
 import { raceRoutes } from './races.js';
+import { recoveryRoutes } from './recovery.js';
 import { riderRoutes } from './rider.js';
 import { sessionRoutes } from './sessions.js';
 import { subscriptionRoutes } from './subscription.js';
@@ -60,5 +62,7 @@ export const ROUTES = [
   ...courseRoutes,
   ...progressRoutes,
   ...raceRoutes,
+  ...recoveryRoutes,
+  ...healthWorkoutRoutes,
   ...connectionRoutes,
 ];

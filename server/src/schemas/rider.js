@@ -39,5 +39,6 @@ export const riderStateSchema = z
     plan: planSchema.or(z.null()),
     activities: z.array(activitySchema),
     ftpEntries: z.array(ftpEntrySchema),
+    recoveryConsentId: commandIdSchema.nullable(),
   })
   .meta({ id: 'RiderState' });

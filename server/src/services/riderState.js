@@ -4,6 +4,7 @@ import { listActivitiesBetween } from '../repositories/activities.js';
 import { findCurrentPlan } from '../repositories/currentPlans.js';
 import { listDeliveries } from '../repositories/deliveries.js';
 import { listFtpEntries } from '../repositories/ftpEntries.js';
+import { findRecoveryConsent } from '../repositories/recoveryConsents.js';
 import { getUser } from '../repositories/users.js';
 import { toPublicUser } from './publicUser.js';
 import { isPendingSession } from './sessionWorkouts.js';
@@ -56,6 +57,14 @@ export function getRiderState({ pool, clock }, userId) {
     const plan = current && markSentSessions(current, await listDeliveries(client, userId));
     const activities = await listPlanActivities(client, userId, plan);
     const ftpEntries = await listPlanFtpEntries(client, userId, plan);
-    return { user: toPublicUser(user, clock.now()), planId, plan, activities, ftpEntries };
+    const recoveryConsentId = (await findRecoveryConsent(client, userId))?.id ?? null;
+    return {
+      user: toPublicUser(user, clock.now()),
+      planId,
+      plan,
+      activities,
+      ftpEntries,
+      recoveryConsentId,
+    };
   });
 }

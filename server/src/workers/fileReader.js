@@ -1,6 +1,7 @@
 import { Piscina } from 'piscina';
 import { FileError } from '../files/fileError.js';
 import { MINUTE_MS } from '../time.js';
+import { readRecoveryInThread } from './readRecoveryInThread.js';
 
 const MAX_THREAD_COUNT = 2;
 const WRITE_TASK_URL = new URL('./writeActivityTask.js', import.meta.url).href;
@@ -9,6 +10,7 @@ const WRITE_TASK_URL = new URL('./writeActivityTask.js', import.meta.url).href;
  * @typedef {object} FileReader
  * @property {(buffer: Buffer) => Promise<import('../types.js').RecordedActivity>} readActivity
  * @property {(buffer: Buffer) => Promise<import('../files/buildCourse.js').CourseFile>} readCourse
+ * @property {(buffer: Buffer, options: { today: string }) => Promise<object>} readRecovery
  * @property {(activity: object) => Promise<Buffer>} writeActivity A FIT file.
  * @property {() => Promise<void>} close
  */
@@ -35,6 +37,7 @@ export function createFileReader() {
   return {
     readActivity: (buffer) => readFile('activity', buffer),
     readCourse: (buffer) => readFile('course', buffer),
+    readRecovery: (buffer, options) => readRecoveryInThread(threadPool, buffer, options),
     writeActivity: async (activity) =>
       Buffer.from(await threadPool.run(activity, { filename: WRITE_TASK_URL })),
     close: () => threadPool.destroy(),

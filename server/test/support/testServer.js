@@ -114,6 +114,7 @@ export function setUpTestServer() {
         androidFingerprints: [Array(32).fill('AB').join(':')],
         contactEmail: 'support@example.com',
         authorizationReturnUrl: 'peakward://connections',
+        dataRegion: 'EU',
         trustedProxyCount: 1,
         clientLimitFactor: 1,
       },

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildCourseGpx } from '../../dev/demoCourse.js';
 import { createRide, PLAN_START_DATE, SETTINGS } from './fixtures.js';
+import { createRecoveryDay } from './recovery.js';
 import { createFitFile } from './uploads.js';
 
 function buildCommand(fields) {
@@ -20,12 +21,23 @@ const INPUT_BUILDERS = {
   }),
   createPlan: ({ planId }) => buildCommand({ commandId: planId, settings: SETTINGS }),
   deleteActivity: () => buildCommand(),
+  disableRecovery: () => buildCommand(),
+  enableRecovery: ({ recoveryConsentId }) => buildCommand({ commandId: recoveryConsentId }),
+  importHealthWorkouts: () => ({
+    body: {
+      workouts: [createRide({ externalId: 'A1', elapsedS: 3600, distanceM: null, hrAvg: 140 })],
+    },
+  }),
   markRace: () => buildCommand({ isRace: false }),
+  previewRecoveryFile: () => ({ upload: Buffer.from(`date,hrv\n${PLAN_START_DATE},60`) }),
   registerPasskey: ({ unregisteredCredential }) => ({ body: unregisteredCredential }),
   renameCourse: () => ({ body: { name: 'Renamed' } }),
   replanSessions: ({ sessionId }) => buildCommand({ trigger: { type: 'skipSession', sessionId } }),
   saveActivity: ({ activityId }) => buildCommand({ activity: createRide({ id: activityId }) }),
   savePushToken: () => ({ body: { pushToken: randomUUID() } }),
+  saveRecoveryDays: ({ recoveryConsentId }) => ({
+    body: { consentId: recoveryConsentId, source: 'file', days: [createRecoveryDay()] },
+  }),
   updateProfile: () => buildCommand({ profile: { weightKg: 80 } }),
   verifyPurchase: ({ receipt }) => ({ body: { receipt } }),
 };

@@ -1,5 +1,6 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Gauge from 'lucide-react-native/icons/gauge';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Link from 'lucide-react-native/icons/link';
 import Mountain from 'lucide-react-native/icons/mountain';
 import Settings from 'lucide-react-native/icons/settings';
@@ -18,6 +19,7 @@ import { ProfileHero } from './ProfileHero';
 const TRAINING_ROWS = [
   { routeName: 'Numbers', icon: Gauge, textKey: 'numbers' },
   { routeName: 'Courses', icon: Mountain, textKey: 'profile.courses' },
+  { routeName: 'Recovery', icon: HeartPulse, textKey: 'recovery' },
   { routeName: 'Devices', icon: Bluetooth, textKey: 'devices' },
   { routeName: 'Connections', icon: Link, textKey: 'connections' },
 ];

@@ -13,6 +13,8 @@ import { Screen } from '../../components/Screen';
 import { formatDay, formatLongDay } from '../../format';
 import { refreshRiderState, selectIsGoalAhead, selectPlan, selectRider } from '../../store';
 import { RaceHero } from '../RaceEntry/RaceHero';
+import { RecoveryChip } from '../Recovery/RecoveryChip';
+import { SuggestionCard } from '../Recovery/SuggestionCard';
 import { RatingCard } from '../Session/RatingCard';
 import { SessionActions } from '../Session/SessionActions';
 import { SessionHero } from '../Session/SessionHero';
@@ -66,6 +68,7 @@ export function TodayScreen({ navigation }) {
         header={
           <>
             <TabHeader eyebrow={formatLongDay(today)} title={t('today.title')}>
+              <RecoveryChip />
               <IconButton
                 icon={Plus}
                 label={t('ride.add')}
@@ -102,6 +105,7 @@ export function TodayScreen({ navigation }) {
             />
           </Banner>
         ) : null}
+        <SuggestionCard />
         {shownSessions.map(renderSession)}
         {isGoalAhead && !isRaceDay ? <GoalCard /> : null}
         {!isDayOff && view.unratedSession ? <RatingCard session={view.unratedSession} /> : null}
