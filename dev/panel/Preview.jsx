@@ -8,6 +8,7 @@ import {
   setOffline,
 } from '../previewState';
 import { Account } from './Account';
+import { HealthStore } from './HealthStore';
 import { Inbox } from './Inbox';
 import { IndoorRide } from './IndoorRide';
 import { Outdoors } from './Outdoors';
@@ -123,6 +124,7 @@ export function Preview() {
         <Account />
         <IndoorRide />
         <Outdoors />
+        <HealthStore />
         <Providers />
       </aside>
     </>

@@ -118,6 +118,7 @@ describe('submitting a code', () => {
       activities: [],
       ftpEntries: [],
       gameRuns: [],
+      recoveryConsentId: null,
     });
   });
 

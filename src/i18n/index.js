@@ -12,6 +12,7 @@ import indoor from './en/indoor.json';
 import outdoor from './en/outdoor.json';
 import plan from './en/plan.json';
 import races from './en/races.json';
+import recovery from './en/recovery.json';
 import replan from './en/replan.json';
 import rides from './en/rides.json';
 import settings from './en/settings.json';
@@ -29,6 +30,7 @@ const translation = {
   ...outdoor,
   ...plan,
   ...races,
+  ...recovery,
   ...replan,
   ...rides,
   ...settings,

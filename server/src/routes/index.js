@@ -5,11 +5,13 @@ import { connectionRoutes } from './connections.js';
 import { courseRoutes } from './courses.js';
 import { gameRunRoutes } from './gameRuns.js';
 import { healthRoutes } from './health.js';
+import { healthWorkoutRoutes } from './healthWorkouts.js';
 import { importRoutes } from './imports.js';
 import { passkeyRoutes } from './passkeys.js';
 import { planRoutes } from './plans.js';
 import { progressRoutes } from './progress.js';
 import { raceRoutes } from './races.js';
+import { recoveryRoutes } from './recovery.js';
 import { riderRoutes } from './rider.js';
 import { sessionRoutes } from './sessions.js';
 import { subscriptionRoutes } from './subscription.js';
@@ -62,5 +64,7 @@ export const ROUTES = [
   ...courseRoutes,
   ...progressRoutes,
   ...raceRoutes,
+  ...recoveryRoutes,
+  ...healthWorkoutRoutes,
   ...connectionRoutes,
 ];

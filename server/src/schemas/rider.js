@@ -41,5 +41,6 @@ export const riderStateSchema = z
     activities: z.array(activitySchema),
     ftpEntries: z.array(ftpEntrySchema),
     gameRuns: z.array(gameRunSchema),
+    recoveryConsentId: commandIdSchema.nullable(),
   })
   .meta({ id: 'RiderState' });

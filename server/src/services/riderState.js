@@ -5,6 +5,7 @@ import { findCurrentPlan } from '../repositories/currentPlans.js';
 import { listDeliveries } from '../repositories/deliveries.js';
 import { listFtpEntries } from '../repositories/ftpEntries.js';
 import { listGameRuns } from '../repositories/gameRuns.js';
+import { findRecoveryConsent } from '../repositories/recoveryConsents.js';
 import { getUser } from '../repositories/users.js';
 import { toPublicUser } from './publicUser.js';
 import { isPendingSession } from './sessionWorkouts.js';
@@ -58,6 +59,7 @@ export function getRiderState({ pool, clock }, userId) {
     const activities = await listPlanActivities(client, userId, plan);
     const ftpEntries = await listPlanFtpEntries(client, userId, plan);
     const gameRuns = await listGameRuns(client, userId);
+    const recoveryConsentId = (await findRecoveryConsent(client, userId))?.id ?? null;
     return {
       user: toPublicUser(user, clock.now()),
       planId,
@@ -65,6 +67,7 @@ export function getRiderState({ pool, clock }, userId) {
       activities,
       ftpEntries,
       gameRuns,
+      recoveryConsentId,
     };
   });
 }

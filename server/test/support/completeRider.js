@@ -3,6 +3,7 @@ import { buildCourseGpx } from '../../dev/demoCourse.js';
 import { createPasskey } from '../../dev/softwareAuthenticator.js';
 import { createRide, createSamples, createSkipTrigger, findSession, SETTINGS } from './fixtures.js';
 import { signInPhone } from './phone.js';
+import { addRecovery } from './recovery.js';
 import { createFitFile } from './uploads.js';
 import { sendValidRequest } from './validRequests.js';
 
@@ -83,7 +84,7 @@ export async function createCompleteRider(server) {
   const phone = await signInPhone(server, { email: EMAIL });
   const resources = { receipt: server.dependencies.billingVerifier.sell('yearly') };
   await phone.verifyPurchase(resources.receipt).expect(200);
-  const steps = [addTraining, addGameRun, addImports, addCourse, addConnection, addSignInMethods];
+  const steps = [addTraining, addGameRun, addImports, addCourse, addConnection, addRecovery, addSignInMethods];
   for (const addData of steps) {
     await addData(phone, resources, server);
   }

@@ -14,6 +14,8 @@ import { formatDay, formatLongDay } from '../../format';
 import { refreshRiderState, selectIsGoalAhead, selectPlan, selectRider } from '../../store';
 import { UnguessedStageCard } from '../Games/GameRunCard';
 import { RaceHero } from '../RaceEntry/RaceHero';
+import { RecoveryChip } from '../Recovery/RecoveryChip';
+import { SuggestionCard } from '../Recovery/SuggestionCard';
 import { RatingCard } from '../Session/RatingCard';
 import { SessionActions } from '../Session/SessionActions';
 import { SessionHero } from '../Session/SessionHero';
@@ -67,6 +69,7 @@ export function TodayScreen({ navigation }) {
         header={
           <>
             <TabHeader eyebrow={formatLongDay(today)} title={t('today.title')}>
+              <RecoveryChip />
               <IconButton
                 icon={Plus}
                 label={t('ride.add')}
@@ -104,6 +107,7 @@ export function TodayScreen({ navigation }) {
             />
           </Banner>
         ) : null}
+        <SuggestionCard />
         {shownSessions.map(renderSession)}
         {isGoalAhead && !isRaceDay ? <GoalCard /> : null}
         {!isDayOff && view.unratedSession ? <RatingCard session={view.unratedSession} /> : null}
