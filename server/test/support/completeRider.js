@@ -84,7 +84,15 @@ export async function createCompleteRider(server) {
   const phone = await signInPhone(server, { email: EMAIL });
   const resources = { receipt: server.dependencies.billingVerifier.sell('yearly') };
   await phone.verifyPurchase(resources.receipt).expect(200);
-  const steps = [addTraining, addGameRun, addImports, addCourse, addConnection, addRecovery, addSignInMethods];
+  const steps = [
+    addTraining,
+    addGameRun,
+    addImports,
+    addCourse,
+    addConnection,
+    addRecovery,
+    addSignInMethods,
+  ];
   for (const addData of steps) {
     await addData(phone, resources, server);
   }
