@@ -1,5 +1,7 @@
 import { isOffline } from '../previewState';
 
+const SHARED_TEXT_KEY = 'preview:sharedText';
+
 function uploadFile(file, { url, headers, signal, onProgress }) {
   // Unlike fetch, XMLHttpRequest reports upload progress.
   return new Promise((resolve, reject) => {
@@ -37,10 +39,14 @@ export const filePicker = {
     }),
 };
 
-/** Shares a file by downloading it. */
+/** @returns {string | null} What the app shared last. */
+export const getSharedText = () => localStorage.getItem(SHARED_TEXT_KEY);
+
+/** Shares a file by downloading it, and text by showing it in the dev panel. */
 export const share = {
   async shareFile({ fileName, mimeType, base64 }) {
     const href = `data:${mimeType};base64,${base64}`;
     Object.assign(document.createElement('a'), { href, download: fileName }).click();
   },
+  shareText: async (text) => localStorage.setItem(SHARED_TEXT_KEY, text),
 };

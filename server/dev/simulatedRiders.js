@@ -119,7 +119,11 @@ export const SIMULATED_RIDER_ROUTES = [
     path: '/group-riders',
     body: z.object({ userId: z.uuid(), riderCount: riderCountSchema }),
     async handle(dependencies, { body }) {
-      await addGuests(dependencies, await getRideOfUser(dependencies, body.userId), body.riderCount);
+      await addGuests(
+        dependencies,
+        await getRideOfUser(dependencies, body.userId),
+        body.riderCount,
+      );
       return {};
     },
   },

@@ -118,7 +118,9 @@ describe('an invite', () => {
     await addGuests(ride, 8);
     const guests = await Promise.all([1, 2, 3, 4, 5].map(signInGuest));
 
-    const responses = await Promise.all(guests.map((guest) => acceptInvite(guest, ride.inviteCode)));
+    const responses = await Promise.all(
+      guests.map((guest) => acceptInvite(guest, ride.inviteCode)),
+    );
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409, 409, 409, 409]);
   });

@@ -88,7 +88,10 @@ describe('riders of 150 W and 300 W FTP, after an hour at 75%', () => {
 
     let gapS;
     for (let elapsedS = 0; elapsedS <= 3600; elapsedS += TICK_INTERVAL_S) {
-      gapS = calculateGapS(await sendTick(guest, 150, elapsedS), await sendTick(host, 300, elapsedS));
+      gapS = calculateGapS(
+        await sendTick(guest, 150, elapsedS),
+        await sendTick(host, 300, elapsedS),
+      );
       server.clock.advance(TICK_INTERVAL_S * SECOND_MS);
     }
     return Math.abs(gapS);

@@ -33,7 +33,9 @@ export function toPublicRide({ clock, config }, ride) {
   return {
     id,
     inviteCode,
-    inviteUrl: config.publicUrl ? `${config.publicUrl}/join/${inviteCode}` : `peakward://join/${inviteCode}`,
+    inviteUrl: config.publicUrl
+      ? `${config.publicUrl}/join/${inviteCode}`
+      : `peakward://join/${inviteCode}`,
     state: isRideOpen(ride, clock.now()) ? ride.state : 'ended',
     session,
     hasRubberBand,

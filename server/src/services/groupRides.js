@@ -74,7 +74,9 @@ export function changeSettings(dependencies, key, { session, hasRubberBand }) {
     return {
       hasRubberBand: hasRubberBand ?? ride.hasRubberBand,
       session:
-        session === undefined ? ride.session : await copyChosenSession(client, ride.riders[0], session),
+        session === undefined
+          ? ride.session
+          : await copyChosenSession(client, ride.riders[0], session),
     };
   });
 }

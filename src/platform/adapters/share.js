@@ -9,4 +9,7 @@ export const share = {
     file.write(base64, { encoding: 'base64' });
     await Share.open({ url: file.uri, type: mimeType, failOnCancel: false });
   },
+  async shareText(text) {
+    await Share.open({ message: text, failOnCancel: false });
+  },
 };

@@ -1,0 +1,9 @@
+const INVITE_LINK_PATTERN = /^(?:peakward:\/\/|https?:\/\/[^/]+\/)join\/([^/?#]{1,64})/i;
+
+/**
+ * @param {string} url
+ * @returns {string | null} What an invite link holds in place of a code; the server checks it.
+ */
+export function findInviteCodeInUrl(url) {
+  return url.match(INVITE_LINK_PATTERN)?.[1] ?? null;
+}

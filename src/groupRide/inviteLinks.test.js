@@ -1,0 +1,16 @@
+import { findInviteCodeInUrl } from './inviteLinks';
+
+test.each([
+  'peakward://join/K7QM4XWD',
+  'https://peakward.example/join/K7QM4XWD',
+  'https://peakward.example/join/K7QM4XWD/?utm_source=chat',
+])('%s is an invite', (url) => {
+  expect(findInviteCodeInUrl(url)).toBe('K7QM4XWD');
+});
+
+test.each(['peakward://connections?code=K7QM4XWD', 'https://peakward.example/join/'])(
+  '%s is not',
+  (url) => {
+    expect(findInviteCodeInUrl(url)).toBeNull();
+  },
+);

@@ -1,0 +1,94 @@
+import { RUBBER_BAND_RANGE_S } from '@peakward/training';
+import Bike from 'lucide-react-native/icons/bike';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Magnet from 'lucide-react-native/icons/magnet';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { describeApiError } from '../../api';
+import { getSessionHeadline, getSessionTitle } from '../../coach';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { ErrorText } from '../../components/ErrorText';
+import { Icon } from '../../components/Icon';
+import { List, ListRow } from '../../components/ListRow';
+import { Segmented } from '../../components/Segmented';
+import { SessionThumbnail } from '../../components/SessionThumbnail';
+import { Row } from '../../components/Stack';
+import { formatLoad } from '../../format';
+import { useTask } from '../../hooks/useTask';
+import { selectRider } from '../../store';
+
+/**
+ * The session, in this rider's watts, and the rubber band. The host can change both.
+ *
+ * @param {import('./Lobby').LobbyProps & { onChooseSession: () => void }} props
+ */
+export function LobbySettings({ connection, ride, self, onChooseSession }) {
+  const { t } = useTranslation();
+  const { runTask, error } = useTask();
+  const canChange = self.isHost && ride.state === 'lobby';
+  const bandValue = ride.hasRubberBand ? 'on' : 'off';
+  const changeBand = (value) =>
+    runTask(() => connection.send('lobby:update', { hasRubberBand: value === 'on' }));
+
+  const bandControl = canChange ? (
+    <Segmented
+      label={t('groupRide.lobby.band')}
+      options={['on', 'off'].map((value) => ({ value, label: t(`groupRide.lobby.${value}`) }))}
+      value={bandValue}
+      onChange={changeBand}
+    />
+  ) : (
+    <Badge
+      label={t(`groupRide.lobby.${bandValue}`)}
+      tone={ride.hasRubberBand ? 'good' : 'neutral'}
+    />
+  );
+
+  return (
+    <Card isFlush>
+      <List>
+        <SessionRow session={ride.session} onPress={canChange ? onChooseSession : undefined} />
+        <ListRow
+          icon={Magnet}
+          title={t('groupRide.lobby.band')}
+          subtitle={t(ride.hasRubberBand ? 'groupRide.lobby.bandOn' : 'groupRide.lobby.bandOff', {
+            rangeS: RUBBER_BAND_RANGE_S,
+          })}
+          accessory={bandControl}
+        />
+      </List>
+      {error ? <ErrorText>{describeApiError(error)}</ErrorText> : null}
+    </Card>
+  );
+}
+
+function SessionRow({ session, onPress }) {
+  const { t } = useTranslation();
+  const rider = useSelector(selectRider);
+  if (!session) {
+    return (
+      <ListRow
+        icon={Bike}
+        title={t('indoor.freeRide')}
+        subtitle={t('groupRide.lobby.freeRideBody')}
+        onPress={onPress}
+      />
+    );
+  }
+  const load = formatLoad({ durationS: session.durationS, tss: session.plannedTss });
+  return (
+    <ListRow
+      icon={Bike}
+      title={getSessionTitle(session)}
+      subtitle={`${getSessionHeadline(session, rider)}\n${load}`}
+      accessory={
+        <Row gap="xs">
+          <SessionThumbnail session={session} />
+          {onPress ? <Icon glyph={ChevronRight} color="secondary" size={18} /> : null}
+        </Row>
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import Users from 'lucide-react-native/icons/users';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { Banner } from '../../components/Banner';
+import { findInviteCodeInUrl } from '../../groupRide/inviteLinks';
+import { useServices } from '../../platform/services';
+import { selectIsRideOpen } from '../../store';
+import { inviteOpened, inviteReceived, selectPendingInviteCode } from '../../store/inviteSlice';
+
+/**
+ * Stores the code of each invite link that opens the app.
+ *
+ * @param {boolean} isCacheLoaded Loading the cache would overwrite a code that is stored earlier.
+ */
+export function useInviteLinks(isCacheLoaded) {
+  const { links } = useServices();
+  const dispatch = useDispatch();
+  useEffect(() => {
+    if (!isCacheLoaded) return undefined;
+    function receiveUrl(url) {
+      const code = url && findInviteCodeInUrl(url);
+      if (code) dispatch(inviteReceived(code));
+    }
+    links.getInitialUrl().then(receiveUrl);
+    return links.subscribe(receiveUrl);
+  }, [dispatch, isCacheLoaded, links]);
+}
+
+/** Opens the stored invite, unless a ride is open. Call it where the rider has a plan. */
+export function usePendingInvite() {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const inviteCode = useSelector(selectPendingInviteCode);
+  const isRideOpen = useSelector(selectIsRideOpen);
+  useEffect(() => {
+    if (!inviteCode || isRideOpen) return;
+    navigation.push('GroupInvite', { inviteCode });
+    dispatch(inviteOpened());
+  }, [dispatch, inviteCode, isRideOpen, navigation]);
+}
+
+/** Tells a signed-out rider that their invite is kept. */
+export function InviteBanner() {
+  const { t } = useTranslation();
+  if (!useSelector(selectPendingInviteCode)) return null;
+  return (
+    <Banner icon={Users} title={t('groupRide.signIn.title')} body={t('groupRide.signIn.body')} />
+  );
+}

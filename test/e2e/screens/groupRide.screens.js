@@ -1,0 +1,98 @@
+import { pairDevice, saveRide } from '../flows.js';
+import {
+  addSimulatedRiders,
+  createSimulatedRide,
+  enterName,
+  launchByLink,
+  openLink,
+  sendHostEvent,
+} from '../groupFlows.js';
+import { defineTour, scrollDown } from './capture.js';
+
+const SPREAD_MS = 6000;
+
+defineTour('group ride as its host', async (phone, capture) => {
+  await phone.launchAs('subscriber');
+  await scrollDown(phone, 4000);
+  await capture('group-today');
+  await phone.tap(/^Group ride/);
+  await capture('group-start');
+  await phone.tap('Host a group ride');
+  await phone.getText('Invite your friends').waitFor();
+  await capture('group-lobby-name');
+  await enterName(phone, 'Anna');
+  await addSimulatedRiders(phone, 3);
+  await capture('group-lobby');
+  await phone.tap(/ TSS$/);
+  await capture('group-session');
+  await phone.getSheet().getByRole('button', { name: 'Chosen' }).click();
+  await pairDevice(phone, 'Trainer');
+  await capture('group-lobby-end');
+  await phone.tap('Start for everyone');
+  await phone.getText('All together').waitFor();
+  await phone.skipRideTime(900);
+  await phone.page.waitForTimeout(SPREAD_MS);
+  await capture('group-ride');
+  await addSimulatedRiders(phone, 6);
+  await phone.page.waitForTimeout(SPREAD_MS);
+  await capture('group-ride-full');
+  await phone.rotate();
+  await capture('group-ride-landscape');
+  await phone.rotate();
+  await phone.setOffline(true);
+  await capture('group-ride-offline');
+  await phone.setOffline(false);
+  await phone.tap('Show all riders');
+  await capture('group-standings');
+  await phone.tap('End for everyone');
+  await capture('group-end');
+  await phone.tap('End for everyone');
+  await phone.getText('Your own ride goes on').waitFor();
+  await capture('group-ride-ended');
+  await saveRide(phone);
+  await capture('group-summary');
+});
+
+defineTour('group ride as a guest', async (phone, capture) => {
+  const [open, full, old] = await Promise.all(
+    [3, 10, 1].map((riderCount) => createSimulatedRide(phone, riderCount)),
+  );
+  await phone.page.goto(open.inviteUrl);
+  await capture('group-web-page');
+  await launchByLink(phone, full.inviteUrl);
+  await phone.getText('You’re invited').waitFor();
+  await capture('group-sign-in');
+  await phone.launchAs('free');
+  await phone.getText('This ride is full').waitFor();
+  await capture('group-full');
+  await openLink(phone, 'peakward://join/ZZZZZZZZ');
+  await phone.getText('can’t find that ride').waitFor();
+  await capture('group-not-found');
+  await phone.tap('Enter the code');
+  await phone.setOffline(true);
+  await phone.fill('Invite code', 'K7Q');
+  await phone.tap(/^Join$/);
+  await capture('group-start-offline');
+  await openLink(phone, open.inviteUrl);
+  await capture('group-invite-offline');
+  await phone.setOffline(false);
+  await enterName(phone, 'Maximiliana Featherstonehaugh-Cholmondeley of the Lakes');
+  await capture('group-lobby-guest');
+  await openLink(phone, old.inviteUrl);
+  await phone.tap('Not now');
+  await phone.tap(/^Leave$/);
+  await capture('group-leave');
+  await phone.tap('Cancel');
+  await sendHostEvent(phone, open.inviteCode, 'start');
+  await capture('group-lobby-live');
+  await openLink(phone, old.inviteUrl);
+  await phone.getButton('Not now').waitFor();
+  await capture('group-switch');
+  await phone.tap('Not now');
+  await sendHostEvent(phone, open.inviteCode, 'end');
+  await capture('group-ended');
+  await phone.callApi('/dev/clock/advance', { body: { dayCount: 1 } });
+  await openLink(phone, old.inviteUrl);
+  await phone.getText('This invite has expired').waitFor();
+  await capture('group-expired');
+});
