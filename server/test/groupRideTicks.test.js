@@ -1,8 +1,10 @@
 import { BIKE_MASS_KG, calculateGapS, calculateSpeedKmh } from '@peakward/training';
 import { describe, expect, test } from 'vitest';
-import { applyTick } from '../src/services/groupRideTicks.js';
+import { startRide } from '../src/services/groupRides.js';
+import { applyTicks } from '../src/services/groupRideTicks.js';
 import { MINUTE_MS, SECOND_MS } from '../src/time.js';
-import { openLiveRide, openLobby, openSocket, TICK } from './support/groupRides.js';
+import { createGroupRide, openLiveRide, openLobby, openSocket, TICK } from './support/groupRides.js';
+import { signInPhone } from './support/phone.js';
 import { setUpTestServer } from './support/testServer.js';
 
 const server = setUpTestServer();
@@ -48,6 +50,7 @@ describe('a tick', () => {
     const secondClient = openSocket(url, guest.phone.token);
     await secondClient.send('join', { rideId: ride.id });
     await guest.send('tick', TICK);
+    server.clock.advance(100);
 
     expect((await secondClient.send('tick', TICK)).error.code).toBe('rateLimited');
   });
@@ -69,6 +72,35 @@ describe('a tick', () => {
   });
 });
 
+describe('a batch of ticks', () => {
+  const buildRequest = ({ userId }, ride, tick = TICK) => ({ userId, rideId: ride.id, tick });
+
+  test("refuses a rider's second tick, and applies the rest", async () => {
+    const { ride, host, guest } = await openLiveRide(server);
+    const requests = [host, host, guest].map(({ phone }) => buildRequest(phone, ride));
+
+    expect(await applyTicks(server.dependencies, requests)).toMatchObject([
+      { riderId: host.riderId },
+      { code: 'rateLimited' },
+      { riderId: guest.riderId },
+    ]);
+  });
+
+  test('does not band riders of different rides', async () => {
+    const { ride, host } = await openLiveRide(server);
+    const stranger = await signInPhone(server);
+    const { ride: otherRide } = (await createGroupRide(stranger)).body;
+    await startRide(server.dependencies, { userId: stranger.userId, rideId: otherRide.id });
+
+    const results = await applyTicks(server.dependencies, [
+      buildRequest(host.phone, ride),
+      buildRequest(stranger, otherRide, { ...TICK, speedKmh: 20 }),
+    ]);
+
+    expect(results).toMatchObject([{ speedKmh: 36 }, { speedKmh: 20 }]);
+  });
+});
+
 describe('riders of 150 W and 300 W FTP, after an hour at 75%', () => {
   // The slowest rate at which riders count as connected keeps the number of queries low.
   const TICK_INTERVAL_S = 5;
@@ -78,20 +110,18 @@ describe('riders of 150 W and 300 W FTP, after an hour at 75%', () => {
     await host.send('lobby:update', { hasRubberBand });
     await host.send('start');
 
-    function sendTick({ phone }, ftpW, elapsedS) {
+    function buildRequest({ phone }, ftpW, elapsedS) {
       const powerW = ftpW * 0.75;
       const massKg = 75 + BIKE_MASS_KG;
       const speedKmh = calculateSpeedKmh({ powerW, massKg, grade: 0, surface: 'road' });
       const tick = { powerW, effortPctFtp: 75, speedKmh, distanceM: (speedKmh / 3.6) * elapsedS };
-      return applyTick(server.dependencies, { userId: phone.userId, rideId: ride.id }, tick);
+      return { userId: phone.userId, rideId: ride.id, tick };
     }
 
     let gapS;
     for (let elapsedS = 0; elapsedS <= 3600; elapsedS += TICK_INTERVAL_S) {
-      gapS = calculateGapS(
-        await sendTick(guest, 150, elapsedS),
-        await sendTick(host, 300, elapsedS),
-      );
+      const requests = [buildRequest(guest, 150, elapsedS), buildRequest(host, 300, elapsedS)];
+      gapS = calculateGapS(...(await applyTicks(server.dependencies, requests)));
       server.clock.advance(TICK_INTERVAL_S * SECOND_MS);
     }
     return Math.abs(gapS);

@@ -9,7 +9,12 @@ import {
   renameRider,
   startRide,
 } from '../services/groupRides.js';
-import { applyTick } from '../services/groupRideTicks.js';
+
+/**
+ * @typedef {import('../types.js').Dependencies & {
+ *   relayTick: ReturnType<typeof import('./tickRelay.js').createTickRelay>
+ * }} SocketDependencies
+ */
 
 /**
  * `socket.data` holds `token` and `userId`, and after `join` also `rideId` and `riderId`. A ride's
@@ -20,7 +25,7 @@ import { applyTick } from '../services/groupRideTicks.js';
  * @property {z.ZodType} schema
  * @property {boolean} [skipsTokenCheck] Leaves a revoked token to the audit.
  * @property {(
- *   dependencies: import('../types.js').Dependencies, socket: import('socket.io').Socket, payload: object
+ *   dependencies: SocketDependencies, socket: import('socket.io').Socket, payload: object
  * ) => Promise<object | void>} handle Its result is acknowledged as `data`.
  */
 
@@ -59,9 +64,8 @@ async function handleLeave(dependencies, socket) {
   socket.nsp.to(ride.id).emit('lobby:update', ride);
 }
 
-async function handleTick(dependencies, socket, tick) {
-  const key = getRiderKey(socket);
-  socket.nsp.to(key.rideId).emit('tick', await applyTick(dependencies, key, tick));
+async function handleTick({ relayTick }, socket, tick) {
+  await relayTick({ ...getRiderKey(socket), tick });
 }
 
 function createChangeHandler(changeRide, broadcastName) {

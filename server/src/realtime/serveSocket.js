@@ -55,7 +55,7 @@ export async function authenticateSocket(dependencies, socket, next) {
 /**
  * Answers a socket's events. Each is acknowledged with `{ data }` or the API's `{ error }`.
  *
- * @param {Dependencies} dependencies
+ * @param {import('./events.js').SocketDependencies} dependencies
  * @param {import('socket.io').Socket} socket
  * @param {(task: Promise<unknown>) => void} trackTask
  * @returns {void}

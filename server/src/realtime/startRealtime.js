@@ -4,6 +4,7 @@ import { SECOND_MS } from '../time.js';
 import { createAdapterPool } from './adapterPool.js';
 import { createAudit } from './audit.js';
 import { authenticateSocket, serveSocket } from './serveSocket.js';
+import { createTickRelay } from './tickRelay.js';
 
 const AUDIT_INTERVAL_MS = 2 * SECOND_MS;
 const MAX_MESSAGE_BYTES = 2048;
@@ -38,7 +39,8 @@ export async function startRealtime(dependencies, httpServer) {
     pingTimeout: PING_TIMEOUT_MS,
   });
   io.use((socket, next) => trackTask(authenticateSocket(dependencies, socket, next)));
-  io.on('connection', (socket) => serveSocket(dependencies, socket, trackTask));
+  const socketDependencies = { ...dependencies, relayTick: createTickRelay(dependencies, io) };
+  io.on('connection', (socket) => serveSocket(socketDependencies, socket, trackTask));
   await adapterPool.waitUntilListening();
 
   const runAudit = createAudit(dependencies, io);

@@ -1,5 +1,5 @@
 import { renameRider, startRide } from '../../src/services/groupRides.js';
-import { applyTick } from '../../src/services/groupRideTicks.js';
+import { applyTicks } from '../../src/services/groupRideTicks.js';
 import { createGroupRide, TICK } from './groupRides.js';
 
 /**
@@ -15,5 +15,5 @@ export async function addGroupRide(phone, _resources, { dependencies }) {
   const key = { userId: phone.userId, rideId: ride.id };
   await renameRider(dependencies, key, { displayName: 'Private name' });
   await startRide(dependencies, key);
-  await applyTick(dependencies, key, TICK);
+  await applyTicks(dependencies, [{ ...key, tick: TICK }]);
 }

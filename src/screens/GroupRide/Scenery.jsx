@@ -126,7 +126,7 @@ export const Scenery = memo(function Scenery({ width, height, isMoving }) {
         ))}
         <Circle
           cx={Math.min(205 * scale, width * 0.86)}
-          cy={horizonY - 50 * scale}
+          cy={horizonY - 62 * scale}
           r={14 * scale}
           fill={zones[3]}
         />
