@@ -3,7 +3,13 @@ import { describe, expect, test } from 'vitest';
 import { startRide } from '../src/services/groupRides.js';
 import { applyTicks } from '../src/services/groupRideTicks.js';
 import { MINUTE_MS, SECOND_MS } from '../src/time.js';
-import { createGroupRide, openLiveRide, openLobby, openSocket, TICK } from './support/groupRides.js';
+import {
+  createGroupRide,
+  openLiveRide,
+  openLobby,
+  openSocket,
+  TICK,
+} from './support/groupRides.js';
 import { signInPhone } from './support/phone.js';
 import { setUpTestServer } from './support/testServer.js';
 
