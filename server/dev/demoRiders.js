@@ -8,6 +8,7 @@ import { getTrainingHistory } from '../src/services/progress.js';
 import { importActivities } from '../src/services/recordedActivities.js';
 import { addMilliseconds, DAY_MS, getLocalDate, HOUR_MS } from '../src/time.js';
 import { addDemoCourse } from './demoCourse.js';
+import { importDemoRaces } from './demoRaces.js';
 import { recordPlannedRides, recordUnplannedRides } from './demoRides.js';
 import {
   buildFreeRiderSettings,
@@ -106,6 +107,12 @@ async function createSubscriber(dependencies, identity) {
     today,
     recordPlannedRides(plan, { today, timeZone, ftpW: DEMO_PROFILE.ftpW }),
   );
+  const { userId } = rider;
+  await importDemoRaces(dependencies, {
+    userId,
+    planStartDate: startDate,
+    ftpW: EARLIER_FTPS_W.at(-1),
+  });
 }
 
 export const DEMO_RIDERS = [

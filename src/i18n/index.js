@@ -9,6 +9,7 @@ import course from './en/course.json';
 import errors from './en/errors.json';
 import indoor from './en/indoor.json';
 import plan from './en/plan.json';
+import races from './en/races.json';
 import replan from './en/replan.json';
 import rides from './en/rides.json';
 import settings from './en/settings.json';
@@ -23,6 +24,7 @@ const translation = {
   ...course,
   ...indoor,
   ...plan,
+  ...races,
   ...replan,
   ...rides,
   ...settings,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { buildCourseGpx } from '../../dev/demoCourse.js';
 import { createPasskey } from '../../dev/softwareAuthenticator.js';
 import { createRide, createSamples, createSkipTrigger, findSession, SETTINGS } from './fixtures.js';
 import { signInPhone } from './phone.js';
@@ -18,6 +19,10 @@ async function addTraining(phone, resources) {
 
   const ride = createRide({ name: `${PRIVATE_TEXT} ride`, start: '2027-02-27T08:00:00Z' });
   await phone.saveActivity(ride, { samples: createSamples() }).expect(200);
+  await phone
+    .request('post', `/v1/activities/${ride.id}/race-mark`)
+    .send({ commandId: randomUUID(), raisedOn: plan.startDate, isRace: true })
+    .expect(200);
   const deletedRide = createRide({ start: '2027-02-20T08:00:00Z' });
   await phone.saveActivity(deletedRide).expect(200);
   await phone.deleteActivity(deletedRide.id).expect(200);
@@ -30,6 +35,16 @@ async function addImports(phone, resources) {
   const file = createFitFile({ start: '2027-02-10T08:00:00Z' });
   resources.importId = (await phone.importFile(file, { fileName: `${PRIVATE_TEXT}.fit` })).id;
   await phone.upload(file).expect(202);
+}
+
+async function addCourse(phone, resources) {
+  resources.courseId = randomUUID();
+  await phone
+    .request('post', '/v1/courses')
+    .query({ courseId: resources.courseId, fileName: 'course.gpx' })
+    .type('application/octet-stream')
+    .send(buildCourseGpx({ name: `${PRIVATE_TEXT} course`, distanceM: 20_000, hills: [] }))
+    .expect(201);
 }
 
 async function addConnection(phone, resources) {
@@ -61,7 +76,7 @@ export async function createCompleteRider(server) {
   const phone = await signInPhone(server, { email: EMAIL });
   const resources = { receipt: server.dependencies.billingVerifier.sell('yearly') };
   await phone.verifyPurchase(resources.receipt).expect(200);
-  for (const addData of [addTraining, addImports, addConnection, addSignInMethods]) {
+  for (const addData of [addTraining, addImports, addCourse, addConnection, addSignInMethods]) {
     await addData(phone, resources, server);
   }
   return { phone, userId: phone.userId, email: EMAIL, resources };
