@@ -49,7 +49,7 @@ export function RoadPanel({ connection, onOpen }) {
     .filter(({ tick }) => tick)
     .map((standing) => ({
       ...standing,
-      color: getEffortColor(standing),
+      color: isDisconnected ? darkColors.muted : getEffortColor(standing),
       label: getRiderName(standing),
     }));
   // Columns that followed the order on the road would swap every few seconds.
@@ -65,7 +65,7 @@ export function RoadPanel({ connection, onOpen }) {
         accessibilityHint={formatList(standings.map(getRiderName))}
         disabled={!self}
         onPress={onOpen}
-        style={[styles.road, isDisconnected && styles.stale]}
+        style={styles.road}
       >
         <RoadScene
           riders={sceneRiders}
@@ -110,7 +110,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.card,
   },
   road: { flexGrow: 1 },
-  stale: { opacity: 0.4 },
   caption: { position: 'absolute', top: spacing.md, left: spacing.lg, right: spacing.md },
   noticeText: { flexShrink: 1 },
   notice: { minHeight: 48, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
