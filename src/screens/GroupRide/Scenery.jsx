@@ -130,7 +130,8 @@ export const Scenery = memo(function Scenery({ width, height, isMoving }) {
           r={14 * scale}
           fill={zones[3]}
         />
-        <Rect y={horizonY} width={width} height={height - horizonY} fill={track} />
+        {/* It starts behind the hills, so that rounding leaves no line of sky. */}
+        <Rect y={horizonY - 2} width={width} height={height} fill={track} />
       </Svg>
       {LAYERS.map((layer) => (
         <PassingLayer
