@@ -16,6 +16,7 @@ import { foregroundService } from './src/platform/adapters/foregroundService';
 import { haptics } from './src/platform/adapters/haptics';
 import { keepAwake } from './src/platform/adapters/keepAwake';
 import { keyValueStorage } from './src/platform/adapters/keyValueStorage';
+import { links } from './src/platform/adapters/links';
 import { locale } from './src/platform/adapters/locale';
 import { network } from './src/platform/adapters/network';
 import { createNotifications } from './src/platform/adapters/notifications';
@@ -51,6 +52,7 @@ const services = {
   haptics,
   keepAwake,
   keyValueStorage,
+  links,
   locale,
   network,
   orientation,

@@ -7,7 +7,7 @@ import globals from 'globals';
 const IMPORT_ZONES = [
   { target: './src', from: ['./bench', './dev', './scripts', './test'] },
   { target: './dev', from: './test' },
-  { target: './src/{routes,jobs}/**', from: './src/{repositories,database}/**' },
+  { target: './src/{routes,jobs,realtime}/**', from: './src/{repositories,database}/**' },
   { target: './src/services/**', from: './src/{routes,middleware,jobs}/**' },
   {
     target: './src/{repositories,database,schemas}/**',

@@ -11,6 +11,7 @@ import { browser } from './browser';
 import { DatePicker } from './DatePicker';
 import { filePicker, share } from './files';
 import { createFileStorage } from './fileStorage';
+import { links } from './links';
 import { getRideNowMs, rideServices } from './rideServices';
 import { RouteMap } from './RouteMap';
 
@@ -56,6 +57,7 @@ export const services = {
   browser,
   DatePicker,
   filePicker,
+  links,
   RouteMap,
   share,
 };

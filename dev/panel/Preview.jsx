@@ -8,6 +8,7 @@ import {
   setOffline,
 } from '../previewState';
 import { Account } from './Account';
+import { GroupRide } from './GroupRide';
 import { Inbox } from './Inbox';
 import { IndoorRide } from './IndoorRide';
 import { getSignedInUserId, resetPhoneStorage } from './phoneStorage';
@@ -121,6 +122,7 @@ export function Preview() {
         </section>
         <Account />
         <IndoorRide />
+        <GroupRide />
         <Providers />
       </aside>
     </>

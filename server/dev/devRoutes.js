@@ -8,6 +8,7 @@ import { DAY_MS } from '../src/time.js';
 import { DEV_ACCOUNT_ROUTES } from './accountRoutes.js';
 import { DEMO_RIDERS, recreateDemoRider } from './demoRiders.js';
 import { rideTodayAsPlanned } from './rideAsPlanned.js';
+import { SIMULATED_RIDER_ROUTES } from './simulatedRiders.js';
 
 const MAX_ADVANCE_DAY_COUNT = 366;
 
@@ -84,4 +85,5 @@ export const DEV_ROUTES = [
     body: z.object({ mode: z.enum(['working', 'failing', 'expired']) }),
     handle: setProviderMode,
   },
+  ...SIMULATED_RIDER_ROUTES,
 ].map((route) => ({ ...route, isPublic: true, status: 200 }));

@@ -11,6 +11,7 @@ import { createLogger } from '../src/logger.js';
 import { createSmtpMailer } from '../src/mail/smtpMailer.js';
 import { handleError } from '../src/middleware/errorHandler.js';
 import { createRequestLogger } from '../src/middleware/requestLogger.js';
+import { startRealtime } from '../src/realtime/startRealtime.js';
 import { createRouter } from '../src/router.js';
 import { createFileReader } from '../src/workers/fileReader.js';
 import { createMissingDemoRiders } from './demoRiders.js';
@@ -88,12 +89,13 @@ export async function startDevServer({ databaseUrl, port, startInstant, demoTime
     )
     .use(createApp(dependencies));
   await startWorkers(dependencies);
+  const realtime = await startRealtime(dependencies, server);
 
   async function close() {
     server.close();
     // Browsers keep connections open that never carry a request.
     server.closeAllConnections();
-    await Promise.all([inbox.close(), jobQueue.stop()]);
+    await Promise.all([realtime.close(), inbox.close(), jobQueue.stop()]);
     await pool.end();
     await fileReader.close();
   }

@@ -5,7 +5,7 @@ import { pino } from 'pino';
  * and the row values that PostgreSQL attaches to its errors.
  */
 export const LOG_SERIALIZERS = {
-  req: ({ id, method, url }) => ({ id, method, url }),
+  req: ({ id, method, url }) => ({ id, method, url: url.replace(/^\/join\/.*/i, '/join/{code}') }),
   res: ({ statusCode }) => ({ statusCode }),
   err: ({ name, code, message, stack }) => ({ name, code, message, stack }),
 };

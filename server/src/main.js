@@ -9,6 +9,7 @@ import { startScheduler } from './jobs/scheduler.js';
 import { startWorkers } from './jobs/workers.js';
 import { createLogger } from './logger.js';
 import { createSmtpMailer } from './mail/smtpMailer.js';
+import { startRealtime } from './realtime/startRealtime.js';
 import { SECOND_MS } from './time.js';
 import { createFileReader } from './workers/fileReader.js';
 
@@ -35,15 +36,13 @@ async function startServer(config) {
   await startWorkers(dependencies);
   const server = createApp(dependencies).listen(config.port);
   await once(server, 'listening');
+  const realtime = await startRealtime(dependencies, server);
 
   async function stopServer() {
     logger.info('Server stopping');
     // Exiting during a request is safe: its transaction rolls back, and the app retries it.
     setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
-    await Promise.all([
-      once(server.close(), 'close'),
-      jobQueue.stop({ timeout: JOB_STOP_TIMEOUT_MS }),
-    ]);
+    await Promise.all([realtime.close(), jobQueue.stop({ timeout: JOB_STOP_TIMEOUT_MS })]);
     // In this order, an import that is still running fails as a whole, not as one unreadable file.
     await pool.end();
     await fileReader.close();

@@ -7,6 +7,7 @@ import coach from './en/coach.json';
 import common from './en/common.json';
 import course from './en/course.json';
 import errors from './en/errors.json';
+import groupRide from './en/groupRide.json';
 import indoor from './en/indoor.json';
 import plan from './en/plan.json';
 import races from './en/races.json';
@@ -22,6 +23,7 @@ const translation = {
   errors,
   ...account,
   ...course,
+  ...groupRide,
   ...indoor,
   ...plan,
   ...races,

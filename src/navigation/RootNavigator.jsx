@@ -23,6 +23,10 @@ import { RenameCourseScreen } from '../screens/Course/RenameCourseScreen';
 import { DevicesScreen } from '../screens/Devices/DevicesScreen';
 import { RideSetupScreen } from '../screens/Devices/RideSetupScreen';
 import { GlossarySheet } from '../screens/Glossary/GlossarySheet';
+import { GroupInviteScreen } from '../screens/GroupRide/GroupInviteScreen';
+import { GroupLobbyScreen } from '../screens/GroupRide/GroupLobbyScreen';
+import { GroupRideScreen } from '../screens/GroupRide/GroupRideScreen';
+import { useInviteLinks } from '../screens/GroupRide/pendingInvite';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { ImportScreen } from '../screens/Import/ImportScreen';
 import { LicencesScreen } from '../screens/Licences/LicencesScreen';
@@ -121,6 +125,9 @@ const SCREENS_BY_STAGE = {
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="RideSetup" component={RideSetupScreen} />
       <Stack.Screen name="Ride" component={RideScreen} />
+      <Stack.Screen name="GroupRide" component={GroupRideScreen} />
+      <Stack.Screen name="GroupInvite" component={GroupInviteScreen} />
+      <Stack.Screen name="GroupLobby" component={GroupLobbyScreen} />
       <Stack.Screen name="RideSummary" component={RideSummaryScreen} />
       <Stack.Screen
         name="Paywall"
@@ -151,6 +158,7 @@ export function RootNavigator() {
   const { scheme, colors } = useTheme();
   const stage = useSelector(selectStage);
   const isRideOpen = useSelector(selectIsRideOpen);
+  useInviteLinks(stage !== 'restoring');
   if (stage === 'restoring') return null;
 
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;

@@ -9,6 +9,7 @@ import { Icon } from '../components/Icon';
 import { Row } from '../components/Stack';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { usePendingInvite } from '../screens/GroupRide/pendingInvite';
 import { PlanScreen } from '../screens/Plan/PlanScreen';
 import { ProgressScreen } from '../screens/Progress/ProgressScreen';
 import { RacesScreen } from '../screens/Races/RacesScreen';
@@ -24,6 +25,7 @@ const ICON_BY_ROUTE_NAME = { Today: Sun, Plan: CalendarDays, Races: Flag, Progre
 export function TabNavigator() {
   const { t } = useTranslation();
   const isRunner = useSelector((state) => selectPlan(state)?.settings.sport === 'run');
+  usePendingInvite();
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}

@@ -47,7 +47,13 @@ import { createContext, useContext } from 'react';
  * @property {import('react').ComponentType<DatePickerProps>} DatePicker
  * @property {import('react').ComponentType<RouteMapProps>} RouteMap
  * @property {{ pickFiles: (options?: { allowsMultiple?: boolean }) => Promise<PickedFile[]> }} filePicker Cancelling gives no files.
- * @property {{ shareFile: (file: { fileName: string, mimeType: string, base64: string }) => Promise<void> }} share
+ * @property {{
+ *   shareFile: (file: { fileName: string, mimeType: string, base64: string }) => Promise<void>,
+ *   shareText: (text: string) => Promise<void>
+ * }} share
+ * @property {{
+ *   getInitialUrl: () => Promise<string | null>, subscribe: (onUrl: (url: string) => void) => () => void
+ * }} links
  * @property {import('./accountServices').Billing} billing
  * @property {import('./accountServices').Push} push
  * @property {import('./accountServices').Notifications} notifications

@@ -103,11 +103,12 @@ function assembleRide(state, journal, dependencies) {
  * @param {number | null} [options.ftpW]
  * @param {number | null} [options.weightKg]
  * @param {boolean} [options.isManual] Runs the timer and the steps, and ignores every device.
+ * @param {RideSetup['groupRide']} [options.groupRide]
  * @param {RideDependencies} dependencies
  * @returns {Ride} With the status `ready`.
  */
 export function createRide(
-  { id, session = null, ftpW = null, weightKg = null, isManual = false },
+  { id, session = null, ftpW = null, weightKg = null, isManual = false, groupRide },
   dependencies,
 ) {
   const setup = {
@@ -118,6 +119,7 @@ export function createRide(
     isManual,
     ftpW,
     weightKg,
+    groupRide: groupRide && { id: groupRide.id, name: groupRide.name },
   };
   const journal = openJournal(dependencies, id);
   journal.addEntry(['setup', setup]);

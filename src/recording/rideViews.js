@@ -97,6 +97,7 @@ export function buildFinishedRide(state) {
       elapsedS: Math.min(elapsedS, LIMITS.activityDurationS.max),
       distanceM: distanceM === null ? null : Math.round(distanceM),
       sessionId: setup.sessionId,
+      name: setup.groupRide?.name,
     },
     samples,
     unmeasuredS: samples?.powerW?.filter(isUnmeasured).length ?? 0,

@@ -22,6 +22,7 @@
  * @property {boolean} isManual
  * @property {number | null} ftpW
  * @property {number | null} weightKg
+ * @property {{ id: string, name: string }} [groupRide] `name` becomes the activity's.
  */
 
 /**

@@ -8,6 +8,7 @@ import { authSlice } from './authSlice';
 import { deviceSlice } from './deviceSlice';
 import { feedbackSlice, toastShown } from './feedbackSlice';
 import { importSlice } from './importSlice';
+import { inviteSlice } from './inviteSlice';
 import { createListeners } from './listeners';
 import { outboxSlice } from './outboxSlice';
 import { pairedDevicesSlice } from './pairedDevicesSlice';
@@ -25,6 +26,7 @@ const rootReducer = combineSlices(
   deviceSlice,
   feedbackSlice,
   importSlice,
+  inviteSlice,
   outboxSlice,
   pairedDevicesSlice,
   preferencesSlice,
@@ -44,7 +46,13 @@ export function createStore(services) {
     key: 'peakward',
     version: CACHE_FORMAT_VERSION,
     storage: services.keyValueStorage,
-    whitelist: [riderSlice.name, outboxSlice.name, pairedDevicesSlice.name, preferencesSlice.name],
+    whitelist: [
+      riderSlice.name,
+      outboxSlice.name,
+      pairedDevicesSlice.name,
+      preferencesSlice.name,
+      inviteSlice.name,
+    ],
     // After a timeout the library would start empty and overwrite the outbox.
     timeout: 0,
     writeFailHandler: () => store.dispatch(toastShown('toast.storageFailed')),

@@ -27,16 +27,16 @@ function buildDependencies(state, { audio, clock, fileStorage, haptics }, device
 /**
  * The thunk resolves with a new `Ride`, which keeps the session as it is now.
  *
- * @param {{ sessionId?: string, isManual?: boolean }} options A free ride has no `sessionId`.
+ * @param {{ sessionId?: string, isManual?: boolean, groupRide?: object }} options A free ride has no `sessionId`.
  * @param {DeviceManager} devices
  */
 export const prepareRide =
-  ({ sessionId, isManual }, devices) =>
+  ({ sessionId, isManual, groupRide }, devices) =>
   async (_dispatch, getState, services) => {
     const { ftpW, weightKg } = selectUser(getState());
-    const session = selectSessionById(getState(), sessionId);
+    const session = groupRide?.session ?? selectSessionById(getState(), sessionId);
     const dependencies = buildDependencies(getState(), services, devices);
-    return createRide({ id: nanoid(), session, ftpW, weightKg, isManual }, dependencies);
+    return createRide({ id: nanoid(), session, ftpW, weightKg, isManual, groupRide }, dependencies);
   };
 
 /**

@@ -28,7 +28,7 @@ export const queueRide =
   (dispatch, getState) => {
     const session = selectSessionById(getState(), input.sessionId);
     const name = session ? getSessionTitle(session) : t('indoor.freeRide');
-    const activity = { ...input, name, ...(samples && getAverages(samples)) };
+    const activity = { ...input, name: input.name ?? name, ...(samples && getAverages(samples)) };
     // The token may have expired during the ride, so the rider comes from the cache.
     const request = { commandId, rideId: input.id, userId: selectUser(getState()).id };
     return dispatch(queueActivity(activity, { samples, request }));

@@ -35,6 +35,7 @@ export function createTestServices(riderState) {
     http: { baseUrl: 'http://api.test', fetch: jest.fn(async () => Response.json(riderState)) },
     clock: { now: () => new Date(`${TODAY}T18:00`).getTime(), subscribe: ignoreSubscription },
     network: { subscribe: ignoreSubscription },
+    links: { getInitialUrl: async () => null, subscribe: ignoreSubscription },
     locale: { getTimeZone: () => riderState.user.timeZone, getUnits: () => 'metric' },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playWarning: jest.fn() },
     launchScreen: { hide: jest.fn() },

@@ -17,6 +17,7 @@ export { attachCourse, carryCourseOver, detachCourse } from './course/goalCourse
 export { interpolateAltitudeM, sliceProfile } from './course/profile.js';
 export { addDays, countDaysBetween, getWeekday, getWeekStartDate, isLocalDate } from './dates.js';
 export { getHistoryStartDate } from './draft/draft.js';
+export * from './group/index.js';
 export { LIMITS, TRIAL_DAY_COUNT } from './limits.js';
 export { BIKE_MASS_KG, calculateSpeedKmh, estimateFinishS } from './load/finishTime.js';
 export { estimateStartFitness } from './load/fitness.js';

@@ -31,6 +31,7 @@ export const LIMITS = {
   thresholdHr: { min: 100, max: 210 },
   thresholdPaceSPerKm: { min: 150, max: 720 },
   signInCodeLength: { min: 6, max: 6 },
+  groupRiderCount: { min: 1, max: 10 },
 };
 
 /** Length of the free trial. */

@@ -58,3 +58,17 @@ export async function deleteSession(database, tokenHash) {
 export async function deleteExpiredSessions(database, now) {
   await database.query('DELETE FROM auth_sessions WHERE expires_at <= $1', [now]);
 }
+
+/**
+ * @param {Database} database
+ * @param {Buffer[]} tokenHashes
+ * @param {Date} now
+ * @returns {Promise<string[]>} In hexadecimal.
+ */
+export async function listUnexpiredHashes(database, tokenHashes, now) {
+  const { rows } = await database.query(
+    'SELECT token_hash FROM auth_sessions WHERE token_hash = ANY($1) AND expires_at > $2',
+    [tokenHashes, now],
+  );
+  return rows.map((row) => row.token_hash.toString('hex'));
+}

@@ -3,6 +3,7 @@ import { activityRoutes } from './activities.js';
 import { authRoutes } from './auth.js';
 import { connectionRoutes } from './connections.js';
 import { courseRoutes } from './courses.js';
+import { groupRideRoutes } from './groupRides.js';
 import { healthRoutes } from './health.js';
 import { importRoutes } from './imports.js';
 import { passkeyRoutes } from './passkeys.js';
@@ -61,4 +62,5 @@ export const ROUTES = [
   ...progressRoutes,
   ...raceRoutes,
   ...connectionRoutes,
+  ...groupRideRoutes,
 ];

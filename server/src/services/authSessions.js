@@ -5,6 +5,7 @@ import {
   extendSession,
   findUnexpiredSession,
   insertSession,
+  listUnexpiredHashes,
 } from '../repositories/authSessions.js';
 import { findOrCreateUser } from '../repositories/users.js';
 import { addMilliseconds, DAY_MS } from '../time.js';
@@ -86,4 +87,15 @@ export async function authenticateToken(dependencies, token) {
  */
 export async function revokeAuthSession({ pool }, token) {
   await deleteSession(pool, hashToken(token));
+}
+
+/**
+ * @param {Dependencies} dependencies
+ * @param {string[]} tokens
+ * @returns {Promise<string[]>} Those that are neither revoked nor expired.
+ */
+export async function filterValidTokens({ pool, clock }, tokens) {
+  const hashes = tokens.map(hashToken);
+  const validHashes = new Set(await listUnexpiredHashes(pool, hashes, clock.now()));
+  return tokens.filter((_token, index) => validHashes.has(hashes[index].toString('hex')));
 }

@@ -5,6 +5,7 @@ import { deleteExpiredChallenges } from '../repositories/passkeys.js';
 import { deleteExpiredHits } from '../repositories/rateLimits.js';
 import { deleteExpiredCodes } from '../repositories/signInCodes.js';
 import { addMilliseconds, DAY_MS } from '../time.js';
+import { deleteOldGroupRides } from './groupRides.js';
 
 const IMPORT_RETENTION_MS = 7 * DAY_MS;
 
@@ -22,4 +23,5 @@ export async function deleteExpiredRows({ pool, clock }) {
   await deleteExpiredStates(pool, now);
   await deleteExpiredChallenges(pool, now);
   await deleteImportsBefore(pool, addMilliseconds(now, -IMPORT_RETENTION_MS));
+  await deleteOldGroupRides({ pool, clock });
 }

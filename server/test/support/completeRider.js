@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { buildCourseGpx } from '../../dev/demoCourse.js';
 import { createPasskey } from '../../dev/softwareAuthenticator.js';
 import { createRide, createSamples, createSkipTrigger, findSession, SETTINGS } from './fixtures.js';
+import { addGroupRide } from './groupRideData.js';
 import { signInPhone } from './phone.js';
 import { createFitFile } from './uploads.js';
 
@@ -76,7 +77,14 @@ export async function createCompleteRider(server) {
   const phone = await signInPhone(server, { email: EMAIL });
   const resources = { receipt: server.dependencies.billingVerifier.sell('yearly') };
   await phone.verifyPurchase(resources.receipt).expect(200);
-  for (const addData of [addTraining, addImports, addCourse, addConnection, addSignInMethods]) {
+  for (const addData of [
+    addTraining,
+    addImports,
+    addCourse,
+    addConnection,
+    addGroupRide,
+    addSignInMethods,
+  ]) {
     await addData(phone, resources, server);
   }
   return { phone, userId: phone.userId, email: EMAIL, resources };

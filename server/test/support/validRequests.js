@@ -9,11 +9,14 @@ function buildCommand(fields) {
 
 // An operation that needs a body or a query, and has no entry, fails the tests that walk the API.
 const INPUT_BUILDERS = {
+  // A real code would admit its holder, by design.
+  acceptInvite: () => ({ body: { inviteCode: 'ZZZZZZZZ' } }),
   completeAuthorization: ({ grant }) => ({ body: grant }),
   createCourse: ({ courseId }) => ({
     query: { courseId, fileName: 'course.gpx' },
     upload: buildCourseGpx({ name: 'Loop', distanceM: 20_000, hills: [] }),
   }),
+  createGroupRide: ({ planId, sessionId }) => ({ body: { session: { planId, sessionId } } }),
   createImport: ({ importId }) => ({
     query: { importId, fileName: 'ride.fit' },
     upload: createFitFile(),

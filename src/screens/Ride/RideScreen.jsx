@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation
 import { useState } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { darkColors, ThemeProvider } from '../../theme';
+import { GroupRideDashboard } from '../GroupRide/GroupRideDashboard';
 import { EndRideSheet } from './EndRideSheet';
 import { RideContext } from './RideContext';
 import { RideDashboard } from './RideDashboard';
@@ -29,6 +30,7 @@ export function RideScreen({ route }) {
 function OpenRide({ ride }) {
   const navigation = useNavigation();
   const [isEnding, setIsEnding] = useState(false);
+  const Dashboard = ride.setup.groupRide ? GroupRideDashboard : RideDashboard;
   useRideServices(!ride.setup.isManual);
 
   usePreventRemove(true, ({ data: { action } }) => {
@@ -38,7 +40,7 @@ function OpenRide({ ride }) {
 
   return (
     <RideContext value={ride}>
-      <RideDashboard onFinish={() => setIsEnding(true)} />
+      <Dashboard onFinish={() => setIsEnding(true)} />
       {isEnding ? <EndRideSheet onClose={() => setIsEnding(false)} /> : null}
     </RideContext>
   );

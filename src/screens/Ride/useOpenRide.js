@@ -8,10 +8,10 @@ import { prepareRide, restoreRide, rideClosed, rideOpened } from '../../store';
  * Runs a ride for as long as the caller is mounted. Android may destroy the screens and keep the
  * process, so unmounting closes the ride, and the next launch finds it unfinished.
  *
- * @param {{ sessionId?: string, isManual?: boolean, isRestored?: boolean }} options
+ * @param {{ sessionId?: string, isManual?: boolean, isRestored?: boolean, groupRide?: object }} options
  * @returns {import('../../recording/ride').Ride | null} Null until it has loaded.
  */
-export function useOpenRide({ sessionId, isManual, isRestored }) {
+export function useOpenRide({ sessionId, isManual, isRestored, groupRide }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const devices = useDevices();
@@ -21,7 +21,7 @@ export function useOpenRide({ sessionId, isManual, isRestored }) {
     dispatch(rideOpened());
     const loadRide = isRestored
       ? restoreRide(devices)
-      : prepareRide({ sessionId, isManual }, devices);
+      : prepareRide({ sessionId, isManual, groupRide }, devices);
     // A journal that cannot be read stays on disk, and Today offers it again.
     const loading = dispatch(loadRide).catch(() => null);
     loading.then((loadedRide) => {
@@ -33,7 +33,7 @@ export function useOpenRide({ sessionId, isManual, isRestored }) {
       loading.then((loadedRide) => loadedRide?.close());
       dispatch(rideClosed());
     };
-  }, [devices, dispatch, isManual, isRestored, navigation, sessionId]);
+  }, [devices, dispatch, groupRide, isManual, isRestored, navigation, sessionId]);
 
   return ride;
 }

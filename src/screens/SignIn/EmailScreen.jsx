@@ -12,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { selectHasSessionExpired } from '../../store';
+import { InviteBanner } from '../GroupRide/pendingInvite';
 import { PasskeyButton } from './PasskeyButton';
 import { PeakArtwork } from './PeakArtwork';
 
@@ -83,6 +84,7 @@ export function EmailScreen({ navigation }) {
       {hasSessionExpired ? (
         <Banner icon={Clock} title={t('signIn.expiredTitle')} body={t('signIn.expiredBody')} />
       ) : null}
+      <InviteBanner />
       <PeakArtwork />
       <Headline titleKey="signIn.title" body={t('signIn.body')} />
     </Screen>

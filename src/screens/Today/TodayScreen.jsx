@@ -12,6 +12,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { formatDay, formatLongDay } from '../../format';
 import { refreshRiderState, selectIsGoalAhead, selectPlan, selectRider } from '../../store';
+import { GroupRideCard } from '../GroupRide/GroupRideCard';
 import { RaceHero } from '../RaceEntry/RaceHero';
 import { RatingCard } from '../Session/RatingCard';
 import { SessionActions } from '../Session/SessionActions';
@@ -116,6 +117,7 @@ export function TodayScreen({ navigation }) {
             onPress={() => navigation.navigate('RideSetup')}
           />
         </Card>
+        <GroupRideCard />
       </Screen>
       {discardSheet}
     </>

@@ -37,6 +37,12 @@
         <category android:name="android.intent.category.BROWSABLE"/>
         <data android:scheme="peakward"/>
       </intent-filter>
+      <intent-filter android:autoVerify="true">
+        <action android:name="android.intent.action.VIEW"/>
+        <category android:name="android.intent.category.DEFAULT"/>
+        <category android:name="android.intent.category.BROWSABLE"/>
+        <data android:scheme="https" android:host="${appDomain}" android:pathPrefix="/join/"/>
+      </intent-filter>
     </activity>
     <!-- Notifee's own type, shortService, ends after about 3 minutes on Android 14 and later. -->
     <service android:name="app.notifee.core.ForegroundService" android:foregroundServiceType="connectedDevice" tools:replace="android:foregroundServiceType"/>
