@@ -9,6 +9,7 @@ import {
 } from '../previewState';
 import { Account } from './Account';
 import { HealthStore } from './HealthStore';
+import { GroupRide } from './GroupRide';
 import { Inbox } from './Inbox';
 import { IndoorRide } from './IndoorRide';
 import { Outdoors } from './Outdoors';
@@ -125,6 +126,7 @@ export function Preview() {
         <IndoorRide />
         <Outdoors />
         <HealthStore />
+        <GroupRide />
         <Providers />
       </aside>
     </>

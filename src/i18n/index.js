@@ -8,6 +8,7 @@ import common from './en/common.json';
 import course from './en/course.json';
 import errors from './en/errors.json';
 import games from './en/games.json';
+import groupRide from './en/groupRide.json';
 import indoor from './en/indoor.json';
 import outdoor from './en/outdoor.json';
 import plan from './en/plan.json';
@@ -26,6 +27,7 @@ const translation = {
   ...account,
   ...course,
   ...games,
+  ...groupRide,
   ...indoor,
   ...outdoor,
   ...plan,

@@ -118,11 +118,12 @@ function assembleRide(state, journal, dependencies) {
  * @param {number | null} [options.weightKg]
  * @param {boolean} [options.isManual] Runs the timer and the steps, and ignores every device.
  * @param {import('./types.js').OutdoorSetup} [options.outdoor] Absent indoors.
+ * @param {RideSetup['groupRide']} [options.groupRide]
  * @param {RideDependencies} dependencies
  * @returns {Ride} With the status `ready`.
  */
 export function createRide(
-  { id, session = null, ftpW = null, weightKg = null, isManual = false, outdoor },
+  { id, session = null, ftpW = null, weightKg = null, isManual = false, outdoor, groupRide },
   dependencies,
 ) {
   const setup = {
@@ -134,6 +135,7 @@ export function createRide(
     ftpW,
     weightKg,
     outdoor,
+    groupRide: groupRide && { id: groupRide.id, name: groupRide.name },
   };
   const journal = openJournal(dependencies, id);
   journal.addEntry(['setup', setup]);

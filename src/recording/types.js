@@ -23,6 +23,7 @@
  * @property {number | null} ftpW
  * @property {number | null} weightKg
  * @property {OutdoorSetup} [outdoor] Absent indoors.
+ * @property {{ id: string, name: string }} [groupRide] `name` becomes the activity's.
  */
 
 /**

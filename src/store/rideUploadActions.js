@@ -29,7 +29,7 @@ export const queueRide =
   (dispatch, getState) => {
     const session = selectSessionById(getState(), input.sessionId);
     const freeName = t(outdoor ? `outdoor.freeName.${input.sport}` : 'indoor.freeRide');
-    const name = session ? getSessionTitle(session) : freeName;
+    const name = input.name ?? (session ? getSessionTitle(session) : freeName);
     const activity = { ...input, name, ...(samples && getAverages(samples)) };
     // The token may have expired during the ride, so the rider comes from the cache.
     const request = { commandId, rideId: input.id, userId: selectUser(getState()).id };

@@ -32,6 +32,7 @@ export const LIMITS = {
   thresholdPaceSPerKm: { min: 150, max: 720 },
   gameScore: { min: 0, max: 1_000 },
   signInCodeLength: { min: 6, max: 6 },
+  groupRiderCount: { min: 1, max: 10 },
 };
 
 /** Length of the free trial. */

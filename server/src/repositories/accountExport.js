@@ -7,9 +7,12 @@ export const EXPORTED_COLUMNS_BY_TABLE = {
   connections: 'provider_id, status, last_sync_at',
   courses: 'id, created_at, name, distance_m, ascent_m, climbs, route, altitudes_m',
   deliveries: 'provider_id, plan_id, session_id',
+  display_names: 'display_name',
   ftp_entries: 'local_date, ftp_w',
   game_runs:
     'id, created_at, mode, route_id, score, clue_count, guess_lat, guess_lon, distance_m, correct_count, finish_s',
+  group_ride_positions: 'position_m, ticked_at',
+  group_ride_riders: 'group_ride_id',
   imports: 'created_at, file_name, status',
   passkeys: 'platform, created_at, last_used_at',
   plan_versions: 'plan_id, version, created_at, applied_on, cause, changes',

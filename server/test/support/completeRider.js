@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { buildCourseGpx } from '../../dev/demoCourse.js';
 import { createPasskey } from '../../dev/softwareAuthenticator.js';
 import { createRide, createSamples, createSkipTrigger, findSession, SETTINGS } from './fixtures.js';
+import { addGroupRide } from './groupRideData.js';
 import { signInPhone } from './phone.js';
 import { addRecovery } from './recovery.js';
 import { createFitFile } from './uploads.js';
@@ -89,8 +90,7 @@ export async function createCompleteRider(server) {
     addGameRun,
     addImports,
     addCourse,
-    addConnection,
-    addRecovery,
+    addConnection, addRecovery, addGroupRide,
     addSignInMethods,
   ];
   for (const addData of steps) {

@@ -5,6 +5,7 @@ import { darkColors, ThemeProvider } from '../../theme';
 import { GameEndNote } from '../Games/GameEndNote';
 import { GamePanel } from '../Games/GamePanel';
 import { GameContext, useLiveGame } from '../Games/useLiveGame';
+import { GroupRideDashboard } from '../GroupRide/GroupRideDashboard';
 import { EndRideSheet } from './EndRideSheet';
 import { RideContext } from './RideContext';
 import { RideDashboard } from './RideDashboard';
@@ -34,6 +35,7 @@ function OpenRide({ ride, gameChoice }) {
   const navigation = useNavigation();
   const [isEnding, setIsEnding] = useState(false);
   const game = useLiveGame(ride, gameChoice);
+  const Dashboard = ride.setup.groupRide ? GroupRideDashboard : RideDashboard;
   useRideServices(!ride.setup.isManual);
 
   usePreventRemove(true, ({ data: { action } }) => {
@@ -49,7 +51,7 @@ function OpenRide({ ride, gameChoice }) {
   return (
     <RideContext value={ride}>
       <GameContext value={game}>
-        <RideDashboard panel={game ? <GamePanel /> : null} onFinish={() => setIsEnding(true)} />
+        <Dashboard panel={game ? <GamePanel /> : null} onFinish={() => setIsEnding(true)} />
         {isEnding ? (
           <EndRideSheet
             note={game ? <GameEndNote /> : null}

@@ -13,6 +13,7 @@ import { Screen } from '../../components/Screen';
 import { formatDay, formatLongDay } from '../../format';
 import { refreshRiderState, selectIsGoalAhead, selectPlan, selectRider } from '../../store';
 import { UnguessedStageCard } from '../Games/GameRunCard';
+import { GroupRideCard } from '../GroupRide/GroupRideCard';
 import { RaceHero } from '../RaceEntry/RaceHero';
 import { RecoveryChip } from '../Recovery/RecoveryChip';
 import { SuggestionCard } from '../Recovery/SuggestionCard';
@@ -127,6 +128,7 @@ export function TodayScreen({ navigation }) {
             onPress={() => navigation.navigate('OutdoorSetup')}
           />
         </Card>
+        <GroupRideCard />
       </Screen>
       {discardSheet}
     </>
