@@ -121,6 +121,7 @@ export const ERROR_CODES = [
   'noRestDayLeft', // weekStartDate
   'unknownRace', // raceId
   'duplicateRace', // raceId
+  'racesNeedCycling', // No facts. A running plan has no virtual races.
   'noHardSessionLeft', // weekStartDate
   'raceLimitReached', // maxRaceCount
   'secondRaceNeedsForm', // form
@@ -152,6 +153,7 @@ export const EXPLANATION_CODES = [
   'tempoRide', // workS, targetPctFtp
   'enduranceRide', // weekPct, previousKeyKind, nextKeyKind (of the day before and after, or null)
   'recoverySpin', // previousKeyKind, nextKeyKind
+  'runWalk', // workS, repetitionS
   'recoveryWeekRide', // previousWeekPct (or null)
   'raceWeekRide', // hoursCutPct
   'sharpener', // workS, targetPctFtp
@@ -172,7 +174,7 @@ export const SETTINGS_ERROR_CODES = [
   'required', // No facts.
   'invalid', // No facts. The wrong type, or not one of the allowed values.
   'outOfRange', // min, max (in the field's unit; characters for a name)
-  'unsupportedSport', // sport
+  'sportFixed', // sport (of the plan). Only from changeSettings: another sport is a new plan.
   'goalTooSoon', // earliestDate
   'goalTooFar', // latestDate
 ];

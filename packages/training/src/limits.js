@@ -3,6 +3,8 @@ export const LIMITS = {
   nameLength: { min: 1, max: 80 },
   goalLeadDays: { min: 1, max: 364 },
   goalDistanceM: { min: 5_000, max: 1_500_000 },
+  runGoalDistanceM: { min: 5_000, max: 50_000 },
+  runResultDistanceM: { min: 1_500, max: 50_000 },
   goalAscentM: { min: 0, max: 30_000 },
   goalDurationS: { min: 600, max: 360_000 },
   hoursPerWeek: { min: 1, max: 30 },

@@ -19,7 +19,7 @@
  * @typedef {object} GoalEvent
  * @property {string} name
  * @property {LocalDate} date
- * @property {'road' | 'gravel' | 'custom'} type
+ * @property {'road' | 'gravel' | 'custom' | 'run'} type 'run' exactly in a running plan.
  * @property {number | null} [distanceM] Only a custom challenge may omit it.
  * @property {number | null} [estFinishS] Estimated from the distance when omitted.
  * @property {number | null} [ascentM]
@@ -33,6 +33,7 @@
  * @property {Weekday[]} availableDays
  * @property {Record<Weekday, number>} [maxDurationSByWeekday]
  * @property {number | null} [ftpW]
+ * @property {number | null} [thresholdPaceSPerKm]
  * @property {number | null} [weightKg]
  * @property {number} startFitness
  * @property {number} longestSessionS
@@ -42,7 +43,7 @@
 /**
  * @typedef {object} Interval
  * @property {number} durationS
- * @property {number} targetPctFtp 95 means 95% of FTP.
+ * @property {number} targetPctFtp 95 means 95% of FTP or, in a run, of threshold speed.
  * @property {number | null} cadence
  * @property {number | null} gradePct
  * @property {'warmup' | 'work' | 'rest' | 'steady' | 'cooldown'} role

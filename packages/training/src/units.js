@@ -1,5 +1,6 @@
 export const MINUTE_S = 60;
 export const HOUR_S = 3600;
+export const KILOMETER_M = 1000;
 
 /** Session durations are multiples of this, as a coach would write them. */
 export const DURATION_STEP_S = 5 * MINUTE_S;

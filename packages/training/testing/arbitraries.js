@@ -5,6 +5,7 @@ import { EVENT_TYPES } from './simulator.js';
 
 const SPEED_M_PER_H = { road: 27_000, gravel: 22_000, custom: 25_000 };
 const TSS_PER_HOUR = 50;
+const RUNNING_TSS_PER_HOUR = 65;
 
 const buildIntegers = (min, max) => fc.integer({ min, max });
 const buildMultiples = (min, max, unit) =>
@@ -71,6 +72,36 @@ export const riderArbitrary = buildRecords({
   };
 });
 
+/** From someone who does not run yet to 10 hours a week, for 5 to 50 km. */
+export const runnerArbitrary = buildRecords({
+  startOffset: buildIntegers(0, 6),
+  leadDayCount: leadDayCountArbitrary,
+  schedule: scheduleArbitrary,
+  maxDurationSByWeekday: dayLimitsArbitrary,
+  recentHoursPct: buildMultiples(0, 110, 10),
+  longestSessionMin: buildMultiples(0, 150, 10),
+  thresholdPaceSPerKm: fc.option(buildMultiples(210, 450, 10)),
+  distanceM: fc.constantFrom(5_000, 10_000, 16_093, 21_098, 42_195, 50_000),
+}).map((runner) => {
+  const startDate = addDays(START_DATE, runner.startOffset);
+  const hoursPerWeek = 1 + Math.floor((runner.schedule.hoursPerWeek - 1) / 2);
+  const recentHours = (hoursPerWeek * runner.recentHoursPct) / 100;
+  const date = addDays(startDate, runner.leadDayCount);
+  return {
+    startDate,
+    settings: {
+      sport: 'run',
+      hoursPerWeek,
+      availableDays: runner.schedule.availableDays,
+      maxDurationSByWeekday: runner.maxDurationSByWeekday,
+      thresholdPaceSPerKm: runner.thresholdPaceSPerKm,
+      startFitness: Math.round((recentHours * RUNNING_TSS_PER_HOUR) / 7),
+      longestSessionS: runner.longestSessionMin * MINUTE_S,
+      goalEvent: { name: 'Goal', type: 'run', distanceM: runner.distanceM, date },
+    },
+  };
+});
+
 const eventArbitrary = buildRecords({
   type: fc.constantFrom(...EVENT_TYPES),
   waitDayCount: fc.oneof(buildIntegers(0, 2), buildIntegers(0, 21)),
@@ -84,18 +115,23 @@ const eventArbitrary = buildRecords({
   schedule: scheduleArbitrary,
 });
 
+const buildSeasons = (athleteArbitrary) =>
+  fc
+    .tuple(athleteArbitrary, fc.array(eventArbitrary, { maxLength: 16, size: 'max' }))
+    .map(([rider, events]) => ({ ...rider, events }));
+
 /** A rider and up to 16 events, as `simulateSeason` takes them. */
-export const seasonArbitrary = fc
-  .tuple(riderArbitrary, fc.array(eventArbitrary, { maxLength: 16, size: 'max' }))
-  .map(([rider, events]) => ({ ...rider, events }));
+export const seasonArbitrary = buildSeasons(riderArbitrary);
+export const runningSeasonArbitrary = buildSeasons(runnerArbitrary);
 
 /**
  * Returns the same `seasonCount` seasons for the same `seed`.
  *
  * @param {number} seasonCount
  * @param {number} seed
+ * @param {fc.Arbitrary<import('./simulator.js').Season>} [arbitrary]
  * @returns {import('./simulator.js').Season[]}
  */
-export function sampleSeasons(seasonCount, seed) {
-  return fc.sample(seasonArbitrary, { numRuns: seasonCount, seed, unbiased: true });
+export function sampleSeasons(seasonCount, seed, arbitrary = seasonArbitrary) {
+  return fc.sample(arbitrary, { numRuns: seasonCount, seed, unbiased: true });
 }

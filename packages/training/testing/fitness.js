@@ -1,5 +1,6 @@
 import { addDays, countDays, filterByDate } from './calendar.js';
 import { isPending } from './sessions.js';
+import { getSportLimits } from './sportLimits.js';
 
 /** @typedef {import('./season.js').Step} Step */
 
@@ -64,14 +65,15 @@ export function projectGoalMorning(step) {
 }
 
 /**
- * Returns the longest ride done or planned in the 28 days before `date`, in seconds.
+ * Returns the longest ride done or planned in the sport's 28 or 30 days before `date`, in seconds.
  *
  * @param {Step} step
  * @param {string} date
  */
 export function getLongestRecentRideS(step, date) {
   const { startDate, settings } = step.plan;
-  const recentRides = filterByDate(listLoads(step), addDays(date, -28), addDays(date, -1));
-  const declaredS = countDays(startDate, date) < 28 ? settings.longestSessionS : 0;
+  const dayCount = getSportLimits(step.plan).longestRideDayCount;
+  const recentRides = filterByDate(listLoads(step), addDays(date, -dayCount), addDays(date, -1));
+  const declaredS = countDays(startDate, date) < dayCount ? settings.longestSessionS : 0;
   return Math.max(declaredS, ...recentRides.map(({ durationS }) => durationS));
 }

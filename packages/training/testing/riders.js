@@ -52,6 +52,35 @@ export function buildRiderA({ goalEvent, ...overrides } = {}) {
 }
 
 /**
+ * The reference runner: five days and 5 hours a week, for a half marathon.
+ *
+ * @param {SettingsOverrides} [overrides]
+ * @returns {PlanSettings}
+ */
+export function buildRunner({ goalEvent, ...overrides } = {}) {
+  return {
+    sport: 'run',
+    thresholdPaceSPerKm: 300,
+    hoursPerWeek: 5,
+    availableDays: [WEEKDAY.sun, WEEKDAY.tue, WEEKDAY.thu, WEEKDAY.fri, WEEKDAY.sat],
+    startFitness: 42,
+    longestSessionS: 80 * MINUTE_S,
+    ...overrides,
+    goalEvent: { name: 'City Half', date: GOAL_DATE, type: 'run', distanceM: 21_098, ...goalEvent },
+  };
+}
+
+/** @returns {PlanSettings} A runner with 7 hours a week and 16 weeks to a marathon. */
+export function buildMarathoner() {
+  return buildRunner({
+    hoursPerWeek: 7,
+    startFitness: 50,
+    longestSessionS: 100 * MINUTE_S,
+    goalEvent: { name: 'City Marathon', distanceM: 42_195, date: '2027-06-20' },
+  });
+}
+
+/**
  * Rider A with Friday available too.
  *
  * @param {SettingsOverrides} [overrides]

@@ -1,4 +1,4 @@
-import { createPlan, replanSessions } from '../src/index.js';
+import { createPlan, getWorkoutSport, replanSessions } from '../src/index.js';
 import { addDays, filterByDate, HOUR_S, MINUTE_S } from './calendar.js';
 import { START_DATE } from './riders.js';
 import { isHard, isPending, listRides } from './sessions.js';
@@ -54,7 +54,7 @@ export function buildPlannedRide(session, overrides) {
   return {
     id: `ride-${id}`,
     date,
-    sport: 'cycle',
+    sport: getWorkoutSport(session.workout),
     durationS,
     tss: plannedTss,
     rideType: getRideType(isHard(session), durationS),

@@ -67,7 +67,8 @@ const EVENT_HANDLERS = {
 
   rideUnplanned: (step, { durationMin, intensityFactor }) => {
     const ride = buildUnplannedRide(step.context.today, durationMin * MINUTE_S, intensityFactor);
-    return saveActivity(step, { ...ride, id: `unplanned-${step.context.activities.length}` });
+    const id = `unplanned-${step.context.activities.length}`;
+    return saveActivity(step, { ...ride, id, sport: step.plan.settings.sport });
   },
 
   ridePartly: (step, { share }) => {

@@ -8,6 +8,7 @@ import {
   checkVersion,
 } from './checks/history.js';
 import { checkNoCramming, checkRiddenAsWritten, checkSmallestChange } from './checks/restraint.js';
+import { RUNNING_CHECKS } from './checks/running.js';
 import {
   checkEasyShare,
   checkRecoveryWeekDates,
@@ -56,7 +57,8 @@ const CHECKS = [
  */
 export function listViolations(step) {
   const call = `${step.trigger?.type ?? 'createPlan'} on ${step.context.today}`;
-  return CHECKS.flatMap((check) =>
+  const checks = step.plan.settings.sport === 'run' ? [...CHECKS, ...RUNNING_CHECKS] : CHECKS;
+  return checks.flatMap((check) =>
     [...check(step)].map((message) => `${check.name} after ${call}: ${message}`),
   );
 }

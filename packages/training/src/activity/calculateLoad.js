@@ -1,12 +1,10 @@
 import { DEFAULT_TSS_PER_HOUR } from '../load/fitness.js';
 import { calculateHeartRateTss } from '../load/heartRate.js';
 import { calculateTss, convertToTss } from '../load/intensity.js';
-import { HOUR_S, roundNumber } from '../units.js';
+import { HOUR_S, KILOMETER_M, roundNumber } from '../units.js';
 
 /** @import { RideSamples } from '../ride/types.js' */
 /** @import { ActivityInput, Athlete, LoadMethod, Session } from '../types.js' */
-
-const KILOMETER_M = 1000;
 
 /** Best method first. Each returns null when it lacks an input, except the last. */
 const CALCULATOR_BY_METHOD = {

@@ -1,15 +1,14 @@
 import { deriveIntensityFactor } from '../load/intensity.js';
 import { isHardSession } from '../sessions.js';
+import { RULES_BY_SPORT } from '../sports/sportRules.js';
 import { MINUTE_S } from '../units.js';
 import { isCompletedBy } from './completion.js';
 
 /** @import { RideSamples } from '../ride/types.js' */
 /** @import { Activity, Session } from '../types.js' */
 
-const LONG_RIDE_MIN_S = 150 * MINUTE_S;
-
-/** A ride of this duration is hard at this overall intensity. */
-const HARD_RIDE = { minDurationS: 30 * MINUTE_S, intensityFactor: 0.85 };
+/** A ride of this duration is hard at its sport's `hardIntensityFactor`. */
+const MIN_HARD_RIDE_S = 30 * MINUTE_S;
 
 /** So is a ride that spends this time in all above one of these intensities. */
 const HARD_EFFORTS = [
@@ -23,13 +22,17 @@ const HARD_EFFORTS = [
  * @returns {Activity['rideType']}
  */
 export function classifyRide(activity, { session, samples }) {
+  const { hardIntensityFactor, minLongS } = RULES_BY_SPORT[activity.sport].activity;
   const hasPowerSamples = activity.loadMethod === 'power' && Boolean(samples?.powerW);
   const isHard =
     activity.perceivedEffort === 'hard' ||
-    isSustained(activity, HARD_RIDE) ||
+    isSustained(activity, {
+      minDurationS: MIN_HARD_RIDE_S,
+      intensityFactor: hardIntensityFactor,
+    }) ||
     (hasPowerSamples ? hasHardSamples(samples, activity.ftpW) : hasHardSummary(activity, session));
   if (isHard) return 'hard';
-  return activity.durationS >= LONG_RIDE_MIN_S ? 'long' : 'easy';
+  return activity.durationS >= minLongS ? 'long' : 'easy';
 }
 
 function isSustained(activity, { minDurationS, intensityFactor }) {

@@ -1,6 +1,6 @@
 import { toDate, toDay, toWeekday } from '../dates.js';
-import { estimateFinishS } from '../load/finishTime.js';
 import { isActiveSession, isKeySession } from '../sessions.js';
+import { RULES_BY_SPORT } from '../sports/sportRules.js';
 import { compareStrings } from '../values.js';
 
 /** @import { Activity, LocalDate, Plan, PlanContext, PlanSettings, Reason, Session } from '../types.js' */
@@ -11,6 +11,7 @@ import { compareStrings } from '../values.js';
  *
  * @typedef {object} Draft
  * @property {Plan} plan The plan's fields as edited so far; its `sessions` are the original ones.
+ * @property {import('../sports/sportRules.js').SportRules} rules Of the plan's sport.
  * @property {number} today
  * @property {number} startDay
  * @property {number} goalDay
@@ -103,7 +104,8 @@ function compareActivities(left, right) {
 export function setSettings(draft, settings) {
   draft.plan.settings = settings;
   draft.goalDay = toDay(settings.goalEvent.date);
-  draft.finishS = estimateFinishS(settings.goalEvent, settings);
+  draft.rules = RULES_BY_SPORT[settings.sport];
+  draft.finishS = draft.rules.estimateFinishS(settings);
 }
 
 /**

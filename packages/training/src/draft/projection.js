@@ -1,6 +1,6 @@
 import { advanceFitness, advanceState } from '../load/fitness.js';
 import { isActiveSession, isOpenRide } from '../sessions.js';
-import { getActivities, getSessions, HISTORY_DAY_COUNT } from './draft.js';
+import { getActivities, getSessions } from './draft.js';
 
 /** @import { TrainingState } from '../load/fitness.js' */
 /** @import { Draft } from './draft.js' */
@@ -84,12 +84,13 @@ export function calculatePlannedGain(draft, weekStartDay, startFitness) {
  * @param {Draft} draft
  * @param {number} day
  * @param {number} [sufficientS] The search stops at a ride of this duration.
- * @returns {number} The longest ride done or planned in the 28 days before `day`.
+ * @returns {number} The longest ride done or planned in the sport's 28 or 30 days before `day`.
  */
 export function findLongestRideS(draft, day, sufficientS = Infinity) {
-  const isEarly = day - draft.startDay < HISTORY_DAY_COUNT;
+  const { historyDayCount } = draft.rules.longRide;
+  const isEarly = day - draft.startDay < historyDayCount;
   let longestS = isEarly ? draft.plan.settings.longestSessionS : 0;
-  for (let other = day - 1; other >= day - HISTORY_DAY_COUNT; other -= 1) {
+  for (let other = day - 1; other >= day - historyDayCount; other -= 1) {
     if (longestS >= sufficientS) break;
     for (const { durationS } of getActivities(draft, other)) {
       longestS = Math.max(longestS, durationS);

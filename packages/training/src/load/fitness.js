@@ -1,10 +1,11 @@
 import { WEEK_DAY_COUNT } from '../dates.js';
+import { RULES_BY_SPORT } from '../sports/sportRules.js';
 import { HOUR_S, roundNumber } from '../units.js';
 
 /** @typedef {{ fitness: number, fatigue: number }} TrainingState */
 
 /** The load of ordinary mixed riding, used wherever nothing better is known. */
-export const DEFAULT_TSS_PER_HOUR = 50;
+export const DEFAULT_TSS_PER_HOUR = RULES_BY_SPORT.cycle.tssPerHour;
 
 // Banister's impulse-response model with the time constants of GoldenCheetah.
 const FITNESS_GAIN = 1 - Math.exp(-1 / 42);
@@ -41,16 +42,18 @@ export function getForm({ fitness, fatigue }) {
 
 /**
  * @param {number} recentHoursPerWeek
+ * @param {import('../types.js').Sport} [sport]
  * @returns {number} Fitness for a rider without history, to one decimal.
  */
-export function estimateStartFitness(recentHoursPerWeek) {
-  return roundNumber((recentHoursPerWeek * DEFAULT_TSS_PER_HOUR) / WEEK_DAY_COUNT, 1);
+export function estimateStartFitness(recentHoursPerWeek, sport = 'cycle') {
+  return roundNumber((recentHoursPerWeek * RULES_BY_SPORT[sport].tssPerHour) / WEEK_DAY_COUNT, 1);
 }
 
 /**
  * @param {number} fitness
+ * @param {import('../sports/sportRules.js').SportRules} rules
  * @returns {number} The weekly riding time that holds `fitness`.
  */
-export function estimateWeekS(fitness) {
-  return ((fitness * WEEK_DAY_COUNT) / DEFAULT_TSS_PER_HOUR) * HOUR_S;
+export function estimateWeekS(fitness, { tssPerHour }) {
+  return ((fitness * WEEK_DAY_COUNT) / tssPerHour) * HOUR_S;
 }

@@ -1,12 +1,12 @@
+import { RULES_BY_SPORT } from '../sports/sportRules.js';
 import { HOUR_S, roundNumber } from '../units.js';
 import { sumField } from '../values.js';
 
-/** @import { Interval } from '../types.js' */
+/** @import { Interval, Sport } from '../types.js' */
 
-const ZONE_LOWER_BOUNDS_PCT_FTP = [0, 55, 75, 90, 105, 120, 150];
 const ROLLING_WINDOW_S = 30;
 
-export const POWER_ZONE_COUNT = ZONE_LOWER_BOUNDS_PCT_FTP.length;
+export const POWER_ZONE_COUNT = RULES_BY_SPORT.cycle.zoneLowerBoundsPct.length;
 
 /** RAMP_SUMS[n] is the sum of (k / 30) ** n over the 29 windows that span a change of power. */
 const RAMP_SUMS = [0, 1, 2, 3, 4].map((exponent) => {
@@ -20,7 +20,17 @@ const RAMP_SUMS = [0, 1, 2, 3, 4].map((exponent) => {
  * @returns {number} Coggan's power zone, 1 to 7.
  */
 export function getPowerZone(pctFtp) {
-  return Math.max(1, ZONE_LOWER_BOUNDS_PCT_FTP.filter((bound) => pctFtp >= bound).length);
+  return getIntensityZone(pctFtp, 'cycle');
+}
+
+/**
+ * @param {number} pct Of FTP, or of threshold speed.
+ * @param {Sport} [sport]
+ * @returns {number} The power zone, 1 to 7, or the pace zone, 1 to 6.
+ */
+export function getIntensityZone(pct, sport = 'cycle') {
+  const { zoneLowerBoundsPct } = RULES_BY_SPORT[sport];
+  return Math.max(1, zoneLowerBoundsPct.filter((bound) => pct >= bound).length);
 }
 
 /**

@@ -1,6 +1,4 @@
-import { estimateSustainableShare } from '../load/finishTime.js';
 import { applyWorkout, createBlankSession } from '../workouts/buildSession.js';
-import { createWorkout } from '../workouts/library.js';
 
 /** @import { Draft } from '../draft/draft.js' */
 /** @import { Session } from '../types.js' */
@@ -9,9 +7,9 @@ export const GOAL_SESSION_ID = 'goal';
 
 /**
  * @param {Draft} draft
- * @returns {Session} The goal event, at the power that can be held for its duration.
+ * @returns {Session} The goal event, at the intensity that can be held for its duration.
  */
-export function buildGoalSession({ plan, finishS }) {
+export function buildGoalSession({ plan, rules, finishS }) {
   const { date, distanceM } = plan.settings.goalEvent;
   const session = {
     ...createBlankSession(GOAL_SESSION_ID, date),
@@ -19,6 +17,6 @@ export function buildGoalSession({ plan, finishS }) {
     isPinned: true,
     targetDistanceM: distanceM ?? null,
   };
-  const pctFtp = Math.round(estimateSustainableShare(finishS) * 100);
-  return applyWorkout(session, createWorkout('goalEvent', pctFtp), Math.round(finishS));
+  const targetPctFtp = rules.estimateGoalPct(plan.settings);
+  return applyWorkout(session, { ...rules.workouts.goalEvent, targetPctFtp }, Math.round(finishS));
 }

@@ -20,10 +20,10 @@ const DAYS_BEFORE_FIRST_RECOVERY_WEEK = 14;
 
 /**
  * @param {Draft} draft
- * @returns {number} The rider's last long day on or before the first day of race week.
+ * @returns {number} The rider's last long day that is far enough from the goal.
  */
 export function getFinalLongRideDay(draft) {
-  const lastDay = draft.goalDay - RACE_WEEK_DAY_COUNT;
+  const lastDay = draft.goalDay - draft.rules.taper.finalLongRideLeadDays;
   const longDay = getDayOfWeek(toWeekStartDay(lastDay), chooseLongWeekday(draft.plan.settings));
   return longDay <= lastDay ? longDay : longDay - WEEK_DAY_COUNT;
 }
@@ -81,12 +81,16 @@ export function listScheduledWeeks(draft) {
   const isLongSeason = finalWeekDay - firstWeekDay >= LONG_SEASON_WEEK_COUNT * WEEK_DAY_COUNT;
   const buildWeekCount = (isLongSeason ? 2 : 1) * BLOCK_WEEK_COUNT;
 
+  const taperWeekCount = draft.rules.taper.countWeeks(draft.plan.settings.goalEvent);
+
   const weeks = [];
   for (let day = firstWeekDay; day <= draft.goalDay; day += WEEK_DAY_COUNT) {
     const weeksToFinal = (finalWeekDay - day) / WEEK_DAY_COUNT;
     weeks.push({
       startDate: toDate(day),
-      phase: isTaperOnly(draft) ? 'taper' : choosePhase(weeksToFinal, buildWeekCount),
+      phase: isTaperOnly(draft)
+        ? 'taper'
+        : choosePhase(weeksToFinal - taperWeekCount, buildWeekCount),
       isRecoveryWeek:
         weeksToFinal % BLOCK_WEEK_COUNT === BLOCK_WEEK_COUNT - 1 &&
         day >= draft.startDay + DAYS_BEFORE_FIRST_RECOVERY_WEEK,
@@ -95,10 +99,10 @@ export function listScheduledWeeks(draft) {
   return weeks;
 }
 
-function choosePhase(weeksToFinal, buildWeekCount) {
-  if (weeksToFinal < 0) return 'taper';
-  if (weeksToFinal < PEAK_WEEK_COUNT) return 'peak';
-  return weeksToFinal < PEAK_WEEK_COUNT + buildWeekCount ? 'build' : 'base';
+function choosePhase(weeksToPeakEnd, buildWeekCount) {
+  if (weeksToPeakEnd < 0) return 'taper';
+  if (weeksToPeakEnd < PEAK_WEEK_COUNT) return 'peak';
+  return weeksToPeakEnd < PEAK_WEEK_COUNT + buildWeekCount ? 'build' : 'base';
 }
 
 /**

@@ -19,7 +19,8 @@ import { rebuildSessions } from './rebuildSessions.js';
  */
 export function createPlan(settings, context) {
   assertValidInput(settings, context);
-  const inherited = context.previousPlan && inheritFromPlan(context.previousPlan, context);
+  const inherited =
+    context.previousPlan && inheritFromPlan(context.previousPlan, settings.sport, context);
   // A rider without a subscription gets the same first plan as any other.
   const draft = createDraft(
     { ...createEmptyPlan(settings, context.today), ...inherited },

@@ -1,10 +1,11 @@
 import { addDays, countDaysBetween, isLocalDate } from '../dates.js';
 import { LIMITS } from '../limits.js';
+import { RULES_BY_SPORT } from '../sports/sportRules.js';
 import { isInRange, isObject } from '../values.js';
 
 /** @import { LocalDate, PlanSettings } from '../types.js' */
 
-const GOAL_TYPES = ['road', 'gravel', 'custom'];
+const SPORTS = Object.keys(RULES_BY_SPORT);
 const GOAL_FOCUSES = ['endurance', 'climbing', 'speed', 'punch'];
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
@@ -18,38 +19,41 @@ const INVALID = { code: 'invalid', facts: {} };
  */
 export function findSettingsErrors(settings, today) {
   const values = isObject(settings) ? settings : {};
+  const sportError = checkChoice(values.sport, SPORTS);
+  const rules = RULES_BY_SPORT[sportError ? 'cycle' : values.sport];
   const errorByField = {
-    sport: checkSport(values.sport),
+    sport: sportError,
     hoursPerWeek: checkNumber(values.hoursPerWeek, LIMITS.hoursPerWeek),
     availableDays: checkAvailableDays(values.availableDays),
     maxDurationSByWeekday: checkDayLimits(values.maxDurationSByWeekday),
     ftpW: checkOptionalNumber(values.ftpW, LIMITS.ftpW),
+    thresholdPaceSPerKm: checkOptionalNumber(
+      values.thresholdPaceSPerKm,
+      LIMITS.thresholdPaceSPerKm,
+    ),
     weightKg: checkOptionalNumber(values.weightKg, LIMITS.weightKg),
     startFitness: checkNumber(values.startFitness, LIMITS.startFitness),
     longestSessionS: checkNumber(values.longestSessionS, LIMITS.longestSessionS),
-    ...(isObject(values.goalEvent) ? checkGoal(values.goalEvent, today) : { goalEvent: REQUIRED }),
+    ...(isObject(values.goalEvent)
+      ? checkGoal(values.goalEvent, rules, today)
+      : { goalEvent: REQUIRED }),
   };
   return Object.entries(errorByField)
     .filter(([, error]) => error)
     .map(([field, error]) => ({ field, ...error }));
 }
 
-function checkGoal({ name, date, type, distanceM, estFinishS, ascentM, focus }, today) {
+function checkGoal({ name, date, type, distanceM, estFinishS, ascentM, focus }, rules, today) {
   const checkDistance = type === 'custom' && estFinishS != null ? checkOptionalNumber : checkNumber;
   return {
     'goalEvent.name': checkName(name),
     'goalEvent.date': checkGoalDate(date, today),
-    'goalEvent.type': checkChoice(type, GOAL_TYPES),
-    'goalEvent.distanceM': checkDistance(distanceM, LIMITS.goalDistanceM),
+    'goalEvent.type': checkChoice(type, rules.goalTypes),
+    'goalEvent.distanceM': checkDistance(distanceM, rules.goalDistanceM),
     'goalEvent.estFinishS': checkOptionalNumber(estFinishS, LIMITS.goalDurationS),
     'goalEvent.ascentM': checkOptionalNumber(ascentM, LIMITS.goalAscentM),
     'goalEvent.focus': focus == null ? null : checkChoice(focus, GOAL_FOCUSES),
   };
-}
-
-function checkSport(sport) {
-  if (sport === 'run') return { code: 'unsupportedSport', facts: { sport } };
-  return checkChoice(sport, ['cycle']);
 }
 
 function checkChoice(value, choices) {

@@ -20,7 +20,7 @@ import { getPlannedSessionId } from './placeSession.js';
 /** @import { Reason } from '../types.js' */
 
 /** A goal is a stretch when it far exceeds the longest ride or the largest week before it. */
-const STRETCH = { minLongestRideShare: 0.6, maxPeakWeekShare: 1.25 };
+const MAX_EVENT_SHARE_OF_PEAK_WEEK = 1.25;
 
 const RIDER_CHANGE_CODES = [
   'shortenedByRider',
@@ -45,7 +45,7 @@ export function findWarnings(draft) {
     illnessNearGoal: checkIllnessNearGoal(draft),
     taperOnly: isTaperOnly(draft) && { dayCount: draft.goalDay - draft.startDay },
     goalIsStretch: checkStretch(draft),
-    finalLongRideShort: checkFinalLongRide(draft, finalRide),
+    finalLongRideShort: draft.rules.taper.hasDressRehearsal && checkFinalLongRide(draft, finalRide),
     finalWeekExceedsHours: finalRide && checkFinalWeekHours(draft, finalRide),
     formOutOfBand: checkForm(draft),
   };
@@ -74,15 +74,16 @@ function checkIllnessNearGoal(draft) {
 function checkStretch(draft) {
   const { longestSessionS, startFitness } = draft.plan.settings;
   let longestRideS = longestSessionS;
-  let peakWeekS = Math.round(estimateWeekS(startFitness));
+  let peakWeekS = Math.round(estimateWeekS(startFitness, draft.rules));
   for (let day = toWeekStartDay(draft.startDay); day < draft.goalDay; day += WEEK_DAY_COUNT) {
     const rides = listRides(draft, day, Math.min(day + WEEK_DAY_COUNT, draft.goalDay) - 1);
     peakWeekS = Math.max(peakWeekS, sumField(rides, 'durationS'));
     for (const { durationS } of rides) longestRideS = Math.max(longestRideS, durationS);
   }
+  const { eventShare, sufficientS } = draft.rules.taper.minLongestRide;
   const isStretch =
-    longestRideS < draft.finishS * STRETCH.minLongestRideShare ||
-    draft.finishS > peakWeekS * STRETCH.maxPeakWeekShare;
+    longestRideS < Math.min(draft.finishS * eventShare, sufficientS) ||
+    draft.finishS > peakWeekS * MAX_EVENT_SHARE_OF_PEAK_WEEK;
   return isStretch ? { estFinishS: draft.finishS, longestRideS, peakWeekS } : null;
 }
 

@@ -1,8 +1,9 @@
 import { toDate, toDay } from '../dates.js';
 import { getSessions } from '../draft/draft.js';
 import { createSessionId, putSession } from '../draft/edits.js';
-import { applyWorkout, createBlankSession } from '../workouts/buildSession.js';
+import { applyWorkout, createBlankSession, MIN_RIDE_S } from '../workouts/buildSession.js';
 import { easeAfterGoal } from './easeAfterGoal.js';
+import { findIntroductoryWorkout } from './introduction.js';
 
 /** @import { Draft } from '../draft/draft.js' */
 /** @import { Edit } from '../draft/edits.js' */
@@ -46,12 +47,18 @@ export function placeSession(draft, range, prescription, fields = {}) {
   if (!isDayOpen(draft, range, day)) return;
   const lastGoalDay = findLastGoalDay(draft, day);
   const eased =
-    lastGoalDay === null || fields.role ? prescription : easeAfterGoal(prescription, lastGoalDay);
+    lastGoalDay === null || fields.role
+      ? prescription
+      : easeAfterGoal(prescription, lastGoalDay, draft.rules);
   if (!eased) return;
   const id = getPlannedSessionId(day);
   if (draft.sessionById.has(id) && !fields.role) return;
-  const blank = { ...createBlankSession(createSessionId(draft, id), toDate(day)), ...fields };
-  putSession(draft, applyWorkout(blank, eased.workout, eased.durationS), range.edit);
+  const blank = createBlankSession(createSessionId(draft, id), toDate(day));
+  const introductoryWorkout = findIntroductoryWorkout(draft, day);
+  const session = introductoryWorkout
+    ? applyWorkout(blank, introductoryWorkout, Math.min(eased.durationS, MIN_RIDE_S))
+    : applyWorkout({ ...blank, ...fields }, eased.workout, eased.durationS);
+  putSession(draft, session, range.edit);
 }
 
 function findLastGoalDay({ goalDay, plan: { previousGoalDate } }, day) {

@@ -1,15 +1,17 @@
 import { toWeekStartDay, WEEK_DAY_COUNT } from '../dates.js';
 import { findLongestRideS } from '../draft/projection.js';
-import { getFinalLongRideTargetS, planFinalLongRide } from '../taper/finalLongRide.js';
+import {
+  getFinalLongRideTargetS,
+  planFinalLongRide,
+  planFinalLongRun,
+} from '../taper/finalLongRide.js';
 import { ceilDuration, clampNumber, floorDuration, HOUR_S, MINUTE_S } from '../units.js';
 import { chooseHardKind } from '../workouts/progressions.js';
 import { allocateWeek, getUsualLongS } from './allocateWeek.js';
+import { budgetRunningWeek } from './budgetRunningWeek.js';
 import { getDayOfWeek, getWeek, isInRaceWeek } from './calendar.js';
-import {
-  getLongRideLimitS,
-  MAX_FINAL_LONG_RIDE_FACTOR,
-  MAX_LONG_RIDE_GROWTH_S,
-} from './longRideLimit.js';
+import { isReadyForHardSessions } from './introduction.js';
+import { getLongRideLimitS, MAX_DRESS_REHEARSAL_FACTOR } from './longRideLimit.js';
 import { isDayOpen, placeSession } from './placeSession.js';
 import { prescribeWeek } from './prescribeWeek.js';
 import { takeNextWorkout } from './progressionState.js';
@@ -53,20 +55,22 @@ const MIN_FINAL_WEEK_SHARE = 0.5;
  * @param {ProgressionState} week.progression Advanced by the week's hard sessions.
  */
 export function planLoadWeek(draft, range, week) {
-  const { template, weekStartDay, budgetS, finalDay, progression } = week;
+  const { template, weekStartDay, finalDay, progression } = week;
   const { settings } = draft.plan;
   const { phase } = getWeek(draft, weekStartDay);
   const isFinalWeek = weekStartDay === toWeekStartDay(finalDay);
   const isPlannable = (day) => day < draft.goalDay && !isInRaceWeek(draft, day);
 
-  // A rider who is still growing into the hours gets the second hard day only on reaching them.
-  const hardCount = budgetS >= MIN_HOURS_FOR_TWO_HARD_DAYS * HOUR_S ? 2 : 1;
+  const hardCount = countHardDays(draft, week, isFinalWeek);
   const allocate = (budget) =>
     allocateWeek(settings, template, { weekStartDay, hardCount, ...budget });
-  const ordinarySlots = allocate(budgetOrdinaryWeek(draft, week));
-  const slots = isFinalWeek
-    ? allocate(budgetFinalWeek(draft, week, ordinarySlots[0].durationS))
-    : ordinarySlots;
+  const { hasDressRehearsal } = draft.rules.taper;
+  const budgetWeek = hasDressRehearsal ? budgetOrdinaryWeek : budgetRunningWeek;
+  const ordinarySlots = allocate(budgetWeek(draft, week));
+  const slots =
+    isFinalWeek && hasDressRehearsal
+      ? allocate(budgetFinalWeek(draft, week, ordinarySlots[0].durationS))
+      : ordinarySlots;
 
   const weekIndex = (weekStartDay - toWeekStartDay(draft.startDay)) / WEEK_DAY_COUNT;
   const chooseHardWorkout = ({ day }, slotIndex) => {
@@ -87,7 +91,17 @@ export function planLoadWeek(draft, range, week) {
     const { day } = prescription;
     if (day !== finalDay && isPlannable(day)) placeSession(draft, range, prescription);
   }
-  if (isFinalWeek) planFinalLongRide(draft, range, slots[0]);
+  if (!isFinalWeek) return;
+  const long = prescriptions.find(({ type }) => type === 'long');
+  (hasDressRehearsal ? planFinalLongRide : planFinalLongRun)(draft, range, long);
+}
+
+// A rider who is still growing into the hours gets each hard day only on reaching them. A
+// runner's last week before race week is already taper, with one.
+function countHardDays(draft, { weekStartDay, budgetS }, isFinalWeek) {
+  if (!isReadyForHardSessions(draft, weekStartDay)) return 0;
+  if (isFinalWeek && !draft.rules.taper.hasDressRehearsal) return 1;
+  return budgetS >= MIN_HOURS_FOR_TWO_HARD_DAYS * HOUR_S ? 2 : 1;
 }
 
 function budgetOrdinaryWeek(draft, week) {
@@ -98,9 +112,13 @@ function budgetOrdinaryWeek(draft, week) {
   const longestS = findLongestRideS(draft, day);
 
   const neededGrowthS = ceilDuration((finalS - longestS) / (weeksToFinal * LOAD_WEEK_SHARE));
-  const growthS = clampNumber(neededGrowthS, USUAL_LONG_RIDE_GROWTH_S, MAX_LONG_RIDE_GROWTH_S);
+  const growthS = clampNumber(
+    neededGrowthS,
+    USUAL_LONG_RIDE_GROWTH_S,
+    draft.rules.longRide.growth.extraS,
+  );
   const limitS = Math.min(
-    getLongRideLimitS(longestS, false),
+    getLongRideLimitS(draft.rules, longestS),
     getWeekdayCapacityS(draft.plan.settings, template.longWeekday),
   );
   return {
@@ -114,7 +132,7 @@ function chooseLongS(draft, { template, weekStartDay, budgetS }, weeksToFinal) {
   const { phase } = getWeek(draft, weekStartDay);
   const finalS = getFinalLongRideTargetS(draft);
   const usualS = Math.min(
-    getUsualLongS(template, budgetS * LONG_RIDE_FACTOR_BY_PHASE[phase]),
+    getUsualLongS(draft.rules, template, budgetS * LONG_RIDE_FACTOR_BY_PHASE[phase]),
     Math.max(SUFFICIENT_LONG_RIDE.durationS, draft.finishS * SUFFICIENT_LONG_RIDE.eventShare),
   );
   const buildUpS = Math.min(
@@ -122,7 +140,7 @@ function chooseLongS(draft, { template, weekStartDay, budgetS }, weeksToFinal) {
     budgetS * MAX_LONG_SHARE.usual,
   );
   const requiredS = Math.min(
-    ceilDuration(finalS / MAX_FINAL_LONG_RIDE_FACTOR),
+    ceilDuration(finalS / MAX_DRESS_REHEARSAL_FACTOR),
     budgetS * MAX_LONG_SHARE.peak,
   );
   return floorDuration(Math.max(usualS, buildUpS, phase === 'peak' ? requiredS : 0));

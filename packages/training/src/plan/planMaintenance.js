@@ -3,8 +3,8 @@ import { findMeanLoadWeekS } from '../taper/raceWeekVolume.js';
 import { clampNumber, floorDuration, HOUR_S } from '../units.js';
 import { getProgressionWorkout } from '../workouts/progressions.js';
 import { allocateUsualWeek } from './allocateWeek.js';
+import { isReadyForHardSessions } from './introduction.js';
 import { placeSession } from './placeSession.js';
-import { MIN_WEEK_S } from './planTrainingWeeks.js';
 import { prescribeWeek } from './prescribeWeek.js';
 import { chooseWeekTemplate } from './weekTemplate.js';
 
@@ -38,7 +38,7 @@ export function planMaintenance(draft, range) {
   const firstDay = Math.max(range.firstDay, draft.goalDay + 1);
   const fullWeekS = clampNumber(
     findMeanLoadWeekS(draft),
-    MIN_WEEK_S,
+    draft.rules.ramp.minWeekS,
     settings.hoursPerWeek * HOUR_S,
   );
   const budgetS = floorDuration((fullWeekS * MAINTENANCE_PCT) / 100);
@@ -53,7 +53,8 @@ export function planMaintenance(draft, range) {
 function prescribeMaintenanceWeek(draft, template, weekStartDay, budgetS) {
   const { settings } = draft.plan;
   const weekIndex = (weekStartDay - toWeekStartDay(draft.goalDay)) / WEEK_DAY_COUNT;
-  const slots = allocateUsualWeek(draft, template, { weekStartDay, budgetS, hardCount: 1 });
+  const hardCount = isReadyForHardSessions(draft, weekStartDay) ? 1 : 0;
+  const slots = allocateUsualWeek(draft, template, { weekStartDay, budgetS, hardCount });
   const kind = weekIndex % 2 === 0 ? 'threshold' : 'vo2';
   const step = MAINTENANCE_STEPS[Math.floor(weekIndex / 2) % MAINTENANCE_STEPS.length];
   return prescribeWeek(settings, slots, {

@@ -4,7 +4,7 @@ import { listRides } from '../draft/draft.js';
 import { projectFitnessOver, projectState } from '../draft/projection.js';
 import { estimateWeekS } from '../load/fitness.js';
 import { enforceWeekCeilings } from '../replan/rules/enforceCeilings.js';
-import { floorDuration, HOUR_S, MINUTE_S } from '../units.js';
+import { floorDuration, HOUR_S } from '../units.js';
 import { sumField } from '../values.js';
 import { getFinalLongRideDay, getWeek, RACE_WEEK_DAY_COUNT } from './calendar.js';
 import { planFtpTest } from './planFtpTest.js';
@@ -16,15 +16,9 @@ import { chooseWeekTemplate } from './weekTemplate.js';
 /** @import { Draft } from '../draft/draft.js' */
 /** @import { BuildRange } from './placeSession.js' */
 
-export const MIN_WEEK_S = 2 * HOUR_S;
-
 const FIRST_WEEK_FACTOR = 1.08;
-const WEEKLY_GROWTH = { share: 0.08, minS: 30 * MINUTE_S };
+const WEEKLY_GROWTH_SHARE = 0.08;
 const RECENT_WEEK_COUNT = 3;
-
-// A daily load this far above fitness gains about 3.5 a week. The gap to the ceiling of 5 lets a
-// missed ride pass without changing later weeks.
-const MAX_DAILY_TSS_ABOVE_FITNESS = 21;
 
 /**
  * Plans the weeks before race week. The hours start from present fitness and grow week by week.
@@ -48,7 +42,7 @@ export function planTrainingWeeks(draft, range) {
   for (let weekStartDay = firstWeekDay; weekStartDay <= lastDay; weekStartDay += WEEK_DAY_COUNT) {
     const { isRecoveryWeek } = getWeek(draft, weekStartDay);
     if (budgetS === null) budgetS = findFirstBudgetS(draft, range.firstDay, fitness);
-    else if (!isRecoveryWeek) budgetS = growBudget(budgetS);
+    else if (!isRecoveryWeek) budgetS = growBudget(draft, budgetS);
     if (!isRecoveryWeek || weekStartDay === firstWeekDay) {
       budgetS = limitBudget(draft, budgetS, fitness);
     }
@@ -63,12 +57,12 @@ export function planTrainingWeeks(draft, range) {
   }
 }
 
-function growBudget(budgetS) {
-  return budgetS + Math.max(budgetS * WEEKLY_GROWTH.share, WEEKLY_GROWTH.minS);
+function growBudget({ rules }, budgetS) {
+  return budgetS + Math.max(budgetS * WEEKLY_GROWTH_SHARE, rules.ramp.minWeeklyGrowthS);
 }
 
 function limitBudget(draft, budgetS, fitness) {
-  const rampS = estimateWeekS(fitness + MAX_DAILY_TSS_ABOVE_FITNESS);
+  const rampS = estimateWeekS(fitness + draft.rules.ramp.maxDailyTssAboveFitness, draft.rules);
   return floorDuration(Math.min(budgetS, rampS, draft.plan.settings.hoursPerWeek * HOUR_S));
 }
 
@@ -76,12 +70,15 @@ function limitBudget(draft, budgetS, fitness) {
 // larger, unless a long break has come between.
 function findFirstBudgetS(draft, firstDay, fitness) {
   const breaks = listLongBreaks(draft).filter((range) => range.firstDay < firstDay);
-  let budgetS = Math.max(MIN_WEEK_S, estimateWeekS(fitness) * FIRST_WEEK_FACTOR);
+  let budgetS = Math.max(
+    draft.rules.ramp.minWeekS,
+    estimateWeekS(fitness, draft.rules) * FIRST_WEEK_FACTOR,
+  );
   for (let count = 1; count <= RECENT_WEEK_COUNT; count += 1) {
     const weekStartDay = toWeekStartDay(firstDay) - count * WEEK_DAY_COUNT;
     if (breaks.some(({ lastDay }) => lastDay >= weekStartDay)) break;
     const rides = listRides(draft, weekStartDay, weekStartDay + WEEK_DAY_COUNT - 1);
-    budgetS = Math.max(budgetS, growBudget(sumField(rides, 'durationS')));
+    budgetS = Math.max(budgetS, growBudget(draft, sumField(rides, 'durationS')));
   }
   return budgetS;
 }

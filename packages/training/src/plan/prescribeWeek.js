@@ -1,12 +1,9 @@
-import { clampNumber, floorToMinutes, HOUR_S, MINUTE_S } from '../units.js';
+import { toWeekday } from '../dates.js';
+import { RULES_BY_SPORT } from '../sports/sportRules.js';
+import { clampNumber, floorToMinutes, MINUTE_S } from '../units.js';
 import { sumField } from '../values.js';
 import { fitWorkout, limitWork } from '../workouts/fitWorkout.js';
-import {
-  createWorkout,
-  ENDURANCE_RIDE,
-  RECOVERY_SPIN,
-  STEADY_LONG_RIDE,
-} from '../workouts/library.js';
+import { createWorkout } from '../workouts/library.js';
 import { getFocus } from '../workouts/progressions.js';
 
 /** @import { Phase, PlanSettings, Workout } from '../types.js' */
@@ -14,17 +11,13 @@ import { getFocus } from '../workouts/progressions.js';
 
 /** @typedef {Slot & { workout: Workout }} Prescription */
 
-/** A shorter ride on the long day is an ordinary endurance ride. */
-export const MIN_LONG_RIDE_S = HOUR_S;
-
-// From 6 hours a week, 70% of the time stays at or below 75% FTP. The margin is for warm-ups.
 const POLARIZED_MIN_HOURS = 6;
-const MAX_WORK_SHARE = { polarized: 0.26, timeCrunched: 0.4 };
-
-const LONG_EFFORT_MINUTES = { base: 10, build: 15, peak: 20, taper: 10, maintenance: 10 };
 const MAX_EFFORT_COUNT = 4;
 
-/** Two [workout id, % FTP] for the long ride, which alternate from week to week. */
+/**
+ * Two [workout id, % FTP] for the long ride, which alternate from week to week. Without a
+ * percentage, the efforts are at the goal's intensity. Null is a week without efforts.
+ */
 // prettier-ignore
 const LONG_EFFORTS_BY_FOCUS = {
   endurance: [['longTempo', 80], ['longClimbs', 84]],
@@ -32,14 +25,15 @@ const LONG_EFFORTS_BY_FOCUS = {
   gravel: [['longLowCadence', 82], ['longTempo', 80]],
   speed: [['longTempo', 82], ['longTempo', 85]],
   punch: [['longTempo', 80], ['longClimbs', 86]],
+  fiveK: [['longStrongFinish', 90], null],
+  tenK: [['longStrongFinish', 90], null],
+  half: [['longRacePace'], null],
+  marathon: [['longRacePace'], null],
 };
 
-const TEMPO_PCT_FTP = 82;
 const TEMPO_EFFORT_MINUTES = { base: 8, build: 14, peak: 15, taper: 10, maintenance: 10 };
 const MAX_TEMPO_SHARE = 0.5;
 const MIN_TEMPO_S = 16 * MINUTE_S;
-const CADENCE_DRILLS = createWorkout('cadenceDrills', 72, 5, 2 * MINUTE_S);
-const MAX_RECOVERY_SPIN_S = 75 * MINUTE_S;
 
 /**
  * Gives each slot of a load week its workout.
@@ -53,9 +47,11 @@ const MAX_RECOVERY_SPIN_S = 75 * MINUTE_S;
  * @returns {Prescription[]}
  */
 export function prescribeWeek(settings, slots, { phase, weekIndex, chooseHardWorkout }) {
+  const rules = RULES_BY_SPORT[settings.sport];
   const isPolarized = settings.hoursPerWeek >= POLARIZED_MIN_HOURS;
   const maxWorkS =
-    sumField(slots, 'durationS') * MAX_WORK_SHARE[isPolarized ? 'polarized' : 'timeCrunched'];
+    sumField(slots, 'durationS') *
+    rules.week.maxWorkShare[isPolarized ? 'polarized' : 'timeCrunched'];
   const hard = prescribeHardSlots(slots, chooseHardWorkout, maxWorkS);
   const long = slots
     .filter(({ type }) => type === 'long')
@@ -67,7 +63,7 @@ export function prescribeWeek(settings, slots, { phase, weekIndex, chooseHardWor
   const prescriptions = [...hard, ...long];
   for (const slot of slots.filter(({ type }) => type === 'easy')) {
     const spareWorkS = maxWorkS - sumWorkS(prescriptions);
-    const workout = chooseEasyWorkout(slot, prescriptions, { phase, weekIndex, spareWorkS });
+    const workout = chooseEasyWorkout(rules, slot, prescriptions, { phase, weekIndex, spareWorkS });
     prescriptions.push({ ...slot, workout });
   }
   return prescriptions;
@@ -95,47 +91,64 @@ function prescribeHardSlots(slots, chooseHardWorkout, maxWorkS) {
   }));
 }
 
-function chooseLongWorkout({ goalEvent }, { durationS }, phase, weekIndex, spareWorkS) {
-  if (durationS < MIN_LONG_RIDE_S) return ENDURANCE_RIDE;
-  const repetitionS = LONG_EFFORT_MINUTES[phase] * MINUTE_S;
+function chooseLongWorkout(settings, { durationS }, phase, weekIndex, spareWorkS) {
+  const { longRide, workouts, estimateGoalPct } = RULES_BY_SPORT[settings.sport];
+  if (durationS < longRide.minS) return workouts.easy;
+  const efforts = LONG_EFFORTS_BY_FOCUS[getFocus(settings.goalEvent)][weekIndex % 2];
+  const repetitionS = longRide.effortMinutes[phase] * MINUTE_S;
+  const isSteadyWeek = (phase === 'base' || phase === 'maintenance') && weekIndex % 3 === 0;
+  if (isSteadyWeek || !efforts || repetitionS === 0) return workouts.long;
+
   const repetitionCount = Math.min(
     MAX_EFFORT_COUNT,
-    Math.floor(durationS / HOUR_S),
+    Math.floor(durationS / longRide.effortIntervalS),
     Math.floor(spareWorkS / repetitionS),
   );
-  const isSteadyWeek = (phase === 'base' || phase === 'maintenance') && weekIndex % 3 === 0;
-  if (isSteadyWeek || repetitionCount < 1) return STEADY_LONG_RIDE;
-  const [id, pctFtp] = LONG_EFFORTS_BY_FOCUS[getFocus(goalEvent)][weekIndex % 2];
+  if (repetitionCount < 1) return workouts.long;
+  const [id, pctFtp = estimateGoalPct(settings)] = efforts;
   return createWorkout(id, pctFtp, repetitionCount, repetitionS);
 }
 
-function chooseEasyWorkout({ day, durationS }, prescribed, { phase, weekIndex, spareWorkS }) {
+function chooseEasyWorkout(
+  { week, workouts },
+  { day, durationS },
+  prescribed,
+  { phase, weekIndex, spareWorkS },
+) {
   const isKeyDay = (other) => prescribed.some((slot) => slot.day === other && slot.type !== 'easy');
-  const countWorkouts = (id) => prescribed.filter(({ workout }) => workout.id === id).length;
+  const countWorkouts = ({ id }) => prescribed.filter(({ workout }) => workout.id === id).length;
 
+  // The day after a Sunday's long ride is the Monday of the same template week.
+  const isAfterLong = prescribed.some(
+    (slot) => slot.type === 'long' && toWeekday(slot.day + 1) === toWeekday(day),
+  );
+  const canRecover = durationS <= week.maxRecoveryS;
+  if (isAfterLong && week.afterLong.isRecovery) {
+    return canRecover ? workouts.recovery : workouts.easy;
+  }
   if (isKeyDay(day - 1) && isKeyDay(day + 1)) {
-    const isSpin = durationS <= MAX_RECOVERY_SPIN_S && countWorkouts(RECOVERY_SPIN.id) === 0;
-    return isSpin ? RECOVERY_SPIN : ENDURANCE_RIDE;
+    return canRecover && countWorkouts(workouts.recovery) === 0 ? workouts.recovery : workouts.easy;
   }
 
   // With fewer than two hard days, a day with rest on both sides can take some tempo.
   const hardCount = prescribed.filter(({ type }) => type === 'hard').length;
   const isFresh = !isKeyDay(day - 1) && !isKeyDay(day + 1);
   const tempoS = Math.min(durationS * MAX_TEMPO_SHARE, spareWorkS);
-  if (hardCount < 2 && isFresh && tempoS >= MIN_TEMPO_S && countWorkouts('tempo') === 0) {
-    return createTempoWorkout(phase, tempoS);
+  const hasRoom = hardCount < 2 && isFresh && tempoS >= MIN_TEMPO_S;
+  if (workouts.tempo && hasRoom && countWorkouts(workouts.tempo) === 0) {
+    return createTempoWorkout(workouts.tempo, phase, tempoS);
   }
-  const hasDrills = weekIndex % 2 === 1 && countWorkouts(CADENCE_DRILLS.id) === 0;
-  return hasDrills ? CADENCE_DRILLS : ENDURANCE_RIDE;
+  const hasDrills = weekIndex % 2 === 1 && countWorkouts(workouts.drills) === 0;
+  return hasDrills ? workouts.drills : workouts.easy;
 }
 
 // A short ride has two shorter efforts, since one alone would be less than in the phase before.
-function createTempoWorkout(phase, maxWorkS) {
+function createTempoWorkout({ id, targetPctFtp }, phase, maxWorkS) {
   const effortS = TEMPO_EFFORT_MINUTES[phase] * MINUTE_S;
   const count = clampNumber(Math.floor(maxWorkS / effortS), 2, MAX_EFFORT_COUNT);
   return createWorkout(
-    'tempo',
-    TEMPO_PCT_FTP,
+    id,
+    targetPctFtp,
     count,
     Math.min(effortS, floorToMinutes(maxWorkS / count)),
   );

@@ -14,7 +14,6 @@ const LAST_STEP_BY_PHASE = { base: 4, build: 8, peak: STEP_COUNT - 1, taper: STE
 const BLOCK_STEP_COUNT = 3;
 
 const STEPS_LOST_IN_LONG_BREAK = 3;
-const FITNESS_BY_FIRST_STEP = [0, 40, 65];
 
 /**
  * @param {Draft} draft
@@ -23,7 +22,8 @@ const FITNESS_BY_FIRST_STEP = [0, 40, 65];
  */
 export function findProgressionState(draft, day) {
   const { startFitness } = draft.plan.settings;
-  const firstStep = FITNESS_BY_FIRST_STEP.filter((fitness) => startFitness >= fitness).length - 1;
+  const { fitnessByFirstStep } = draft.rules.ramp;
+  const firstStep = fitnessByFirstStep.filter((fitness) => startFitness >= fitness).length - 1;
   const breaks = listLongBreaks(draft).filter(({ lastDay }) => lastDay < day);
   const state = { threshold: firstStep, vo2: firstStep };
 

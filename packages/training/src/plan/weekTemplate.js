@@ -1,4 +1,5 @@
 import { WEEK_DAY_COUNT } from '../dates.js';
+import { RULES_BY_SPORT } from '../sports/sportRules.js';
 import { floorDuration, HOUR_S } from '../units.js';
 
 /** @import { PlanSettings, Weekday } from '../types.js' */
@@ -25,7 +26,6 @@ const EASY_OFFSET_PREFERENCE = [5, 3, 1, 4, 6, 2];
 
 const MAX_RIDING_DAY_COUNT = WEEK_DAY_COUNT - 1;
 export const MIN_HOURS_FOR_TWO_HARD_DAYS = 5;
-const MIN_DAYS_FOR_TWO_HARD_DAYS = 3;
 
 /** A day limit above this makes no day better than another for a hard or an easy ride. */
 const AMPLE_DAY_S = HOUR_S;
@@ -43,10 +43,10 @@ export function getWeekdayCapacityS({ maxDurationSByWeekday }, weekday) {
  * @param {PlanSettings} settings
  * @returns {number} The most hard days in a load week.
  */
-export function getHardDayLimit({ hoursPerWeek, availableDays }) {
+export function getHardDayLimit({ sport, hoursPerWeek, availableDays }) {
   const hasRoom =
     hoursPerWeek >= MIN_HOURS_FOR_TWO_HARD_DAYS &&
-    availableDays.length >= MIN_DAYS_FOR_TWO_HARD_DAYS;
+    availableDays.length >= RULES_BY_SPORT[sport].week.minDaysForTwoHardDays;
   return hasRoom ? 2 : 1;
 }
 
@@ -86,14 +86,15 @@ export function chooseWeekTemplate(settings) {
     .map((day, rank) => ({ day, rank }))
     .sort((left, right) => getUsefulS(right.day) - getUsefulS(left.day) || left.rank - right.rank);
 
-  // About an hour a ride is the least that is worth changing for, unless day limits need more days.
+  // A day is added while the sessions stay worth changing for, or when day limits need more days.
+  const maxDayCount = hoursPerWeek * (HOUR_S / RULES_BY_SPORT[settings.sport].week.minMeanSessionS);
   const ridingDays = [longWeekday, ...hardWeekdays];
   for (const { day } of candidates) {
     const capacityS = ridingDays.reduce(
       (sum, other) => sum + getWeekdayCapacityS(settings, other),
       0,
     );
-    const isNeeded = ridingDays.length + 1 <= hoursPerWeek || capacityS < hoursPerWeek * HOUR_S;
+    const isNeeded = ridingDays.length + 1 <= maxDayCount || capacityS < hoursPerWeek * HOUR_S;
     if (isNeeded && ridingDays.length < MAX_RIDING_DAY_COUNT) ridingDays.push(day);
   }
   return { longWeekday, hardWeekdays, easyWeekdays: ridingDays.slice(1 + hardWeekdays.length) };

@@ -7,7 +7,7 @@ const { mon, tue, wed, thu, fri, sat, sun } = WEEKDAY;
 const EVERY_DAY = Object.values(WEEKDAY);
 
 const choose = (hoursPerWeek, availableDays, maxDurationSByWeekday) =>
-  chooseWeekTemplate({ hoursPerWeek, availableDays, maxDurationSByWeekday });
+  chooseWeekTemplate({ sport: 'cycle', hoursPerWeek, availableDays, maxDurationSByWeekday });
 
 describe('chooseWeekTemplate', () => {
   it('rests on Monday when every day is available', () => {

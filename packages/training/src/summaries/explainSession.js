@@ -63,6 +63,9 @@ function explainOrdinarySession(draft, session, day) {
     return ['race', { replacedKind }];
   }
   if (session.raceEntryId !== null) return ['raceWarmup', {}];
+  if (workout.id === 'runWalk') {
+    return ['runWalk', { workS: getWorkS(session), repetitionS: workout.repetitionS }];
+  }
   if (session.isComeback) return ['comebackSession', { kind, workS: getWorkS(session) }];
   if (daysSinceGoal > EASY_DAYS_AFTER_GOAL) {
     return ['maintenanceRide', { kind, maintenancePct: MAINTENANCE_PCT }];

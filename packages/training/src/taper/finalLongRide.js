@@ -3,11 +3,11 @@ import { listRides } from '../draft/draft.js';
 import { findLongestRideS } from '../draft/projection.js';
 import { LIMITS } from '../limits.js';
 import { getFinalLongRideDay } from '../plan/calendar.js';
-import { getLongRideLimitS } from '../plan/longRideLimit.js';
+import { MAX_DRESS_REHEARSAL_FACTOR } from '../plan/longRideLimit.js';
 import { placeSession } from '../plan/placeSession.js';
 import { ceilDuration, clampNumber, floorToMinutes, HOUR_S, MINUTE_S } from '../units.js';
 import { MIN_RIDE_S } from '../workouts/buildSession.js';
-import { createWorkout, ENDURANCE_RIDE, STEADY_LONG_RIDE } from '../workouts/library.js';
+import { createWorkout, WORKOUT_TEMPLATES } from '../workouts/library.js';
 
 /** @import { Draft } from '../draft/draft.js' */
 /** @import { BuildRange } from '../plan/placeSession.js' */
@@ -54,6 +54,15 @@ export function findFinalLongRide(draft) {
 /**
  * @param {Draft} draft
  * @param {Session} session
+ * @returns {boolean} Whether it has its own limit, and exempts its week from the hours and the ramp.
+ */
+export function isDressRehearsal({ rules }, { role }) {
+  return rules.taper.hasDressRehearsal && role === 'finalLongRide';
+}
+
+/**
+ * @param {Draft} draft
+ * @param {Session} session
  * @returns {number} Its share of the goal event in percent, by the lesser of time and distance.
  */
 export function getEventPct({ plan, finishS }, { durationS, targetDistanceM }) {
@@ -70,25 +79,38 @@ export function getEventPct({ plan, finishS }, { durationS, targetDistanceM }) {
 export function planFinalLongRide(draft, range, slot) {
   const { day } = slot;
   if (findFinalLongRide(draft)) return;
-  const limitS = floorToMinutes(getLongRideLimitS(findLongestRideS(draft, day), true));
+  const limitS = floorToMinutes(findLongestRideS(draft, day) * MAX_DRESS_REHEARSAL_FACTOR);
   const durationS = Math.min(slot.durationS, limitS);
   if (durationS < LIMITS.sessionDurationS.min) {
     const shortS = Math.min(slot.durationS, MIN_RIDE_S);
-    placeSession(draft, range, { day, workout: ENDURANCE_RIDE, durationS: shortS });
+    placeSession(draft, range, { day, workout: draft.rules.workouts.easy, durationS: shortS });
     return;
   }
   placeSession(
     draft,
     range,
-    { day, workout: chooseWorkout(durationS), durationS },
+    { day, workout: chooseWorkout(draft, durationS), durationS },
     { role: 'finalLongRide', targetDistanceM: getTargetDistanceM(draft, durationS) },
   );
 }
 
-function chooseWorkout(durationS) {
+/**
+ * A runner's last long run is no rehearsal, only the week's shortened long run.
+ *
+ * @param {Draft} draft
+ * @param {BuildRange} range
+ * @param {import('../plan/prescribeWeek.js').Prescription} prescription
+ */
+export function planFinalLongRun(draft, range, prescription) {
+  const isLong = WORKOUT_TEMPLATES[prescription.workout.id].kind === 'long';
+  const role = isLong && !findFinalLongRide(draft) ? 'finalLongRide' : null;
+  placeSession(draft, range, prescription, { role });
+}
+
+function chooseWorkout({ rules }, durationS) {
   const { pctFtp, durationS: effortS, maxCount } = EVENT_PACE_EFFORT;
   const count = Math.min(maxCount, Math.floor(durationS / HOUR_S));
-  return count > 0 ? createWorkout('dressRehearsal', pctFtp, count, effortS) : STEADY_LONG_RIDE;
+  return count > 0 ? createWorkout('dressRehearsal', pctFtp, count, effortS) : rules.workouts.long;
 }
 
 function getTargetDistanceM({ plan, finishS }, durationS) {

@@ -20,7 +20,7 @@ import {
  */
 export function limitRaceWeek(draft) {
   const meanWeekS = findMeanLoadWeekS(draft);
-  const capS = getRaceWeekRideCapS(meanWeekS);
+  const capS = getRaceWeekRideCapS(draft, meanWeekS);
   const reason = { code: 'raceWeekLimit', facts: { meanWeekS: Math.round(meanWeekS) } };
   const listPlannedRides = () => listRaceWeekRides(draft).filter(({ isPinned }) => !isPinned);
   const listAdjustableRides = () =>

@@ -5,13 +5,13 @@ import { projectState } from '../draft/projection.js';
 import { getForm } from '../load/fitness.js';
 import { RACE_WEEK_DAY_COUNT } from '../plan/calendar.js';
 import { distributeTime } from '../plan/distributeTime.js';
+import { findShareOfLongestS } from '../plan/longRideLimit.js';
 import { isDayOpen, placeSession } from '../plan/placeSession.js';
 import { chooseWeekTemplate, getWeekdayCapacityS } from '../plan/weekTemplate.js';
 import { isAdjustableRide, isHardSession } from '../sessions.js';
 import { ceilDuration, floorDuration, HOUR_S, MINUTE_S } from '../units.js';
 import { sumField } from '../values.js';
 import { convertToEasyRide, MIN_RIDE_S } from '../workouts/buildSession.js';
-import { createWorkout, RECOVERY_SPIN } from '../workouts/library.js';
 import {
   findMeanLoadWeekS,
   getRaceWeekRideCapS,
@@ -23,8 +23,8 @@ import {
 /** @import { BuildRange } from '../plan/placeSession.js' */
 
 /** The two ends of race week's range: its share of the mean load week, and its easy rides. */
-const LIGHT_WEEK = { share: 0.46, easyPctFtp: 62, maxSpinS: HOUR_S };
-const FULL_WEEK = { share: MAX_RACE_WEEK_SHARE, easyPctFtp: 72, maxSpinS: 0 };
+const LIGHT_WEEK = { name: 'light', share: 0.46, maxSpinS: HOUR_S };
+const FULL_WEEK = { name: 'full', share: MAX_RACE_WEEK_SHARE, maxSpinS: 0 };
 
 /** A light week that would lift form above this wastes fitness. */
 const MAX_LIGHT_WEEK_FORM = 18;
@@ -33,15 +33,9 @@ const MAX_LIGHT_WEEK_FORM = 18;
 export const SHARPENER_LEAD_DAYS = [5, 4, 3, 6];
 const OPENERS_LEAD_DAYS = [1, 2];
 
-const SHARPENER = {
-  role: 'sharpener',
-  workout: createWorkout('sharpener', 103, 4, 180),
-  weight: 1,
-};
-const OPENERS = { role: 'openers', workout: createWorkout('openers', 110, 3, 60), weight: 0.55 };
-const COMPACT_SHARPENER_WORKOUT = createWorkout('sharpener', 103, 4, 120);
+const SHARPENER = { role: 'sharpener', weight: 1 };
+const OPENERS = { role: 'openers', weight: 0.55 };
 const MIN_FULL_SHARPENER_S = 35 * MINUTE_S;
-const MAX_OPENERS_S = 45 * MINUTE_S;
 
 /**
  * Plans race week: about half the hours on the usual days, with a sharpener and openers.
@@ -64,8 +58,18 @@ export function planRaceWeek(draft, range) {
 function fillDays(draft, range, days, profile) {
   const meanWeekS = findMeanLoadWeekS(draft);
   const budgetS = findBudgetS(draft, range, meanWeekS, profile.share);
-  const createSlot = (day, fields, capS = getRaceWeekRideCapS(meanWeekS)) => {
-    const maxS = Math.min(capS, getWeekdayCapacityS(draft.plan.settings, toWeekday(day)));
+  const { longestShare } = draft.rules.taper.rideCap;
+  const longestShareS = findShareOfLongestS(
+    draft,
+    draft.goalDay - RACE_WEEK_DAY_COUNT,
+    longestShare,
+  );
+  const createSlot = (day, fields, capS = getRaceWeekRideCapS(draft, meanWeekS)) => {
+    const maxS = Math.min(
+      capS,
+      longestShareS,
+      getWeekdayCapacityS(draft.plan.settings, toWeekday(day)),
+    );
     return { day, minS: Math.min(MIN_RIDE_S, maxS), maxS, ...fields };
   };
 
@@ -73,7 +77,8 @@ function fillDays(draft, range, days, profile) {
   const sharpenerDay = chooseSharpenerDay(draft, days);
   if (sharpenerDay !== undefined) slots.push(createSlot(sharpenerDay, SHARPENER));
   const openersDay = listRoleDays(draft, days, OPENERS.role, OPENERS_LEAD_DAYS)[0];
-  if (openersDay !== undefined) slots.push(createSlot(openersDay, OPENERS, MAX_OPENERS_S));
+  const { maxOpenersS } = draft.rules.taper;
+  if (openersDay !== undefined) slots.push(createSlot(openersDay, OPENERS, maxOpenersS));
 
   // The usual days keep the frequency; others are used only for time that those cannot hold.
   for (const { day, isUsual } of days) {
@@ -156,11 +161,12 @@ function getEasyWeight({ goalDay }, day) {
   return 0.6 + (goalDay - day) / 10;
 }
 
-function chooseWorkout(draft, { day, role, workout, durationS }, { easyPctFtp, maxSpinS }) {
-  if (role === SHARPENER.role && durationS < MIN_FULL_SHARPENER_S) return COMPACT_SHARPENER_WORKOUT;
-  if (role) return workout;
+function chooseWorkout(draft, { day, role, durationS }, { name, maxSpinS }) {
+  const { workouts, taper } = draft.rules;
+  if (role === SHARPENER.role && durationS < MIN_FULL_SHARPENER_S) return workouts.compactSharpener;
+  if (role) return workouts[role];
   const isSpinDay = draft.goalDay - day <= 2 || findActiveSession(draft, day - 1)?.kind === 'long';
   return isSpinDay && durationS <= maxSpinS
-    ? RECOVERY_SPIN
-    : createWorkout('endurance', easyPctFtp);
+    ? workouts.recovery
+    : { ...workouts.easy, targetPctFtp: taper.easyPct[name] };
 }

@@ -3,7 +3,7 @@ import { listIllnesses, listTimeOff } from '../draft/breaks.js';
 import { listRides } from '../draft/draft.js';
 import { estimateWeekS } from '../load/fitness.js';
 import { getFinalLongRideDay, RACE_WEEK_DAY_COUNT } from '../plan/calendar.js';
-import { floorDuration, MINUTE_S } from '../units.js';
+import { floorDuration } from '../units.js';
 import { sumField } from '../values.js';
 
 /** @import { Draft } from '../draft/draft.js' */
@@ -13,7 +13,6 @@ import { sumField } from '../values.js';
 export const MAX_RACE_WEEK_SHARE = 0.55;
 
 const REFERENCE_WEEK_COUNT = 3;
-const RIDE_CAP = { durationS: 90 * MINUTE_S, weekShare: 0.15 };
 
 /**
  * @param {Draft} draft
@@ -30,17 +29,21 @@ export function findMeanLoadWeekS(draft) {
       breaks.every((range) => range.lastDay < day || range.firstDay >= day + WEEK_DAY_COUNT),
     )
     .slice(-REFERENCE_WEEK_COUNT);
-  if (weekStartDays.length === 0) return estimateWeekS(draft.plan.settings.startFitness);
+  if (weekStartDays.length === 0) {
+    return estimateWeekS(draft.plan.settings.startFitness, draft.rules);
+  }
   const rides = weekStartDays.flatMap((day) => listRides(draft, day, day + WEEK_DAY_COUNT - 1));
   return sumField(rides, 'durationS') / weekStartDays.length;
 }
 
 /**
+ * @param {Draft} draft
  * @param {number} meanWeekS
  * @returns {number} The longest ride in race week.
  */
-export function getRaceWeekRideCapS(meanWeekS) {
-  return floorDuration(Math.max(RIDE_CAP.durationS, meanWeekS * RIDE_CAP.weekShare));
+export function getRaceWeekRideCapS({ rules }, meanWeekS) {
+  const { rideCap } = rules.taper;
+  return floorDuration(Math.max(rideCap.durationS, meanWeekS * rideCap.weekShare));
 }
 
 /**

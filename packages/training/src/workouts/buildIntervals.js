@@ -1,15 +1,16 @@
+import { getWorkoutRules } from '../sports/sportRules.js';
 import { floorToMinutes, MINUTE_S } from '../units.js';
 import { sumField } from '../values.js';
 import { FULL_COOLDOWN_S, FULL_WARMUP_S, getMainSetS, getRestS } from './fitWorkout.js';
-import { ENDURANCE_PCT_FTP, RECOVERY_PCT_FTP, WORKOUT_TEMPLATES } from './library.js';
+import { WORKOUT_TEMPLATES } from './library.js';
 
 /** @import { Interval, Workout } from '../types.js' */
 
-const WARMUP_PCT_FTP = 55;
-const WARMUP_END_PCT_FTP = 72;
 const PRIMER_PCT_FTP = 100;
-const SPIN_MARGIN_PCT_FTP = 45;
 const MIN_FILLER_S = 5 * MINUTE_S;
+
+/** A sharpener's time at threshold is rationed, and a beginner's warm-up is a walk. */
+const WORKOUT_IDS_WITHOUT_PRIMER = ['sharpener', 'runSharpener', 'runWalk'];
 
 const BUILDERS_BY_LAYOUT = {
   steady: buildSteadyRide,
@@ -31,8 +32,12 @@ function createInterval(role, durationS, targetPctFtp, { cadence = null, gradePc
   return { durationS, targetPctFtp, cadence, gradePct, role };
 }
 
-function getSteadyPctFtp({ id }) {
-  return WORKOUT_TEMPLATES[id].steadyPctFtp ?? ENDURANCE_PCT_FTP;
+function getEasyPct(workout, part) {
+  return WORKOUT_TEMPLATES[workout.id].easyPct ?? getWorkoutRules(workout).easyPct[part];
+}
+
+function getSteadyPctFtp(workout) {
+  return WORKOUT_TEMPLATES[workout.id].steadyPctFtp ?? getEasyPct(workout, 'steady');
 }
 
 function getEasyMargins(durationS) {
@@ -40,13 +45,14 @@ function getEasyMargins(durationS) {
   return { warmupS: (durationS < 60 * MINUTE_S ? 5 : 10) * MINUTE_S, cooldownS: 5 * MINUTE_S };
 }
 
-function buildSteadyRide({ targetPctFtp }, durationS) {
+function buildSteadyRide(workout, durationS) {
+  const { targetPctFtp } = workout;
   const { warmupS, cooldownS } = getEasyMargins(durationS);
-  const isSpin = targetPctFtp <= WARMUP_PCT_FTP;
+  const isSpin = targetPctFtp <= getEasyPct(workout, 'warmup');
   return [
-    createInterval('warmup', warmupS, isSpin ? SPIN_MARGIN_PCT_FTP : WARMUP_PCT_FTP),
+    createInterval('warmup', warmupS, getEasyPct(workout, isSpin ? 'spinMargin' : 'warmup')),
     createInterval('steady', durationS - warmupS - cooldownS, targetPctFtp),
-    createInterval('cooldown', cooldownS, isSpin ? SPIN_MARGIN_PCT_FTP : RECOVERY_PCT_FTP),
+    createInterval('cooldown', cooldownS, getEasyPct(workout, isSpin ? 'spinMargin' : 'cooldown')),
   ];
 }
 
@@ -55,17 +61,20 @@ function buildEmbeddedEfforts(workout, durationS) {
   const steadyPctFtp = getSteadyPctFtp(workout);
   const { warmupS, cooldownS } = getEasyMargins(durationS);
   const steadyS = durationS - warmupS - cooldownS - repetitionCount * repetitionS;
-  const gapS = floorToMinutes(steadyS / (repetitionCount + 1));
+  const gapS = Math.min(
+    floorToMinutes(steadyS / (repetitionCount + 1)),
+    WORKOUT_TEMPLATES[workout.id].gapS ?? Infinity,
+  );
 
   const intervals = [
-    createInterval('warmup', warmupS, WARMUP_PCT_FTP),
+    createInterval('warmup', warmupS, getEasyPct(workout, 'warmup')),
     createInterval('steady', steadyS - repetitionCount * gapS, steadyPctFtp),
   ];
   for (let index = 0; index < repetitionCount; index += 1) {
     intervals.push(...buildEffort(workout));
     if (gapS > 0) intervals.push(createInterval('steady', gapS, steadyPctFtp));
   }
-  intervals.push(createInterval('cooldown', cooldownS, RECOVERY_PCT_FTP));
+  intervals.push(createInterval('cooldown', cooldownS, getEasyPct(workout, 'cooldown')));
   return intervals;
 }
 
@@ -77,29 +86,33 @@ function buildIntervalSet(workout, durationS) {
 
   const intervals = buildWarmup(workout, warmupS);
   for (let index = 0; index < workout.repetitionCount; index += 1) {
-    if (index > 0) intervals.push(createInterval('rest', getRestS(workout), RECOVERY_PCT_FTP));
+    if (index > 0) {
+      intervals.push(createInterval('rest', getRestS(workout), getEasyPct(workout, 'rest')));
+    }
     intervals.push(...buildEffort(workout));
   }
   if (fillerS > 0) intervals.push(createInterval('steady', fillerS, getSteadyPctFtp(workout)));
-  intervals.push(createInterval('cooldown', afterS - fillerS, RECOVERY_PCT_FTP));
+  intervals.push(createInterval('cooldown', afterS - fillerS, getEasyPct(workout, 'cooldown')));
   return intervals;
 }
 
-// A full warm-up has a one-minute primer, so that the first effort is no shock. A sharpener does
-// without, because its time at threshold is rationed.
+// A full warm-up has a one-minute primer, so that the first effort is no shock.
 function buildWarmup(workout, warmupS) {
+  const startPct = getEasyPct(workout, 'warmup');
+  const endPct = getEasyPct(workout, 'warmupEnd');
   const primer =
-    warmupS === FULL_WARMUP_S && workout.id !== 'sharpener'
+    warmupS === FULL_WARMUP_S && !WORKOUT_IDS_WITHOUT_PRIMER.includes(workout.id)
       ? [
           createInterval('warmup', MINUTE_S, PRIMER_PCT_FTP),
-          createInterval('warmup', 2 * MINUTE_S, WARMUP_PCT_FTP),
+          createInterval('warmup', 2 * MINUTE_S, startPct),
         ]
       : [];
   const rampS = warmupS - sumField(primer, 'durationS');
+  if (startPct === endPct) return [createInterval('warmup', rampS, startPct), ...primer];
   const firstS = floorToMinutes(rampS / 2);
   return [
-    createInterval('warmup', firstS, WARMUP_PCT_FTP),
-    createInterval('warmup', rampS - firstS, WARMUP_END_PCT_FTP),
+    createInterval('warmup', firstS, startPct),
+    createInterval('warmup', rampS - firstS, endPct),
     ...primer,
   ];
 }

@@ -1,9 +1,10 @@
 import { calculatePlannedTss } from '../load/intensity.js';
 import { getWorkS } from '../sessions.js';
+import { getWorkoutRules } from '../sports/sportRules.js';
 import { floorDuration, HOUR_S, MINUTE_S } from '../units.js';
 import { buildIntervals } from './buildIntervals.js';
 import { fitWorkout, getMainSetS, limitWork } from './fitWorkout.js';
-import { ENDURANCE_RIDE, WORKOUT_TEMPLATES } from './library.js';
+import { WORKOUT_TEMPLATES } from './library.js';
 
 /** @import { LocalDate, Session, Workout } from '../types.js' */
 
@@ -105,5 +106,6 @@ function clampToSession(session, durationS) {
 export function convertToEasyRide(session) {
   const maxS = session.kind === 'long' ? MAX_EASED_LONG_S : MAX_EASED_HARD_S;
   const plain = { ...session, role: null, targetDistanceM: null, isComeback: false };
-  return applyWorkout(plain, ENDURANCE_RIDE, Math.min(session.durationS, maxS));
+  const { easy } = getWorkoutRules(session.workout).workouts;
+  return applyWorkout(plain, easy, Math.min(session.durationS, maxS));
 }

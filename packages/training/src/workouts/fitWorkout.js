@@ -1,13 +1,11 @@
+import { getWorkoutRules } from '../sports/sportRules.js';
 import { clampNumber, MINUTE_S } from '../units.js';
-import { ENDURANCE_RIDE, STEADY_LONG_RIDE, WORKOUT_TEMPLATES } from './library.js';
+import { WORKOUT_TEMPLATES } from './library.js';
 
 /** @import { Workout } from '../types.js' */
 
 export const FULL_WARMUP_S = 15 * MINUTE_S;
 export const FULL_COOLDOWN_S = 10 * MINUTE_S;
-
-/** Warm-up and cool-down together keep this share of a session, between these bounds. */
-const MIN_MARGIN = { share: 0.3, minS: 8 * MINUTE_S, maxS: 15 * MINUTE_S };
 
 /** Efforts inside a steady ride take at most this share of it. */
 const MAX_EMBEDDED_WORK_SHARE = { long: 1 / 3, other: 1 / 2 };
@@ -39,9 +37,11 @@ export function getMainSetS(workout) {
  * @returns {Workout}
  */
 export function fitWorkout(workout, durationS) {
-  const { layout, kind } = WORKOUT_TEMPLATES[workout.id];
+  const { layout, kind, marginS: ownMarginS } = WORKOUT_TEMPLATES[workout.id];
+  const { minMargin, workouts } = getWorkoutRules(workout);
   if (layout === 'intervals') {
-    const marginS = clampNumber(durationS * MIN_MARGIN.share, MIN_MARGIN.minS, MIN_MARGIN.maxS);
+    const marginS =
+      ownMarginS ?? clampNumber(durationS * minMargin.share, minMargin.minS, minMargin.maxS);
     let fitted = workout;
     while (getMainSetS(fitted) > durationS - marginS && canTrim(fitted)) fitted = trimOnce(fitted);
     return fitted;
@@ -52,7 +52,7 @@ export function fitWorkout(workout, durationS) {
   const maxCount = Math.floor(maxWorkS / workout.repetitionS);
   if (maxCount >= workout.repetitionCount) return workout;
   if (maxCount > 0) return { ...workout, repetitionCount: maxCount };
-  return kind === 'long' ? STEADY_LONG_RIDE : ENDURANCE_RIDE;
+  return kind === 'long' ? workouts.long : workouts.easy;
 }
 
 /**

@@ -1,9 +1,10 @@
 import { clampNumber, MINUTE_S } from '../units.js';
 import { createWorkout } from './library.js';
+import { getRaceProfile, RUNNING_PROGRAMS_BY_FOCUS } from './runningPrograms.js';
 
 /** @import { GoalEvent, Workout } from '../types.js' */
 
-/** @typedef {'endurance' | 'gravel' | 'climbing' | 'speed' | 'punch'} Focus */
+/** @typedef {'endurance' | 'gravel' | 'climbing' | 'speed' | 'punch' | keyof typeof RUNNING_PROGRAMS_BY_FOCUS} Focus */
 
 /*
  * A step is [workout id, repetitions, minutes each, % FTP]. Steps 0 to 3 are base work, 4 to 7
@@ -92,6 +93,7 @@ const PROGRAMS_BY_FOCUS = {
   gravel: { threshold: GRAVEL_THRESHOLD, vo2: PUNCHY_VO2, emphasis: null },
   speed: { threshold: SPEED_THRESHOLD, vo2: AEROBIC_VO2, emphasis: null },
   punch: { threshold: SPEED_THRESHOLD, vo2: PUNCHY_VO2, emphasis: 'vo2' },
+  ...RUNNING_PROGRAMS_BY_FOCUS,
 };
 
 const ROTATION_WEEK_COUNT = 3;
@@ -102,7 +104,8 @@ export const STEP_COUNT = CLIMBING_THRESHOLD.length;
  * @param {GoalEvent} goalEvent
  * @returns {Focus}
  */
-export function getFocus({ type, focus }) {
+export function getFocus({ type, focus, distanceM }) {
+  if (type === 'run') return getRaceProfile({ distanceM }).focus;
   if (type === 'custom') return focus ?? 'endurance';
   return type === 'gravel' ? 'gravel' : 'endurance';
 }

@@ -22,10 +22,10 @@ import {
   listRides,
   sumField,
 } from '../sessions.js';
+import { getSportLimits } from '../sportLimits.js';
 
 /** @typedef {import('../season.js').Step} Step */
 
-const MAX_WEEKLY_FITNESS_GAIN = 5;
 const FLOAT_TOLERANCE = 1e-6;
 
 const listDistinctDates = (items) => [...new Set(items.map(({ date }) => date))];
@@ -36,8 +36,12 @@ function listOpenWeeks(plan) {
   return [...weekStarts].map((weekStart) => ({ weekStart, rides: filterByWeek(rides, weekStart) }));
 }
 
-function isFinalLongRideWeek(plan, weekStart) {
-  return filterByWeek(plan.sessions, weekStart).some(({ role }) => role === 'finalLongRide');
+function isDressRehearsal(plan, { role }) {
+  return role === 'finalLongRide' && getSportLimits(plan).hasDressRehearsal;
+}
+
+function isDressRehearsalWeek(plan, weekStart) {
+  return filterByWeek(plan.sessions, weekStart).some((session) => isDressRehearsal(plan, session));
 }
 
 function listHardActivities({ activities }) {
@@ -103,14 +107,14 @@ function* checkRestDay({ plan }) {
 }
 
 /**
- * Invariant 7: weekly hours are a ceiling, except in the final long ride's week.
+ * Invariant 7: weekly hours are a ceiling, except in the dress rehearsal's week.
  *
  * @param {Step} step
  */
 function* checkWeeklyHours({ plan }) {
   for (const { weekStart, rides } of listOpenWeeks(plan)) {
     const hours = sumField(rides, 'durationS') / HOUR_S;
-    if (hours > plan.settings.hoursPerWeek && !isFinalLongRideWeek(plan, weekStart)) {
+    if (hours > plan.settings.hoursPerWeek && !isDressRehearsalWeek(plan, weekStart)) {
       yield `week ${weekStart} has ${hours.toFixed(2)} h, limit ${plan.settings.hoursPerWeek}`;
     }
   }
@@ -137,7 +141,7 @@ function* checkDayLimits({ plan }) {
 }
 
 /**
- * Invariant 8: planned fitness gains at most 5 a week, except in the final long ride's week.
+ * Invariant 8: planned fitness gains at most 5 a week (running: 3), except in the dress rehearsal's week.
  * Load that the rider added beyond the plan is not planned fitness.
  *
  * @param {Step} step
@@ -155,23 +159,27 @@ function* checkRamp(step) {
     });
     const { fitness } = getMorning(dates[0]);
     const gain = advanceFitness(fitness, dailyTss) - fitness;
-    if (gain > MAX_WEEKLY_FITNESS_GAIN + FLOAT_TOLERANCE && !isFinalLongRideWeek(plan, weekStart)) {
+    const { maxWeeklyFitnessGain } = getSportLimits(plan);
+    if (gain > maxWeeklyFitnessGain + FLOAT_TOLERANCE && !isDressRehearsalWeek(plan, weekStart)) {
       yield `week ${weekStart} gains ${gain.toFixed(2)} fitness`;
     }
   }
 }
 
 /**
- * Invariant 9: a long ride adds at most 30 minutes to the recent longest, up to 6 hours.
+ * Invariant 9: a long ride adds at most 30 minutes to the recent longest, up to 6 hours, and a
+ * long run a tenth, up to 3 hours.
  *
  * @param {Step} step
  */
 function* checkLongRideGrowth(step) {
   const longRides = listPrescribedRides(step.plan).filter(
-    (ride) => ride.kind === 'long' && ride.role !== 'finalLongRide' && isPending(ride),
+    (ride) => ride.kind === 'long' && !isDressRehearsal(step.plan, ride) && isPending(ride),
   );
   for (const ride of longRides) {
-    const limitS = Math.min(6 * HOUR_S, getLongestRecentRideS(step, ride.date) + 30 * MINUTE_S);
+    const limitS = getSportLimits(step.plan).getLongRideLimitS(
+      getLongestRecentRideS(step, ride.date),
+    );
     if (ride.durationS > limitS) yield `${formatSession(ride)} exceeds ${limitS / MINUTE_S} min`;
   }
 }

@@ -1,5 +1,5 @@
 /** The rules for building a plan and for illness that hold for every rider. */
-import { addDays, countDays, filterByDate, getWeekStart, MINUTE_S } from '../calendar.js';
+import { addDays, countDays, filterByDate, getWeekStart } from '../calendar.js';
 import {
   findSessionByRole,
   formatSession,
@@ -10,6 +10,7 @@ import {
   listWeekRides,
   sumField,
 } from '../sessions.js';
+import { getSportLimits, isNewRunner } from '../sportLimits.js';
 
 /** @typedef {import('../season.js').Step} Step */
 
@@ -37,13 +38,13 @@ export function* checkRecoveryWeekDates({ plan, previous }) {
  * @param {Step} step
  */
 export function* checkRecoveryWeekVolume({ plan, previous }) {
-  if (previous) return;
+  if (previous || isNewRunner(plan)) return;
   for (const { startDate } of plan.weeks.filter(({ isRecoveryWeek }) => isRecoveryWeek)) {
     for (const field of ['durationS', 'plannedTss']) {
-      const share =
-        sumField(listWeekRides(plan, startDate), field) /
-        sumField(listWeekRides(plan, addDays(startDate, -7)), field);
-      if (share < 0.55 || share > 0.7) {
+      const previousTotal = sumField(listWeekRides(plan, addDays(startDate, -7)), field);
+      const share = sumField(listWeekRides(plan, startDate), field) / previousTotal;
+      const minShare = 0.55 - getSportLimits(plan).recoveryWeekTolerance[field] / previousTotal;
+      if (share < minShare || share > 0.7) {
         yield `week ${startDate} has ${(share * 100).toFixed(1)}% of the ${field} before it`;
       }
     }
@@ -51,7 +52,8 @@ export function* checkRecoveryWeekVolume({ plan, previous }) {
 }
 
 /**
- * From 6 hours a week, at least 70% of a new plan's time is at or below 75% FTP.
+ * From 6 hours a week, at least 70% of a new plan's time is easy: at or below 75% FTP, or 80%
+ * of threshold speed.
  *
  * @param {Step} step
  */
@@ -60,19 +62,22 @@ export function* checkEasyShare({ plan, previous }) {
   const intervals = listPrescribedRides(plan)
     .filter(({ date }) => date < plan.settings.goalEvent.date)
     .flatMap((ride) => ride.intervals);
-  const easyIntervals = intervals.filter(({ targetPctFtp }) => targetPctFtp <= 75);
+  const easyIntervals = intervals.filter(
+    ({ targetPctFtp }) => targetPctFtp <= getSportLimits(plan).maxEasyPct,
+  );
   const share = sumField(easyIntervals, 'durationS') / sumField(intervals, 'durationS');
   if (share < 0.7) yield `${(share * 100).toFixed(1)}% of the time is easy`;
 }
 
 /**
- * The 2 days after an illness hold at most 45 minutes at 55% FTP, and no key session comes until
- * as many days have passed as the rider was ill, 7 at most.
+ * The 2 days after an illness hold at most 45 minutes at 55% FTP or 30 of jogging, and no key
+ * session comes until as many days have passed as the rider was ill, 7 at most.
  *
  * @param {Step} step
  */
 export function* checkReturnFromIllness({ plan }) {
   const rides = listPrescribedRides(plan).filter(isPending);
+  const { maxS, maxPct } = getSportLimits(plan).afterIllness;
   for (const { startDate, dayCount } of plan.illnesses) {
     const listRidesWithin = (wellDayCount) =>
       filterByDate(
@@ -81,7 +86,7 @@ export function* checkReturnFromIllness({ plan }) {
         addDays(startDate, dayCount + wellDayCount - 1),
       );
     for (const ride of listRidesWithin(2)) {
-      if (ride.durationS > 45 * MINUTE_S || getPeakPctFtp(ride) > 55) {
+      if (ride.durationS > maxS || getPeakPctFtp(ride) > maxPct) {
         yield `${formatSession(ride)} is too much for an easy day`;
       }
     }

@@ -20,6 +20,7 @@ import {
   listWeekRides,
   sumField,
 } from '../sessions.js';
+import { getSportLimits, isNewRunner } from '../sportLimits.js';
 
 /** @typedef {import('../season.js').Step} Step */
 /** @typedef {import('../../src/types.js').Plan} Plan */
@@ -30,7 +31,6 @@ export const FORM_BAND = { min: 5, max: 25 };
 /** Rides are prescribed in steps of 5 minutes, so a limit may be undershot by less than one. */
 const DURATION_STEP_S = 5 * MINUTE_S;
 const MIN_RIDE_S = 30 * MINUTE_S;
-const MAX_OPENERS_S = 45 * MINUTE_S;
 
 const getGoalOffsetDate = (plan, offset) => addDays(plan.settings.goalEvent.date, offset);
 
@@ -70,6 +70,7 @@ export function hasFullFinalLongRide(plan) {
  */
 export function* checkFinalLongRide(step) {
   const { plan, context } = step;
+  if (!getSportLimits(plan).hasDressRehearsal) return;
   if (context.today > getGoalOffsetDate(plan, -6)) return;
   const ride = findSessionByRole(plan, 'finalLongRide');
   const isWarned = findWarning(plan, 'finalLongRideShort') !== undefined;
@@ -91,7 +92,7 @@ export function* checkFinalLongRide(step) {
  */
 export function* checkFinalLongRideReach(step) {
   const { plan, previous } = step;
-  if (previous) return;
+  if (previous || !getSportLimits(plan).hasDressRehearsal) return;
   const ride = findSessionByRole(plan, 'finalLongRide');
   if (!ride) {
     if (plan.startDate <= getGoalOffsetDate(plan, -12)) yield 'there is no final long ride';
@@ -107,20 +108,35 @@ export function* checkFinalLongRideReach(step) {
   }
 }
 
+// A short last run is an easy run without the role, so its day comes from the rider's week.
+function findLastLongDate(plan) {
+  const { availableDays, maxDurationSByWeekday } = plan.settings;
+  const isWeekendOnly = availableDays.every((weekday) => weekday === 0 || weekday === 6);
+  const preference = (isWeekendOnly ? [0, 6] : [6, 0, 5, 3, 4, 2, 1]).filter((weekday) =>
+    availableDays.includes(weekday),
+  );
+  const getLimitS = (weekday) => maxDurationSByWeekday?.[weekday] ?? Infinity;
+  const maxLimitS = Math.max(...preference.map(getLimitS));
+  const longWeekday = preference.find((weekday) => getLimitS(weekday) === maxLimitS);
+  const firstDate = getGoalOffsetDate(plan, -getSportLimits(plan).finalLongRideLeadDays - 6);
+  return listDates(firstDate, 7).find((date) => getWeekday(date) === longWeekday);
+}
+
 /**
  * Returns the mean seconds of the last three full load weeks before the final long ride's week.
  *
  * @param {Plan} plan
  */
 function getReferenceWeekS(plan) {
-  const finalRideDate = findSessionByRole(plan, 'finalLongRide')?.date ?? plan.startDate;
+  const finalRideDate = findSessionByRole(plan, 'finalLongRide')?.date ?? findLastLongDate(plan);
   const loadWeeks = plan.weeks
     .filter(
       ({ startDate }) => startDate >= plan.startDate && startDate < getWeekStart(finalRideDate),
     )
     .filter(({ isRecoveryWeek }) => !isRecoveryWeek)
     .slice(-3);
-  if (loadWeeks.length === 0) return ((plan.settings.startFitness * 7) / 50) * HOUR_S;
+  const { tssPerHour } = getSportLimits(plan);
+  if (loadWeeks.length === 0) return ((plan.settings.startFitness * 7) / tssPerHour) * HOUR_S;
   const rides = loadWeeks.flatMap(({ startDate }) => listWeekRides(plan, startDate));
   return sumField(rides, 'durationS') / loadWeeks.length;
 }
@@ -130,10 +146,15 @@ function getReferenceWeekS(plan) {
  *
  * @param {Step} step
  */
-export function* checkRaceWeekVolume({ plan, previous }) {
-  if (previous) return;
+export function* checkRaceWeekVolume(step) {
+  const { plan, previous } = step;
+  if (previous || isNewRunner(plan)) return;
   const referenceS = getReferenceWeekS(plan);
-  const capS = Math.max(90 * MINUTE_S, 0.15 * referenceS);
+  const { getRaceWeekCapS, maxOpenersS } = getSportLimits(plan);
+  const capS = getRaceWeekCapS(
+    referenceS,
+    getLongestRecentRideS(step, getGoalOffsetDate(plan, -6)),
+  );
   const rides = listRaceWeekRides(plan);
   const share = sumField(rides, 'durationS') / referenceS;
   for (const ride of rides) {
@@ -145,7 +166,7 @@ export function* checkRaceWeekVolume({ plan, previous }) {
   const isAtMinimum = rides.every(({ role, durationS }) => role && durationS <= MIN_RIDE_S);
   const canGrow = (ride) =>
     ride.durationS + DURATION_STEP_S <=
-    Math.min(ride.role === 'openers' ? MAX_OPENERS_S : capS, getDayLimitS(plan, ride.date));
+    Math.min(ride.role === 'openers' ? maxOpenersS : capS, getDayLimitS(plan, ride.date));
   const isFullWeek = plan.startDate <= getGoalOffsetDate(plan, -6);
   if ((share > 0.55 && !isAtMinimum) || (share < 0.45 && isFullWeek && rides.some(canGrow))) {
     yield `race week holds ${(share * 100).toFixed(1)}% of ${Math.round(referenceS)} s`;
@@ -158,7 +179,7 @@ export function* checkRaceWeekVolume({ plan, previous }) {
  * @param {Step} step
  */
 export function* checkSharpener({ plan, previous }) {
-  if (previous) return;
+  if (previous || isNewRunner(plan)) return;
   const finalRideDate = findSessionByRole(plan, 'finalLongRide')?.date;
   const candidateDates = listAvailableDates(plan, -6, -3).filter(
     (date) => date !== finalRideDate && addDays(date, -1) !== finalRideDate,
@@ -182,13 +203,15 @@ export function* checkSharpener({ plan, previous }) {
  * @param {Step} step
  */
 export function* checkOpeners({ plan, previous }) {
-  if (previous) return;
+  if (previous || isNewRunner(plan)) return;
   const candidateDates = listAvailableDates(plan, -2, -1);
   const sessions = listRaceWeekRides(plan).filter(({ kind }) => kind === 'warmup');
   const expectedCount = Math.min(1, candidateDates.length);
   if (sessions.length !== expectedCount) yield `race week has ${sessions.length} openers`;
   for (const { date, durationS } of sessions) {
-    if (durationS < MIN_RIDE_S || durationS > MAX_OPENERS_S) yield `openers last ${durationS} s`;
+    if (durationS < MIN_RIDE_S || durationS > getSportLimits(plan).maxOpenersS) {
+      yield `openers last ${durationS} s`;
+    }
     if (!candidateDates.includes(date)) yield `openers on ${date} are misplaced`;
   }
 }

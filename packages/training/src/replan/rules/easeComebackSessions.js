@@ -2,7 +2,6 @@ import { listIllnesses } from '../../draft/breaks.js';
 import { putSession } from '../../draft/edits.js';
 import { getWorkS, isHardSession, isOpenRide } from '../../sessions.js';
 import { scaleDuration, scaleWork } from '../../workouts/buildSession.js';
-import { STEADY_LONG_RIDE } from '../../workouts/library.js';
 import { findComebackRide } from '../progression.js';
 
 /** @import { Draft } from '../../draft/draft.js' */
@@ -51,7 +50,10 @@ function easeHardSession(draft, session, illDayCount, cause) {
 
 function easeLongRide(draft, session, illDayCount, cause) {
   const { date, durationS } = session;
-  const eased = scaleDuration({ ...session, workout: STEADY_LONG_RIDE }, LONG_DURATION_SHARE);
+  const eased = scaleDuration(
+    { ...session, workout: draft.rules.workouts.long },
+    LONG_DURATION_SHARE,
+  );
   putSession(
     draft,
     { ...eased, isComeback: true },

@@ -4,7 +4,6 @@ import { hasFinishedRide } from '../../draft/draft.js';
 import { createCause, putSession } from '../../draft/edits.js';
 import { getWorkS, isAdjustableRide } from '../../sessions.js';
 import { applyWorkout, convertToEasyRide } from '../../workouts/buildSession.js';
-import { STEADY_LONG_RIDE } from '../../workouts/library.js';
 import { carryStep, findNextRide } from '../progression.js';
 
 /** @import { Draft } from '../../draft/draft.js' */
@@ -32,7 +31,9 @@ export function easeFirstRideBack(draft) {
     if (staysLong && getWorkS(session) === 0) continue;
     putSession(
       draft,
-      staysLong ? applyWorkout(session, STEADY_LONG_RIDE, durationS) : convertToEasyRide(session),
+      staysLong
+        ? applyWorkout(session, draft.rules.workouts.long, durationS)
+        : convertToEasyRide(session),
       {
         code: 'firstRideBack',
         facts: { kind, date, dayCount, endDate: toDate(lastDay), isStillLong: staysLong },

@@ -2,9 +2,14 @@ import { toDay } from '../../dates.js';
 import { LIMIT_CAUSE, putSession } from '../../draft/edits.js';
 import { findLongestRideS } from '../../draft/projection.js';
 import { LIMITS } from '../../limits.js';
-import { getLongRideLimitS, MAX_LONG_RIDE_GROWTH_S } from '../../plan/longRideLimit.js';
+import {
+  floorLongRide,
+  getLongRideLimitS,
+  MAX_DRESS_REHEARSAL_FACTOR,
+} from '../../plan/longRideLimit.js';
 import { isAdjustableRide } from '../../sessions.js';
-import { floorDuration, floorToMinutes } from '../../units.js';
+import { isDressRehearsal } from '../../taper/finalLongRide.js';
+import { floorToMinutes } from '../../units.js';
 import { convertToEasyRide, MIN_RIDE_S, resizeSession } from '../../workouts/buildSession.js';
 
 /** @import { Draft } from '../../draft/draft.js' */
@@ -12,22 +17,28 @@ import { convertToEasyRide, MIN_RIDE_S, resizeSession } from '../../workouts/bui
 
 /**
  * A long ride is at most 30 minutes longer than the longest ride of the 28 days before it, and the
- * final long ride at most half as long again.
+ * dress rehearsal at most half as long again. A long run is at most a tenth longer.
  *
  * @param {Draft} draft
  * @param {Week} week
  */
 export function limitLongRides(draft, { rides }) {
+  const { rules } = draft;
   for (const ride of rides) {
     if (ride.kind !== 'long' || !isAdjustableRide(ride)) continue;
-    const { date, durationS, role } = ride;
-    const isFinalLongRide = role === 'finalLongRide';
-    const sufficientS = isFinalLongRide ? durationS : durationS - MAX_LONG_RIDE_GROWTH_S;
+    const { date, durationS } = ride;
+    const isFinalLongRide = isDressRehearsal(draft, ride);
+    const sufficientS = isFinalLongRide ? durationS : durationS - rules.longRide.growth.extraS;
     const longestRideS = findLongestRideS(draft, toDay(date), sufficientS);
-    const limitS = getLongRideLimitS(longestRideS, isFinalLongRide);
+    const limitS = isFinalLongRide
+      ? longestRideS * MAX_DRESS_REHEARSAL_FACTOR
+      : getLongRideLimitS(rules, longestRideS);
     if (durationS <= limitS) continue;
 
-    const cut = cutRide(ride, isFinalLongRide ? floorToMinutes(limitS) : floorDuration(limitS));
+    const cut = cutRide(
+      ride,
+      isFinalLongRide ? floorToMinutes(limitS) : floorLongRide(rules, limitS),
+    );
     putSession(draft, cut, {
       code: 'longRideLimit',
       facts: {

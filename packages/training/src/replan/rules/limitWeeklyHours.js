@@ -2,6 +2,7 @@ import { WEEK_DAY_COUNT } from '../../dates.js';
 import { listRides } from '../../draft/draft.js';
 import { trimRides } from '../../draft/trimRides.js';
 import { isAdjustableRide } from '../../sessions.js';
+import { isDressRehearsal } from '../../taper/finalLongRide.js';
 import { HOUR_S } from '../../units.js';
 
 /** @import { Draft } from '../../draft/draft.js' */
@@ -9,7 +10,7 @@ import { HOUR_S } from '../../units.js';
 
 /**
  * The planned rides of a week fit the rider's hours. What the rider pinned is their own time, and
- * the final long ride's week is exempt.
+ * the dress rehearsal's week is exempt.
  *
  * @param {Draft} draft
  * @param {Week} week
@@ -19,7 +20,7 @@ export function limitWeeklyHours(draft, { startDay, rides }) {
   const isWithinHours = (weekRides) =>
     weekRides.reduce((sum, ride) => sum + (ride.isPinned ? 0 : ride.durationS), 0) <=
     hoursPerWeek * HOUR_S;
-  if (isWithinHours(rides) || rides.some(({ role }) => role === 'finalLongRide')) return;
+  if (isWithinHours(rides) || rides.some((ride) => isDressRehearsal(draft, ride))) return;
 
   trimRides(draft, rides.filter(isAdjustableRide), {
     reason: { code: 'weeklyHoursLimit', facts: { hoursPerWeek } },

@@ -7,17 +7,16 @@ import {
 } from '../../draft/breaks.js';
 import { findActiveSession, getDayLimitS, getEndDay, isAvailableDay } from '../../draft/draft.js';
 import { createCause, createSessionId, putSession } from '../../draft/edits.js';
+import { findIntroductoryWorkout } from '../../plan/introduction.js';
 import { getPlannedSessionId } from '../../plan/placeSession.js';
 import { isActiveSession } from '../../sessions.js';
-import { floorToMinutes, MINUTE_S } from '../../units.js';
+import { floorToMinutes } from '../../units.js';
 import { applyWorkout, createBlankSession } from '../../workouts/buildSession.js';
-import { RECOVERY_SPIN } from '../../workouts/library.js';
 import { carryStep } from '../progression.js';
 import { withdrawRaceOn } from '../races.js';
 
 /** @import { Draft } from '../../draft/draft.js' */
 
-const MAX_SPIN_S = 45 * MINUTE_S;
 const MARKER_ROLES = ['illness', 'afterIllness'];
 
 /**
@@ -49,7 +48,8 @@ function markDay(draft, day) {
   const date = toDate(day);
   const id = session?.id ?? createSessionId(draft, findMarkerId(draft, day));
   const blank = { ...createBlankSession(id, date), role };
-  putSession(draft, durationS > 0 ? applyWorkout(blank, RECOVERY_SPIN, durationS) : blank, {
+  const workout = findIntroductoryWorkout(draft, day) ?? draft.rules.workouts.recovery;
+  putSession(draft, durationS > 0 ? applyWorkout(blank, workout, durationS) : blank, {
     ...describeDay(draft, { stage, illness, day, durationS }),
     cause: illness.cause,
     isDerived: true,
@@ -72,7 +72,8 @@ function findMarkerId(draft, day) {
 // A day that had no ride gets none.
 function getSpinS(draft, day, session) {
   if (!session || !isAvailableDay(draft, day) || findTimeOff(draft, day)) return 0;
-  return floorToMinutes(Math.min(MAX_SPIN_S, session.durationS, getDayLimitS(draft, day)));
+  const { spinS } = draft.rules.maxEasyDayS;
+  return floorToMinutes(Math.min(spinS, session.durationS, getDayLimitS(draft, day)));
 }
 
 function describeDay(draft, { stage, illness, day, durationS }) {

@@ -5,12 +5,16 @@ import { calculatePlannedGain, projectState } from '../../draft/projection.js';
 import { LIMITS } from '../../limits.js';
 import { getForm } from '../../load/fitness.js';
 import { isInRaceWeek, REST_DAYS_AFTER_GOAL } from '../../plan/calendar.js';
+import { findIntroductoryWorkout } from '../../plan/introduction.js';
 import { findLongRideLimitS } from '../../plan/longRideLimit.js';
 import { isAdjustableRide, isKeySession } from '../../sessions.js';
-import { floorDuration, floorToMinutes, HOUR_S } from '../../units.js';
-import { applyWorkout, createBlankSession, resizeSession } from '../../workouts/buildSession.js';
-import { ENDURANCE_RIDE, RECOVERY_SPIN } from '../../workouts/library.js';
-import { MAX_WEEKLY_FITNESS_GAIN } from '../rules/limitFitnessRamp.js';
+import { floorDuration, floorToMinutes } from '../../units.js';
+import {
+  applyWorkout,
+  createBlankSession,
+  MIN_RIDE_S,
+  resizeSession,
+} from '../../workouts/buildSession.js';
 import { createError, findDateRefusal } from './refusals.js';
 
 /** @import { Draft } from '../../draft/draft.js' */
@@ -18,8 +22,6 @@ import { createError, findDateRefusal } from './refusals.js';
 
 /** Below this form, extra time is best spent on a recovery spin. */
 const TIRED_FORM = -25;
-
-const MAX_SPIN_S = HOUR_S;
 
 /**
  * Adds a pinned ride on a rest day: endurance, or a spin when the rider is tired or tapering. An
@@ -39,7 +41,8 @@ export function addSession(draft, { date, durationS: requestedS }) {
   const durationS = floorToMinutes(Math.min(requestedS, maxS));
   const requested = applyWorkout({ ...blank, isPinned: true }, workout, durationS);
   const session = fitToRamp(draft, requested);
-  if (!session) return createError('rampLimitReached', { maxFitnessGain: MAX_WEEKLY_FITNESS_GAIN });
+  const maxFitnessGain = draft.rules.ramp.maxWeeklyFitnessGain;
+  if (!session) return createError('rampLimitReached', { maxFitnessGain });
 
   const durationLimit = requestedS > maxS ? limit : null;
   putSession(draft, session, {
@@ -72,15 +75,21 @@ function findRestDayRefusal(draft, day) {
 }
 
 function chooseRide(draft, day) {
+  const { workouts, maxEasyDayS, week } = draft.rules;
+  const introductoryWorkout = findIntroductoryWorkout(draft, day);
+  if (introductoryWorkout) {
+    return { workout: introductoryWorkout, maxS: MIN_RIDE_S, limit: 'longestRide' };
+  }
+
   const isAfterGoal = day > draft.goalDay && day <= draft.goalDay + REST_DAYS_AFTER_GOAL;
   if (isInRaceWeek(draft, day) || isAfterGoal) {
-    return { workout: RECOVERY_SPIN, maxS: MAX_SPIN_S, limit: 'taper' };
+    return { workout: workouts.recovery, maxS: maxEasyDayS.addedSpinS, limit: 'taper' };
   }
   if (getForm(projectState(draft, day)) < TIRED_FORM) {
-    return { workout: RECOVERY_SPIN, maxS: MAX_SPIN_S, limit: 'fatigue' };
+    return { workout: workouts.recovery, maxS: maxEasyDayS.addedSpinS, limit: 'fatigue' };
   }
-  const maxS = floorDuration(findLongRideLimitS(draft, day));
-  return { workout: ENDURANCE_RIDE, maxS, limit: 'longestRide' };
+  const maxS = Math.min(findLongRideLimitS(draft, day), week.easy.maxS);
+  return { workout: workouts.easy, maxS, limit: 'longestRide' };
 }
 
 function fitToRamp(draft, requested) {
@@ -90,7 +99,7 @@ function fitToRamp(draft, requested) {
     indexSession(draft, session);
     const gain = calculatePlannedGain(draft, weekStartDay, fitness);
     unindexSession(draft, session.id);
-    return gain <= MAX_WEEKLY_FITNESS_GAIN;
+    return gain <= draft.rules.ramp.maxWeeklyFitnessGain;
   };
 
   let session = requested;

@@ -4,7 +4,6 @@ import { getEndDay, listSessions, setSettings } from '../../draft/draft.js';
 import { LIMIT_CAUSE, putSession, removeSession } from '../../draft/edits.js';
 import { projectState } from '../../draft/projection.js';
 import { revertCause } from '../../draft/revertCause.js';
-import { estimateFinishS } from '../../load/finishTime.js';
 import { buildGoalSession, GOAL_SESSION_ID } from '../../plan/buildGoalSession.js';
 import {
   EASY_DAYS_AFTER_GOAL,
@@ -16,6 +15,7 @@ import { findSettingsErrors } from '../../plan/findSettingsErrors.js';
 import { getHorizonDay } from '../../plan/planMaintenance.js';
 import { rebuildSessions } from '../../plan/rebuildSessions.js';
 import { isOpenRide } from '../../sessions.js';
+import { RULES_BY_SPORT } from '../../sports/sportRules.js';
 import { roundNumber } from '../../units.js';
 import { isDeepEqual } from '../../values.js';
 import { getFocus } from '../../workouts/progressions.js';
@@ -77,6 +77,10 @@ function findSettingsRefusal(draft, settings) {
   const errors = findSettingsErrors(settings, toDate(draft.today)).filter(
     ({ field }) => !(isSameGoalDate && field === 'goalEvent.date'),
   );
+  const { sport } = draft.plan.settings;
+  if (errors.length === 0 && settings.sport !== sport) {
+    errors.push({ field: 'sport', code: 'sportFixed', facts: { sport } });
+  }
   if (errors.length > 0) return createError('invalidSettings', { errors });
   const hasGoalPassed = !isOpenRide(draft.sessionById.get(GOAL_SESSION_ID));
   return hasGoalPassed && !isSameGoalDate ? createError('goalPassed', { goalDate }) : null;
@@ -87,7 +91,7 @@ function listChangedFields(previous, next) {
   return Object.keys(before).filter((field) => !isDeepEqual(before[field], after[field]));
 }
 
-// Targets are shares of FTP, so FTP and weight matter only through the estimated finish.
+// Targets are shares of threshold, so FTP, pace and weight matter only through the estimated finish.
 function selectPlanningInputs(settings) {
   const { hoursPerWeek, availableDays, maxDurationSByWeekday, goalEvent } = settings;
   return {
@@ -101,7 +105,7 @@ function selectPlanningInputs(settings) {
     goalEvent: [
       getFocus(goalEvent),
       goalEvent.distanceM ?? null,
-      estimateFinishS(goalEvent, settings),
+      RULES_BY_SPORT[settings.sport].estimateFinishS(settings),
     ],
   };
 }

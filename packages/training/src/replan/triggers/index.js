@@ -92,5 +92,8 @@ export function findTriggerError(trigger, { isAdaptationLocked }) {
  * @returns {Reason | null} The refusal, after which the draft must be discarded.
  */
 export function applyTrigger(draft, trigger) {
+  if (trigger.type === 'addRace' && !draft.rules.hasVirtualRaces) {
+    return createError('racesNeedCycling');
+  }
   return TRIGGERS.get(trigger.type).apply(draft, trigger);
 }

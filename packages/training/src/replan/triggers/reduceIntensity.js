@@ -7,12 +7,6 @@ import {
   scaleDuration,
   scaleWork,
 } from '../../workouts/buildSession.js';
-import {
-  ENDURANCE_RIDE,
-  RECOVERY_PCT_FTP,
-  RECOVERY_SPIN,
-  STEADY_LONG_RIDE,
-} from '../../workouts/library.js';
 import { createError, findEditRefusal } from './refusals.js';
 
 /** @import { Draft } from '../../draft/draft.js' */
@@ -20,14 +14,10 @@ import { createError, findEditRefusal } from './refusals.js';
 
 const WORK_SHARE = 0.7;
 const DURATION_SHARE = 0.75;
-const POWER_STEP_PCT_FTP = 4;
 const MIN_SHORTENED_RIDE_S = 45 * MINUTE_S;
 
-/** Below these, a hard session no longer serves its purpose. */
-const FLOORS_BY_KIND = {
-  threshold: { workS: 15 * MINUTE_S, pctFtp: 86 },
-  vo2: { workS: 5 * MINUTE_S, pctFtp: 106 },
-};
+/** Below this work, or the sport's floor of intensity, a hard session no longer serves its purpose. */
+const MIN_WORK_S_BY_KIND = { threshold: 15 * MINUTE_S, vo2: 5 * MINUTE_S };
 
 /**
  * Makes a session one notch easier and keeps its purpose for as long as it can: less work first,
@@ -41,7 +31,9 @@ export function reduceIntensity(draft, { sessionId }) {
   const refusal = findEditRefusal(draft, sessionId);
   if (refusal) return refusal;
   const session = draft.sessionById.get(sessionId);
-  const result = isHardSession(session) ? easeHardSession(session) : easeSteadyRide(session);
+  const result = isHardSession(session)
+    ? easeHardSession(draft.rules, session)
+    : easeSteadyRide(draft.rules, session);
   if (!result) return createError('alreadyEasiest');
 
   const { eased, method } = result;
@@ -62,37 +54,41 @@ export function reduceIntensity(draft, { sessionId }) {
   return null;
 }
 
-function easeHardSession(session) {
+function easeHardSession({ easingFloorsPct }, session) {
   const { workout, kind, role, durationS } = session;
   // A test that is not all-out measures nothing.
   if (role === 'ftpTest') return { eased: convertToEasyRide(session), method: 'lowerPower' };
 
-  const floors = FLOORS_BY_KIND[kind];
-  if (getWorkS(session) > floors.workS || workout.repetitionCount > 3) {
+  if (getWorkS(session) > MIN_WORK_S_BY_KIND[kind] || workout.repetitionCount > 3) {
     const { repetitionCount } = workout;
     const share =
       repetitionCount > 2 ? Math.round(repetitionCount * WORK_SHARE) / repetitionCount : WORK_SHARE;
     return { eased: scaleWork(session, share), method: 'lessWork' };
   }
-  const targetPctFtp = workout.targetPctFtp - POWER_STEP_PCT_FTP;
+  const targetPctFtp = workout.targetPctFtp - easingFloorsPct.stepPct;
   const eased =
-    targetPctFtp >= floors.pctFtp
+    targetPctFtp >= easingFloorsPct[kind]
       ? applyWorkout(session, { ...workout, targetPctFtp }, durationS)
       : convertToEasyRide(session);
   return { eased, method: 'lowerPower' };
 }
 
-function easeSteadyRide(session) {
+function easeSteadyRide({ workouts }, session) {
   const { workout, kind, durationS } = session;
+  // Without its efforts, a session of jogging and walking would be a continuous run.
+  if (workout.id === 'runWalk') {
+    const eased = scaleWork(session, WORK_SHARE);
+    return getWorkS(eased) < getWorkS(session) ? { eased, method: 'lessWork' } : null;
+  }
   if (workout.repetitionCount > 0 && workout.id !== 'cadenceDrills') {
-    const steady = kind === 'long' ? STEADY_LONG_RIDE : ENDURANCE_RIDE;
-    const eased = applyWorkout(session, kind === 'warmup' ? RECOVERY_SPIN : steady, durationS);
+    const steady = kind === 'long' ? workouts.long : workouts.easy;
+    const eased = applyWorkout(session, kind === 'warmup' ? workouts.recovery : steady, durationS);
     return { eased, method: 'lessWork' };
   }
   if (durationS > MIN_SHORTENED_RIDE_S) {
     return { eased: scaleDuration(session, DURATION_SHARE), method: 'shorter' };
   }
-  if (workout.targetPctFtp <= RECOVERY_PCT_FTP) return null;
+  if (workout.targetPctFtp <= workouts.recovery.targetPctFtp) return null;
   const plain = { ...session, role: null, targetDistanceM: null };
-  return { eased: applyWorkout(plain, RECOVERY_SPIN, durationS), method: 'lowerPower' };
+  return { eased: applyWorkout(plain, workouts.recovery, durationS), method: 'lowerPower' };
 }

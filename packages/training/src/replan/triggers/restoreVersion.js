@@ -58,7 +58,10 @@ export function isRestorablePlan(plan) {
  * @returns {Reason | null}
  */
 export function restoreVersion(draft, { previousPlan }) {
-  if (previousPlan.startDate !== draft.plan.startDate) return createError('differentPlan');
+  const { startDate, settings } = draft.plan;
+  if (previousPlan.startDate !== startDate || previousPlan.settings.sport !== settings.sport) {
+    return createError('differentPlan');
+  }
   const goalDate = toDate(draft.goalDay);
   const previousGoalDate = previousPlan.settings.goalEvent.date;
   if (previousGoalDate !== goalDate) {
