@@ -17,6 +17,7 @@ describe('the training history', () => {
 
     expect(await phone.getBody('/v1/training-history')).toEqual({
       history: null,
+      runHistory: null,
       ftpEstimateW: null,
     });
   });

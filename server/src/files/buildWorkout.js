@@ -1,9 +1,9 @@
-import { getHeartRateTarget } from '@peakward/training';
+import { calculateTargetPace, getHeartRateTarget, getWorkoutSport } from '@peakward/training';
 
 /** @import { Session } from '@peakward/training/src/types.js' */
 /** @import { DeviceWorkout } from './types.js' */
 
-/** Short enough for the list of a bike computer. The keys are the engine's WORKOUT_IDS. */
+/** Short enough for the list of a bike computer or a watch. The keys are the engine's WORKOUT_IDS. */
 const TITLE_BY_WORKOUT_ID = {
   recoverySpin: 'Recovery',
   endurance: 'Endurance',
@@ -28,6 +28,22 @@ const TITLE_BY_WORKOUT_ID = {
   raceWarmup: 'Warm-up',
   virtualRace: 'Race',
   goalEvent: 'Race day',
+  runWalk: 'Run-walk',
+  recoveryRun: 'Recovery',
+  easyRun: 'Easy run',
+  strides: 'Strides',
+  longRun: 'Long run',
+  longStrongFinish: 'Long run',
+  longRacePace: 'Long run',
+  cruiseIntervals: 'Threshold',
+  tempoRun: 'Tempo run',
+  paceTest: 'Pace test',
+  runSharpener: 'Sharpener',
+  fartlek: 'Fartlek',
+  runIntervals: 'Intervals',
+  repetitions: 'Speed',
+  shakeout: 'Shakeout',
+  goalRun: 'Race day',
 };
 
 const MONTH_FORMAT = new Intl.DateTimeFormat('en-US', { month: 'short', timeZone: 'UTC' });
@@ -37,21 +53,44 @@ const MONTH_FORMAT = new Intl.DateTimeFormat('en-US', { month: 'short', timeZone
  *
  * @param {Session} session One with intervals.
  * @param {{ ftpW?: number | null, thresholdHr?: number | null, hasPowerMeter?: boolean,
- *   goalName?: string | null }} rider
+ *   thresholdPaceSPerKm?: number | null, goalName?: string | null }} rider
  * @returns {DeviceWorkout}
  */
-export function buildWorkout(session, { ftpW, thresholdHr, hasPowerMeter = true, goalName }) {
+export function buildWorkout(session, rider) {
   const title = formatTitle(session.workout);
-  const steps = session.intervals.map(({ durationS, role, targetPctFtp, cadence }) => {
-    const heartRate = hasPowerMeter ? null : getHeartRateTarget(targetPctFtp, { thresholdHr });
-    const powerW = ftpW && !heartRate ? Math.round((ftpW * targetPctFtp) / 100) : null;
-    return { durationS, role, targetPctFtp, powerW, heartRate, cadenceRpm: cadence };
-  });
+  const isRun = getWorkoutSport(session.workout) === 'run';
+  const buildStep = isRun ? buildRunStep : buildRideStep;
   return {
     name: `${title} ${formatDate(session.date)}`,
-    description: `${title}, from your Peakward plan${goalName ? ` for ${goalName}` : ''}.`,
+    description: `${title}, from your Peakward plan${rider.goalName ? ` for ${rider.goalName}` : ''}.`,
     date: session.date,
-    steps,
+    steps: session.intervals.map((interval) => buildStep(interval, rider)),
+    // A new field on a ride would change its hash, and so send every sent ride again.
+    ...(isRun && { sport: 'run' }),
+  };
+}
+
+function buildRideStep(
+  { durationS, role, targetPctFtp, cadence },
+  { ftpW, thresholdHr, hasPowerMeter = true },
+) {
+  const heartRate = hasPowerMeter ? null : getHeartRateTarget(targetPctFtp, { thresholdHr });
+  const powerW = ftpW && !heartRate ? Math.round((ftpW * targetPctFtp) / 100) : null;
+  return { durationS, role, targetPctFtp, powerW, heartRate, cadenceRpm: cadence };
+}
+
+function buildRunStep({ durationS, role, targetPctFtp }, { thresholdPaceSPerKm }) {
+  // A watch that demanded a pace between efforts would hurry the runner through the recovery.
+  const paceSPerKm =
+    role === 'rest' ? null : calculateTargetPace(targetPctFtp, thresholdPaceSPerKm);
+  return {
+    durationS,
+    role,
+    targetPctFtp,
+    powerW: null,
+    heartRate: null,
+    cadenceRpm: null,
+    paceSPerKm,
   };
 }
 

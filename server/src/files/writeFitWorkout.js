@@ -12,6 +12,9 @@ const BPM_OFFSET = 100;
 // A device warns outside the range, so a target needs room on both sides.
 const POWER_MARGIN_SHARE = 0.05;
 const CADENCE_MARGIN_RPM = 5;
+const SPEED_MARGIN_SHARE = { work: 0.03, other: 0.05 };
+
+const KILOMETER_MM = 1_000_000;
 
 // Some platforms reject a step without a name.
 const FIELDS_BY_ROLE = {
@@ -24,26 +27,26 @@ const FIELDS_BY_ROLE = {
 
 /**
  * @param {DeviceWorkout} workout
- * @returns {Buffer} The middle of each power range is the step's target.
+ * @returns {Buffer} The middle of each power or speed range is the step's target.
  */
 export function writeFitWorkout(workout) {
-  const { name, date, steps } = workout;
+  const { name, date, steps, sport = 'cycle' } = workout;
   // A device keeps one workout per serial number, so a changed session needs a new one.
   const serialNumber = createHash('sha256').update(JSON.stringify(workout)).digest().readUInt32BE();
   return encodeFit({ type: 'workout', timeCreated: new Date(date), serialNumber }, [
     {
       mesgNum: Profile.MesgNum.WORKOUT,
-      sport: FIT_SPORTS.cycle,
+      sport: FIT_SPORTS[sport],
       wktName: name,
       numValidSteps: steps.length,
     },
-    ...steps.map(buildStepMessage),
+    ...steps.map((step, index) => buildStepMessage(step, index, sport)),
   ]);
 }
 
 // The encoder silently drops subfields such as `durationTime`, so these are the raw fields.
-function buildStepMessage(step, messageIndex) {
-  const { targetType, low, high } = buildTarget(step);
+function buildStepMessage(step, messageIndex, sport) {
+  const { targetType, low, high } = sport === 'run' ? buildRunTarget(step) : buildTarget(step);
   return {
     mesgNum: Profile.MesgNum.WORKOUT_STEP,
     messageIndex,
@@ -67,6 +70,14 @@ function buildTarget({ heartRate, powerW, targetPctFtp }) {
   const margin = Math.round((powerW ?? targetPctFtp) * POWER_MARGIN_SHARE);
   const middle = powerW === null ? targetPctFtp : powerW + WATTS_OFFSET;
   return { targetType: 'power', low: middle - margin, high: middle + margin };
+}
+
+// FIT holds a pace as a speed in millimetres a second.
+function buildRunTarget({ role, paceSPerKm }) {
+  if (paceSPerKm === null) return { targetType: 'open', low: 0, high: 0 };
+  const speed = Math.round(KILOMETER_MM / paceSPerKm);
+  const margin = Math.round(speed * SPEED_MARGIN_SHARE[role === 'work' ? 'work' : 'other']);
+  return { targetType: 'speed', low: speed - margin, high: speed + margin };
 }
 
 function buildCadenceFields(cadenceRpm) {

@@ -6,7 +6,7 @@ const goalEventSchema = z
   .object({
     name: nameSchema,
     date: localDateSchema,
-    type: z.enum(['road', 'gravel', 'custom']),
+    type: z.enum(['road', 'gravel', 'custom', 'run']),
     distanceM: createRangeSchema(LIMITS.goalDistanceM).nullish(),
     estFinishS: createRangeSchema(LIMITS.goalDurationS).nullish(),
     ascentM: createRangeSchema(LIMITS.goalAscentM).nullish(),
@@ -23,6 +23,7 @@ export const planSettingsSchema = z
       .record(z.string().regex(/^[0-6]$/), createRangeSchema(LIMITS.dayLimitS))
       .optional(),
     ftpW: createRangeSchema(LIMITS.ftpW).nullish(),
+    thresholdPaceSPerKm: createRangeSchema(LIMITS.thresholdPaceSPerKm).nullish(),
     weightKg: createRangeSchema(LIMITS.weightKg).nullish(),
     startFitness: createRangeSchema(LIMITS.startFitness),
     longestSessionS: createRangeSchema(LIMITS.longestSessionS),

@@ -20,15 +20,18 @@ const CHART_DAY_COUNT = 365;
 /**
  * @param {Dependencies} dependencies
  * @param {string} userId
- * @returns {Promise<{ history: object | null, ftpEstimateW: number | null }>}
+ * @returns {Promise<{ history: object | null, runHistory: object | null, ftpEstimateW: number | null }>}
  */
 export async function getTrainingHistory(dependencies, userId) {
   const { pool, clock } = dependencies;
   const { timeZone } = await getUser(pool, userId);
-  const loads = await listRideLoads(pool, userId);
+  const today = getLocalDate(clock.now(), timeZone);
+  const summarizeSport = async (sport) =>
+    summarizeHistory(await listRideLoads(pool, userId, sport), today, sport);
   const { estimate } = await getFtpHistory(dependencies, userId);
   return {
-    history: summarizeHistory(loads, getLocalDate(clock.now(), timeZone)),
+    history: await summarizeSport('cycle'),
+    runHistory: await summarizeSport('run'),
     ftpEstimateW: estimate?.ftpW ?? null,
   };
 }
@@ -37,13 +40,16 @@ export async function getTrainingHistory(dependencies, userId) {
 function listPastDays(loads, plan, today) {
   const endDate = plan ? addDays(plan.startDate, -1) : today;
   const firstDate = addDays(today, 1 - CHART_DAY_COUNT);
-  return calculateFitnessHistory(loads, { endDate }).filter(({ date }) => date >= firstDate);
+  return calculateFitnessHistory(loads, { endDate, sport: plan?.settings.sport }).filter(
+    ({ date }) => date >= firstDate,
+  );
 }
 
-function summarizeHistoryBefore(loads, { startDate }) {
+function summarizeHistoryBefore(loads, { startDate, settings }) {
   return summarizeHistory(
     loads.filter(({ date }) => date < startDate),
     startDate,
+    settings.sport,
   );
 }
 
@@ -66,7 +72,7 @@ export function getProgress({ pool, clock }, userId) {
       await listPowerCurves(client, userId, getRecentStartDate(today)),
     );
     const recordCurves = await listRecordCurves(client, userId);
-    const loads = await listRideLoads(client, userId);
+    const loads = await listRideLoads(client, userId, current?.plan.settings.sport ?? 'cycle');
     return {
       historyStart: current && summarizeHistoryBefore(loads, current.plan),
       pastDays: listPastDays(loads, current?.plan, today),

@@ -30,7 +30,6 @@ export async function getRideableSession(database, { userId, planId, sessionId }
  * @param {object} session
  * @returns {object} The session's steps with this rider's targets.
  */
-export function buildSessionWorkout({ ftpW, thresholdHr, hasPowerMeter }, plan, session) {
-  const goalName = plan.settings.goalEvent.name;
-  return buildWorkout(session, { ftpW, thresholdHr, hasPowerMeter, goalName });
+export function buildSessionWorkout(user, plan, session) {
+  return buildWorkout(session, { ...user, goalName: plan.settings.goalEvent.name });
 }
