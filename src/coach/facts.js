@@ -17,6 +17,8 @@ import { t } from '../i18n';
  * @property {number | null} ftpW
  * @property {number | null} [thresholdHr] Set only for a rider whose targets are heart rates.
  * @property {string} today
+ * @property {import('@peakward/training').Sport} [sport] Of the plan; cycling when absent.
+ * @property {number | null} [thresholdPaceSPerKm]
  */
 
 /**
@@ -55,7 +57,7 @@ const FACT_FORMATTERS = [
   [/^fitness$|Tss$|Pct$/, formatNumber],
   [/PctFtp$/, formatTarget],
   [/[a-z]S$/, formatDuration],
-  [/[a-z]M$/, (distanceM, { units }) => formatDistance(distanceM, units)],
+  [/[a-z]M$/, (distanceM, { units, sport }) => formatDistance(distanceM, units, sport)],
 ];
 
 /**

@@ -1,4 +1,5 @@
 import { getPowerZone } from '@peakward/training';
+import { getRunEffortKey } from '../format';
 import { t } from '../i18n';
 import { formatFacts } from './facts';
 
@@ -36,12 +37,23 @@ export function getSessionTitle(session) {
   });
 }
 
+const WORKOUT_IDS_WITH_OWN_HEADLINE = [
+  'ftpTest',
+  'overUnders',
+  'cadenceDrills',
+  'recoverySpin',
+  'paceTest',
+  'runWalk',
+  'strides',
+  'shakeout',
+  'tempoRun',
+  'goalRun',
+];
+
 function getHeadlineKey({ workout, kind, targetDistanceM }) {
+  if (WORKOUT_IDS_WITH_OWN_HEADLINE.includes(workout.id)) return workout.id;
   if (targetDistanceM) return 'distance';
   if (kind === 'race') return workout.id === 'goalEvent' ? 'goalEvent' : 'race';
-  if (['ftpTest', 'overUnders', 'cadenceDrills', 'recoverySpin'].includes(workout.id)) {
-    return workout.id;
-  }
   if (workout.repetitionCount === 0) return 'steady';
   return kind === 'threshold' || kind === 'vo2' ? 'intervals' : 'efforts';
 }
@@ -53,7 +65,10 @@ function getHeadlineKey({ workout, kind, targetDistanceM }) {
  */
 export function getSessionHeadline(session, rider) {
   if (!session.workout) return t('coach.headlines.rest');
-  return t(`coach.headlines.${getHeadlineKey(session)}`, formatWorkoutFacts(session, rider));
+  return t(`coach.headlines.${getHeadlineKey(session)}`, {
+    ...formatWorkoutFacts(session, rider),
+    count: session.workout.repetitionCount,
+  });
 }
 
 /**
@@ -74,8 +89,10 @@ export function describeWorkout(session, rider) {
 
 /**
  * @param {number} pctFtp
- * @returns {string} How that power feels: "Easy, you can chat".
+ * @param {import('@peakward/training').Sport} [sport]
+ * @returns {string} How that power or pace feels: "Easy, you can chat".
  */
-export function describeEffort(pctFtp) {
+export function describeEffort(pctFtp, sport = 'cycle') {
+  if (sport === 'run') return t(`running.efforts.${getRunEffortKey(pctFtp)}`);
   return t(`coach.efforts.zone${getPowerZone(pctFtp)}`);
 }

@@ -22,12 +22,14 @@ export {
   formatNumber,
   formatPower,
   formatSigned,
-  formatTarget,
 } from './numbers';
+export { formatTarget, getRunEffortKey } from './targets';
 export {
   formatDistance,
+  formatDistanceValue,
   formatMeasure,
   formatPace,
+  formatPaceValue,
   fromDisplayUnit,
   getUnitLabel,
   toDisplayUnit,

@@ -1,4 +1,3 @@
-import { getHeartRateTarget } from '@peakward/training';
 import { t } from '../i18n';
 
 /**
@@ -81,15 +80,4 @@ export function formatClock(durationS) {
   return totalS < 3600
     ? `${Math.floor(totalS / 60)}:${seconds}`
     : `${formatHours(totalS - (totalS % 60))}:${seconds}`;
-}
-
-/**
- * @param {number} pctFtp
- * @param {{ ftpW: number | null, thresholdHr?: number | null }} rider
- * @returns {string} A heart-rate range for a rider with `thresholdHr`, else as `formatPower`.
- */
-export function formatTarget(pctFtp, { ftpW, thresholdHr }) {
-  return thresholdHr
-    ? t('common.bpmRange', getHeartRateTarget(pctFtp, { thresholdHr }))
-    : formatPower(pctFtp, ftpW);
 }

@@ -58,10 +58,31 @@ export function formatMeasure(storedValue, measure, units) {
 /**
  * @param {number} distanceM
  * @param {Units} units
- * @returns {string} "120 km" or "75 mi".
+ * @param {import('@peakward/training').Sport} [sport]
+ * @returns {string} Without the unit: "120", or for a run with its tenths, "21.1".
  */
-export function formatDistance(distanceM, units) {
-  return formatMeasure(distanceM, 'distance', units);
+export function formatDistanceValue(distanceM, units, sport = 'cycle') {
+  const displayValue = toDisplayUnit(distanceM, 'distance', units);
+  return sport === 'run' ? String(Number(displayValue.toFixed(1))) : formatNumber(displayValue);
+}
+
+/**
+ * @param {number} distanceM
+ * @param {Units} units
+ * @param {import('@peakward/training').Sport} [sport]
+ * @returns {string} "120 km" or "75 mi", or for a run "21.1 km".
+ */
+export function formatDistance(distanceM, units, sport) {
+  return `${formatDistanceValue(distanceM, units, sport)} ${getUnitLabel('distance', units)}`;
+}
+
+/**
+ * @param {number} paceSPerKm
+ * @param {Units} units
+ * @returns {string} Without the unit: "4:30" for a kilometre, or "7:15" for a mile.
+ */
+export function formatPaceValue(paceSPerKm, units) {
+  return formatClock((paceSPerKm * fromDisplayUnit(1, 'distance', units)) / 1000);
 }
 
 /**
@@ -70,6 +91,5 @@ export function formatDistance(distanceM, units) {
  * @returns {string} "4:30 /km" or "7:15 /mi".
  */
 export function formatPace(paceSPerKm, units) {
-  const paceS = (paceSPerKm * fromDisplayUnit(1, 'distance', units)) / 1000;
-  return `${formatClock(paceS)} /${getUnitLabel('distance', units)}`;
+  return `${formatPaceValue(paceSPerKm, units)} /${getUnitLabel('distance', units)}`;
 }

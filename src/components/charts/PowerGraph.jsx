@@ -1,62 +1,68 @@
+import { getWorkoutSport, RULES_BY_SPORT } from '@peakward/training';
 import { Canvas, DashPathEffect, Line, RoundedRect } from '@shopify/react-native-skia';
 import { useTranslation } from 'react-i18next';
-import { formatDuration, formatPower } from '../../format';
-import { getZoneColor, useTheme } from '../../theme';
+import { formatDuration, formatTarget } from '../../format';
+import { useTheme } from '../../theme';
 import { AxisLabel } from './AxisLabel';
 import { ChartSurface } from './ChartSurface';
-import { layOutIntervals } from './layOutIntervals';
+import { getProfileBars } from './getProfileBars';
 
 const LABEL_HEIGHT = 18;
 const DIMMED_OPACITY = 0.35;
 
 /**
- * A session's intervals against the FTP line. Touching a bar shows its time and power.
+ * A session's intervals against the threshold line. Touching a bar shows its time and target.
  *
- * @param {{ session: import('@peakward/training').Session, ftpW: number | null, plotHeight?: number }} props
+ * @param {{ session: import('@peakward/training').Session, ftpW: number | null,
+ *   thresholdPaceSPerKm?: number | null, units?: 'metric' | 'imperial', plotHeight?: number }} props
  */
-export function PowerGraph({ session, ftpW, plotHeight = 88 }) {
+export function PowerGraph({ session, ftpW, thresholdPaceSPerKm, units, plotHeight = 88 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { intervals, durationS } = session;
+  const rider = { sport: getWorkoutSport(session.workout), ftpW, thresholdPaceSPerKm, units };
+  const formatLevel = (pct) => formatTarget(pct, rider);
   const peakPctFtp = Math.max(...intervals.map((interval) => interval.targetPctFtp));
+  const hasThreshold = Boolean(rider[RULES_BY_SPORT[rider.sport].thresholdField]);
   const summary = t('charts.powerSummary', {
     count: intervals.length,
     duration: formatDuration(durationS),
-    peak: formatPower(peakPctFtp, ftpW),
+    peak: formatLevel(peakPctFtp),
   });
 
   function renderPlot({ width, touchX }) {
-    const { bars, ftpY } = layOutIntervals(intervals, { width, height: plotHeight, gap: 1.5 });
-    const touchedBar = touchX === null ? null : bars.filter((bar) => bar.x <= touchX).pop();
+    const { bars, thresholdY } = getProfileBars(session, { width, height: plotHeight, gap: 1.5 });
+    const touchedBar =
+      touchX === null ? null : bars.filter(({ rectangle }) => rectangle.x <= touchX).pop();
     return (
       <>
         <Canvas style={{ position: 'absolute', top: LABEL_HEIGHT, width, height: plotHeight }}>
           <Line
-            p1={{ x: 0, y: ftpY }}
-            p2={{ x: width, y: ftpY }}
+            p1={{ x: 0, y: thresholdY }}
+            p2={{ x: width, y: thresholdY }}
             color={colors.muted}
             strokeWidth={1}
           >
             <DashPathEffect intervals={[3, 4]} />
           </Line>
-          {bars.map(({ interval, ...rectangle }, index) => (
+          {bars.map(({ rectangle, color }, index) => (
             <RoundedRect
               key={index}
               {...rectangle}
               r={3}
-              color={getZoneColor(interval.targetPctFtp)}
+              color={color}
               opacity={touchedBar && touchedBar !== bars[index] ? DIMMED_OPACITY : 1}
             />
           ))}
         </Canvas>
-        <AxisLabel top={ftpY} left={0}>
-          {ftpW ? t('charts.ftpWatts', { ftpW }) : t('charts.ftp')}
+        <AxisLabel top={thresholdY} left={0}>
+          {hasThreshold ? t('charts.thresholdLine', { target: formatLevel(100) }) : t('charts.ftp')}
         </AxisLabel>
         {touchedBar ? (
           <AxisLabel top={0} right={0} color="text">
             {t('session.stepAt', {
               duration: formatDuration(touchedBar.interval.durationS),
-              power: formatPower(touchedBar.interval.targetPctFtp, ftpW),
+              power: formatLevel(touchedBar.interval.targetPctFtp),
             })}
           </AxisLabel>
         ) : null}

@@ -10,17 +10,17 @@ import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
 import { formatDuration, getWeekdayNames, WEEKDAYS_FROM_MONDAY } from '../../format';
 import { spacing } from '../../theme';
+import { STEPS_BY_SPORT } from './stepsBySport';
 
 const LIMIT_RANGE_S = { min: 1800, max: 12 * 3600 };
 const LIMIT_STEP_S = 900;
-const FIRST_WEEKDAY_LIMIT_S = 5400;
-const FIRST_WEEKEND_LIMIT_S = 14_400;
 
 const isWeekend = (weekday) => weekday === 0 || weekday === 6;
 
 /** An optional longest ride for each available day. */
 export function DayLimitFields() {
   const { t } = useTranslation();
+  const { firstDayLimitS } = STEPS_BY_SPORT[useWatch({ name: 'sport' })];
   const availableDays = useWatch({ name: 'availableDays' });
   const { value: limits, onChange } = useController({ name: 'maxDurationSByWeekday' }).field;
 
@@ -68,7 +68,7 @@ export function DayLimitFields() {
           label={t('form.setLimit')}
           accessibilityLabel={t('form.setLimitFor', { day })}
           onPress={() =>
-            setLimit(weekday, isWeekend(weekday) ? FIRST_WEEKEND_LIMIT_S : FIRST_WEEKDAY_LIMIT_S)
+            setLimit(weekday, isWeekend(weekday) ? firstDayLimitS.weekend : firstDayLimitS.weekday)
           }
         />
       </Row>

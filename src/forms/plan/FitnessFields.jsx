@@ -6,25 +6,35 @@ import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { Field } from '../../components/Field';
 import { Row, Stack } from '../../components/Stack';
 import { Stepper } from '../../components/Stepper';
-import { formatHours } from '../../format';
+import { formatDuration, formatHours } from '../../format';
 import { FormControl } from '../FormControl';
 import { NumberInput } from '../NumberInput';
+import { PaceFields } from '../running/PaceFields';
+import { STEPS_BY_SPORT } from './stepsBySport';
 
 const RECENT_HOURS_RANGE = { min: 0, max: LIMITS.hoursPerWeek.max };
-const LONGEST_RIDE_RANGE_S = { min: 0, max: 12 * 3600 };
-const LONGEST_RIDE_STEP_S = 1800;
 
-/** FTP, weight and, for a rider without history, recent riding. */
+/** FTP and weight or a runner's pace and, for someone without history, recent training. */
 export function FitnessFields() {
+  const { sport, startFitness, thresholdPaceSPerKm } = useWatch();
+  const paceSources = thresholdPaceSPerKm ? ['current', 'result'] : ['result', 'later'];
+  return (
+    <Stack gap="lg">
+      {sport === 'run' ? <PaceFields sources={paceSources} /> : <PowerFields />}
+      {startFitness === undefined ? <RecentTrainingFields sport={sport} /> : null}
+    </Stack>
+  );
+}
+
+function PowerFields() {
   const { t } = useTranslation();
-  const { isFtpKnown, startFitness } = useWatch();
+  const isFtpKnown = useWatch({ name: 'isFtpKnown' });
   const ftpOptions = [
     { value: true, label: t('form.ftpKnown') },
     { value: false, label: t('form.ftpLater') },
   ];
-
   return (
-    <Stack gap="lg">
+    <>
       <Field hint={t(isFtpKnown ? 'form.ftpHint' : 'form.ftpLaterHint')}>
         <FormControl
           name="isFtpKnown"
@@ -48,28 +58,34 @@ export function FitnessFields() {
           />
         </Stack>
       </Row>
-      {startFitness === undefined ? (
-        <Stack gap="md">
-          <Card>
-            <FormControl
-              name="recentHours"
-              component={Stepper}
-              label={t('form.recentHours')}
-              range={RECENT_HOURS_RANGE}
-            />
-          </Card>
-          <Card>
-            <FormControl
-              name="longestSessionS"
-              component={Stepper}
-              label={t('form.longestRide')}
-              range={LONGEST_RIDE_RANGE_S}
-              step={LONGEST_RIDE_STEP_S}
-              formatValue={formatHours}
-            />
-          </Card>
-        </Stack>
-      ) : null}
+    </>
+  );
+}
+
+function RecentTrainingFields({ sport }) {
+  const { t } = useTranslation();
+  const { hoursStep, longestSession } = STEPS_BY_SPORT[sport];
+  return (
+    <Stack gap="md">
+      <Card>
+        <FormControl
+          name="recentHours"
+          component={Stepper}
+          label={t('form.recentHours')}
+          range={RECENT_HOURS_RANGE}
+          step={hoursStep}
+        />
+      </Card>
+      <Card>
+        <FormControl
+          name="longestSessionS"
+          component={Stepper}
+          label={t('form.longestRide')}
+          range={{ min: 0, max: longestSession.maxS }}
+          step={longestSession.stepS}
+          formatValue={sport === 'run' ? formatDuration : formatHours}
+        />
+      </Card>
     </Stack>
   );
 }

@@ -12,6 +12,7 @@ import { Row, Stack } from '../../components/Stack';
 import { selectToday } from '../../store';
 import { FormControl } from '../FormControl';
 import { NumberInput } from '../NumberInput';
+import { RaceDistanceInput } from '../running/RaceDistanceInput';
 import { isGoalTimed } from './planFormValues';
 import { useSettingsRule } from './useSettingsRule';
 
@@ -26,6 +27,7 @@ export function GoalFields() {
   const values = useWatch();
   const name = useController({ name: 'goalEvent.name', rules: useSettingsRule('goalEvent.name') });
   const dateRules = useSettingsRule('goalEvent.date');
+  const isRun = values.sport === 'run';
   const leadDayCount = countDaysBetween(today, values.goalEvent.date);
 
   const typeOptions = Object.entries(ICON_BY_GOAL_TYPE).map(([value, icon]) => ({
@@ -33,17 +35,25 @@ export function GoalFields() {
     icon,
     label: t(`form.goalTypes.${value}`),
   }));
-  const focusOptions = FOCUSES.map((value) => ({ value, label: t(`form.focuses.${value}`) }));
-  const measureOptions = MEASURES.map((value) => ({ value, label: t(`form.measures.${value}`) }));
 
   return (
     <Stack gap="lg">
-      <FormControl
-        name="goalEvent.type"
-        component={ChoiceGroup}
-        label={t('form.goalType')}
-        options={typeOptions}
-      />
+      {isRun ? (
+        <RaceDistanceInput
+          name="goalEvent.distanceM"
+          label={t('running.raceDistance')}
+          range={LIMITS.runGoalDistanceM}
+        />
+      ) : (
+        <Field label={t('form.goalType')}>
+          <FormControl
+            name="goalEvent.type"
+            component={ChoiceGroup}
+            label={t('form.goalType')}
+            options={typeOptions}
+          />
+        </Field>
+      )}
       <TextField
         ref={name.field.ref}
         label={t('form.goalName')}
@@ -63,6 +73,17 @@ export function GoalFields() {
         minimumDate={addDays(today, LIMITS.goalLeadDays.min)}
         maximumDate={addDays(today, LIMITS.goalLeadDays.max)}
       />
+      {isRun ? null : <RideSizeFields values={values} />}
+    </Stack>
+  );
+}
+
+function RideSizeFields({ values }) {
+  const { t } = useTranslation();
+  const focusOptions = FOCUSES.map((value) => ({ value, label: t(`form.focuses.${value}`) }));
+  const measureOptions = MEASURES.map((value) => ({ value, label: t(`form.measures.${value}`) }));
+  return (
+    <>
       {values.goalEvent.type === 'custom' ? (
         <>
           <Field label={t('form.focus')}>
@@ -113,6 +134,6 @@ export function GoalFields() {
           />
         </Stack>
       </Row>
-    </Stack>
+    </>
   );
 }

@@ -1,5 +1,5 @@
 import { SETTINGS } from '../../../test/app/builders';
-import { buildNewPlanValues, toFormValues, toSettings } from './planFormValues';
+import { buildNewPlanValues, toFormValues, toProfile, toSettings } from './planFormValues';
 
 const USER = { ftpW: 250, weightKg: 75 };
 
@@ -39,4 +39,22 @@ test('recent hours set the starting fitness of a first plan', () => {
   expect(
     toSettings(buildValues({ startFitness: undefined, recentHours: 7 })).startFitness,
   ).toBeCloseTo(50);
+});
+
+describe("a runner's form", () => {
+  const values = buildNewPlanValues({ ...USER, thresholdPaceSPerKm: 290 }, '2027-03-03', {
+    sport: 'run',
+  });
+
+  test('makes running settings', () => {
+    expect(toSettings(values)).toMatchObject({
+      sport: 'run',
+      thresholdPaceSPerKm: 290,
+      goalEvent: { type: 'run', distanceM: 10_000 },
+    });
+  });
+
+  test('leaves the FTP and the weight of the profile alone', () => {
+    expect(toProfile(values)).toEqual({ thresholdPaceSPerKm: 290 });
+  });
 });

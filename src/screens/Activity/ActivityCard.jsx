@@ -1,12 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import Bike from 'lucide-react-native/icons/bike';
-import Footprints from 'lucide-react-native/icons/footprints';
 import { useSelector } from 'react-redux';
 import { EntryCard } from '../../components/EntryCard';
 import { Icon } from '../../components/Icon';
-import { formatDistance, formatLoad } from '../../format';
+import { ICON_BY_SPORT } from '../../components/sportIcons';
+import { formatDistance, formatDuration, formatLoad, formatPace } from '../../format';
 import { selectRider } from '../../store';
 import { getActivityColor, getActivityTitle } from './activityText';
+
+function listDetails(activity, units) {
+  const { sport, distanceM, durationS } = activity;
+  if (!distanceM) return [formatLoad(activity)];
+  const distance = formatDistance(distanceM, units, sport);
+  if (sport !== 'run') return [distance, formatLoad(activity)];
+  return [distance, formatDuration(durationS), formatPace(durationS / (distanceM / 1000), units)];
+}
 
 /**
  * A ride in a list. A tap opens it.
@@ -17,14 +24,13 @@ import { getActivityColor, getActivityTitle } from './activityText';
 export function ActivityCard({ activity, isDone }) {
   const navigation = useNavigation();
   const { units } = useSelector(selectRider);
-  const distance = activity.distanceM ? formatDistance(activity.distanceM, units) : null;
   return (
     <EntryCard
       isDone={isDone}
       title={getActivityTitle(activity)}
-      subtitle={[distance, formatLoad(activity)].filter(Boolean).join(' · ')}
+      subtitle={listDetails(activity, units).join(' · ')}
       tint={getActivityColor(activity)}
-      accessory={<Icon glyph={activity.sport === 'run' ? Footprints : Bike} color="secondary" />}
+      accessory={<Icon glyph={ICON_BY_SPORT[activity.sport]} color="secondary" />}
       onPress={() => navigation.navigate('Activity', { activityId: activity.id })}
     />
   );

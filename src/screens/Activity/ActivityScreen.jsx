@@ -8,6 +8,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { BackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { formatFullDate } from '../../format';
+import { LANGUAGE_BY_SPORT } from '../../i18n/sportWording';
 import { isRateableSession } from '../../plan/sessionStatus';
 import { deleteActivity, selectActivityById, selectActivitySession } from '../../store';
 import { MissingValuePrompt, findMissingValue } from '../Athlete/MissingValuePrompt';
@@ -71,7 +72,7 @@ export function ActivityScreen({ navigation, route }) {
       </Screen>
       {isConfirming ? (
         <ConfirmSheet
-          title={t('ride.deleteTitle')}
+          title={t('ride.deleteTitle', { lng: LANGUAGE_BY_SPORT[activity.sport] })}
           body={t('ride.deleteBody')}
           confirmLabel={t('ride.delete')}
           onConfirm={confirmDeletion}

@@ -3,7 +3,13 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Row } from '../../components/Stack';
 import { Stat } from '../../components/Stat';
-import { formatHours, formatNumber, getUnitLabel, toDisplayUnit } from '../../format';
+import {
+  formatClock,
+  formatDistanceValue,
+  formatHours,
+  formatNumber,
+  getUnitLabel,
+} from '../../format';
 import { selectRider } from '../../store';
 import { spacing } from '../../theme';
 
@@ -18,9 +24,11 @@ export const STAT_COLUMN_WIDTH = '33.3%';
 export function ActivityStats({ activity }) {
   const { t } = useTranslation();
   const { units } = useSelector(selectRider);
-  const { durationS, tss, isLoadEstimated, distanceM } = activity;
+  const { sport, durationS, tss, isLoadEstimated, distanceM } = activity;
   const stats = [
-    { label: t('session.time'), value: formatHours(durationS) },
+    sport === 'run'
+      ? { label: t('rides.comparison.time'), value: formatClock(durationS) }
+      : { label: t('session.time'), value: formatHours(durationS) },
     {
       label: t(isLoadEstimated ? 'ride.estimatedLoad' : 'session.load'),
       value: formatNumber(tss),
@@ -28,7 +36,7 @@ export function ActivityStats({ activity }) {
     },
     distanceM && {
       label: t('ride.distanceStat', { unit: getUnitLabel('distance', units) }),
-      value: formatNumber(toDisplayUnit(distanceM, 'distance', units)),
+      value: formatDistanceValue(distanceM, units, sport),
     },
   ];
   return (

@@ -36,7 +36,7 @@ export function AddRideScreen({ navigation, route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { clock } = useServices();
-  const { today, ftpW } = useSelector(selectRider);
+  const { today, ftpW, sport } = useSelector(selectRider);
   const plan = useSelector(selectPlan);
   const session = useSelector((state) => selectSessionById(state, sessionId));
   const form = useForm({
@@ -54,7 +54,9 @@ export function AddRideScreen({ navigation, route }) {
   const submit = form.handleSubmit((values) => {
     allowLeaving();
     navigation.goBack();
-    dispatch(saveActivity(toActivityInput(values, { id: nanoid(), sessionId: session?.id })));
+    dispatch(
+      saveActivity(toActivityInput(values, { id: nanoid(), sessionId: session?.id, sport })),
+    );
   });
 
   return (
@@ -105,7 +107,7 @@ export function AddRideScreen({ navigation, route }) {
             </Field>
           )}
           <Row gap="md" align="flex-start">
-            {ftpW ? (
+            {ftpW && sport === 'cycle' ? (
               <Stack fill>
                 <NumberInput
                   isOptional

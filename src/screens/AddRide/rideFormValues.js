@@ -29,19 +29,19 @@ export function buildRideValues({ date, session, nowMs }) {
 
 /**
  * @param {RideFormValues} values
- * @param {{ id: string, sessionId?: string }} ids
+ * @param {{ id: string, sessionId?: string, sport?: import('@peakward/training').Sport }} origin
  * @returns {import('@peakward/training').ActivityInput}
  */
 export function toActivityInput(
   { date, startTime, perceivedEffort, ...measurements },
-  { id, sessionId = null },
+  { id, sessionId = null, sport = 'cycle' },
 ) {
   return {
     ...measurements,
     id,
     sessionId,
     source: 'manual',
-    sport: 'cycle',
+    sport,
     start: toInstant(date, startTime),
     // A planned session's effort is known from the plan.
     perceivedEffort: sessionId ? null : perceivedEffort,

@@ -24,6 +24,16 @@ export function findMissingValue({ sport, loadMethod, normPowerW, distanceM, hrA
 }
 
 /**
+ * @param {import('../../api').Schemas['User']} user
+ * @param {import('@peakward/training').Sport} sport
+ * @returns {keyof typeof PROMPTS | null} The value without which sessions lack their targets.
+ */
+export function findMissingTargetValue({ hasPowerMeter, thresholdHr, thresholdPaceSPerKm }, sport) {
+  if (sport === 'run') return thresholdPaceSPerKm ? null : 'pace';
+  return hasPowerMeter || thresholdHr ? null : 'heartRate';
+}
+
+/**
  * Asks for one of the rider's values where it is first needed.
  *
  * @param {{ value: keyof typeof PROMPTS }} props

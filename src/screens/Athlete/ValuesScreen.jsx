@@ -10,12 +10,16 @@ import { Stack } from '../../components/Stack';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { toastShown, updateProfile } from '../../store';
 
+const roundValues = (values) =>
+  Object.fromEntries(Object.entries(values).map(([name, value]) => [name, Math.round(value)]));
+
 /**
  * A form for a few profile values. Its children are the fields.
  *
- * @param {{ textKey: string, defaultValues: object, children: import('react').ReactNode }} props
+ * @param {{ textKey: string, defaultValues: object, toProfile?: (values: object) => object,
+ *   children: import('react').ReactNode }} props Without `toProfile`, the fields are profile values.
  */
-export function ValuesScreen({ textKey, defaultValues, children }) {
+export function ValuesScreen({ textKey, defaultValues, toProfile = roundValues, children }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -23,8 +27,7 @@ export function ValuesScreen({ textKey, defaultValues, children }) {
   const { discardSheet, allowLeaving } = useDiscardGuard(form.formState.isDirty);
 
   const saveValues = form.handleSubmit((values) => {
-    const entries = Object.entries(values).map(([name, value]) => [name, Math.round(value)]);
-    dispatch(updateProfile(Object.fromEntries(entries)));
+    dispatch(updateProfile(toProfile(values)));
     dispatch(toastShown('toast.saved'));
     allowLeaving();
     navigation.goBack();

@@ -1,5 +1,4 @@
 import { addDays, getHistoryStartDate } from '@peakward/training';
-import Bike from 'lucide-react-native/icons/bike';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,15 +11,16 @@ import { BackHeader } from '../../components/Header';
 import { Headline } from '../../components/Headline';
 import { MessageState } from '../../components/MessageState';
 import { Screen, useRefreshProps } from '../../components/Screen';
+import { ICON_BY_SPORT } from '../../components/sportIcons';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { formatDayRange, formatLoad } from '../../format';
+import { formatDayRange, formatDistance, formatLoad } from '../../format';
 import {
   refreshRiderState,
   selectActivities,
   selectPendingCommands,
   selectPlan,
-  selectToday,
+  selectRider,
 } from '../../store';
 import { spacing } from '../../theme';
 import { ActivityCard } from '../Activity/ActivityCard';
@@ -39,7 +39,7 @@ const getRowType = (row) => row.type;
 export function HistoryScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const today = useSelector(selectToday);
+  const { today, sport, units } = useSelector(selectRider);
   const cachedActivities = useSelector(selectActivities);
   const pendingCommands = useSelector(selectPendingCommands);
   const beforeDate = getHistoryStartDate(useSelector(selectPlan));
@@ -75,13 +75,17 @@ export function HistoryScreen({ navigation }) {
     const endDate = addDays(item.startDate, 6);
     const year = endDate.slice(0, 4);
     const range = formatDayRange(item.startDate, endDate);
+    const runDistance =
+      item.runDistanceM > 0 && sport === 'run'
+        ? formatDistance(item.runDistanceM, units, sport)
+        : null;
     return (
       <Row justify="space-between" wrap style={styles.week}>
         <Text role="heading" variant="heading">
           {today.startsWith(year) ? range : `${range} ${year}`}
         </Text>
         <Text variant="caption" color="secondary">
-          {formatLoad(item)}
+          {[runDistance, formatLoad(item)].filter(Boolean).join(' · ')}
         </Text>
       </Row>
     );
@@ -106,7 +110,11 @@ export function HistoryScreen({ navigation }) {
         getItemType={getRowType}
         ListHeaderComponent={<Headline titleKey="rides.headline" />}
         ListEmptyComponent={
-          <MessageState icon={Bike} title={t('rides.emptyTitle')} body={t('rides.emptyBody')}>
+          <MessageState
+            icon={ICON_BY_SPORT[sport]}
+            title={t('rides.emptyTitle')}
+            body={t('rides.emptyBody')}
+          >
             <Button icon={FileUp} label={t('import.open')} onPress={openImport} />
           </MessageState>
         }

@@ -13,11 +13,12 @@ export function groupByWeek(activities) {
   )) {
     const startDate = getWeekStartDate(activity.date);
     if (week?.startDate !== startDate) {
-      week = { type: 'week', key: startDate, startDate, durationS: 0, tss: 0 };
+      week = { type: 'week', key: startDate, startDate, durationS: 0, tss: 0, runDistanceM: 0 };
       rows.push(week);
     }
     week.durationS += activity.durationS;
     week.tss += activity.tss;
+    if (activity.sport === 'run') week.runDistanceM += activity.distanceM ?? 0;
     rows.push({
       type: 'ride',
       key: activity.id,

@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { formatDuration, formatNumber } from '../../format';
 import { useTrainingHistory } from './useTrainingHistory';
 
-/** Offers the import in a first plan's setup, and shows what the imported rides say. */
+/** Offers the import for the first plan in a sport, and shows what the imported rides say. */
 export function HistoryCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isFirstPlan, history, ftpEstimateW } = useTrainingHistory();
-  if (!isFirstPlan) return null;
+  const { isNewSport, history, ftpEstimateW } = useTrainingHistory(useWatch({ name: 'sport' }));
+  if (!isNewSport) return null;
 
   const summary =
     history &&

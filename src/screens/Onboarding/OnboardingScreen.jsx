@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useCallback, useEffect, useState } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 import { useDispatch, useStore } from 'react-redux';
@@ -13,18 +13,20 @@ import { AvailabilityFields } from '../../forms/plan/AvailabilityFields';
 import { DayLimitFields } from '../../forms/plan/DayLimitFields';
 import { FitnessFields } from '../../forms/plan/FitnessFields';
 import { GoalFields } from '../../forms/plan/GoalFields';
-import { toSettings } from '../../forms/plan/planFormValues';
+import { toProfile, toSettings } from '../../forms/plan/planFormValues';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { signOut, startPlan, updateProfile } from '../../store';
 import { BiggestWeekCard } from './BiggestWeekCard';
 import { HistoryCard } from './HistoryCard';
 import { SeasonPreview } from './SeasonPreview';
 import { selectInitialValues } from './selectInitialValues';
+import { SportField } from './SportField';
 import { StepProgress } from './StepProgress';
+import { useSportWording } from './useSportWording';
 import { useTrainingHistory } from './useTrainingHistory';
 
 const STEPS = [
-  { key: 'goal', parts: [GoalFields] },
+  { key: 'goal', parts: [SportField, GoalFields] },
   { key: 'fitness', parts: [FitnessFields, HistoryCard] },
   { key: 'availability', parts: [AvailabilityFields, BiggestWeekCard] },
   { key: 'limits', parts: [DayLimitFields, BiggestWeekCard] },
@@ -43,7 +45,9 @@ export function OnboardingScreen({ navigation }) {
   const [defaultValues] = useState(() => selectInitialValues(store.getState()));
   const form = useForm({ defaultValues });
   const [stepIndex, setStepIndex] = useState(0);
-  const { isFirstPlan, history } = useTrainingHistory();
+  const sport = useWatch({ control: form.control, name: 'sport' });
+  const { isFirstPlan, history } = useTrainingHistory(sport);
+  useSportWording(sport);
   const { discardSheet, allowLeaving } = useDiscardGuard(form.formState.isDirty);
   const step = STEPS[stepIndex];
   const isLastStep = stepIndex === STEPS.length - 1;
@@ -72,12 +76,11 @@ export function OnboardingScreen({ navigation }) {
   }
 
   function saveProfile() {
-    const { ftpW, weightKg } = toSettings(form.getValues());
-    dispatch(updateProfile({ ftpW, weightKg }));
+    dispatch(updateProfile(toProfile(form.getValues())));
   }
 
   function goForward() {
-    // A first FTP changes the load of imported rides, which the season's preview builds on.
+    // A first FTP or pace changes the load of imported rides, which the season's preview builds on.
     if (isFirstPlan && step.key === 'fitness') saveProfile();
     setStepIndex(stepIndex + 1);
   }

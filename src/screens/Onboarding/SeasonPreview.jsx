@@ -24,8 +24,8 @@ export function SeasonPreview() {
   // The goal date can pass while the form stays open.
   if (!plan) return <Banner tone="caution" icon={CalendarX} title={t('onboarding.goalPassed')} />;
 
-  const rider = { ...storedRider, ftpW: plan.settings.ftpW };
-  const { goalEvent, startFitness } = plan.settings;
+  const { goalEvent, startFitness, sport, ftpW, thresholdPaceSPerKm } = plan.settings;
+  const rider = { ...storedRider, sport, ftpW, thresholdPaceSPerKm };
   const weeks = summarizeWeeks(plan, context).filter((week) => week.startDate <= goalEvent.date);
   const taper = summarizeTaper(plan, context);
   const milestones = plan.sessions.filter(

@@ -3,13 +3,21 @@ import { api } from '../../api';
 import { selectPlan } from '../../store';
 
 /**
- * @returns {{ isFirstPlan: boolean, history?: object | null, ftpEstimateW?: number | null }} What
- *   the rider's imported rides say. A later plan takes its fitness from the current one instead.
+ * @param {import('@peakward/training').Sport} sport Of the new plan.
+ * @returns {{ isFirstPlan: boolean, isNewSport: boolean, history?: object | null,
+ *   ftpEstimateW?: number | null }} What the stored activities of `sport` say. A next plan in the
+ *   same sport takes its fitness from the current one instead.
  */
-export function useTrainingHistory() {
-  const isFirstPlan = useSelector(selectPlan) === null;
+export function useTrainingHistory(sport) {
+  const plan = useSelector(selectPlan);
+  const isNewSport = plan?.settings.sport !== sport;
   const { currentData } = api.endpoints.getTrainingHistory.useQuery(undefined, {
-    skip: !isFirstPlan,
+    skip: !isNewSport,
   });
-  return { isFirstPlan, ...currentData };
+  const { history, runHistory, ftpEstimateW } = (isNewSport && currentData) || {};
+  return {
+    isFirstPlan: plan === null,
+    isNewSport,
+    ...(sport === 'run' ? { history: runHistory } : { history, ftpEstimateW }),
+  };
 }

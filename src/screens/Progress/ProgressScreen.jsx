@@ -13,6 +13,7 @@ import {
   refreshRiderState,
   selectFitnessDays,
   selectIsAdaptationLocked,
+  selectSport,
   selectToday,
 } from '../../store';
 import { QueryFallback } from '../Loading/QueryFallback';
@@ -23,14 +24,17 @@ import { findTrend, PERIODS } from './fitnessPeriods';
 import { FtpEstimateCard } from './FtpEstimateCard';
 import { FtpHistoryCard } from './FtpHistoryCard';
 import { HistoryFitnessCard } from './HistoryFitnessCard';
+import { PaceBanner } from './PaceBanner';
 import { PowerCurveCard } from './PowerCurveCard';
+import { RunnerCards } from './RunnerCards';
 import { StrengthCard } from './StrengthCard';
 import { WeeklyLoadCard } from './WeeklyLoadCard';
 
 const CARD_HEIGHTS = [180, 220];
 
 /**
- * Fitness, FTP, strengths and the way to past rides. A free rider sees history and FTP.
+ * Fitness, FTP or paces, strengths or predictions, and the way to past rides. A free rider sees
+ * history and FTP or paces.
  *
  * @param {{ navigation: object }} props
  */
@@ -39,11 +43,13 @@ export function ProgressScreen({ navigation }) {
   const dispatch = useDispatch();
   const today = useSelector(selectToday);
   const isLocked = useSelector(selectIsAdaptationLocked);
+  const isRunner = useSelector(selectSport) === 'run';
   const planDays = useSelector(selectFitnessDays);
   const [period, setPeriod] = useState('season');
-  const ftpQuery = api.endpoints.getFtpHistory.useQuery();
+  const ftpQuery = api.endpoints.getFtpHistory.useQuery(undefined, { skip: isRunner });
   const progressQuery = api.endpoints.getProgress.useQuery(undefined, { skip: isLocked });
   const progress = isLocked ? undefined : progressQuery.data;
+  const ftpHistory = isRunner ? undefined : ftpQuery.data;
   const pendingQuery = [ftpQuery, progressQuery].find(
     (query) => !query.data && !query.isUninitialized,
   );
@@ -77,7 +83,8 @@ export function ProgressScreen({ navigation }) {
         <FitnessCard period={period} planDays={planDays} pastDays={progress?.pastDays} />
       )}
       <HistoryFitnessCard />
-      {ftpQuery.data?.estimate ? <FtpEstimateCard estimate={ftpQuery.data.estimate} /> : null}
+      {isRunner ? <PaceBanner /> : null}
+      {ftpHistory?.estimate ? <FtpEstimateCard estimate={ftpHistory.estimate} /> : null}
       <Card isFlush>
         <ListRow
           icon={History}
@@ -86,18 +93,27 @@ export function ProgressScreen({ navigation }) {
           onPress={() => navigation.navigate('History')}
         />
       </Card>
-      {progress ? <StrengthCard strength={progress.strength} /> : null}
-      {isLocked ? null : <WeeklyLoadCard />}
-      {progress ? (
-        <PowerCurveCard recentCurve={progress.recentCurve} allTimeCurve={progress.allTimeCurve} />
-      ) : null}
-      {ftpQuery.data ? <FtpHistoryCard entries={ftpQuery.data.entries} /> : null}
-      {pendingQuery ? (
-        <QueryFallback
-          query={{ ...pendingQuery, refetch: () => dispatch(refreshRiderState()) }}
-          heights={CARD_HEIGHTS}
-        />
-      ) : null}
+      {isRunner ? (
+        <RunnerCards />
+      ) : (
+        <>
+          {progress ? <StrengthCard strength={progress.strength} /> : null}
+          {isLocked ? null : <WeeklyLoadCard />}
+          {progress ? (
+            <PowerCurveCard
+              recentCurve={progress.recentCurve}
+              allTimeCurve={progress.allTimeCurve}
+            />
+          ) : null}
+          {ftpHistory ? <FtpHistoryCard entries={ftpHistory.entries} /> : null}
+          {pendingQuery ? (
+            <QueryFallback
+              query={{ ...pendingQuery, refetch: () => dispatch(refreshRiderState()) }}
+              heights={CARD_HEIGHTS}
+            />
+          ) : null}
+        </>
+      )}
       {isLocked ? (
         <LockedState
           feature="progress"

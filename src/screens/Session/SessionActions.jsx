@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Check from 'lucide-react-native/icons/check';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Play from 'lucide-react-native/icons/play';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +9,15 @@ import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { Row, Stack } from '../../components/Stack';
 import { isAdjustableSession, isOpenSession } from '../../plan/sessionStatus';
-import { selectToday } from '../../store';
+import { selectSport, selectToday } from '../../store';
 import { ExportButton, SendRow } from './DeliveryActions';
 
 const SECONDARY = { fill: true, isCompact: true, variant: 'secondary' };
+
+const START_BY_SPORT = {
+  cycle: { labelKey: 'indoor.rideIndoors', routeName: 'RideSetup' },
+  run: { labelKey: 'running.start', routeName: 'OutdoorSetup' },
+};
 
 /**
  * What the rider can do with a session, given its status and date.
@@ -22,6 +28,7 @@ export function SessionActions({ session, hasExport = true }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useSelector(selectToday);
+  const sport = useSelector(selectSport);
   const openScreen = (name) => navigation.navigate(name, { sessionId: session.id });
   const isMissedOrSkipped = session.status === 'missed' || session.status === 'skipped';
   const canRecord =
@@ -73,11 +80,21 @@ export function SessionActions({ session, hasExport = true }) {
         <Button
           fill
           icon={Play}
-          label={t('indoor.rideIndoors')}
-          onPress={() => openScreen('RideSetup')}
+          label={t(START_BY_SPORT[sport].labelKey)}
+          onPress={() => openScreen(START_BY_SPORT[sport].routeName)}
         />
         {exportButton}
       </Row>
+      {sport === 'cycle' ? (
+        <Row>
+          <Button
+            {...SECONDARY}
+            icon={MapPin}
+            label={t('running.rideOutdoors')}
+            onPress={() => openScreen('OutdoorSetup')}
+          />
+        </Row>
+      ) : null}
       <SendRow session={session}>{adjustButton}</SendRow>
       <Row gap="sm" wrap>
         <Button

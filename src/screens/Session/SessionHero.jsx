@@ -26,6 +26,7 @@ import { getKindColor } from '../../theme';
 export function SessionHero({ session, note, onOpen, children }) {
   const { t } = useTranslation();
   const rider = useSelector(selectRider);
+  const paceProps = { thresholdPaceSPerKm: rider.thresholdPaceSPerKm, units: rider.units };
   const title = getSessionTitle(session);
   const name = session.role ? title : getKindLabel(session.kind);
   const qualifier = note ?? (isKeySession(session) ? t('session.key') : null);
@@ -58,8 +59,8 @@ export function SessionHero({ session, note, onOpen, children }) {
       )}
       {session.intervals.length > 0 ? (
         <Stack gap="sm">
-          <PowerGraph session={session} ftpW={rider.ftpW} />
-          <SessionStats session={session} />
+          <PowerGraph session={session} ftpW={rider.ftpW} {...paceProps} />
+          <SessionStats session={session} {...paceProps} />
         </Stack>
       ) : null}
       {children}

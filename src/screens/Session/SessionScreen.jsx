@@ -17,7 +17,7 @@ import {
   selectUser,
 } from '../../store';
 import { ActivityCard } from '../Activity/ActivityCard';
-import { MissingValuePrompt } from '../Athlete/MissingValuePrompt';
+import { findMissingTargetValue, MissingValuePrompt } from '../Athlete/MissingValuePrompt';
 import { RatingCard } from './RatingCard';
 import { SessionActions } from './SessionActions';
 import { SessionHero } from './SessionHero';
@@ -33,7 +33,7 @@ export function SessionScreen({ navigation, route }) {
   const { sessionId } = route.params;
   const { t } = useTranslation();
   const rider = useSelector(selectRider);
-  const { hasPowerMeter, thresholdHr } = useSelector(selectUser);
+  const missingValue = findMissingTargetValue(useSelector(selectUser), rider.sport);
   const session = useSelector((state) => selectSessionById(state, sessionId));
   const activity = useSelector((state) => selectSessionActivity(state, sessionId));
   const reason = useSelector((state) => selectPlan(state).reasonBySessionId[sessionId]);
@@ -63,13 +63,9 @@ export function SessionScreen({ navigation, route }) {
       </SessionHero>
       {activity ? <ActivityCard isDone activity={activity} /> : null}
       {isRateableSession(session) ? <RatingCard session={session} /> : null}
-      {!hasPowerMeter && !thresholdHr && isOpenSession(session) ? (
-        <MissingValuePrompt value="heartRate" />
-      ) : null}
+      {missingValue && isOpenSession(session) ? <MissingValuePrompt value={missingValue} /> : null}
       <SessionNotes session={session} />
-      {session.intervals.length > 0 ? (
-        <StepList intervals={session.intervals} ftpW={rider.ftpW} thresholdHr={rider.thresholdHr} />
-      ) : null}
+      {session.intervals.length > 0 ? <StepList intervals={session.intervals} /> : null}
       {workout ? (
         <>
           <TextCard title={t('session.purpose')} body={workout.purpose} />

@@ -1,24 +1,27 @@
+import { calculateTargetPace } from '@peakward/training';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { describeEffort } from '../../coach';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { List } from '../../components/ListRow';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { formatDuration, formatPower, formatTarget } from '../../format';
+import { formatDistance, formatDuration, formatPower, formatTarget } from '../../format';
+import { selectRider } from '../../store';
 import { getZoneColor, spacing } from '../../theme';
 import { groupRepeats } from './groupRepeats';
 
 /**
- * A session's steps with their time, watts and share of FTP.
+ * A session's steps with their time and target.
  *
- * @param {{ intervals: import('@peakward/training').Interval[], ftpW: number | null, thresholdHr: number | null }} props
- *   With `thresholdHr`, the targets are heart rates.
+ * @param {{ intervals: import('@peakward/training').Interval[] }} props
  */
-export function StepList({ intervals, ftpW, thresholdHr }) {
+export function StepList({ intervals }) {
   const { t } = useTranslation();
+  const rider = useSelector(selectRider);
   return (
     <Card style={styles.card}>
       <Text role="heading" variant="eyebrow" color="accent">
@@ -36,8 +39,7 @@ export function StepList({ intervals, ftpW, thresholdHr }) {
               <Step
                 key={index}
                 interval={interval}
-                ftpW={ftpW}
-                thresholdHr={thresholdHr}
+                rider={rider}
                 isBetweenRepeats={
                   group.lacksLastRest ? index === group.intervals.length - 1 : false
                 }
@@ -50,16 +52,29 @@ export function StepList({ intervals, ftpW, thresholdHr }) {
   );
 }
 
-function Step({ interval, ftpW, thresholdHr, isBetweenRepeats }) {
+// A run's step without a pace has no target beyond the effort that is beside it.
+function describeTarget({ durationS, targetPctFtp }, rider) {
+  const target = formatTarget(targetPctFtp, rider);
+  if (rider.sport !== 'run') {
+    const isAbsolute = rider.ftpW || rider.thresholdHr;
+    return { target, note: isAbsolute ? formatPower(targetPctFtp, null) : null };
+  }
+  const paceSPerKm = calculateTargetPace(targetPctFtp, rider.thresholdPaceSPerKm);
+  if (!paceSPerKm) return {};
+  return { target, note: formatDistance((durationS / paceSPerKm) * 1000, rider.units, 'run') };
+}
+
+function Step({ interval, rider, isBetweenRepeats }) {
   const { t } = useTranslation();
   const { durationS, targetPctFtp, cadence, role } = interval;
+  const { target, note } = describeTarget(interval, rider);
   const details = [
-    describeEffort(targetPctFtp),
+    describeEffort(targetPctFtp, rider.sport),
     cadence ? t('common.rpm', { value: cadence }) : null,
   ];
   return (
     <Row accessible gap="md">
-      <View style={[styles.bar, { backgroundColor: getZoneColor(targetPctFtp) }]} />
+      <View style={[styles.bar, { backgroundColor: getZoneColor(targetPctFtp, rider.sport) }]} />
       <Stack fill>
         <Text variant="strong">
           {t(`session.stepRoles.${isBetweenRepeats ? 'restBetween' : role}`, {
@@ -71,12 +86,14 @@ function Step({ interval, ftpW, thresholdHr, isBetweenRepeats }) {
         </Text>
       </Stack>
       <Stack>
-        <Text variant="rowTitle" align="right">
-          {formatTarget(targetPctFtp, { ftpW, thresholdHr })}
-        </Text>
-        {ftpW || thresholdHr ? (
+        {target ? (
+          <Text variant="rowTitle" align="right">
+            {target}
+          </Text>
+        ) : null}
+        {note ? (
           <Text variant="caption" color="secondary" align="right">
-            {formatPower(targetPctFtp, null)}
+            {note}
           </Text>
         ) : null}
       </Stack>

@@ -1,4 +1,4 @@
-import { formatDay, formatDistance, formatDuration } from '../../format';
+import { formatDay, formatDistance, formatDuration, formatTarget } from '../../format';
 import { t } from '../../i18n';
 
 /**
@@ -10,13 +10,13 @@ export function getFormColor({ raceDayForm, formBand }) {
   return form >= formBand.min && form <= formBand.max ? 'good' : 'caution';
 }
 
-function describeGoalSize({ distanceM, estFinishS }, { units }) {
-  return distanceM ? formatDistance(distanceM, units) : formatDuration(estFinishS);
+function describeGoalSize({ distanceM, estFinishS }, { units, sport }) {
+  return distanceM ? formatDistance(distanceM, units, sport) : formatDuration(estFinishS);
 }
 
 /**
  * @param {import('@peakward/training').GoalEvent} goalEvent
- * @param {{ units: string }} rider
+ * @param {{ units: string, sport?: string }} rider
  * @returns {string} "160 km · Sun 4 Apr"
  */
 export function describeGoal(goalEvent, rider) {
@@ -32,7 +32,11 @@ export function describeTaperSession(session, { taper, goalEvent, rider }) {
   const duration = formatDuration(session.durationS);
   if (session.role === 'goalEvent') {
     return goalEvent.distanceM
-      ? t('taper.goalEvent', { distance: describeGoalSize(goalEvent, rider), duration })
+      ? t('taper.goalEvent', {
+          distance: describeGoalSize(goalEvent, rider),
+          duration,
+          target: formatTarget(session.workout.targetPctFtp, rider),
+        })
       : duration;
   }
   if (session.id !== taper.finalLongRide?.id) return undefined;

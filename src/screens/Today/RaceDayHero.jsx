@@ -1,3 +1,4 @@
+import { predictRaceS } from '@peakward/training';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -8,12 +9,18 @@ import { Eyebrow } from '../../components/Eyebrow';
 import { Stack } from '../../components/Stack';
 import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
-import { formatHours, formatNumber, formatSigned, formatTarget } from '../../format';
+import { formatClock, formatHours, formatNumber, formatSigned, formatTarget } from '../../format';
 import { findRangeOn } from '../../plan/dateRanges';
 import { selectPlan, selectRider, selectTaper } from '../../store';
 import { getKindColor } from '../../theme';
 import { SessionActions } from '../Session/SessionActions';
 import { describeGoal, getFormColor } from '../Taper/taperText';
+
+// A runner's finish follows the present pace, which may be newer than the plan or still unknown.
+function formatFinishTime({ durationS, targetDistanceM }, { sport, thresholdPaceSPerKm }) {
+  if (sport !== 'run') return formatHours(durationS);
+  return thresholdPaceSPerKm && formatClock(predictRaceS(targetDistanceM, thresholdPaceSPerKm));
+}
 
 /**
  * The goal event: how the rider arrives and how to pace it.
@@ -30,6 +37,7 @@ export function RaceDayHero({ session }) {
   } = useSelector(selectPlan);
   const isIll = Boolean(findRangeOn(illnesses, session.date));
   const taper = useSelector(selectTaper);
+  const finishTime = formatFinishTime(session, rider);
 
   return (
     <HeroCard>
@@ -53,7 +61,7 @@ export function RaceDayHero({ session }) {
           value={formatSigned(taper.raceDayForm)}
           color={getFormColor(taper)}
         />
-        <Stat label={t('today.estimatedFinish')} value={formatHours(session.durationS)} />
+        {finishTime ? <Stat label={t('today.estimatedFinish')} value={finishTime} /> : null}
       </StatRow>
       <Stack gap="xs">
         <Text variant="strong">

@@ -1,0 +1,99 @@
+import { finishOnboarding, openTodaysSession, reportTwoDayIllness } from '../flows.js';
+import { fillResult, fillRunningGoal } from '../runningFlows.js';
+import { defineTour, scrollDown } from './capture.js';
+
+defineTour('running: onboarding', async (phone, capture) => {
+  await phone.launchAs('new');
+  await capture('run-sport');
+  await phone.choose('Running');
+  await phone.choose('Half');
+  await phone.fill('Name', 'Harbour Half');
+  await capture('run-goal');
+  await phone.tap('Continue');
+  await phone.fill('Minutes', '9');
+  await phone.tap('Continue');
+  await capture('run-result-error');
+  await fillResult(phone);
+  await capture('run-result');
+  await phone.tap('Continue');
+  await capture('run-week');
+  await phone.tap('Continue');
+  await phone.tap('Continue');
+  await capture('run-season');
+});
+
+defineTour('running: a first 5K without a pace', async (phone, capture) => {
+  await phone.launchAs('new');
+  await fillRunningGoal(phone, '5K');
+  await phone.choose('Estimate later');
+  for (let count = 0; count < 5; count += 1) await phone.tap('Decrease: Longest run');
+  for (let count = 0; count < 4; count += 1) await phone.tap('Decrease: Hours a week');
+  await capture('run-later');
+  await finishOnboarding(phone);
+  await capture('run-walk-today');
+  await phone.tap(/jog, with walks/);
+  await scrollDown(phone, 480);
+  await capture('run-walk-steps');
+  await phone.goBack();
+  await phone.openTab('Progress');
+  await capture('run-progress-free');
+});
+
+defineTour('running: mid-plan', async (phone, capture) => {
+  await phone.launchAs('runner');
+  await capture('run-today');
+  await openTodaysSession(phone);
+  await scrollDown(phone, 620);
+  await capture('run-steps');
+  await phone.goBack();
+  await phone.tap('race-day form');
+  await capture('run-taper');
+  await phone.goBack();
+  await phone.openTab('Plan');
+  await capture('run-plan');
+  await phone.openTab('Progress');
+  await capture('run-progress');
+  await scrollDown(phone, 2000);
+  await capture('run-progress-end');
+  await phone.tap('Change my pace');
+  await phone.tap('Decrease: Threshold pace');
+  await phone.tap('Decrease: Threshold pace');
+  await capture('run-pace');
+  await phone.tap('Save');
+  await scrollDown(phone, -2000);
+  await capture('run-plan-outdated');
+  await phone.tap('Run history');
+  await capture('run-history');
+  await phone.tap('Reservoir loop');
+  await capture('run-activity');
+});
+
+defineTour('running: changes and race day', async (phone, capture) => {
+  await phone.launchAs('runner');
+  await phone.tap('Adjust');
+  await capture('run-adjust');
+  await phone.tap('Make it easier');
+  await capture('run-eased');
+  await phone.tap('Undo');
+  await reportTwoDayIllness(phone);
+  await capture('run-illness');
+  await phone.tap('Undo');
+  await phone.tap('Add a run');
+  await phone.fill('Distance', '13,4');
+  await capture('run-add');
+  await phone.tap('Save run');
+  await phone.waitUntilSynced();
+  await phone.launch();
+  await phone.openTab('Progress');
+  await capture('run-estimate');
+  await phone.advanceDate(54, { ridesAsPlanned: true });
+  await phone.launch();
+  await capture('run-race-day');
+});
+
+defineTour('running: a cyclist outdoors', async (phone, capture) => {
+  await phone.launchAs('subscriber');
+  await capture('ride-outdoors-today');
+  await scrollDown(phone, 2000);
+  await capture('ride-outdoors-free');
+});
