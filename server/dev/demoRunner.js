@@ -38,7 +38,6 @@ const HABIT_BY_WEEKDAY = {
 
 const NAME_BY_SESSION_KIND = {
   recovery: 'Park jog',
-  endurance: 'Canal path',
   long: 'Reservoir loop',
   threshold: 'Threshold by the river',
   vo2: 'Track night',
@@ -66,7 +65,15 @@ function recordPlannedRuns({ sessions }, today, timeZone) {
   return sessions
     .filter(({ date, durationS }) => date < today && durationS > 0)
     .map(({ id, date, kind, intervals }) => ({
-      ...recordRun({ name: NAME_BY_SESSION_KIND[kind], steps: intervals }, date, timeZone),
+      ...recordRun(
+        {
+          name:
+            NAME_BY_SESSION_KIND[kind] ?? HABIT_BY_WEEKDAY[getWeekday(date)]?.name ?? 'Morning run',
+          steps: intervals,
+        },
+        date,
+        timeZone,
+      ),
       sessionId: id,
     }));
 }

@@ -14,14 +14,20 @@ import { STEPS_BY_SPORT } from './stepsBySport';
 
 const RECENT_HOURS_RANGE = { min: 0, max: LIMITS.hoursPerWeek.max };
 
-/** FTP and weight or a runner's pace and, for someone without history, recent training. */
+/**
+ * FTP and weight or a runner's pace and, for someone without history, recent training. A runner can
+ * always correct the longest run, since every run of the plan grows from it.
+ */
 export function FitnessFields() {
   const { sport, startFitness, thresholdPaceSPerKm } = useWatch();
+  const needsRecentHours = startFitness === undefined;
   const paceSources = thresholdPaceSPerKm ? ['current', 'result'] : ['result', 'later'];
   return (
     <Stack gap="lg">
       {sport === 'run' ? <PaceFields sources={paceSources} /> : <PowerFields />}
-      {startFitness === undefined ? <RecentTrainingFields sport={sport} /> : null}
+      {needsRecentHours || sport === 'run' ? (
+        <RecentTrainingFields sport={sport} needsRecentHours={needsRecentHours} />
+      ) : null}
     </Stack>
   );
 }
@@ -62,20 +68,22 @@ function PowerFields() {
   );
 }
 
-function RecentTrainingFields({ sport }) {
+function RecentTrainingFields({ sport, needsRecentHours }) {
   const { t } = useTranslation();
   const { hoursStep, longestSession } = STEPS_BY_SPORT[sport];
   return (
     <Stack gap="md">
-      <Card>
-        <FormControl
-          name="recentHours"
-          component={Stepper}
-          label={t('form.recentHours')}
-          range={RECENT_HOURS_RANGE}
-          step={hoursStep}
-        />
-      </Card>
+      {needsRecentHours ? (
+        <Card>
+          <FormControl
+            name="recentHours"
+            component={Stepper}
+            label={t('form.recentHours')}
+            range={RECENT_HOURS_RANGE}
+            step={hoursStep}
+          />
+        </Card>
+      ) : null}
       <Card>
         <FormControl
           name="longestSessionS"

@@ -1,4 +1,4 @@
-import { getHistoryStartDate, LIMITS } from '@peakward/training';
+import { getHistoryStartDate, isInRange, LIMITS } from '@peakward/training';
 import { nanoid } from '@reduxjs/toolkit';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,8 @@ import { Screen } from '../../components/Screen';
 import { SessionCard } from '../../components/SessionCard';
 import { Row, Stack } from '../../components/Stack';
 import { Stepper } from '../../components/Stepper';
-import { formatHours, formatLongDay, toInstant } from '../../format';
+import { formatDuration, formatHours, formatLongDay, toInstant } from '../../format';
+import { DurationInput } from '../../forms/DurationInput';
 import { FormControl } from '../../forms/FormControl';
 import { NumberInput } from '../../forms/NumberInput';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -51,6 +52,14 @@ export function AddRideScreen({ navigation, route }) {
   const validateStart = (startTime, values) =>
     Date.parse(toInstant(values.date, startTime)) <= clock.now() || t('ride.startInFuture');
 
+  function checkDuration(durationS) {
+    const { min, max } = LIMITS.activityDurationS;
+    return (
+      isInRange(durationS, { min, max }) ||
+      t('running.time.outOfRange', { min: formatDuration(min), max: formatDuration(max) })
+    );
+  }
+
   const submit = form.handleSubmit((values) => {
     allowLeaving();
     navigation.goBack();
@@ -86,16 +95,20 @@ export function AddRideScreen({ navigation, route }) {
               maximumDate={today}
             />
           )}
-          <Card>
-            <FormControl
-              name="durationS"
-              component={Stepper}
-              label={t('ride.duration')}
-              range={DURATION_RANGE_S}
-              step={DURATION_STEP_S}
-              formatValue={formatHours}
-            />
-          </Card>
+          {sport === 'run' ? (
+            <DurationInput name="durationS" check={checkDuration} />
+          ) : (
+            <Card>
+              <FormControl
+                name="durationS"
+                component={Stepper}
+                label={t('ride.duration')}
+                range={DURATION_RANGE_S}
+                step={DURATION_STEP_S}
+                formatValue={formatHours}
+              />
+            </Card>
+          )}
           {session ? null : (
             <Field label={t('ride.effort')}>
               <FormControl

@@ -63,11 +63,14 @@ export function OnboardingScreen({ navigation }) {
     }, [stepIndex]),
   );
 
+  // Separate effects, so that a recalculated fitness does not overwrite a corrected longest session.
+  const { startFitness, longestSessionS } = history ?? {};
   useEffect(() => {
-    if (!history) return;
-    form.setValue('startFitness', history.startFitness);
-    form.setValue('longestSessionS', history.longestSessionS);
-  }, [form, history]);
+    if (startFitness !== undefined) form.setValue('startFitness', startFitness);
+  }, [form, sport, startFitness]);
+  useEffect(() => {
+    if (longestSessionS !== undefined) form.setValue('longestSessionS', longestSessionS);
+  }, [form, sport, longestSessionS]);
 
   function goBack() {
     if (stepIndex > 0) setStepIndex(stepIndex - 1);

@@ -35,6 +35,36 @@ export function SessionActions({ session, hasExport = true }) {
     session.durationS > 0 && session.date <= today && (isOpenSession(session) || isMissedOrSkipped);
   const canAdjust = isAdjustableSession(session, today);
 
+  const startButton = (
+    <Button
+      fill
+      icon={Play}
+      label={t(START_BY_SPORT[sport].labelKey)}
+      onPress={() => openScreen(START_BY_SPORT[sport].routeName)}
+    />
+  );
+  const markDoneButton = (
+    <Button
+      {...SECONDARY}
+      icon={Check}
+      label={t('session.markDone')}
+      onPress={() => openScreen('AddRide')}
+    />
+  );
+
+  if (
+    sport === 'run' &&
+    session.role === 'goalEvent' &&
+    session.date === today &&
+    isOpenSession(session)
+  ) {
+    return (
+      <Stack gap="sm">
+        <Row>{startButton}</Row>
+        <Row>{markDoneButton}</Row>
+      </Stack>
+    );
+  }
   if (!canAdjust) {
     return canRecord ? (
       <Button
@@ -77,12 +107,7 @@ export function SessionActions({ session, hasExport = true }) {
   return (
     <Stack gap="sm">
       <Row gap="sm">
-        <Button
-          fill
-          icon={Play}
-          label={t(START_BY_SPORT[sport].labelKey)}
-          onPress={() => openScreen(START_BY_SPORT[sport].routeName)}
-        />
+        {startButton}
         {exportButton}
       </Row>
       {sport === 'cycle' ? (
@@ -97,12 +122,7 @@ export function SessionActions({ session, hasExport = true }) {
       ) : null}
       <SendRow session={session}>{adjustButton}</SendRow>
       <Row gap="sm" wrap>
-        <Button
-          {...SECONDARY}
-          icon={Check}
-          label={t('session.markDone')}
-          onPress={() => openScreen('AddRide')}
-        />
+        {markDoneButton}
         {skipButton}
       </Row>
     </Stack>

@@ -63,7 +63,9 @@ export function SessionScreen({ navigation, route }) {
       </SessionHero>
       {activity ? <ActivityCard isDone activity={activity} /> : null}
       {isRateableSession(session) ? <RatingCard session={session} /> : null}
-      {missingValue && isOpenSession(session) ? <MissingValuePrompt value={missingValue} /> : null}
+      {missingValue && isOpenSession(session) && session.workout?.id !== 'runWalk' ? (
+        <MissingValuePrompt value={missingValue} />
+      ) : null}
       <SessionNotes session={session} />
       {session.intervals.length > 0 ? <StepList intervals={session.intervals} /> : null}
       {workout ? (
