@@ -9,9 +9,9 @@ export const OPERATION_IDS_BY_PAID_FEATURE = {
 
   coach: [],
 
-  races: [],
+  races: ['getRaceCalendar', 'listRaces', 'getRaceAnalysis', 'markRace'],
 
-  course: [],
+  course: ['createCourse', 'listCourses', 'getCourse', 'renameCourse'],
 
   recovery: [],
 

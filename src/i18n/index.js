@@ -5,23 +5,31 @@ import { initReactI18next } from 'react-i18next';
 import account from './en/account.json';
 import coach from './en/coach.json';
 import common from './en/common.json';
+import course from './en/course.json';
 import errors from './en/errors.json';
 import indoor from './en/indoor.json';
 import plan from './en/plan.json';
+import races from './en/races.json';
 import replan from './en/replan.json';
 import rides from './en/rides.json';
+import settings from './en/settings.json';
 import setup from './en/setup.json';
+import subscription from './en/subscription.json';
 
 const translation = {
   coach,
   common,
   errors,
   ...account,
+  ...course,
   ...indoor,
   ...plan,
+  ...races,
   ...replan,
   ...rides,
+  ...settings,
   ...setup,
+  ...subscription,
 };
 
 i18next.use(initReactI18next).init({

@@ -11,6 +11,10 @@ export {
   SETTINGS_ERROR_CODES,
   WARNING_CODES,
 } from './codes.js';
+export { analyzeCourse } from './course/analyzeCourse.js';
+export { findClimbs } from './course/findClimbs.js';
+export { attachCourse, carryCourseOver, detachCourse } from './course/goalCourse.js';
+export { interpolateAltitudeM, sliceProfile } from './course/profile.js';
 export { addDays, countDaysBetween, getWeekday, getWeekStartDate, isLocalDate } from './dates.js';
 export { getHistoryStartDate } from './draft/draft.js';
 export { LIMITS, TRIAL_DAY_COUNT } from './limits.js';
@@ -28,6 +32,16 @@ export {
   mergePowerCurves,
   POWER_CURVE_DURATIONS_S,
 } from './power/powerCurve.js';
+export { analyzeRace } from './race/analyzeRace.js';
+export { WARMUP_GAP_S } from './race/buildRaceWarmup.js';
+export {
+  classifyRace,
+  matchesSessionFocus,
+  RACE_PROFILES,
+  RACE_TYPES,
+} from './race/classifyRace.js';
+export { RACE_LESSON_CODES } from './race/listLessons.js';
+export { summarizeRaceRoom } from './race/summarizeRaceRoom.js';
 export { diffPlans } from './replan/diffPlans.js';
 export { findMoveRefusal } from './replan/findMoveRefusal.js';
 export { replanSessions } from './replan/replanSessions.js';

@@ -2,11 +2,13 @@ import { accountRoutes } from './account.js';
 import { activityRoutes } from './activities.js';
 import { authRoutes } from './auth.js';
 import { connectionRoutes } from './connections.js';
+import { courseRoutes } from './courses.js';
 import { healthRoutes } from './health.js';
 import { importRoutes } from './imports.js';
 import { passkeyRoutes } from './passkeys.js';
 import { planRoutes } from './plans.js';
 import { progressRoutes } from './progress.js';
+import { raceRoutes } from './races.js';
 import { riderRoutes } from './rider.js';
 import { sessionRoutes } from './sessions.js';
 import { subscriptionRoutes } from './subscription.js';
@@ -55,6 +57,8 @@ export const ROUTES = [
   ...sessionRoutes,
   ...activityRoutes,
   ...importRoutes,
+  ...courseRoutes,
   ...progressRoutes,
+  ...raceRoutes,
   ...connectionRoutes,
 ];
