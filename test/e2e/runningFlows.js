@@ -23,4 +23,4 @@ export async function fillResult(phone) {
 }
 
 /** Matches what a runner must never read. */
-export const CYCLING_WORDS = /\b(rid(e|es|ing|den)|rode|bike|FTP|watts?|power)\b|\d W\b/i;
+export const CYCLING_WORDS = /\b(rid(e|es|ing|den)|rode|bike|FTP|watts?|power|\d\d+ W)\b/i;

@@ -16,6 +16,9 @@ import { spacing } from '../../theme';
 /** Fixed, so that a ride's other numbers can line up below these. */
 export const STAT_COLUMN_WIDTH = '33.3%';
 
+/** From an hour, the seconds do not fit the column on a small phone. */
+const MAX_CLOCK_S = 3600;
+
 /**
  * The time, load and, if it has one, distance of a ride.
  *
@@ -26,7 +29,7 @@ export function ActivityStats({ activity }) {
   const { units } = useSelector(selectRider);
   const { sport, durationS, tss, isLoadEstimated, distanceM } = activity;
   const stats = [
-    sport === 'run'
+    sport === 'run' && durationS < MAX_CLOCK_S
       ? { label: t('rides.comparison.time'), value: formatClock(durationS) }
       : { label: t('session.time'), value: formatHours(durationS) },
     {

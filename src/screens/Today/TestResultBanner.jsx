@@ -7,7 +7,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { selectRider } from '../../store';
 
-const ROUTE_NAME_BY_SPORT = { cycle: 'Profile', run: 'Pace' };
+const ROUTE_NAME_BY_SPORT = { cycle: 'Numbers', run: 'Pace' };
 
 /** Asks for the result of a finished test, until the FTP or the threshold pace is set. */
 export function TestResultBanner() {

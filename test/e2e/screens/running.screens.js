@@ -37,6 +37,10 @@ defineTour('running: a first 5K without a pace', async (phone, capture) => {
   await phone.goBack();
   await phone.openTab('Progress');
   await capture('run-progress-free');
+  await phone.openTab('Today');
+  await phone.tap('Profile');
+  await phone.tap('Your numbers');
+  await capture('run-numbers');
 });
 
 defineTour('running: mid-plan', async (phone, capture) => {
