@@ -5,6 +5,7 @@ import {
   openTodaysSession,
   reportTwoDayIllness,
 } from './flows.js';
+import { startFreeRun } from './outdoorFlows.js';
 import { CYCLING_WORDS, fillResult, fillRunningGoal } from './runningFlows.js';
 
 const readVisibleText = (phone) => phone.page.locator('body').innerText();
@@ -62,6 +63,16 @@ test("no screen of a runner's speaks of riding", async ({ phone }) => {
   await expectRunningWords('Race predictions');
   await phone.tap('Run history');
   await expectRunningWords('Reservoir loop');
+});
+
+test("Start run guides today's session by pace", async ({ phone }) => {
+  await phone.launchAs('runner');
+  await phone.tap('Start run');
+  await expect(phone.getText('Threshold 3 × 8')).toBeVisible();
+
+  await startFreeRun(phone, 'Start run');
+
+  await expect(phone.getText(/Target.*\d:\d\d/)).toBeVisible();
 });
 
 test('a run goes to the watch through a linked platform', async ({ phone }) => {

@@ -115,7 +115,7 @@ export function SessionActions({ session, hasExport = true }) {
           <Button
             {...SECONDARY}
             icon={MapPin}
-            label={t('running.rideOutdoors')}
+            label={t('outdoor.title.cycle')}
             onPress={() => openScreen('OutdoorSetup')}
           />
         </Row>
