@@ -5,7 +5,6 @@ import {
   openTodaysSession,
   reportTwoDayIllness,
 } from './flows.js';
-import { startFreeRun } from './outdoorFlows.js';
 import { CYCLING_WORDS, fillResult, fillRunningGoal } from './runningFlows.js';
 
 const readVisibleText = (phone) => phone.page.locator('body').innerText();
@@ -70,8 +69,9 @@ test("Start run guides today's session by pace", async ({ phone }) => {
   await phone.tap('Start run');
   await expect(phone.getText('Threshold 3 × 8')).toBeVisible();
 
-  await startFreeRun(phone, 'Start run');
+  await phone.tap('Start run');
 
+  await expect(phone.getButton(/^Pause$/)).toBeVisible();
   await expect(phone.getText(/Target.*\d:\d\d/)).toBeVisible();
 });
 

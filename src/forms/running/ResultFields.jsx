@@ -12,8 +12,9 @@ export function ResultFields() {
   function checkTime(_durationS, values) {
     const { resultDistanceM } = values;
     // The distance field reports its own error.
-    if (!isInRange(resultDistanceM, LIMITS.runResultDistanceM) || toThresholdPace(values))
+    if (!isInRange(resultDistanceM, LIMITS.runResultDistanceM) || toThresholdPace(values)) {
       return true;
+    }
     const formatBound = (bound) =>
       formatClock(predictRaceS(resultDistanceM, LIMITS.thresholdPaceSPerKm[bound]));
     return t('running.result.outOfRange', { min: formatBound('min'), max: formatBound('max') });

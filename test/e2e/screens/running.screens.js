@@ -107,6 +107,15 @@ defineTour('running: changes and race day', async (phone, capture) => {
   await capture('run-race-day');
 });
 
+defineTour('running: starting a session', async (phone, capture) => {
+  await phone.launchAs('runner');
+  await phone.tap('Start run');
+  await capture('run-setup');
+  await phone.tap('Start run');
+  await phone.skipRideTime(1000);
+  await capture('run-live');
+});
+
 defineTour('running: a cyclist outdoors', async (phone, capture) => {
   await phone.launchAs('subscriber');
   await capture('ride-outdoors-today');
