@@ -10,6 +10,7 @@ import { addMilliseconds, DAY_MS, getLocalDate, HOUR_MS } from '../src/time.js';
 import { addDemoCourse } from './demoCourse.js';
 import { importDemoRaces } from './demoRaces.js';
 import { recordPlannedRides, recordUnplannedRides } from './demoRides.js';
+import { createRunner } from './demoRunner.js';
 import {
   buildFreeRiderSettings,
   DEMO_PROFILE,
@@ -123,6 +124,12 @@ export const DEMO_RIDERS = [
     label: 'Subscriber in mid-plan',
     email: 'subscriber@example.com',
     create: createSubscriber,
+  },
+  {
+    key: 'runner',
+    label: 'Runner in mid-plan',
+    email: 'runner@example.com',
+    create: (dependencies, identity) => createRunner(dependencies, identity, createRiderActions),
   },
 ];
 

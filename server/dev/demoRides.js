@@ -30,7 +30,12 @@ const RIDE_BY_SESSION_KIND = {
   vo2: { name: 'VO2 max on the trainer', isOutdoor: false },
 };
 
-function getUtcOffset(date, timeZone) {
+/**
+ * @param {string} date
+ * @param {string} timeZone
+ * @returns {string} The suffix of an ISO 8601 instant on `date`.
+ */
+export function getUtcOffset(date, timeZone) {
   const format = new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longOffset' });
   return format.format(new Date(`${date}T12:00:00Z`)).split('GMT')[1] || 'Z';
 }

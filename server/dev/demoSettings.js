@@ -34,8 +34,8 @@ function buildSettings(startDate, { restDays, longDay }) {
   };
 }
 
-// Every five-day week with one long day, from the most usual one on.
-function listWeekLayouts() {
+/** @returns {object[]} Every five-day week with one long day, from the most usual one on. */
+export function listWeekLayouts() {
   const restDayPairs = WEEKDAYS.flatMap((first) =>
     WEEKDAYS.slice(first + 1).map((second) => [first, second]),
   );

@@ -181,6 +181,13 @@ describe('the demo riders', () => {
     },
   );
 
+  test.each(WEEK_DATES)('runner has a hard run in an unchanged plan on %s', async (today) => {
+    const { plan } = await (await signInDemoRider(await startServer(today), 'runner')).getState();
+
+    expect(findSession(plan, today).kind).toMatch(/^(threshold|vo2)$/);
+    expect([plan.settings.sport, plan.version]).toEqual(['run', 1]);
+  });
+
   test('subscriber has a rising FTP and a higher estimate', async () => {
     const { getBody } = await signInDemoRider(await startServer(MONDAY), 'subscriber');
 

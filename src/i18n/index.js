@@ -13,9 +13,11 @@ import plan from './en/plan.json';
 import races from './en/races.json';
 import replan from './en/replan.json';
 import rides from './en/rides.json';
+import running from './en/running.json';
 import settings from './en/settings.json';
 import setup from './en/setup.json';
 import subscription from './en/subscription.json';
+import { addRunnerWording } from './sportWording';
 
 const translation = {
   coach,
@@ -29,6 +31,7 @@ const translation = {
   ...races,
   ...replan,
   ...rides,
+  ...running,
   ...settings,
   ...setup,
   ...subscription,
@@ -41,6 +44,7 @@ i18next.use(initReactI18next).init({
   // React Native renders strings as text, so HTML escaping would show entities to the rider.
   interpolation: { escapeValue: false },
 });
+addRunnerWording(translation);
 
 /** Translates a key outside React components. */
 export const { t } = i18next;

@@ -2,6 +2,7 @@ export { signIn, signOut, updateProfile } from './accountActions';
 export { deleteActivity, saveActivity } from './activityActions';
 export { selectHasSessionExpired, selectIsAuthRestored, selectUserId } from './authSlice';
 export { createStore } from './createStore';
+export { followPlanSport } from './followPlanSport';
 export { selectIsOnline, selectToday } from './deviceSlice';
 export {
   feedbackCleared,
@@ -26,6 +27,7 @@ export { applyTrigger, reconcilePlan, startPlan, undoChange } from './planAction
 export { markRace, selectPendingRaceMark } from './raceActions';
 export { selectActivities, selectPlan, selectPlanId, selectUser } from './riderSlice';
 export * from './selectors';
+export { selectSport } from './sportSelectors';
 export { refreshRiderState } from './syncActions';
 export { selectIsSyncing, selectSyncError } from './syncSlice';
 export { watchDevice } from './watchDevice';

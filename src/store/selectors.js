@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { toLocalDate } from '../format';
 import { selectToday } from './deviceSlice';
 import { selectActivities, selectPlan, selectUser } from './riderSlice';
+import { selectSport } from './sportSelectors';
 
 /**
  * Offline, the phone ends a subscription that will not renew after its last day, as the server does.
@@ -49,8 +50,17 @@ export const selectRider = createSelector(
     (state) => selectUser(state)?.ftpW,
     selectTargetThresholdHr,
     selectToday,
+    selectSport,
+    (state) => selectUser(state)?.thresholdPaceSPerKm,
   ],
-  (units, ftpW, thresholdHr, today) => ({ units, ftpW, thresholdHr, today }),
+  (units, ftpW, thresholdHr, today, sport, thresholdPaceSPerKm) => ({
+    units,
+    ftpW,
+    thresholdHr,
+    today,
+    sport,
+    thresholdPaceSPerKm,
+  }),
 );
 
 export const selectWeeks = createSelector([selectPlan, selectPlanContext], summarizeWeeks);

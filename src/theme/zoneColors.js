@@ -1,4 +1,4 @@
-import { getPowerZone } from '@peakward/training';
+import { getIntensityZone } from '@peakward/training';
 import { lightColors } from './tokens';
 
 const ZONE_BY_SESSION_KIND = {
@@ -15,10 +15,11 @@ const ZONE_BY_SESSION_KIND = {
 
 /**
  * @param {number} pctFtp
+ * @param {import('@peakward/training').Sport} [sport]
  * @returns {string} The colour of that power's zone, which both schemes share.
  */
-export function getZoneColor(pctFtp) {
-  return lightColors.zones[getPowerZone(pctFtp) - 1];
+export function getZoneColor(pctFtp, sport) {
+  return lightColors.zones[getIntensityZone(pctFtp, sport) - 1];
 }
 
 /**

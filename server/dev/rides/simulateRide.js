@@ -7,7 +7,7 @@ import { createRandom } from './random.js';
 
 export const SIMULATED_HEART_RATES = { restingHr: 52, thresholdHr: 168, maxHr: 188 };
 
-const IDLE_HR = 88;
+export const IDLE_HR = 88;
 const HEART_RATE_LAG_S = 35;
 const HEART_RATE_DRIFT_BPM_PER_S = 2.5 / 3600;
 const MASS_KG = 83;
@@ -34,7 +34,13 @@ function advanceSpeed(speed, powerW, grade) {
   return Math.min(SPEED_RANGE_M_PER_S.max, Math.max(SPEED_RANGE_M_PER_S.min, nextSpeed));
 }
 
-function advanceHeartRate(heartRate, intensity, elapsedS) {
+/**
+ * @param {number} heartRate
+ * @param {number} intensity 1 is threshold.
+ * @param {number} elapsedS
+ * @returns {number} The heart rate one second later.
+ */
+export function advanceHeartRate(heartRate, intensity, elapsedS) {
   const { thresholdHr, maxHr } = SIMULATED_HEART_RATES;
   const steady = IDLE_HR + (thresholdHr - IDLE_HR) * intensity ** 1.2;
   const target = Math.min(maxHr, steady + elapsedS * HEART_RATE_DRIFT_BPM_PER_S);

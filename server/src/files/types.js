@@ -38,6 +38,7 @@
  * @property {number | null} powerW
  * @property {{ minBpm: number, maxBpm: number } | null} heartRate
  * @property {number | null} cadenceRpm
+ * @property {number | null} [paceSPerKm] Only in a run. Null is a step without a target.
  */
 
 /**
@@ -48,6 +49,7 @@
  * @property {string} description
  * @property {string} date `YYYY-MM-DD`.
  * @property {WorkoutStep[]} steps
+ * @property {'run'} [sport] Absent for a ride.
  */
 
 export {};

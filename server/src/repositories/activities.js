@@ -126,14 +126,15 @@ export async function listLatestActivityDates(
 /**
  * @param {Database} database
  * @param {string} userId
- * @returns {Promise<{ date: string, durationS: number, tss: number }[]>} Of all cycling activities.
+ * @param {'cycle' | 'run'} sport
+ * @returns {Promise<{ date: string, durationS: number, tss: number }[]>} Of all activities of `sport`.
  */
-export async function listRideLoads(database, userId) {
+export async function listRideLoads(database, userId, sport) {
   const { rows } = await database.query(
     `SELECT local_date AS date, "durationS", tss
      FROM activities, json_to_record(activity) AS fields (sport text, "durationS" float8, tss float8)
-     WHERE user_id = $1 AND sport = 'cycle' ORDER BY start_at`,
-    [userId],
+     WHERE user_id = $1 AND sport = $2 ORDER BY start_at`,
+    [userId, sport],
   );
   return rows;
 }

@@ -60,7 +60,11 @@ const strengthProfileSchema = z
   .meta({ id: 'StrengthProfile' });
 
 export const trainingHistorySchema = z
-  .object({ history: historySummarySchema.or(z.null()), ftpEstimateW: z.number().nullable() })
+  .object({
+    history: historySummarySchema.or(z.null()),
+    runHistory: historySummarySchema.or(z.null()),
+    ftpEstimateW: z.number().nullable(),
+  })
   .meta({ id: 'TrainingHistory' });
 
 export const ftpHistorySchema = z

@@ -1,11 +1,8 @@
-import { getPowerZone } from '@peakward/training';
+import { getIntensityZone, WALK_PCT } from '@peakward/training';
 
 /** @import { Interval } from '../../../packages/training/src/types.js' */
 /** @import { RideSetup } from '../types.js' */
 
-// In percent of threshold speed.
-const PACE_ZONE_LOWER_BOUNDS_PCT = [0, 80, 87, 95, 105, 119];
-const WALK_PCT = 55;
 const MAX_EASY_ZONE = 2;
 
 /**
@@ -14,8 +11,7 @@ const MAX_EASY_ZONE = 2;
  * @returns {number} The pace zone, 1 to 6, or the power zone, 1 to 7.
  */
 export function getStepZone({ targetPctFtp }, sport) {
-  if (sport === 'cycle') return getPowerZone(targetPctFtp);
-  return PACE_ZONE_LOWER_BOUNDS_PCT.filter((bound) => targetPctFtp >= bound).length;
+  return getIntensityZone(targetPctFtp, sport);
 }
 
 /**

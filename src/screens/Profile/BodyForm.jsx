@@ -1,18 +1,19 @@
 import { LIMITS } from '@peakward/training';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Field } from '../../components/Field';
 import { Row, Stack } from '../../components/Stack';
 import { NumberInput } from '../../forms/NumberInput';
-import { toastShown, updateProfile } from '../../store';
+import { selectSport, toastShown, updateProfile } from '../../store';
 
 /** The rider's FTP and weight. */
 export function BodyForm() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const isRunner = useSelector(selectSport) === 'run';
   const { formState, handleSubmit, reset } = useFormContext();
 
   const saveValues = handleSubmit((values) => {
@@ -24,17 +25,19 @@ export function BodyForm() {
   return (
     <Card>
       <Stack gap="lg">
-        <Field hint={t('profile.ftpHint')}>
+        <Field hint={isRunner ? undefined : t('profile.ftpHint')}>
           <Row gap="md" align="flex-start">
-            <Stack fill>
-              <NumberInput
-                isOptional
-                name="ftpW"
-                label={t('form.ftp')}
-                measure="power"
-                range={LIMITS.ftpW}
-              />
-            </Stack>
+            {isRunner ? null : (
+              <Stack fill>
+                <NumberInput
+                  isOptional
+                  name="ftpW"
+                  label={t('form.ftp')}
+                  measure="power"
+                  range={LIMITS.ftpW}
+                />
+              </Stack>
+            )}
             <Stack fill>
               <NumberInput
                 name="weightKg"

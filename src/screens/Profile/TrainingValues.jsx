@@ -9,7 +9,7 @@ import { Field } from '../../components/Field';
 import { List, ListRow } from '../../components/ListRow';
 import { Stack } from '../../components/Stack';
 import { formatPace } from '../../format';
-import { selectUser, updateProfile } from '../../store';
+import { selectSport, selectUser, updateProfile } from '../../store';
 import { StrengthTablePicker } from '../Progress/StrengthCard';
 
 /** The values that only some riders need: how they pace rides, heart rates, pace and the strength table. */
@@ -18,6 +18,7 @@ export function TrainingValues() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const user = useSelector(selectUser);
+  const isRunner = useSelector(selectSport) === 'run';
   const targetOptions = [
     { value: true, label: t('profile.byPower') },
     { value: false, label: t('profile.byHeartRate') },
@@ -25,23 +26,25 @@ export function TrainingValues() {
 
   return (
     <>
-      <Card>
-        <Stack gap="lg">
-          <Field label={t('profile.targets')} hint={t('profile.targetsHint')}>
-            <ChoiceGroup
-              label={t('profile.targets')}
-              options={targetOptions}
-              value={user.hasPowerMeter}
-              onChange={(hasPowerMeter) => dispatch(updateProfile({ hasPowerMeter }))}
-            />
-          </Field>
-          {user.strengthTable ? (
-            <Field label={t('progress.table')}>
-              <StrengthTablePicker />
+      {isRunner ? null : (
+        <Card>
+          <Stack gap="lg">
+            <Field label={t('profile.targets')} hint={t('profile.targetsHint')}>
+              <ChoiceGroup
+                label={t('profile.targets')}
+                options={targetOptions}
+                value={user.hasPowerMeter}
+                onChange={(hasPowerMeter) => dispatch(updateProfile({ hasPowerMeter }))}
+              />
             </Field>
-          ) : null}
-        </Stack>
-      </Card>
+            {user.strengthTable ? (
+              <Field label={t('progress.table')}>
+                <StrengthTablePicker />
+              </Field>
+            ) : null}
+          </Stack>
+        </Card>
+      )}
       <Card isFlush>
         <List>
           <ListRow
@@ -50,11 +53,15 @@ export function TrainingValues() {
             subtitle={user.thresholdHr ? t('profile.heartRateSummary', user) : t('profile.notSet')}
             onPress={() => navigation.navigate('HeartRate')}
           />
-          {user.thresholdPaceSPerKm ? (
+          {isRunner || user.thresholdPaceSPerKm ? (
             <ListRow
               icon={Timer}
               title={t('athlete.pace.label')}
-              subtitle={formatPace(user.thresholdPaceSPerKm, user.units)}
+              subtitle={
+                user.thresholdPaceSPerKm
+                  ? formatPace(user.thresholdPaceSPerKm, user.units)
+                  : t('profile.notSet')
+              }
               onPress={() => navigation.navigate('Pace')}
             />
           ) : null}

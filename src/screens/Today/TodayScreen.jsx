@@ -1,14 +1,9 @@
-import Bike from 'lucide-react-native/icons/bike';
-import Gauge from 'lucide-react-native/icons/gauge';
 import Plus from 'lucide-react-native/icons/plus';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { Banner } from '../../components/Banner';
-import { Button, IconButton } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { IconButton } from '../../components/Button';
 import { TabHeader } from '../../components/Header';
-import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { formatDay, formatLongDay } from '../../format';
 import { refreshRiderState, selectIsGoalAhead, selectPlan, selectRider } from '../../store';
@@ -17,6 +12,7 @@ import { RatingCard } from '../Session/RatingCard';
 import { SessionActions } from '../Session/SessionActions';
 import { SessionHero } from '../Session/SessionHero';
 import { SessionNotes } from '../Session/SessionNotes';
+import { FreeSessionCard } from './FreeSessionCard';
 import { GoalCard } from './GoalCard';
 import { IllnessCard } from './IllnessCard';
 import { NextGoalCard } from './NextGoalCard';
@@ -25,6 +21,7 @@ import { RestDayCard } from './RestDayCard';
 import { RiddenCard } from './RiddenCard';
 import { selectTodayView } from './selectTodayView';
 import { SyncStatus } from './SyncStatus';
+import { TestResultBanner } from './TestResultBanner';
 import { TimeOffCard } from './TimeOffCard';
 import { useUnsavedRides } from './useUnsavedRides';
 
@@ -36,7 +33,7 @@ import { useUnsavedRides } from './useUnsavedRides';
 export function TodayScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { today, ftpW } = useSelector(selectRider);
+  const { today } = useSelector(selectRider);
   const isGoalAhead = useSelector(selectIsGoalAhead);
   const view = useSelector(selectTodayView);
   const { unsavedRideCards, discardSheet } = useUnsavedRides();
@@ -92,35 +89,14 @@ export function TodayScreen({ navigation }) {
           <RestDayCard />
         ) : null}
         {isDayOff && view.unratedSession ? <RatingCard session={view.unratedSession} /> : null}
-        {view.hasRiddenFtpTest && !ftpW ? (
-          <Banner icon={Gauge} title={t('today.ftpTitle')} body={t('today.ftpBody')}>
-            <Button
-              isCompact
-              variant="raised"
-              label={t('today.ftpAction')}
-              onPress={() => navigation.navigate('Numbers')}
-            />
-          </Banner>
-        ) : null}
+        {view.hasRiddenFtpTest ? <TestResultBanner /> : null}
         {shownSessions.map(renderSession)}
         {isGoalAhead && !isRaceDay ? <GoalCard /> : null}
         {!isDayOff && view.unratedSession ? <RatingCard session={view.unratedSession} /> : null}
         {isRaceDay && view.isIll
           ? null
           : shownSessions.map((session) => <SessionNotes key={session.id} session={session} />)}
-        <Card isFlush>
-          <ListRow
-            icon={Bike}
-            title={t('indoor.freeRide')}
-            subtitle={t('indoor.freeRideHint')}
-            onPress={() => navigation.navigate('RideSetup')}
-          />
-          <ListRow
-            icon={Bike}
-            title={t('outdoor.title.free')}
-            onPress={() => navigation.navigate('OutdoorSetup')}
-          />
-        </Card>
+        <FreeSessionCard />
       </Screen>
       {discardSheet}
     </>
