@@ -1,4 +1,4 @@
-import { getHistoryStartDate, LIMITS } from '@peakward/training';
+import { getHistoryStartDate, isInRange, LIMITS } from '@peakward/training';
 import { nanoid } from '@reduxjs/toolkit';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,8 @@ import { Screen } from '../../components/Screen';
 import { SessionCard } from '../../components/SessionCard';
 import { Row, Stack } from '../../components/Stack';
 import { Stepper } from '../../components/Stepper';
-import { formatHours, formatLongDay, toInstant } from '../../format';
+import { formatDuration, formatHours, formatLongDay, toInstant } from '../../format';
+import { DurationInput } from '../../forms/DurationInput';
 import { FormControl } from '../../forms/FormControl';
 import { NumberInput } from '../../forms/NumberInput';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -36,7 +37,7 @@ export function AddRideScreen({ navigation, route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { clock } = useServices();
-  const { today, ftpW } = useSelector(selectRider);
+  const { today, ftpW, sport } = useSelector(selectRider);
   const plan = useSelector(selectPlan);
   const session = useSelector((state) => selectSessionById(state, sessionId));
   const form = useForm({
@@ -51,10 +52,20 @@ export function AddRideScreen({ navigation, route }) {
   const validateStart = (startTime, values) =>
     Date.parse(toInstant(values.date, startTime)) <= clock.now() || t('ride.startInFuture');
 
+  function checkDuration(durationS) {
+    const { min, max } = LIMITS.activityDurationS;
+    return (
+      isInRange(durationS, { min, max }) ||
+      t('running.time.outOfRange', { min: formatDuration(min), max: formatDuration(max) })
+    );
+  }
+
   const submit = form.handleSubmit((values) => {
     allowLeaving();
     navigation.goBack();
-    dispatch(saveActivity(toActivityInput(values, { id: nanoid(), sessionId: session?.id })));
+    dispatch(
+      saveActivity(toActivityInput(values, { id: nanoid(), sessionId: session?.id, sport })),
+    );
   });
 
   return (
@@ -84,16 +95,20 @@ export function AddRideScreen({ navigation, route }) {
               maximumDate={today}
             />
           )}
-          <Card>
-            <FormControl
-              name="durationS"
-              component={Stepper}
-              label={t('ride.duration')}
-              range={DURATION_RANGE_S}
-              step={DURATION_STEP_S}
-              formatValue={formatHours}
-            />
-          </Card>
+          {sport === 'run' ? (
+            <DurationInput name="durationS" check={checkDuration} />
+          ) : (
+            <Card>
+              <FormControl
+                name="durationS"
+                component={Stepper}
+                label={t('ride.duration')}
+                range={DURATION_RANGE_S}
+                step={DURATION_STEP_S}
+                formatValue={formatHours}
+              />
+            </Card>
+          )}
           {session ? null : (
             <Field label={t('ride.effort')}>
               <FormControl
@@ -105,7 +120,7 @@ export function AddRideScreen({ navigation, route }) {
             </Field>
           )}
           <Row gap="md" align="flex-start">
-            {ftpW ? (
+            {ftpW && sport === 'cycle' ? (
               <Stack fill>
                 <NumberInput
                   isOptional

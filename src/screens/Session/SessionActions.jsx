@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Check from 'lucide-react-native/icons/check';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Play from 'lucide-react-native/icons/play';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +9,15 @@ import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { Row, Stack } from '../../components/Stack';
 import { isAdjustableSession, isOpenSession } from '../../plan/sessionStatus';
-import { selectToday } from '../../store';
+import { selectSport, selectToday } from '../../store';
 import { ExportButton, SendRow } from './DeliveryActions';
 
 const SECONDARY = { fill: true, isCompact: true, variant: 'secondary' };
+
+const START_BY_SPORT = {
+  cycle: { labelKey: 'indoor.rideIndoors', routeName: 'RideSetup' },
+  run: { labelKey: 'running.start', routeName: 'OutdoorSetup' },
+};
 
 /**
  * What the rider can do with a session, given its status and date.
@@ -22,12 +28,43 @@ export function SessionActions({ session, hasExport = true }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useSelector(selectToday);
+  const sport = useSelector(selectSport);
   const openScreen = (name) => navigation.navigate(name, { sessionId: session.id });
   const isMissedOrSkipped = session.status === 'missed' || session.status === 'skipped';
   const canRecord =
     session.durationS > 0 && session.date <= today && (isOpenSession(session) || isMissedOrSkipped);
   const canAdjust = isAdjustableSession(session, today);
 
+  const startButton = (
+    <Button
+      fill
+      icon={Play}
+      label={t(START_BY_SPORT[sport].labelKey)}
+      onPress={() => openScreen(START_BY_SPORT[sport].routeName)}
+    />
+  );
+  const markDoneButton = (
+    <Button
+      {...SECONDARY}
+      icon={Check}
+      label={t('session.markDone')}
+      onPress={() => openScreen('AddRide')}
+    />
+  );
+
+  if (
+    sport === 'run' &&
+    session.role === 'goalEvent' &&
+    session.date === today &&
+    isOpenSession(session)
+  ) {
+    return (
+      <Stack gap="sm">
+        <Row>{startButton}</Row>
+        <Row>{markDoneButton}</Row>
+      </Stack>
+    );
+  }
   if (!canAdjust) {
     return canRecord ? (
       <Button
@@ -70,27 +107,22 @@ export function SessionActions({ session, hasExport = true }) {
   return (
     <Stack gap="sm">
       <Row gap="sm">
-        <Button
-          fill
-          icon={Play}
-          label={t('indoor.rideIndoors')}
-          onPress={() => openScreen('RideSetup')}
-        />
+        {startButton}
         {exportButton}
       </Row>
-      <Button
-        {...SECONDARY}
-        label={t('outdoor.title.cycle')}
-        onPress={() => openScreen('OutdoorSetup')}
-      />
+      {sport === 'cycle' ? (
+        <Row>
+          <Button
+            {...SECONDARY}
+            icon={MapPin}
+            label={t('outdoor.title.cycle')}
+            onPress={() => openScreen('OutdoorSetup')}
+          />
+        </Row>
+      ) : null}
       <SendRow session={session}>{adjustButton}</SendRow>
       <Row gap="sm" wrap>
-        <Button
-          {...SECONDARY}
-          icon={Check}
-          label={t('session.markDone')}
-          onPress={() => openScreen('AddRide')}
-        />
+        {markDoneButton}
         {skipButton}
       </Row>
     </Stack>
