@@ -8,8 +8,8 @@ import {
   setOffline,
 } from '../previewState';
 import { Account } from './Account';
-import { HealthStore } from './HealthStore';
 import { GroupRide } from './GroupRide';
+import { HealthStore } from './HealthStore';
 import { Inbox } from './Inbox';
 import { IndoorRide } from './IndoorRide';
 import { Outdoors } from './Outdoors';

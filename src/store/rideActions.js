@@ -41,7 +41,10 @@ export const prepareRide =
     const session = groupRide?.session ?? selectSessionById(getState(), sessionId);
     const dependencies = buildDependencies(getState(), services, devices);
     const outdoor = outdoorChoice && selectOutdoorSetup(getState(), outdoorChoice);
-    return createRide({ id: nanoid(), session, ftpW, weightKg, isManual, outdoor, groupRide }, dependencies);
+    return createRide(
+      { id: nanoid(), session, ftpW, weightKg, isManual, outdoor, groupRide },
+      dependencies,
+    );
   };
 
 /**

@@ -90,7 +90,9 @@ export async function createCompleteRider(server) {
     addGameRun,
     addImports,
     addCourse,
-    addConnection, addRecovery, addGroupRide,
+    addConnection,
+    addRecovery,
+    addGroupRide,
     addSignInMethods,
   ];
   for (const addData of steps) {
