@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
@@ -21,7 +22,8 @@ export function createApp(dependencies) {
   app.set('etag', false);
   app.use(createRequestLogger(dependencies.logger));
   app.use(helmet());
-  app.use(compression());
+  // A plan repeats itself, so the fastest level already shrinks it about ninefold.
+  app.use(compression({ level: constants.Z_BEST_SPEED }));
   app.use(createRouter(dependencies, ROUTES));
   app.use(PAGE_ROUTER_FACTORIES.map((createPageRouter) => createPageRouter(dependencies)));
   app.use(() => {
