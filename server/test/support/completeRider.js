@@ -6,7 +6,7 @@ import { addGroupRide } from './groupRideData.js';
 import { signInPhone } from './phone.js';
 import { addRecovery } from './recovery.js';
 import { createFitFile } from './uploads.js';
-import { sendValidRequest } from './validRequests.js';
+import { buildValidInput, sendRequest } from './validRequests.js';
 
 /** Each name that the complete rider enters contains this. */
 export const PRIVATE_TEXT = 'Private';
@@ -37,7 +37,7 @@ async function addTraining(phone, resources) {
 async function addGameRun(phone, resources) {
   resources.runId = resources.activityId;
   const operation = { operationId: 'saveGameRun', method: 'post', path: '/v1/game-runs' };
-  await sendValidRequest(phone, operation, resources).expect(200);
+  await sendRequest(phone, operation, buildValidInput(operation, resources)).expect(200);
 }
 
 async function addImports(phone, resources) {
