@@ -1,0 +1,58 @@
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { api } from '../api';
+import { signedIn, signedOut } from './authSlice';
+import { commandSettled } from './outboxSlice';
+
+/** @typedef {import('../api').Schemas['CoachMessage']} FeedMessage */
+
+/**
+ * What the phone shows of a command until the loaded feed holds its result: an answer or a tick.
+ *
+ * @typedef {object} LocalChange
+ * @property {string} commandId
+ * @property {boolean} [isSettled]
+ * @property {import('@peakward/training/src/coach/types').CoachMessage} [answer]
+ * @property {{ key: string, item: string, isChecked: boolean }} [tick]
+ */
+
+const initialState = {
+  /** @type {LocalChange[]} Oldest first. */
+  localChanges: [],
+  /** @type {FeedMessage | null} The latest one, since a start line may have no signal. */
+  briefing: null,
+  lastReadId: 0,
+};
+
+function adoptFeed(state, { payload: { pages } }) {
+  state.localChanges = state.localChanges.filter(({ isSettled }) => !isSettled);
+  const briefings = pages
+    .flatMap(({ messages }) => messages)
+    .filter(({ type }) => type === 'briefing');
+  state.briefing = briefings[0] ?? state.briefing;
+}
+
+/** The part of the coach's feed that outlives a restart. It holds no history. */
+export const coachSlice = createSlice({
+  name: 'coach',
+  initialState,
+  reducers: {
+    localChangeAdded(state, { payload }) {
+      state.localChanges.push(payload);
+    },
+    feedRead(state, { payload: id }) {
+      state.lastReadId = Math.max(state.lastReadId, id);
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(commandSettled, (state, { payload: commandId }) => {
+        const change = state.localChanges.find((candidate) => candidate.commandId === commandId);
+        if (change) change.isSettled = true;
+      })
+      .addMatcher(isAnyOf(signedIn, signedOut), () => initialState)
+      .addMatcher(api.endpoints.coachMessagePages.matchFulfilled, adoptFeed),
+  selectors: { selectCoachState: (state) => state },
+});
+
+export const { feedRead, localChangeAdded } = coachSlice.actions;
+export const { selectCoachState } = coachSlice.selectors;

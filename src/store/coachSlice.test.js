@@ -1,0 +1,40 @@
+import { signedOut } from './authSlice';
+import { coachSlice, localChangeAdded } from './coachSlice';
+import { commandSettled } from './outboxSlice';
+
+const reduceActions = (actions) => actions.reduce(coachSlice.reducer, undefined);
+
+const loadFeed = (messages) => ({
+  type: 'api/executeQuery/fulfilled',
+  payload: { pages: [{ messages }] },
+  meta: {
+    requestId: 'request',
+    requestStatus: 'fulfilled',
+    arg: { endpointName: 'coachMessagePages' },
+  },
+});
+
+const ASKED = localChangeAdded({ commandId: 'command', answer: { key: 'answer' } });
+
+test('an answer stays on the phone until the server has it and the feed has reloaded', () => {
+  const countChanges = (actions) => reduceActions(actions).localChanges.length;
+
+  expect(countChanges([ASKED, loadFeed([])])).toBe(1);
+  expect(countChanges([ASKED, commandSettled('command')])).toBe(1);
+  expect(countChanges([ASKED, commandSettled('command'), loadFeed([])])).toBe(0);
+});
+
+test('of a loaded feed, only the newest briefing is kept', () => {
+  const messages = ['replan', 'briefing', 'briefing'].map((type, id) => ({ id, type }));
+
+  expect(reduceActions([loadFeed(messages)])).toEqual({
+    ...coachSlice.getInitialState(),
+    briefing: messages[1],
+  });
+});
+
+test('signing out leaves nothing for the next rider', () => {
+  const state = reduceActions([loadFeed([{ type: 'briefing' }]), ASKED, signedOut()]);
+
+  expect(state).toEqual(coachSlice.getInitialState());
+});
