@@ -117,6 +117,8 @@ describe('submitting a code', () => {
       plan: null,
       activities: [],
       ftpEntries: [],
+      gameRuns: [],
+      recoveryConsentId: null,
     });
   });
 

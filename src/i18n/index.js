@@ -7,10 +7,12 @@ import coach from './en/coach.json';
 import common from './en/common.json';
 import course from './en/course.json';
 import errors from './en/errors.json';
+import games from './en/games.json';
 import indoor from './en/indoor.json';
 import outdoor from './en/outdoor.json';
 import plan from './en/plan.json';
 import races from './en/races.json';
+import recovery from './en/recovery.json';
 import replan from './en/replan.json';
 import rides from './en/rides.json';
 import settings from './en/settings.json';
@@ -23,10 +25,12 @@ const translation = {
   errors,
   ...account,
   ...course,
+  ...games,
   ...indoor,
   ...outdoor,
   ...plan,
   ...races,
+  ...recovery,
   ...replan,
   ...rides,
   ...settings,

@@ -22,6 +22,9 @@ import { CoursesScreen } from '../screens/Course/CoursesScreen';
 import { RenameCourseScreen } from '../screens/Course/RenameCourseScreen';
 import { DevicesScreen } from '../screens/Devices/DevicesScreen';
 import { RideSetupScreen } from '../screens/Devices/RideSetupScreen';
+import { CityPickerScreen } from '../screens/Games/CityPickerScreen';
+import { RoutePickerScreen } from '../screens/Games/RoutePickerScreen';
+import { SecretStageScreen } from '../screens/Games/SecretStageScreen';
 import { GlossarySheet } from '../screens/Glossary/GlossarySheet';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { ImportScreen } from '../screens/Import/ImportScreen';
@@ -44,6 +47,9 @@ import { ProfileScreen } from '../screens/Profile/ProfileScreen';
 import { RaceAnalysisScreen } from '../screens/RaceAnalysis/RaceAnalysisScreen';
 import { AddRaceScreen } from '../screens/RaceEntry/AddRaceScreen';
 import { RaceEventSheet } from '../screens/RaceEntry/RaceEventSheet';
+import { RecoveryImportScreen } from '../screens/Recovery/RecoveryImportScreen';
+import { RecoveryScreen } from '../screens/Recovery/RecoveryScreen';
+import { RecoverySettingsScreen } from '../screens/Recovery/RecoverySettingsScreen';
 import { RideScreen } from '../screens/Ride/RideScreen';
 import { RideSummaryScreen } from '../screens/RideSummary/RideSummaryScreen';
 import { ExportSheet } from '../screens/Session/ExportSheet';
@@ -121,6 +127,9 @@ const SCREENS_BY_STAGE = {
       <Stack.Screen name="HeartRate" component={HeartRateScreen} />
       <Stack.Screen name="Pace" component={PaceScreen} />
       <Stack.Screen name="Connections" component={ConnectionsScreen} />
+      <Stack.Screen name="Recovery" component={RecoveryScreen} />
+      <Stack.Screen name="RecoverySettings" component={RecoverySettingsScreen} />
+      <Stack.Screen name="RecoveryImport" component={RecoveryImportScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="RideSetup" component={RideSetupScreen} />
       <Stack.Screen name="Ride" component={RideScreen} />
@@ -128,6 +137,9 @@ const SCREENS_BY_STAGE = {
       <Stack.Screen name="OutdoorSensors" component={OutdoorSensorsScreen} />
       <Stack.Screen name="Outdoor" component={OutdoorScreen} />
       <Stack.Screen name="RideSummary" component={RideSummaryScreen} />
+      <Stack.Screen name="CityPicker" component={CityPickerScreen} />
+      <Stack.Screen name="RoutePicker" component={RoutePickerScreen} />
+      <Stack.Screen name="SecretStage" component={SecretStageScreen} />
       <Stack.Screen
         name="Paywall"
         component={PaywallScreen}

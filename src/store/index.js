@@ -21,9 +21,12 @@ export {
   startTrial,
   verifyReceipt,
 } from './subscriptionActions';
+export { submitGuess } from './gameActions';
+export { selectGameRunById, selectGameRuns, selectUnguessedRun } from './gameSelectors';
 export { selectPendingCommands } from './outboxSlice';
 export { applyTrigger, reconcilePlan, startPlan, undoChange } from './planActions';
 export { markRace, selectPendingRaceMark } from './raceActions';
+export * from './recovery';
 export { selectActivities, selectPlan, selectPlanId, selectUser } from './riderSlice';
 export * from './selectors';
 export { refreshRiderState } from './syncActions';

@@ -8,11 +8,16 @@ export const EXPORTED_COLUMNS_BY_TABLE = {
   courses: 'id, created_at, name, distance_m, ascent_m, climbs, route, altitudes_m',
   deliveries: 'provider_id, plan_id, session_id',
   ftp_entries: 'local_date, ftp_w',
+  game_runs:
+    'id, created_at, mode, route_id, score, clue_count, guess_lat, guess_lon, distance_m, correct_count, finish_s',
   imports: 'created_at, file_name, status',
   passkeys: 'platform, created_at, last_used_at',
   plan_versions: 'plan_id, version, created_at, applied_on, cause, changes',
   purchases: 'plan_id, expires_at, will_renew',
   race_activities: 'activity_id, is_race, result',
+  recovery_consents: 'given_at, suggestion_ignored_on',
+  recovery_days:
+    'local_date, source, hrv_ms, hrv_metric, hrv_origin, resting_hr, sleep_min, breath_rate',
 };
 
 /**

@@ -3,12 +3,15 @@ import { activityRoutes } from './activities.js';
 import { authRoutes } from './auth.js';
 import { connectionRoutes } from './connections.js';
 import { courseRoutes } from './courses.js';
+import { gameRunRoutes } from './gameRuns.js';
 import { healthRoutes } from './health.js';
+import { healthWorkoutRoutes } from './healthWorkouts.js';
 import { importRoutes } from './imports.js';
 import { passkeyRoutes } from './passkeys.js';
 import { planRoutes } from './plans.js';
 import { progressRoutes } from './progress.js';
 import { raceRoutes } from './races.js';
+import { recoveryRoutes } from './recovery.js';
 import { riderRoutes } from './rider.js';
 import { sessionRoutes } from './sessions.js';
 import { subscriptionRoutes } from './subscription.js';
@@ -56,9 +59,12 @@ export const ROUTES = [
   ...planRoutes,
   ...sessionRoutes,
   ...activityRoutes,
+  ...gameRunRoutes,
   ...importRoutes,
   ...courseRoutes,
   ...progressRoutes,
   ...raceRoutes,
+  ...recoveryRoutes,
+  ...healthWorkoutRoutes,
   ...connectionRoutes,
 ];

@@ -12,7 +12,10 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { formatDay, formatLongDay } from '../../format';
 import { refreshRiderState, selectIsGoalAhead, selectPlan, selectRider } from '../../store';
+import { UnguessedStageCard } from '../Games/GameRunCard';
 import { RaceHero } from '../RaceEntry/RaceHero';
+import { RecoveryChip } from '../Recovery/RecoveryChip';
+import { SuggestionCard } from '../Recovery/SuggestionCard';
 import { RatingCard } from '../Session/RatingCard';
 import { SessionActions } from '../Session/SessionActions';
 import { SessionHero } from '../Session/SessionHero';
@@ -66,6 +69,7 @@ export function TodayScreen({ navigation }) {
         header={
           <>
             <TabHeader eyebrow={formatLongDay(today)} title={t('today.title')}>
+              <RecoveryChip />
               <IconButton
                 icon={Plus}
                 label={t('ride.add')}
@@ -82,6 +86,7 @@ export function TodayScreen({ navigation }) {
         }
       >
         {unsavedRideCards}
+        <UnguessedStageCard />
         {isGoalAhead ? null : <NextGoalCard />}
         {view.illness ? <IllnessCard illness={view.illness} isIll={view.isIll} /> : null}
         {view.timeOff && !view.illness ? <TimeOffCard timeOff={view.timeOff} /> : null}
@@ -102,6 +107,7 @@ export function TodayScreen({ navigation }) {
             />
           </Banner>
         ) : null}
+        <SuggestionCard />
         {shownSessions.map(renderSession)}
         {isGoalAhead && !isRaceDay ? <GoalCard /> : null}
         {!isDayOff && view.unratedSession ? <RatingCard session={view.unratedSession} /> : null}
