@@ -191,7 +191,7 @@ describe('an answer', () => {
     await listMessages(phone);
 
     for (const question of ['onTrack', 'whySession', 'onTrack'])
-      await ask(phone, question).expect(200);
+      {await ask(phone, question).expect(200);}
 
     expect(await listTypes(phone)).toEqual(['onTrack', 'whySession', 'weekAhead']);
   });

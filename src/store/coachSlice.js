@@ -28,7 +28,8 @@ function adoptFeed(state, { payload: { pages } }) {
   const briefings = pages
     .flatMap(({ messages }) => messages)
     .filter(({ type }) => type === 'briefing');
-  state.briefing = briefings[0] ?? state.briefing;
+  const hasOlderPages = Boolean(pages[pages.length - 1].nextBeforeKey);
+  state.briefing = briefings[0] ?? (hasOlderPages ? state.briefing : null);
 }
 
 /** The part of the coach's feed that outlives a restart. It holds no history. */

@@ -59,7 +59,7 @@ function readNumber(name, value, rider) {
   if (/Pct$/.test(name)) return [`${rounded}%`, `${value.toFixed(1)}%`];
   if (/[cC]arbsG/.test(name)) return [`${rounded} g`];
   if (/^form|Form$|^min$|^max$/.test(name))
-    return [`${['−', '', '+'][Math.sign(rounded) + 1]}${Math.abs(rounded)}`];
+    {return [`${['−', '', '+'][Math.sign(rounded) + 1]}${Math.abs(rounded)}`];}
   if (/^step$|Step$|Index$/.test(name)) return [String(value + 1)];
   return name === 'hoursPerWeek' ? [String(value), `${value} h`] : [String(rounded)];
 }

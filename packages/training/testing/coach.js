@@ -91,7 +91,7 @@ function listVariedActivityMessages({ plan, context }) {
 /**
  * @param {Step[]} steps Of a simulated season.
  * @param {number} variant Selects the rider's profile, the course and the FTP history.
- * @returns {CoachMessage[]} Every post and every answer that the season gives rise to.
+ * @returns {CoachMessage[]} Every post and every answer that the season gives rise to, by key.
  */
 export function listSeasonMessages(steps, variant) {
   const overrides = {
@@ -114,10 +114,11 @@ export function listSeasonMessages(steps, variant) {
       ...listQuestions(step.plan, today).map((question) => answerQuestion(question, input)),
     ];
   };
-  return [
+  const messages = [
     ...steps.flatMap(listStepMessages),
     ...listWeekReviews(buildCoachInput(lastStep, overrides), startDate),
     ...listVariedActivityMessages(lastStep),
     ...listFtpMessages(ftpEntries, startDate),
   ].filter(Boolean);
+  return [...new Map(messages.map((message) => [message.key, message])).values()];
 }

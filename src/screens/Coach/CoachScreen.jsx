@@ -1,19 +1,23 @@
-import { listQuestions } from '@peakward/training';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Flag from 'lucide-react-native/icons/flag';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { Card } from '../../components/Card';
 import { TabHeader } from '../../components/Header';
+import { List, ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
-import { selectIsAdaptationLocked, selectPlan, selectToday } from '../../store';
+import { selectIsAdaptationLocked } from '../../store';
 import { LockedState } from '../Paywall/LockedState';
 import { SyncStatus } from '../Today/SyncStatus';
 import { Feed } from './Feed';
-import { QuestionBubble } from './FeedItem';
+
+const ICON_BY_BENEFIT = { reviews: CalendarCheck, answers: Lightbulb, briefing: Flag };
 
 function LockedCoach() {
   const { t } = useTranslation();
-  const questions = listQuestions(useSelector(selectPlan), useSelector(selectToday));
   return (
     <>
       <LockedState
@@ -22,11 +26,18 @@ function LockedCoach() {
         title={t('coachFeed.locked.title')}
         body={t('coachFeed.locked.body')}
       />
-      <Stack gap="sm">
-        {questions.map((question) => (
-          <QuestionBubble key={question} question={question} />
-        ))}
-      </Stack>
+      <Card isFlush>
+        <List>
+          {Object.entries(ICON_BY_BENEFIT).map(([benefit, icon]) => (
+            <ListRow
+              key={benefit}
+              icon={icon}
+              title={t(`coachFeed.locked.${benefit}.title`)}
+              subtitle={t(`coachFeed.locked.${benefit}.body`)}
+            />
+          ))}
+        </List>
+      </Card>
     </>
   );
 }

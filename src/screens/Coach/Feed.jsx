@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { MessageState } from '../../components/MessageState';
 import { selectIsOnline } from '../../store';
@@ -16,6 +16,8 @@ import { useCoachFeed } from './useCoachFeed';
 
 const SKELETON_HEIGHTS = [150, 220];
 const FIRST_SCREEN_MESSAGE_COUNT = 4;
+
+const getHeight = ({ nativeEvent }) => nativeEvent.layout.height;
 
 // What stands above the oldest loaded message.
 function FeedStart({ query }) {
@@ -42,11 +44,27 @@ export function Feed() {
   const dispatch = useDispatch();
   const isFocused = useIsFocused();
   const listRef = useRef(null);
+  const [listHeight, setListHeight] = useState(0);
+  const [newestHeight, setNewestHeight] = useState(0);
+  const [questionCount, setQuestionCount] = useState(0);
   const { query, messages, unreadId } = useCoachFeed();
 
   useEffect(() => {
     if (isFocused && unreadId) dispatch(feedRead(unreadId));
   }, [dispatch, isFocused, unreadId]);
+
+  // A message that is taller than the list is shown from its first line.
+  useEffect(() => {
+    const offset = listHeight > 0 ? Math.max(0, newestHeight + spacing.sm - listHeight) : 0;
+    listRef.current.scrollToOffset({ offset, animated: false });
+  }, [listHeight, newestHeight, questionCount]);
+
+  function renderMessage({ item, index }) {
+    const isFirstOfDay = messages[index + 1]?.date !== item.date;
+    const feedItem = <FeedItem message={item} isFirstOfDay={isFirstOfDay} />;
+    if (index > 0) return feedItem;
+    return <View onLayout={(event) => setNewestHeight(getHeight(event))}>{feedItem}</View>;
+  }
 
   function loadOlderPage() {
     if (query.hasNextPage && !query.isFetching && !query.error) query.fetchNextPage();
@@ -62,15 +80,14 @@ export function Feed() {
         data={messages}
         keyExtractor={({ key }) => key}
         initialNumToRender={FIRST_SCREEN_MESSAGE_COUNT}
-        renderItem={({ item, index }) => (
-          <FeedItem message={item} isFirstOfDay={messages[index + 1]?.date !== item.date} />
-        )}
+        renderItem={renderMessage}
+        onLayout={(event) => setListHeight(getHeight(event))}
         onEndReached={loadOlderPage}
         ListFooterComponent={<FeedStart query={query} />}
         ListFooterComponentStyle={styles.start}
         contentContainerStyle={styles.content}
       />
-      <QuestionBar onAsk={() => listRef.current.scrollToOffset({ offset: 0, animated: false })} />
+      <QuestionBar onAsk={() => setQuestionCount(questionCount + 1)} />
     </>
   );
 }

@@ -24,8 +24,7 @@ function DayLabel({ date }) {
   );
 }
 
-/** @param {{ question: string }} props What the rider asked, on their side of the chat. */
-export function QuestionBubble({ question }) {
+function QuestionBubble({ question }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (

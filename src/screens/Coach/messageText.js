@@ -2,7 +2,6 @@ import {
   describeExplanation,
   describeRefusal,
   describeWarning,
-  describeWorkout,
   getSessionTitle,
 } from '../../coach';
 import { formatShortDate } from '../../format';
@@ -118,7 +117,7 @@ function describeWhySession({ session, explanation }, rider) {
   const { date } = formatMessageFacts({ date: session.date }, rider);
   return {
     title: t('coachFeed.whySession.title', { session: getSessionTitle(session), date }),
-    sentences: [describeExplanation(explanation, rider), describeWorkout(session, rider).purpose],
+    sentences: [describeExplanation(explanation, rider)],
   };
 }
 
