@@ -17,6 +17,7 @@ import { haptics } from './src/platform/adapters/haptics';
 import { healthStore } from './src/platform/adapters/healthStore';
 import { keepAwake } from './src/platform/adapters/keepAwake';
 import { keyValueStorage } from './src/platform/adapters/keyValueStorage';
+import { links } from './src/platform/adapters/links';
 import { locale } from './src/platform/adapters/locale';
 import { location } from './src/platform/adapters/location';
 import { network } from './src/platform/adapters/network';
@@ -55,6 +56,7 @@ const services = {
   healthStore,
   keepAwake,
   keyValueStorage,
+  links,
   locale,
   location,
   network,

@@ -12,6 +12,7 @@ import { DatePicker } from './DatePicker';
 import { filePicker, share } from './files';
 import { createFileStorage } from './fileStorage';
 import { healthStore } from './healthStore';
+import { links } from './links';
 import { getRideNowMs, rideServices } from './rideServices';
 import { RouteMap } from './RouteMap';
 
@@ -63,6 +64,7 @@ export const services = {
   DatePicker,
   filePicker,
   healthStore,
+  links,
   RouteMap,
   share,
 };

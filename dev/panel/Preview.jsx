@@ -8,6 +8,7 @@ import {
   setOffline,
 } from '../previewState';
 import { Account } from './Account';
+import { GroupRide } from './GroupRide';
 import { HealthStore } from './HealthStore';
 import { Inbox } from './Inbox';
 import { IndoorRide } from './IndoorRide';
@@ -125,6 +126,7 @@ export function Preview() {
         <IndoorRide />
         <Outdoors />
         <HealthStore />
+        <GroupRide />
         <Providers />
       </aside>
     </>

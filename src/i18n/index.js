@@ -8,6 +8,7 @@ import common from './en/common.json';
 import course from './en/course.json';
 import errors from './en/errors.json';
 import games from './en/games.json';
+import groupRide from './en/groupRide.json';
 import indoor from './en/indoor.json';
 import outdoor from './en/outdoor.json';
 import plan from './en/plan.json';
@@ -15,9 +16,11 @@ import races from './en/races.json';
 import recovery from './en/recovery.json';
 import replan from './en/replan.json';
 import rides from './en/rides.json';
+import running from './en/running.json';
 import settings from './en/settings.json';
 import setup from './en/setup.json';
 import subscription from './en/subscription.json';
+import { addRunnerWording } from './sportWording';
 
 const translation = {
   coach,
@@ -26,6 +29,7 @@ const translation = {
   ...account,
   ...course,
   ...games,
+  ...groupRide,
   ...indoor,
   ...outdoor,
   ...plan,
@@ -33,6 +37,7 @@ const translation = {
   ...recovery,
   ...replan,
   ...rides,
+  ...running,
   ...settings,
   ...setup,
   ...subscription,
@@ -45,6 +50,7 @@ i18next.use(initReactI18next).init({
   // React Native renders strings as text, so HTML escaping would show entities to the rider.
   interpolation: { escapeValue: false },
 });
+addRunnerWording(translation);
 
 /** Translates a key outside React components. */
 export const { t } = i18next;

@@ -26,6 +26,10 @@ import { CityPickerScreen } from '../screens/Games/CityPickerScreen';
 import { RoutePickerScreen } from '../screens/Games/RoutePickerScreen';
 import { SecretStageScreen } from '../screens/Games/SecretStageScreen';
 import { GlossarySheet } from '../screens/Glossary/GlossarySheet';
+import { GroupInviteScreen } from '../screens/GroupRide/GroupInviteScreen';
+import { GroupLobbyScreen } from '../screens/GroupRide/GroupLobbyScreen';
+import { GroupRideScreen } from '../screens/GroupRide/GroupRideScreen';
+import { useInviteLinks } from '../screens/GroupRide/pendingInvite';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { ImportScreen } from '../screens/Import/ImportScreen';
 import { LicencesScreen } from '../screens/Licences/LicencesScreen';
@@ -136,6 +140,9 @@ const SCREENS_BY_STAGE = {
       <Stack.Screen name="OutdoorSetup" component={OutdoorSetupScreen} />
       <Stack.Screen name="OutdoorSensors" component={OutdoorSensorsScreen} />
       <Stack.Screen name="Outdoor" component={OutdoorScreen} />
+      <Stack.Screen name="GroupRide" component={GroupRideScreen} />
+      <Stack.Screen name="GroupInvite" component={GroupInviteScreen} />
+      <Stack.Screen name="GroupLobby" component={GroupLobbyScreen} />
       <Stack.Screen name="RideSummary" component={RideSummaryScreen} />
       <Stack.Screen name="CityPicker" component={CityPickerScreen} />
       <Stack.Screen name="RoutePicker" component={RoutePickerScreen} />
@@ -169,6 +176,7 @@ export function RootNavigator() {
   const { scheme, colors } = useTheme();
   const stage = useSelector(selectStage);
   const isRideOpen = useSelector(selectIsRideOpen);
+  useInviteLinks(stage !== 'restoring');
   if (stage === 'restoring') return null;
 
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;

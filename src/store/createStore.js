@@ -10,6 +10,7 @@ import { feedbackSlice, toastShown } from './feedbackSlice';
 import { healthOptInSlice } from './healthOptInSlice';
 import { healthReadSlice } from './healthReadSlice';
 import { importSlice } from './importSlice';
+import { inviteSlice } from './inviteSlice';
 import { createListeners } from './listeners';
 import { outboxSlice } from './outboxSlice';
 import { pairedDevicesSlice } from './pairedDevicesSlice';
@@ -29,6 +30,7 @@ const rootReducer = combineSlices(
   healthOptInSlice,
   healthReadSlice,
   importSlice,
+  inviteSlice,
   outboxSlice,
   pairedDevicesSlice,
   preferencesSlice,
@@ -54,6 +56,7 @@ export function createStore(services) {
       pairedDevicesSlice.name,
       preferencesSlice.name,
       healthOptInSlice.name,
+      inviteSlice.name,
     ],
     // After a timeout the library would start empty and overwrite the outbox.
     timeout: 0,

@@ -29,18 +29,22 @@ function buildDependencies(state, { audio, clock, fileStorage, haptics, location
  * The thunk resolves with a new `Ride`, which keeps the session as it is now.
  *
  * @param {{
- *   sessionId?: string, isManual?: boolean, outdoor?: { sport: 'run' | 'cycle', hasGps: boolean }
+ *   sessionId?: string, isManual?: boolean, outdoor?: { sport: 'run' | 'cycle', hasGps: boolean },
+ *   groupRide?: object
  * }} options A free ride has no `sessionId`.
  * @param {DeviceManager} devices
  */
 export const prepareRide =
-  ({ sessionId, isManual, outdoor: outdoorChoice }, devices) =>
+  ({ sessionId, isManual, outdoor: outdoorChoice, groupRide }, devices) =>
   async (_dispatch, getState, services) => {
     const { ftpW, weightKg } = selectUser(getState());
-    const session = selectSessionById(getState(), sessionId);
+    const session = groupRide?.session ?? selectSessionById(getState(), sessionId);
     const dependencies = buildDependencies(getState(), services, devices);
     const outdoor = outdoorChoice && selectOutdoorSetup(getState(), outdoorChoice);
-    return createRide({ id: nanoid(), session, ftpW, weightKg, isManual, outdoor }, dependencies);
+    return createRide(
+      { id: nanoid(), session, ftpW, weightKg, isManual, outdoor, groupRide },
+      dependencies,
+    );
   };
 
 /**

@@ -4,6 +4,7 @@ import { authRoutes } from './auth.js';
 import { connectionRoutes } from './connections.js';
 import { courseRoutes } from './courses.js';
 import { gameRunRoutes } from './gameRuns.js';
+import { groupRideRoutes } from './groupRides.js';
 import { healthRoutes } from './health.js';
 import { healthWorkoutRoutes } from './healthWorkouts.js';
 import { importRoutes } from './imports.js';
@@ -67,4 +68,5 @@ export const ROUTES = [
   ...recoveryRoutes,
   ...healthWorkoutRoutes,
   ...connectionRoutes,
+  ...groupRideRoutes,
 ];

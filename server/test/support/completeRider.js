@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { buildCourseGpx } from '../../dev/demoCourse.js';
 import { createPasskey } from '../../dev/softwareAuthenticator.js';
 import { createRide, createSamples, createSkipTrigger, findSession, SETTINGS } from './fixtures.js';
+import { addGroupRide } from './groupRideData.js';
 import { signInPhone } from './phone.js';
 import { addRecovery } from './recovery.js';
 import { createFitFile } from './uploads.js';
@@ -84,7 +85,16 @@ export async function createCompleteRider(server) {
   const phone = await signInPhone(server, { email: EMAIL });
   const resources = { receipt: server.dependencies.billingVerifier.sell('yearly') };
   await phone.verifyPurchase(resources.receipt).expect(200);
-  const steps = [addTraining, addGameRun, addImports, addCourse, addConnection, addRecovery, addSignInMethods];
+  const steps = [
+    addTraining,
+    addGameRun,
+    addImports,
+    addCourse,
+    addConnection,
+    addRecovery,
+    addGroupRide,
+    addSignInMethods,
+  ];
   for (const addData of steps) {
     await addData(phone, resources, server);
   }

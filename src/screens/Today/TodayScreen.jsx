@@ -1,18 +1,14 @@
-import Bike from 'lucide-react-native/icons/bike';
-import Gauge from 'lucide-react-native/icons/gauge';
 import Plus from 'lucide-react-native/icons/plus';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { Banner } from '../../components/Banner';
-import { Button, IconButton } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { IconButton } from '../../components/Button';
 import { TabHeader } from '../../components/Header';
-import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { formatDay, formatLongDay } from '../../format';
 import { refreshRiderState, selectIsGoalAhead, selectPlan, selectRider } from '../../store';
 import { UnguessedStageCard } from '../Games/GameRunCard';
+import { GroupRideCard } from '../GroupRide/GroupRideCard';
 import { RaceHero } from '../RaceEntry/RaceHero';
 import { RecoveryChip } from '../Recovery/RecoveryChip';
 import { SuggestionCard } from '../Recovery/SuggestionCard';
@@ -20,6 +16,7 @@ import { RatingCard } from '../Session/RatingCard';
 import { SessionActions } from '../Session/SessionActions';
 import { SessionHero } from '../Session/SessionHero';
 import { SessionNotes } from '../Session/SessionNotes';
+import { FreeSessionCard } from './FreeSessionCard';
 import { GoalCard } from './GoalCard';
 import { IllnessCard } from './IllnessCard';
 import { NextGoalCard } from './NextGoalCard';
@@ -28,6 +25,7 @@ import { RestDayCard } from './RestDayCard';
 import { RiddenCard } from './RiddenCard';
 import { selectTodayView } from './selectTodayView';
 import { SyncStatus } from './SyncStatus';
+import { TestResultBanner } from './TestResultBanner';
 import { TimeOffCard } from './TimeOffCard';
 import { useUnsavedRides } from './useUnsavedRides';
 
@@ -39,7 +37,7 @@ import { useUnsavedRides } from './useUnsavedRides';
 export function TodayScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { today, ftpW } = useSelector(selectRider);
+  const { today } = useSelector(selectRider);
   const isGoalAhead = useSelector(selectIsGoalAhead);
   const view = useSelector(selectTodayView);
   const { unsavedRideCards, discardSheet } = useUnsavedRides();
@@ -97,16 +95,7 @@ export function TodayScreen({ navigation }) {
           <RestDayCard />
         ) : null}
         {isDayOff && view.unratedSession ? <RatingCard session={view.unratedSession} /> : null}
-        {view.hasRiddenFtpTest && !ftpW ? (
-          <Banner icon={Gauge} title={t('today.ftpTitle')} body={t('today.ftpBody')}>
-            <Button
-              isCompact
-              variant="raised"
-              label={t('today.ftpAction')}
-              onPress={() => navigation.navigate('Numbers')}
-            />
-          </Banner>
-        ) : null}
+        {view.hasRiddenFtpTest ? <TestResultBanner /> : null}
         <SuggestionCard />
         {shownSessions.map(renderSession)}
         {isGoalAhead && !isRaceDay ? <GoalCard /> : null}
@@ -114,19 +103,8 @@ export function TodayScreen({ navigation }) {
         {isRaceDay && view.isIll
           ? null
           : shownSessions.map((session) => <SessionNotes key={session.id} session={session} />)}
-        <Card isFlush>
-          <ListRow
-            icon={Bike}
-            title={t('indoor.freeRide')}
-            subtitle={t('indoor.freeRideHint')}
-            onPress={() => navigation.navigate('RideSetup')}
-          />
-          <ListRow
-            icon={Bike}
-            title={t('outdoor.title.free')}
-            onPress={() => navigation.navigate('OutdoorSetup')}
-          />
-        </Card>
+        <FreeSessionCard />
+        <GroupRideCard />
       </Screen>
       {discardSheet}
     </>
