@@ -190,8 +190,9 @@ describe('an answer', () => {
     const { phone } = await onboardRider(server);
     await listMessages(phone);
 
-    for (const question of ['onTrack', 'whySession', 'onTrack'])
-      {await ask(phone, question).expect(200);}
+    for (const question of ['onTrack', 'whySession', 'onTrack']) {
+      await ask(phone, question).expect(200);
+    }
 
     expect(await listTypes(phone)).toEqual(['onTrack', 'whySession', 'weekAhead']);
   });

@@ -1,4 +1,4 @@
-import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 import { api } from '../api';
 import { signedIn, signedOut } from './authSlice';
 import { commandSettled } from './outboxSlice';
@@ -16,6 +16,8 @@ import { commandSettled } from './outboxSlice';
  */
 
 const initialState = {
+  /** @type {string | null} Whose data this is. */
+  userId: null,
   /** @type {LocalChange[]} Oldest first. */
   localChanges: [],
   /** @type {FeedMessage | null} The latest one, since a start line may have no signal. */
@@ -50,7 +52,10 @@ export const coachSlice = createSlice({
         const change = state.localChanges.find((candidate) => candidate.commandId === commandId);
         if (change) change.isSettled = true;
       })
-      .addMatcher(isAnyOf(signedIn, signedOut), () => initialState)
+      .addCase(signedIn, (state, { payload: { userId } }) =>
+        state.userId === userId ? state : { ...initialState, userId },
+      )
+      .addCase(signedOut, () => initialState)
       .addMatcher(api.endpoints.coachMessagePages.matchFulfilled, adoptFeed),
   selectors: { selectCoachState: (state) => state },
 });

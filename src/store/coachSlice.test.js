@@ -1,4 +1,4 @@
-import { signedOut } from './authSlice';
+import { signedIn, signedOut } from './authSlice';
 import { coachSlice, localChangeAdded } from './coachSlice';
 import { commandSettled } from './outboxSlice';
 
@@ -31,6 +31,14 @@ test('of a loaded feed, only the newest briefing is kept', () => {
     ...coachSlice.getInitialState(),
     briefing: messages[1],
   });
+});
+
+test('the briefing outlives a restart, but not a change of rider', () => {
+  const actions = [signedIn({ userId: 'first' }), loadFeed([{ type: 'briefing' }])];
+  const getBriefingFor = (userId) => reduceActions([...actions, signedIn({ userId })]).briefing;
+
+  expect(getBriefingFor('first')).toEqual({ type: 'briefing' });
+  expect(getBriefingFor('second')).toBeNull();
 });
 
 test('signing out leaves nothing for the next rider', () => {

@@ -1,4 +1,4 @@
-import { addDays, getHeartRateTarget, isLocalDate } from '@peakward/training';
+import { addDays, calculateTargetPace, getHeartRateTarget, isLocalDate } from '@peakward/training';
 
 /*
  * Decides whether a number in a text comes from a message's facts. It uses none of the app's
@@ -39,9 +39,14 @@ function readLength(lengthM, units) {
   ];
 }
 
-function readTarget(pct, { ftpW, thresholdHr }) {
+function readTarget(pct, { ftpW, thresholdHr, thresholdPaceSPerKm, units }) {
   const readings = [`${Math.round(pct)}%`];
   if (ftpW) readings.push(`${Math.round((pct * ftpW) / 100)} W`);
+  if (thresholdPaceSPerKm) {
+    const [unit, unitM] = LENGTH_UNITS[units].long;
+    const paceS = (calculateTargetPace(pct, thresholdPaceSPerKm) * unitM) / 1000;
+    readings.push(`${toSexagesimal(Math.round(paceS))} /${unit}`);
+  }
   if (thresholdHr) {
     const { minBpm, maxBpm } = getHeartRateTarget(pct, { thresholdHr });
     readings.push(`${minBpm} bpm`, `${maxBpm} bpm`);
@@ -58,8 +63,9 @@ function readNumber(name, value, rider) {
   if (/PctFtp$/.test(name)) return readTarget(value, rider);
   if (/Pct$/.test(name)) return [`${rounded}%`, `${value.toFixed(1)}%`];
   if (/[cC]arbsG/.test(name)) return [`${rounded} g`];
-  if (/^form|Form$|^min$|^max$/.test(name))
-    {return [`${['−', '', '+'][Math.sign(rounded) + 1]}${Math.abs(rounded)}`];}
+  if (/^form|Form$|^min$|^max$/.test(name)) {
+    return [`${['−', '', '+'][Math.sign(rounded) + 1]}${Math.abs(rounded)}`];
+  }
   if (/^step$|Step$|Index$/.test(name)) return [String(value + 1)];
   return name === 'hoursPerWeek' ? [String(value), `${value} h`] : [String(rounded)];
 }

@@ -1,6 +1,7 @@
 import { askQuestion, fetchStoredMessages, getNewestMessage } from './coachFlows.js';
 import { expect, test } from './fixtures.js';
 import { reportTwoDayIllness } from './flows.js';
+import { CYCLING_WORDS } from './runningFlows.js';
 
 const getCheckbox = ({ page }, name) => page.getByRole('checkbox', { name });
 
@@ -59,6 +60,19 @@ test('a question is answered offline, and stored once', async ({ phone }) => {
   await phone.launch();
   await phone.openTab('Coach');
   await expect(getNewestMessage(phone)).toHaveText(offlineText);
+});
+
+test('a runner is briefed with pace, and has no race question', async ({ phone }) => {
+  await phone.launchAs('runner');
+  await phone.openTab('Coach');
+  await expect(getNewestMessage(phone)).toContainText('The week ahead');
+
+  await askQuestion(phone, 'Brief me for my race');
+
+  await expect(getNewestMessage(phone)).toContainText(/\d:\d\d \/km/);
+  await expect(phone.getButton('Can I race this week?')).toHaveCount(0);
+  const texts = await phone.page.getByRole('listitem').allInnerTexts();
+  expect(texts.join(' ')).not.toMatch(CYCLING_WORDS);
 });
 
 test('a free rider is offered the trial, which opens the feed', async ({ phone }) => {

@@ -14,7 +14,7 @@ import {
 } from '../src/index.js';
 import { HOUR_S } from '../testing/calendar.js';
 import { buildCoachInput, COACH_PROFILE, HILLY_COURSE } from '../testing/coach.js';
-import { buildRiderA, buildRiderB, GOAL_DATE, START_DATE } from '../testing/riders.js';
+import { buildRiderA, buildRiderB, buildRunner, GOAL_DATE, START_DATE } from '../testing/riders.js';
 import {
   buildPlannedRide,
   buildUnplannedRide,
@@ -184,6 +184,10 @@ describe('an answer', () => {
       ask('whySession', onTuesday, { profile }).key,
       ask('whySession', onTuesday).key,
     );
+  });
+
+  it('about virtual races is not offered to a runner', () => {
+    assert.equal(ask('raceRoom', startSeason(buildRunner())), null);
   });
 
   it('about the goal is not offered once the goal has passed', () => {

@@ -62,7 +62,7 @@ export function buildCoachInput({ plan, context }, { profile = COACH_PROFILE, co
 
 function buildReplan({ plan, context, trigger, changes, previous }) {
   return buildReplanMessage(
-    { planId: 'plan-1', goalDate: plan.settings.goalEvent.date },
+    { planId: 'plan-1', settings: plan.settings },
     {
       version: plan.version,
       appliedOn: context.today,
@@ -82,7 +82,9 @@ function listVariedActivityMessages({ plan, context }) {
       loadMethod: 'power',
       tss: activity.tss * [1, 0.7, 0.87, 1.3, 1.05][index % 5],
     },
-    powersW: [800, 420, 300, 240].map((powerW) => powerW + ((index * powerW) % 37)),
+    powersW: [800, 420, 300, 240].map((powerW) =>
+      plan.settings.sport === 'cycle' ? powerW + ((index * powerW) % 37) : null,
+    ),
   }));
   const noBests = { activityCount: 0, longestS: 0, powersW: [null, null, null, null] };
   return listActivityMessages(plan, entries, noBests);
@@ -99,7 +101,7 @@ export function listSeasonMessages(steps, variant) {
     course: COURSES[variant % COURSES.length],
   };
   const lastStep = steps[steps.length - 1];
-  const { startDate } = lastStep.plan;
+  const { startDate, settings } = lastStep.plan;
   const ftpEntries = [230, 241 + variant, 236].map((ftpW, index) => ({
     date: addDays(startDate, index * 17),
     ftpW,
@@ -118,7 +120,7 @@ export function listSeasonMessages(steps, variant) {
     ...steps.flatMap(listStepMessages),
     ...listWeekReviews(buildCoachInput(lastStep, overrides), startDate),
     ...listVariedActivityMessages(lastStep),
-    ...listFtpMessages(ftpEntries, startDate),
+    ...(settings.sport === 'cycle' ? listFtpMessages(ftpEntries, startDate) : []),
   ].filter(Boolean);
   return [...new Map(messages.map((message) => [message.key, message])).values()];
 }

@@ -1,9 +1,13 @@
-import { sampleSeasons } from '../../../packages/training/testing/arbitraries';
+import {
+  runningSeasonArbitrary,
+  sampleSeasons,
+} from '../../../packages/training/testing/arbitraries';
 import { listSeasonMessages } from '../../../packages/training/testing/coach';
 import { simulateSeason } from '../../../packages/training/testing/simulator';
 import { findUnfoundedFigures, listFigures } from '../../../test/app/coachNumbers';
 import { describeReason, getSessionHeadline, getSessionTitle } from '../../coach';
 import coachFeed from '../../i18n/en/coachFeed.json';
+import { setWordingSport } from '../../i18n/sportWording';
 import { describeChange } from '../Changes/describeChange';
 import { describeClimbSize, formatClimbTime } from '../Course/courseText';
 import { describeBriefing, listBriefingStats } from './briefingText';
@@ -46,6 +50,7 @@ function getFullText(message, rider) {
 }
 
 function wordSeasons(seasons, sport) {
+  setWordingSport(sport);
   return seasons
     .map(simulateSeason)
     .flatMap(listSeasonMessages)
@@ -56,14 +61,15 @@ function wordSeasons(seasons, sport) {
     });
 }
 
-const messages = wordSeasons(sampleSeasons(SEASON_COUNT, 1), 'cycle');
+const runnerMessages = wordSeasons(sampleSeasons(SEASON_COUNT, 1, runningSeasonArbitrary), 'run');
+const messages = [...runnerMessages, ...wordSeasons(sampleSeasons(SEASON_COUNT, 1), 'cycle')];
 
 const findUnfounded = ({ text, facts, rider }) => findUnfoundedFigures(text, facts, rider.units);
 
 describe('the messages of simulated seasons', () => {
   const types = Object.keys(coachFeed.coachFeed.types).filter((type) => type !== 'unknown');
 
-  test.each(types)('take every number of a %s from its facts', (type) => {
+  test.each(types)('of type %s take every number from their facts', (type) => {
     const ofType = messages.filter((message) => message.type === type);
 
     const faults = ofType.flatMap((message) =>
@@ -100,6 +106,19 @@ describe('the messages of simulated seasons', () => {
     );
 
     expect(rows.filter(({ label }) => label === 'Other').slice(0, 1)).toEqual([]);
+  });
+
+  test('speak to a runner of pace, and never of rides or power', () => {
+    const cyclingWords = /\b(rid(e|es|ing|den)|rode|bike|FTP|watts?|power|\d+ W)\b/i;
+    const briefings = runnerMessages.filter(({ type }) => type === 'briefing');
+
+    expect(
+      runnerMessages
+        .map(({ text }) => text)
+        .filter((text) => cyclingWords.test(text))
+        .slice(0, 5),
+    ).toEqual([]);
+    expect(briefings.some(({ text }) => /\d:\d\d \/(km|mi)/.test(text))).toBe(true);
   });
 
   test('hold no recovery values', () => {

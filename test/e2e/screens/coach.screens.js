@@ -56,6 +56,18 @@ defineTour('coach feed', async (phone, capture) => {
   await capture('coach-numbers');
 });
 
+defineTour('coach runner', async (phone, capture) => {
+  await phone.launchAs('runner');
+  await phone.openTab('Coach');
+  await captureMessage(phone, capture, 'The week ahead', 'coach-runner');
+  await captureMessage(phone, capture, 'Your run', 'coach-runner-run');
+  await askQuestion(phone, 'Brief me for my race');
+  await phone.tap('Open the briefing');
+  await capture('coach-runner-briefing');
+  await scrollDown(phone, 3000);
+  await capture('coach-runner-checklist');
+});
+
 defineTour('coach states', async (phone, capture) => {
   await phone.launchAs('free');
   await phone.openTab('Coach');

@@ -91,12 +91,12 @@ function buildSkipSessionFacts({ plan, context }) {
   const movedCopy = dryRun.changes.find(({ after }) => after?.originalSessionId === session.id);
   return {
     session: toSessionFacts(session),
-    refusal: toReasonFacts(dryRun.error),
+    refusal: toReasonFacts(dryRun.error, plan.settings.sport),
     movedToDate: movedCopy?.date ?? null,
     isGoalAhead: context.today <= plan.settings.goalEvent.date,
     outlookBefore: summarizeOutlook(plan, context),
     outlookAfter: summarizeOutlook(dryRun.plan, context),
-    ...toChangeFacts(dryRun.changes),
+    ...toChangeFacts(dryRun.changes, plan.settings.sport),
   };
 }
 
@@ -107,7 +107,7 @@ function buildRaceRoomFacts({ plan, context }) {
     weekStartDate,
     roomCount,
     nextWeekStartDate,
-    refusal: toReasonFacts(room.refusal),
+    refusal: toReasonFacts(room.refusal, plan.settings.sport),
     replacedSession: replacedSession && { date: replacedSession.date, kind: replacedSession.kind },
     races: room.races.map(({ date }) => ({ date })),
     days: room.days.map(({ date, refusal }) => ({

@@ -1,6 +1,6 @@
 import { toChangeFacts } from './sharedFacts.js';
 
-/** @import { Change, LocalDate } from '../types.js' */
+/** @import { Change, LocalDate, PlanSettings } from '../types.js' */
 /** @import { CoachMessage } from './types.js' */
 
 const MAX_CHARTED_FTP_COUNT = 6;
@@ -15,12 +15,12 @@ export function getReplanKey(planId, version) {
 }
 
 /**
- * @param {{ planId: string, goalDate: LocalDate }} plan
+ * @param {{ planId: string, settings: PlanSettings }} plan
  * @param {{ version: number, appliedOn: LocalDate, cause: object, changes: Change[],
  *   outlookBefore: object, outlookAfter: object }} planVersion
  * @returns {CoachMessage}
  */
-export function buildReplanMessage({ planId, goalDate }, planVersion) {
+export function buildReplanMessage({ planId, settings }, planVersion) {
   const { version, appliedOn, changes, outlookBefore, outlookAfter } = planVersion;
   // Only what words the cause: a trigger can also hold whole settings.
   const { type, startDate, dayCount, date, durationS, rating } = planVersion.cause;
@@ -32,10 +32,10 @@ export function buildReplanMessage({ planId, goalDate }, planVersion) {
       planId,
       version,
       cause: { type, startDate, dayCount, date, durationS, rating },
-      isGoalAhead: appliedOn <= goalDate,
+      isGoalAhead: appliedOn <= settings.goalEvent.date,
       outlookBefore,
       outlookAfter,
-      ...toChangeFacts(changes),
+      ...toChangeFacts(changes, settings.sport),
     },
   };
 }

@@ -1,15 +1,20 @@
 import { WEEK_DAY_COUNT } from '../dates.js';
-import { HISTORY_DAY_COUNT } from '../draft/draft.js';
+import { RULES_BY_SPORT } from '../sports/sportRules.js';
 
-/** @import { Change, Reason, Session } from '../types.js' */
+/** @import { Change, Reason, Session, Sport } from '../types.js' */
 /** @import { CoachInput } from './types.js' */
 
 const MAX_LISTED_CHANGE_COUNT = 3;
 
 /** The constants that the wording of a reason names, and that the engine's facts leave out. */
-const RULE_FACTS_BY_CODE = {
-  longRideLimit: { lookbackWeekCount: HISTORY_DAY_COUNT / WEEK_DAY_COUNT },
-  secondRaceNeedsForm: { requiredForm: 0 },
+const RULE_FACTS_BY_SPORT = {
+  cycle: {
+    longRideLimit: {
+      lookbackWeekCount: RULES_BY_SPORT.cycle.longRide.historyDayCount / WEEK_DAY_COUNT,
+    },
+    secondRaceNeedsForm: { requiredForm: 0 },
+  },
+  run: { longRideLimit: { lookbackDayCount: RULES_BY_SPORT.run.longRide.historyDayCount } },
 };
 
 /**
@@ -36,24 +41,28 @@ export function toSessionFacts(session) {
 
 /**
  * @param {Reason | null} reason
+ * @param {Sport} sport
  * @returns {Reason | null} With every number that its wording needs.
  */
-export function toReasonFacts(reason) {
-  return reason && { ...reason, facts: { ...reason.facts, ...RULE_FACTS_BY_CODE[reason.code] } };
+export function toReasonFacts(reason, sport) {
+  return (
+    reason && { ...reason, facts: { ...reason.facts, ...RULE_FACTS_BY_SPORT[sport][reason.code] } }
+  );
 }
 
 /**
  * @param {Change[]} changes
+ * @param {Sport} sport
  * @returns {{ changeCount: number, changes: Change[] }} The count of all, and the first few.
  */
-export function toChangeFacts(changes) {
+export function toChangeFacts(changes, sport) {
   return {
     changeCount: changes.length,
     changes: changes.slice(0, MAX_LISTED_CHANGE_COUNT).map(({ date, before, after, reason }) => ({
       date,
       before: before && toSessionFacts(before),
       after: after && toSessionFacts(after),
-      reason: toReasonFacts(reason),
+      reason: toReasonFacts(reason, sport),
     })),
   };
 }
