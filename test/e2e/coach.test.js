@@ -1,7 +1,8 @@
-import { askQuestion, fetchStoredMessages, getNewestMessage } from './coachFlows.js';
+import { askQuestion, fetchStoredMessages, getNewestMessage, sendCommand } from './coachFlows.js';
 import { expect, test } from './fixtures.js';
 import { reportTwoDayIllness } from './flows.js';
 import { CYCLING_WORDS } from './runningFlows.js';
+import { scrollDown } from './screens/capture.js';
 
 const getCheckbox = ({ page }, name) => page.getByRole('checkbox', { name });
 
@@ -60,6 +61,22 @@ test('a question is answered offline, and stored once', async ({ phone }) => {
   await phone.launch();
   await phone.openTab('Coach');
   await expect(getNewestMessage(phone)).toHaveText(offlineText);
+});
+
+test('older messages load as the rider scrolls back', async ({ phone }) => {
+  await phone.launchAs('subscriber');
+  for (let ftpW = 251; ftpW <= 256; ftpW += 1) {
+    await sendCommand(phone, '/v1/profile', { profile: { ftpW } }, 'PATCH');
+    await sendCommand(phone, '/v1/coach/questions', { question: 'whySession' });
+  }
+  expect((await phone.fetchFromServer('/v1/coach/messages')).nextBeforeKey).not.toBeNull();
+  await phone.launch();
+  await phone.openTab('Coach');
+
+  await expect(async () => {
+    await scrollDown(phone, -2000);
+    await expect(phone.getText('I’m your coach')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [100] });
 });
 
 test('a runner is briefed with pace, and has no race question', async ({ phone }) => {

@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 
 /** @import { Phone } from './Phone.js' */
+
+const START_DATE = '2027-03-09';
 
 /**
  * @param {Phone} phone On the Coach tab.
@@ -26,4 +29,18 @@ export async function askQuestion(phone, question) {
 export async function fetchStoredMessages(phone) {
   await phone.waitUntilSynced();
   return (await phone.fetchFromServer('/v1/coach/messages')).messages;
+}
+
+/**
+ * Sends a command as the rider's other phone would.
+ *
+ * @param {Phone} phone
+ * @param {string} path
+ * @param {object} fields
+ * @param {string} [method]
+ */
+export async function sendCommand(phone, path, fields, method = 'POST') {
+  const { token } = await phone.readCredentials();
+  const body = { commandId: randomUUID(), raisedOn: START_DATE, ...fields };
+  await phone.callApi(path, { token, body, method });
 }

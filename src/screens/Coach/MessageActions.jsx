@@ -60,7 +60,7 @@ export function MessageActions({ message, title }) {
 }
 
 const styles = StyleSheet.create({
-  row: { marginVertical: -spacing.sm },
+  row: { marginVertical: -spacing.sm, columnGap: spacing.lg },
   action: {
     flexDirection: 'row',
     alignItems: 'center',

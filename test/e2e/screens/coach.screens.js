@@ -1,4 +1,4 @@
-import { askQuestion, getNewestMessage } from '../coachFlows.js';
+import { askQuestion, getNewestMessage, sendCommand } from '../coachFlows.js';
 import { reportTwoDayIllness } from '../flows.js';
 import { defineTour, scrollDown } from './capture.js';
 
@@ -6,15 +6,6 @@ async function captureMessage(phone, capture, eyebrow, name) {
   const message = phone.page.getByRole('listitem').filter({ hasText: eyebrow }).first();
   await message.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await capture(name);
-}
-
-async function raiseFtp(phone) {
-  const { token } = await phone.readCredentials();
-  const body = { commandId: 'raise-the-ftp', raisedOn: '2027-03-09', profile: { ftpW: 258 } };
-  await phone.waitUntilSynced();
-  await phone.callApi('/v1/profile', { token, body, method: 'PATCH' });
-  await phone.launch();
-  await phone.openTab('Coach');
 }
 
 defineTour('coach feed', async (phone, capture) => {
@@ -43,7 +34,10 @@ defineTour('coach feed', async (phone, capture) => {
   await scrollDown(phone, 3000);
   await capture('coach-briefing-checklist');
   await phone.goBack();
-  await raiseFtp(phone);
+  await phone.waitUntilSynced();
+  await sendCommand(phone, '/v1/profile', { profile: { ftpW: 258 } }, 'PATCH');
+  await phone.launch();
+  await phone.openTab('Coach');
   await getNewestMessage(phone).getByText('Your FTP is up').waitFor();
   await capture('coach-ftp');
   await phone.openTab('Today');
@@ -54,6 +48,33 @@ defineTour('coach feed', async (phone, capture) => {
   await capture('coach-replan');
   await getNewestMessage(phone).getByRole('button', { name: 'Show the numbers' }).click();
   await capture('coach-numbers');
+});
+
+defineTour('coach virtual race', async (phone, capture) => {
+  await phone.launchAs('subscriber');
+  const { planId } = await phone.waitUntilSynced();
+  const channels = { heartRateBpm: null, cadenceRpm: null, altitudeM: null, resumeIndexes: [] };
+  await sendCommand(phone, '/v1/activities', {
+    activity: {
+      id: 'record',
+      source: 'app',
+      sport: 'cycle',
+      start: '2027-03-09T06:00:00Z',
+      durationS: 300,
+    },
+    samples: { powerW: Array(300).fill(390), ...channels },
+  });
+  const race = { id: 'league', date: '2027-03-09', durationS: 2700 };
+  await sendCommand(phone, `/v1/plans/${planId}/triggers`, { trigger: { type: 'addRace', race } });
+  await phone.launch();
+  await phone.tap(/^Done$/);
+  await phone.openTab('Coach');
+  await phone.getButton('Open the briefing').waitFor();
+  await capture('coach-virtual-card');
+  await captureMessage(phone, capture, 'power record', 'coach-record');
+  await phone.tap('Open the briefing');
+  await scrollDown(phone, 300);
+  await capture('coach-virtual-briefing');
 });
 
 defineTour('coach runner', async (phone, capture) => {
