@@ -7,7 +7,7 @@ export const OPERATION_IDS_BY_PAID_FEATURE = {
   // Paid for the triggers that the engine's `isPaidTrigger` names, and judged on the command's date.
   adaptation: ['replanSessions'],
 
-  coach: [],
+  coach: ['listCoachMessages', 'askCoach', 'tickChecklistItem'],
 
   races: ['getRaceCalendar', 'listRaces', 'getRaceAnalysis', 'markRace'],
 

@@ -67,6 +67,11 @@ export const api = generatedApi
         cursorName: 'beforeVersion',
         nextCursorName: 'nextBeforeVersion',
       }),
+      coachMessagePages: definePagedQuery(build, {
+        operationId: 'listCoachMessages',
+        cursorName: 'beforeKey',
+        nextCursorName: 'nextBeforeKey',
+      }),
       activityPages: definePagedQuery(build, {
         operationId: 'listActivities',
         cursorName: 'beforeDate',

@@ -4,6 +4,7 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import account from './en/account.json';
 import coach from './en/coach.json';
+import coachFeed from './en/coachFeed.json';
 import common from './en/common.json';
 import course from './en/course.json';
 import errors from './en/errors.json';
@@ -27,6 +28,7 @@ const translation = {
   common,
   errors,
   ...account,
+  ...coachFeed,
   ...course,
   ...games,
   ...groupRide,

@@ -15,6 +15,8 @@ import { HeartRateScreen } from '../screens/Athlete/HeartRateScreen';
 import { PaceScreen } from '../screens/Athlete/PaceScreen';
 import { ReportHost } from '../screens/Changes/ReportHost';
 import { Toast } from '../screens/Changes/Toast';
+import { BriefingScreen } from '../screens/Coach/BriefingScreen';
+import { FactsSheet } from '../screens/Coach/FactsSheet';
 import { ConnectionsScreen } from '../screens/Connections/ConnectionsScreen';
 import { CourseMapScreen } from '../screens/Course/CourseMapScreen';
 import { CourseScreen } from '../screens/Course/CourseScreen';
@@ -106,6 +108,7 @@ const SCREENS_BY_STAGE = {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Session" component={SessionScreen} />
       <Stack.Screen name="Taper" component={TaperScreen} />
+      <Stack.Screen name="Briefing" component={BriefingScreen} />
       <Stack.Screen name="Courses" component={CoursesScreen} />
       <Stack.Screen name="Course" component={CourseScreen} />
       <Stack.Screen name="CourseMap" component={CourseMapScreen} />
@@ -154,6 +157,7 @@ const SCREENS_BY_STAGE = {
       />
       <Stack.Group screenOptions={SHEET_OPTIONS}>
         <Stack.Screen name="SignOut" component={SignOutSheet} />
+        <Stack.Screen name="CoachFacts" component={FactsSheet} />
         <Stack.Screen name="Export" component={ExportSheet} />
         <Stack.Screen name="AddSession" component={AddSessionSheet} />
         <Stack.Screen name="Adjust" component={AdjustSheet} />

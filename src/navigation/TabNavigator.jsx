@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Flag from 'lucide-react-native/icons/flag';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Sun from 'lucide-react-native/icons/sun';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,8 @@ import { Icon } from '../components/Icon';
 import { Row } from '../components/Stack';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { CoachScreen } from '../screens/Coach/CoachScreen';
+import { UnreadMarker } from '../screens/Coach/UnreadMarker';
 import { usePendingInvite } from '../screens/GroupRide/pendingInvite';
 import { PlanScreen } from '../screens/Plan/PlanScreen';
 import { ProgressScreen } from '../screens/Progress/ProgressScreen';
@@ -19,7 +22,13 @@ import { createStylesHook, spacing, ThemeProvider } from '../theme';
 
 const Tabs = createBottomTabNavigator();
 
-const ICON_BY_ROUTE_NAME = { Today: Sun, Plan: CalendarDays, Races: Flag, Progress: TrendingUp };
+const ICON_BY_ROUTE_NAME = {
+  Today: Sun,
+  Plan: CalendarDays,
+  Races: Flag,
+  Progress: TrendingUp,
+  Coach: MessageSquareText,
+};
 
 /** The main tabs, above a bar that is dark in both schemes. */
 export function TabNavigator() {
@@ -41,6 +50,7 @@ export function TabNavigator() {
         component={ProgressScreen}
         options={{ title: t('progress.title') }}
       />
+      <Tabs.Screen name="Coach" component={CoachScreen} options={{ title: t('coachFeed.title') }} />
     </Tabs.Navigator>
   );
 }
@@ -71,6 +81,7 @@ function TabBar({ state, descriptors, navigation, insets }) {
               <Text variant="axis" color={color}>
                 {descriptors[route.key].options.title}
               </Text>
+              {route.name === 'Coach' ? <UnreadMarker /> : null}
             </Touchable>
           );
         })}

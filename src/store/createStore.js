@@ -5,6 +5,7 @@ import { api } from '../api';
 import { toLocalDate } from '../format';
 import { restoreSession } from './accountActions';
 import { authSlice } from './authSlice';
+import { coachSlice } from './coachSlice';
 import { deviceSlice } from './deviceSlice';
 import { feedbackSlice, toastShown } from './feedbackSlice';
 import { healthOptInSlice } from './healthOptInSlice';
@@ -25,6 +26,7 @@ const CACHE_FORMAT_VERSION = 1;
 const rootReducer = combineSlices(
   api,
   authSlice,
+  coachSlice,
   deviceSlice,
   feedbackSlice,
   healthOptInSlice,
@@ -57,6 +59,7 @@ export function createStore(services) {
       preferencesSlice.name,
       healthOptInSlice.name,
       inviteSlice.name,
+      coachSlice.name,
     ],
     // After a timeout the library would start empty and overwrite the outbox.
     timeout: 0,

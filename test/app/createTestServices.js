@@ -31,8 +31,10 @@ export function buildErrorResponse(status, code) {
 export function createTestServices(riderState) {
   const credentials = JSON.stringify({ token: 'token-1', userId: riderState.user.id });
   const ignoreSubscription = () => () => {};
+  const answerRequest = async ({ url }) =>
+    Response.json(url.includes('/coach/messages') ? { messages: [] } : riderState);
   return {
-    http: { baseUrl: 'http://api.test', fetch: jest.fn(async () => Response.json(riderState)) },
+    http: { baseUrl: 'http://api.test', fetch: jest.fn(answerRequest) },
     clock: { now: () => new Date(`${TODAY}T18:00`).getTime(), subscribe: ignoreSubscription },
     network: { subscribe: ignoreSubscription },
     links: { getInitialUrl: async () => null, subscribe: ignoreSubscription },

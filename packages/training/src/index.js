@@ -11,6 +11,7 @@ export {
   SETTINGS_ERROR_CODES,
   WARNING_CODES,
 } from './codes.js';
+export * from './coach/index.js';
 export { analyzeCourse } from './course/analyzeCourse.js';
 export { findClimbs } from './course/findClimbs.js';
 export { attachCourse, carryCourseOver, detachCourse } from './course/goalCourse.js';

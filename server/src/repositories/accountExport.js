@@ -4,6 +4,7 @@
 export const EXPORTED_COLUMNS_BY_TABLE = {
   activities: 'activity',
   activity_recordings: 'activity_id, route',
+  coach_messages: 'local_date, created_at, type, facts, checked_items',
   connections: 'provider_id, status, last_sync_at',
   courses: 'id, created_at, name, distance_m, ascent_m, climbs, route, altitudes_m',
   deliveries: 'provider_id, plan_id, session_id',

@@ -1,6 +1,7 @@
 import { accountRoutes } from './account.js';
 import { activityRoutes } from './activities.js';
 import { authRoutes } from './auth.js';
+import { coachRoutes } from './coach.js';
 import { connectionRoutes } from './connections.js';
 import { courseRoutes } from './courses.js';
 import { gameRunRoutes } from './gameRuns.js';
@@ -67,6 +68,7 @@ export const ROUTES = [
   ...raceRoutes,
   ...recoveryRoutes,
   ...healthWorkoutRoutes,
+  ...coachRoutes,
   ...connectionRoutes,
   ...groupRideRoutes,
 ];

@@ -30,6 +30,13 @@ async function addTraining(phone, resources) {
   await phone.saveActivity(deletedRide).expect(200);
   await phone.deleteActivity(deletedRide.id).expect(200);
 
+  await phone
+    .request('post', '/v1/coach/questions')
+    .send({ commandId: randomUUID(), raisedOn: plan.startDate, question: 'briefing' })
+    .expect(200);
+  const { messages } = await phone.getBody('/v1/coach/messages');
+  resources.briefingKey = messages.find(({ type }) => type === 'briefing').key;
+
   const sessionId = findSession(plan, '2027-03-02').id;
   Object.assign(resources, { planId, version: 1, sessionId, activityId: ride.id, format: 'fit' });
 }

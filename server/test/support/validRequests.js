@@ -12,6 +12,7 @@ function buildCommand(fields) {
 const INPUT_BUILDERS = {
   // A real code would admit its holder, by design.
   acceptInvite: () => ({ body: { inviteCode: 'ZZZZZZZZ' } }),
+  askCoach: () => buildCommand({ question: 'onTrack' }),
   completeAuthorization: ({ grant }) => ({ body: grant }),
   createCourse: ({ courseId }) => ({
     query: { courseId, fileName: 'course.gpx' },
@@ -44,6 +45,8 @@ const INPUT_BUILDERS = {
   saveRecoveryDays: ({ recoveryConsentId }) => ({
     body: { consentId: recoveryConsentId, source: 'file', days: [createRecoveryDay()] },
   }),
+  tickChecklistItem: ({ briefingKey }) =>
+    buildCommand({ key: briefingKey, item: 'bike', isChecked: true }),
   updateProfile: () => buildCommand({ profile: { weightKg: 80 } }),
   verifyPurchase: ({ receipt }) => ({ body: { receipt } }),
 };

@@ -53,7 +53,8 @@ export const ClimbList = memo(function ClimbList({ climbs, units, onOpen }) {
   );
 });
 
-function ClimbRow({ climb, units, onPress }) {
+/** @param {{ climb: AnalyzedClimb, units: 'metric' | 'imperial', onPress?: () => void }} props */
+export function ClimbRow({ climb, units, onPress }) {
   const { number, startM, gainM, category, decisiveReason, pacing } = climb;
   const { t } = useTranslation();
   const styles = useStyles();
@@ -61,8 +62,9 @@ function ClimbRow({ climb, units, onPress }) {
     t('course.climb.start', { position: formatPosition(startM, units) }),
     category && t('course.climb.category', { category, context: category }),
   ];
+  const Container = onPress ? Touchable : View;
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Container onPress={onPress} style={styles.row}>
       <View style={styles.number}>
         <Text variant="label" color="card" maxFontSizeMultiplier={1.3}>
           {number}
@@ -85,7 +87,7 @@ function ClimbRow({ climb, units, onPress }) {
           {pacing ? t('common.watts', { value: pacing.targetW }) : t('course.climb.up')}
         </Text>
       </Stack>
-    </Touchable>
+    </Container>
   );
 }
 
