@@ -11,6 +11,8 @@ CREATE TABLE game_runs (
   route_id text NOT NULL,
   -- Null while a Secret Stage waits for its guess.
   score integer,
+  -- A Secret Stage's round, within which no route repeats.
+  round_number integer,
   clue_count integer,
   guess_lat double precision,
   guess_lon double precision,

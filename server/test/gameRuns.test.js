@@ -7,7 +7,7 @@ import { setUpTestServer } from './support/testServer.js';
 
 const server = setUpTestServer();
 
-const SECRET_RUN = { id: 'ride', mode: 'secret', routeId: 'route-a', clueCount: 5 };
+const SECRET_RUN = { id: 'ride', mode: 'secret', routeId: 'route-a', roundNumber: 1, clueCount: 5 };
 const EXPLORE_RUN = {
   id: 'ride',
   mode: 'explore',
@@ -28,7 +28,9 @@ async function onboardFreeRider(email) {
   return {
     ...phone,
     saveRun: (gameRun) => sendCommand('/v1/game-runs', { gameRun }),
-    saveGuess: (guess) => sendCommand('/v1/game-runs/ride/guess', { guess }),
+    saveGuess: (guess, runId = 'ride') => sendCommand(`/v1/game-runs/${runId}/guess`, { guess }),
+    findRun: async (runId) =>
+      (await phone.request('get', `/v1/game-runs/${runId}`).expect(200)).body.gameRun,
     listRuns: async () => (await phone.getState()).gameRuns,
   };
 }
@@ -67,6 +69,7 @@ describe('a game run', () => {
     await phone.saveRun(EXPLORE_RUN).expect(200);
 
     expect(await phone.listRuns()).toMatchObject([{ id: 'ride', activityId: 'stored' }]);
+    expect(await phone.findRun('stored')).toMatchObject({ id: 'ride' });
   });
 
   test('outlives its ride', async () => {
@@ -87,6 +90,53 @@ describe('a game run', () => {
       expectError(await phone.saveRun({ ...EXPLORE_RUN, ...fields }), 400, 'invalidRequest');
     },
   );
+});
+
+describe('the rider state', () => {
+  // Each run's id is its score.
+  async function saveExploreRuns(phone, scores, routeId = 'route-a') {
+    for (const score of scores) {
+      await phone.saveRun({ ...EXPLORE_RUN, id: String(score), routeId, score }).expect(200);
+    }
+  }
+  const listRunIds = async (phone) => (await phone.listRuns()).map(({ id }) => id);
+
+  test('holds only the two best runs and the latest run of each route', async () => {
+    const phone = await onboardFreeRider();
+
+    await saveExploreRuns(phone, [100, 900, 200, 800, 300, 400]);
+    await saveExploreRuns(phone, [50], 'route-b');
+
+    expect(await listRunIds(phone)).toEqual(['900', '800', '400', '50']);
+  });
+
+  test('holds the run of each activity in it', async () => {
+    const phone = await onboardFreeRider();
+    await phone.saveActivity(createRide({ id: '100' })).expect(200);
+
+    await saveExploreRuns(phone, [100, 900, 800]);
+
+    expect(await listRunIds(phone)).toContain('100');
+  });
+
+  test('holds a Secret Stage without a guess', async () => {
+    const phone = await onboardFreeRider();
+
+    for (const id of ['unguessed', 'b', 'c'])
+      await phone.saveRun({ ...SECRET_RUN, id }).expect(200);
+    for (const id of ['b', 'c']) await phone.saveGuess(GUESS, id).expect(200);
+
+    expect(await listRunIds(phone)).toContain('unguessed');
+  });
+
+  test('leaves out a run that can still be fetched', async () => {
+    const phone = await onboardFreeRider();
+
+    await saveExploreRuns(phone, [100, 900, 800]);
+
+    expect(await listRunIds(phone)).not.toContain('100');
+    expect(await phone.findRun('100')).toMatchObject({ score: 100 });
+  });
 });
 
 describe('a guess', () => {
@@ -134,6 +184,12 @@ describe("another rider's run", () => {
     const { otherPhone } = await onboardTwoRiders();
 
     expect(await otherPhone.listRuns()).toEqual([]);
+  });
+
+  test('cannot be fetched', async () => {
+    const { otherPhone } = await onboardTwoRiders();
+
+    expect(await otherPhone.findRun('ride')).toBeNull();
   });
 
   test('cannot be guessed', async () => {

@@ -6,12 +6,14 @@ import { countUnlockedClues } from './secretStage.js';
 /**
  * @param {string} rideId
  * @param {Game} game
- * @param {import('./routes/types.js').GameRoute} route
+ * @param {{ route: import('./routes/types.js').GameRoute, roundNumber: number }} context Only Secret
+ *   Stage uses `roundNumber`.
  * @returns {import('../api').Schemas['GameRunInput']}
  */
-export function buildGameRunInput(rideId, game, route) {
+export function buildGameRunInput(rideId, game, { route, roundNumber }) {
   const identity = { id: rideId, mode: game.mode, routeId: route.id };
-  if (game.mode === 'secret') return { ...identity, clueCount: countUnlockedClues(game) };
+  if (game.mode === 'secret')
+    return { ...identity, roundNumber, clueCount: countUnlockedClues(game) };
   const distanceM = Math.floor(game.distanceM);
   return { ...identity, ...scoreExplore(game, route), distanceM, finishS: game.finishS };
 }

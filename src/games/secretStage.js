@@ -75,21 +75,36 @@ export function scoreGuess(route, pin) {
 }
 
 /**
- * Picks a route that has not been played in the current round. A round ends when all have been
- * played, and the next one does not start with the route that ended it.
+ * A round ends when every route has been played in it.
  *
  * @param {GameRoute[]} routes
- * @param {GameRun[]} runs Oldest first.
+ * @param {GameRun[]} runs Must include the latest Secret Stage of each route.
+ * @returns {{ roundNumber: number, unplayedRoutes: GameRoute[] }} The round of the next stage.
+ */
+export function findCurrentRound(routes, runs) {
+  const stages = runs.filter(({ mode }) => mode === 'secret');
+  const roundNumber = Math.max(1, ...stages.map((stage) => stage.roundNumber));
+  const playedIds = stages
+    .filter((stage) => stage.roundNumber === roundNumber)
+    .map(({ routeId }) => routeId);
+  const unplayedRoutes = routes.filter(({ id }) => !playedIds.includes(id));
+  return unplayedRoutes.length > 0
+    ? { roundNumber, unplayedRoutes }
+    : { roundNumber: roundNumber + 1, unplayedRoutes: routes };
+}
+
+/**
+ * Picks a route that the current round has not used. A round does not start with the route that
+ * ended the previous one.
+ *
+ * @param {GameRoute[]} routes
+ * @param {GameRun[]} runs Oldest first. Must include the latest Secret Stage of each route.
  * @param {number} randomShare From 0 up to, but not including, 1.
  * @returns {GameRoute}
  */
 export function pickSecretRoute(routes, runs, randomShare) {
-  const playedIds = runs.filter(({ mode }) => mode === 'secret').map(({ routeId }) => routeId);
-  let unplayedRoutes = routes;
-  for (const routeId of playedIds) {
-    unplayedRoutes = unplayedRoutes.filter(({ id }) => id !== routeId);
-    if (unplayedRoutes.length === 0) unplayedRoutes = routes;
-  }
-  const candidates = unplayedRoutes.filter(({ id }) => id !== playedIds.at(-1));
+  const { unplayedRoutes } = findCurrentRound(routes, runs);
+  const latestRouteId = runs.findLast(({ mode }) => mode === 'secret')?.routeId;
+  const candidates = unplayedRoutes.filter(({ id }) => id !== latestRouteId);
   return candidates[Math.floor(randomShare * candidates.length)] ?? unplayedRoutes[0];
 }

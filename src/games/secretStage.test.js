@@ -3,6 +3,7 @@ import { buildGameRoute } from '../../test/app/gameRoute';
 import {
   advanceSecretStage,
   countUnlockedClues,
+  findCurrentRound,
   pickSecretRoute,
   scoreGuess,
   startSecretStage,
@@ -71,12 +72,18 @@ test.each([
 
 describe('the secret route', () => {
   const routes = ['a', 'b', 'c', 'd'].map((id) => ({ id }));
-  const toRuns = (routeIds) => routeIds.map((routeId) => ({ mode: 'secret', routeId }));
+  const toRuns = (routeIds, roundNumber = 1) =>
+    routeIds.map((routeId) => ({ mode: 'secret', routeId, roundNumber }));
 
+  // Keeps only the latest run of each route, which is all that the rider state guarantees.
   function playRoutes(count, randomShare) {
     const routeIds = [];
+    let runs = [];
     while (routeIds.length < count) {
-      routeIds.push(pickSecretRoute(routes, toRuns(routeIds), randomShare).id);
+      const { id } = pickSecretRoute(routes, runs, randomShare);
+      const { roundNumber } = findCurrentRound(routes, runs);
+      runs = [...runs.filter(({ routeId }) => routeId !== id), ...toRuns([id], roundNumber)];
+      routeIds.push(id);
     }
     return routeIds;
   }
@@ -97,6 +104,10 @@ describe('the secret route', () => {
   });
 
   test('is a newly added route once the others have been played', () => {
-    expect(pickSecretRoute(routes, toRuns(['a', 'b', 'c', 'a', 'b']), 0).id).toBe('d');
+    expect(pickSecretRoute(routes, toRuns(['a', 'b', 'c'], 2), 0).id).toBe('d');
+  });
+
+  test('stays in the round after two phones have played the same route', () => {
+    expect(pickSecretRoute(routes, toRuns(['a', 'b', 'c', 'c']), 0).id).toBe('d');
   });
 });

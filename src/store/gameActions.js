@@ -1,12 +1,13 @@
 import { buildGameRunInput, isAwaitingGuess } from '../games/gameRuns';
-import { findGameRoute } from '../games/routes';
-import { scoreGuess } from '../games/secretStage';
+import { findGameRoute, GAME_ROUTES } from '../games/routes';
+import { findCurrentRound, scoreGuess } from '../games/secretStage';
 import { selectGameRunById, selectGameRuns } from './gameSelectors';
 import { queueCommand } from './queueCommand';
 import { selectUser } from './riderSlice';
 
 const UNSET_RUN_FIELDS = {
   score: null,
+  roundNumber: null,
   clueCount: null,
   guessLat: null,
   guessLon: null,
@@ -25,14 +26,16 @@ export const queueGameRun = (rideId, game) => (dispatch, getState) => {
   const route = findGameRoute(game.routeId);
   if (!route || selectGameRunById(getState(), rideId)) return;
 
-  const gameRun = buildGameRunInput(rideId, game, route);
+  const runs = selectGameRuns(getState());
+  const { roundNumber } = findCurrentRound(GAME_ROUTES, runs);
+  const gameRun = buildGameRunInput(rideId, game, { route, roundNumber });
   const run = { ...UNSET_RUN_FIELDS, ...gameRun, activityId: rideId };
   // The token may have expired during the ride, so the rider comes from the cache.
   const userId = selectUser(getState()).id;
   dispatch(
     queueCommand(
       { operationId: 'saveGameRun', payload: { gameRun }, userId },
-      { gameRuns: [...selectGameRuns(getState()), run] },
+      { gameRuns: [...runs, run] },
     ),
   );
 };

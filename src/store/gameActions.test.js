@@ -5,6 +5,7 @@ import { startSecretStage } from '../games/secretStage';
 import { saveFinishedRide } from '../recording/rideFiles';
 import { sessionExpired } from './authSlice';
 import { connectionChanged } from './deviceSlice';
+import { queueGameRun } from './gameActions';
 import { queueRide } from './rideUploadActions';
 import { createStore, refreshRiderState, selectGameRuns, selectUnguessedRun, submitGuess } from '.';
 
@@ -55,6 +56,17 @@ test('a ride that is queued twice queues its run once', () => {
   expect(listCommands('saveGameRun')).toMatchObject([
     { payload: { gameRun: { id: 'ride-1', mode: 'secret', routeId: ROUTE.id, clueCount: 4 } } },
   ]);
+});
+
+test('the stage after the last unplayed route starts the next round', () => {
+  const routeIds = [...GAME_ROUTES, ROUTE].map(({ id }) => id);
+
+  for (const [index, routeId] of routeIds.entries()) {
+    store.dispatch(queueGameRun(`ride-${index}`, { ...FINISHED_RIDE.game, routeId }));
+  }
+
+  const roundNumbers = selectGameRuns(store.getState()).map(({ roundNumber }) => roundNumber);
+  expect(roundNumbers).toEqual([...GAME_ROUTES.map(() => 1), 2]);
 });
 
 test('a finished file that the outbox lacks brings its run along', async () => {

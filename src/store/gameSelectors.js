@@ -8,7 +8,8 @@ const NO_RUNS = [];
 
 /**
  * @param {object} state
- * @returns {GameRun[]} Oldest first. A cache may predate this field.
+ * @returns {GameRun[]} The runs that the phone needs offline, oldest first. A cache may predate this
+ *   field.
  */
 export const selectGameRuns = (state) => riderSlice.selectSlice(state).gameRuns ?? NO_RUNS;
 

@@ -11,6 +11,7 @@ const runShape = { id: entityIdSchema, routeId: entityIdSchema };
 const secretRunSchema = z.object({
   ...runShape,
   mode: z.literal('secret'),
+  roundNumber: z.int32().min(1),
   clueCount: itemCountSchema,
 });
 
@@ -39,6 +40,7 @@ export const gameRunSchema = z
     activityId: entityIdSchema,
     mode: z.enum(['secret', 'explore']),
     score: z.int().nullable(),
+    roundNumber: z.int().nullable(),
     clueCount: z.int().nullable(),
     guessLat: z.number().nullable(),
     guessLon: z.number().nullable(),

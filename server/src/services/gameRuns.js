@@ -1,8 +1,17 @@
 import { ApiError } from '../errors.js';
-import { insertGameRun, saveFirstGuess } from '../repositories/gameRuns.js';
+import { findGameRun, insertGameRun, saveFirstGuess } from '../repositories/gameRuns.js';
 import { runCommand } from './commands.js';
 
 /** @import { Command, Dependencies, RiderState } from '../types.js' */
+
+/**
+ * @param {Dependencies} dependencies
+ * @param {{ userId: string, runId: string }} key
+ * @returns {Promise<{ gameRun: object | null }>} Most rides have no run, so that is not an error.
+ */
+export async function getGameRun({ pool }, key) {
+  return { gameRun: await findGameRun(pool, key) };
+}
 
 /**
  * @param {Dependencies} dependencies

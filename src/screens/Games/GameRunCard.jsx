@@ -7,10 +7,11 @@ import { Button } from '../../components/Button';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { isAwaitingGuess } from '../../games/gameRuns';
-import { selectGameRunById, selectUnguessedRun } from '../../store';
+import { selectUnguessedRun } from '../../store';
 import { darkColors, radii, spacing, ThemeProvider } from '../../theme';
 import { RunResult } from './RunResult';
 import { SecretArtwork } from './SecretArtwork';
+import { useGameRun } from './useGameRun';
 
 /**
  * The game of a ride, if it had one.
@@ -20,7 +21,7 @@ import { SecretArtwork } from './SecretArtwork';
 export function GameRunCard({ rideId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const run = useSelector((state) => selectGameRunById(state, rideId));
+  const { run } = useGameRun(rideId);
   if (!run) return null;
   if (isAwaitingGuess(run)) return <GuessPrompt run={run} />;
   return (

@@ -1,9 +1,12 @@
 import { useEffect } from 'react';
-import { useSelector } from 'react-redux';
+import { useTranslation } from 'react-i18next';
+import { BackHeader } from '../../components/Header';
+import { Screen } from '../../components/Screen';
 import { isAwaitingGuess } from '../../games/gameRuns';
-import { selectGameRunById } from '../../store';
+import { QueryFallback } from '../Loading/QueryFallback';
 import { GuessView } from './GuessView';
 import { RevealView } from './RevealView';
+import { useGameRun } from './useGameRun';
 
 /**
  * The end of a Secret Stage: the guess, then the answer. The pin is a parameter, because the city
@@ -15,8 +18,8 @@ import { RevealView } from './RevealView';
  */
 export function SecretStageScreen({ navigation, route }) {
   const { runId, ...position } = route.params;
-  const run = useSelector((state) => selectGameRunById(state, runId));
-  const isMissing = !run;
+  const { t } = useTranslation();
+  const { run, isMissing, query } = useGameRun(runId);
 
   // The run is gone if the server has refused it, which the rider is told separately.
   useEffect(() => {
@@ -24,6 +27,13 @@ export function SecretStageScreen({ navigation, route }) {
   }, [isMissing, navigation]);
 
   if (isMissing) return null;
+  if (!run) {
+    return (
+      <Screen header={<BackHeader title={t('games.modes.secret')} onBack={navigation.goBack} />}>
+        <QueryFallback query={query} />
+      </Screen>
+    );
+  }
   if (isAwaitingGuess(run)) return <GuessView run={run} position={position} />;
   return <RevealView run={run} />;
 }
