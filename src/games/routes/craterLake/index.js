@@ -71,7 +71,7 @@ export const craterLake = createRoute({
     {
       distanceM: 33000,
       title: 'Phantom Ship',
-      text: 'This island is as tall as a 16-storey building. At 400,000 years old, it is the oldest exposed rock in the caldera.',
+      text: 'This island rises about 50 m from the water. At 400,000 years old, it is the oldest exposed rock in the caldera.',
     },
     {
       distanceM: 46800,
@@ -159,6 +159,10 @@ export const craterLake = createRoute({
     {
       url: 'https://truyenhinhcapsongthu.net/en/10-things-you-probably-didn-t-know-about-crater-lake-nationa/OPqa8i4TYI4b4Rwr',
       covers: 'The Old Man of the Lake',
+    },
+    {
+      url: 'https://www.nationalparked.com/crater-lake/roads/rim-drive-part-2',
+      covers: 'The distances between the waypoints on the east rim',
     },
   ],
 });

@@ -33,7 +33,7 @@ export const montVentoux = createRoute({
     'Three roads lead to the top, and a club admits those who ride all three in a day.',
     'Vineyards and lavender grow at its foot.',
     'Its limestone top is so bare that it looks snowy all year.',
-    'The mistral has blown across its summit at 320 km/h.',
+    'The mistral sweeps its summit, where a gust once reached 320 km/h.',
     'The Tour de France knows it as the Giant of Provence.',
   ],
   facts: [
@@ -49,8 +49,8 @@ export const montVentoux = createRoute({
     },
     {
       distanceM: 9500,
-      title: 'A poet came first',
-      text: 'Petrarch walked up on 26 April 1336. He claimed that nobody had climbed a mountain since ancient times.',
+      title: 'A poet’s climb',
+      text: 'Petrarch wrote that he walked up on 26 April 1336, and that nobody had climbed a mountain since ancient times.',
     },
     {
       distanceM: 14900,
@@ -60,7 +60,7 @@ export const montVentoux = createRoute({
     {
       distanceM: 19800,
       title: 'Tom Simpson',
-      text: 'The British rider collapsed and died here in the Tour de France on 13 July 1967, aged 29. A memorial stands by the road.',
+      text: 'The British rider collapsed here in the Tour de France on 13 July 1967, and died that day. A memorial stands by the road.',
     },
     {
       distanceM: 20700,
@@ -104,7 +104,7 @@ export const montVentoux = createRoute({
       text: 'Which wind is the mountain known for?',
       answers: ['The sirocco', 'The mistral', 'The bora'],
       correctIndex: 1,
-      explanation: 'The mistral has reached 320 km/h on top, and high winds often close the road.',
+      explanation: 'The mistral blows down the Rhône valley, and high winds often close the road.',
     },
   ],
   pictures: [
@@ -153,5 +153,9 @@ export const montVentoux = createRoute({
       covers: 'The date of Simpson’s death',
     },
     { url: 'http://velonickventoux2013.blogspot.com', covers: 'The landscape' },
+    {
+      url: 'https://theexplorers.com/photo/un-marqueur-meteorologique/fr',
+      covers: 'The winds and their record',
+    },
   ],
 });

@@ -43,8 +43,8 @@ export const mountFuji = createRoute({
   facts: [
     {
       distanceM: 800,
-      title: 'Japan’s biggest hill climb',
-      text: 'Every June the road is given to a bike race. It was first held in 2004, and about 10,000 riders started in 2017.',
+      title: 'Race day',
+      text: 'Every June the road is given to a bike race. It was first held in 2004, and thousands of amateurs take part.',
     },
     {
       distanceM: 5000,
@@ -138,10 +138,6 @@ export const mountFuji = createRoute({
     {
       url: 'http://cyclingiq.com/2012/03/16/because-its-there-mt-fuji-hillclimb/',
       covers: 'The first race',
-    },
-    {
-      url: 'http://sports.47news.jp/smp/sports/localsports/2017/06/600_902030.html',
-      covers: 'The 2017 race',
     },
     {
       url: 'http://tokyorunningdays.blogspot.com/2009/06/mt-fuji-hill-climb.html',

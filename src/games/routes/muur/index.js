@@ -33,7 +33,7 @@ export const muur = createRoute({
   ],
   clues: [
     'The town on this route has its own pastry, protected by the EU.',
-    'The famous climb takes the best riders about three minutes.',
+    'The famous climb is barely a kilometre long, and its top is only 110 m high.',
     'When a race dropped it in 2012, fans carried coffins up it in protest.',
     'Its cobbles reach almost 20%, and end at a chapel.',
     'Cancellara rode away from Boonen here in 2010.',
@@ -47,8 +47,8 @@ export const muur = createRoute({
     },
     {
       distanceM: 2900,
-      title: 'Why a wall?',
-      text: 'Muur means wall. A local historian traces the name to the town wall that once stood on this slope.',
+      title: 'The Wall',
+      text: 'Muur means wall. From the river it gains about 90 m in one kilometre, on cobbles that are laid like shallow steps.',
     },
     {
       distanceM: 4000,
@@ -77,7 +77,7 @@ export const muur = createRoute({
       text: 'Which river do you cross at the foot of the Muur?',
       answers: ['The Meuse', 'The Dender', 'The Rhine'],
       correctIndex: 1,
-      explanation: 'The climb starts by the Dender, at 18 m, and gains about 90 m.',
+      explanation: 'The climb starts beside the Dender, which flows through the town.',
     },
     {
       distanceM: 5800,
@@ -141,10 +141,7 @@ export const muur = createRoute({
       url: 'http://absoluteastronomy.com/topics/Muur_van_Geraardsbergen',
       covers: 'The Dender and the heights',
     },
-    {
-      url: 'https://www.irozhlas.cz/sport/ostatni-sporty/kdo-ji-vyjede-jako-prvni-vyhraje-cely-zavod-zed-v-geraardsbergenu-je-vrcholem_1804011024_tat',
-      covers: 'The name, the time of the best riders',
-    },
+    { url: 'https://icons.flandesenbici.com/icons/de-muur', covers: 'The length and the cobbles' },
     { url: 'https://inrng.com/2011/04/the-bosberg/', covers: 'The Bosberg and Van Hooydonck' },
     {
       url: 'http://cyclinginflanders.cc/geraardsbergen-breathtaking-in-any-sense/',

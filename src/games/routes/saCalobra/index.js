@@ -54,12 +54,12 @@ export const saCalobra = createRoute({
     {
       distanceM: 5600,
       title: 'Built by hand',
-      text: 'Workers moved 31,000 cubic metres of rock without machines. The road opened in 1932.',
+      text: 'Workers moved 31,000 cubic metres of rock without machines, and used it to bank up the road.',
     },
     {
       distanceM: 7800,
       title: 'Parietti’s roads',
-      text: 'Antonio Parietti, an engineer from Palma, designed this road. He also built the one to the Formentor lighthouse.',
+      text: 'The engineer Antonio Parietti designed this road. He also built the one to the Formentor lighthouse.',
     },
     {
       distanceM: 9500,
@@ -155,6 +155,18 @@ export const saCalobra = createRoute({
     {
       url: 'https://view.joomag.com/cycling-world-magazine-march-2016/0388253001489059192?page=153',
       covers: 'The sign at the bottom',
+    },
+    {
+      url: 'https://mallorca.teleweb.es/en/036_sa_calobra_en.html',
+      covers: 'The rock that was moved',
+    },
+    {
+      url: 'https://caib.es/sites/espaisnaturalsprotegits/ca/monumento_natural_del_torrente_de_pareis-21661/',
+      covers: 'The natural monument',
+    },
+    {
+      url: 'http://alcudiapollensa.blogspot.com/2018/02/the-road-to-formentor.html',
+      covers: 'The Formentor road',
     },
   ],
 });

@@ -103,7 +103,7 @@ export const stelvio = createRoute({
       text: 'Who won the Giro’s stage to the summit in 2012?',
       answers: ['Thomas De Gendt', 'Marco Pantani', 'Miguel Indurain'],
       correctIndex: 0,
-      explanation: 'The Belgian’s attack began on the descent of the Mortirolo.',
+      explanation: 'The Belgian attacked on the Mortirolo, the climb before, and finished alone.',
     },
   ],
   pictures: [
@@ -141,6 +141,10 @@ export const stelvio = createRoute({
     {
       url: 'http://lic2.apemap.at/touren/file/360x640/GT/1776/20/GT177620/docs/main/tour.txt',
       covers: 'The building of the road',
+    },
+    {
+      url: 'https://www.giroditalia.it/en/news/memories-from-stelvio-pass-2012-de-gendt-and-a-feat-worth-the-final-podium/',
+      covers: 'The 2012 stage',
     },
   ],
 });
