@@ -3,6 +3,9 @@ import { expect, test } from 'vitest';
 import { FileError } from '../../src/files/fileError.js';
 import { readActivityFile } from '../../src/files/readActivityFile.js';
 import { readCourseFile } from '../../src/files/readCourseFile.js';
+import { readRecoveryFile } from '../../src/files/readRecoveryFile.js';
+import { RecoveryFileError } from '../../src/files/recovery/recoveryFileError.js';
+import { recoveryValuesSchema } from '../../src/schemas/recovery.js';
 import { createSamples } from '../support/fixtures.js';
 import { createFitFile } from '../support/uploads.js';
 import { buildGpx, buildPoints, buildTcx } from './builders.js';
@@ -28,6 +31,13 @@ const CASES = [
   ['a course', readCourseFile, GPX],
 ];
 
+const RECOVERY_TODAY = '2027-03-20';
+const RECOVERY_CASES = [
+  ['ISO dates', 'date,hrv,restingHR,sleepSecs\n2027-03-18,61,48,27000\n2027-03-19,58.5,50,25200\n'],
+  ['decimal commas', 'Date;HRV;Sleep hours\n18.03.2027;61,5;7,5\n19.03.2027;"58,5";7\n'],
+  ['written units', 'Date,HRV,Sleep\nMar 18,61ms,7h 30min\nMar 19,58ms,6:55\n'],
+];
+
 const INSERTIONS = [
   '',
   '-',
@@ -50,6 +60,8 @@ const editArbitrary = fc.record({
   insertion: fc.oneof(fc.constantFrom(...INSERTIONS), fc.uint8Array({ maxLength: 4 })),
 });
 
+const editsArbitrary = fc.array(editArbitrary, { minLength: 1, maxLength: 3 });
+
 function applyEdit(content, { offset, deleteCount, insertion }) {
   const index = offset % (content.length + 1);
   const tail = content.subarray(index + deleteCount);
@@ -63,7 +75,7 @@ const hasNonFiniteNumber = (value) =>
 
 test.each(CASES)('%s that is damaged gives finite numbers or a FileError', (_name, read, content) =>
   fc.assert(
-    fc.asyncProperty(fc.array(editArbitrary, { minLength: 1, maxLength: 3 }), async (edits) => {
+    fc.asyncProperty(editsArbitrary, async (edits) => {
       let result;
       try {
         result = await read(edits.reduce(applyEdit, Buffer.from(content)));
@@ -74,4 +86,25 @@ test.each(CASES)('%s that is damaged gives finite numbers or a FileError', (_nam
     }),
     { numRuns: RUN_COUNT, seed: SEED },
   ),
+);
+
+test.each(RECOVERY_CASES)(
+  'a damaged recovery file with %s gives storable days or a RecoveryFileError',
+  (_name, content) => {
+    const readDays = (bytes) => readRecoveryFile(bytes, { today: RECOVERY_TODAY }).days;
+    expect(readDays(Buffer.from(content))).toHaveLength(2);
+
+    fc.assert(
+      fc.property(editsArbitrary, (edits) => {
+        let days = [];
+        try {
+          days = readDays(edits.reduce(applyEdit, Buffer.from(content)));
+        } catch (error) {
+          if (!(error instanceof RecoveryFileError)) throw error;
+        }
+        expect(recoveryValuesSchema.array().parse(days)).toEqual(days);
+      }),
+      { numRuns: RUN_COUNT, seed: SEED },
+    );
+  },
 );
