@@ -2,3 +2,4 @@ export { connectHealthStore, disconnectHealthStore, readHealthStore } from './he
 export { selectHealthRead } from './healthReadSlice';
 export * from './recoveryActions';
 export * from './recoverySelectors';
+export { selectIgnoredSuggestion } from './recoverySuggestionSlice';

@@ -1,14 +1,16 @@
+import { addDays } from '@peakward/training';
 import { createSimulatedHealthStore } from '../../dev/fakes/simulatedHealthStore';
 import { buildRiderState, TODAY } from '../../test/app/builders';
 import { buildErrorResponse, createTestServices } from '../../test/app/createTestServices';
 import { api } from '../api';
 import { signedIn } from './authSlice';
-import { connectionChanged } from './deviceSlice';
+import { connectionChanged, dateChanged } from './deviceSlice';
 import {
   connectHealthStore,
   createStore,
   disableRecovery,
   enableRecovery,
+  ignoreRecoverySuggestion,
   readHealthStore,
   refreshRiderState,
   selectHealthRead,
@@ -139,6 +141,37 @@ test('a failed upload is not put in the outbox', async () => {
   expect(selectHealthRead(store.getState(), 'recovery').status).toBe('failed');
   expect(selectPendingCommands(store.getState())).toEqual([]);
   expect(JSON.stringify(store.getState())).not.toContain(String(MARKER_HRV_MS));
+});
+
+describe('an Ignore that did not reach the server', () => {
+  const SUGGESTION_PATH = '/v1/recovery/suggestion';
+  const countIgnoreRequests = () => requests.filter(({ path }) => path === SUGGESTION_PATH).length;
+
+  beforeEach(async () => {
+    await runAction(enableRecovery());
+    services.keyValueStorage.setItem.mockClear();
+    failureByPath[SUGGESTION_PATH] = [500, 'internalError'];
+    await runAction(ignoreRecoverySuggestion(), 10_000);
+    failureByPath = {};
+    requests = [];
+  });
+
+  test('is sent after the next sync only', async () => {
+    await runAction(refreshRiderState());
+    await runAction(refreshRiderState());
+
+    expect(countIgnoreRequests()).toBe(1);
+  });
+
+  test('is not sent on a later day', async () => {
+    await runAction(dateChanged(addDays(TODAY, 1)));
+
+    expect(countIgnoreRequests()).toBe(0);
+  });
+
+  test('is not written to the phone’s cache', () => {
+    expect(services.keyValueStorage.setItem).not.toHaveBeenCalled();
+  });
 });
 
 test('switching off while offline is queued', async () => {

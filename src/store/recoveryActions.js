@@ -6,6 +6,11 @@ import { toastShown } from './feedbackSlice';
 import { connectHealthStore } from './healthActions';
 import { queueCommand } from './queueCommand';
 import { selectIsRecoveryActive, selectRecoveryConsentId } from './recoverySelectors';
+import {
+  ignoredSuggestionSaved,
+  selectIgnoredSuggestion,
+  suggestionIgnored,
+} from './recoverySuggestionSlice';
 import { syncWithServer } from './syncActions';
 
 /** Gives the consent. Only once the server has accepted it does the phone ask for health access. */
@@ -27,16 +32,19 @@ export const disableRecovery =
     dispatch(queueCommand({ operationId: 'disableRecovery' }, { recoveryConsentId: null }));
   };
 
-/** Hides today's suggestion. If the server cannot be told, it returns with the next load. */
+/** Sends today's Ignore unless the server has it. After a failure, the next sync sends it again. */
+export const saveIgnoredSuggestion = () => async (dispatch, getState) => {
+  const { ignoredOn, isSaved } = selectIgnoredSuggestion(getState());
+  if (isSaved || ignoredOn !== selectToday(getState())) return;
+  if (!selectIsRecoveryActive(getState())) return;
+  const { error } = await dispatch(mutateOnce('ignoreRecoverySuggestion'));
+  if (!error) dispatch(ignoredSuggestionSaved());
+};
+
+/** Hides today's suggestion. */
 export const ignoreRecoverySuggestion = () => (dispatch, getState) => {
-  const suggestionIgnoredOn = selectToday(getState());
-  dispatch(
-    api.util.updateQueryData('listRecoveryDays', undefined, (summary) => ({
-      ...summary,
-      suggestionIgnoredOn,
-    })),
-  );
-  dispatch(mutateOnce('ignoreRecoverySuggestion'));
+  dispatch(suggestionIgnored(selectToday(getState())));
+  dispatch(saveIgnoredSuggestion());
 };
 
 /**

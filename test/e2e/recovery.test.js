@@ -19,13 +19,18 @@ test('a low day changes the plan only when the rider accepts', async ({ phone })
   expect((await phone.waitUntilSynced()).plan.version).toBe(plan.version + 1);
 });
 
-test('an ignored suggestion stays away after a restart', async ({ phone }) => {
+test('a suggestion that is ignored offline stays away after a sync and a restart', async ({
+  phone,
+}) => {
   await phone.launchAs('subscriber');
   await switchRecoveryOn(phone, 'lowDay');
+  await phone.setOffline(true);
+  await phone.tap('Ignore');
+  await expect(phone.getButton('Accept')).toHaveCount(0);
   const ignoring = phone.page.waitForResponse(
     (response) => response.request().method() === 'DELETE',
   );
-  await phone.tap('Ignore');
+  await phone.setOffline(false);
   await ignoring;
 
   await phone.launch();

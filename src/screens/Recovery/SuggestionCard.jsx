@@ -9,7 +9,12 @@ import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatDay, formatWeekday } from '../../format';
 import { useReplan } from '../../hooks/useReplan';
-import { ignoreRecoverySuggestion, selectEasierDay, selectToday } from '../../store';
+import {
+  ignoreRecoverySuggestion,
+  selectEasierDay,
+  selectIgnoredSuggestion,
+  selectToday,
+} from '../../store';
 import { describeChange } from '../Changes/describeChange';
 import { useRecoverySummary } from './useRecoverySummary';
 
@@ -21,7 +26,9 @@ import { useRecoverySummary } from './useRecoverySummary';
 export function SuggestionCard({ isHero = false }) {
   const { summary, todayStatus } = useRecoverySummary();
   const today = useSelector(selectToday);
-  const isOffered = todayStatus === 'low' && summary.suggestionIgnoredOn !== today;
+  const { ignoredOn } = useSelector(selectIgnoredSuggestion);
+  const isIgnored = ignoredOn === today || summary?.suggestionIgnoredOn === today;
+  const isOffered = todayStatus === 'low' && !isIgnored;
   const suggestion = useSelector((state) => (isOffered ? selectEasierDay(state) : null));
   if (!suggestion) return null;
 
