@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { api } from '../../api';
 import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { Headline } from '../../components/Headline';
+import { MessageState } from '../../components/MessageState';
 import {
   selectIsAdaptationLocked,
   selectIsOnline,
@@ -17,7 +19,8 @@ import { RecoveryLockedState } from './RecoveryLockedState';
 import { SwitchCard } from './SwitchCard';
 
 /**
- * Recovery while it is off: what it gives, the switch, and the terms.
+ * Recovery while it is off: what it gives, the switch, and the terms. A server outside the EU offers
+ * none of them.
  *
  * @param {{ onEnable: () => void }} props
  */
@@ -30,9 +33,25 @@ export function RecoveryConsent({ onEnable }) {
   const hasSyncFailed = useSelector(selectSyncError) !== null;
   const isUnavailable = api.endpoints.getRecoverySwitch.useQuery().data?.isAvailable === false;
 
+  if (isUnavailable && !isDeletionPending) {
+    return (
+      <MessageState
+        icon={Globe}
+        title={t('recovery.unavailable.title')}
+        body={t('recovery.unavailable.body')}
+      >
+        <Button
+          variant="raised"
+          label={t('recovery.unavailable.back')}
+          onPress={navigation.goBack}
+        />
+      </MessageState>
+    );
+  }
+
   return (
     <>
-      {isLocked && !isUnavailable ? (
+      {isLocked ? (
         <RecoveryLockedState />
       ) : (
         <Headline titleKey="recovery.consent.headline" body={t('recovery.consent.body')} />
@@ -43,13 +62,6 @@ export function RecoveryConsent({ onEnable }) {
           icon={CloudOff}
           title={t('recovery.consent.deletionTitle')}
           body={t('recovery.consent.deletionBody')}
-        />
-      ) : null}
-      {isUnavailable ? (
-        <Banner
-          icon={Globe}
-          title={t('recovery.consent.unavailableTitle')}
-          body={t('errors.recoveryUnavailable')}
         />
       ) : null}
       <SwitchCard

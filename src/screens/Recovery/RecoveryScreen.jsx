@@ -19,7 +19,7 @@ import { RecoveryOverview } from './RecoveryOverview';
 import { useSwitchOff } from './useSwitchOff';
 
 /**
- * Recovery against the rider's own normal. The switch is there in every state.
+ * Recovery against the rider's own normal. It can be switched off in every state.
  *
  * @param {{ navigation: object }} props
  */

@@ -45,6 +45,37 @@ defineTour('recovery status', async (phone, capture) => {
   await capture('recovery-deletion-pending');
 });
 
+defineTour('recovery of a runner with a session to move', async (phone, capture) => {
+  await phone.launchAs('runner');
+  await phone.advanceDate(2, { ridesAsPlanned: true });
+  await phone.launch();
+  await switchRecoveryOn(phone, 'lowDay');
+  await phone
+    .getText(/^Move .* to Friday$/)
+    .last()
+    .scrollIntoViewIfNeeded();
+  await scrollDown(phone, 200);
+  await capture('recovery-runner-move');
+  await scrollDown(phone, 3000);
+  await capture('recovery-runner-end');
+  await returnToToday(phone);
+  await capture('recovery-runner-today');
+  await phone.tap('Accept');
+  await phone.getButton('Undo').waitFor();
+  await capture('recovery-runner-moved');
+});
+
+defineTour('recovery outside the EU', async (phone, capture) => {
+  await phone.page.route('**/v1/recovery', async (route) => {
+    const json = { isAvailable: false, isEnabled: false, storedDayCount: 0 };
+    await route.fulfill({ response: await route.fetch(), json });
+  });
+  await phone.launchAs('free');
+  await openRecovery(phone);
+  await phone.getText('isn’t available here').waitFor();
+  await capture('recovery-unavailable');
+});
+
 defineTour('recovery files', async (phone, capture) => {
   await phone.launchAs('subscriber');
   await switchRecoveryOn(phone, 'noData');
