@@ -122,8 +122,9 @@ describe('the rider state', () => {
   test('holds a Secret Stage without a guess', async () => {
     const phone = await onboardFreeRider();
 
-    for (const id of ['unguessed', 'b', 'c'])
+    for (const id of ['unguessed', 'b', 'c']) {
       await phone.saveRun({ ...SECRET_RUN, id }).expect(200);
+    }
     for (const id of ['b', 'c']) await phone.saveGuess(GUESS, id).expect(200);
 
     expect(await listRunIds(phone)).toContain('unguessed');

@@ -12,8 +12,9 @@ import { countUnlockedClues } from './secretStage.js';
  */
 export function buildGameRunInput(rideId, game, { route, roundNumber }) {
   const identity = { id: rideId, mode: game.mode, routeId: route.id };
-  if (game.mode === 'secret')
+  if (game.mode === 'secret') {
     return { ...identity, roundNumber, clueCount: countUnlockedClues(game) };
+  }
   const distanceM = Math.floor(game.distanceM);
   return { ...identity, ...scoreExplore(game, route), distanceM, finishS: game.finishS };
 }
