@@ -15,6 +15,7 @@ import { createListeners } from './listeners';
 import { outboxSlice } from './outboxSlice';
 import { pairedDevicesSlice } from './pairedDevicesSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { recoverySuggestionSlice } from './recoverySuggestionSlice';
 import { riderSlice } from './riderSlice';
 import { rideSlice } from './rideSlice';
 import { syncSlice } from './syncSlice';
@@ -34,6 +35,7 @@ const rootReducer = combineSlices(
   outboxSlice,
   pairedDevicesSlice,
   preferencesSlice,
+  recoverySuggestionSlice,
   riderSlice,
   rideSlice,
   syncSlice,

@@ -6,6 +6,7 @@ import { connectionChanged, dateChanged } from './deviceSlice';
 import { readHealthStoreIfDue } from './healthActions';
 import { addNotificationListeners } from './notificationListeners';
 import { commandQueued } from './outboxSlice';
+import { saveIgnoredSuggestion } from './recoveryActions';
 import { refreshRiderState, syncWithServer } from './syncActions';
 import { selectIsSyncing, selectSyncFailureCount, syncFailed, syncSucceeded } from './syncSlice';
 
@@ -41,7 +42,10 @@ export function createListeners(services) {
 
   startListening({
     actionCreator: syncSucceeded,
-    effect: (_action, { dispatch }) => dispatch(readHealthStoreIfDue()),
+    effect(_action, { dispatch }) {
+      dispatch(readHealthStoreIfDue());
+      dispatch(saveIgnoredSuggestion());
+    },
   });
 
   startListening({

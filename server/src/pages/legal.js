@@ -29,6 +29,11 @@ function renderPrivacyPolicy({ contactEmail }) {
         switch Recovery on. They are shown only to you, stored only in the EU, and erased after 180
         days, or at once when you switch it off. Peakward never writes to your phone’s health store.
       </p>
+      <h2>Apple Health and Health Connect</h2>
+      <p>
+        If you connect one of them, Peakward also imports the time, distance and average heart rate
+        of your runs and rides, and keeps them with your other training until you delete them.
+      </p>
       <h2>Location</h2>
       <p>
         The app uses your location only while you record outdoors. Maps are drawn by Apple or

@@ -4,7 +4,7 @@ import { listActivitiesBetween } from '../repositories/activities.js';
 import { findCurrentPlan } from '../repositories/currentPlans.js';
 import { listDeliveries } from '../repositories/deliveries.js';
 import { listFtpEntries } from '../repositories/ftpEntries.js';
-import { listGameRuns } from '../repositories/gameRuns.js';
+import { listOfflineGameRuns } from '../repositories/gameRuns.js';
 import { findRecoveryConsent } from '../repositories/recoveryConsents.js';
 import { getUser } from '../repositories/users.js';
 import { toPublicUser } from './publicUser.js';
@@ -58,7 +58,8 @@ export function getRiderState({ pool, clock }, userId) {
     const plan = current && markSentSessions(current, await listDeliveries(client, userId));
     const activities = await listPlanActivities(client, userId, plan);
     const ftpEntries = await listPlanFtpEntries(client, userId, plan);
-    const gameRuns = await listGameRuns(client, userId);
+    const activityIds = activities.map(({ id }) => id);
+    const gameRuns = await listOfflineGameRuns(client, userId, activityIds);
     const recoveryConsentId = (await findRecoveryConsent(client, userId))?.id ?? null;
     return {
       user: toPublicUser(user, clock.now()),

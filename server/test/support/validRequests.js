@@ -39,7 +39,9 @@ const INPUT_BUILDERS = {
   saveActivity: ({ activityId }) => buildCommand({ activity: createRide({ id: activityId }) }),
   saveGameGuess: () => buildCommand({ guess: { guessLat: 45, guessLon: 6, score: 900 } }),
   saveGameRun: ({ runId }) =>
-    buildCommand({ gameRun: { id: runId, mode: 'secret', routeId: 'route', clueCount: 6 } }),
+    buildCommand({
+      gameRun: { id: runId, mode: 'secret', routeId: 'route', roundNumber: 1, clueCount: 6 },
+    }),
   savePushToken: () => ({ body: { pushToken: randomUUID() } }),
   saveRecoveryDays: ({ recoveryConsentId }) => ({
     body: { consentId: recoveryConsentId, source: 'file', days: [createRecoveryDay()] },
