@@ -4,7 +4,13 @@ import { assertBetween, assertRefused, assertValidSeason } from '../testing/asse
 import { filterByDate, listDates } from '../testing/calendar.js';
 import { projectFitness } from '../testing/fitness.js';
 import { buildRiderA } from '../testing/riders.js';
-import { applyTrigger, startSeasonAt } from '../testing/season.js';
+import {
+  applyTrigger,
+  buildUnplannedRide,
+  rideUntil,
+  saveActivity,
+  startSeasonAt,
+} from '../testing/season.js';
 import { isHard, listRides, listWeekRides } from '../testing/sessions.js';
 import { addRace, moveSession, reportIllness } from '../testing/triggers.js';
 
@@ -133,6 +139,36 @@ describe('addRace with an entry', () => {
     const groupTss = addEntry({ ...ENTRY, type: 'group' }).session.plannedTss;
 
     assertBetween(groupTss, 1, addEntry(ENTRY).session.plannedTss - 1);
+  });
+
+  function listKindsDoneBy(startTime, durationS, intensityFactor) {
+    const { plan } = saveActivity(rideUntil(addEntry(ENTRY).step, THURSDAY), {
+      ...buildUnplannedRide(THURSDAY, durationS, intensityFactor),
+      start: `${THURSDAY}T${startTime}:00Z`,
+    });
+    return filterByDate(plan.sessions, THURSDAY, THURSDAY)
+      .filter(({ status }) => status === 'done')
+      .map(({ kind }) => kind);
+  }
+
+  it('completes the race with a hard ride at its start time', () => {
+    assert.deepEqual(listKindsDoneBy('19:28', 3000, 0.95), ['race']);
+  });
+
+  it('completes the race with a recording that began an hour before it', () => {
+    assert.deepEqual(listKindsDoneBy('18:30', 6600, 0.86), ['race']);
+  });
+
+  it('completes the warm-up with an easy ride just before the race', () => {
+    assert.deepEqual(listKindsDoneBy('19:00', 1400, 0.7), ['warmup']);
+  });
+
+  it('leaves the race open after a hard ride at noon', () => {
+    assert.deepEqual(listKindsDoneBy('12:00', 3000, 0.95), []);
+  });
+
+  it('leaves the warm-up open after the commute home', () => {
+    assert.deepEqual(listKindsDoneBy('18:15', 1800, 0.65), []);
   });
 });
 

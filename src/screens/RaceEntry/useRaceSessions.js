@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { isOpenSession } from '../../plan/sessionStatus';
-import { selectActivities, selectPlan } from '../../store';
+import { selectPlan } from '../../store';
 
 /** @import { Session } from '@peakward/training' */
 
@@ -11,16 +11,10 @@ import { selectActivities, selectPlan } from '../../store';
  */
 export function useRaceSessions(raceEntryId) {
   const { sessions } = useSelector(selectPlan);
-  const activities = useSelector(selectActivities);
   const findSession = (kind) =>
     sessions.find((session) => session.raceEntryId === raceEntryId && session.kind === kind);
   const race = findSession('race');
   const warmup = findSession('warmup');
-  // The status is no guide, since a morning commute completes the evening's warm-up by its date.
-  const isPending =
-    race &&
-    warmup &&
-    isOpenSession(race) &&
-    !activities.some(({ sessionId }) => sessionId === warmup.id);
+  const isPending = race && warmup && isOpenSession(race) && isOpenSession(warmup);
   return { race, warmup, pendingWarmup: isPending ? warmup : null };
 }
