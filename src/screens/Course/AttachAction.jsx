@@ -1,11 +1,11 @@
-import { isInRange, LIMITS } from '@peakward/training';
+import { canAttachCourse, LIMITS, RULES_BY_SPORT } from '@peakward/training';
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { formatDistance, formatMeasure } from '../../format';
-import { selectUser } from '../../store';
+import { selectPlan, selectUser } from '../../store';
 import { useGoalCourse } from './useGoalCourse';
 
 /**
@@ -17,17 +17,18 @@ export function AttachAction({ course }) {
   const { t } = useTranslation();
   const { units } = useSelector(selectUser);
   const { attach } = useGoalCourse(course.id);
-  const { goalDistanceM, goalAscentM } = LIMITS;
+  const { settings } = useSelector(selectPlan);
 
-  if (isInRange(course.distanceM, goalDistanceM) && isInRange(course.ascentM ?? 0, goalAscentM)) {
+  if (canAttachCourse(settings, course)) {
     return <Button icon={Flag} label={t('course.goal.attach')} onPress={() => attach(course)} />;
   }
+  const { goalDistanceM } = RULES_BY_SPORT[settings.sport];
   return (
     <Text variant="caption" color="secondary" align="center">
       {t('course.goal.outOfRange', {
         min: formatDistance(goalDistanceM.min, units),
         max: formatDistance(goalDistanceM.max, units),
-        maxAscent: formatMeasure(goalAscentM.max, 'ascent', units),
+        maxAscent: formatMeasure(LIMITS.goalAscentM.max, 'ascent', units),
       })}
     </Text>
   );

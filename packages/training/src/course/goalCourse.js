@@ -1,12 +1,27 @@
 import { LIMITS } from '../limits.js';
+import { RULES_BY_SPORT } from '../sports/sportRules.js';
 import { clampNumber } from '../units.js';
+import { isInRange } from '../values.js';
 import { analyzeCourse } from './analyzeCourse.js';
 
 /** @import { PlanSettings } from '../types.js' */
 /** @import { Course } from './types.js' */
 
-/** A runner's own target time still applies to a course that is this close to the goal's distance. */
+/** A running race is measured officially, so a file this close to its distance does not replace it. */
 const MAX_RUN_DISTANCE_DEVIATION = 0.05;
+
+/**
+ * @param {PlanSettings} settings
+ * @param {Course} course
+ * @returns {boolean} A goal of the course's size is within the limits of the plan's sport.
+ */
+export function canAttachCourse(settings, course) {
+  const distanceM = getGoalDistanceM(course, detachCourse(settings).goalEvent);
+  return (
+    isInRange(distanceM, RULES_BY_SPORT[settings.sport].goalDistanceM) &&
+    isInRange(course.ascentM ?? 0, LIMITS.goalAscentM)
+  );
+}
 
 /**
  * @param {PlanSettings} settings With the rider's present FTP and weight.
@@ -20,7 +35,7 @@ export function attachCourse(settings, course) {
     ...entered,
     courseId: course.id,
     enteredSize: selectSize(entered),
-    distanceM: course.distanceM,
+    distanceM: getGoalDistanceM(course, entered),
     ascentM: course.ascentM ?? entered.ascentM ?? null,
     estFinishS: estimateGoalFinishS(course, { ...settings, goalEvent: entered }),
   };
@@ -77,11 +92,18 @@ function selectSize({ distanceM = null, ascentM = null, estFinishS = null }) {
   return { distanceM, ascentM, estFinishS };
 }
 
+function isEnteredRun(course, { type, distanceM }) {
+  return type === 'run' && Math.abs(course.distanceM / distanceM - 1) <= MAX_RUN_DISTANCE_DEVIATION;
+}
+
+function getGoalDistanceM(course, goalEvent) {
+  return isEnteredRun(course, goalEvent) ? goalEvent.distanceM : course.distanceM;
+}
+
 // Null leaves the estimate to the plan, which makes it from the distance and the ascent.
 function estimateGoalFinishS(course, { goalEvent, ftpW, weightKg }) {
   if (goalEvent.type === 'run') {
-    const deviation = Math.abs(course.distanceM / goalEvent.distanceM - 1);
-    return deviation <= MAX_RUN_DISTANCE_DEVIATION ? (goalEvent.estFinishS ?? null) : null;
+    return isEnteredRun(course, goalEvent) ? (goalEvent.estFinishS ?? null) : null;
   }
   if (!course.altitudesM) return null;
   const { finish } = analyzeCourse(course, { ftpW, weightKg, goalType: goalEvent.type });

@@ -4,7 +4,7 @@ import { buildCourse, buildCourseWithoutElevation } from '../../testing/courses.
 import { buildRiderA } from '../../testing/riders.js';
 import { applyTrigger, startSeason } from '../../testing/season.js';
 import { analyzeCourse } from './analyzeCourse.js';
-import { attachCourse, carryCourseOver, detachCourse } from './goalCourse.js';
+import { attachCourse, canAttachCourse, carryCourseOver, detachCourse } from './goalCourse.js';
 
 const changeGoal = (settings, changes) => ({
   ...settings,
@@ -14,6 +14,8 @@ const changeGoal = (settings, changes) => ({
 const SETTINGS = changeGoal({ ...buildRiderA(), weightKg: 75 }, { ascentM: 900 });
 const COURSE = buildCourse([30_000, 0], [8000, 6], [8000, -6], [24_000, 0]);
 const ATTACHED = attachCourse(SETTINGS, COURSE);
+
+const RUN_5K = { ...changeGoal(SETTINGS, { type: 'run', distanceM: 5000 }), sport: 'run' };
 
 describe('attachCourse', () => {
   it("gives the goal the course's distance, ascent and finish time", () => {
@@ -46,6 +48,24 @@ describe('attachCourse', () => {
       assert.equal(attachCourse(run, buildCourse([distanceM, 0])).goalEvent.estFinishS, expectedS);
     });
   }
+
+  it("keeps a running race's official distance for a file that measures nearly the same", () => {
+    assert.equal(attachCourse(RUN_5K, buildCourse([4960, 0])).goalEvent.distanceM, 5000);
+  });
+});
+
+describe('canAttachCourse', () => {
+  it('accepts a 5K whose file measures just under the shortest goal', () => {
+    assert.equal(canAttachCourse(RUN_5K, buildCourse([4960, 0])), true);
+  });
+
+  it('refuses 60 km for a runner', () => {
+    assert.equal(canAttachCourse(RUN_5K, buildCourse([60_000, 0])), false);
+  });
+
+  it('accepts 60 km for a cyclist', () => {
+    assert.equal(canAttachCourse(SETTINGS, buildCourse([60_000, 0])), true);
+  });
 });
 
 describe('detachCourse', () => {
