@@ -1,24 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from './fixtures.js';
-import { openLinkedCalendar } from './raceFlows.js';
+import { openLinkedCalendar, startPlanWithOneHardSession } from './raceFlows.js';
 
 const TODAY = '2027-03-09';
 const SUNDAY = '2027-03-14';
 
 const listWeekSessions = (plan, kinds) =>
   plan.sessions.filter(({ date, kind }) => date <= SUNDAY && kinds.includes(kind));
-
-// Four hours a week leave room for one hard session.
-async function startPlanWithOneHardSession(phone) {
-  const { plan } = await phone.fetchFromServer();
-  const settings = { ...plan.settings, hoursPerWeek: 4, startFitness: 25 };
-  await phone.callApi('/v1/plans', {
-    token: (await phone.readCredentials()).token,
-    body: { commandId: randomUUID(), raisedOn: TODAY, settings },
-  });
-  await phone.launch();
-  return (await phone.waitUntilSynced()).plan;
-}
 
 test('a race replaces the only hard session, gets a warm-up, and a second is refused', async ({
   phone,

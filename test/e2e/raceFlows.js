@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 
 /** @typedef {import('./Phone.js').Phone} Phone */
@@ -31,4 +32,21 @@ export async function openOrdinaryRide(phone) {
     .getByRole('button', { name: /km.*TSS$/ })
     .first()
     .click();
+}
+
+/**
+ * Four hours a week leave room for one hard session.
+ *
+ * @param {Phone} phone The demo subscriber's, on the first day of a test.
+ * @returns {Promise<object>} The new plan.
+ */
+export async function startPlanWithOneHardSession(phone) {
+  const { plan } = await phone.fetchFromServer();
+  const settings = { ...plan.settings, hoursPerWeek: 4, startFitness: 25 };
+  await phone.callApi('/v1/plans', {
+    token: (await phone.readCredentials()).token,
+    body: { commandId: randomUUID(), raisedOn: '2027-03-09', settings },
+  });
+  await phone.launch();
+  return (await phone.waitUntilSynced()).plan;
 }

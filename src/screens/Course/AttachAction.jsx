@@ -26,6 +26,7 @@ export function AttachAction({ course }) {
   return (
     <Text variant="caption" color="secondary" align="center">
       {t('course.goal.outOfRange', {
+        context: course.ascentM > LIMITS.goalAscentM.max ? 'ascent' : '',
         min: formatDistance(goalDistanceM.min, units),
         max: formatDistance(goalDistanceM.max, units),
         maxAscent: formatMeasure(LIMITS.goalAscentM.max, 'ascent', units),

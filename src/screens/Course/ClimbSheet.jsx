@@ -13,6 +13,7 @@ import {
   describeClimbSize,
   describeDecisiveReason,
   formatClimbTime,
+  formatDistanceValue,
   formatGrade,
   formatPosition,
 } from './courseText';
@@ -66,10 +67,22 @@ export function ClimbSheet({ course, climb, onClose }) {
             label={t('course.climb.gain', { unit: getUnitLabel('ascent', units) })}
             value={formatNumber(toDisplayUnit(gainM, 'ascent', units))}
           />
+          {pacing ? null : (
+            <>
+              <Stat label={t('course.climb.steepest')} value={formatGrade(maxGradePct)} />
+              <Stat
+                label={t('course.climb.toFinish', { unit: getUnitLabel('distance', units) })}
+                value={formatDistanceValue(climb.toFinishM, units)}
+              />
+            </>
+          )}
         </StatRow>
         <ProfileChart course={course} climb={climb} units={units} height={150} />
         <Text variant="caption" color="secondary" align="center">
-          {t('course.climb.grades', { maxGrade: formatGrade(maxGradePct) })}
+          {t('course.climb.grades', {
+            context: pacing ? 'steepest' : '',
+            maxGrade: formatGrade(maxGradePct),
+          })}
         </Text>
       </HeroCard>
       {decisiveReason ? (

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { Stat, StatRow } from '../../components/Stat';
 import { formatHours, formatNumber, getUnitLabel, toDisplayUnit } from '../../format';
+import { selectRider } from '../../store';
 import { formatDistanceValue } from './courseText';
 
 /**
@@ -13,13 +15,14 @@ import { formatDistanceValue } from './courseText';
  */
 export function CourseStats({ course: { distanceM, ascentM, climbs }, analysis, units }) {
   const { t } = useTranslation();
+  const { sport } = useSelector(selectRider);
   const { finish } = analysis;
   const hasElevation = ascentM !== null;
   return (
     <StatRow>
       <Stat
         label={t('course.stats.distance', { unit: getUnitLabel('distance', units) })}
-        value={formatDistanceValue(distanceM, units)}
+        value={formatDistanceValue(distanceM, units, sport)}
       />
       <Stat
         label={t('course.stats.ascent', { unit: getUnitLabel('ascent', units) })}

@@ -18,12 +18,13 @@ const MAX_AT_FINISH_M = 200;
 /**
  * @param {number} distanceM
  * @param {Units} units
- * @returns {string} "8.4" or "160": with a decimal only where it matters.
+ * @param {import('@peakward/training').Sport} [sport]
+ * @returns {string} "8.4" or "160", or for a run "21.1": with a decimal only where it matters.
  */
-export function formatDistanceValue(distanceM, units) {
+export function formatDistanceValue(distanceM, units, sport = 'cycle') {
   const value = toDisplayUnit(distanceM, 'distance', units);
   return value.toLocaleString('en-GB', {
-    maximumFractionDigits: value < MIN_WHOLE_DISTANCE ? 1 : 0,
+    maximumFractionDigits: sport === 'run' || value < MIN_WHOLE_DISTANCE ? 1 : 0,
   });
 }
 

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import {
   buildCourseFile,
   FONDO,
@@ -7,6 +8,7 @@ import {
   uploadCourse,
 } from '../courseFlows.js';
 import { onboardWithoutFtp } from '../flows.js';
+import { CYCLING_WORDS } from '../runningFlows.js';
 import { defineTour, scrollDown } from './capture.js';
 
 const MANY_HILLS = Array.from({ length: 14 }, (_, index) => ({
@@ -51,6 +53,16 @@ defineTour('course analysis', async (phone, capture) => {
   await phone.tap('Cancel');
   await phone.goBack();
   await capture('courses');
+  const { courses } = await phone.fetchFromServer('/v1/courses');
+  const { token } = await phone.readCredentials();
+  const { id } = courses.find(({ name }) => name === 'Lakes Gran Fondo');
+  await phone.launch();
+  await openCourseList(phone);
+  await phone.getText('Polder Loop').waitFor();
+  await phone.callApi(`/v1/courses/${id}`, { method: 'DELETE', token });
+  await phone.tap(/^Lakes Gran Fondo.*climbs/);
+  await phone.getText('This course was deleted').waitFor();
+  await capture('course-deleted');
 });
 
 defineTour('course states', async (phone, capture) => {
@@ -59,8 +71,7 @@ defineTour('course states', async (phone, capture) => {
   await capture('courses-locked');
   await phone.tap(/free/i);
   await phone.tap('free trial');
-  await phone.getText('Your trial has started.').waitFor();
-  await phone.getText('Your trial has started.').waitFor({ state: 'hidden' });
+  await phone.getText('No courses yet').waitFor();
   await capture('courses-empty');
   await phone.pickFiles('Choose a GPX file', [{ name: 'race.gpx', buffer: Buffer.from('<<') }]);
   await phone.page.getByRole('alert').waitFor();
@@ -103,4 +114,27 @@ defineTour('course in miles and offline', async (phone, capture) => {
   await phone.setOffline(true);
   await openCourseList(phone);
   await capture('courses-offline');
+});
+
+defineTour('course for a runner', async (phone, capture) => {
+  await phone.launchAs('runner');
+  await openGoalCourse(phone);
+  await uploadCourse(phone, FONDO);
+  await phone.getText('can’t be used for yours').waitFor();
+  await capture('course-runner-too-long');
+  await phone.goBack();
+  const hills = [
+    { topM: 6000, halfWidthM: 900, heightM: 50 },
+    { topM: 16_000, halfWidthM: 1100, heightM: 80 },
+  ];
+  await uploadCourse(phone, { name: 'Reservoir Half', distanceM: 21_200, hills });
+  await capture('course-runner');
+  await phone.tap('Decisive');
+  await expect(phone.getSheet()).not.toContainText(CYCLING_WORDS);
+  await capture('course-runner-climb');
+  await phone.tap('Done');
+  await phone.tap('Use for my goal');
+  await capture('course-runner-attached');
+  const { plan } = await phone.waitUntilSynced();
+  expect(plan.settings.goalEvent.courseId).toBeTruthy();
 });

@@ -1,4 +1,9 @@
-import { addRaceByHand, openLinkedCalendar, openOrdinaryRide } from '../raceFlows.js';
+import {
+  addRaceByHand,
+  openLinkedCalendar,
+  openOrdinaryRide,
+  startPlanWithOneHardSession,
+} from '../raceFlows.js';
 import { defineTour, scrollDown } from './capture.js';
 
 const setPlatformMode = (phone, mode) =>
@@ -108,4 +113,42 @@ defineTour('races: states', async (phone, capture) => {
   await phone.launchAs('free');
   await phone.openTab('Races');
   await capture('races-locked');
+});
+
+defineTour('races: no platform, and a full week', async (phone, capture) => {
+  await phone.page.route('**/v1/race-calendar', async (route) =>
+    route.fulfill({
+      response: await route.fetch(),
+      json: { status: 'notConfigured', platformName: null, events: [] },
+    }),
+  );
+  await phone.launchAs('free');
+  await phone.setSubscription('active');
+  await phone.openTab('Races');
+  await phone.getText('Your races are analysed here').waitFor();
+  await capture('races-no-platform');
+  await phone.launchAs('subscriber');
+  await startPlanWithOneHardSession(phone);
+  await phone.openTab('Races');
+  await addRaceByHand(phone, 'Club league');
+  await phone.tap(/^Done$/);
+  await phone.getText('Week full').waitFor();
+  await capture('races-week-full');
+});
+
+defineTour('races: refused during sync', async (phone, capture) => {
+  await phone.launchAs('subscriber');
+  await phone.setOffline(true);
+  await phone.openTab('Races');
+  await addRaceByHand(phone, 'Club league');
+  await phone.tap(/^Done$/);
+  const { planId } = await phone.fetchFromServer();
+  const trigger = { type: 'reportIllness', startDate: '2027-03-09', dayCount: 3 };
+  await phone.callApi(`/v1/plans/${planId}/triggers`, {
+    token: (await phone.readCredentials()).token,
+    body: { commandId: 'from-another-phone', raisedOn: trigger.startDate, trigger },
+  });
+  await phone.setOffline(false);
+  await phone.getSheet().getByText('The next week with room is').waitFor();
+  await capture('races-refused-by-sync');
 });
