@@ -1,11 +1,12 @@
-import { EntityDecoder } from '@nodable/entities';
-import { XMLParser } from 'fast-xml-parser';
-import { SyntaxValidator } from 'fast-xml-validator';
+import sax from 'sax';
 import { SECOND_MS } from '../time.js';
 import { FileError } from './fileError.js';
 
 /** Bounds the parser's time and memory. A file of the largest size needs 12.5 bytes a tag. */
 const MAX_TAG_COUNT = 2_000_000;
+const MAX_NESTING_DEPTH = 100;
+
+const TEXT_KEY = '#text';
 
 const FIRST_ELEMENT_PATTERN = /<(?:[\w.-]{1,64}:)?(\w{1,64})[\s/>]/;
 const COMMENT_PATTERN = /<!--[^]*?(?:-->|$)/g;
@@ -39,22 +40,59 @@ export function parseXml(text, rootName) {
   }
   if (countTags(text) > MAX_TAG_COUNT) throw new FileError('fileTooLarge');
 
-  const parser = new XMLParser({
-    attributeNamePrefix: '',
-    entityDecoder: new EntityDecoder(),
-    ignoreAttributes: false,
-    jPath: false,
-    parseTagValue: false,
-    removeNSPrefix: true,
-  });
   try {
-    // The parser stops early at deep nesting, but accepts the unmatched tags that the validator finds.
-    const document = parser.parse(text);
-    SyntaxValidator.validate(text);
-    return document[rootName];
+    return buildTree(text)[rootName];
   } catch (cause) {
     throw new FileError('damagedFile', { cause });
   }
+}
+
+// One strict pass both validates and reads. A DOM parser is too slow for a file of the largest size.
+function buildTree(text) {
+  const document = {};
+  const openElements = [document];
+  const parser = sax.parser(true, { position: false });
+  parser.onerror = (error) => {
+    throw error;
+  };
+  parser.onopentag = ({ attributes }) => {
+    if (openElements.length > MAX_NESTING_DEPTH) {
+      throw new RangeError(`Elements are nested deeper than ${MAX_NESTING_DEPTH} levels.`);
+    }
+    if (openElements.length === 1 && Object.keys(document).length > 0) {
+      throw new SyntaxError('The document has a second root element.');
+    }
+    const element = {};
+    for (const name in attributes) addProperty(element, name, attributes[name].trim());
+    openElements.push(element);
+  };
+  parser.ontext = parser.oncdata = (content) => {
+    const element = openElements.at(-1);
+    if (TEXT_KEY in element) element[TEXT_KEY] += content;
+    else if (content.trim() !== '') element[TEXT_KEY] = content;
+  };
+  parser.onclosetag = (name) => {
+    const element = openElements.pop();
+    addProperty(openElements.at(-1), name, simplifyElement(element));
+  };
+  parser.write(text).close();
+  return document;
+}
+
+// An element that holds only text becomes that text.
+function simplifyElement(element) {
+  if (!(TEXT_KEY in element)) return element;
+  element[TEXT_KEY] = element[TEXT_KEY].trim();
+  return Object.keys(element).length === 1 ? element[TEXT_KEY] : element;
+}
+
+// A repeated name becomes an array.
+function addProperty(element, qualifiedName, value) {
+  const name = qualifiedName.slice(qualifiedName.indexOf(':') + 1);
+  if (name === '__proto__' || qualifiedName.startsWith('xmlns')) return;
+  if (!Object.hasOwn(element, name)) element[name] = value;
+  else if (Array.isArray(element[name])) element[name].push(value);
+  else element[name] = [element[name], value];
 }
 
 function countTags(text) {
@@ -80,7 +118,7 @@ export function listChildren(element, name) {
  */
 export function readText(element) {
   const first = Array.isArray(element) ? element[0] : element;
-  return typeof first === 'string' ? first : (first?.['#text'] ?? '');
+  return typeof first === 'string' ? first : (first?.[TEXT_KEY] ?? '');
 }
 
 /**

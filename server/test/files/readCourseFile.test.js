@@ -99,6 +99,13 @@ describe('an ordinary file', () => {
     ['CR-only line ends', HILL_GPX.replaceAll('\n', '\r')],
     ['a tag in a comment before the root', HILL_GPX.replace('<gpx', '<!-- <b>Route</b> --><gpx')],
     ['an empty first segment', HILL_GPX.replace('<trkseg>', '<trkseg/><trkseg>')],
+    ['spaces around an equals sign', HILL_GPX.replaceAll('lat=', 'lat = ')],
+    ['a name in CDATA', HILL_GPX.replace('Col &amp; Combe', '\n <![CDATA[Col & Combe]]>\n')],
+    ['a prefix on each element', HILL_GPX.replaceAll(/<(\/?)(?=\w)/g, '<$1g:')],
+    [
+      'a long description',
+      HILL_GPX.replace('<trk>', `<trk><desc>${'&amp;'.repeat(99_999)}</desc>`),
+    ],
     ['a unit inside a value', HILL_GPX.replaceAll('</ele>', ' m</ele>')],
     ['only route points', HILL_GPX.replaceAll(/<\/?trkseg>/g, '').replaceAll('trk', 'rte')],
   ])('gives the same course with %s', (_, text) => {
@@ -117,6 +124,7 @@ describe('a bad file', () => {
     ['plain text', 'Turn left at the church.', 'damagedFile'],
     ['an unmatched tag', HILL_GPX.replace('</ele>', ''), 'damagedFile'],
     ['its second half missing', HILL_GPX.slice(0, HILL_GPX.length / 2), 'truncatedFile'],
+    ['two root elements', '<gpx></gpx><gpx></gpx>', 'damagedFile'],
     ['another root', '<kml><Document/></kml>', 'unsupportedFormat'],
     ['only waypoints', '<gpx><wpt lat="45" lon="6"/><wpt lat="46" lon="6"/></gpx>', 'tooFewPoints'],
     ['one point', buildGpx([HILL.slice(0, 1)]), 'tooFewPoints'],
