@@ -1,5 +1,6 @@
+import { createPlan } from '@peakward/training';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { buildRiderState } from '../../../test/app/builders';
+import { buildRiderState, SETTINGS, TODAY } from '../../../test/app/builders';
 import { createTestServices } from '../../../test/app/createTestServices';
 import { App } from '../../App';
 
@@ -23,10 +24,11 @@ test('a free rider sees what racing gives, and no way to add a race', async () =
 });
 
 test('a runner has no Races tab', async () => {
-  const riderState = buildRiderState();
-  const settings = { ...riderState.plan.settings, sport: 'run' };
+  const goalEvent = { ...SETTINGS.goalEvent, type: 'run', distanceM: 10_000 };
+  const settings = { ...SETTINGS, sport: 'run', hoursPerWeek: 4, goalEvent };
+  const plan = createPlan(settings, { today: TODAY, activities: [] });
 
-  await launchApp({ ...riderState, plan: { ...riderState.plan, settings } });
+  await launchApp({ ...buildRiderState(), plan });
 
   expect(screen.queryByRole('tab', { name: 'Races' })).toBeNull();
 });

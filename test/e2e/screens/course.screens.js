@@ -72,6 +72,7 @@ defineTour('course states', async (phone, capture) => {
   await phone.tap(/free/i);
   await phone.tap('free trial');
   await phone.getText('No courses yet').waitFor();
+  await phone.getText('Everything is unlocked.').waitFor({ state: 'hidden' });
   await capture('courses-empty');
   await phone.pickFiles('Choose a GPX file', [{ name: 'race.gpx', buffer: Buffer.from('<<') }]);
   await phone.page.getByRole('alert').waitFor();
