@@ -55,7 +55,7 @@ export function Button({
         fill && styles.fill,
       ]}
     >
-      {isBusy ? <ActivityIndicator color={colors[foreground]} /> : null}
+      {isBusy ? <ActivityIndicator aria-hidden color={colors[foreground]} /> : null}
       {icon && !isBusy ? <Icon glyph={icon} color={foreground} size={18} /> : null}
       <Text
         variant={isCompact ? 'strong' : 'rowTitle'}

@@ -13,6 +13,7 @@ import { sessionExpired, signedOut } from './authSlice';
  * @typedef {object} RefusalReport
  * @property {import('@peakward/training').Reason} refusal
  * @property {string} [operationId] Set when the server refused a command that the phone had applied.
+ * @property {import('@peakward/training').Trigger} [trigger] Of that command, if it was a replan.
  */
 
 const initialState = { reports: [], toast: null };

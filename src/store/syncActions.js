@@ -43,7 +43,7 @@ const sendCommand = (command) => async (dispatch) => {
   if (error && !error.isRefusal) return { error };
 
   dispatch(commandSettled(commandId));
-  if (error) dispatch(reportQueued({ refusal: error, operationId }));
+  if (error) dispatch(reportQueued({ refusal: error, operationId, trigger: payload?.trigger }));
   return { data };
 };
 

@@ -13,7 +13,12 @@ export {
 } from './codes.js';
 export { analyzeCourse } from './course/analyzeCourse.js';
 export { findClimbs } from './course/findClimbs.js';
-export { attachCourse, carryCourseOver, detachCourse } from './course/goalCourse.js';
+export {
+  attachCourse,
+  canAttachCourse,
+  carryCourseOver,
+  detachCourse,
+} from './course/goalCourse.js';
 export { interpolateAltitudeM, sliceProfile } from './course/profile.js';
 export { addDays, countDaysBetween, getWeekday, getWeekStartDate, isLocalDate } from './dates.js';
 export { getHistoryStartDate } from './draft/draft.js';

@@ -186,7 +186,7 @@
 
 /**
  * An input with its local date and load. The engine reads only `id`, `date`, `sport`, `durationS`,
- * `tss`, `rideType` and `sessionId`.
+ * `tss`, `rideType` and `sessionId`, and on the day of a virtual race `start` and `elapsedS`.
  *
  * @typedef {ActivityInput & {
  *   date: LocalDate, tss: number, isLoadEstimated: boolean, rideType: 'hard' | 'long' | 'easy',

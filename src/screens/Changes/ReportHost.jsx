@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { reportDismissed, selectCurrentReport, selectRider } from '../../store';
+import { RaceAlternatives } from '../Races/RaceAlternatives';
 import { ChangesSheet } from './ChangesSheet';
 
 /** Shows queued diffs and refusals over whichever screen is open, one at a time. */
@@ -26,6 +27,9 @@ export function ReportHost() {
       footer={<Button fill label={t('common.gotIt')} onPress={dismiss} />}
     >
       <Text>{describeApiError(report.refusal, rider)}</Text>
+      {report.trigger?.type === 'addRace' ? (
+        <RaceAlternatives date={report.trigger.race.date} />
+      ) : null}
     </Sheet>
   );
 }

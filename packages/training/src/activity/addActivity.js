@@ -72,8 +72,12 @@ function isSameDuration(leftS, rightS) {
   return Math.abs(leftS - rightS) <= Math.max(leftS, rightS) * MAX_DURATION_DIFFERENCE_SHARE;
 }
 
-// Returns NaN for anything but an ISO 8601 instant, so that such a record matches no other.
-function parseInstantS(instant) {
+/**
+ * @param {string} instant
+ * @returns {number} Unix time in seconds. NaN for anything but an ISO 8601 instant, so that such a
+ *   record matches no other.
+ */
+export function parseInstantS(instant) {
   const match = INSTANT_PATTERN.exec(instant);
   if (!match) return NaN;
   const [, date, hour, minute, second = 0, sign, offsetHour = 0, offsetMinute = 0] = match;

@@ -1,7 +1,7 @@
 import { isCompletedBy } from '../../activity/completion.js';
 import { toDay } from '../../dates.js';
 import { getSessions, indexSession } from '../../draft/draft.js';
-
+import { isRiddenAtEntryTime } from '../../race/isRiddenAtEntryTime.js';
 import { isKeySession, isOpenRide } from '../../sessions.js';
 
 /** @import { Draft } from '../../draft/draft.js' */
@@ -38,9 +38,11 @@ function listSessionsById(draft, { sessionId, date }) {
   return [...copies, session];
 }
 
-function listSessionsByDate(draft, { date }) {
+function listSessionsByDate(draft, activity) {
   const getRank = (session) => Number(isOpenRide(session)) * 2 + Number(isKeySession(session));
-  return [...getSessions(draft, toDay(date))].sort((left, right) => getRank(right) - getRank(left));
+  return getSessions(draft, toDay(activity.date))
+    .filter((session) => isRiddenAtEntryTime(session, activity))
+    .sort((left, right) => getRank(right) - getRank(left));
 }
 
 function isMatchable({ status, durationS }) {
