@@ -1,7 +1,7 @@
 import { mutateOnce } from '../api';
 import { selectUserId } from './authSlice';
 import { riderStateChanged, selectUser } from './riderSlice';
-import { selectIsAdaptationLocked } from './selectors';
+import { selectIsAdaptationLocked, selectSubscriptionStatus } from './selectors';
 import { refreshRiderState } from './syncActions';
 
 /** @typedef {'entitled' | 'cancelled' | 'pending' | 'nothingToRestore'} BillingOutcome */
@@ -66,12 +66,13 @@ export const purchasePlan =
 /** The thunk resolves to a `BillingOutcome`, or rejects with an `ApiError`. */
 export const restorePurchases =
   () =>
-  async (dispatch, _getState, { billing }) => {
+  async (dispatch, getState, { billing }) => {
     const receipts = await callStore(billing.restore());
     const results = await Promise.allSettled(
       receipts.map((receipt) => dispatch(verifyReceipt(receipt))),
     );
-    if (results.some(({ value }) => value === 'entitled')) return 'entitled';
+    // A trial also entitles, but it is no purchase.
+    if (selectSubscriptionStatus(getState()) === 'active') return 'entitled';
     const failure = results.find(({ reason }) => reason);
     if (failure) throw failure.reason;
     return 'nothingToRestore';

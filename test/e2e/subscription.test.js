@@ -66,3 +66,25 @@ test('expiry freezes the plan, and a restored purchase replans once', async ({ p
   await expect(phone.getText('Your plan adapts again')).toBeVisible();
   expect((await phone.waitUntilSynced()).plan.version).toBe(version + 1);
 });
+
+test('the dev panel sets the subscription and the store', async ({ page, apiUrl, previewUrl }) => {
+  await page.goto(`${previewUrl}/preview.html?api=${apiUrl}`);
+  const app = page.frameLocator('iframe');
+  const subscriptionRow = app.getByRole('button', { name: /^Subscription/ });
+  await page.getByRole('button', { name: 'Free rider' }).click();
+  await app.getByRole('button', { name: 'Profile' }).click();
+
+  for (const [status, expectedText] of [
+    ['trial', 'Free trial'],
+    ['active', 'Subscribed'],
+    ['expired', 'Ended'],
+    ['none', 'Free plan'],
+  ]) {
+    await page.getByRole('button', { name: status, exact: true }).click();
+    await expect(subscriptionRow).toContainText(expectedText);
+  }
+  await page.getByRole('combobox', { name: /^Store/ }).selectOption('failing');
+  await subscriptionRow.click();
+
+  await expect(app.getByText('Prices didn’t load')).toBeVisible();
+});

@@ -5,8 +5,9 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Mountain from 'lucide-react-native/icons/mountain';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
-import { HeroCard } from '../../components/Card';
+import { useSelector } from 'react-redux';
 import { List, ListRow } from '../../components/ListRow';
+import { selectSport } from '../../store';
 
 const ICON_BY_FEATURE = {
   adaptation: CalendarSync,
@@ -17,21 +18,23 @@ const ICON_BY_FEATURE = {
   progress: TrendingUp,
 };
 
-/** What the subscription contains. */
+/** What the subscription contains. Virtual racing is for cyclists only. */
 export function BenefitList() {
   const { t } = useTranslation();
+  const isRunner = useSelector(selectSport) === 'run';
+  const benefits = Object.entries(ICON_BY_FEATURE).filter(
+    ([feature]) => !(isRunner && feature === 'races'),
+  );
   return (
-    <HeroCard isFlush>
-      <List>
-        {Object.entries(ICON_BY_FEATURE).map(([feature, icon]) => (
-          <ListRow
-            key={feature}
-            icon={icon}
-            title={t(`paywall.benefits.${feature}.title`)}
-            subtitle={t(`paywall.benefits.${feature}.body`)}
-          />
-        ))}
-      </List>
-    </HeroCard>
+    <List>
+      {benefits.map(([feature, icon]) => (
+        <ListRow
+          key={feature}
+          icon={icon}
+          title={t(`paywall.benefits.${feature}.title`)}
+          subtitle={t(`paywall.benefits.${feature}.body`)}
+        />
+      ))}
+    </List>
   );
 }

@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { api, describeApiError } from '../../api';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { HeroCard } from '../../components/Card';
 import { ErrorText } from '../../components/ErrorText';
 import { BackHeader } from '../../components/Header';
 import { Headline } from '../../components/Headline';
@@ -117,7 +118,9 @@ export function PaywallScreen({ navigation, route }) {
       {trigger ? <ReplanTeaser trigger={trigger} /> : null}
       {offer ? <OfferPicker offers={offers} selected={offer} onSelect={selectOffer} /> : null}
       <StoreNotice query={plansQuery} />
-      <BenefitList />
+      <HeroCard isFlush>
+        <BenefitList />
+      </HeroCard>
       <Row justify="center" wrap>
         {plansQuery.data?.length > 0 ? (
           <Button

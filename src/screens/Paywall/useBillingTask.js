@@ -18,13 +18,13 @@ export function useBillingTask(onEntitled) {
   const dispatch = useDispatch();
   const [{ action: failedAction, ...state }, setState] = useState(IDLE);
 
-  // The store reports a pending purchase by itself once it has been paid.
+  // The store reports a pending or timed-out purchase by itself once it has been paid.
   const isSubscribed = useSelector(selectSubscriptionStatus) === 'active';
-  const isPendingPaid = isSubscribed && state.outcome === 'pending';
+  const isPaidLate = isSubscribed && !state.isBusy && state.outcome !== 'entitled';
   const reportEntitled = useEffectEvent(onEntitled);
   useEffect(() => {
-    if (isPendingPaid) reportEntitled();
-  }, [isPendingPaid]);
+    if (isPaidLate) reportEntitled();
+  }, [isPaidLate]);
 
   async function runAction(action) {
     setState({ ...IDLE, isBusy: true });

@@ -2,14 +2,14 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { BackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Section } from '../../components/Section';
 import { useServices } from '../../platform/services';
 import { selectSubscriptionStatus } from '../../store';
 import { BenefitList } from '../Paywall/BenefitList';
-import { useSubscriptionSummary } from './useSubscriptionSummary';
+import { StatusHero } from './StatusHero';
 
 /**
  * What an entitled rider has, until when, and where to change it.
@@ -20,7 +20,6 @@ export function SubscriptionScreen({ navigation }) {
   const { t } = useTranslation();
   const { browser } = useServices();
   const status = useSelector(selectSubscriptionStatus);
-  const { title, body } = useSubscriptionSummary();
   const footer =
     status === 'active' ? (
       <Button
@@ -37,13 +36,12 @@ export function SubscriptionScreen({ navigation }) {
       header={<BackHeader title={t('subscription.title')} onBack={navigation.goBack} />}
       footer={footer}
     >
-      <Stack gap="sm">
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        <Text color="secondary">{body}</Text>
-      </Stack>
-      <BenefitList />
+      <StatusHero />
+      <Section title={t('subscription.benefits')}>
+        <Card isFlush>
+          <BenefitList />
+        </Card>
+      </Section>
     </Screen>
   );
 }

@@ -64,10 +64,19 @@ defineTour('purchases', async (phone, capture) => {
   await scrollDown(phone, 2000);
   await capture('paywall-pending');
   await phone.goBack();
+  await phone.setSubscription('trial');
+  await phone.tap('Subscription');
+  await capture('subscription-trial');
+  await phone.goBack();
   await phone.setAccountConditions({ storeMode: 'absent' });
   await phone.setSubscription('expired');
   await phone.tap('Subscription');
   await capture('paywall-no-store');
+  await phone.goBack();
+  await phone.setOffline(true);
+  await phone.tap('Subscription');
+  await phone.getText('Prices didn’t load').waitFor();
+  await capture('paywall-offline');
 });
 
 defineTour('web pages', async ({ page, apiUrl }, capture) => {
