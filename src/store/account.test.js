@@ -7,6 +7,7 @@ import {
   deleteAccount,
   preferencesChanged,
   purchasePlan,
+  restorePurchases,
   selectIsAdaptationLocked,
   updateProfile,
 } from '.';
@@ -46,6 +47,30 @@ test('a paid purchase that the server could not verify keeps its receipt for the
   await advanceTime(10_000);
 
   expect((await failure).facts).toEqual({ receipt: 'receipt-1' });
+});
+
+test('restoring an expired purchase during the trial restores nothing', async () => {
+  const { store, services } = await launchApp({ subscription: 'trial' });
+  services.billing.restore = async () => ['expired-receipt'];
+
+  expect(await store.dispatch(restorePurchases())).toBe('nothingToRestore');
+});
+
+test('switching push off while offline removes the token at the next launch', async () => {
+  const { store, services } = await launchApp();
+  services.push.registerToken = async () => 'push-token';
+  store.dispatch(preferencesChanged({ hasPlanAlerts: true }));
+  await advanceTime();
+  store.dispatch(connectionChanged(false));
+  store.dispatch(preferencesChanged({ hasPlanAlerts: false }));
+  await advanceTime();
+  services.http.fetch.mockClear();
+
+  createStore(services);
+  await advanceTime();
+
+  const [request] = services.http.fetch.mock.calls.find(([{ url }]) => url.endsWith('/push-token'));
+  expect(await request.json()).toEqual({ pushToken: null });
 });
 
 describe('reminders', () => {
@@ -93,6 +118,26 @@ describe('deleting the account', () => {
 
     expect(store.getState().outbox).toEqual([]);
     expect(await services.fileStorage.readFile(RIDE_PATH)).toBeNull();
+  });
+
+  test('erases the files that were shared', async () => {
+    const { store, services } = await launchApp();
+
+    await store.dispatch(deleteAccount());
+
+    expect(services.share.deleteSharedFiles).toHaveBeenCalled();
+  });
+
+  test('switches notifications off for the next account', async () => {
+    const { store } = await launchApp();
+    store.dispatch(preferencesChanged({ hasReminders: true, hasPlanAlerts: true }));
+
+    await store.dispatch(deleteAccount());
+
+    expect(store.getState().preferences).toMatchObject({
+      hasReminders: false,
+      hasPlanAlerts: false,
+    });
   });
 
   test('erases nothing when the server fails', async () => {

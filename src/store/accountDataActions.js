@@ -26,11 +26,11 @@ export const exportAccount =
 /** Deletes the account, then what this phone holds of it. The thunk rejects with an `ApiError`. */
 export const deleteAccount =
   () =>
-  async (dispatch, getState, { fileStorage }) => {
+  async (dispatch, getState, { fileStorage, share }) => {
     const riderId = selectUserId(getState());
     await dispatch(mutateOnce('deleteAccount')).unwrap();
     dispatch(signedOut());
     dispatch(accountDeleted(riderId));
     dispatch(toastShown('deletion.done'));
-    await deleteAllRides({ fileStorage, riderId });
+    await Promise.all([deleteAllRides({ fileStorage, riderId }), share.deleteSharedFiles()]);
   };

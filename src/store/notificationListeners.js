@@ -4,7 +4,7 @@ import { t } from '../i18n';
 import { listReminders } from '../plan/listReminders';
 import { selectIsAuthRestored, selectUserId } from './authSlice';
 import { selectIsOnline } from './deviceSlice';
-import { selectPreferences } from './preferencesSlice';
+import { preferencesChanged, selectPreferences } from './preferencesSlice';
 import { selectPlan } from './riderSlice';
 import { selectRider } from './selectors';
 
@@ -13,7 +13,7 @@ const RESCHEDULE_DELAY_MS = 500;
 
 const selectHasPlanAlerts = (state) => selectPreferences(state).hasPlanAlerts;
 
-const PUSH_INPUT_SELECTORS = [selectUserId, selectHasPlanAlerts];
+const PUSH_INPUT_SELECTORS = [selectUserId, selectHasPlanAlerts, selectIsOnline];
 const REMINDER_INPUT_SELECTORS = [selectUserId, selectPlan, selectRider, selectPreferences];
 
 function selectReminders(state, nowMs) {
@@ -23,14 +23,27 @@ function selectReminders(state, nowMs) {
   return listReminders(plan, selectRider(state), { time: reminderTime, nowMs });
 }
 
+// `hasPushToken` is cleared only by the server's answer, so a failed removal is repeated.
+const syncPushToken =
+  () =>
+  async (dispatch, getState, { push }) => {
+    if (!selectUserId(getState()) || !selectIsOnline(getState())) return;
+    const isEnabled = selectHasPlanAlerts(getState());
+    if (isEnabled) dispatch(preferencesChanged({ hasPushToken: true }));
+    const pushToken = isEnabled ? await push.registerToken() : null;
+    const { error } = await dispatch(mutateOnce('savePushToken', { body: { pushToken } }));
+    if (!isEnabled && !error) dispatch(preferencesChanged({ hasPushToken: false }));
+  };
+
 /**
  * Keeps the scheduled reminders in line with the plan, and the server's push token with the phone's.
  *
  * @param {Function} startListening Of the store's listener middleware.
  * @param {import('../platform/services').Services} services
  */
-export function addNotificationListeners(startListening, { clock, notifications, push }) {
+export function addNotificationListeners(startListening, { clock, notifications }) {
   const scheduleMutex = new Mutex();
+  const pushMutex = new Mutex();
 
   startListening({
     predicate: (_action, state, previousState) =>
@@ -51,14 +64,10 @@ export function addNotificationListeners(startListening, { clock, notifications,
 
   startListening({
     predicate: (_action, state, previousState) =>
-      (selectHasPlanAlerts(state) || selectHasPlanAlerts(previousState)) &&
+      (selectHasPlanAlerts(state) || selectPreferences(state).hasPushToken) &&
       PUSH_INPUT_SELECTORS.some((select) => select(state) !== select(previousState)),
-    async effect(_action, { cancelActiveListeners, condition, dispatch, getState }) {
-      cancelActiveListeners();
-      if (!selectIsOnline(getState())) await condition((_next, state) => selectIsOnline(state));
-      if (!selectUserId(getState())) return;
-      const pushToken = selectHasPlanAlerts(getState()) ? await push.registerToken() : null;
-      dispatch(mutateOnce('savePushToken', { body: { pushToken } }));
+    async effect(_action, { dispatch }) {
+      await pushMutex.runExclusive(() => dispatch(syncPushToken()));
     },
   });
 }

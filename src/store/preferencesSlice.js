@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { accountDeleted } from './authSlice';
 
 /**
  * @typedef {object} Preferences
@@ -6,6 +7,7 @@ import { createSlice } from '@reduxjs/toolkit';
  * @property {boolean} hasReminders
  * @property {string} reminderTime `HH:mm`.
  * @property {boolean} hasPlanAlerts Push messages when an import changes the plan.
+ * @property {boolean} [hasPushToken] The server may hold this phone's push token.
  * @property {boolean} [hasVoice] Outdoors, like the next.
  * @property {boolean} [hasAutoPause]
  */
@@ -21,6 +23,12 @@ export const preferencesSlice = createSlice({
     hasPlanAlerts: false,
   },
   reducers: { preferencesChanged: (state, { payload }) => ({ ...state, ...payload }) },
+  extraReducers: (builder) =>
+    builder.addCase(accountDeleted, (state) => ({
+      ...state,
+      hasReminders: false,
+      hasPlanAlerts: false,
+    })),
   selectors: { selectPreferences: (state) => state },
 });
 

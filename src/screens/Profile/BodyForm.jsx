@@ -15,9 +15,12 @@ export function BodyForm() {
   const dispatch = useDispatch();
   const isRunner = useSelector(selectSport) === 'run';
   const { formState, handleSubmit, reset } = useFormContext();
+  const { dirtyFields, isDirty } = formState;
 
+  // An unchanged field may be outdated by a sync, and must not overwrite the newer value.
   const saveValues = handleSubmit((values) => {
-    dispatch(updateProfile(values));
+    const changes = Object.entries(values).filter(([name]) => dirtyFields[name]);
+    dispatch(updateProfile(Object.fromEntries(changes)));
     dispatch(toastShown('toast.saved'));
     reset(values);
   });
@@ -48,7 +51,7 @@ export function BodyForm() {
             </Stack>
           </Row>
         </Field>
-        {formState.isDirty ? <Button label={t('common.save')} onPress={saveValues} /> : null}
+        {isDirty ? <Button label={t('common.save')} onPress={saveValues} /> : null}
       </Stack>
     </Card>
   );
