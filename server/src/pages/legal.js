@@ -17,32 +17,57 @@ function renderPrivacyPolicy({ contactEmail }) {
       <h2>What your account holds</h2>
       <ul>
         <li>Your e-mail address, time zone, weight, FTP, pace and heart-rate values.</li>
-        <li>Your plans, with each change and its reason, and your coach’s messages.</li>
-        <li>Your rides and runs, with their power, heart rate and route.</li>
-        <li>Your races, courses, game scores and group rides.</li>
+        <li>Whether you compare your strengths with men or women, if you choose.</li>
+        <li>
+          Your plans, with each change and its reason, the days that you mark as ill, how hard
+          sessions felt, and your coach’s messages.
+        </li>
+        <li>
+          Your rides and runs, with their power, heart rate and route. An uploaded file is erased
+          once it has been read.
+        </li>
+        <li>Your races, courses, game scores and the name that you use in group rides.</li>
         <li>Access keys for the platforms that you link, stored encrypted.</li>
         <li>The public half of each passkey, and your store receipt. Never a card number.</li>
+        <li>Your phone’s notification address, if you switch on “Plan changes”.</li>
       </ul>
+      <p>To limit abuse, the server counts requests by IP address, and erases old counts.</p>
       <h2>Recovery data</h2>
       <p>
         Heart-rate variability, resting heart rate, sleep and breathing rate are read only after you
         switch Recovery on. They are shown only to you, stored only in the EU, and erased after 180
-        days, or at once when you switch it off. Peakward never writes to your phone’s health store.
+        days, or at once when you switch it off.
+      </p>
+      <h2>Apple Health and Health Connect</h2>
+      <p>
+        Besides recovery data, Peakward can import the time, distance and average heart rate of your
+        runs and rides. That has its own switch, and they are kept like any other activity. Peakward
+        never writes to your phone’s health store.
       </p>
       <h2>Location</h2>
       <p>
-        The app uses your location only while you record outdoors. Maps are drawn by Apple or
-        Google, whose own terms apply.
+        The app uses your location only while you get ready for an outdoor recording, and during it,
+        also with the screen locked. Maps are drawn by Apple or Google, whose own terms apply.
       </p>
       <h2>Who else sees it</h2>
       <p>
-        A platform that you link receives the sessions that you send to it. In a group ride, the
-        others see the name that you chose, your effort and your position on the virtual road.
+        A platform that you link receives the sessions that you send to it. Our e-mail service
+        receives your address to deliver your codes.
+      </p>
+      <p>
+        In a group ride, the others see the name that you chose, your place on the virtual road, and
+        your power in watts and as a share of your FTP, from which they can work out your FTP. If
+        you host, they also see the session that you chose.
       </p>
       <h2>Your choices</h2>
       <p>
         In the app’s settings you can export everything, or delete your account. You can also
-        <a href="/delete-account">delete it here</a>. Deletion is immediate.
+        <a href="/delete-account">delete it here</a>. Deletion is immediate, and backups of the
+        database lose your data as they expire.
+      </p>
+      <p>
+        A phone keeps a copy of your plan and activities for use offline. Deleting your account in
+        the app erases it from that phone. On any other phone, remove the app.
       </p>
       ${renderContact(contactEmail)}`,
   });
