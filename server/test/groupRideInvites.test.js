@@ -1,6 +1,7 @@
 import { formatInviteCode } from '@peakward/training';
 import { describe, expect, test } from 'vitest';
 import { deleteExpiredRows } from '../src/services/cleanUp.js';
+import { getCurrentGroupRide } from '../src/services/groupRideInvites.js';
 import { endRide, leaveRide, startRide } from '../src/services/groupRides.js';
 import { DAY_MS, HOUR_MS } from '../src/time.js';
 import { expectError } from './support/assertions.js';
@@ -34,6 +35,15 @@ describe('hosting', () => {
 
     expect(ride).toMatchObject({ state: 'lobby', hasRubberBand: true, riders: [{ isHost: true }] });
     expect(ride.inviteUrl).toBe(`https://peakward.example/join/${ride.inviteCode}`);
+  });
+
+  test('a server without PUBLIC_URL leaves the link to the app', async () => {
+    const { host } = await hostRide();
+    const dependencies = { ...server.dependencies, config: { publicUrl: null } };
+
+    const { membership } = await getCurrentGroupRide(dependencies, host.userId);
+
+    expect(membership.ride.inviteUrl).toBeNull();
   });
 
   test('a repeated request gives the same ride', async () => {

@@ -1,4 +1,4 @@
-import { findInviteCodeInUrl } from './inviteLinks';
+import { findInviteCodeInUrl, getInviteUrl } from './inviteLinks';
 
 test.each([
   'peakward://join/K7QM4XWD',
@@ -14,3 +14,9 @@ test.each(['peakward://connections?code=K7QM4XWD', 'https://peakward.example/joi
     expect(findInviteCodeInUrl(url)).toBeNull();
   },
 );
+
+test("without the server's link, an invite uses the API's address", () => {
+  const ride = { inviteUrl: null, inviteCode: 'K7QM4XWD' };
+
+  expect(getInviteUrl(ride, 'https://api.example')).toBe('https://api.example/join/K7QM4XWD');
+});

@@ -12,7 +12,10 @@ function renderInvite(inviteCode) {
       <a class="button" href="peakward://join/${inviteCode}">Open in Peakward</a>
       <div class="card">
         <strong>New to Peakward?</strong>
-        <p>Install the app and sign in. On Today, tap Group ride and enter this code:</p>
+        <p>
+          Install the app, then open this link again. Or, on Today, tap Group ride and enter this
+          code:
+        </p>
         <div style="font-size: 34px; font-weight: 800; letter-spacing: 2px; user-select: all">
           ${formatInviteCode(inviteCode)}
         </div>

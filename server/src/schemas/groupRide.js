@@ -17,7 +17,7 @@ const groupRideSchema = z
   .object({
     id: z.uuid(),
     inviteCode: z.string(),
-    inviteUrl: z.string(),
+    inviteUrl: z.string().nullable().describe('Null on a server without PUBLIC_URL'),
     state: z.enum(['lobby', 'live', 'ended']),
     session: groupSessionSchema.or(z.null()),
     hasRubberBand: z.boolean(),

@@ -33,9 +33,7 @@ export function toPublicRide({ clock, config }, ride) {
   return {
     id,
     inviteCode,
-    inviteUrl: config.publicUrl
-      ? `${config.publicUrl}/join/${inviteCode}`
-      : `peakward://join/${inviteCode}`,
+    inviteUrl: config.publicUrl ? `${config.publicUrl}/join/${inviteCode}` : null,
     state: isRideOpen(ride, clock.now()) ? ride.state : 'ended',
     session,
     hasRubberBand,

@@ -40,7 +40,16 @@ export function GroupInviteScreen({ navigation, route }) {
         <Button variant="plain" label={t('groupRide.refusals.stay')} onPress={navigation.goBack} />
       </>
     ),
-    groupRideFull: <Button label={t('common.retry')} onPress={joinRide} />,
+    groupRideFull: (
+      <>
+        <Button label={t('common.retry')} onPress={joinRide} />
+        <Button
+          variant="plain"
+          label={t('groupRide.refusals.open')}
+          onPress={() => showGroupScreen(navigation, 'GroupRide')}
+        />
+      </>
+    ),
     inviteNotFound: (
       <Button
         label={t('groupRide.refusals.checkCode')}

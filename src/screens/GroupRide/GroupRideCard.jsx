@@ -6,22 +6,19 @@ import { useSelector } from 'react-redux';
 import { api } from '../../api';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { selectPlan } from '../../store';
+import { selectSport } from '../../store';
 
-/** The way into group rides, and back into the one that the rider is in. */
+/** Opens group rides, or the rider's current one. A runner sees it only after accepting an invite. */
 export function GroupRideCard() {
-  const isRunner = useSelector((state) => selectPlan(state).settings.sport === 'run');
-  return isRunner ? null : <CyclistCard />;
-}
-
-function CyclistCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isRunner = useSelector(selectSport) === 'run';
   const [loadMembership, { data }] = api.endpoints.getCurrentGroupRide.useLazyQuery();
   const ride = data?.membership?.ride;
 
   useFocusEffect(useCallback(() => void loadMembership(), [loadMembership]));
 
+  if (isRunner && !ride) return null;
   return (
     <Card isFlush>
       <ListRow

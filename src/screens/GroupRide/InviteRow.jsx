@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { getInviteUrl } from '../../groupRide/inviteLinks';
 import { useTask } from '../../hooks/useTask';
 import { useServices } from '../../platform/services';
 
@@ -15,11 +16,13 @@ import { useServices } from '../../platform/services';
  */
 export function InviteRow({ ride, isPrimary }) {
   const { t } = useTranslation();
-  const { share } = useServices();
+  const { http, share } = useServices();
   const { runTask, error } = useTask();
   const code = formatInviteCode(ride.inviteCode);
   const shareInvite = () =>
-    share.shareText(t('groupRide.lobby.shareText', { url: ride.inviteUrl, code }));
+    share.shareText(
+      t('groupRide.lobby.shareText', { url: getInviteUrl(ride, http.baseUrl), code }),
+    );
 
   return (
     <>

@@ -1,7 +1,9 @@
+import { useFocusEffect } from '@react-navigation/native';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { useServices } from '../../platform/services';
 import { PairingLayout } from '../Devices/PairingLayout';
 import { EndGroupRideSheet, LeaveSheet } from './leaveSheets';
 import { LobbyFooter } from './LobbyFooter';
@@ -11,6 +13,17 @@ import { LobbySettings } from './LobbySettings';
 import { NameCard } from './NameCard';
 import { SessionSheet } from './SessionSheet';
 import { useGroupSnapshot } from './useGroupConnection';
+
+// A locked phone loses its socket, and would miss the start.
+function useKeepAwake() {
+  const { keepAwake } = useServices();
+  useFocusEffect(
+    useCallback(() => {
+      Promise.allSettled([keepAwake.activate()]);
+      return () => void Promise.allSettled([keepAwake.deactivate()]);
+    }, [keepAwake]),
+  );
+}
 
 /**
  * Who has joined, what they will ride, and the rider's own devices.
@@ -25,6 +38,7 @@ export function Lobby({ connection }) {
   const self = ride.riders.find(({ id }) => id === riderId);
   const props = { connection, ride, self };
   const closeSheet = () => setSheet(null);
+  useKeepAwake();
 
   return (
     <>

@@ -11,9 +11,9 @@ import { Card } from '../../components/Card';
 import { ErrorText } from '../../components/ErrorText';
 import { Icon } from '../../components/Icon';
 import { List, ListRow } from '../../components/ListRow';
-import { Segmented } from '../../components/Segmented';
 import { SessionThumbnail } from '../../components/SessionThumbnail';
 import { Row } from '../../components/Stack';
+import { SwitchRow } from '../../components/SwitchRow';
 import { formatLoad } from '../../format';
 import { useTask } from '../../hooks/useTask';
 import { selectRider } from '../../store';
@@ -27,36 +27,32 @@ export function LobbySettings({ connection, ride, self, onChooseSession }) {
   const { t } = useTranslation();
   const { runTask, error } = useTask();
   const canChange = self.isHost && ride.state === 'lobby';
-  const bandValue = ride.hasRubberBand ? 'on' : 'off';
-  const changeBand = (value) =>
-    runTask(() => connection.send('lobby:update', { hasRubberBand: value === 'on' }));
-
-  const bandControl = canChange ? (
-    <Segmented
-      label={t('groupRide.lobby.band')}
-      options={['on', 'off'].map((value) => ({ value, label: t(`groupRide.lobby.${value}`) }))}
-      value={bandValue}
-      onChange={changeBand}
-    />
-  ) : (
+  const { hasRubberBand } = ride;
+  const bandRowProps = {
+    icon: Magnet,
+    title: t('groupRide.lobby.band'),
+    subtitle: t(hasRubberBand ? 'groupRide.lobby.bandOn' : 'groupRide.lobby.bandOff', {
+      rangeS: RUBBER_BAND_RANGE_S,
+    }),
+  };
+  const bandBadge = (
     <Badge
-      label={t(`groupRide.lobby.${bandValue}`)}
-      tone={ride.hasRubberBand ? 'good' : 'neutral'}
+      label={t(hasRubberBand ? 'groupRide.lobby.on' : 'groupRide.lobby.off')}
+      tone={hasRubberBand ? 'good' : 'neutral'}
     />
   );
+  const changeBand = (isOn) =>
+    runTask(() => connection.send('lobby:update', { hasRubberBand: isOn }));
 
   return (
     <Card isFlush>
       <List>
         <SessionRow session={ride.session} onPress={canChange ? onChooseSession : undefined} />
-        <ListRow
-          icon={Magnet}
-          title={t('groupRide.lobby.band')}
-          subtitle={t(ride.hasRubberBand ? 'groupRide.lobby.bandOn' : 'groupRide.lobby.bandOff', {
-            rangeS: RUBBER_BAND_RANGE_S,
-          })}
-          accessory={bandControl}
-        />
+        {canChange ? (
+          <SwitchRow {...bandRowProps} value={hasRubberBand} onChange={changeBand} />
+        ) : (
+          <ListRow {...bandRowProps} accessory={bandBadge} />
+        )}
       </List>
       {error ? <ErrorText>{describeApiError(error)}</ErrorText> : null}
     </Card>
@@ -65,7 +61,8 @@ export function LobbySettings({ connection, ride, self, onChooseSession }) {
 
 function SessionRow({ session, onPress }) {
   const { t } = useTranslation();
-  const rider = useSelector(selectRider);
+  // An invited runner also rides this session, so its targets are never paces.
+  const rider = { ...useSelector(selectRider), sport: 'cycle' };
   if (!session) {
     return (
       <ListRow

@@ -43,6 +43,7 @@ export function RoadPanel({ connection, onOpen }) {
   }
 
   const isDisconnected = !isOnline || snapshot.status === 'reconnecting';
+  const isMoving = isRiding && !isDisconnected;
   const standings = listStandings(snapshot);
   const self = standings.find(({ isSelf }) => isSelf);
   const sceneRiders = standings
@@ -67,19 +68,15 @@ export function RoadPanel({ connection, onOpen }) {
         onPress={onOpen}
         style={styles.road}
       >
-        <RoadScene
-          riders={sceneRiders}
-          isMoving={isRiding ? !isDisconnected : null}
-          minHeight={MIN_SCENE_HEIGHT}
-        />
-        {!isDisconnected ? (
+        <RoadScene riders={sceneRiders} isMoving={isMoving} minHeight={MIN_SCENE_HEIGHT} />
+        {isDisconnected ? null : (
           <Row justify="space-between" style={styles.caption}>
             <Text variant="eyebrow" maxFontSizeMultiplier={1.2}>
               {situation}
             </Text>
             <Icon glyph={ChevronRight} size={18} />
           </Row>
-        ) : null}
+        )}
       </Touchable>
       {isDisconnected ? (
         <Notice icon={WifiOff} text={t('groupRide.road.reconnecting')} />

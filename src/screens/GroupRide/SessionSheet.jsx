@@ -18,12 +18,15 @@ import { selectHostableSessions } from './groupSessions';
  *
  * @param {import('./Lobby').LobbyProps & { onClose: () => void }} props
  */
-export function SessionSheet({ connection, ride, onClose }) {
+export function SessionSheet({ connection, ride, self, onClose }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const planId = useSelector(selectPlanId);
   const sessions = useSelector(selectHostableSessions);
   const { runTask, error } = useTask();
+  // Session ids repeat between riders, and the session may be a previous host's.
+  const source = ride.session?.source;
+  const chosenSessionId = source?.riderId === self.id ? source.sessionId : null;
   const chosenBadge = <Badge tone="good" label={t('groupRide.lobby.chosen')} />;
 
   const chooseSession = (session) =>
@@ -43,7 +46,7 @@ export function SessionSheet({ connection, ride, onClose }) {
             isInset
             session={session}
             subtitle={`${formatDay(session.date)} · ${formatDuration(session.durationS)}`}
-            badge={session.id === ride.session?.source.sessionId ? chosenBadge : null}
+            badge={session.id === chosenSessionId ? chosenBadge : null}
             onPress={() => chooseSession({ planId, sessionId: session.id })}
           />
         ))}

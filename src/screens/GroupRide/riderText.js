@@ -1,6 +1,7 @@
 import { RUBBER_BAND_RANGE_S } from '@peakward/training';
 import { formatClock } from '../../format';
 import { t } from '../../i18n';
+import { LANGUAGE_BY_SPORT } from '../../i18n/sportWording';
 import { darkColors, getZoneColor } from '../../theme';
 
 /** @import { Standing } from '../../groupRide/standings' */
@@ -58,7 +59,7 @@ export function formatGap(gapS) {
  */
 export function describeRiderEffort({ status, tick }) {
   if (status !== 'riding') return t(`groupRide.road.status.${status}`);
-  return t('common.pctFtp', { value: Math.round(tick.effortPctFtp) });
+  return t('common.pctFtp', { value: Math.round(tick.effortPctFtp), lng: LANGUAGE_BY_SPORT.cycle });
 }
 
 /**
