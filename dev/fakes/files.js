@@ -49,4 +49,5 @@ export const share = {
     Object.assign(document.createElement('a'), { href, download: fileName }).click();
   },
   shareText: async (text) => localStorage.setItem(SHARED_TEXT_KEY, text),
+  deleteSharedFiles: async () => {},
 };

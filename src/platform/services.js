@@ -52,7 +52,8 @@ import { createContext, useContext } from 'react';
  * @property {{ pickFiles: (options?: { allowsMultiple?: boolean }) => Promise<PickedFile[]> }} filePicker Cancelling gives no files.
  * @property {{
  *   shareFile: (file: { fileName: string, mimeType: string, base64: string }) => Promise<void>,
- *   shareText: (text: string) => Promise<void>
+ *   shareText: (text: string) => Promise<void>,
+ *   deleteSharedFiles: () => Promise<void>
  * }} share
  * @property {{
  *   getInitialUrl: () => Promise<string | null>, subscribe: (onUrl: (url: string) => void) => () => void

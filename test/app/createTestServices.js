@@ -46,6 +46,7 @@ export function createTestServices(riderState) {
     push: { ...push },
     passkeys: { isSupported: () => true },
     notifications: { replaceReminders: jest.fn(), onReminderOpen: ignoreSubscription },
+    share: { shareText: jest.fn(), deleteSharedFiles: jest.fn() },
     DatePicker: () => null,
     bluetooth: createSimulatedRadio({ now: Date.now }).transport,
     fileStorage: createMemoryFileStorage(),

@@ -1,6 +1,6 @@
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import { render } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import MapView from 'react-native-maps';
 import Share from 'react-native-share';
@@ -14,7 +14,11 @@ jest.mock('@react-native-documents/picker', () => ({
   keepLocalCopy: jest.fn(),
   pick: jest.fn(),
 }));
-jest.mock('expo-file-system', () => ({ File: jest.fn(), Paths: { cache: 'file:///cache' } }));
+jest.mock('expo-file-system', () => ({
+  Directory: jest.fn(),
+  File: jest.fn(),
+  Paths: { cache: 'file:///cache' },
+}));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('react-native-maps', () => ({
   __esModule: true,
@@ -23,9 +27,14 @@ jest.mock('react-native-maps', () => ({
 }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
+let directory;
 let file;
 
 beforeEach(() => {
+  directory = { exists: true, create: jest.fn(), delete: jest.fn() };
+  Directory.mockImplementation((...segments) =>
+    Object.assign(directory, { toString: () => segments.join('/') }),
+  );
   file = { write: jest.fn(), upload: jest.fn(), delete: jest.fn() };
   File.mockImplementation((...segments) => Object.assign(file, { uri: segments.join('/') }));
 });
@@ -53,7 +62,13 @@ test('a shared file keeps its name and extension', async () => {
   });
 
   expect(file.write).toHaveBeenCalledWith('AAEC', { encoding: 'base64' });
-  expect(Share.open.mock.lastCall[0].url).toBe('file:///cache/threshold.fit');
+  expect(Share.open.mock.lastCall[0].url).toBe('file:///cache/shared/threshold.fit');
+});
+
+test('deleting the shared files removes their directory', async () => {
+  await share.deleteSharedFiles();
+
+  expect(directory.delete).toHaveBeenCalled();
 });
 
 test('a closed authorization browser gives null', async () => {
