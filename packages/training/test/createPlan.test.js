@@ -67,6 +67,26 @@ describe('createPlan: periodisation', () => {
     assert.deepEqual(listRecoveryWeeks(plan), ['2027-04-19']);
   });
 
+  it('keeps the load of a recovery week at 55% or more with two 45-minute days', () => {
+    const step = startSeason({
+      ...buildRiderA(),
+      hoursPerWeek: 2,
+      availableDays: [1, 3],
+      maxDurationSByWeekday: { 1: 2700, 3: 2700 },
+      startFitness: 40,
+      goalEvent: {
+        name: 'Sprint',
+        type: 'custom',
+        focus: 'punch',
+        date: '2027-06-08',
+        distanceM: 40_000,
+        estFinishS: 5760,
+      },
+    });
+
+    assertValidSeason(step);
+  });
+
   for (const field of ['durationS', 'plannedTss']) {
     it(`gives a recovery week 55-70% of the ${field} of the week before`, () => {
       const plan = buildPlan();

@@ -27,7 +27,7 @@ const MIN_REFERENCE_SHARE = 0.7;
  */
 export function planRecoveryWeek(draft, range, { template, weekStartDay, budgetS }) {
   const { rules } = draft;
-  const { durationShare, maxLongShare, pctOptions } = rules.recoveryWeek;
+  const { durationShare, maxLongShare, pctOptions, smallWeekPctOptions = [] } = rules.recoveryWeek;
   const reference = findReferenceWeek(draft, weekStartDay, budgetS);
   const weekS = floorDuration(reference.durationS * durationShare);
   const maxLongS = findShareOfLongestS(draft, weekStartDay, maxLongShare);
@@ -38,17 +38,17 @@ export function planRecoveryWeek(draft, range, { template, weekStartDay, budgetS
     maxLongS,
   });
 
-  const findPctFtp = () =>
-    pctOptions.find((option) => sumTss(rules, slots, option) >= reference.tss * MIN_TSS_SHARE);
-  let pctFtp = findPctFtp();
+  const findPctFtp = (options) =>
+    options.find((option) => sumTss(rules, slots, option) >= reference.tss * MIN_TSS_SHARE);
+  let pctFtp = findPctFtp(pctOptions);
   if (!pctFtp) {
     // In a very small week, the minutes that were lost to rounding make the difference.
     const [long] = slots;
-    const spareS = floorToMinutes(
-      reference.durationS * durationShare - sumField(slots, 'durationS'),
-    );
+    // Rounded, as 5400 × 0.7 is just below 3780 in floating point and would lose a minute.
+    const maxWeekS = Math.round(reference.durationS * durationShare);
+    const spareS = floorToMinutes(maxWeekS - sumField(slots, 'durationS'));
     long.durationS = Math.min(long.durationS + spareS, long.maxS);
-    pctFtp = findPctFtp() ?? Math.max(...pctOptions);
+    pctFtp = findPctFtp([...pctOptions, ...smallWeekPctOptions]) ?? Math.max(...pctOptions);
   }
   for (const slot of slots) {
     placeSession(draft, range, { ...slot, workout: createSteadyWorkout(rules, slot, pctFtp) });
