@@ -4,9 +4,11 @@ import { assertBetween, assertRefused, assertValidSeason } from '../testing/asse
 import { filterByDate, HOUR_S, listDates, MINUTE_S } from '../testing/calendar.js';
 import { buildRiderA, buildRiderB } from '../testing/riders.js';
 import {
+  applyTrigger,
   buildUnplannedRide,
   listChangedDates,
   missUntil,
+  RECONCILE,
   rideUntil,
   saveActivity,
   startSeason,
@@ -198,9 +200,71 @@ describe('time off', () => {
   });
 });
 
+describe('an unreported break', () => {
+  const FIRST_DATE = '2027-03-15';
+  const RETURN_DATE = '2027-04-05';
+  const stayAwayUntil = (date) => missUntil(startSeasonAt(buildRiderA(), FIRST_DATE), date);
+  const isRebuilt = ({ changes }) =>
+    changes.some(({ reason }) => reason.code === 'rebuiltAfterBreak');
+
+  it('rebuilds from the lower fitness after more than 10 days', () => {
+    const step = stayAwayUntil(RETURN_DATE);
+    const getWeekTss = ({ plan }) => sumField(listWeekRides(plan, RETURN_DATE), 'plannedTss');
+
+    assert.equal(isRebuilt(step), true);
+    assert.ok(getWeekTss(step) < getWeekTss(step.previous));
+    assertValidSeason(step);
+  });
+
+  it('sets the progression back', () => {
+    const step = stayAwayUntil(RETURN_DATE);
+    const isThreshold = ({ kind }) => kind === 'threshold';
+    const lastRidden = listRides(step.plan)
+      .filter((ride) => isThreshold(ride) && ride.status === 'done')
+      .pop();
+
+    assert.ok(findFirstRide(step, RETURN_DATE, isThreshold).workout.step < lastRidden.workout.step);
+  });
+
+  it('does not rebuild after 10 days', () => {
+    assert.equal(isRebuilt(stayAwayUntil('2027-03-26')), false);
+  });
+
+  it('leaves the rebuilt plan alone once it is ridden as written', () => {
+    assert.deepEqual(rideUntil(stayAwayUntil(RETURN_DATE), '2027-04-19').changes, []);
+  });
+
+  it('gives the plan back when the rides are imported late', () => {
+    const ridden = startSeasonAt(buildRiderA(), RETURN_DATE);
+
+    const step = applyTrigger(stayAwayUntil(RETURN_DATE), RECONCILE, ridden.context);
+
+    assert.deepEqual(listFutureRides(step), listFutureRides(ridden));
+  });
+});
+
 describe('a rider without a subscription', () => {
   const LOCKED = { isAdaptationLocked: true };
   const startLocked = (date) => rideUntil(startSeason(buildRiderB(), LOCKED), date);
+
+  const changeGoal = (step, changes) => {
+    const { settings } = step.plan;
+    const goalEvent = { ...settings.goalEvent, ...changes };
+    return applyTrigger(step, { type: 'changeSettings', settings: { ...settings, goalEvent } });
+  };
+
+  it('can rename the goal', () => {
+    const { plan, changes } = changeGoal(startLocked('2027-03-10'), { name: 'Spring Classic' });
+
+    assert.equal(plan.settings.goalEvent.name, 'Spring Classic');
+    assert.deepEqual(changes, []);
+  });
+
+  it('cannot move the goal along with a rename', () => {
+    const step = changeGoal(startLocked('2027-03-10'), { name: 'Classic', date: '2027-06-06' });
+
+    assertRefused(step, 'subscriptionRequired');
+  });
 
   it('has ridden sessions marked done', () => {
     assert.equal(findSessionOn(startLocked('2027-03-10').plan, '2027-03-09').status, 'done');

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { describeReason } from '../../coach';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
@@ -27,6 +29,10 @@ export function ChangesSheet({ report, onClose }) {
   const rider = useSelector(selectRider);
   const isLocked = useSelector(selectIsAdaptationLocked);
   const isGoalAhead = useSelector(selectIsGoalAhead);
+  // The rebuilt rows come after weeks of missed ones, where a long diff folds them away.
+  const rebuildReason = report.changes.find(
+    ({ reason }) => reason.code === 'rebuiltAfterBreak',
+  )?.reason;
 
   function undo() {
     onClose();
@@ -58,6 +64,13 @@ export function ChangesSheet({ report, onClose }) {
           after={report.outlookAfter}
           isGoalAhead={isGoalAhead}
         />
+        {rebuildReason ? (
+          <Banner
+            icon={TrendingUp}
+            title={t('changes.rebuiltTitle')}
+            body={describeReason(rebuildReason, rider)}
+          />
+        ) : null}
         {report.newWarnings.map((warning) => (
           <WarningBanner key={warning.code} warning={warning} rider={rider} />
         ))}

@@ -1,5 +1,4 @@
-import { carryCourseOver } from '@peakward/training';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
@@ -11,10 +10,11 @@ import { Stack } from '../../components/Stack';
 import { AvailabilityFields } from '../../forms/plan/AvailabilityFields';
 import { DayLimitFields } from '../../forms/plan/DayLimitFields';
 import { GoalFields } from '../../forms/plan/GoalFields';
-import { toFormValues, toSettings } from '../../forms/plan/planFormValues';
+import { toFormValues } from '../../forms/plan/planFormValues';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useReplan } from '../../hooks/useReplan';
 import { selectPlan, selectUser } from '../../store';
+import { buildEditedSettings, isRenameOnly } from './editedSettings';
 
 /**
  * Edits the goal or the normal week, and rebuilds the plan from today.
@@ -28,12 +28,16 @@ export function EditPlanScreen({ navigation, route }) {
   const { settings } = useSelector(selectPlan);
   const user = useSelector(selectUser);
   const form = useForm({ defaultValues: toFormValues(settings, user) });
-  const { isDirty } = form.formState;
+  const { isDirty, defaultValues } = form.formState;
+  const isRename = isRenameOnly(defaultValues, useWatch({ control: form.control }));
   const { discardSheet, allowLeaving } = useDiscardGuard(isDirty);
 
   const saveSettings = form.handleSubmit((values) => {
     allowLeaving();
-    replan({ type: 'changeSettings', settings: carryCourseOver(toSettings(values), settings) });
+    replan({
+      type: 'changeSettings',
+      settings: buildEditedSettings(settings, defaultValues, values),
+    });
   });
 
   return (
@@ -41,7 +45,11 @@ export function EditPlanScreen({ navigation, route }) {
       <Screen
         header={<BackHeader title={t('settings.title')} onBack={navigation.goBack} />}
         footer={
-          <Button label={t('settings.rebuild')} isDisabled={!isDirty} onPress={saveSettings} />
+          <Button
+            label={t(isRename ? 'settings.rename' : 'settings.rebuild')}
+            isDisabled={!isDirty}
+            onPress={saveSettings}
+          />
         }
       >
         <Stack gap="lg">

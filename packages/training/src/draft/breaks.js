@@ -19,9 +19,11 @@ export const EASY_DAYS_AFTER_ILLNESS = 2;
 /** Time off of this many days does the job of a recovery week. */
 export const RESTFUL_BREAK_DAY_COUNT = 5;
 
+/** After a longer break, the plan starts again from present fitness. */
+export const MAX_SHORT_BREAK_DAY_COUNT = 10;
+
 const MAX_DAYS_WITHOUT_KEY_SESSION = 7;
 const RELAPSE_DAY_COUNT = 14;
-const MAX_SHORT_BREAK_DAY_COUNT = 10;
 
 function createBreak(type, { startDate, dayCount }) {
   const firstDay = toDay(startDate);

@@ -21,7 +21,7 @@ export const LIMIT_CAUSE = 'limit';
 export const SPACING_CAUSE = 'spacing';
 
 /**
- * @param {'illness' | 'timeOff' | 'miss' | 'drop' | 'activity' | 'race' | 'rating'} type
+ * @param {'illness' | 'timeOff' | 'unreported' | 'miss' | 'drop' | 'activity' | 'race' | 'rating'} type
  * @param {string} key The id or start date of the event.
  * @returns {string}
  */

@@ -2,6 +2,7 @@ import { toWeekStartDay, WEEK_DAY_COUNT } from '../dates.js';
 import { listLongBreaks } from '../draft/breaks.js';
 import { listRides } from '../draft/draft.js';
 import { projectFitnessOver, projectState } from '../draft/projection.js';
+import { listUnreportedBreaks } from '../draft/unreportedBreaks.js';
 import { estimateWeekS } from '../load/fitness.js';
 import { enforceWeekCeilings } from '../replan/rules/enforceCeilings.js';
 import { floorDuration, HOUR_S } from '../units.js';
@@ -69,7 +70,9 @@ function limitBudget(draft, budgetS, fitness) {
 // Fitness lags behind a rising load, so a rebuild continues from the recent weeks where they are
 // larger, unless a long break has come between.
 function findFirstBudgetS(draft, firstDay, fitness) {
-  const breaks = listLongBreaks(draft).filter((range) => range.firstDay < firstDay);
+  const breaks = [...listLongBreaks(draft), ...listUnreportedBreaks(draft)].filter(
+    (range) => range.firstDay < firstDay,
+  );
   let budgetS = Math.max(
     draft.rules.ramp.minWeekS,
     estimateWeekS(fitness, draft.rules) * FIRST_WEEK_FACTOR,

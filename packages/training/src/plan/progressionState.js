@@ -1,6 +1,7 @@
 import { toDay } from '../dates.js';
 import { listLongBreaks } from '../draft/breaks.js';
 import { listRides } from '../draft/draft.js';
+import { listUnreportedBreaks } from '../draft/unreportedBreaks.js';
 import { getProgressionWorkout, STEP_COUNT } from '../workouts/progressions.js';
 
 /** @import { Draft } from '../draft/draft.js' */
@@ -24,7 +25,9 @@ export function findProgressionState(draft, day) {
   const { startFitness } = draft.plan.settings;
   const { fitnessByFirstStep } = draft.rules.ramp;
   const firstStep = fitnessByFirstStep.filter((fitness) => startFitness >= fitness).length - 1;
-  const breaks = listLongBreaks(draft).filter(({ lastDay }) => lastDay < day);
+  const breaks = [...listLongBreaks(draft), ...listUnreportedBreaks(draft)].filter(
+    ({ lastDay }) => lastDay < day,
+  );
   const state = { threshold: firstStep, vo2: firstStep };
 
   for (const { kind, workout, date } of listRides(draft, draft.startDay, day - 1)) {

@@ -16,7 +16,7 @@ import { checkMove } from './triggers/moveSession.js';
  * @returns {Reason | null} Null when the move would be accepted.
  */
 export function findMoveRefusal(plan, move, context) {
-  const triggerError = findTriggerError({ ...move, type: 'moveSession' }, {});
+  const triggerError = findTriggerError(plan, { ...move, type: 'moveSession' }, {});
   if (triggerError) return triggerError;
 
   // Only the session, its copies, and the target day with its neighbours decide.

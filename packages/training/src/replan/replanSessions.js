@@ -14,7 +14,7 @@ import { applyTrigger, findTriggerError } from './triggers/index.js';
  *   changes. With an error it is the one that was passed.
  */
 export function replanSessions(plan, trigger, context) {
-  const triggerError = findTriggerError(trigger, context);
+  const triggerError = findTriggerError(plan, trigger, context);
   if (triggerError) return { plan, changes: [], error: triggerError };
 
   const draft = createDraft(plan, context);

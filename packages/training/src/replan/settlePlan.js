@@ -11,7 +11,10 @@ import { limitHardDays } from './rules/limitHardDays.js';
 import { markIllnessDays } from './rules/markIllnessDays.js';
 import { markMissedSessions } from './rules/markMissedSessions.js';
 import { matchActivities } from './rules/matchActivities.js';
-import { rebuildAfterLongBreak } from './rules/rebuildAfterLongBreak.js';
+import {
+  rebuildAfterLongBreak,
+  rebuildAfterUnreportedBreak,
+} from './rules/rebuildAfterLongBreak.js';
 import { reopenSessions } from './rules/reopenSessions.js';
 import { replaceRecoveryWeek } from './rules/replaceRecoveryWeek.js';
 import { rescheduleMissedSessions } from './rules/rescheduleMissedSessions.js';
@@ -38,7 +41,7 @@ const RULES = [
   revertCorrectedActivities,
   extendPlan,
   carryLockedSteps,
-  rescheduleMissedSessions,
+  handleMissedSessions,
   (draft) => applyUntilStable(draft, ABSENCE_RULES),
   restoreSpacing,
   limitHardDays,
@@ -71,6 +74,12 @@ export function recordActivities(draft) {
  */
 export function settlePlan(draft) {
   applyUntilStable(draft, draft.isLocked ? LOCKED_RULES : RULES);
+}
+
+function handleMissedSessions(draft) {
+  const missIds = draft.plan.unhandledMissIds;
+  rescheduleMissedSessions(draft);
+  rebuildAfterUnreportedBreak(draft, missIds);
 }
 
 function applyUntilStable(draft, rules) {

@@ -1,10 +1,13 @@
+import { toDay } from '../../dates.js';
 import { createCause, parseActivityKey } from '../../draft/edits.js';
 import { listCauseKeys, revertCause } from '../../draft/revertCause.js';
+import { listUnreportedBreaks } from '../../draft/unreportedBreaks.js';
 
 /** @import { Draft } from '../../draft/draft.js' */
 
 /**
- * A late import reverses a miss and its move, and a deleted ride gives back what it had eased.
+ * A late import reverses a miss, its move and the rebuild after an unreported break. A deleted
+ * ride gives back what it had eased.
  *
  * @param {Draft} draft
  */
@@ -19,6 +22,13 @@ export function revertCorrectedActivities(draft) {
       code: 'restoredAfterLateImport',
       facts: { kind: ridden.kind, date: ridden.date },
     });
+  }
+
+  for (const startDate of listCauseKeys(draft, 'unreported')) {
+    const cause = createCause('unreported', startDate);
+    const startDay = toDay(startDate);
+    if (listUnreportedBreaks(draft).some(({ lastDay }) => lastDay >= startDay)) continue;
+    revertCause(draft, cause, { code: 'breakDisproved', facts: { startDate } });
   }
 
   for (const key of listCauseKeys(draft, 'activity')) {

@@ -73,6 +73,17 @@ export function changeSettings(draft, { settings }) {
   return null;
 }
 
+/**
+ * @param {PlanSettings} previous
+ * @param {PlanSettings} next May be any value.
+ * @returns {boolean} Whether they differ in the goal's name and in nothing else.
+ */
+export function isGoalRename(previous, next) {
+  const name = next?.goalEvent?.name;
+  const renamed = { ...previous, goalEvent: { ...previous.goalEvent, name } };
+  return name !== previous.goalEvent.name && isDeepEqual(renamed, next);
+}
+
 function findSettingsRefusal(draft, settings) {
   const goalDate = toDate(draft.goalDay);
   const isSameGoalDate = settings.goalEvent?.date === goalDate;

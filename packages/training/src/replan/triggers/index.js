@@ -4,7 +4,7 @@ import { isInRange, isObject } from '../../values.js';
 import { addRace } from './addRace.js';
 import { addSession } from './addSession.js';
 import { addTimeOff } from './addTimeOff.js';
-import { changeSettings } from './changeSettings.js';
+import { changeSettings, isGoalRename } from './changeSettings.js';
 import { moveSession } from './moveSession.js';
 import { RATINGS, rateSession } from './rateSession.js';
 import { reduceIntensity } from './reduceIntensity.js';
@@ -16,7 +16,7 @@ import { shortenSession } from './shortenSession.js';
 import { skipSession } from './skipSession.js';
 
 /** @import { Draft } from '../../draft/draft.js' */
-/** @import { PlanContext, Reason, Trigger } from '../../types.js' */
+/** @import { Plan, PlanContext, Reason, Trigger } from '../../types.js' */
 
 const isId = (value) => typeof value === 'string' && value !== '';
 const isCountIn = (range) => (value) => Number.isInteger(value) && isInRange(value, range);
@@ -63,24 +63,29 @@ const TRIGGERS = new Map(
 
 /**
  * @param {Trigger} trigger
+ * @param {Plan} [plan] With it, new settings that only rename the goal are free.
  * @returns {boolean} Whether it needs a subscription.
  */
-export function isPaidTrigger(trigger) {
+export function isPaidTrigger(trigger, plan) {
+  if (plan && trigger?.type === 'changeSettings') {
+    return !isGoalRename(plan.settings, trigger.settings);
+  }
   return !TRIGGERS.get(trigger?.type)?.isFree;
 }
 
 /**
+ * @param {Plan} plan
  * @param {Trigger} trigger May be any value.
  * @param {PlanContext} context
- * @returns {Reason | null} Why it cannot be applied to any plan.
+ * @returns {Reason | null} Why it is malformed or needs a subscription.
  */
-export function findTriggerError(trigger, { isAdaptationLocked }) {
+export function findTriggerError(plan, trigger, { isAdaptationLocked }) {
   const definition = TRIGGERS.get(trigger?.type);
   if (!definition) return createError('invalidTrigger', { field: 'type' });
   const { fields } = definition;
   const field = Object.keys(fields).find((name) => !fields[name](trigger[name]));
   if (field) return createError('invalidTrigger', { field });
-  if (isAdaptationLocked && isPaidTrigger(trigger)) {
+  if (isAdaptationLocked && isPaidTrigger(trigger, plan)) {
     return createError('subscriptionRequired', { triggerType: trigger.type });
   }
   return null;
