@@ -53,9 +53,10 @@ export function Button({
         background === 'button' && styles.primary,
         isCompact && styles.compact,
         fill && styles.fill,
+        isCompact && fill && styles.compactFill,
       ]}
     >
-      {isBusy ? <ActivityIndicator color={colors[foreground]} /> : null}
+      {isBusy ? <ActivityIndicator aria-hidden color={colors[foreground]} /> : null}
       {icon && !isBusy ? <Icon glyph={icon} color={foreground} size={18} /> : null}
       <Text
         variant={isCompact ? 'strong' : 'rowTitle'}
@@ -107,6 +108,8 @@ const styles = StyleSheet.create({
   },
   primary: { boxShadow: shadows.button },
   compact: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: spacing.lg },
+  // A filling button gets its margins from the row, so two fit side by side on a narrow phone.
+  compactFill: { paddingHorizontal: spacing.sm },
   fill: { flexGrow: 1, flexShrink: 1 },
   label: { flexShrink: 1 },
   round: { ...centered, width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE },

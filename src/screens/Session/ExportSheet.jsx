@@ -42,7 +42,7 @@ export function ExportSheet({ navigation }) {
             icon={icon}
             title={t(`export.formats.${format}.title`)}
             subtitle={t(`export.formats.${format}.body`)}
-            accessory={isBusy && format === chosenFormat ? <ActivityIndicator /> : null}
+            accessory={isBusy && format === chosenFormat ? <ActivityIndicator aria-hidden /> : null}
             onPress={isBusy ? undefined : () => shareAs(format)}
           />
         ))}

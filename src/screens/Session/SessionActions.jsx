@@ -6,7 +6,7 @@ import Play from 'lucide-react-native/icons/play';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Button } from '../../components/Button';
+import { Button, IconButton } from '../../components/Button';
 import { Row, Stack } from '../../components/Stack';
 import { isAdjustableSession, isOpenSession } from '../../plan/sessionStatus';
 import { selectSport, selectToday } from '../../store';
@@ -22,9 +22,11 @@ const START_BY_SPORT = {
 /**
  * What the rider can do with a session, given its status and date.
  *
- * @param {{ session: import('@peakward/training').Session, hasExport?: boolean }} props
+ * @param {object} props
+ * @param {import('@peakward/training').Session} props.session
+ * @param {boolean} [props.isBrief] Keeps to two rows, for Today, which lists the rest further down.
  */
-export function SessionActions({ session, hasExport = true }) {
+export function SessionActions({ session, isBrief = false }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useSelector(selectToday);
@@ -75,7 +77,7 @@ export function SessionActions({ session, hasExport = true }) {
     ) : null;
   }
 
-  const exportButton = hasExport ? <ExportButton sessionId={session.id} /> : null;
+  const exportButton = isBrief ? null : <ExportButton sessionId={session.id} />;
   const adjustButton = (
     <Button
       {...SECONDARY}
@@ -104,26 +106,40 @@ export function SessionActions({ session, hasExport = true }) {
       </Stack>
     );
   }
+  if (isBrief) {
+    return (
+      <Stack gap="sm">
+        <Row gap="sm">
+          {startButton}
+          <IconButton
+            variant="secondary"
+            icon={SlidersHorizontal}
+            label={t('session.adjust')}
+            onPress={() => openScreen('Adjust')}
+          />
+        </Row>
+        <SendRow session={session}>{skipButton}</SendRow>
+      </Stack>
+    );
+  }
   return (
     <Stack gap="sm">
       <Row gap="sm">
         {startButton}
         {exportButton}
       </Row>
-      {sport === 'cycle' ? (
-        <Row>
+      <SendRow session={session}>{skipButton}</SendRow>
+      <Row gap="sm" wrap>
+        {sport === 'cycle' ? (
           <Button
             {...SECONDARY}
             icon={MapPin}
             label={t('outdoor.title.cycle')}
             onPress={() => openScreen('OutdoorSetup')}
           />
-        </Row>
-      ) : null}
-      <SendRow session={session}>{adjustButton}</SendRow>
-      <Row gap="sm" wrap>
+        ) : null}
+        {adjustButton}
         {markDoneButton}
-        {skipButton}
       </Row>
     </Stack>
   );

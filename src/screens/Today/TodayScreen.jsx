@@ -6,9 +6,9 @@ import { IconButton } from '../../components/Button';
 import { TabHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { formatDay, formatLongDay } from '../../format';
+import { isAdjustableSession } from '../../plan/sessionStatus';
 import { refreshRiderState, selectIsGoalAhead, selectPlan, selectRider } from '../../store';
 import { UnguessedStageCard } from '../Games/GameRunCard';
-import { GroupRideCard } from '../GroupRide/GroupRideCard';
 import { RaceHero } from '../RaceEntry/RaceHero';
 import { RecoveryChip } from '../Recovery/RecoveryChip';
 import { SuggestionCard } from '../Recovery/SuggestionCard';
@@ -16,10 +16,10 @@ import { RatingCard } from '../Session/RatingCard';
 import { SessionActions } from '../Session/SessionActions';
 import { SessionHero } from '../Session/SessionHero';
 import { SessionNotes } from '../Session/SessionNotes';
-import { FreeSessionCard } from './FreeSessionCard';
 import { GoalCard } from './GoalCard';
 import { IllnessCard } from './IllnessCard';
 import { NextGoalCard } from './NextGoalCard';
+import { OtherWaysSection } from './OtherWaysSection';
 import { RaceDayHero } from './RaceDayHero';
 import { RestDayCard } from './RestDayCard';
 import { RiddenCard } from './RiddenCard';
@@ -44,6 +44,7 @@ export function TodayScreen({ navigation }) {
   const isRaceDay = useSelector(selectPlan).settings.goalEvent.date === today;
   const isDayOff = view.sessions.length === 0;
   const shownSessions = isDayOff ? [view.nextSession].filter(Boolean) : view.sessions;
+  const workoutSession = view.sessions.find((session) => isAdjustableSession(session, today));
 
   function renderSession(session) {
     if (session.role === 'goalEvent') return <RaceDayHero key={session.id} session={session} />;
@@ -54,7 +55,7 @@ export function TodayScreen({ navigation }) {
     if (session.raceEntryId) return <RaceHero key={session.id} race={session} {...heroProps} />;
     return (
       <SessionHero key={session.id} session={session} {...heroProps}>
-        <SessionActions session={session} hasExport={false} />
+        <SessionActions isBrief session={session} />
       </SessionHero>
     );
   }
@@ -103,8 +104,7 @@ export function TodayScreen({ navigation }) {
         {isRaceDay && view.isIll
           ? null
           : shownSessions.map((session) => <SessionNotes key={session.id} session={session} />)}
-        <FreeSessionCard />
-        <GroupRideCard />
+        <OtherWaysSection sessionId={workoutSession?.id} />
       </Screen>
       {discardSheet}
     </>

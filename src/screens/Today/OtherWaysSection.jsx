@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import Bike from 'lucide-react-native/icons/bike';
+import Check from 'lucide-react-native/icons/check';
+import Footprints from 'lucide-react-native/icons/footprints';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Route from 'lucide-react-native/icons/route';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Card } from '../../components/Card';
+import { List, ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { selectSport } from '../../store';
+import { GroupRideCard } from '../GroupRide/GroupRideCard';
+
+const MARK_DONE_ROW = {
+  titleKey: 'session.markDone',
+  hintKey: 'today.markDoneHint',
+  icon: Check,
+  routeName: 'AddRide',
+};
+
+const SESSION_ROWS_BY_SPORT = {
+  cycle: [
+    {
+      titleKey: 'outdoor.title.cycle',
+      hintKey: 'today.outdoorsHint',
+      icon: MapPin,
+      routeName: 'OutdoorSetup',
+    },
+    MARK_DONE_ROW,
+  ],
+  run: [MARK_DONE_ROW],
+};
+
+const FREE_ROWS_BY_SPORT = {
+  cycle: [
+    { titleKey: 'indoor.freeRide', icon: Bike, routeName: 'RideSetup' },
+    { titleKey: 'running.outdoorRide', icon: Route, routeName: 'OutdoorSetup' },
+  ],
+  run: [{ titleKey: 'running.freeRun', icon: Footprints, routeName: 'OutdoorSetup' }],
+};
+
+/**
+ * The other ways to complete today's session, then the ways to train outside the plan.
+ *
+ * @param {{ sessionId?: string }} props Without a session today, only the latter.
+ */
+export function OtherWaysSection({ sessionId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const sport = useSelector(selectSport);
+
+  const renderRow = ({ titleKey, hintKey = `${titleKey}Hint`, icon, routeName }, params) => (
+    <ListRow
+      key={titleKey}
+      icon={icon}
+      title={t(titleKey)}
+      subtitle={t(hintKey)}
+      onPress={() => navigation.navigate(routeName, params)}
+    />
+  );
+
+  return (
+    <Section title={t('today.otherWays')}>
+      <Card isFlush>
+        <List>
+          {sessionId
+            ? SESSION_ROWS_BY_SPORT[sport].map((row) => renderRow(row, { sessionId }))
+            : null}
+          {FREE_ROWS_BY_SPORT[sport].map((row) => renderRow(row))}
+          {sport === 'cycle' ? <GroupRideCard /> : null}
+        </List>
+      </Card>
+    </Section>
+  );
+}
