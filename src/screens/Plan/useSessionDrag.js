@@ -5,6 +5,7 @@ import { isAdjustableSession } from '../../plan/sessionStatus';
 import { useServices } from '../../platform/services';
 
 const LONG_PRESS_DURATION_MS = 350;
+const REENABLE_DELAY_MS = 100;
 const EDGE_ZONE_HEIGHT = 64;
 const MAX_EDGE_SCROLL_STEP = 14;
 const EDGE_SCROLL_INTERVAL_MS = 32;
@@ -38,6 +39,7 @@ function findItemAt(list, items, y) {
 export function useSessionDrag({ listRef, items, today, onDrop }) {
   const { haptics } = useServices();
   const [drag, setDrag] = useState(null);
+  const [isEnabled, setIsEnabled] = useState(true);
   // Gesture callbacks can fire faster than React renders, so they read the drag from a ref.
   const dragRef = useRef(null);
   const fingerY = useSharedValue(0);
@@ -48,11 +50,25 @@ export function useSessionDrag({ listRef, items, today, onDrop }) {
     if (nextDrag) haptics.playSelection();
   }
 
-  function startDrag({ y }) {
+  function findMovableSession(y) {
     const day = findItemAt(listRef.current, items, y);
-    const session = day?.entries?.find((entry) =>
-      isAdjustableSession(entry.session, today),
-    )?.session;
+    return day?.entries?.find((entry) => isAdjustableSession(entry.session, today))?.session;
+  }
+
+  // An active gesture takes the touch from the list. Disabling it cancels it before it activates,
+  // so a finger that rests on a row without a movable session can still scroll.
+  function cancelUnlessMovable({ y }) {
+    if (!findMovableSession(y)) setIsEnabled(false);
+  }
+
+  useEffect(() => {
+    if (isEnabled) return undefined;
+    const timer = setTimeout(() => setIsEnabled(true), REENABLE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isEnabled]);
+
+  function startDrag({ y }) {
+    const session = findMovableSession(y);
     if (!session) return;
     fingerY.set(y);
     storeDrag({ session, targetDate: session.date, startY: y });
@@ -96,6 +112,8 @@ export function useSessionDrag({ listRef, items, today, onDrop }) {
   const gesture = Gesture.Pan()
     .runOnJS(true)
     .activateAfterLongPress(LONG_PRESS_DURATION_MS)
+    .enabled(isEnabled)
+    .onBegin(cancelUnlessMovable)
     .onStart(startDrag)
     .onUpdate(trackFinger)
     .onEnd(endDrag);
