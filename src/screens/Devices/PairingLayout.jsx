@@ -26,8 +26,8 @@ export function PairingLayout({ title, children, footer, roles = Object.keys(ROL
   return (
     <>
       <Screen header={<BackHeader title={title} onBack={navigation.goBack} />} footer={footer}>
-        {children}
         <RadioBanner />
+        {children}
         <Card isFlush>
           <List>
             {roles.map((role) => (

@@ -60,7 +60,7 @@ export function ScanSheet({ role, onClose }) {
       ) : null}
       {scanStatus === 'scanning' ? (
         <Row gap="sm">
-          <ActivityIndicator color={colors.accent} />
+          <ActivityIndicator aria-hidden color={colors.accent} />
           <Text color="secondary">{t('devices.searching')}</Text>
         </Row>
       ) : null}
