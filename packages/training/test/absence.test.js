@@ -226,6 +226,19 @@ describe('an unreported break', () => {
     assert.ok(findFirstRide(step, RETURN_DATE, isThreshold).workout.step < lastRidden.workout.step);
   });
 
+  it('stands in for a recovery week that follows it', () => {
+    const { plan } = stayAwayUntil('2027-04-19');
+
+    assert.ok(listWeekRides(plan, '2027-04-19').some(isHard));
+  });
+
+  it('gives that recovery week back when the rides are imported late', () => {
+    const ridden = startSeasonAt(buildRiderA(), '2027-04-12');
+    const away = missUntil(startSeasonAt(buildRiderA(), '2027-03-29'), '2027-04-12');
+
+    assert.deepEqual(applyTrigger(away, RECONCILE, ridden.context).plan.weeks, ridden.plan.weeks);
+  });
+
   it('does not rebuild after 10 days', () => {
     assert.equal(isRebuilt(stayAwayUntil('2027-03-26')), false);
   });

@@ -14,6 +14,7 @@ import { selectIsAdaptationLocked, selectIsGoalAhead, selectRider, undoChange } 
 import { ChangeList } from './ChangeList';
 import { collapseMissedMoves } from './collapseMissedMoves';
 import { describeCause, describeOutcome } from './describeCause';
+import { findLatestRebuildReason } from './findLatestRebuildReason';
 import { FollowUpActions } from './FollowUpActions';
 import { OutlookSummary } from './OutlookSummary';
 
@@ -30,9 +31,7 @@ export function ChangesSheet({ report, onClose }) {
   const isLocked = useSelector(selectIsAdaptationLocked);
   const isGoalAhead = useSelector(selectIsGoalAhead);
   // The rebuilt rows come after weeks of missed ones, where a long diff folds them away.
-  const rebuildReason = report.changes.find(
-    ({ reason }) => reason.code === 'rebuiltAfterBreak',
-  )?.reason;
+  const rebuildReason = findLatestRebuildReason(report.changes);
 
   function undo() {
     onClose();

@@ -1,4 +1,4 @@
-import { toDate } from '../../dates.js';
+import { toDate, toDay } from '../../dates.js';
 import { listLongBreaks } from '../../draft/breaks.js';
 import { getEndDay, getSessions } from '../../draft/draft.js';
 import { projectState } from '../../draft/projection.js';
@@ -6,6 +6,7 @@ import { listUnreportedBreaks } from '../../draft/unreportedBreaks.js';
 import { RACE_WEEK_DAY_COUNT } from '../../plan/calendar.js';
 import { rebuildSessions } from '../../plan/rebuildSessions.js';
 import { roundNumber } from '../../units.js';
+import { isWeekReplacedBy } from './replaceRecoveryWeek.js';
 
 /** @import { Draft } from '../../draft/draft.js' */
 
@@ -30,7 +31,8 @@ export function rebuildAfterLongBreak(draft) {
 
 /**
  * A break that the rider did not report has no known end, so each further miss rebuilds again.
- * Race week and the weeks after the goal are light enough as they are.
+ * Like time off, it stands in for a recovery week. Race week and the weeks after the goal are
+ * light enough as they are.
  *
  * @param {Draft} draft
  * @param {string[]} missIds The sessions whose miss this replan handles.
@@ -42,6 +44,11 @@ export function rebuildAfterUnreportedBreak(draft, missIds) {
   const hasGrown = getSessions(draft, latestBreak.lastDay).some(({ id }) => missIds.includes(id));
   if (!hasGrown) return;
   draft.activeCauses.add(latestBreak.cause);
+  draft.plan.weeks = draft.plan.weeks.map((week) =>
+    isWeekReplacedBy(latestBreak, toDay(week.startDate))
+      ? { ...week, isRecoveryWeek: false }
+      : week,
+  );
   rebuildFromPresentFitness(draft, latestBreak);
 }
 

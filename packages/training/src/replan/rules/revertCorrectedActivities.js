@@ -1,7 +1,10 @@
-import { toDay } from '../../dates.js';
+import { toDay, WEEK_DAY_COUNT } from '../../dates.js';
+import { listTimeOff } from '../../draft/breaks.js';
 import { createCause, parseActivityKey } from '../../draft/edits.js';
 import { listCauseKeys, revertCause } from '../../draft/revertCause.js';
 import { listUnreportedBreaks } from '../../draft/unreportedBreaks.js';
+import { listScheduledWeeks } from '../../plan/calendar.js';
+import { isWeekReplacedBy } from './replaceRecoveryWeek.js';
 
 /** @import { Draft } from '../../draft/draft.js' */
 
@@ -29,6 +32,7 @@ export function revertCorrectedActivities(draft) {
     const startDay = toDay(startDate);
     if (listUnreportedBreaks(draft).some(({ lastDay }) => lastDay >= startDay)) continue;
     revertCause(draft, cause, { code: 'breakDisproved', facts: { startDate } });
+    restoreRecoveryWeeks(draft);
   }
 
   for (const key of listCauseKeys(draft, 'activity')) {
@@ -36,4 +40,14 @@ export function revertCorrectedActivities(draft) {
     if (draft.activityById.get(id)?.date === date) continue;
     revertCause(draft, createCause('activity', key), { code: 'activityDeleted', facts: { date } });
   }
+}
+
+function restoreRecoveryWeeks(draft) {
+  const scheduledWeeks = listScheduledWeeks(draft);
+  draft.plan.weeks = draft.plan.weeks.map((week, index) => {
+    const startDay = toDay(week.startDate);
+    const isOver = startDay + WEEK_DAY_COUNT <= draft.today;
+    const isReplaced = listTimeOff(draft).some((range) => isWeekReplacedBy(range, startDay));
+    return isOver || isReplaced ? week : scheduledWeeks[index];
+  });
 }
