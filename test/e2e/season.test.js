@@ -43,6 +43,18 @@ test('a rider who is ill on race day is offered another date', async ({ phone })
   await expect(phone.getButton('Move my goal')).toBeVisible();
 });
 
+test('Plan opens at the current week after weeks spent on another tab', async ({ phone }) => {
+  await phone.launchAs('subscriber');
+  await phone.openTab('Plan');
+  await phone.openTab('Today');
+  await phone.advanceDate(42, { ridesAsPlanned: true });
+  await phone.waitUntilSynced();
+  await phone.openTab('Plan');
+
+  await expect(phone.getText('19–25 Apr')).toBeInViewport();
+  await expect(phone.getText('week 11 of 12')).toBeVisible();
+});
+
 test('the week can still be changed after the goal', async ({ phone }) => {
   await rideUntilDaysAfterGoal(phone, 12);
   await expect(phone.getButton('Set my next goal')).toBeVisible();

@@ -92,7 +92,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radii.card,
     borderColor: colors.transparent,
   },
-  origin: { opacity: 0.4 },
+  origin: { borderColor: colors.muted, borderStyle: 'dashed' },
   allowed: { borderColor: colors.good },
   refused: { borderColor: colors.caution },
   fitSpace: { width: THUMBNAIL_SIZE.width },

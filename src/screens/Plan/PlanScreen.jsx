@@ -1,4 +1,5 @@
 import { getWeekStartDate } from '@peakward/training';
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import History from 'lucide-react-native/icons/history';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -53,6 +54,13 @@ export function PlanScreen({ navigation }) {
   const listRef = useRef(null);
   const currentStartDate = getWeekStartDate(today);
   const [visibleStartDate, setVisibleStartDate] = useState(currentStartDate);
+
+  // A new plan or a new week starts the list again at the current week. That waits for focus, as a
+  // hidden list cannot measure its rows and would land on another week.
+  const isFocused = useIsFocused();
+  const currentListKey = `${planId}:${currentStartDate}`;
+  const [listKey, setListKey] = useState(currentListKey);
+  if (isFocused && listKey !== currentListKey) setListKey(currentListKey);
 
   const findWeekIndex = (startDate) =>
     Math.max(
@@ -128,8 +136,7 @@ export function PlanScreen({ navigation }) {
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <Stack fill collapsable={false}>
           <FlashList
-            // A new plan or a new week starts the list again at the current week.
-            key={`${planId}:${currentStartDate}`}
+            key={listKey}
             ref={listRef}
             data={items}
             renderItem={renderItem}
