@@ -28,6 +28,8 @@ export function SessionHero({ session, note, onOpen, children }) {
   const rider = useSelector(selectRider);
   const paceProps = { thresholdPaceSPerKm: rider.thresholdPaceSPerKm, units: rider.units };
   const title = getSessionTitle(session);
+  // A no-break space keeps the unit from wrapping onto a line of its own.
+  const headline = getSessionHeadline(session, rider).replace(/ W$/, '\u00A0W');
   const name = session.role ? title : getKindLabel(session.kind);
   const qualifier = note ?? (isKeySession(session) ? t('session.key') : null);
   const heading = (
@@ -37,7 +39,7 @@ export function SessionHero({ session, note, onOpen, children }) {
           label={[name, qualifier].filter(Boolean).join(' · ')}
           tint={getKindColor(session.kind)}
         />
-        <Text variant="headline">{getSessionHeadline(session, rider)}</Text>
+        <Text variant="headline">{headline}</Text>
         {title.startsWith(name) ? null : (
           <Text variant="caption" color="secondary">
             {title}

@@ -63,6 +63,8 @@ export function TodayScreen({ navigation }) {
   return (
     <>
       <Screen
+        // A new day or a new ride starts again at the top, where its card is.
+        key={`${today}:${view.rides.length}`}
         isAboveTabBar
         onRefresh={() => dispatch(refreshRiderState())}
         header={
