@@ -15,20 +15,36 @@ const VARIANTS = [
   },
 ];
 
-// Runs in the page. A browser has no counterpart of the phone's text-size setting.
+// Runs in the page. A browser has no counterpart of the phone's text-size setting, and
+// react-native-web drops the props that limit it, so they are read from the element's React owner.
 function scaleText(fontScale) {
-  const elements = [
-    ...document.querySelectorAll(':is([dir], [dir] span, input):not([data-scaled])'),
-  ];
-  const sizes = elements.map((element) => {
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    return { fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
-  });
-  elements.forEach((element, index) => {
+  function findTextProps(element) {
+    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
+    for (let fiber = element[fiberKey]?.return; fiber; fiber = fiber.return) {
+      if (fiber.memoizedProps?.maxFontSizeMultiplier) return fiber.memoizedProps;
+      if (fiber.stateNode instanceof Element) break;
+    }
+    return {};
+  }
+
+  const texts = [...document.querySelectorAll(':is([dir], [dir] span, input):not([data-scaled])')]
+    .map((element) => ({ element, style: getComputedStyle(element) }))
+    .map(({ element, style }) => ({
+      element,
+      fontSize: parseFloat(style.fontSize),
+      lineHeight: parseFloat(style.lineHeight),
+    }));
+  for (const { element, fontSize, lineHeight } of texts) {
+    const { maxFontSizeMultiplier = Infinity, adjustsFontSizeToFit } = findTextProps(element);
+    const scale = Math.min(fontScale, maxFontSizeMultiplier);
     element.dataset.scaled = 'true';
-    element.style.fontSize = `${sizes[index].fontSize * fontScale}px`;
-    element.style.lineHeight = `${sizes[index].lineHeight * fontScale}px`;
-  });
+    element.style.fontSize = `${fontSize * scale}px`;
+    element.style.lineHeight = `${lineHeight * scale}px`;
+    if (adjustsFontSizeToFit && element.scrollWidth > element.clientWidth) {
+      const fitScale = (element.clientWidth - 1) / element.scrollWidth;
+      element.style.fontSize = `${fontSize * scale * fitScale}px`;
+    }
+  }
 }
 
 /**

@@ -26,6 +26,8 @@ defineTour('indoor pairing and a manual ride', async (phone, capture) => {
   await phone.tap('Zero the meter');
   await capture('indoor-zero-offset');
   await phone.tap('Forget');
+  await phone.setRideConditions({ isSupported: false });
+  await capture('indoor-unsupported');
   await phone.setRideConditions({ isPermissionGranted: false });
   await capture('indoor-denied');
   await phone.setRideConditions({ isPoweredOn: false });
@@ -43,6 +45,13 @@ defineTour('indoor session', async (phone, capture) => {
   await startSensorRide(phone);
   await phone.skipRideTime(1900);
   await capture('indoor-ride');
+  await phone.setRideConditions({ cadenceRpm: 35 });
+  await phone.skipRideTime(15);
+  await capture('indoor-low-cadence');
+  await phone.setRideConditions({ isTrainerTakenOver: true });
+  await phone.skipRideTime(15);
+  await capture('indoor-control-lost');
+  await phone.tap(/^Take/);
   await phone.rotate();
   await capture('indoor-ride-landscape');
   await phone.tap('Pause');

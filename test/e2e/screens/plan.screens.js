@@ -1,5 +1,7 @@
-import { dragDay } from '../flows.js';
+import { dragDay, openSettings } from '../flows.js';
 import { defineTour, scrollDown } from './capture.js';
+
+const LONG_GOAL_NAME = 'The Great Northern Three Counties Hill Climb and Gran Fondo Challenge';
 
 defineTour('today, session and taper', async (phone, capture) => {
   await phone.launchAs('subscriber');
@@ -96,4 +98,31 @@ defineTour('race day and after', async (phone, capture) => {
   await capture('today-after-goal');
   await phone.tap('Set my next goal');
   await capture('next-goal');
+});
+
+defineTour('a free rider with miles and a long goal name', async (phone, capture) => {
+  await phone.launchAs('free');
+  await openSettings(phone);
+  await phone.choose('Imperial');
+  await phone.goBack();
+  await phone.goBack();
+  await phone.openTab('Plan');
+  await phone.tap('Plan settings');
+  await phone.tap((await phone.fetchFromServer()).plan.settings.goalEvent.name);
+  await phone.fill('Name', LONG_GOAL_NAME);
+  await capture('imperial-rename');
+  await phone.tap('Save the name');
+  await phone.waitUntilSynced();
+  await phone.getButton(LONG_GOAL_NAME).waitFor();
+  await capture('imperial-settings');
+  await phone.goBack();
+  await phone.openTab('Today');
+  await scrollDown(phone, 400);
+  await capture('imperial-today');
+  await phone.tap('race-day form');
+  await capture('imperial-taper');
+  await phone.goBack();
+  await phone.openTab('Progress');
+  await phone.tap('Ride history');
+  await capture('imperial-rides');
 });

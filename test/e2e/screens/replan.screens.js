@@ -55,6 +55,15 @@ defineTour('rides', async (phone, capture) => {
   await capture('add-session');
 });
 
+defineTour('an unreported break', async (phone, capture) => {
+  await phone.launchAs('subscriber');
+  await phone.advanceDate(21);
+  await phone.getText('While you were away').waitFor();
+  await capture('changes-unreported-break');
+  await phone.tap(/^Done$/);
+  await capture('today-after-break');
+});
+
 defineTour('free and expired riders', async (phone, capture) => {
   await phone.launchAs('free');
   await phone.tap('Skip / Ill');
