@@ -52,7 +52,11 @@ export const DayRow = memo(function DayRow({ day, draggedSession, isDropTarget }
               session={session}
               activity={activity}
               {...(fit && { accessory: <View style={styles.fitSpace} /> })}
-              onPress={() => navigation.navigate('Session', { sessionId: session.id })}
+              onPress={
+                draggedSession
+                  ? undefined
+                  : () => navigation.navigate('Session', { sessionId: session.id })
+              }
             />
           ))}
           {unplannedRides.map((activity, index) => (

@@ -27,6 +27,7 @@ defineTour('indoor pairing and a manual ride', async (phone, capture) => {
   await capture('indoor-zero-offset');
   await phone.tap('Forget');
   await phone.setRideConditions({ isSupported: false });
+  await scrollDown(phone, -2000);
   await capture('indoor-unsupported');
   await phone.setRideConditions({ isPermissionGranted: false });
   await capture('indoor-denied');
