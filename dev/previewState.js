@@ -8,9 +8,11 @@ const RIDE_CONDITIONS_KEY = 'preview:rideConditions';
 const SKIP_KEY = 'preview:skipS';
 
 const DEFAULT_RIDE_CONDITIONS = {
+  isSupported: true,
   isPoweredOn: true,
   isPermissionGranted: true,
   isTrainerInRange: true,
+  isTrainerTakenOver: false,
   isPedalling: true,
   timeFactor: 1,
 };

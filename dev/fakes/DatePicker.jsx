@@ -15,7 +15,7 @@ import {
   getWeekdayNames,
   WEEKDAYS_FROM_MONDAY,
 } from '../../src/format';
-import { createStylesHook, radii } from '../../src/theme';
+import { createStylesHook, radii, spacing } from '../../src/theme';
 
 const GRID_DAY_COUNT = 6 * 7;
 const MINUTE_RANGE = { min: 0, max: 24 * 60 - 1 };
@@ -73,7 +73,7 @@ function Calendar({ value, minimumDate, maximumDate, onChange, onClose }) {
   }
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row>
         <Stack fill>
           <Text variant="rowTitle">{moment(month).format('MMMM YYYY')}</Text>
@@ -94,6 +94,7 @@ function Calendar({ value, minimumDate, maximumDate, onChange, onClose }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
+  card: { paddingHorizontal: spacing.sm },
   cell: { width: '14.28%' },
   day: { height: 44, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   selected: { backgroundColor: colors.button },

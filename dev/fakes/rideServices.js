@@ -51,8 +51,8 @@ async function skipRequestedTime() {
 }
 
 function applyPreviewState() {
-  const { isPedalling, ...conditions } = getRideConditions();
-  radio.setConditions({ ...conditions, cadenceRpm: isPedalling ? undefined : 0 });
+  const { isPedalling, cadenceRpm, ...conditions } = getRideConditions();
+  radio.setConditions({ ...conditions, cadenceRpm: isPedalling ? cadenceRpm : 0 });
   outdoors.applyConditions();
   skipRequestedTime();
 }

@@ -50,6 +50,18 @@ describe('creating a plan', () => {
 });
 
 describe('a trigger', () => {
+  test('renames the goal without a subscription', async () => {
+    const { phone, planId, plan } = await onboardRider(server, { isFree: true });
+    const goalEvent = { ...plan.settings.goalEvent, name: 'Spring Classic' };
+    const settings = { ...plan.settings, goalEvent };
+
+    const { body } = await phone
+      .sendTrigger(planId, { type: 'changeSettings', settings })
+      .expect(200);
+
+    expect(body.plan.settings).toEqual(settings);
+  });
+
   const getId = (plan, date) => findSession(plan, date).id;
 
   test.each([

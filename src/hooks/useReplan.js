@@ -1,7 +1,7 @@
 import { isPaidTrigger } from '@peakward/training';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
-import { applyTrigger, selectIsAdaptationLocked } from '../store';
+import { applyTrigger, selectIsAdaptationLocked, selectPlan } from '../store';
 
 /**
  * The one way that screens change the plan. A paid trigger from a free rider opens the paywall,
@@ -15,9 +15,10 @@ export function useReplan({ closes } = {}) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const isLocked = useSelector(selectIsAdaptationLocked);
+  const plan = useSelector(selectPlan);
 
   return function replan(trigger) {
-    if (isLocked && isPaidTrigger(trigger)) {
+    if (isLocked && isPaidTrigger(trigger, plan)) {
       const openScreen = closes === 'sheet' ? navigation.replace : navigation.navigate;
       openScreen('Paywall', { trigger, closesOpener: closes === 'form' });
       return;

@@ -22,13 +22,14 @@ const CRANK_TICKS_PER_S = 1024;
 
 const FTMS_OPCODE = { requestControl: 0x00, setPower: 0x05, start: 0x07, setSimulation: 0x11 };
 const FTMS_RESULT = { success: 1, notSupported: 2, controlNotPermitted: 5 };
+const FTMS_STATUS_CONTROL_LOST = 0xff;
 
 function encodeUint16(value) {
   const integer = Math.round(value);
   return [integer & 0xff, (integer >> 8) & 0xff];
 }
 
-/** @returns {Peripheral & { getLoad: () => { powerW?: number, gradePct?: number } }} */
+/** @returns {Peripheral & { getLoad: () => { powerW?: number, gradePct?: number }, revokeControl: () => Packet }} */
 export function createTrainer() {
   let load = { gradePct: 0 };
   let isControlled = false;
@@ -63,6 +64,10 @@ export function createTrainer() {
       [0x0045, cadenceRpm * 2, powerW].flatMap(encodeUint16),
     ],
     handleWrite: (bytes) => [CHARACTERISTIC.machineControl, [0x80, bytes[0], runCommand(bytes)]],
+    revokeControl() {
+      isControlled = false;
+      return [CHARACTERISTIC.machineStatus, [FTMS_STATUS_CONTROL_LOST]];
+    },
     handleDisconnect() {
       isControlled = false;
       load = { gradePct: 0 };

@@ -6,9 +6,11 @@ const MAX_STEP_S = 5;
 
 /**
  * @typedef {object} RadioConditions
+ * @property {boolean} isSupported
  * @property {boolean} isPoweredOn
  * @property {boolean} isPermissionGranted
  * @property {boolean} isTrainerInRange
+ * @property {boolean} isTrainerTakenOver Another app takes control when this turns true.
  * @property {number | undefined} cadenceRpm 0 stops pedalling; undefined is the rider's own.
  */
 
@@ -32,13 +34,19 @@ export function createSimulatedRadio(clock) {
   const rider = createRider();
   const trainer = createTrainer();
   const peripherals = [trainer, createPowerMeter(), createHeartRateStrap()];
-  const conditions = { isPoweredOn: true, isPermissionGranted: true, isTrainerInRange: true };
+  const conditions = {
+    isSupported: true,
+    isPoweredOn: true,
+    isPermissionGranted: true,
+    isTrainerInRange: true,
+  };
   const stateListeners = new Set();
   const scanListeners = new Set();
   const linkByPeripheral = new Map();
   let lastEmitMs = clock.now();
 
   function getState() {
+    if (!conditions.isSupported) return 'unsupported';
     if (!conditions.isPermissionGranted) return 'denied';
     return conditions.isPoweredOn ? 'on' : 'off';
   }
@@ -118,6 +126,9 @@ export function createSimulatedRadio(clock) {
     },
     setConditions(changes) {
       const previousState = getState();
+      if (changes.isTrainerTakenOver && !conditions.isTrainerTakenOver) {
+        sendPacket(trainer, trainer.revokeControl());
+      }
       Object.assign(conditions, changes);
       rider.setCadence(conditions.cadenceRpm);
       peripherals.filter((peripheral) => !isReachable(peripheral)).forEach(closeLink);

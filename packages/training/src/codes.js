@@ -52,7 +52,8 @@ export const CHANGE_CODES = [
   'timeOff', // startDate, endDate, dayCount
   'firstRideBack', // kind, date, dayCount, endDate, isStillLong (a long ride that only loses its efforts)
   'recoveryWeekReplaced', // startDate, endDate, dayCount (all of the time off), weekStartDate
-  'rebuiltAfterBreak', // cause ('illness' | 'timeOff'), dayCount, endDate, fitness
+  'rebuiltAfterBreak', // cause ('illness' | 'timeOff' | 'unreported'), dayCount, endDate, fitness
+  'breakDisproved', // startDate. Late imports show that an unreported break was none.
   'timeOffUpdated', // startDate, dayCount (0: cancelled). The session is back as it was planned.
 
   // The rider's own edits

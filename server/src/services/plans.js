@@ -70,7 +70,7 @@ export function applyTrigger(dependencies, command) {
   return runCommand(dependencies, command, async (transaction) => {
     const workingPlan = await findWorkingPlan(transaction);
     if (workingPlan?.planId !== command.planId) throw new ApiError('planReplaced');
-    if (isPaidTrigger(command.trigger) && !isEntitledOnDate(transaction)) {
+    if (isPaidTrigger(command.trigger, workingPlan.plan) && !isEntitledOnDate(transaction)) {
       throw new ApiError('subscriptionRequired');
     }
     const trigger = await toEngineTrigger(transaction.client, command);

@@ -4,7 +4,6 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { api } from '../../api';
-import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { selectPlan } from '../../store';
 
@@ -23,17 +22,15 @@ function CyclistCard() {
   useFocusEffect(useCallback(() => void loadMembership(), [loadMembership]));
 
   return (
-    <Card isFlush>
-      <ListRow
-        icon={Users}
-        title={t('groupRide.title')}
-        subtitle={t(`groupRide.row.${ride?.state ?? 'none'}`, { count: ride?.riders.length })}
-        onPress={() =>
-          ride
-            ? navigation.navigate('GroupLobby', { rideId: ride.id })
-            : navigation.navigate('GroupRide')
-        }
-      />
-    </Card>
+    <ListRow
+      icon={Users}
+      title={t('groupRide.title')}
+      subtitle={t(`groupRide.row.${ride?.state ?? 'none'}`, { count: ride?.riders.length })}
+      onPress={() =>
+        ride
+          ? navigation.navigate('GroupLobby', { rideId: ride.id })
+          : navigation.navigate('GroupRide')
+      }
+    />
   );
 }

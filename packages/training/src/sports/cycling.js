@@ -49,6 +49,7 @@ export const CYCLING_RULES = {
     durationShare: 0.7,
     maxLongShare: Infinity,
     pctOptions: [62, 65, 68, 70, 72, 74, 75],
+    smallWeekPctOptions: [76, 77, 78],
   },
   longRide: {
     minS: HOUR_S,

@@ -40,8 +40,9 @@ import { RUNNING_RULES } from './running.js';
  * @property {number} week.maxRecoveryS
  * @property {number} week.minLongShareKept The long day gives up time, down to this share of its
  *   usual, so that an easy week keeps all of its days.
- * @property {{ durationShare: number, maxLongShare: number, pctOptions: number[] }} recoveryWeek
- *   `maxLongShare` is of the recent longest session.
+ * @property {{ durationShare: number, maxLongShare: number, pctOptions: number[], smallWeekPctOptions?: number[] }} recoveryWeek
+ *   `maxLongShare` is of the recent longest session. `smallWeekPctOptions` make up for short
+ *   sessions, a third of which is warm-up and cool-down.
  *
  * @property {object} longRide
  * @property {number} longRide.minS A shorter session on the long day is an easy one.
