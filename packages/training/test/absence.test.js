@@ -4,6 +4,7 @@ import { assertBetween, assertRefused, assertValidSeason } from '../testing/asse
 import { filterByDate, HOUR_S, listDates, MINUTE_S } from '../testing/calendar.js';
 import { buildRiderA, buildRiderB } from '../testing/riders.js';
 import {
+  applyTrigger,
   buildUnplannedRide,
   listChangedDates,
   missUntil,
@@ -201,6 +202,25 @@ describe('time off', () => {
 describe('a rider without a subscription', () => {
   const LOCKED = { isAdaptationLocked: true };
   const startLocked = (date) => rideUntil(startSeason(buildRiderB(), LOCKED), date);
+
+  const changeGoal = (step, changes) => {
+    const { settings } = step.plan;
+    const goalEvent = { ...settings.goalEvent, ...changes };
+    return applyTrigger(step, { type: 'changeSettings', settings: { ...settings, goalEvent } });
+  };
+
+  it('can rename the goal', () => {
+    const { plan, changes } = changeGoal(startLocked('2027-03-10'), { name: 'Spring Classic' });
+
+    assert.equal(plan.settings.goalEvent.name, 'Spring Classic');
+    assert.deepEqual(changes, []);
+  });
+
+  it('cannot move the goal along with a rename', () => {
+    const step = changeGoal(startLocked('2027-03-10'), { name: 'Classic', date: '2027-06-06' });
+
+    assertRefused(step, 'subscriptionRequired');
+  });
 
   it('has ridden sessions marked done', () => {
     assert.equal(findSessionOn(startLocked('2027-03-10').plan, '2027-03-09').status, 'done');

@@ -52,7 +52,11 @@ export const DayRow = memo(function DayRow({ day, draggedSession, isDropTarget }
               session={session}
               activity={activity}
               {...(fit && { accessory: <View style={styles.fitSpace} /> })}
-              onPress={() => navigation.navigate('Session', { sessionId: session.id })}
+              onPress={
+                draggedSession
+                  ? undefined
+                  : () => navigation.navigate('Session', { sessionId: session.id })
+              }
             />
           ))}
           {unplannedRides.map((activity, index) => (
@@ -92,7 +96,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radii.card,
     borderColor: colors.transparent,
   },
-  origin: { opacity: 0.4 },
+  origin: { borderColor: colors.muted, borderStyle: 'dashed' },
   allowed: { borderColor: colors.good },
   refused: { borderColor: colors.caution },
   fitSpace: { width: THUMBNAIL_SIZE.width },

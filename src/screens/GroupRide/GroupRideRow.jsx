@@ -4,12 +4,11 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { api } from '../../api';
-import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { selectSport } from '../../store';
 
 /** Opens group rides, or the rider's current one. A runner sees it only after accepting an invite. */
-export function GroupRideCard() {
+export function GroupRideRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isRunner = useSelector(selectSport) === 'run';
@@ -20,17 +19,15 @@ export function GroupRideCard() {
 
   if (isRunner && !ride) return null;
   return (
-    <Card isFlush>
-      <ListRow
-        icon={Users}
-        title={t('groupRide.title')}
-        subtitle={t(`groupRide.row.${ride?.state ?? 'none'}`, { count: ride?.riders.length })}
-        onPress={() =>
-          ride
-            ? navigation.navigate('GroupLobby', { rideId: ride.id })
-            : navigation.navigate('GroupRide')
-        }
-      />
-    </Card>
+    <ListRow
+      icon={Users}
+      title={t('groupRide.title')}
+      subtitle={t(`groupRide.row.${ride?.state ?? 'none'}`, { count: ride?.riders.length })}
+      onPress={() =>
+        ride
+          ? navigation.navigate('GroupLobby', { rideId: ride.id })
+          : navigation.navigate('GroupRide')
+      }
+    />
   );
 }
