@@ -18,7 +18,7 @@ export const craterLake = createRoute({
   location: { latitude: 42.94, longitude: -122.1 },
   waypoints: [
     { name: 'Rim Village', distanceM: 0, latitude: 42.913, longitude: -122.15 },
-    { name: 'Watchman Overlook', distanceM: 5700, latitude: 42.945, longitude: -122.171 },
+    { name: 'Watchman Overlook', distanceM: 5800, latitude: 42.946, longitude: -122.169 },
     { name: 'North Junction', distanceM: 9100, latitude: 42.965, longitude: -122.153 },
     { name: 'Cleetwood Cove', distanceM: 16500, latitude: 42.98, longitude: -122.084 },
     { name: 'Cloudcap junction', distanceM: 27200, latitude: 42.929, longitude: -122.034 },
@@ -54,7 +54,7 @@ export const craterLake = createRoute({
       text: 'About 7,700 years ago Mount Mazama, some 3,700 m high, erupted and collapsed. You are riding round the hole that it left.',
     },
     {
-      distanceM: 5700,
+      distanceM: 5800,
       title: 'Wizard Island',
       text: 'The island below is a cinder cone, a small volcano inside the large one. It rises about 230 m from the water.',
     },
@@ -106,7 +106,7 @@ export const craterLake = createRoute({
       text: 'How wide is the lake?',
       answers: ['3 km', '10 km', '25 km'],
       correctIndex: 1,
-      explanation: 'It is about 10 km, or 6 miles, across.',
+      explanation: 'At its widest it is almost 10 km, or 6 miles, across.',
     },
     {
       distanceM: 40000,
@@ -134,7 +134,7 @@ export const craterLake = createRoute({
   ],
   sources: [
     { url: 'https://github.com/cagnulein/qdomyos-zwift', covers: 'Coordinates and gradients' },
-    { url: 'https://ourtimetoexplore.com/?p=4002', covers: 'The eruption, depth, width and 1902' },
+    { url: 'https://encyclopediahub.com/ar139380', covers: 'The eruption, depth, width and 1902' },
     {
       url: 'https://www.rvcookingmadesimple.com/2018/06/18/crater-lake-national-park/',
       covers: 'The water, Watchman Overlook, Wizard Island',
@@ -163,6 +163,14 @@ export const craterLake = createRoute({
     {
       url: 'https://www.nationalparked.com/crater-lake/roads/rim-drive-part-2',
       covers: 'The distances between the waypoints on the east rim',
+    },
+    {
+      url: 'http://wikimapia.org/6501639/The-Watchman-Overlook-Trailhead',
+      covers: 'The position of Watchman Overlook',
+    },
+    {
+      url: 'https://pubs.usgs.gov/sim/2832/photos/24-Phantom_Ship.html',
+      covers: 'The age of Phantom Ship',
     },
   ],
 });

@@ -50,7 +50,7 @@ export const montVentoux = createRoute({
     {
       distanceM: 9500,
       title: 'A poet’s climb',
-      text: 'Petrarch wrote that he walked up on 26 April 1336, and that nobody had climbed a mountain since ancient times.',
+      text: 'The Italian poet Petrarch wrote that he walked up with his brother on 26 April 1336. He may have made the story up.',
     },
     {
       distanceM: 14900,
@@ -82,7 +82,7 @@ export const montVentoux = createRoute({
       text: 'How many climbs in one day make you a “Cinglé” of the Ventoux?',
       answers: ['Three', 'Five', 'Ten'],
       correctIndex: 0,
-      explanation: 'The club, founded in 1988, asks for one each from Bédoin, Malaucène and Sault.',
+      explanation: 'The club asks for one each from Bédoin, Malaucène and Sault.',
     },
     {
       distanceM: 12000,
@@ -156,6 +156,22 @@ export const montVentoux = createRoute({
     {
       url: 'https://theexplorers.com/photo/un-marqueur-meteorologique/fr',
       covers: 'The winds and their record',
+    },
+    {
+      url: 'https://flic.kr/photos/studiodobs/35435066163/in/album-72157632804911142',
+      covers: 'Petrarch’s brother, and the doubt about his account',
+    },
+    {
+      url: 'https://www.sport-passion.fr/parcours/ventoux/ascension-ventoux-bedoin.htm',
+      covers: 'The distance to Saint-Estève',
+    },
+    {
+      url: 'https://fr.m.wikipedia.org/wiki/Chalet_Reynard',
+      covers: 'The position and history of Chalet Reynard',
+    },
+    {
+      url: 'https://github.com/Sacha7766/velo-reims',
+      covers: 'OpenStreetMap positions of the waypoints (research/ventoux)',
     },
   ],
 });

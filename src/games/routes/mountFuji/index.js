@@ -49,7 +49,7 @@ export const mountFuji = createRoute({
     {
       distanceM: 5000,
       title: 'Long, but never steep',
-      text: 'The race climbs about 1,255 m in 24 km. It averages just over 5%, and its steepest part is about 8%.',
+      text: 'The race climbs more than 1,200 m in 24 km. It averages just over 5%, and its steepest part is about 8%.',
     },
     {
       distanceM: 10500,
@@ -58,8 +58,8 @@ export const mountFuji = createRoute({
     },
     {
       distanceM: 14500,
-      title: 'Three volcanoes in one',
-      text: 'Today’s cone stands on top of two older volcanoes, Komitake and Kofuji.',
+      title: 'One volcano on another',
+      text: 'Today’s cone stands on top of older volcanoes, among them Komitake and Old Fuji.',
     },
     {
       distanceM: 19000,
@@ -149,7 +149,19 @@ export const mountFuji = createRoute({
     },
     {
       url: 'https://wisdomia.ai/place/mount-fuji-japan',
-      covers: 'The three volcanoes, the first ascent, the Hoei eruption',
+      covers: 'The first ascent, the Hoei eruption',
+    },
+    {
+      url: 'https://store.adachi-hanga.com/en/collections/ukiyoe_ser_fugaku36?page=1',
+      covers: 'Hokusai’s Thirty-six Views',
+    },
+    {
+      url: 'https://pjammcycling.com/climb/1198.Mt.-Fuji-Subaru-Climb',
+      covers: 'The length, rise and toll of the road',
+    },
+    {
+      url: 'https://tourism76.blogspot.com/2009/05/mount-fuji-japan-travel-tourism-world.html',
+      covers: 'The older volcanoes',
     },
   ],
 });

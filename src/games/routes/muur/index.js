@@ -106,7 +106,7 @@ export const muur = createRoute({
       text: 'Geraardsbergen has its own version of which Brussels sight?',
       answers: ['The Atomium', 'The Royal Palace', 'Manneken Pis'],
       correctIndex: 2,
-      explanation: 'The town dates its statue to 1459, long before the one in Brussels.',
+      explanation: 'The town got its statue in 1459, and claims that it is the older of the two.',
     },
   ],
   pictures: [
@@ -146,6 +146,15 @@ export const muur = createRoute({
     {
       url: 'http://cyclinginflanders.cc/geraardsbergen-breathtaking-in-any-sense/',
       covers: 'The mattentaart and Manneken Pis',
+    },
+    {
+      url: 'https://fr.wikipedia.org/wiki/Mur_de_Grammont',
+      covers: 'The position of the chapel, and the length of the climb from the Dender',
+    },
+    { url: 'https://www.wikizero.org/wiki/fr/Bosberg', covers: 'The position of the Bosberg' },
+    {
+      url: 'http://www.visitgeraardsbergen.be/en/Aanbod/detail/121/manneken-pis',
+      covers: 'The date of the statue',
     },
   ],
 });

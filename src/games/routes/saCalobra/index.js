@@ -14,7 +14,7 @@ export const saCalobra = createRoute({
   location: { latitude: 39.832, longitude: 2.816 },
   waypoints: [
     { name: 'Port de Sa Calobra', distanceM: 0, latitude: 39.851, longitude: 2.799 },
-    { name: 'Rock gap', distanceM: 3400, latitude: 39.844, longitude: 2.804 },
+    { name: 'Rock gap', distanceM: 2500, latitude: 39.843, longitude: 2.799 },
     { name: 'Nus de sa Corbata', distanceM: 9500, latitude: 39.832, longitude: 2.816 },
     { name: 'Coll dels Reis', distanceM: 10000, latitude: 39.828, longitude: 2.818 },
   ],
@@ -22,13 +22,14 @@ export const saCalobra = createRoute({
     [1100, 39.844, 2.795],
     [2000, 39.839, 2.799],
     [3000, 39.846, 2.801],
+    [3400, 39.844, 2.804],
     [4500, 39.835, 2.807],
     [6000, 39.829, 2.803],
     [8000, 39.833, 2.812],
     [8700, 39.83, 2.815],
   ],
   clues: [
-    'This road was built by hand in 1932, without a single tunnel.',
+    'This road was built by hand, and finished in the 1930s.',
     'It is a dead end: you must ride down it before you can climb it.',
     'It starts at the sea, beside the mouth of a limestone gorge.',
     'One bend turns 270 degrees and passes under itself.',
@@ -47,9 +48,9 @@ export const saCalobra = createRoute({
       text: 'The gorge behind the port is about 3 km long, and its walls rise 200 m. It has been a natural monument since 2003.',
     },
     {
-      distanceM: 3400,
+      distanceM: 2500,
       title: 'The gap',
-      text: 'The road squeezes between two rocks, with barely room for a coach. Beyond them you leave the shade behind.',
+      text: 'The road squeezes between two rocks, with barely room for a coach. Soon after it you leave the trees behind.',
     },
     {
       distanceM: 5600,
@@ -76,18 +77,18 @@ export const saCalobra = createRoute({
       explanation: 'The Serra de Tramuntana runs along Mallorca’s north-west coast.',
     },
     {
-      distanceM: 2600,
-      text: 'How many road tunnels are on the climb?',
-      answers: ['None', 'Three', 'Seven'],
+      distanceM: 3400,
+      text: 'When was the road finished?',
+      answers: ['The 1930s', 'The 1960s', 'The 1990s'],
       correctIndex: 0,
-      explanation: 'The design avoids tunnels and follows the shape of the mountain instead.',
+      explanation: 'It dates from the 1930s, and follows the shape of the mountain bend by bend.',
     },
     {
       distanceM: 4500,
       text: 'What is the average gradient?',
       answers: ['4%', '11%', '7%'],
       correctIndex: 2,
-      explanation: 'The sign at the bottom says 7% for 9.5 km.',
+      explanation: 'The road climbs at about 7% for 10 km.',
     },
     {
       distanceM: 6700,
@@ -145,16 +146,8 @@ export const saCalobra = createRoute({
       covers: 'The gap',
     },
     {
-      url: 'https://www.motiv8personaltraining.co.uk/post/in-cycling-our-roads-are-our-stadiums-winding-alpine-ascents-are-the-theatre-for-the-sport-s-great',
-      covers: 'The shade below the gap',
-    },
-    {
       url: 'https://chickswhoridebikes.shop/blogs/blog/postcard-from-sa-callobra',
       covers: 'The dead end, winter training',
-    },
-    {
-      url: 'https://view.joomag.com/cycling-world-magazine-march-2016/0388253001489059192?page=153',
-      covers: 'The sign at the bottom',
     },
     {
       url: 'https://mallorca.teleweb.es/en/036_sa_calobra_en.html',
@@ -167,6 +160,22 @@ export const saCalobra = createRoute({
     {
       url: 'http://alcudiapollensa.blogspot.com/2018/02/the-road-to-formentor.html',
       covers: 'The Formentor road',
+    },
+    {
+      url: 'https://www.altimetrias.net/aspbk/verPuerto.mobi.asp?id=762',
+      covers: 'The length and average gradient',
+    },
+    {
+      url: 'https://www.1001puertos.com/search?by-date=false&max-results=7&reverse-paginate=true&start=14&updated-max=2019-05-09T22%3A47%3A00%2B02%3A00',
+      covers: 'The distance to the gap, and where the trees end',
+    },
+    {
+      url: 'https://cyclingdestination.cc/en/classic-rides/classic-ride-sa-calobra',
+      covers: 'The sign on the pass',
+    },
+    {
+      url: 'https://github.com/Sacha7766/velo-reims',
+      covers: 'OpenStreetMap positions of the waypoints (research/sa-calobra)',
     },
   ],
 });

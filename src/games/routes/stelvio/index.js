@@ -41,7 +41,7 @@ export const stelvio = createRoute({
     {
       distanceM: 800,
       title: 'An emperor’s road',
-      text: 'Carlo Donegani built the road between 1822 and 1825. Austria’s emperor wanted a direct link to Milan, which he then ruled.',
+      text: 'Carlo Donegani designed the road, which opened in 1825. Austria’s emperor wanted a direct link to Milan, which he then ruled.',
     },
     {
       distanceM: 4000,
@@ -145,6 +145,10 @@ export const stelvio = createRoute({
     {
       url: 'https://www.giroditalia.it/en/news/memories-from-stelvio-pass-2012-de-gendt-and-a-feat-worth-the-final-podium/',
       covers: 'The 2012 stage',
+    },
+    {
+      url: 'https://www.bormio.eu/en/stelvio-pass',
+      covers: 'Donegani, the emperor and the Umbrail Pass',
     },
   ],
 });
