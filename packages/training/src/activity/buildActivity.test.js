@@ -36,11 +36,16 @@ describe('buildActivity', () => {
     assert.equal(build({}, { session: THRESHOLD_SESSION }).tss, 66);
   });
 
+  it('counts 65 an hour for a run without a distance or a session', () => {
+    assert.equal(build({ sport: 'run' }).tss, 65);
+  });
+
   it('counts 50 an hour without an FTP or a session', () => {
     assert.equal(build({ normPowerW: 200, durationS: 5400 }, { ftpW: null }).tss, 75);
   });
 
-  it('ignores running power', () => assert.equal(build({ sport: 'run', normPowerW: 300 }).tss, 50));
+  it('ignores running power', () =>
+    assert.equal(build({ sport: 'run', normPowerW: 300 }).loadMethod, 'duration'));
 
   for (const [name, fields, options, expected] of [
     ['30 minutes at IF 0.85', { durationS: 1800, normPowerW: 213 }, {}, 'hard'],

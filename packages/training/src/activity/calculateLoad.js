@@ -1,6 +1,6 @@
-import { DEFAULT_TSS_PER_HOUR } from '../load/fitness.js';
 import { calculateHeartRateTss } from '../load/heartRate.js';
 import { calculateTss, convertToTss } from '../load/intensity.js';
+import { RULES_BY_SPORT } from '../sports/sportRules.js';
 import { HOUR_S, KILOMETER_M, roundNumber } from '../units.js';
 
 /** @import { RideSamples } from '../ride/types.js' */
@@ -53,6 +53,6 @@ function calculateFromPlan({ durationS }, { session }) {
   return roundNumber((session.plannedTss / session.durationS) * durationS, 1);
 }
 
-function calculateFromDuration({ durationS }) {
-  return roundNumber((DEFAULT_TSS_PER_HOUR / HOUR_S) * durationS, 1);
+function calculateFromDuration({ sport, durationS }) {
+  return roundNumber((RULES_BY_SPORT[sport].tssPerHour / HOUR_S) * durationS, 1);
 }

@@ -55,9 +55,11 @@ function hasHardSamples({ powerW }, ftpW) {
 
 // A summary has no time in zones, so the session stands in for the efforts that it prescribed.
 function hasHardSummary(activity, session) {
-  const { durationS, tss } = activity;
+  const { durationS, tss, loadMethod } = activity;
   return (
     HARD_EFFORTS.some((effort) => isSustained(activity, effort)) ||
-    (session !== null && isHardSession(session) && isCompletedBy(session, { durationS, tss }))
+    (session !== null &&
+      isHardSession(session) &&
+      isCompletedBy(session, { durationS, tss, loadMethod }))
   );
 }

@@ -1,10 +1,16 @@
 import { deriveIntensityFactor } from '../load/intensity.js';
+import { calculateMeanPct } from '../load/runningPace.js';
 import { isHardSession } from '../sessions.js';
+import { RULES_BY_SPORT } from '../sports/sportRules.js';
 
 /** @import { Activity, Session } from '../types.js' */
 
 const MIN_TSS_SHARE = 0.5;
 const MIN_HARD_INTENSITY_SHARE = 0.9;
+
+// With its recoveries, a hard run averages only a few percent more than an easy one.
+const MIN_PLANNED_SPEED_SHARE = 0.98;
+const MIN_BRISK_RUN_PCT = RULES_BY_SPORT.run.easyPct.steady + 2.5;
 
 /**
  * A ride completes a session with half of its planned load. For a hard session it must also carry
@@ -14,7 +20,7 @@ const MIN_HARD_INTENSITY_SHARE = 0.9;
  * @param {Pick<Activity, 'durationS' | 'tss'> & Partial<Activity>} activity
  * @returns {boolean}
  */
-export function isCompletedBy(session, { durationS, tss, sessionId, rideType }) {
+export function isCompletedBy(session, { durationS, tss, loadMethod, sessionId, rideType }) {
   const hasEnoughLoad = tss >= session.plannedTss * MIN_TSS_SHARE;
   // The goal event's power is only an estimate, so its load alone decides.
   if (!hasEnoughLoad || !isHardSession(session) || session.role === 'goalEvent') {
@@ -23,7 +29,14 @@ export function isCompletedBy(session, { durationS, tss, sessionId, rideType }) 
   return (
     sessionId === session.id ||
     rideType === 'hard' ||
-    deriveIntensityFactor(durationS, tss) >=
-      deriveIntensityFactor(session.durationS, session.plannedTss) * MIN_HARD_INTENSITY_SHARE
+    deriveIntensityFactor(durationS, tss) >= getMinIntensityFactor(session, loadMethod)
   );
+}
+
+// A load from pace reflects the mean speed, so it is compared with the mean of the steps.
+function getMinIntensityFactor({ durationS, plannedTss, intervals }, loadMethod) {
+  if (loadMethod !== 'pace') {
+    return deriveIntensityFactor(durationS, plannedTss) * MIN_HARD_INTENSITY_SHARE;
+  }
+  return Math.min(calculateMeanPct(intervals) * MIN_PLANNED_SPEED_SHARE, MIN_BRISK_RUN_PCT) / 100;
 }

@@ -4,9 +4,6 @@ import { HOUR_S, roundNumber } from '../units.js';
 
 /** @typedef {{ fitness: number, fatigue: number }} TrainingState */
 
-/** The load of ordinary mixed riding, used wherever nothing better is known. */
-export const DEFAULT_TSS_PER_HOUR = RULES_BY_SPORT.cycle.tssPerHour;
-
 // Banister's impulse-response model with the time constants of GoldenCheetah.
 const FITNESS_GAIN = 1 - Math.exp(-1 / 42);
 const FATIGUE_GAIN = 1 - Math.exp(-1 / 7);

@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits.js';
 import { HOUR_S, KILOMETER_M, MINUTE_S } from '../units.js';
-import { isInRange } from '../values.js';
+import { isInRange, sumField } from '../values.js';
 
 /** @import { Activity, Interval } from '../types.js' */
 
@@ -19,6 +19,11 @@ const MIN_ESTIMATE_DURATION_S = 12 * MINUTE_S;
 function calculateRaceCost(distanceM) {
   const halfShare = distanceM / RACE_DISTANCES_M.half;
   return halfShare ** FATIGUE_EXPONENT[halfShare > 1 ? 'beyondHalf' : 'upToHalf'];
+}
+
+// The time that the same distance takes at threshold speed.
+function sumThresholdS(intervals) {
+  return intervals.reduce((sum, step) => sum + (step.durationS * step.targetPctFtp) / 100, 0);
 }
 
 function findDistanceOfCostM(cost) {
@@ -58,15 +63,19 @@ export function calculateTargetPace(targetPct, thresholdPaceSPerKm) {
 
 /**
  * @param {Interval[]} intervals Of a run.
+ * @returns {number} Its mean speed, in percent of threshold speed.
+ */
+export function calculateMeanPct(intervals) {
+  return (sumThresholdS(intervals) / sumField(intervals, 'durationS')) * 100;
+}
+
+/**
+ * @param {Interval[]} intervals Of a run.
  * @param {number} thresholdPaceSPerKm
  * @returns {number} The distance that running them as written covers.
  */
 export function calculateRunDistanceM(intervals, thresholdPaceSPerKm) {
-  const thresholdS = intervals.reduce(
-    (sum, { durationS, targetPctFtp }) => sum + (durationS * targetPctFtp) / 100,
-    0,
-  );
-  return Math.round((thresholdS / thresholdPaceSPerKm) * KILOMETER_M);
+  return Math.round((sumThresholdS(intervals) / thresholdPaceSPerKm) * KILOMETER_M);
 }
 
 /**
