@@ -40,10 +40,11 @@
 /**
  * Replaying a ride's events rebuilds its state. A `sample` is one second of power, cadence and
  * heart rate, and a `resume` holds the time at which the next sample starts. A `point` holds the
- * last sample's latitude, longitude and altitude, and the metres since the previous point.
+ * last sample's latitude, longitude and altitude, the metres since the previous point, and the
+ * position's accuracy in metres.
  *
  * @typedef {['sample', number | null, number | null, number | null]
- *   | ['point', number, number, number | null, number]
+ *   | ['point', number, number, number | null, number, number?]
  *   | ['resume', number]
  *   | ['skip']
  *   | ['extend', number]

@@ -1,6 +1,7 @@
 import { createLoop, parkLoop } from '../../dev/fakes/gps/paths.js';
 import { createSimulatedGps } from '../../dev/fakes/gps/receiver.js';
 import { createOdometer } from '../../src/recording/gps/odometer.js';
+import { createAscentCounter } from '../../src/recording/outdoor/ascent.js';
 
 const DISTANCE_M = 10_000;
 const TRACK = { straightM: 84.39, radiusM: 36.8 };
@@ -83,4 +84,28 @@ export function measureDistanceErrorPct({ shape, noise, seed, sport = 'run' }) {
     for (let second = 0; second < durationS; second += 1) advanceSecond(0);
   }
   return (reading.distanceM / gps.getDistanceM() - 1) * 100;
+}
+
+/**
+ * @param {{ noise: string, seed: number }} scenario
+ * @returns {number} The ascent that a flat 10 km run shows.
+ */
+export function measureFlatAscentM({ noise, seed }) {
+  let nowMs = 0;
+  const odometer = createOdometer('run');
+  const ascent = createAscentCounter();
+  const gps = createSimulatedGps({ now: () => nowMs }, { getAltitudeM: () => 40, seed });
+  gps.setConditions({ noise: NOISE_MODELS[noise] });
+  gps.location.subscribe({
+    onAccess: () => {},
+    onFix(fix) {
+      const reading = odometer.addFix(fix);
+      if (reading) ascent.addAltitude(reading.altitudeM, reading.accuracyM);
+    },
+  });
+  while (gps.getDistanceM() < DISTANCE_M) {
+    nowMs += 1000;
+    gps.advanceSecond();
+  }
+  return ascent.getAscentM();
 }

@@ -36,6 +36,7 @@ const MOTION_BY_SPORT = {
  * @property {Coordinate} position Filtered. It stays where it is during a stop.
  * @property {number} timeMs
  * @property {number | null} altitudeM
+ * @property {number} accuracyM Smoothed as the altitude is, whose error it indicates.
  * @property {number} distanceM Never decreases.
  * @property {number} speedMps 0 during a stop.
  * @property {boolean} isStopped
@@ -72,26 +73,32 @@ export function createOdometer(sport) {
       : 0;
     pathLength = createPathLength(position, { ...motion, startM: distanceM });
     detectStop = createStopDetector(motion);
-    reading = { position, timeMs, altitudeM: null, distanceM, speedMps: null, isStopped: false };
+    reading = {
+      position,
+      timeMs,
+      altitudeM: null,
+      accuracyM: null,
+      distanceM,
+      speedMps: null,
+      isStopped: false,
+    };
   }
 
-  function buildReading({ timeMs, accuracyM, altitudeM: fixAltitudeM }, position, speedMps) {
+  function buildReading(fix, position, speedMps) {
+    const { timeMs, accuracyM } = fix;
     const elapsedMs = timeMs - reading.timeMs;
-    const altitudeM = smoothValue(
-      reading.altitudeM,
-      fixAltitudeM,
-      elapsedMs,
-      ALTITUDE_SMOOTHING_MS,
-    );
+    const smoothSlowly = (key) =>
+      smoothValue(reading[key], fix[key], elapsedMs, ALTITUDE_SMOOTHING_MS);
+    const smoothed = { altitudeM: smoothSlowly('altitudeM'), accuracyM: smoothSlowly('accuracyM') };
     if (detectStop(position, speedMps, timeMs)) {
-      return { ...reading, timeMs, altitudeM, speedMps: 0, isStopped: true };
+      return { ...reading, ...smoothed, timeMs, speedMps: 0, isStopped: true };
     }
     const toleranceM = Math.max(accuracyM * CORNER_ACCURACY_SHARE, MIN_CORNER_OFFSET_M);
     const previousSpeedMps = reading.isStopped ? null : reading.speedMps;
     return {
+      ...smoothed,
       position,
       timeMs,
-      altitudeM,
       distanceM: Math.max(pathLength.addPosition(position, timeMs, toleranceM), reading.distanceM),
       speedMps: smoothValue(previousSpeedMps, speedMps, elapsedMs, motion.speedSmoothingMs),
       isStopped: false,

@@ -1,8 +1,8 @@
 import { createAscentCounter } from './ascent';
 
-function countAscentM(altitudesM) {
+function countAscentM(altitudesM, accuracyM) {
   const counter = createAscentCounter();
-  altitudesM.forEach(counter.addAltitude);
+  altitudesM.forEach((altitudeM) => counter.addAltitude(altitudeM, accuracyM));
   return counter.getAscentM();
 }
 
@@ -14,6 +14,10 @@ test('an altitude that wanders by less than 10 m is no climb', () => {
   expect(countAscentM([100, 106, 98, 107, 99, 105])).toBe(0);
 });
 
+test('a less accurate position needs a larger rise', () => {
+  expect(countAscentM([100, 125, 95, 135], 10)).toBe(40);
+});
+
 test('a dip within a climb is not climbed twice', () => {
   expect(countAscentM([100, 120, 114, 130])).toBe(30);
 });
@@ -22,7 +26,8 @@ test('the height gained during a pause is left out', () => {
   const counter = createAscentCounter();
   counter.addAltitude(100);
   counter.skipNextChange();
-  [400, 420].forEach(counter.addAltitude);
+  counter.addAltitude(400);
+  counter.addAltitude(420);
   expect(counter.getAscentM()).toBe(20);
 });
 

@@ -55,7 +55,7 @@ export function createOutdoorSensors(state, { devices, clock, location }) {
     takePointEvent() {
       const { reading } = gps.getState();
       if (reading === takenReading) return null;
-      const { position, altitudeM, distanceM } = reading;
+      const { position, altitudeM, accuracyM, distanceM } = reading;
       takenM ??= distanceM;
       const gainedM = roundTo(Math.max(distanceM - takenM, 0), 1);
       takenReading = reading;
@@ -67,6 +67,7 @@ export function createOutdoorSensors(state, { devices, clock, location }) {
         roundTo(position.longitude, 6),
         altitudeM === null ? null : roundTo(altitudeM, 1),
         gainedM,
+        Math.round(accuracyM),
       ];
     },
     discardPausedDistance({ wasAutoPaused }) {

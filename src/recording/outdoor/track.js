@@ -71,8 +71,9 @@ function spreadDistance(track, gainedM) {
  * @param {number} longitude
  * @param {number | null} altitudeM
  * @param {number} gainedM Since the previous point.
+ * @param {number} [accuracyM]
  */
-export function addTrackPoint(track, latitude, longitude, altitudeM, gainedM) {
+export function addTrackPoint(track, latitude, longitude, altitudeM, gainedM, accuracyM) {
   const { channels, heartRateBpm, splitLengthM } = track;
   const index = channels.distanceM.length - 1;
   channels.latitude[index] = latitude;
@@ -80,7 +81,7 @@ export function addTrackPoint(track, latitude, longitude, altitudeM, gainedM) {
   channels.altitudeM[index] = altitudeM;
   spreadDistance(track, gainedM);
   track.route.addPosition({ latitude, longitude });
-  if (gainedM > 0 && altitudeM !== null) track.ascent.addAltitude(altitudeM);
+  if (gainedM > 0 && altitudeM !== null) track.ascent.addAltitude(altitudeM, accuracyM);
 
   const splitCount = Math.floor(track.distanceM / splitLengthM);
   if (splitCount > track.splits.length) {
