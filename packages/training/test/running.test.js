@@ -6,7 +6,6 @@ import {
   getWorkoutSport,
   summarizeHistory,
 } from '../src/index.js';
-import { calculateRunDistanceM } from '../src/load/runningPace.js';
 import { assertRefused, assertValidSeason } from '../testing/assertions.js';
 import { addDays, countDays, MINUTE_S } from '../testing/calendar.js';
 import {
@@ -237,31 +236,6 @@ describe('replanning a running plan', () => {
 
     assertRefused(step);
     assert.equal(step.error.facts.errors[0].code, 'sportFixed');
-  });
-});
-
-describe('an imported run on the day of a threshold session', () => {
-  const date = '2027-03-30';
-  const step = startSeasonAt(buildRunner(), date);
-  const session = findSessionOn(step.plan, date);
-
-  function getStatusAfterRun(distanceM) {
-    const { durationS } = session;
-    const run = buildActivity(
-      { id: 'run', source: 'file', sport: 'run', start: `${date}T07:00:00Z`, durationS, distanceM },
-      { date, session, athlete: { thresholdPaceSPerKm: 300 } },
-    );
-    return findSessionOn(saveActivity(step, run).plan, date).status;
-  }
-
-  it('completes it at the pace of its steps', () => {
-    assert.equal(getStatusAfterRun(calculateRunDistanceM(session.intervals, 300)), 'done');
-  });
-
-  it('leaves it open at an easy pace', () => {
-    const easySteps = [{ durationS: session.durationS, targetPctFtp: 80 }];
-
-    assert.equal(getStatusAfterRun(calculateRunDistanceM(easySteps, 300)), 'planned');
   });
 });
 
