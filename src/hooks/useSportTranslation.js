@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { LANGUAGE_BY_SPORT } from '../i18n/sportWording';
 
 /**
- * Translates for one recording's sport, which may differ from the plan's. A key with the suffix
- * `_run` replaces the plain key for a run.
+ * Translates for one activity's sport, which may differ from the plan's.
  *
- * @param {'run' | 'cycle'} [sport]
- * @returns {{ t: (key: string, values?: object) => string }}
+ * @param {import('@peakward/training').Sport} [sport]
+ * @returns {{ t: import('i18next').TFunction }}
  */
 export function useSportTranslation(sport = 'cycle') {
-  const { t } = useTranslation();
-  return { t: (key, values) => t(key, { ...values, context: sport }) };
+  return useTranslation(undefined, { lng: LANGUAGE_BY_SPORT[sport] });
 }

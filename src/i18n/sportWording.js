@@ -6,7 +6,7 @@ import runnerWording from './en/runnerWording.json';
 /*
  * A runner reads a variant of English: the same keys, with runnerWording.json in place of the texts
  * that speak of rides and power. So no screen chooses its words by sport. A text about an
- * activity, whose sport may differ from the plan's, passes that language as its `lng` option.
+ * activity, whose sport may differ from the plan's, uses `useSportTranslation`.
  */
 export const LANGUAGE_BY_SPORT = { cycle: 'en', run: 'en-x-run' };
 const NAMESPACE = 'translation';

@@ -1,5 +1,6 @@
 import { toDisplayUnit } from '../../format';
 import { t } from '../../i18n';
+import { LANGUAGE_BY_SPORT } from '../../i18n/sportWording';
 import { getTargetRange } from '../../recording/outdoor/targetRange';
 import { formatMetricValue } from './metricText';
 import { describeStep } from './stepText';
@@ -55,7 +56,6 @@ export function describeCue(cue, setup, snapshot) {
     const instruction = `${describeStep(setup, stepIndex, formatSpokenDuration)}.`;
     return [instruction, describeTarget(setup, stepIndex)].filter(Boolean).join(' ');
   }
-  const isCorrection = cue === 'below' || cue === 'above';
   const { sport, targetMetric } = setup.outdoor;
-  return t(`outdoor.spoken.${cue}`, { context: isCorrection ? targetMetric : sport });
+  return t(`outdoor.spoken.${cue}`, { context: targetMetric, lng: LANGUAGE_BY_SPORT[sport] });
 }
