@@ -30,6 +30,26 @@ describe('distance', () => {
     expect(Math.round(samples.distanceM.at(-1))).toBe(input.distanceM);
   });
 
+  test('the mean speed holds while the signal is lost', async () => {
+    const { ride, gps, advanceSeconds } = await startOutdoors();
+    await advanceSeconds(200);
+    gps.setConditions({ noise: NOISE_BY_RECEPTION.none });
+    await advanceSeconds(100);
+    expectNear(ride.getSnapshot().meanSpeedMps, 3, 0.15);
+  });
+
+  test("a test's effort leaves out its warm-up", async () => {
+    const steps = [
+      [60, 75, 'warmup'],
+      [120, 106],
+    ];
+    const { ride, advanceSeconds } = await startOutdoors({ steps, workoutId: 'paceTest' });
+    await advanceSeconds(200);
+    const { testEffort } = (await ride.finish()).outdoor;
+    expect(testEffort.durationS).toBe(120);
+    expectNear(testEffort.distanceM, 360, 10);
+  });
+
   test.each([
     ['metric', 333],
     ['imperial', 536],

@@ -21,6 +21,8 @@ const NO_SAMPLES = { powerW: null, heartRateBpm: null, cadenceRpm: null, altitud
  *   targetStatus: ReturnType<typeof compareWithTarget>
  * }[]} stepResults One for each of the finished ride's `steps`, in the unit of the range. Without a
  *   target metric, `average` is the speed.
+ * @property {{ distanceM: number, durationS: number } | null} testEffort What GPS measured in the
+ *   step of a test.
  */
 
 function hasUsableDistance({ track, durationS }) {
@@ -45,6 +47,10 @@ function buildSamples(sensorSamples, state, { hasDistance, isPowerDiscarded }) {
   };
 }
 
+function measureStepM({ durationS }, startS, { distanceM }) {
+  return distanceM[startS + durationS - 1] - (distanceM[startS - 1] ?? 0);
+}
+
 function calculateStepAverage(step, startS, { samples, targetMetric }) {
   const endS = startS + step.durationS;
   if (targetMetric === 'power') return step.avgPowerW;
@@ -52,7 +58,15 @@ function calculateStepAverage(step, startS, { samples, targetMetric }) {
     return calculateMean(samples?.heartRateBpm?.slice(startS, endS));
   }
   if (!samples?.distanceM) return null;
-  return (samples.distanceM[endS - 1] - (samples.distanceM[startS - 1] ?? 0)) / step.durationS;
+  return measureStepM(step, startS, samples) / step.durationS;
+}
+
+function findTestEffort(steps, samples) {
+  const index = steps.findIndex((step) => step.isTestStep);
+  if (index < 0 || !samples?.distanceM) return null;
+  const startS = steps.slice(0, index).reduce((totalS, { durationS }) => totalS + durationS, 0);
+  const step = steps[index];
+  return { distanceM: Math.round(measureStepM(step, startS, samples)), durationS: step.durationS };
 }
 
 function listStepResults(steps, setup, samples) {
@@ -95,6 +109,7 @@ export function addOutdoorResults(ride, state) {
       untrackedS: track ? durationS - track.trackedS : 0,
       isPowerDiscarded,
       stepResults: listStepResults(ride.steps, setup, samples),
+      testEffort: findTestEffort(ride.steps, samples),
     },
   };
 }

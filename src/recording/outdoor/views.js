@@ -1,6 +1,8 @@
 /** @import { Coordinate, GpsSignal } from '../gps/types.js' */
 
 const NO_ITEMS = [];
+/** Over less, the mean speed is mostly the wait for the first position. */
+const MIN_MEAN_DISTANCE_M = 50;
 
 /**
  * The fields that an outdoor ride adds to its snapshot.
@@ -9,6 +11,7 @@ const NO_ITEMS = [];
  * @property {GpsSignal} gpsSignal
  * @property {Coordinate | null} position
  * @property {number | null} speedMps Null without a current position.
+ * @property {number | null} meanSpeedMps Up to the last position, so it holds while GPS is lost.
  * @property {number | null} distanceM Null on a timed run or ride.
  * @property {number | null} ascentM
  * @property {Coordinate[]} route
@@ -25,6 +28,8 @@ export function describeOutdoorProgress({ track }, { signal, reading, isCurrent 
     gpsSignal: signal,
     position: reading?.position ?? null,
     speedMps: isCurrent ? reading.speedMps : null,
+    meanSpeedMps:
+      track?.distanceM >= MIN_MEAN_DISTANCE_M ? track.distanceM / track.lastPointS : null,
     distanceM: track && Math.round(track.distanceM),
     ascentM: track?.ascent.getAscentM() ?? null,
     route: track?.route.getPositions() ?? NO_ITEMS,

@@ -12,17 +12,13 @@ import { usePairedRoles } from './sensorRoles';
 import { useIsSpacious } from './useIsSpacious';
 
 const MAX_STAT_COUNT = 4;
-/** Over less, the mean pace is mostly the wait for the first position. */
-const MIN_MEAN_DISTANCE_M = 50;
-
-const getMeanSpeedMps = ({ distanceM, durationS }) =>
-  distanceM >= MIN_MEAN_DISTANCE_M ? distanceM / durationS : null;
 
 const FORMATTERS = {
   distance: ({ distanceM }, units) => formatDistanceValue(distanceM, units),
   time: ({ durationS }) => formatClock(durationS),
+  timeLeft: ({ durationS, plannedS }) => formatClock(Math.max(plannedS - durationS, 0)),
   speed: ({ speedMps }, units) => formatMetricValue(speedMps, 'speed', units),
-  meanPace: (snapshot, units) => formatMetricValue(getMeanSpeedMps(snapshot), 'pace', units),
+  meanPace: ({ meanSpeedMps }, units) => formatMetricValue(meanSpeedMps, 'pace', units),
   heartRate: ({ heartRateBpm }, units) => formatMetricValue(heartRateBpm, 'heartRate', units),
   power: ({ powerW }, units) => formatMetricValue(powerW, 'power', units),
   ascent: ({ ascentM }, units) => formatNumber(toDisplayUnit(ascentM ?? 0, 'ascent', units)),
@@ -33,6 +29,7 @@ function listStatNames(setup, pairedRoles) {
   const isShownByName = {
     distance: hasGps,
     time: hasGps,
+    timeLeft: !hasGps && setup.intervals.length > 0,
     speed: hasGps && sport === 'cycle',
     meanPace: hasGps && sport === 'run',
     power: pairedRoles.includes('powerMeter'),

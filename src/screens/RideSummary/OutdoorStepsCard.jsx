@@ -1,15 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { List } from '../../components/ListRow';
 import { SectionCard } from '../../components/SectionCard';
-import { formatClock, getUnitLabel } from '../../format';
+import { formatClock } from '../../format';
 import { getStepZone } from '../../recording/outdoor/stepKinds';
 import { useTheme } from '../../theme';
-import {
-  formatDistanceValue,
-  formatMetric,
-  formatTargetRange,
-  getSpeedMetric,
-} from '../Outdoor/metricText';
+import { formatMetric, formatTargetRange, getSpeedMetric } from '../Outdoor/metricText';
 import { getOutdoorStepName } from '../Outdoor/stepText';
 import { StepResultRow } from './StepResultRow';
 
@@ -57,13 +52,9 @@ function OutdoorStepRow({ row, setup, metric }) {
   const { index, durationS, plannedS, average, range, targetStatus } = row;
   const { sport, units } = setup.outdoor;
   const times = { time: formatClock(durationS), planned: formatClock(plannedS) };
-  // A runner's threshold pace follows from the distance of the test.
-  const hasDistance = row.isTestStep && metric === 'pace' && average !== null;
   const details = [
     durationS < plannedS ? t('outdoor.summary.cutShort', times) : times.time,
     range && formatTargetRange(setup, index),
-    hasDistance &&
-      `${formatDistanceValue(average * durationS, units)} ${getUnitLabel('distance', units)}`,
   ];
   return (
     <StepResultRow

@@ -25,6 +25,7 @@ import { FtpTestResult } from './FtpTestResult';
 import { IntervalsCard } from './IntervalsCard';
 import { OutdoorNotices } from './OutdoorNotices';
 import { OutdoorStepsCard } from './OutdoorStepsCard';
+import { PaceTestResult } from './PaceTestResult';
 import { PlanEffectCard } from './PlanEffectCard';
 import { ShareActivityButton } from './ShareActivityButton';
 
@@ -60,6 +61,9 @@ export function RideSummaryScreen({ navigation }) {
     >
       <Headline titleKey="indoor.summary.headline" body={t(`indoor.summary.${uploadStatus}`)} />
       {isFtpTest && activity.sport === 'cycle' ? <FtpTestResult estimate={ftpEstimate} /> : null}
+      {isFtpTest && activity.sport === 'run' ? (
+        <PaceTestResult activity={activity} effort={outdoor.testEffort} />
+      ) : null}
       <GameRunCard rideId={rideId} />
       <ActivityHero activity={currentActivity ?? activity} summary={detail?.summary} />
       {unmeasuredS >= MIN_REPORTED_DROPOUT_S ? (

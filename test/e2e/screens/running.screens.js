@@ -1,4 +1,5 @@
 import { finishOnboarding, openTodaysSession, reportTwoDayIllness } from '../flows.js';
+import { saveRecording } from '../outdoorFlows.js';
 import { fillResult, fillRunningGoal } from '../runningFlows.js';
 import { defineTour, scrollDown } from './capture.js';
 
@@ -114,6 +115,31 @@ defineTour('running: starting a session', async (phone, capture) => {
   await phone.tap('Start run');
   await phone.skipRideTime(1000);
   await capture('run-live');
+});
+
+defineTour('running: a pace test', async (phone, capture) => {
+  await phone.launchAs('new');
+  await fillRunningGoal(phone, '10K');
+  await phone.choose('Estimate later');
+  await finishOnboarding(phone);
+  await phone.tap('Start run');
+  await phone.tap('Start run');
+  await phone.tap('Skip this step');
+  await phone.skipRideTime(780);
+  await capture('run-test');
+  await saveRecording(phone, 'run');
+  await capture('run-test-result');
+  await phone.tap('Use it');
+  await phone.getText('Your threshold pace is').waitFor();
+  await capture('run-test-confirmed');
+});
+
+defineTour('running: a timed session', async (phone, capture) => {
+  await phone.launchAs('runner');
+  await phone.tap('Start run');
+  await phone.tap('Start without GPS');
+  await phone.skipRideTime(200);
+  await capture('run-timed');
 });
 
 defineTour('running: a cyclist outdoors', async (phone, capture) => {
