@@ -1,7 +1,11 @@
 import { clampNumber } from '@peakward/training';
+import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
+import Footprints from 'lucide-react-native/icons/footprints';
+import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { getStepKind } from '../../recording/outdoor/stepKinds';
@@ -10,11 +14,17 @@ import {
   getTargetRange,
   getTargetStatus,
 } from '../../recording/outdoor/targetRange';
-import { createStylesHook, radii } from '../../theme';
+import { createStylesHook, radii, typography } from '../../theme';
 import { LiveText } from '../Ride/LiveText';
 import { useRide, useRideValue } from '../Ride/RideContext';
 import { useStepColor } from './CurrentStep';
-import { formatMetricValue, formatTargetRange, getMetricUnit, getSpeedMetric } from './metricText';
+import {
+  formatMetricValue,
+  formatTargetRange,
+  getMetricUnit,
+  getSpeedMetric,
+  isDisplayable,
+} from './metricText';
 import { describeStepFeel } from './stepText';
 import { useIsSpacious } from './useIsSpacious';
 
@@ -24,6 +34,11 @@ const FIELD_BY_METRIC = {
   speed: 'speedMps',
   power: 'powerW',
   heartRate: 'heartRateBpm',
+};
+const ICON_BY_MISSING_REASON = {
+  gps: SatelliteDish,
+  sensor: BluetoothSearching,
+  stopped: Footprints,
 };
 
 /**
@@ -38,34 +53,54 @@ export function getLeadMetric({ intervals, outdoor: { sport, hasGps, targetMetri
 
 /** The pace, speed, power or heart rate, against the step's target. */
 export function LeadReadout() {
-  const styles = useStyles();
   const { setup } = useRide();
-  const { units } = setup.outdoor;
   const metric = getLeadMetric(setup);
   const stepIndex = useRideValue((snapshot) => snapshot.stepIndex);
-  const hasReading = useRideValue((snapshot) => snapshot[FIELD_BY_METRIC[metric]] > 0);
-  const isSpacious = useIsSpacious();
   if (!metric && stepIndex === null) return null;
 
   return (
     <Stack gap="xs">
-      {metric ? (
-        <Row accessible gap="sm" align="baseline" style={styles.centered}>
-          <LiveText
-            variant={isSpacious ? 'liveCompact' : 'liveClock'}
-            color={hasReading ? 'text' : 'muted'}
-            maxFontSizeMultiplier={1}
-            selectText={(snapshot) =>
-              formatMetricValue(snapshot[FIELD_BY_METRIC[metric]], metric, units)
-            }
-          />
-          <Text variant="heading" color="secondary" maxFontSizeMultiplier={1}>
-            {getMetricUnit(metric, units)}
-          </Text>
-        </Row>
-      ) : null}
+      {metric ? <LeadValue metric={metric} /> : null}
       {stepIndex === null ? null : <StepTarget stepIndex={stepIndex} hasGauge={metric !== null} />}
     </Stack>
+  );
+}
+
+function findMissingReason(value, metric) {
+  if (isDisplayable(value, metric)) return null;
+  if (value !== null) return 'stopped';
+  return FIELD_BY_METRIC[metric] === 'speedMps' ? 'gps' : 'sensor';
+}
+
+// The reason for a missing value has the number's height, so that the layout does not shift.
+function LeadValue({ metric }) {
+  const { t } = useTranslation();
+  const { units } = useRide().setup.outdoor;
+  const field = FIELD_BY_METRIC[metric];
+  const missingReason = useRideValue((snapshot) => findMissingReason(snapshot[field], metric));
+  const variant = useIsSpacious() ? 'liveCompact' : 'liveClock';
+
+  if (missingReason) {
+    return (
+      <Row accessible gap="md" justify="center" style={{ height: typography[variant].lineHeight }}>
+        <Icon glyph={ICON_BY_MISSING_REASON[missingReason]} color="secondary" size={28} />
+        <Text variant="headline" color="secondary" maxFontSizeMultiplier={1}>
+          {t(`outdoor.missingReasons.${missingReason}`)}
+        </Text>
+      </Row>
+    );
+  }
+  return (
+    <Row accessible gap="sm" align="baseline" justify="center">
+      <LiveText
+        variant={variant}
+        maxFontSizeMultiplier={1}
+        selectText={(snapshot) => formatMetricValue(snapshot[field], metric, units)}
+      />
+      <Text variant="heading" color="secondary" maxFontSizeMultiplier={1}>
+        {getMetricUnit(metric, units)}
+      </Text>
+    </Row>
   );
 }
 
@@ -127,7 +162,6 @@ function RangeGauge({ range: { min, max }, stepIndex }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  centered: { alignSelf: 'center' },
   targetLine: { minHeight: 26 },
   track: {
     alignItems: 'center',

@@ -21,21 +21,23 @@ export function OutdoorControls({ onOpenSplits, onFinish }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const ride = useRide();
+  const { hasGps } = ride.setup.outdoor;
   const isRecording = useRideValue(({ status }) => status === 'riding');
   const canSkip = useRideValue(({ stepIndex }) => stepIndex !== null) && isRecording;
+  const label = t(canSkip ? 'indoor.controls.skip' : 'indoor.controls.finish');
 
   return (
     <Row gap="sm" justify="center" style={styles.controls}>
-      {ride.setup.outdoor.hasGps ? <LastSplitButton onPress={onOpenSplits} /> : null}
+      {hasGps ? <LastSplitButton onPress={onOpenSplits} /> : null}
       <Touchable
-        aria-label={t(canSkip ? 'indoor.controls.skip' : 'indoor.controls.finish')}
+        aria-label={label}
         onPress={() => (canSkip ? ride.skipStep() : onFinish())}
-        style={styles.button}
+        style={[styles.button, !hasGps && styles.wide]}
       >
         <Icon glyph={canSkip ? SkipForward : Square} size={canSkip ? 22 : 16} />
-        {canSkip ? null : (
+        {canSkip && hasGps ? null : (
           <Text variant="strong" maxFontSizeMultiplier={1}>
-            {t('indoor.controls.finish')}
+            {label}
           </Text>
         )}
       </Touchable>
@@ -56,7 +58,7 @@ function LastSplitButton({ onPress }) {
   const { sport, units } = useRide().setup.outdoor;
   const split = useRideValue(({ splits }) => splits.at(-1));
   return (
-    <Touchable onPress={() => onPress()} style={[styles.button, styles.splits]}>
+    <Touchable onPress={() => onPress()} style={[styles.button, styles.wide]}>
       <Icon glyph={ListOrdered} color="accent" />
       <Stack fill>
         <Text
@@ -90,6 +92,6 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.card,
   },
-  splits: { flex: 1 },
+  wide: { flex: 1 },
   primary: { width: 66, height: 66, backgroundColor: colors.button },
 }));

@@ -8,6 +8,7 @@ import { EndRideSheet } from '../Ride/EndRideSheet';
 import { RideContext, useRide } from '../Ride/RideContext';
 import { useOpenRide } from '../Ride/useOpenRide';
 import { CurrentStep } from './CurrentStep';
+import { EffortGuide } from './EffortGuide';
 import { LeadReadout } from './LeadReadout';
 import { LiveSplitsSheet } from './LiveSplitsSheet';
 import { LiveStats } from './LiveStats';
@@ -36,6 +37,7 @@ export function OutdoorScreen({ route }) {
 
 function Recording() {
   const ride = useRide();
+  const { intervals, outdoor } = ride.setup;
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const [sheet, setSheet] = useState(null);
@@ -57,6 +59,7 @@ function Recording() {
           <CurrentStep />
           <LeadReadout />
           <LiveStats />
+          {outdoor.hasGps || intervals.length > 0 ? null : <EffortGuide />}
         </ScrollView>
         <OutdoorControls onOpenSplits={() => setSheet('splits')} onFinish={() => setSheet('end')} />
       </Stack>

@@ -1,11 +1,20 @@
+import { createPlan } from '@peakward/training';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { createSimulatedGps } from '../../../dev/fakes/gps/receiver';
-import { buildRiderState, TODAY } from '../../../test/app/builders';
+import { createSimulatedGps, NOISE_BY_RECEPTION } from '../../../dev/fakes/gps/receiver';
+import { buildRiderState, SETTINGS, TODAY } from '../../../test/app/builders';
 import { createTestServices } from '../../../test/app/createTestServices';
 import { buildIntervals } from '../../../test/app/outdoorSimulation';
 import { pressButton } from '../../../test/app/rideApp';
 import { App } from '../../App';
 
+const RUNNING_SETTINGS = {
+  ...SETTINGS,
+  sport: 'run',
+  hoursPerWeek: 4,
+  longestSessionS: 4800,
+  thresholdPaceSPerKm: 300,
+  goalEvent: { ...SETTINGS.goalEvent, type: 'run', distanceM: 10_000 },
+};
 const STEPS = [
   [300, 78, 'warmup'],
   [480, 100],
@@ -13,14 +22,14 @@ const STEPS = [
 
 afterEach(() => jest.clearAllTimers());
 
-// Today's session becomes a run, and the setup screen is open for it.
+// Today's run has `STEPS`, and the setup screen is open for it.
 async function openRunSetup({ access = 'granted', ...user } = {}) {
   jest.useFakeTimers({
     now: new Date(`${TODAY}T18:00`),
     doNotFake: ['nextTick', 'queueMicrotask'],
   });
   const riderState = buildRiderState({ thresholdPaceSPerKm: 300, ...user });
-  riderState.plan.settings = { ...riderState.plan.settings, sport: 'run' };
+  riderState.plan = createPlan(RUNNING_SETTINGS, { today: TODAY, activities: [] });
   riderState.plan.sessions.find(({ date }) => date === TODAY).intervals = buildIntervals(STEPS);
 
   const services = createTestServices(riderState);
@@ -45,7 +54,7 @@ async function openRunSetup({ access = 'granted', ...user } = {}) {
   }
 
   render(<App services={services} />);
-  await pressButton(/^(Ride outdoors|Start run)$/);
+  await pressButton('Start run');
   return { services, gps, advanceSeconds };
 }
 
@@ -68,6 +77,13 @@ test('a pace below the target says to speed up', async () => {
   await advanceSeconds(10);
   expect(screen.getByText('4:46–5:16 /km')).toBeOnTheScreen();
   expect(screen.getByText('Speed up')).toBeOnTheScreen();
+});
+
+test('a missing pace says why', async () => {
+  const { gps, advanceSeconds } = await startRun();
+  gps.setConditions({ noise: NOISE_BY_RECEPTION.none });
+  await advanceSeconds(10);
+  expect(screen.getByText('Waiting for GPS')).toBeOnTheScreen();
 });
 
 test('targets follow imperial units', async () => {

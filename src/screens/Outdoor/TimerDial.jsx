@@ -10,6 +10,7 @@ import { useRide, useRideValue } from '../Ride/RideContext';
 import { useIsSpacious } from './useIsSpacious';
 
 const STROKE_WIDTH = 10;
+const TICK_WIDTH = 1.5;
 const MINUTE_S = 60;
 
 const selectShare = ({ durationS, plannedS }) =>
@@ -21,7 +22,7 @@ export function TimerDial() {
   const { intervals, outdoor } = useRide().setup;
   const isSpacious = useIsSpacious();
   const hasRing = isSpacious || intervals.length === 0;
-  const size = isSpacious ? 280 : 230;
+  const size = isSpacious ? 300 : 230;
   return (
     <Stack gap="lg" style={styles.panel}>
       <Stack accessible style={[styles.dial, hasRing && { width: size, height: size }]}>
@@ -35,9 +36,11 @@ export function TimerDial() {
           selectText={({ durationS }) => formatClock(durationS)}
         />
       </Stack>
-      <Text variant="caption" color="secondary" align="center">
-        {t('outdoor.timed.hint')}
-      </Text>
+      {intervals.length > 0 ? (
+        <Text variant="caption" color="secondary" align="center">
+          {t('outdoor.timed.hint')}
+        </Text>
+      ) : null}
     </Stack>
   );
 }
@@ -47,11 +50,18 @@ function Ring({ size }) {
   const share = useRideValue(selectShare);
   const center = size / 2;
   const radius = center - STROKE_WIDTH / 2;
+  const tickRadius = radius - 2 * STROKE_WIDTH;
   const circumference = 2 * Math.PI * radius;
   const circle = { cx: center, cy: center, r: radius, fill: 'none', strokeWidth: STROKE_WIDTH };
   return (
     <Svg aria-hidden width={size} height={size} style={StyleSheet.absoluteFill}>
       <Circle {...circle} stroke={colors.track} />
+      <Circle
+        {...circle}
+        r={tickRadius}
+        stroke={colors.muted}
+        strokeDasharray={[TICK_WIDTH, (2 * Math.PI * tickRadius) / MINUTE_S - TICK_WIDTH]}
+      />
       <Circle
         {...circle}
         stroke={colors.accent}

@@ -28,13 +28,21 @@ export const getSpeedMetric = (sport) => (sport === 'run' ? 'pace' : 'speed');
 /**
  * @param {number | null} value
  * @param {Metric} metric
+ * @returns {boolean} False without a value, and for the pace of someone who stands still.
+ */
+export const isDisplayable = (value, metric) =>
+  value !== null && (metric !== 'pace' || value >= MIN_PACE_SPEED_MPS);
+
+/**
+ * @param {number | null} value
+ * @param {Metric} metric
  * @param {Units} units
  * @returns {string} Without the unit: "5:27", "28.4" or, without a value, a dash.
  */
 export function formatMetricValue(value, metric, units) {
-  const isMissing = value === null || (metric === 'pace' && value < MIN_PACE_SPEED_MPS);
-  if (isMissing) return t('indoor.noValue');
-  return VALUE_FORMATTERS[metric](value, units);
+  return isDisplayable(value, metric)
+    ? VALUE_FORMATTERS[metric](value, units)
+    : t('indoor.noValue');
 }
 
 /**
