@@ -37,6 +37,8 @@ export function DurationInput({ name, check }) {
         {Object.entries(MAX_LENGTH_BY_PART).map(([part, maxLength]) => (
           <Stack key={part} fill>
             <TextField
+              // The form focuses an invalid field, which scrolls it into view.
+              ref={part === 'minutes' ? field.ref : undefined}
               label={t(`running.time.${part}`)}
               placeholder="0"
               inputMode="numeric"
