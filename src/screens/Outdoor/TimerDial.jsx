@@ -26,7 +26,7 @@ export function TimerDial() {
   return (
     <Stack gap="lg" style={styles.panel}>
       <Stack accessible style={[styles.dial, hasRing && { width: size, height: size }]}>
-        {hasRing ? <Ring size={size} /> : null}
+        {hasRing ? <Ring size={size} hasTicks={isSpacious} /> : null}
         <Text variant="eyebrow" color="secondary">
           {t(`outdoor.timed.${outdoor.sport}`)}
         </Text>
@@ -45,7 +45,7 @@ export function TimerDial() {
   );
 }
 
-function Ring({ size }) {
+function Ring({ size, hasTicks }) {
   const { colors } = useTheme();
   const share = useRideValue(selectShare);
   const center = size / 2;
@@ -56,12 +56,14 @@ function Ring({ size }) {
   return (
     <Svg aria-hidden width={size} height={size} style={StyleSheet.absoluteFill}>
       <Circle {...circle} stroke={colors.track} />
-      <Circle
-        {...circle}
-        r={tickRadius}
-        stroke={colors.muted}
-        strokeDasharray={[TICK_WIDTH, (2 * Math.PI * tickRadius) / MINUTE_S - TICK_WIDTH]}
-      />
+      {hasTicks ? (
+        <Circle
+          {...circle}
+          r={tickRadius}
+          stroke={colors.muted}
+          strokeDasharray={[TICK_WIDTH, (2 * Math.PI * tickRadius) / MINUTE_S - TICK_WIDTH]}
+        />
+      ) : null}
       <Circle
         {...circle}
         stroke={colors.accent}
