@@ -31,8 +31,10 @@ export function DurationInput({ name, check }) {
     field.onChange(parseDuration(nextParts));
   }
 
+  // The error is above the inputs, as a small screen may end just below the focused one.
   return (
-    <Field error={fieldState.error?.message}>
+    <Stack gap="sm">
+      {fieldState.error ? <Field error={fieldState.error.message} /> : null}
       <Row gap="sm" align="flex-start">
         {Object.entries(MAX_LENGTH_BY_PART).map(([part, maxLength]) => (
           <Stack key={part} fill>
@@ -50,6 +52,6 @@ export function DurationInput({ name, check }) {
           </Stack>
         ))}
       </Row>
-    </Field>
+    </Stack>
   );
 }
