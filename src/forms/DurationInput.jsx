@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Field, TextField } from '../components/Field';
+import { ErrorText } from '../components/ErrorText';
+import { TextField } from '../components/Field';
 import { Row, Stack } from '../components/Stack';
 import { parseDuration, splitDuration } from './parseDuration';
 
@@ -34,7 +35,7 @@ export function DurationInput({ name, check }) {
   // The error is above the inputs, as a small screen may end just below the focused one.
   return (
     <Stack gap="sm">
-      {fieldState.error ? <Field error={fieldState.error.message} /> : null}
+      {fieldState.error ? <ErrorText>{fieldState.error.message}</ErrorText> : null}
       <Row gap="sm" align="flex-start">
         {Object.entries(MAX_LENGTH_BY_PART).map(([part, maxLength]) => (
           <Stack key={part} fill>
