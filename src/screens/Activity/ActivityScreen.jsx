@@ -1,6 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { api } from '../../api';
 import { IconButton } from '../../components/Button';
@@ -8,9 +7,14 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { BackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { formatFullDate } from '../../format';
-import { LANGUAGE_BY_SPORT } from '../../i18n/sportWording';
+import { useSportTranslation } from '../../hooks/useSportTranslation';
 import { isRateableSession } from '../../plan/sessionStatus';
-import { deleteActivity, selectActivityById, selectActivitySession } from '../../store';
+import {
+  deleteActivity,
+  selectActivityById,
+  selectActivitySession,
+  selectSport,
+} from '../../store';
 import { MissingValuePrompt, findMissingValue } from '../Athlete/MissingValuePrompt';
 import { GameRunCard } from '../Games/GameRunCard';
 import { QueryFallback } from '../Loading/QueryFallback';
@@ -30,14 +34,15 @@ const CHART_HEIGHTS = [220, 220];
  */
 export function ActivityScreen({ navigation, route }) {
   const { activityId } = route.params;
-  const { t } = useTranslation();
   const dispatch = useDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
+  const planSport = useSelector(selectSport);
   const cachedActivity = useSelector((state) => selectActivityById(state, activityId));
   const currentSession = useSelector((state) => selectActivitySession(state, activityId));
   const needsDetail = !cachedActivity || cachedActivity.hasSamples;
   const query = api.endpoints.getActivity.useQuery({ activityId }, { skip: !needsDetail });
   const activity = cachedActivity ?? query.data?.activity;
+  const { t } = useSportTranslation(activity?.sport ?? planSport);
   const session = currentSession ?? query.data?.session;
   const missingValue = activity && findMissingValue(activity);
 
@@ -77,7 +82,7 @@ export function ActivityScreen({ navigation, route }) {
       </Screen>
       {isConfirming ? (
         <ConfirmSheet
-          title={t('ride.deleteTitle', { lng: LANGUAGE_BY_SPORT[activity.sport] })}
+          title={t('ride.deleteTitle')}
           body={t('ride.deleteBody')}
           confirmLabel={t('ride.delete')}
           onConfirm={confirmDeletion}

@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card';
 import { List, ListRow } from '../../components/ListRow';
 import { Touchable } from '../../components/Touchable';
-import { selectPlan } from '../../store';
+import { selectPlan, selectSport } from '../../store';
 import { spacing } from '../../theme';
 
 /**
@@ -20,6 +20,8 @@ export function GoalCourseCard({ children, ...touchableProps }) {
   const { courseId } = useSelector(selectPlan).settings.goalEvent;
   const openCourse = () =>
     courseId ? navigation.navigate('Course', { courseId }) : navigation.navigate('Courses');
+  const hasCourses = useSelector(selectSport) === 'cycle';
+  if (!hasCourses && !children) return null;
   return (
     <Card isFlush>
       <List>
@@ -28,12 +30,14 @@ export function GoalCourseCard({ children, ...touchableProps }) {
             {children}
           </Touchable>
         ) : null}
-        <ListRow
-          icon={Mountain}
-          title={t('course.title')}
-          subtitle={t(courseId ? 'course.entry.attached' : 'course.entry.none')}
-          onPress={openCourse}
-        />
+        {hasCourses ? (
+          <ListRow
+            icon={Mountain}
+            title={t('course.title')}
+            subtitle={t(courseId ? 'course.entry.attached' : 'course.entry.none')}
+            onPress={openCourse}
+          />
+        ) : null}
       </List>
     </Card>
   );

@@ -5,8 +5,10 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Mountain from 'lucide-react-native/icons/mountain';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { HeroCard } from '../../components/Card';
 import { List, ListRow } from '../../components/ListRow';
+import { selectSport } from '../../store';
 
 const ICON_BY_FEATURE = {
   adaptation: CalendarSync,
@@ -17,16 +19,22 @@ const ICON_BY_FEATURE = {
   progress: TrendingUp,
 };
 
+const FEATURES_BY_SPORT = {
+  cycle: Object.keys(ICON_BY_FEATURE),
+  run: ['adaptation', 'coach', 'recovery', 'progress'],
+};
+
 /** What the subscription contains. */
 export function BenefitList() {
   const { t } = useTranslation();
+  const sport = useSelector(selectSport);
   return (
     <HeroCard isFlush>
       <List>
-        {Object.entries(ICON_BY_FEATURE).map(([feature, icon]) => (
+        {FEATURES_BY_SPORT[sport].map((feature) => (
           <ListRow
             key={feature}
-            icon={icon}
+            icon={ICON_BY_FEATURE[feature]}
             title={t(`paywall.benefits.${feature}.title`)}
             subtitle={t(`paywall.benefits.${feature}.body`)}
           />

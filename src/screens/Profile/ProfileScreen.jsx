@@ -12,15 +12,16 @@ import { BackHeader } from '../../components/Header';
 import { List, ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { selectIsAdaptationLocked } from '../../store';
+import { selectIsAdaptationLocked, selectSport } from '../../store';
 import { useSubscriptionSummary } from '../Subscription/useSubscriptionSummary';
 import { ProfileHero } from './ProfileHero';
 
 const TRAINING_ROWS = [
   { routeName: 'Numbers', icon: Gauge, textKey: 'numbers' },
-  { routeName: 'Courses', icon: Mountain, textKey: 'profile.courses' },
+  { routeName: 'Courses', icon: Mountain, textKey: 'profile.courses', sport: 'cycle' },
   { routeName: 'Recovery', icon: HeartPulse, textKey: 'recovery' },
-  { routeName: 'Devices', icon: Bluetooth, textKey: 'devices' },
+  { routeName: 'Devices', icon: Bluetooth, textKey: 'devices', sport: 'cycle' },
+  { routeName: 'OutdoorSensors', icon: Bluetooth, textKey: 'running.sensors', sport: 'run' },
   { routeName: 'Connections', icon: Link, textKey: 'connections' },
 ];
 
@@ -33,19 +34,21 @@ export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const isLocked = useSelector(selectIsAdaptationLocked);
   const subscription = useSubscriptionSummary();
+  const sport = useSelector(selectSport);
+  const rows = TRAINING_ROWS.filter((row) => (row.sport ?? sport) === sport);
   return (
     <Screen header={<BackHeader title={t('profile.title')} onBack={navigation.goBack} />}>
       <ProfileHero />
       <Section title={t('profile.training')}>
         <Card isFlush>
           <List>
-            {TRAINING_ROWS.map(({ routeName, icon, textKey }) => (
+            {rows.map(({ routeName, icon, textKey }) => (
               <ListRow
                 key={routeName}
                 icon={icon}
                 title={t(`${textKey}.title`)}
                 subtitle={t(`${textKey}.hint`)}
-                onPress={() => navigation.navigate(routeName)}
+                onPress={() => navigation.navigate(routeName, { sport })}
               />
             ))}
           </List>

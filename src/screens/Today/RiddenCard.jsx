@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { getSessionTitle } from '../../coach';
 import { Card } from '../../components/Card';
@@ -8,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useSportTranslation } from '../../hooks/useSportTranslation';
 import { selectActivitySession } from '../../store';
 import { ActivityStats } from '../Activity/ActivityStats';
 import { getActivityTitle } from '../Activity/activityText';
@@ -18,7 +18,7 @@ import { getActivityTitle } from '../Activity/activityText';
  * @param {{ activity: import('@peakward/training').Activity }} props
  */
 export function RiddenCard({ activity }) {
-  const { t } = useTranslation();
+  const { t } = useSportTranslation(activity.sport);
   const navigation = useNavigation();
   const session = useSelector((state) => selectActivitySession(state, activity.id));
 
