@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Field, TextField } from '../components/Field';
+import { ErrorText } from '../components/ErrorText';
+import { TextField } from '../components/Field';
 import { Row, Stack } from '../components/Stack';
 import { parseDuration, splitDuration } from './parseDuration';
 
@@ -31,12 +32,16 @@ export function DurationInput({ name, check }) {
     field.onChange(parseDuration(nextParts));
   }
 
+  // The error is above the inputs, as a small screen may end just below the focused one.
   return (
-    <Field error={fieldState.error?.message}>
+    <Stack gap="sm">
+      {fieldState.error ? <ErrorText>{fieldState.error.message}</ErrorText> : null}
       <Row gap="sm" align="flex-start">
         {Object.entries(MAX_LENGTH_BY_PART).map(([part, maxLength]) => (
           <Stack key={part} fill>
             <TextField
+              // The form focuses an invalid field, which scrolls it into view.
+              ref={part === 'minutes' ? field.ref : undefined}
               label={t(`running.time.${part}`)}
               placeholder="0"
               inputMode="numeric"
@@ -48,6 +53,6 @@ export function DurationInput({ name, check }) {
           </Stack>
         ))}
       </Row>
-    </Field>
+    </Stack>
   );
 }

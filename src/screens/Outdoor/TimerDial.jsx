@@ -10,6 +10,7 @@ import { useRide, useRideValue } from '../Ride/RideContext';
 import { useIsSpacious } from './useIsSpacious';
 
 const STROKE_WIDTH = 10;
+const TICK_WIDTH = 1.5;
 const MINUTE_S = 60;
 
 const selectShare = ({ durationS, plannedS }) =>
@@ -21,11 +22,11 @@ export function TimerDial() {
   const { intervals, outdoor } = useRide().setup;
   const isSpacious = useIsSpacious();
   const hasRing = isSpacious || intervals.length === 0;
-  const size = isSpacious ? 280 : 230;
+  const size = isSpacious ? 300 : 230;
   return (
     <Stack gap="lg" style={styles.panel}>
       <Stack accessible style={[styles.dial, hasRing && { width: size, height: size }]}>
-        {hasRing ? <Ring size={size} /> : null}
+        {hasRing ? <Ring size={size} hasTicks={isSpacious} /> : null}
         <Text variant="eyebrow" color="secondary">
           {t(`outdoor.timed.${outdoor.sport}`)}
         </Text>
@@ -35,23 +36,34 @@ export function TimerDial() {
           selectText={({ durationS }) => formatClock(durationS)}
         />
       </Stack>
-      <Text variant="caption" color="secondary" align="center">
-        {t('outdoor.timed.hint')}
-      </Text>
+      {intervals.length > 0 ? (
+        <Text variant="caption" color="secondary" align="center">
+          {t('outdoor.timed.hint')}
+        </Text>
+      ) : null}
     </Stack>
   );
 }
 
-function Ring({ size }) {
+function Ring({ size, hasTicks }) {
   const { colors } = useTheme();
   const share = useRideValue(selectShare);
   const center = size / 2;
   const radius = center - STROKE_WIDTH / 2;
+  const tickRadius = radius - 2 * STROKE_WIDTH;
   const circumference = 2 * Math.PI * radius;
   const circle = { cx: center, cy: center, r: radius, fill: 'none', strokeWidth: STROKE_WIDTH };
   return (
     <Svg aria-hidden width={size} height={size} style={StyleSheet.absoluteFill}>
       <Circle {...circle} stroke={colors.track} />
+      {hasTicks ? (
+        <Circle
+          {...circle}
+          r={tickRadius}
+          stroke={colors.muted}
+          strokeDasharray={[TICK_WIDTH, (2 * Math.PI * tickRadius) / MINUTE_S - TICK_WIDTH]}
+        />
+      ) : null}
       <Circle
         {...circle}
         stroke={colors.accent}
