@@ -8,13 +8,13 @@ import { Card } from '../../components/Card';
 import { BackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { findGameRoute } from '../../games/routes';
 import { selectIsOnline, selectRider, submitGuess } from '../../store';
 import { spacing } from '../../theme';
 import { ClueDeck } from './ClueDeck';
 import { describePin } from './gameText';
 import { GuessMap } from './GuessMap';
 import { useAnnouncement } from './useAnnouncement';
+import { useGameRoute } from './useGameRoute';
 
 /**
  * The unlocked clues above a map of the whole world, which is never told the route.
@@ -28,7 +28,7 @@ export function GuessView({ run, position }) {
   const navigation = useNavigation();
   const { units } = useSelector(selectRider);
   const isOnline = useSelector(selectIsOnline);
-  const { clues } = findGameRoute(run.routeId);
+  const { clues } = useGameRoute(run.routeId);
   const pinText = pin ? describePin(pin, units) : null;
   useAnnouncement(pinText);
 

@@ -8,7 +8,6 @@ import { Screen } from '../../components/Screen';
 import { SectionCard } from '../../components/SectionCard';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { findGameRoute } from '../../games/routes';
 import { useServices } from '../../platform/services';
 import { selectRider } from '../../store';
 import { radii, useTheme } from '../../theme';
@@ -16,6 +15,7 @@ import { describePin, describeSize } from './gameText';
 import { RouteProfile } from './RouteProfile';
 import { RunResult } from './RunResult';
 import { useAnnouncement } from './useAnnouncement';
+import { useGameRoute } from './useGameRoute';
 
 /**
  * The true place of a Secret Stage, the distance to the pin, and the score.
@@ -28,7 +28,7 @@ export function RevealView({ run }) {
   const navigation = useNavigation();
   const { RouteMap } = useServices();
   const { units } = useSelector(selectRider);
-  const route = findGameRoute(run.routeId);
+  const route = useGameRoute(run.routeId);
   const pin = { latitude: run.guessLat, longitude: run.guessLon };
   const markers = [
     { id: 'guess', coordinate: pin, color: colors.button, label: t('games.reveal.yourPin') },

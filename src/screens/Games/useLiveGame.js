@@ -2,21 +2,23 @@ import { createContext, useContext, useEffect, useState, useSyncExternalStore } 
 import { useStore } from 'react-redux';
 import { createLiveGame } from '../../games/liveGame';
 import { findGameRoute, GAME_ROUTES } from '../../games/routes';
+import { convertRouteText } from '../../games/routes/convertRouteText';
 import { pickSecretRoute } from '../../games/secretStage';
-import { selectGameRuns } from '../../store';
+import { selectGameRuns, selectRider } from '../../store';
 
 /** @import { LiveGame } from '../../games/liveGame' */
 
 export const GameContext = createContext(null);
 
-function openGame(ride, choice, runs) {
+function openGame(ride, choice, state) {
   const savedGame = ride.getSavedGame();
   const { mode, routeId } = savedGame ?? choice ?? {};
   const route =
     mode === 'secret' && !savedGame
-      ? pickSecretRoute(GAME_ROUTES, runs, Math.random())
+      ? pickSecretRoute(GAME_ROUTES, selectGameRuns(state), Math.random())
       : findGameRoute(routeId);
-  return route ? createLiveGame(ride, { mode, route }) : null;
+  if (!route) return null;
+  return createLiveGame(ride, { mode, route: convertRouteText(route, selectRider(state).units) });
 }
 
 /**
@@ -28,7 +30,7 @@ function openGame(ride, choice, runs) {
  */
 export function useLiveGame(ride, choice) {
   const store = useStore();
-  const [game] = useState(() => openGame(ride, choice, selectGameRuns(store.getState())));
+  const [game] = useState(() => openGame(ride, choice, store.getState()));
   useEffect(() => game?.followRide(), [game]);
   return game;
 }

@@ -85,7 +85,7 @@ export const craterLake = createRoute({
       text: 'How deep is Crater Lake?',
       answers: ['192 m', '592 m', '1,192 m'],
       correctIndex: 1,
-      explanation: 'At 592 m, or 1,943 feet, it is the deepest lake in the United States.',
+      explanation: 'At 592 m it is the deepest lake in the United States.',
     },
     {
       distanceM: 11000,
@@ -106,7 +106,7 @@ export const craterLake = createRoute({
       text: 'How wide is the lake?',
       answers: ['3 km', '10 km', '25 km'],
       correctIndex: 1,
-      explanation: 'At its widest it is almost 10 km, or 6 miles, across.',
+      explanation: 'At its widest it is almost 10 km across.',
     },
     {
       distanceM: 40000,
