@@ -5,6 +5,7 @@ import {
   analyzeCourse,
   answerQuestion,
   buildWeekAhead,
+  isObsoleteBriefing,
   listActivityMessages,
   listDueEvents,
   listFtpMessages,
@@ -234,12 +235,40 @@ describe('the briefing', () => {
   });
 });
 
+describe('a stored briefing', () => {
+  const withRace = addRace(onTuesday, TUESDAY);
+  const briefing = ask('briefing', withRace);
+
+  it('is current while the plan holds its race', () => {
+    assert.equal(isObsoleteBriefing(briefing, withRace.plan), false);
+  });
+
+  it('is obsolete once the plan lacks its race', () => {
+    assert.equal(isObsoleteBriefing(briefing, onTuesday.plan), true);
+  });
+
+  it('is obsolete once its race is skipped', () => {
+    const sessions = withRace.plan.sessions.map((session) =>
+      session.date === TUESDAY ? { ...session, status: 'skipped' } : session,
+    );
+
+    assert.equal(isObsoleteBriefing(briefing, { ...withRace.plan, sessions }), true);
+  });
+
+  it('is kept if its race was before the start of the plan', () => {
+    const laterPlan = { ...onTuesday.plan, startDate: '2027-03-10' };
+
+    assert.equal(isObsoleteBriefing(briefing, laterPlan), false);
+  });
+});
+
 describe('fuelling', () => {
   for (const [hours, expected] of [
     [0.75, undefined],
-    [1.5, [30, null, 50]],
+    [1.5, [30, null, 45]],
     [2, [60, null, 120]],
     [3, [60, null, 180]],
+    [3.1, [60, 90, 185]],
     [5, [60, 90, 300]],
   ]) {
     it(`for ${hours} h is ${expected ?? 'none'}`, () => {

@@ -79,6 +79,31 @@ export async function deleteOtherPosts(
 /**
  * @param {Database} database
  * @param {FeedKey} feed
+ * @param {string} firstEventDate
+ * @returns {Promise<Pick<CoachMessage, 'key' | 'type' | 'facts'>[]>}
+ */
+export async function listBriefings(database, { userId, sport }, firstEventDate) {
+  const { rows } = await database.query(
+    `SELECT key, type, facts FROM coach_messages
+     WHERE user_id = $1 AND sport = $2 AND type = 'briefing' AND facts->>'eventDate' >= $3`,
+    [userId, sport, firstEventDate],
+  );
+  return rows;
+}
+
+/**
+ * @param {Database} database
+ * @param {string} userId
+ * @param {string} key
+ * @returns {Promise<void>}
+ */
+export async function deleteMessage(database, userId, key) {
+  await database.query('DELETE FROM coach_messages WHERE user_id = $1 AND key = $2', [userId, key]);
+}
+
+/**
+ * @param {Database} database
+ * @param {FeedKey} feed
  * @param {{ beforeKey?: string, limit: number }} page
  * @returns {Promise<object[]>} Newest first.
  */

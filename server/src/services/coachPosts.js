@@ -4,13 +4,20 @@ import {
   buildReplanMessage,
   buildWeekAhead,
   getReplanKey,
+  isObsoleteBriefing,
   listActivityMessages,
   listDueEvents,
   listFtpMessages,
   listWeekReviews,
 } from '@peakward/training';
 import { getBestsBefore, listActivitiesWithBests } from '../repositories/activityBests.js';
-import { deleteOtherPosts, getFactsTextByKey, savePost } from '../repositories/coachMessages.js';
+import {
+  deleteMessage,
+  deleteOtherPosts,
+  getFactsTextByKey,
+  listBriefings,
+  savePost,
+} from '../repositories/coachMessages.js';
 import { listFtpEntries } from '../repositories/ftpEntries.js';
 import { findVersionDetail, listVersionSummaries } from '../repositories/planVersions.js';
 import { getLocalDate } from '../time.js';
@@ -71,6 +78,14 @@ function isOutdated({ type, facts }, storedFactsText) {
   return type !== 'weekAhead' && storedFactsText !== JSON.stringify(facts);
 }
 
+async function deleteObsoleteBriefings(database, feed, plan) {
+  for (const briefing of await listBriefings(database, feed, plan.startDate)) {
+    if (isObsoleteBriefing(briefing, plan)) {
+      await deleteMessage(database, feed.userId, briefing.key);
+    }
+  }
+}
+
 /**
  * Posts what has happened since the feed was last read, and corrects recent messages whose data has
  * changed. It takes no lock on the rider, and each write can be repeated.
@@ -107,4 +122,5 @@ export async function updatePosts(database, { user, current, now }) {
     firstDate,
     keptKeys: keys,
   });
+  await deleteObsoleteBriefings(database, feed, plan);
 }

@@ -71,6 +71,23 @@ export function findBriefedEvent(plan, today) {
   return listDueEvents(plan, today)[0] ?? events.find(isGoal) ?? events[0];
 }
 
+function getBriefingKeyPrefix({ id, raceEntryId, date }) {
+  return `briefing:${raceEntryId ?? id}:${date}:`;
+}
+
+/**
+ * @param {Pick<CoachMessage, 'key' | 'type' | 'facts'>} message
+ * @param {Plan} plan
+ * @returns {boolean} Whether `message` is the briefing of an event that was removed, skipped or
+ *   moved to another date. False for an event before `plan.startDate`, which the plan cannot hold.
+ */
+export function isObsoleteBriefing({ key, type, facts }, plan) {
+  if (type !== 'briefing' || facts.eventDate < plan.startDate) return false;
+  return !plan.sessions
+    .filter(({ kind, status }) => kind === 'race' && status !== 'skipped')
+    .some((event) => key.startsWith(getBriefingKeyPrefix(event)));
+}
+
 function summarizeForm({ plan, context }, event) {
   const draft = readPlan(plan, context);
   const state = projectState(draft, toDay(event.date));
@@ -151,7 +168,7 @@ export function buildBriefing(input, event) {
   const setting = getSetting(plan, event);
   const isPreview = !isBriefingDue(event, context.today);
   return {
-    key: `briefing:${event.raceEntryId ?? event.id}:${event.date}:${isPreview ? 'preview' : 'due'}`,
+    key: `${getBriefingKeyPrefix(event)}${isPreview ? 'preview' : 'due'}`,
     type: 'briefing',
     date: context.today,
     facts: {
