@@ -222,6 +222,15 @@ describe('the briefing', () => {
     assert.deepEqual(ask('briefing', step).facts.warmup.intervals, warmup.intervals);
   });
 
+  it('of a virtual race keeps a warm-up that a ride has completed', () => {
+    const { plan, context } = addRace(onTuesday, TUESDAY);
+    const sessions = plan.sessions.map((session) =>
+      session.kind === 'warmup' ? { ...session, status: 'done' } : session,
+    );
+
+    assert.ok(ask('briefing', { plan: { ...plan, sessions }, context }).facts.warmup);
+  });
+
   it('paces each climb as the course analysis does', () => {
     const { facts } = ask('briefing', onTuesday, { course: HILLY_COURSE });
 

@@ -15,7 +15,7 @@ import { selectPlanId } from '../../store';
 import { createStylesHook, radii, spacing } from '../../theme';
 import { ChangeRow } from '../Changes/ChangeRow';
 import { OutlookSummary } from '../Changes/OutlookSummary';
-import { formatMessageFacts } from './formatMessageFacts';
+import { PowerRecord } from './PowerRecord';
 import { RaceDays } from './RaceDays';
 import { ReviewBars } from './ReviewBars';
 import { TrendChart } from './TrendChart';
@@ -107,21 +107,11 @@ function PlanShare({ label, done, planned, format }) {
 function Activity({ facts, rider }) {
   const { t } = useTranslation();
   const { records, comparison, durationS, doneTss } = facts;
-  const recordValues = records.map((record) => formatMessageFacts(record, rider));
   return (
     <>
-      {records.length > 0 ? (
-        <StatRow>
-          {recordValues.map((values) => (
-            <Stat
-              key={values.effortS}
-              label={t('coachFeed.activity.best', values)}
-              value={values.powerW}
-              color="good"
-            />
-          ))}
-        </StatRow>
-      ) : null}
+      {records.map((record) => (
+        <PowerRecord key={record.effortS} record={record} rider={rider} />
+      ))}
       {comparison ? (
         <>
           <PlanShare

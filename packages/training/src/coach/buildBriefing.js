@@ -4,7 +4,7 @@ import { countDaysBetween, toDay } from '../dates.js';
 import { projectState } from '../draft/projection.js';
 import { getForm } from '../load/fitness.js';
 import { buildRaceWarmup, WARMUP_GAP_S } from '../race/buildRaceWarmup.js';
-import { isOpenRide } from '../sessions.js';
+import { isActiveSession, isOpenRide } from '../sessions.js';
 import { readPlan } from '../summaries/readPlan.js';
 import { projectRaceDayForm } from '../taper/raceDayForm.js';
 import { FORM_BAND } from '../taper/solveTaper.js';
@@ -113,7 +113,7 @@ function planWarmup(plan, event, raceDayForm) {
       (session) =>
         session.raceEntryId === event.raceEntryId &&
         session.kind === 'warmup' &&
-        isOpenRide(session),
+        isActiveSession(session),
     );
     return warmup ? toWarmupFacts(warmup) : null;
   }
