@@ -5,6 +5,7 @@ import {
   analyzeCourse,
   answerQuestion,
   buildWeekAhead,
+  createPlan,
   isObsoleteBriefing,
   listActivityMessages,
   listDueEvents,
@@ -55,6 +56,15 @@ describe('the week ahead', () => {
     );
 
     assert.equal(keys[0], keys[1]);
+  });
+
+  it('has another key for a new plan towards the same goal', () => {
+    const plan = createPlan(onTuesday.plan.settings, onTuesday.context);
+
+    assert.notEqual(
+      buildWeekAhead(buildCoachInput({ ...onTuesday, plan })).key,
+      buildWeekAhead(buildCoachInput(onTuesday)).key,
+    );
   });
 });
 

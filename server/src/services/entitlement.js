@@ -44,6 +44,7 @@ export function isEntitledOnDate({ user, now, today }) {
  * @returns {Promise<void>} Rejects with `subscriptionRequired`.
  */
 export async function assertEntitled({ pool, clock }, userId) {
-  if (!isEntitled(await getUser(pool, userId), clock.now()))
+  if (!isEntitled(await getUser(pool, userId), clock.now())) {
     throw new ApiError('subscriptionRequired');
+  }
 }
