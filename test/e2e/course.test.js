@@ -96,7 +96,7 @@ test('editing the goal’s name keeps its course', async ({ phone }) => {
 
   await phone.page.getByRole('textbox', { name: 'Distance' }).focus();
   await phone.fill('Name', 'Big day');
-  await phone.tap('Rebuild');
+  await phone.tap('Save the name');
 
   await expect
     .poll(async () => (await phone.fetchFromServer()).plan.settings.goalEvent)
