@@ -26,13 +26,15 @@ export function buildErrorResponse(status, code) {
  * Services for a signed-in phone. `http.fetch` is a mock that answers with `riderState`.
  *
  * @param {import('../../src/api').Schemas['RiderState']} riderState
+ * @param {Record<string, object>} [bodyByPath] Other answers, by the path of the request.
  * @returns {import('../../src/platform/services').Services}
  */
-export function createTestServices(riderState) {
+export function createTestServices(riderState, bodyByPath) {
   const credentials = JSON.stringify({ token: 'token-1', userId: riderState.user.id });
   const ignoreSubscription = () => () => {};
+  const bodies = { '/v1/coach/messages': { messages: [] }, ...bodyByPath };
   const answerRequest = async ({ url }) =>
-    Response.json(url.includes('/coach/messages') ? { messages: [] } : riderState);
+    Response.json(bodies[new URL(url).pathname] ?? riderState);
   return {
     http: { baseUrl: 'http://api.test', fetch: jest.fn(answerRequest) },
     clock: { now: () => new Date(`${TODAY}T18:00`).getTime(), subscribe: ignoreSubscription },

@@ -34,10 +34,9 @@ async function openLobby(riderState = buildRiderState()) {
     send: jest.fn(async () => {}),
   };
   createGroupConnection.mockReturnValue(connection);
-  const services = createTestServices(riderState);
-  services.http.fetch.mockImplementation(async ({ url }) =>
-    Response.json(url.endsWith('/group-rides/current') ? { membership: snapshot } : riderState),
-  );
+  const services = createTestServices(riderState, {
+    '/v1/group-rides/current': { membership: snapshot },
+  });
   render(<App services={services} />);
   await pressButton(/Your lobby is open/);
   return { connection, services };

@@ -11,10 +11,7 @@ afterEach(() => jest.clearAllTimers());
 
 // The server answers with `riderState` as it is at the time of each request.
 async function openProfile(riderState) {
-  const services = createTestServices(riderState);
-  services.http.fetch.mockImplementation(async ({ url }) =>
-    Response.json(url.endsWith('/capabilities') ? { hasStore: true } : riderState),
-  );
+  const services = createTestServices(riderState, { '/v1/capabilities': { hasStore: true } });
   services.billing.getPlans = async () => [MONTHLY_PLAN];
   services.billing.onEntitlementChange = jest.fn(() => () => {});
   render(<App services={services} />);
