@@ -11,6 +11,7 @@ import { List, ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { selectSport } from '../../store';
 import { GroupRideRow } from '../GroupRide/GroupRideRow';
+import { useCurrentGroupRide } from '../GroupRide/useCurrentGroupRide';
 
 const MARK_DONE_ROW = {
   titleKey: 'session.markDone',
@@ -49,6 +50,7 @@ export function OtherWaysSection({ sessionId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sport = useSelector(selectSport);
+  const groupRide = useCurrentGroupRide();
 
   const renderRow = ({ titleKey, hintKey = `${titleKey}Hint`, icon, routeName }, params) => (
     <ListRow
@@ -68,7 +70,7 @@ export function OtherWaysSection({ sessionId }) {
             ? SESSION_ROWS_BY_SPORT[sport].map((row) => renderRow(row, { sessionId }))
             : null}
           {FREE_ROWS_BY_SPORT[sport].map((row) => renderRow(row))}
-          {sport === 'cycle' ? <GroupRideRow /> : null}
+          {sport === 'cycle' || groupRide ? <GroupRideRow ride={groupRide} /> : null}
         </List>
       </Card>
     </Section>
