@@ -13,12 +13,12 @@ defineTour('profile and settings', async (phone, capture) => {
   await phone.goBack();
   await phone.tap('Settings');
   await phone.toggle('Session reminder');
-  await capture('settings');
+  await capture('app-settings');
   await phone.setAccountConditions({ areNotificationsAllowed: false });
   await phone.toggle('Plan changes');
-  await capture('settings-blocked');
+  await capture('app-settings-blocked');
   await scrollDown(phone, 2000);
-  await capture('settings-end');
+  await capture('app-settings-end');
   await phone.tap('licences');
   await capture('licences');
   await phone.tap('@babel/core');
