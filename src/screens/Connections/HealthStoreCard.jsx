@@ -1,14 +1,7 @@
 import Heart from 'lucide-react-native/icons/heart';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Badge } from '../../components/Badge';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { Row, Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import { useTask } from '../../hooks/useTask';
 import { useServices } from '../../platform/services';
 import {
@@ -18,7 +11,7 @@ import {
   selectHealthRead,
   selectIsOnline,
 } from '../../store';
-import { spacing } from '../../theme';
+import { SourceCard } from './SourceCard';
 
 function findProblem({ status, hasOptIn, isOnline }) {
   if (status === 'unavailable') return status;
@@ -44,56 +37,31 @@ export function HealthStoreCard({ scope }) {
 
   const name = t(`healthStore.names.${healthStore.id}`);
   const problem = findProblem({ status, hasOptIn, isOnline });
-  const connectButton = (
-    <Button
-      isCompact
-      variant="tinted"
-      label={t('healthStore.connect')}
-      accessibilityLabel={t('healthStore.connectName', { name })}
-      isBusy={isBusy}
-      onPress={startConnect}
-    />
-  );
 
   return (
-    <Card isFlush role="group" aria-label={name}>
-      <ListRow
-        icon={Heart}
-        title={name}
-        subtitle={t(`healthStore.hints.${scope}`)}
-        accessory={hasOptIn ? <Badge tone="good" label={t('healthStore.on')} /> : connectButton}
-      />
-      {hasOptIn || problem ? (
-        <Stack gap="sm" style={styles.actions}>
-          {problem ? (
-            <Text variant="caption" color="caution">
-              {t(`healthStore.problems.${problem}`, { name, context: scope })}
-            </Text>
-          ) : null}
-          {hasOptIn ? (
-            <Row gap="sm" wrap>
-              <Button
-                fill
-                isCompact
-                variant="tinted"
-                icon={RefreshCw}
-                label={t('healthStore.readNow')}
-                isBusy={isBusy || status === 'reading'}
-                isDisabled={!isOnline}
-                onPress={startConnect}
-              />
-              <Button
-                isCompact
-                variant="secondary"
-                label={t('healthStore.disconnect')}
-                onPress={() => dispatch(disconnectHealthStore(scope))}
-              />
-            </Row>
-          ) : null}
-        </Stack>
-      ) : null}
-    </Card>
+    <SourceCard
+      icon={Heart}
+      name={name}
+      subtitle={t(`healthStore.hints.${scope}`)}
+      status={hasOptIn ? { tone: 'good', label: t('healthStore.on') } : null}
+      problemText={problem ? t(`healthStore.problems.${problem}`, { name, context: scope }) : null}
+      connectAction={{
+        label: t('healthStore.connect'),
+        accessibilityLabel: t('healthStore.connectName', { name }),
+        isBusy,
+        onPress: startConnect,
+      }}
+      syncAction={{
+        icon: RefreshCw,
+        label: t('healthStore.readNow'),
+        isBusy: isBusy || status === 'reading',
+        isDisabled: !isOnline,
+        onPress: startConnect,
+      }}
+      disconnectAction={{
+        label: t('healthStore.disconnect'),
+        onPress: () => dispatch(disconnectHealthStore(scope)),
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({ actions: { paddingBottom: spacing.md } });
