@@ -1,4 +1,4 @@
-import { addDays, getHistoryStartDate } from '@peakward/training';
+import { getHistoryStartDate } from '@peakward/training';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,9 +12,7 @@ import { Headline } from '../../components/Headline';
 import { MessageState } from '../../components/MessageState';
 import { Screen, useRefreshProps } from '../../components/Screen';
 import { ICON_BY_SPORT } from '../../components/sportIcons';
-import { Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { formatDayRange, formatDistance, formatLoad } from '../../format';
+import { Stack } from '../../components/Stack';
 import {
   refreshRiderState,
   selectActivities,
@@ -26,6 +24,8 @@ import { spacing } from '../../theme';
 import { ActivityCard } from '../Activity/ActivityCard';
 import { PagedList } from '../Loading/PagedList';
 import { groupByWeek } from './groupByWeek';
+import { RecentWeeksCard } from './RecentWeeksCard';
+import { WeekHeading } from './WeekHeading';
 
 const getRowKey = (row) => row.key;
 const getRowType = (row) => row.type;
@@ -39,7 +39,7 @@ const getRowType = (row) => row.type;
 export function HistoryScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { today, sport, units } = useSelector(selectRider);
+  const { today, sport } = useSelector(selectRider);
   const cachedActivities = useSelector(selectActivities);
   const pendingCommands = useSelector(selectPendingCommands);
   const beforeDate = getHistoryStartDate(useSelector(selectPlan));
@@ -48,7 +48,9 @@ export function HistoryScreen({ navigation }) {
   const openImport = () => navigation.navigate('Import');
 
   const rows = useMemo(() => {
-    const deletedIds = pendingCommands.map((command) => command.pathParams?.activityId);
+    const deletedIds = pendingCommands
+      .filter(({ operationId }) => operationId === 'deleteActivity')
+      .map(({ pathParams }) => pathParams.activityId);
     const olderActivities = (query.data?.pages ?? [])
       .flatMap((page) => page.activities)
       .filter(({ id }) => !deletedIds.includes(id));
@@ -59,35 +61,18 @@ export function HistoryScreen({ navigation }) {
   }, [cachedActivities, beforeDate, query.data, pendingCommands]);
 
   function renderRow({ item }) {
-    if (item.type === 'ride') {
-      return (
-        <View style={styles.ride}>
-          <DateGutter
-            date={item.activity.date}
-            isToday={item.activity.date === today}
-            isDateHidden={!item.isFirstOfDay}
-          >
-            <ActivityCard activity={item.activity} />
-          </DateGutter>
-        </View>
-      );
-    }
-    const endDate = addDays(item.startDate, 6);
-    const year = endDate.slice(0, 4);
-    const range = formatDayRange(item.startDate, endDate);
-    const runDistance =
-      item.runDistanceM > 0 && sport === 'run'
-        ? formatDistance(item.runDistanceM, units, sport)
-        : null;
+    if (item.type === 'week') return <WeekHeading week={item} />;
+    const { activity, isFirstOfDay } = item;
     return (
-      <Row justify="space-between" wrap style={styles.week}>
-        <Text role="heading" variant="heading">
-          {today.startsWith(year) ? range : `${range} ${year}`}
-        </Text>
-        <Text variant="caption" color="secondary">
-          {[runDistance, formatLoad(item)].filter(Boolean).join(' · ')}
-        </Text>
-      </Row>
+      <View style={styles.ride}>
+        <DateGutter
+          date={activity.date}
+          isToday={activity.date === today}
+          isDateHidden={!isFirstOfDay}
+        >
+          <ActivityCard activity={activity} />
+        </DateGutter>
+      </View>
     );
   }
 
@@ -108,7 +93,12 @@ export function HistoryScreen({ navigation }) {
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        ListHeaderComponent={<Headline titleKey="rides.headline" />}
+        ListHeaderComponent={
+          <Stack gap="md">
+            <Headline titleKey="rides.headline" />
+            <RecentWeeksCard />
+          </Stack>
+        }
         ListEmptyComponent={
           <MessageState
             icon={ICON_BY_SPORT[sport]}
@@ -124,7 +114,4 @@ export function HistoryScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({
-  week: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
-  ride: { paddingBottom: spacing.sm },
-});
+const styles = StyleSheet.create({ ride: { paddingBottom: spacing.sm } });

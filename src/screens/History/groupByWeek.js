@@ -1,8 +1,12 @@
 import { getWeekStartDate } from '@peakward/training';
 
+/** @import { Activity } from '@peakward/training' */
+/** @typedef {{ type: 'week', key: string, startDate: string, durationS: number, tss: number, runDistanceM: number }} WeekRow */
+/** @typedef {{ type: 'ride', key: string, activity: Activity, isFirstOfDay: boolean }} RideRow */
+
 /**
- * @param {import('@peakward/training').Activity[]} activities In any order.
- * @returns {object[]} List rows, newest first: each week's totals, then its rides.
+ * @param {Activity[]} activities In any order.
+ * @returns {(WeekRow | RideRow)[]} List rows, newest first: each week's totals, then its rides.
  */
 export function groupByWeek(activities) {
   const rows = [];
