@@ -1,14 +1,9 @@
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { api, describeApiError } from '../../api';
-import { Banner } from '../../components/Banner';
+import { api } from '../../api';
 import { Button } from '../../components/Button';
-import { HeroCard } from '../../components/Card';
-import { ErrorText } from '../../components/ErrorText';
 import { BackHeader } from '../../components/Header';
-import { Headline } from '../../components/Headline';
 import { Screen } from '../../components/Screen';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -23,10 +18,11 @@ import {
   startTrial,
   toastShown,
 } from '../../store';
-import { BenefitList } from './BenefitList';
+import { BenefitSection } from './BenefitSection';
+import { BillingOutcome } from './BillingOutcome';
 import { listOffers } from './listOffers';
 import { OfferPicker } from './OfferPicker';
-import { ReplanTeaser } from './ReplanTeaser';
+import { PaywallHero } from './PaywallHero';
 import { StoreNotice } from './StoreNotice';
 import { useBillingTask } from './useBillingTask';
 
@@ -54,7 +50,6 @@ export function PaywallScreen({ navigation, route }) {
   const [planId, setPlanId] = useState(null);
   const offer = offers.find((candidate) => candidate.planId === planId) ?? offers[0];
   const task = useBillingTask(resumeAction);
-  const isPaid = Boolean(task.error?.facts?.receipt);
 
   function resumeAction() {
     // The rider may have left while the request was in flight, and with that dropped the action.
@@ -67,7 +62,7 @@ export function PaywallScreen({ navigation, route }) {
 
   function selectOffer(selected) {
     setPlanId(selected.planId);
-    if (!isPaid && !task.isBusy) task.reset();
+    if (!task.isPaid && !task.isBusy) task.reset();
   }
 
   function takeOffer() {
@@ -77,19 +72,7 @@ export function PaywallScreen({ navigation, route }) {
 
   const footer = (
     <>
-      {task.error ? (
-        <ErrorText>{isPaid ? t('paywall.unconfirmed') : describeApiError(task.error)}</ErrorText>
-      ) : null}
-      {task.outcome === 'nothingToRestore' ? (
-        <ErrorText>{t('paywall.nothingToRestore')}</ErrorText>
-      ) : null}
-      {task.outcome === 'pending' ? (
-        <Banner
-          icon={Hourglass}
-          title={t('paywall.pendingTitle')}
-          body={t('paywall.pendingBody')}
-        />
-      ) : null}
+      <BillingOutcome task={task} />
       {offer ? (
         <>
           <Button
@@ -111,16 +94,10 @@ export function PaywallScreen({ navigation, route }) {
       header={<BackHeader title={t('subscription.title')} onBack={navigation.goBack} />}
       footer={footer}
     >
-      <Headline
-        titleKey={[`paywall.titles.${feature}`, 'paywall.titles.general']}
-        body={t([`paywall.actions.${feature}`, `paywall.intros.${status}`])}
-      />
-      {trigger ? <ReplanTeaser trigger={trigger} /> : null}
+      <PaywallHero feature={feature} status={status} trigger={trigger} />
       {offer ? <OfferPicker offers={offers} selected={offer} onSelect={selectOffer} /> : null}
       <StoreNotice query={plansQuery} />
-      <HeroCard isFlush>
-        <BenefitList />
-      </HeroCard>
+      <BenefitSection />
       <Row justify="center" wrap>
         {plansQuery.data?.length > 0 ? (
           <Button

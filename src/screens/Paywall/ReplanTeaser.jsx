@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Card } from '../../components/Card';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useReplanPreview } from '../../hooks/useReplanPreview';
-import { spacing } from '../../theme';
+import { createStylesHook, radii, spacing } from '../../theme';
 import { ChangeRow } from '../Changes/ChangeRow';
 
 /**
@@ -13,16 +12,24 @@ import { ChangeRow } from '../Changes/ChangeRow';
  */
 export function ReplanTeaser({ trigger }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { changes } = useReplanPreview(trigger);
   if (changes.length === 0) return null;
   return (
-    <Card style={styles.card}>
+    <Stack style={styles.panel}>
       <Text variant="eyebrow" color="accent">
         {t('paywall.teaser')}
       </Text>
       <ChangeRow change={changes[0]} changes={changes} />
-    </Card>
+    </Stack>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 0, paddingBottom: spacing.xs } });
+const useStyles = createStylesHook((colors) => ({
+  panel: {
+    padding: spacing.md,
+    paddingBottom: 0,
+    borderRadius: radii.row,
+    backgroundColor: colors.inset,
+  },
+}));

@@ -9,10 +9,10 @@ const IDLE = { isBusy: false, outcome: null, error: null, action: null };
  *
  * @param {() => void} onEntitled
  * @returns {{
- *   isBusy: boolean, error: object | null,
+ *   isBusy: boolean, isPaid: boolean, error: object | null,
  *   outcome: import('../../store/subscriptionActions').BillingOutcome | null,
  *   runAction: (action: Function) => Promise<void>, retryAction: () => Promise<void>, reset: () => void
- * }}
+ * }} `isPaid` means that the store took the payment, and `error` is the server's.
  */
 export function useBillingTask(onEntitled) {
   const dispatch = useDispatch();
@@ -41,6 +41,7 @@ export function useBillingTask(onEntitled) {
 
   return {
     ...state,
+    isPaid: Boolean(state.error?.facts?.receipt),
     runAction,
     retryAction: () => runAction(failedAction),
     reset: () => setState(IDLE),

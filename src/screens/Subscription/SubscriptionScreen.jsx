@@ -2,13 +2,11 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { BackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
 import { useServices } from '../../platform/services';
 import { selectSubscriptionStatus } from '../../store';
-import { BenefitList } from '../Paywall/BenefitList';
+import { BenefitSection } from '../Paywall/BenefitSection';
 import { StatusHero } from './StatusHero';
 
 /**
@@ -37,11 +35,7 @@ export function SubscriptionScreen({ navigation }) {
       footer={footer}
     >
       <StatusHero />
-      <Section title={t('subscription.benefits')}>
-        <Card isFlush>
-          <BenefitList />
-        </Card>
-      </Section>
+      <BenefitSection />
     </Screen>
   );
 }

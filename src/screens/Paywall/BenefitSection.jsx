@@ -6,7 +6,9 @@ import Mountain from 'lucide-react-native/icons/mountain';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { List, ListRow } from '../../components/ListRow';
+import { Card } from '../../components/Card';
+import { Section } from '../../components/Section';
+import { TipList } from '../../components/TipList';
 import { selectSport } from '../../store';
 
 const ICON_BY_FEATURE = {
@@ -19,22 +21,17 @@ const ICON_BY_FEATURE = {
 };
 
 /** What the subscription contains. Virtual racing is for cyclists only. */
-export function BenefitList() {
+export function BenefitSection() {
   const { t } = useTranslation();
   const isRunner = useSelector(selectSport) === 'run';
   const benefits = Object.entries(ICON_BY_FEATURE).filter(
     ([feature]) => !(isRunner && feature === 'races'),
   );
   return (
-    <List>
-      {benefits.map(([feature, icon]) => (
-        <ListRow
-          key={feature}
-          icon={icon}
-          title={t(`paywall.benefits.${feature}.title`)}
-          subtitle={t(`paywall.benefits.${feature}.body`)}
-        />
-      ))}
-    </List>
+    <Section title={t('subscription.benefits')}>
+      <Card isFlush>
+        <TipList textKey="paywall.benefits" iconByTip={Object.fromEntries(benefits)} />
+      </Card>
+    </Section>
   );
 }
