@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { HeroCard } from '../../components/Card';
 import { Eyebrow } from '../../components/Eyebrow';
-import { Row, Stack } from '../../components/Stack';
+import { NameHeading } from '../../components/NameHeading';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatDuration, formatMeasure, formatPace, toLocalTime } from '../../format';
 import { selectRider } from '../../store';
-import { spacing } from '../../theme';
-import { ActivityStats, STAT_COLUMN_WIDTH } from './ActivityStats';
+import { ActivityStats } from './ActivityStats';
 import { getActivityColor, getActivityTitle } from './activityText';
+import { StatGrid } from './StatGrid';
 
 const MIN_RECORDED_SHARE = 0.95;
 
@@ -45,22 +46,20 @@ export function ActivityHero({ activity, summary }) {
           label={[t(`rides.sources.${source}`), toLocalTime(activity.start)].join(' · ')}
           tint={getActivityColor(activity)}
         />
-        <Text role="heading" variant="headline">
-          {getActivityTitle(activity)}
-        </Text>
+        <NameHeading variant="headline" name={getActivityTitle(activity)} />
       </Stack>
       <ActivityStats activity={activity} />
       {details.length > 0 ? (
-        <Row wrap style={styles.details}>
+        <StatGrid>
           {details.map(([key, value]) => (
-            <View key={key} accessible style={styles.detail}>
+            <View key={key} accessible>
               <Text variant="caption" color="secondary">
                 {t(`rides.details.${key}`)}
               </Text>
               <Text variant="rowTitle">{value}</Text>
             </View>
           ))}
-        </Row>
+        </StatGrid>
       ) : null}
       <Text variant="caption" color="secondary">
         {t(`rides.loadMethods.${loadMethod}`, { ftpW })}
@@ -73,8 +72,3 @@ export function ActivityHero({ activity, summary }) {
     </HeroCard>
   );
 }
-
-const styles = StyleSheet.create({
-  details: { rowGap: spacing.md },
-  detail: { minWidth: STAT_COLUMN_WIDTH, paddingRight: spacing.sm },
-});

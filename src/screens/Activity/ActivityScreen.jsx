@@ -75,10 +75,10 @@ export function ActivityScreen({ navigation, route }) {
         ) : null}
         {query.data ? <ActivityAnalysis detail={query.data} /> : null}
         {query.data?.series ? <ShareActivityButton activityId={activityId} /> : null}
-        {activity?.sport === 'cycle' ? <MarkRaceButton activityId={activityId} /> : null}
         {needsDetail && !query.data ? (
           <QueryFallback query={query} heights={CHART_HEIGHTS} />
         ) : null}
+        {activity?.sport === 'cycle' ? <MarkRaceButton activityId={activityId} /> : null}
       </Screen>
       {isConfirming ? (
         <ConfirmSheet

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Row } from '../../components/Stack';
 import { Stat } from '../../components/Stat';
 import {
   formatClock,
@@ -11,10 +9,7 @@ import {
   getUnitLabel,
 } from '../../format';
 import { selectRider } from '../../store';
-import { spacing } from '../../theme';
-
-/** Fixed, so that a ride's other numbers can line up below these. */
-export const STAT_COLUMN_WIDTH = '33.3%';
+import { StatGrid } from './StatGrid';
 
 /** From an hour, the seconds do not fit the column on a small phone. */
 const MAX_CLOCK_S = 3600;
@@ -43,12 +38,10 @@ export function ActivityStats({ activity }) {
     },
   ];
   return (
-    <Row align="flex-start" wrap>
+    <StatGrid>
       {stats.filter(Boolean).map((stat) => (
-        <View key={stat.label} style={{ minWidth: STAT_COLUMN_WIDTH, paddingRight: spacing.md }}>
-          <Stat {...stat} />
-        </View>
+        <Stat key={stat.label} {...stat} />
       ))}
-    </Row>
+    </StatGrid>
   );
 }

@@ -5,14 +5,14 @@ import { getSessionHeadline, getSessionTitle } from '../../coach';
 import { Button } from '../../components/Button';
 import { WeekBars } from '../../components/charts/WeekBars';
 import { List } from '../../components/ListRow';
-import { ProgressBar } from '../../components/ProgressBar';
 import { SessionThumbnail } from '../../components/SessionThumbnail';
 import { Row, Stack } from '../../components/Stack';
 import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
-import { formatDay, formatDuration, formatNumber, formatSigned } from '../../format';
+import { formatDay, formatNumber, formatSigned } from '../../format';
 import { selectPlanId } from '../../store';
 import { createStylesHook, radii, spacing } from '../../theme';
+import { PlanShareBars } from '../Activity/PlanShareBars';
 import { ChangeRow } from '../Changes/ChangeRow';
 import { OutlookSummary } from '../Changes/OutlookSummary';
 import { PowerRecord } from './PowerRecord';
@@ -87,25 +87,7 @@ function Changes({ facts }) {
   );
 }
 
-function PlanShare({ label, done, planned, format }) {
-  const { t } = useTranslation();
-  return (
-    <Stack accessible gap="xs">
-      <Row justify="space-between">
-        <Text variant="caption" color="secondary">
-          {label}
-        </Text>
-        <Text variant="label">
-          {t('coachFeed.activity.ofPlan', { done: format(done), planned: format(planned) })}
-        </Text>
-      </Row>
-      <ProgressBar share={Math.min(1, done / planned)} />
-    </Stack>
-  );
-}
-
 function Activity({ facts, rider }) {
-  const { t } = useTranslation();
   const { records, comparison, durationS, doneTss } = facts;
   return (
     <>
@@ -113,20 +95,7 @@ function Activity({ facts, rider }) {
         <PowerRecord key={record.effortS} record={record} rider={rider} />
       ))}
       {comparison ? (
-        <>
-          <PlanShare
-            label={t('coachFeed.activity.time')}
-            done={durationS}
-            planned={comparison.session.durationS}
-            format={formatDuration}
-          />
-          <PlanShare
-            label={t('coachFeed.activity.load')}
-            done={doneTss}
-            planned={comparison.session.plannedTss}
-            format={(tss) => t('coachFeed.tss', { value: formatNumber(tss) })}
-          />
-        </>
+        <PlanShareBars session={comparison.session} durationS={durationS} tss={doneTss} />
       ) : null}
     </>
   );

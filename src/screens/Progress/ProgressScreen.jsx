@@ -1,5 +1,4 @@
 import History from 'lucide-react-native/icons/history';
-import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -17,13 +16,13 @@ import {
   selectToday,
 } from '../../store';
 import { QueryFallback } from '../Loading/QueryFallback';
-import { LockedState } from '../Paywall/LockedState';
 import { SyncStatus } from '../Today/SyncStatus';
 import { FitnessCard } from './FitnessCard';
 import { findTrend, PERIODS } from './fitnessPeriods';
 import { FtpEstimateCard } from './FtpEstimateCard';
 import { FtpHistoryCard } from './FtpHistoryCard';
 import { HistoryFitnessCard } from './HistoryFitnessCard';
+import { LockedProgress } from './LockedProgress';
 import { PaceBanner } from './PaceBanner';
 import { PowerCurveCard } from './PowerCurveCard';
 import { RunnerCards } from './RunnerCards';
@@ -114,14 +113,7 @@ export function ProgressScreen({ navigation }) {
           ) : null}
         </>
       )}
-      {isLocked ? (
-        <LockedState
-          feature="progress"
-          icon={Lock}
-          title={t('progress.lockedTitle')}
-          body={t('progress.lockedBody')}
-        />
-      ) : null}
+      {isLocked ? <LockedProgress /> : null}
     </Screen>
   );
 }
