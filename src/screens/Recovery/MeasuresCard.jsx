@@ -94,10 +94,10 @@ function RangeTrack({ summary, color }) {
 const useStyles = createStylesHook((colors) => ({
   row: { paddingVertical: spacing.md },
   name: { flex: 41 },
-  value: { flex: 31 },
+  value: { flex: 33 },
   unit: { letterSpacing: 0 },
   track: {
-    flex: 28,
+    flex: 26,
     height: TRACK_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',

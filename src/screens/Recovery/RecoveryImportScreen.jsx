@@ -14,9 +14,9 @@ import { Card } from '../../components/Card';
 import { ErrorText } from '../../components/ErrorText';
 import { BackHeader } from '../../components/Header';
 import { Headline } from '../../components/Headline';
-import { List, ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
+import { TipList } from '../../components/TipList';
 import { useTask } from '../../hooks/useTask';
 import { useServices } from '../../platform/services';
 import { previewRecoveryFile, saveRecoveryFile, selectIsOnline } from '../../store';
@@ -37,6 +37,7 @@ export function RecoveryImportScreen({ navigation }) {
   const { filePicker } = useServices();
   const isOnline = useSelector(selectIsOnline);
   const [{ files, preview, error }, setState] = useState({ files: [] });
+  const pickTask = useTask();
   const saveTask = useTask();
   const [file, ...nextFiles] = files;
   const isReading = Boolean(file) && !preview && !error;
@@ -47,10 +48,12 @@ export function RecoveryImportScreen({ navigation }) {
     setState({ files: pickedFiles, preview: answer.data, error: answer.error });
   }
 
-  async function pickFiles() {
+  async function pickAndPreview() {
     const pickedFiles = await filePicker.pickFiles();
     if (pickedFiles.length > 0) await previewFirstFile(pickedFiles);
   }
+
+  const pickFiles = () => pickTask.runTask(pickAndPreview);
 
   async function savePreview() {
     const result = await saveTask.runTask(() => dispatch(saveRecoveryFile(preview.days)));
@@ -68,7 +71,7 @@ export function RecoveryImportScreen({ navigation }) {
       onPress={nextFiles.length > 0 ? () => previewFirstFile(nextFiles) : pickFiles}
     />
   );
-  const footer = preview ? (
+  const actions = preview ? (
     <>
       {saveTask.error ? <ErrorText>{describeApiError(saveTask.error)}</ErrorText> : null}
       <Button
@@ -94,7 +97,12 @@ export function RecoveryImportScreen({ navigation }) {
   return (
     <Screen
       header={<BackHeader title={t('recovery.sources.file')} onBack={navigation.goBack} />}
-      footer={footer}
+      footer={
+        <>
+          {pickTask.error ? <ErrorText>{t('import.pickerFailed')}</ErrorText> : null}
+          {actions}
+        </>
+      }
     >
       {preview ? <FilePreview fileName={file.name} preview={preview} /> : null}
       {isReading ? <Skeleton heights={CARD_HEIGHTS} /> : null}
@@ -122,16 +130,7 @@ function ImportIntro({ fileName, error, isOnline }) {
         <Banner icon={WifiOff} title={t('common.offline')} body={t('recovery.file.offline')} />
       )}
       <Card isFlush>
-        <List>
-          {Object.entries(ICON_BY_TIP).map(([tip, icon]) => (
-            <ListRow
-              key={tip}
-              icon={icon}
-              title={t(`recovery.file.tips.${tip}.title`)}
-              subtitle={t(`recovery.file.tips.${tip}.body`)}
-            />
-          ))}
-        </List>
+        <TipList textKey="recovery.file.tips" iconByTip={ICON_BY_TIP} />
       </Card>
     </>
   );
