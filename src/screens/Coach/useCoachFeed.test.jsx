@@ -33,6 +33,13 @@ function renderFeed(store) {
   });
 }
 
+// Returns the function that answers the next request.
+function deferNextResponse({ http }) {
+  let resolveResponse;
+  http.fetch.mockReturnValueOnce(new Promise((resolve) => (resolveResponse = resolve)));
+  return resolveResponse;
+}
+
 const readStoredCache = (services) => services.keyValueStorage.getItem('persist:peakward');
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
@@ -53,6 +60,21 @@ test('offline, a briefing is hidden once its event has left the plan', async () 
   expect(result.current.messages).toEqual([]);
 });
 
+test('an answer stays while a feed that was requested before it loads', async () => {
+  const { store, services } = await launchApp();
+  const resolveEarlierFeed = deferNextResponse(services);
+  const { result } = renderFeed(store);
+  await advanceTime();
+  act(() => store.dispatch(askCoach('onTrack', null)));
+  await advanceTime();
+  deferNextResponse(services);
+
+  resolveEarlierFeed(Response.json({ messages: [] }));
+  await advanceTime();
+
+  expect(result.current.messages).toMatchObject([{ type: 'onTrack' }]);
+});
+
 test('deleting the account erases the stored briefing', async () => {
   const { store, services } = await launchApp();
   services.http.fetch.mockResolvedValueOnce(Response.json({ messages: [PAST_BRIEFING] }));
@@ -69,8 +91,7 @@ test('deleting the account erases the stored briefing', async () => {
 
 test("a late response with the previous rider's feed is not stored for the next", async () => {
   const { store, services } = await launchApp();
-  let resolveResponse;
-  services.http.fetch.mockReturnValueOnce(new Promise((resolve) => (resolveResponse = resolve)));
+  const resolveResponse = deferNextResponse(services);
   const { unmount } = renderFeed(store);
   await advanceTime();
   expect(services.http.fetch.mock.lastCall[0].url).toContain('/coach/messages');
