@@ -1,6 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 import { HeroCard } from '../../components/Card';
+import { NameHeading } from '../../components/NameHeading';
 import { Stack } from '../../components/Stack';
 import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
@@ -29,9 +30,7 @@ export function BriefingHero({ message, children }) {
     <HeroCard>
       <CardHeading icon={Flag} label={t('coachFeed.types.briefing')} />
       <Stack gap="xs">
-        <Text role="heading" variant="headline">
-          {title}
-        </Text>
+        <NameHeading variant="headline" name={title} />
         <Text color="secondary">
           {t('coachFeed.briefing.when', { day: formatDay(eventDate), stage })}
         </Text>

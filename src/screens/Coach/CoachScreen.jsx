@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card';
 import { TabHeader } from '../../components/Header';
-import { List, ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
+import { TipList } from '../../components/TipList';
 import { selectIsAdaptationLocked } from '../../store';
 import { LockedState } from '../Paywall/LockedState';
 import { SyncStatus } from '../Today/SyncStatus';
@@ -27,16 +27,7 @@ function LockedCoach() {
         body={t('coachFeed.locked.body')}
       />
       <Card isFlush>
-        <List>
-          {Object.entries(ICON_BY_BENEFIT).map(([benefit, icon]) => (
-            <ListRow
-              key={benefit}
-              icon={icon}
-              title={t(`coachFeed.locked.${benefit}.title`)}
-              subtitle={t(`coachFeed.locked.${benefit}.body`)}
-            />
-          ))}
-        </List>
+        <TipList textKey="coachFeed.locked" iconByTip={ICON_BY_BENEFIT} />
       </Card>
     </>
   );

@@ -13,7 +13,7 @@ import {
   describeClimbSize,
   describeDecisiveReason,
   formatClimbTime,
-  formatDistanceValue,
+  formatLengthValue,
   formatGrade,
   formatPosition,
 } from './courseText';
@@ -72,7 +72,7 @@ export function ClimbSheet({ course, climb, onClose }) {
               <Stat label={t('course.climb.steepest')} value={formatGrade(maxGradePct)} />
               <Stat
                 label={t('course.climb.toFinish', { unit: getUnitLabel('distance', units) })}
-                value={formatDistanceValue(climb.toFinishM, units)}
+                value={formatLengthValue(climb.toFinishM, units)}
               />
             </>
           )}

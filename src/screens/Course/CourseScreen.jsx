@@ -7,9 +7,9 @@ import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/Button';
 import { HeroCard } from '../../components/Card';
 import { BackHeader } from '../../components/Header';
+import { NameHeading } from '../../components/NameHeading';
 import { Screen } from '../../components/Screen';
 import { Row, Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import { selectIsGoalAhead, selectUser } from '../../store';
 import { AttachAction } from './AttachAction';
 import { ClimbList } from './ClimbList';
@@ -60,9 +60,7 @@ export function CourseScreen({ navigation, route }) {
         footer={isGoalAhead && !isAttached ? <AttachAction course={course} /> : null}
       >
         <Stack gap="xs">
-          <Text role="heading" variant="stat">
-            {course.name}
-          </Text>
+          <NameHeading variant="stat" name={course.name} />
           {isAttached ? (
             <Row>
               <Badge icon={Flag} label={t('course.goal.badge')} />

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { Stat, StatRow } from '../../components/Stat';
 import { formatHours, formatNumber, getUnitLabel, toDisplayUnit } from '../../format';
 import { selectRider } from '../../store';
-import { formatDistanceValue } from './courseText';
+import { formatLengthValue } from './courseText';
 
 /**
  * Distance, ascent and the finish time. Without a finish time, it counts the climbs.
@@ -22,7 +22,7 @@ export function CourseStats({ course: { distanceM, ascentM, climbs }, analysis, 
     <StatRow>
       <Stat
         label={t('course.stats.distance', { unit: getUnitLabel('distance', units) })}
-        value={formatDistanceValue(distanceM, units, sport)}
+        value={formatLengthValue(distanceM, units, sport)}
       />
       <Stat
         label={t('course.stats.ascent', { unit: getUnitLabel('ascent', units) })}

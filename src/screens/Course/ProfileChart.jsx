@@ -6,7 +6,7 @@ import { AxisLabel } from '../../components/charts/AxisLabel';
 import { ChartSurface } from '../../components/charts/ChartSurface';
 import { formatMeasure, formatNumber } from '../../format';
 import { useTheme } from '../../theme';
-import { formatDistanceValue, formatLength } from './courseText';
+import { formatLengthValue, formatLength } from './courseText';
 import { findGradeBand, layOutProfile, selectClimbLabels } from './layOutProfile';
 
 const X_AXIS_HEIGHT = 22;
@@ -119,11 +119,11 @@ function DistanceAxis({ lengthM, units, width }) {
   return (
     <>
       <AxisLabel bottom={0} left={0}>
-        {formatDistanceValue(0, units)}
+        {formatLengthValue(0, units)}
       </AxisLabel>
       {X_TICK_SHARES.map((share) => (
         <AxisLabel key={share} bottom={0} centerX={share * width}>
-          {formatDistanceValue(share * lengthM, units)}
+          {formatLengthValue(share * lengthM, units)}
         </AxisLabel>
       ))}
       <AxisLabel bottom={0} right={0}>

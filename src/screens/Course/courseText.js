@@ -21,7 +21,7 @@ const MAX_AT_FINISH_M = 200;
  * @param {import('@peakward/training').Sport} [sport]
  * @returns {string} "8.4" or "160", or for a run "21.1": with a decimal only where it matters.
  */
-export function formatDistanceValue(distanceM, units, sport = 'cycle') {
+export function formatLengthValue(distanceM, units, sport = 'cycle') {
   const value = toDisplayUnit(distanceM, 'distance', units);
   return value.toLocaleString('en-GB', {
     maximumFractionDigits: sport === 'run' || value < MIN_WHOLE_DISTANCE ? 1 : 0,
@@ -34,7 +34,7 @@ export function formatDistanceValue(distanceM, units, sport = 'cycle') {
  * @returns {string} "8.4 km" or "160 km".
  */
 export function formatLength(distanceM, units) {
-  return `${formatDistanceValue(distanceM, units)} ${getUnitLabel('distance', units)}`;
+  return `${formatLengthValue(distanceM, units)} ${getUnitLabel('distance', units)}`;
 }
 
 /**
@@ -43,7 +43,7 @@ export function formatLength(distanceM, units) {
  * @returns {string} "km 28" or "mile 17.4".
  */
 export function formatPosition(distanceM, units) {
-  return t(`course.position.${units}`, { value: formatDistanceValue(distanceM, units) });
+  return t(`course.position.${units}`, { value: formatLengthValue(distanceM, units) });
 }
 
 /**

@@ -11,9 +11,9 @@ import { HeroCard } from '../../components/Card';
 import { ErrorText } from '../../components/ErrorText';
 import { BackHeader } from '../../components/Header';
 import { Headline } from '../../components/Headline';
-import { List, ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
+import { TipList } from '../../components/TipList';
 import { useTask } from '../../hooks/useTask';
 import { importFiles, selectImports, selectIsOnline, selectPlan } from '../../store';
 import { spacing } from '../../theme';
@@ -77,26 +77,19 @@ export function ImportScreen({ navigation }) {
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
-          <Stack gap="lg" style={styles.header}>
-            <Headline titleKey="import.title" body={t('import.body')} />
+          <Stack gap="md" style={styles.header}>
             {hasBatch ? (
               <>
                 <ImportStatusCard imports={imports} />
                 {hasPlan && !isRunning ? <HistoryFitnessCard /> : null}
               </>
             ) : (
-              <HeroCard isFlush>
-                <List>
-                  {Object.entries(ICON_BY_TIP).map(([tip, icon]) => (
-                    <ListRow
-                      key={tip}
-                      icon={icon}
-                      title={t(`import.tips.${tip}.title`)}
-                      subtitle={t(`import.tips.${tip}.body`, IMPORT_LIMITS)}
-                    />
-                  ))}
-                </List>
-              </HeroCard>
+              <>
+                <Headline titleKey="import.title" body={t('import.body')} />
+                <HeroCard isFlush>
+                  <TipList textKey="import.tips" iconByTip={ICON_BY_TIP} values={IMPORT_LIMITS} />
+                </HeroCard>
+              </>
             )}
           </Stack>
         }

@@ -29,7 +29,7 @@ export function ImportStatusCard({ imports }) {
   return (
     <HeroCard>
       <Stack gap="sm" aria-live="polite">
-        <Text variant="heading">
+        <Text role="heading" variant="headline">
           {current ? t('import.running', { pct: Math.floor(share * 100) }) : t('import.finished')}
         </Text>
         {current ? (

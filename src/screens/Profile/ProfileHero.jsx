@@ -16,6 +16,7 @@ import {
 import { selectPlan, selectUser } from '../../store';
 
 const NO_VALUE = '–';
+const MIN_EMAIL_FONT_SCALE = 0.7;
 
 /** Who is signed in, and the numbers that their targets come from. */
 export function ProfileHero() {
@@ -33,7 +34,12 @@ export function ProfileHero() {
       <Row gap="md">
         <Logo size={44} />
         <Stack fill>
-          <Text variant="rowTitle" numberOfLines={1}>
+          <Text
+            variant="rowTitle"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={MIN_EMAIL_FONT_SCALE}
+          >
             {email}
           </Text>
           <Text variant="caption" color="secondary">
@@ -55,7 +61,7 @@ export function ProfileHero() {
           {weight}
           <Stat
             label={t('profile.powerToWeight')}
-            value={ftpW && weightKg ? (ftpW / weightKg).toFixed(1) : NO_VALUE}
+            value={ftpW && weightKg ? (ftpW / weightKg).toFixed(2) : NO_VALUE}
           />
         </StatRow>
       )}

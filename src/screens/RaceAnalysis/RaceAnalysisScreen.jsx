@@ -6,6 +6,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { HeroCard } from '../../components/Card';
 import { BackHeader } from '../../components/Header';
+import { NameHeading } from '../../components/NameHeading';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -53,9 +54,7 @@ export function RaceAnalysisScreen({ navigation, route }) {
   return (
     <Screen header={header}>
       <Stack gap="xs">
-        <Text role="heading" variant="title">
-          {getRaceTitle(race)}
-        </Text>
+        <NameHeading variant="title" name={getRaceTitle(race)} />
         <Text color="secondary">{describePastRace(race)}</Text>
       </Stack>
       {sprint ? (

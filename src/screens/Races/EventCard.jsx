@@ -3,7 +3,9 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { createStylesHook, radii, spacing, tabularFigures, TOUCH_TARGET_SIZE } from '../../theme';
+import { createStylesHook, radii, tabularFigures, TOUCH_TARGET_SIZE } from '../../theme';
+
+const MAX_NAME_LINE_COUNT = 3;
 
 /**
  * A race in the calendar or in the plan. The whole card is the button.
@@ -31,16 +33,22 @@ export function EventCard({ time, timeCaption, name, details, badge, icon, hint,
             {timeCaption}
           </Text>
         </Stack>
-        <Stack fill>
-          <Text variant="rowTitle">{name}</Text>
-          <Text variant="caption" color="secondary">
-            {details}
-          </Text>
-          {badge ? <Row style={styles.badge}>{badge}</Row> : null}
+        <Stack gap="xs" fill>
+          <Row gap="sm">
+            <Stack fill>
+              <Text variant="rowTitle" numberOfLines={MAX_NAME_LINE_COUNT}>
+                {name}
+              </Text>
+              <Text variant="caption" color="secondary">
+                {details}
+              </Text>
+            </Stack>
+            <View style={styles.action}>
+              <Icon glyph={icon} />
+            </View>
+          </Row>
+          {badge ? <Row>{badge}</Row> : null}
         </Stack>
-        <View style={styles.action}>
-          <Icon glyph={icon} />
-        </View>
       </Row>
     </Card>
   );
@@ -48,7 +56,6 @@ export function EventCard({ time, timeCaption, name, details, badge, icon, hint,
 
 const useStyles = createStylesHook((colors) => ({
   time: { minWidth: 48, alignItems: 'center' },
-  badge: { marginTop: spacing.xs },
   action: {
     width: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,

@@ -48,21 +48,6 @@ export function NotificationsCard() {
 
   return (
     <>
-      {!isGranted && (hasReminders || hasPlanAlerts) ? (
-        <Banner
-          tone="caution"
-          icon={BellOff}
-          title={t('reminders.blockedTitle')}
-          body={t('reminders.blockedBody')}
-        >
-          <Button
-            isCompact
-            variant="raised"
-            label={t('reminders.openSettings')}
-            onPress={appSettings.open}
-          />
-        </Banner>
-      ) : null}
       <Card isFlush>
         <List>
           <View>
@@ -94,6 +79,21 @@ export function NotificationsCard() {
           />
         </List>
       </Card>
+      {!isGranted && (hasReminders || hasPlanAlerts) ? (
+        <Banner
+          tone="caution"
+          icon={BellOff}
+          title={t('reminders.blockedTitle')}
+          body={t('reminders.blockedBody')}
+        >
+          <Button
+            isCompact
+            variant="raised"
+            label={t('reminders.openSettings')}
+            onPress={appSettings.open}
+          />
+        </Banner>
+      ) : null}
     </>
   );
 }
