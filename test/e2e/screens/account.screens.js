@@ -1,4 +1,4 @@
-import { openSettings, signOut } from '../flows.js';
+import { openSettings, signOut, skipTodaysSession } from '../flows.js';
 import { defineTour, scrollDown } from './capture.js';
 
 defineTour('profile and settings', async (phone, capture) => {
@@ -16,6 +16,7 @@ defineTour('profile and settings', async (phone, capture) => {
   await capture('app-settings');
   await phone.setAccountConditions({ areNotificationsAllowed: false });
   await phone.toggle('Plan changes');
+  await phone.getButton(/settings$/i).scrollIntoViewIfNeeded();
   await capture('app-settings-blocked');
   await scrollDown(phone, 2000);
   await capture('app-settings-end');
@@ -40,6 +41,13 @@ defineTour('passkeys', async (phone, capture) => {
   await phone.getText('Passkey added.').waitFor();
   await phone.getText('Passkey added.').waitFor({ state: 'hidden' });
   await capture('passkeys');
+  await phone.setOffline(true);
+  await phone.tap(/^Remove/);
+  await capture('passkeys-remove');
+  await phone.tap(/^Remove/);
+  await phone.page.getByRole('alert').waitFor();
+  await capture('passkeys-offline');
+  await phone.setOffline(false);
   await phone.goBack();
   await phone.tap('Sign out');
   await capture('sign-out');
@@ -52,6 +60,9 @@ defineTour('passkeys', async (phone, capture) => {
 
 defineTour('purchases', async (phone, capture) => {
   await phone.launchAs('free');
+  await skipTodaysSession(phone);
+  await capture('paywall-teaser');
+  await phone.launch();
   await phone.tap('Profile');
   await phone.tap('Subscription');
   await capture('paywall-plans');
@@ -71,11 +82,12 @@ defineTour('purchases', async (phone, capture) => {
   await phone.setAccountConditions({ storeMode: 'absent' });
   await phone.setSubscription('expired');
   await phone.tap('Subscription');
+  await phone.getText('Purchases are unavailable').scrollIntoViewIfNeeded();
   await capture('paywall-no-store');
   await phone.goBack();
   await phone.setOffline(true);
   await phone.tap('Subscription');
-  await phone.getText('Prices didn’t load').waitFor();
+  await phone.getText('Prices didn’t load').scrollIntoViewIfNeeded();
   await capture('paywall-offline');
 });
 

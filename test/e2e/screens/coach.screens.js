@@ -64,7 +64,15 @@ defineTour('coach virtual race', async (phone, capture) => {
     },
     samples: { powerW: Array(300).fill(390), ...channels },
   });
-  const race = { id: 'league', date: '2027-03-09', durationS: 2700 };
+  const entry = {
+    name: 'North Downs Wheelers and Weald Road Club Tuesday night winter league, round nine',
+    start: '2027-03-09T19:00:00Z',
+    type: 'race',
+    profile: 'punchy',
+    category: null,
+    externalEventId: null,
+  };
+  const race = { id: 'league', date: '2027-03-09', durationS: 2700, entry };
   await sendCommand(phone, `/v1/plans/${planId}/triggers`, { trigger: { type: 'addRace', race } });
   await phone.launch();
   await phone.tap(/^Done$/);
@@ -77,8 +85,10 @@ defineTour('coach virtual race', async (phone, capture) => {
   await capture('coach-virtual-briefing');
 });
 
-defineTour('coach runner', async (phone, capture) => {
+defineTour('coach runner, in miles', async (phone, capture) => {
   await phone.launchAs('runner');
+  await sendCommand(phone, '/v1/profile', { profile: { units: 'imperial' } }, 'PATCH');
+  await phone.launch();
   await phone.openTab('Coach');
   await captureMessage(phone, capture, 'The week ahead', 'coach-runner');
   await captureMessage(phone, capture, 'Your run', 'coach-runner-run');

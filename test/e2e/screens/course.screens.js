@@ -79,7 +79,7 @@ defineTour('course states', async (phone, capture) => {
   await capture('courses-refused');
   const heldRoutes = [];
   await phone.page.route('**/v1/courses?*', (route) => heldRoutes.push(route));
-  const name = 'Three Hundred Kilometres of the Northern Highlands';
+  const name = 'Three Hundred Kilometres of the Northern Highlands and the Western Sea Loch Road';
   await phone.pickFiles('Choose a GPX file', [
     buildCourseFile({ name, distanceM: 312_000, hills: MANY_HILLS }),
   ]);
@@ -90,6 +90,11 @@ defineTour('course states', async (phone, capture) => {
   await capture('course-no-ftp');
   await scrollDown(phone, 620);
   await capture('course-no-ftp-end');
+  await phone.tap('Open the map');
+  await capture('course-map-long-name');
+  await phone.goBack();
+  await phone.goBack();
+  await capture('courses-long-name');
 });
 
 defineTour('course in miles and offline', async (phone, capture) => {

@@ -1,3 +1,4 @@
+import { sendCommand } from '../coachFlows.js';
 import {
   addRaceByHand,
   openLinkedCalendar,
@@ -5,6 +6,9 @@ import {
   startPlanWithOneHardSession,
 } from '../raceFlows.js';
 import { defineTour, scrollDown } from './capture.js';
+
+const LONG_NAME =
+  'North Downs Wheelers and Weald Road Club Tuesday night winter league, round nine';
 
 const setPlatformMode = (phone, mode) =>
   phone.callApi('/dev/providers/racingPlatform', { body: { mode } });
@@ -54,12 +58,13 @@ defineTour('races: by hand', async (phone, capture) => {
   await capture('races-by-hand-end');
   await phone.goBack();
   await phone.choose('Tuesday 9 March');
-  await addRaceByHand(phone, 'North Downs Wheelers Tuesday night winter league, round 12');
+  await addRaceByHand(phone, LONG_NAME);
   await phone.tap(/^Done$/);
   await phone.tap('Add a race by hand');
   await capture('races-by-hand-refused');
   await phone.goBack();
   await phone.openTab('Today');
+  await capture('races-today-long-name');
   await phone.tap('Mark as done');
   await phone.tap('Save ride');
   await phone.waitUntilSynced();
@@ -98,8 +103,15 @@ defineTour('races: states', async (phone, capture) => {
   await phone.setOffline(true);
   await phone.openTab('Races');
   await capture('races-offline');
+  await openOrdinaryRide(phone);
+  await phone.tap('Analyse as a race');
+  await capture('races-analysis-offline');
   await phone.setOffline(false);
+  await sendCommand(phone, '/v1/profile', { profile: { units: 'imperial' } }, 'PATCH');
+  await phone.launch();
   await openLinkedCalendar(phone);
+  await phone.getButton(/^19:30.*Ridge Hill Climb/).scrollIntoViewIfNeeded();
+  await capture('races-miles');
   await setPlatformMode(phone, 'failing');
   await phone.launch();
   await phone.openTab('Races');

@@ -1,3 +1,4 @@
+import { sendCommand } from '../coachFlows.js';
 import {
   onboardWithoutFtp,
   linkBikeComputer,
@@ -7,6 +8,9 @@ import {
 } from '../flows.js';
 import { buildFitFile } from '../rideFiles.js';
 import { defineTour, scrollDown } from './capture.js';
+
+const LONG_NAME =
+  'Over the North Downs and back along the river with the Wheelers, into a headwind';
 
 defineTour('progress and history', async (phone, capture) => {
   await phone.launchAs('subscriber');
@@ -35,10 +39,62 @@ defineTour('progress and history', async (phone, capture) => {
   await capture('ride-detail-offline');
 });
 
+defineTour('progress states, in miles', async (phone, capture) => {
+  await phone.launchAs('subscriber');
+  await sendCommand(phone, '/v1/profile', { profile: { units: 'imperial' } }, 'PATCH');
+  await sendCommand(phone, '/v1/activities', {
+    activity: {
+      id: 'long-name',
+      source: 'manual',
+      sport: 'cycle',
+      name: LONG_NAME,
+      start: '2027-03-08T09:00:00Z',
+      durationS: 3000,
+      distanceM: 24_000,
+      ascentM: 410,
+      perceivedEffort: 'easy',
+    },
+  });
+  const heldRoutes = [];
+  const queryUrl = /\/v1\/(progress|ftp|connections)$/;
+  await phone.page.route(queryUrl, (route) => heldRoutes.push(route));
+  await phone.launch();
+  await phone.waitUntilSynced();
+  await phone.openTab('Progress');
+  await scrollDown(phone, 3000);
+  await capture('progress-loading');
+  await phone.page.route(queryUrl, (route) => route.abort());
+  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await phone.getText('That didn’t load').waitFor({ timeout: 30_000 });
+  await scrollDown(phone, 3000);
+  await capture('progress-error');
+  await phone.setOffline(true);
+  await capture('progress-offline');
+  await phone.tap('Ride history');
+  await scrollDown(phone, 200);
+  await capture('rides-miles');
+  await phone.tap(LONG_NAME);
+  await capture('ride-miles');
+  await phone.goBack();
+  await scrollDown(phone, 6000);
+  await capture('rides-offline');
+  await phone.tap('Import rides');
+  await capture('import-offline');
+  await phone.goBack();
+  await phone.goBack();
+  await phone.openTab('Today');
+  await phone.tap('Profile');
+  await capture('profile-pounds');
+  await phone.tap('Connections');
+  await capture('connections-offline');
+});
+
 defineTour('import', async (phone, capture) => {
   await phone.launchAs('free');
   await phone.openTab('Progress');
   await capture('progress-free');
+  await scrollDown(phone, 3000);
+  await capture('progress-locked');
   await openImport(phone);
   await capture('import');
   const ride = buildFitFile({ start: '2027-03-08T06:00:00Z', powerW: null });
@@ -106,6 +162,9 @@ defineTour('connections and export', async (phone, capture) => {
   await phone.page.getByRole('button', { name: 'Sync now' }).nth(1).click();
   await phone.getButton('Link again').waitFor();
   await capture('connections-linked');
+  await phone.tap('Unlink');
+  await capture('connections-unlink');
+  await phone.tap('Cancel');
   await phone.page
     .getByRole('button', { name: /^Link (?!again)/ })
     .first()
