@@ -108,8 +108,15 @@ export function PaywallScreen({ navigation, route }) {
             onPress={() => task.runAction(restorePurchases())}
           />
         ) : null}
-        <Button isCompact variant="quiet" label={t('paywall.terms')} onPress={openTerms} />
-        <Button isCompact variant="quiet" label={t('preferences.privacy')} onPress={openPrivacy} />
+        <Row>
+          <Button isCompact variant="quiet" label={t('paywall.terms')} onPress={openTerms} />
+          <Button
+            isCompact
+            variant="quiet"
+            label={t('preferences.privacy')}
+            onPress={openPrivacy}
+          />
+        </Row>
       </Row>
     </Screen>
   );

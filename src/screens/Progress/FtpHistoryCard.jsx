@@ -5,12 +5,11 @@ import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card';
 import { LineChart } from '../../components/charts/LineChart';
 import { SectionCard } from '../../components/SectionCard';
-import { Stat } from '../../components/Stat';
+import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { formatFullDate, formatShortDate, formatSigned } from '../../format';
 import { selectToday, selectUser } from '../../store';
 import { useTheme } from '../../theme';
-import { StatGrid } from '../Activity/StatGrid';
 
 /**
  * The rider's FTP now, and each value that it has had.
@@ -33,7 +32,7 @@ export function FtpHistoryCard({ entries }) {
   const hasHistory = entries.length > 1;
   return (
     <Card>
-      <StatGrid>
+      <StatRow>
         <Stat term="ftp" label={t('progress.ftpStat')} value={String(ftpW)} />
         {weightKg ? (
           <Stat label={t('progress.wattsPerKg')} value={(ftpW / weightKg).toFixed(2)} />
@@ -44,7 +43,7 @@ export function FtpHistoryCard({ entries }) {
             value={formatSigned(ftpW - entries[0].ftpW)}
           />
         ) : null}
-      </StatGrid>
+      </StatRow>
       {hasHistory ? (
         <FtpChart entries={entries} />
       ) : (
