@@ -1,14 +1,16 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { HeroCard } from '../../components/Card';
+import { Card } from '../../components/Card';
 import { Sheet } from '../../components/Sheet';
 import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { formatNumber, getUnitLabel, toDisplayUnit } from '../../format';
 import { selectUser } from '../../store';
+import { darkColors, spacing, ThemeProvider } from '../../theme';
 import {
   describeClimbSize,
   describeDecisiveReason,
@@ -55,36 +57,38 @@ export function ClimbSheet({ course, climb, onClose }) {
       onClose={onClose}
       footer={<Button fill variant="secondary" label={t('common.done')} onPress={onClose} />}
     >
-      <HeroCard>
-        <StatRow>
-          {pacing ? (
-            <>
-              <Stat label={t('course.climb.time')} value={formatClimbTime(pacing.durationS)} />
-              <Stat label={t('course.climb.target')} value={formatNumber(pacing.targetW)} />
-            </>
-          ) : null}
-          <Stat
-            label={t('course.climb.gain', { unit: getUnitLabel('ascent', units) })}
-            value={formatNumber(toDisplayUnit(gainM, 'ascent', units))}
-          />
-          {pacing ? null : (
-            <>
-              <Stat label={t('course.climb.steepest')} value={formatGrade(maxGradePct)} />
-              <Stat
-                label={t('course.climb.toFinish', { unit: getUnitLabel('distance', units) })}
-                value={formatLengthValue(climb.toFinishM, units)}
-              />
-            </>
-          )}
-        </StatRow>
-        <ProfileChart course={course} climb={climb} units={units} height={150} />
-        <Text variant="caption" color="secondary" align="center">
-          {t('course.climb.grades', {
-            context: pacing ? 'steepest' : '',
-            maxGrade: formatGrade(maxGradePct),
-          })}
-        </Text>
-      </HeroCard>
+      <ThemeProvider scheme="dark">
+        <Card style={styles.panel}>
+          <StatRow>
+            {pacing ? (
+              <>
+                <Stat label={t('course.climb.time')} value={formatClimbTime(pacing.durationS)} />
+                <Stat label={t('course.climb.target')} value={formatNumber(pacing.targetW)} />
+              </>
+            ) : null}
+            <Stat
+              label={t('course.climb.gain', { unit: getUnitLabel('ascent', units) })}
+              value={formatNumber(toDisplayUnit(gainM, 'ascent', units))}
+            />
+            {pacing ? null : (
+              <>
+                <Stat label={t('course.climb.steepest')} value={formatGrade(maxGradePct)} />
+                <Stat
+                  label={t('course.climb.toFinish', { unit: getUnitLabel('distance', units) })}
+                  value={formatLengthValue(climb.toFinishM, units)}
+                />
+              </>
+            )}
+          </StatRow>
+          <ProfileChart course={course} climb={climb} units={units} height={150} />
+          <Text variant="caption" color="secondary" align="center">
+            {t('course.climb.grades', {
+              context: pacing ? 'steepest' : '',
+              maxGrade: formatGrade(maxGradePct),
+            })}
+          </Text>
+        </Card>
+      </ThemeProvider>
       {decisiveReason ? (
         <Banner
           tone="caution"
@@ -96,3 +100,6 @@ export function ClimbSheet({ course, climb, onClose }) {
     </Sheet>
   );
 }
+
+// In the dark scheme a hero card has the sheet's own colour, so this panel takes the page's.
+const styles = StyleSheet.create({ panel: { gap: spacing.lg, backgroundColor: darkColors.page } });

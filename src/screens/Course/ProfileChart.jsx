@@ -6,11 +6,11 @@ import { AxisLabel } from '../../components/charts/AxisLabel';
 import { ChartSurface } from '../../components/charts/ChartSurface';
 import { formatMeasure, formatNumber } from '../../format';
 import { useTheme } from '../../theme';
-import { formatLengthValue, formatLength } from './courseText';
+import { formatLength, formatLengthValue } from './courseText';
 import { findGradeBand, layOutProfile, selectClimbLabels } from './layOutProfile';
+import { listDistanceTicks } from './listDistanceTicks';
 
 const X_AXIS_HEIGHT = 22;
-const X_TICK_SHARES = [0.25, 0.5, 0.75];
 const LABEL_PADDING = { top: 22, bottom: 20 };
 const CLIMB_LABEL_OFFSET = 20;
 const CLIMB_LABEL_INSET = 6;
@@ -121,9 +121,9 @@ function DistanceAxis({ lengthM, units, width }) {
       <AxisLabel bottom={0} left={0}>
         {formatLengthValue(0, units)}
       </AxisLabel>
-      {X_TICK_SHARES.map((share) => (
+      {listDistanceTicks(lengthM, units).map(({ value, share }) => (
         <AxisLabel key={share} bottom={0} centerX={share * width}>
-          {formatLengthValue(share * lengthM, units)}
+          {String(value)}
         </AxisLabel>
       ))}
       <AxisLabel bottom={0} right={0}>
