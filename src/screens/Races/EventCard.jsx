@@ -24,7 +24,7 @@ export function EventCard({ time, timeCaption, name, details, badge, icon, hint,
   const styles = useStyles();
   return (
     <Card accessibilityHint={hint} onPress={onPress}>
-      <Row gap="md">
+      <Row gap="md" align="flex-start">
         <Stack style={styles.time}>
           <Text variant="rowTitle" style={tabularFigures}>
             {time}
@@ -55,7 +55,12 @@ export function EventCard({ time, timeCaption, name, details, badge, icon, hint,
 }
 
 const useStyles = createStylesHook((colors) => ({
-  time: { minWidth: 48, alignItems: 'center' },
+  time: {
+    minWidth: 48,
+    minHeight: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   action: {
     width: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,
