@@ -11,6 +11,7 @@ import { commandSettled } from './outboxSlice';
  * @typedef {object} LocalChange
  * @property {string} commandId
  * @property {boolean} [isSettled]
+ * @property {string} [feedRequestId] The latest load of the feed that began after it had settled.
  * @property {import('@peakward/training/src/coach/types').CoachMessage} [answer]
  * @property {{ key: string, item: string, isChecked: boolean }} [tick]
  */
@@ -25,8 +26,18 @@ const initialState = {
   lastReadId: 0,
 };
 
-function adoptFeed(state, { payload: { pages } }) {
-  state.localChanges = state.localChanges.filter(({ isSettled }) => !isSettled);
+// A load that began earlier, or that only adds an older page, lacks the results of these changes.
+function tagSettledChanges(state, { meta }) {
+  if (meta.arg.direction) return;
+  for (const change of state.localChanges) {
+    if (change.isSettled) change.feedRequestId = meta.requestId;
+  }
+}
+
+function adoptFeed(state, { payload: { pages }, meta }) {
+  state.localChanges = state.localChanges.filter(
+    ({ feedRequestId }) => feedRequestId !== meta.requestId,
+  );
   const briefings = pages
     .flatMap(({ messages }) => messages)
     .filter(({ type }) => type === 'briefing');
@@ -56,6 +67,7 @@ export const coachSlice = createSlice({
         state.userId === userId ? state : { ...initialState, userId },
       )
       .addCase(signedOut, () => initialState)
+      .addMatcher(api.endpoints.coachMessagePages.matchPending, tagSettledChanges)
       .addMatcher(api.endpoints.coachMessagePages.matchFulfilled, adoptFeed),
   selectors: { selectCoachState: (state) => state },
 });

@@ -14,6 +14,15 @@ const loadFeed = (messages) => ({
   },
 });
 
+const requestFeed = (direction) => ({
+  type: 'api/executeQuery/pending',
+  meta: {
+    requestId: 'request',
+    requestStatus: 'pending',
+    arg: { endpointName: 'coachMessagePages', direction },
+  },
+});
+
 const ASKED = localChangeAdded({ commandId: 'command', answer: { key: 'answer' } });
 
 test('an answer stays on the phone until the server has it and the feed has reloaded', () => {
@@ -21,7 +30,13 @@ test('an answer stays on the phone until the server has it and the feed has relo
 
   expect(countChanges([ASKED, loadFeed([])])).toBe(1);
   expect(countChanges([ASKED, commandSettled('command')])).toBe(1);
-  expect(countChanges([ASKED, commandSettled('command'), loadFeed([])])).toBe(0);
+  expect(countChanges([ASKED, commandSettled('command'), requestFeed(), loadFeed([])])).toBe(0);
+});
+
+test('loading an older page keeps an answer that the first page lacks', () => {
+  const actions = [ASKED, commandSettled('command'), requestFeed('forward'), loadFeed([])];
+
+  expect(reduceActions(actions).localChanges).toHaveLength(1);
 });
 
 test('of a loaded feed, only the newest briefing is kept', () => {
