@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { SECOND_MS } from '../time.js';
+import { PreparingClient } from './PreparingClient.js';
 
 const TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -14,6 +15,9 @@ export function createPool(databaseUrl, logger) {
   types.setTypeParser(pg.types.builtins.DATE, (text) => text);
 
   const pool = new pg.Pool({
+    Client: PreparingClient,
+    // Queries that are started together on one client share a round trip.
+    pipeline: true,
     connectionString: databaseUrl,
     connectionTimeoutMillis: TIMEOUT_MS,
     statement_timeout: TIMEOUT_MS,

@@ -10,13 +10,26 @@ async function runBetween(client, { begin, commit, rollback }, work) {
   }
 }
 
-async function runOnConnection(pool, begin, work) {
+/**
+ * Runs `work` on one connection, where queries that are started together share a round trip.
+ *
+ * @template T
+ * @param {import('pg').Pool} pool
+ * @param {(client: import('pg').PoolClient) => Promise<T>} work
+ * @returns {Promise<T>}
+ */
+export async function runOnClient(pool, work) {
   const client = await pool.connect();
   try {
-    return await runBetween(client, { begin, commit: 'COMMIT', rollback: 'ROLLBACK' }, work);
+    return await work(client);
   } finally {
     client.release();
   }
+}
+
+function runAtomically(pool, begin, work) {
+  const statements = { begin, commit: 'COMMIT', rollback: 'ROLLBACK' };
+  return runOnClient(pool, (client) => runBetween(client, statements, work));
 }
 
 /**
@@ -28,7 +41,7 @@ async function runOnConnection(pool, begin, work) {
  * @returns {Promise<T>}
  */
 export function runInTransaction(pool, work) {
-  return runOnConnection(pool, 'BEGIN', work);
+  return runAtomically(pool, 'BEGIN', work);
 }
 
 /**
@@ -40,7 +53,7 @@ export function runInTransaction(pool, work) {
  * @returns {Promise<T>}
  */
 export function runInSnapshot(pool, work) {
-  return runOnConnection(pool, 'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY', work);
+  return runAtomically(pool, 'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY', work);
 }
 
 /**

@@ -131,8 +131,7 @@ export async function listLatestActivityDates(
  */
 export async function listRideLoads(database, userId, sport) {
   const { rows } = await database.query(
-    `SELECT local_date AS date, "durationS", tss
-     FROM activities, json_to_record(activity) AS fields (sport text, "durationS" float8, tss float8)
+    `SELECT local_date AS date, duration_s AS "durationS", tss FROM activities
      WHERE user_id = $1 AND sport = $2 ORDER BY start_at`,
     [userId, sport],
   );

@@ -41,7 +41,7 @@ export async function insertCourse(database, { userId, courseId }, course) {
  */
 export async function findCourse(database, { userId, courseId }) {
   const { rows } = await database.query(
-    `SELECT ${COMMON_COLUMNS}, climbs, route, altitudes_m AS "altitudesM"
+    `SELECT ${COMMON_COLUMNS}, climbs, route, to_json(altitudes_m) AS "altitudesM"
      FROM courses WHERE user_id = $1 AND id = $2`,
     [userId, courseId],
   );

@@ -2,7 +2,8 @@
 
 /** @typedef {{ activityId: string, date: string, powersW: (number | null)[] }} PowerCurve */
 
-const CURVE_COLUMNS = 'id AS "activityId", local_date AS date, power_curve AS "powersW"';
+// pg parses JSON natively, and a PostgreSQL array character by character.
+const CURVE_COLUMNS = 'id AS "activityId", local_date AS date, to_json(power_curve) AS "powersW"';
 
 // A new curve only has to be compared with the record holders. A lost record may pass to any curve.
 async function updateRecordFlags(database, userId, { isFullScan }) {

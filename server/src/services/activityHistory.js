@@ -41,14 +41,10 @@ export function listActivities({ pool }, { userId, beforeDate }) {
     if (dates.length === 0) return { activities: [], nextBeforeDate: null };
 
     const firstDate = getWeekStartDate(dates.at(-1));
-    const activities = await listActivitiesBetween(client, userId, {
-      firstDate,
-      lastDate: dates[0],
-    });
-    const olderDates = await listLatestActivityDates(client, userId, {
-      beforeDate: firstDate,
-      limit: 1,
-    });
+    const [activities, olderDates] = await Promise.all([
+      listActivitiesBetween(client, userId, { firstDate, lastDate: dates[0] }),
+      listLatestActivityDates(client, userId, { beforeDate: firstDate, limit: 1 }),
+    ]);
     return {
       activities: activities.toReversed(),
       nextBeforeDate: olderDates.length > 0 ? firstDate : null,

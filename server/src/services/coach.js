@@ -1,4 +1,5 @@
 import { answerQuestion } from '@peakward/training';
+import { runOnClient } from '../database/transaction.js';
 import { ApiError } from '../errors.js';
 import { listFeedMessages, saveAnswer, saveChecklistTick } from '../repositories/coachMessages.js';
 import { findCurrentPlan } from '../repositories/currentPlans.js';
@@ -18,17 +19,21 @@ const PAGE_SIZE = 20;
  * @param {{ userId: string, beforeKey?: string }} request
  * @returns {Promise<{ messages: object[], nextBeforeKey: string | null }>} Newest first.
  */
-export async function listCoachMessages({ pool, clock }, { userId, beforeKey }) {
-  const current = await findCurrentPlan(pool, userId);
-  if (!current) return { messages: [], nextBeforeKey: null };
-  if (!beforeKey) {
-    await updatePosts(pool, { user: await getUser(pool, userId), current, now: clock.now() });
-  }
-  const feed = { userId, sport: current.plan.settings.sport };
-  // The extra row shows whether there is a next page.
-  const rows = await listFeedMessages(pool, feed, { beforeKey, limit: PAGE_SIZE + 1 });
-  const messages = rows.slice(0, PAGE_SIZE);
-  return { messages, nextBeforeKey: rows.length > PAGE_SIZE ? messages.at(-1).key : null };
+export function listCoachMessages({ pool, clock }, { userId, beforeKey }) {
+  return runOnClient(pool, async (client) => {
+    const [user, current] = await Promise.all([
+      getUser(client, userId),
+      findCurrentPlan(client, userId),
+    ]);
+    if (!current) return { messages: [], nextBeforeKey: null };
+    if (!beforeKey) await updatePosts(client, { user, current, now: clock.now() });
+
+    const feed = { userId, sport: current.plan.settings.sport };
+    // The extra row shows whether there is a next page.
+    const rows = await listFeedMessages(client, feed, { beforeKey, limit: PAGE_SIZE + 1 });
+    const messages = rows.slice(0, PAGE_SIZE);
+    return { messages, nextBeforeKey: rows.length > PAGE_SIZE ? messages.at(-1).key : null };
+  });
 }
 
 /**

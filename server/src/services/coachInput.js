@@ -9,10 +9,14 @@ import { listPlanActivities } from './riderState.js';
 export async function loadCoachInput(database, { user, plan, today }) {
   const { id: userId, ftpW, weightKg, hasPowerMeter, thresholdHr, thresholdPaceSPerKm } = user;
   const { courseId } = plan.settings.goalEvent;
+  const [activities, course] = await Promise.all([
+    listPlanActivities(database, userId, plan),
+    courseId ? findCourse(database, { userId, courseId }) : null,
+  ]);
   return {
     plan,
-    context: { today, activities: await listPlanActivities(database, userId, plan) },
+    context: { today, activities },
     profile: { ftpW, weightKg, hasPowerMeter, thresholdHr, thresholdPaceSPerKm },
-    course: courseId ? await findCourse(database, { userId, courseId }) : null,
+    course,
   };
 }

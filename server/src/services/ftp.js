@@ -53,9 +53,11 @@ function hasLongBreak(activities, ftpDate) {
 
 async function findEstimate(database, { user, entries, today }) {
   const firstDate = getRecentStartDate(today);
-  const current = await findCurrentPlan(database, user.id);
-  const activities = await listActivitiesBetween(database, user.id, { firstDate, lastDate: today });
-  const curves = await listPowerCurves(database, user.id, firstDate);
+  const [current, activities, curves] = await Promise.all([
+    findCurrentPlan(database, user.id),
+    listActivitiesBetween(database, user.id, { firstDate, lastDate: today }),
+    listPowerCurves(database, user.id, firstDate),
+  ]);
 
   const efforts = curves.map(({ powersW, ...ride }) => ({
     ...ride,
@@ -78,9 +80,11 @@ async function findEstimate(database, { user, entries, today }) {
  */
 export function getFtpHistory({ pool, clock }, userId) {
   return runInSnapshot(pool, async (client) => {
-    const user = await getUser(client, userId);
+    const [user, entries] = await Promise.all([
+      getUser(client, userId),
+      listFtpEntries(client, userId),
+    ]);
     const today = getLocalDate(clock.now(), user.timeZone);
-    const entries = await listFtpEntries(client, userId);
     return { entries, estimate: await findEstimate(client, { user, entries, today }) };
   });
 }

@@ -65,14 +65,17 @@ function findStrengthProfile({ ftpW, weightKg, strengthTable }, curve) {
  */
 export function getProgress({ pool, clock }, userId) {
   return runInSnapshot(pool, async (client) => {
-    const user = await getUser(client, userId);
+    const [user, current] = await Promise.all([
+      getUser(client, userId),
+      findCurrentPlan(client, userId),
+    ]);
     const today = getLocalDate(clock.now(), user.timeZone);
-    const current = await findCurrentPlan(client, userId);
-    const recentCurve = mergePowerCurves(
-      await listPowerCurves(client, userId, getRecentStartDate(today)),
-    );
-    const recordCurves = await listRecordCurves(client, userId);
-    const loads = await listRideLoads(client, userId, current?.plan.settings.sport ?? 'cycle');
+    const [recentCurves, recordCurves, loads] = await Promise.all([
+      listPowerCurves(client, userId, getRecentStartDate(today)),
+      listRecordCurves(client, userId),
+      listRideLoads(client, userId, current?.plan.settings.sport ?? 'cycle'),
+    ]);
+    const recentCurve = mergePowerCurves(recentCurves);
     return {
       historyStart: current && summarizeHistoryBefore(loads, current.plan),
       pastDays: listPastDays(loads, current?.plan, today),

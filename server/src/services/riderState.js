@@ -26,8 +26,7 @@ export async function listPlanActivities(database, userId, plan) {
 }
 
 // The entry that is in force on the history's first date may be older than that date.
-async function listPlanFtpEntries(database, userId, plan) {
-  const entries = await listFtpEntries(database, userId);
+function selectPlanFtpEntries(entries, plan) {
   if (!plan) return entries;
   const firstDate = getHistoryStartDate(plan);
   const firstIndex = entries.findLastIndex(({ date }) => date <= firstDate);
@@ -52,23 +51,24 @@ function markSentSessions({ planId, plan }, deliveries) {
  */
 export function getRiderState({ pool, clock }, userId) {
   return runInSnapshot(pool, async (client) => {
-    const user = await getUser(client, userId);
-    const current = await findCurrentPlan(client, userId);
-    const planId = current?.planId ?? null;
-    const plan = current && markSentSessions(current, await listDeliveries(client, userId));
+    const [user, current, deliveries, ftpEntries, recoveryConsent] = await Promise.all([
+      getUser(client, userId),
+      findCurrentPlan(client, userId),
+      listDeliveries(client, userId),
+      listFtpEntries(client, userId),
+      findRecoveryConsent(client, userId),
+    ]);
+    const plan = current && markSentSessions(current, deliveries);
     const activities = await listPlanActivities(client, userId, plan);
-    const ftpEntries = await listPlanFtpEntries(client, userId, plan);
     const activityIds = activities.map(({ id }) => id);
-    const gameRuns = await listOfflineGameRuns(client, userId, activityIds);
-    const recoveryConsentId = (await findRecoveryConsent(client, userId))?.id ?? null;
     return {
       user: toPublicUser(user, clock.now()),
-      planId,
+      planId: current?.planId ?? null,
       plan,
       activities,
-      ftpEntries,
-      gameRuns,
-      recoveryConsentId,
+      ftpEntries: selectPlanFtpEntries(ftpEntries, plan),
+      gameRuns: await listOfflineGameRuns(client, userId, activityIds),
+      recoveryConsentId: recoveryConsent?.id ?? null,
     };
   });
 }
