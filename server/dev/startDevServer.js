@@ -54,7 +54,7 @@ function createConfig(url) {
  * @param {number} options.port 0 picks a free port.
  * @param {Date | string | number} [options.startInstant] By default the clock keeps its last offset.
  * @param {string} [options.demoTimeZone] If given, missing demo riders are created in this zone.
- * @returns {Promise<{ url: string, close: () => Promise<void> }>}
+ * @returns {Promise<{ url: string, dependencies: object, close: () => Promise<void> }>}
  */
 export async function startDevServer({ databaseUrl, port, startInstant, demoTimeZone }) {
   const logger = createLogger('warn');
@@ -100,5 +100,5 @@ export async function startDevServer({ databaseUrl, port, startInstant, demoTime
     await pool.end();
     await fileReader.close();
   }
-  return { url, close };
+  return { url, dependencies, close };
 }

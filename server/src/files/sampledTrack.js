@@ -1,4 +1,3 @@
-import { SEMICIRCLES_PER_DEGREE } from './fit.js';
 import { encodeRoute } from './track.js';
 
 /** @import { RideSamples } from '@peakward/training/src/ride/types.js' */
@@ -23,20 +22,4 @@ export function encodeSampledRoute(samples) {
   return encodeRoute(
     samples.latitude.map((latitude, index) => ({ latitude, longitude: samples.longitude[index] })),
   );
-}
-
-/**
- * @param {RideSamples} samples
- * @param {number} index
- * @returns {object} The fields of a FIT record that the phone's GPS measured in that second.
- */
-export function buildTrackFields({ latitude, longitude, distanceM }, index) {
-  const hasPosition = Number.isFinite(latitude?.[index]);
-  return {
-    ...(distanceM && { distance: distanceM[index] }),
-    ...(hasPosition && {
-      positionLat: Math.round(latitude[index] * SEMICIRCLES_PER_DEGREE),
-      positionLong: Math.round(longitude[index] * SEMICIRCLES_PER_DEGREE),
-    }),
-  };
 }

@@ -1,12 +1,9 @@
-import { Profile } from '@garmin/fitsdk';
+import { FitWriter } from '@markw65/fit-file-writer';
 import { countSamples } from '@peakward/training';
 import { SECOND_MS } from '../time.js';
-import { encodeFit, FIT_SPORTS, SEMICIRCLES_PER_DEGREE } from './fit.js';
-import { buildTrackFields } from './sampledTrack.js';
+import { FIT_SPORTS, SEMICIRCLES_PER_DEGREE } from './fit.js';
 
 /** @import { RideSamples } from '@peakward/training/src/ride/types.js' */
-
-const { ACTIVITY, EVENT, LAP, RECORD, SESSION, WORKOUT } = Profile.MesgNum;
 
 /** Samples mark where a pause was, but not its length. */
 const PAUSE_S = 60;
@@ -22,70 +19,73 @@ const PAUSE_S = 60;
  * @param {string | null} [ride.name]
  * @returns {Buffer}
  */
-export function writeFitActivity({ start, sport, samples, distanceM, positions, name }) {
-  const durationS = countSamples(samples);
-  const getTime = (offsetS) => new Date(Date.parse(start) + offsetS * SECOND_MS);
-  const buildTimerEvent = (eventType, offsetS) => ({
-    mesgNum: EVENT,
-    timestamp: getTime(offsetS),
-    event: 'timer',
-    eventType,
-  });
+export function writeFitActivity(ride) {
+  const { start, sport, samples, distanceM, name } = ride;
+  // Garmin's encoder takes five times as long, which is minutes for an account's export.
+  const writer = new FitWriter({ noCompressedTimestamps: true });
+  const getTime = (offsetS) => writer.time(new Date(Date.parse(start) + offsetS * SECOND_MS));
+  const writeMessage = (kind, fields) => writer.writeMessage(kind, omitNullFields(fields));
+  const writeTimerEvent = (eventType, offsetS) =>
+    writeMessage('event', { timestamp: getTime(offsetS), event: 'timer', event_type: eventType });
 
-  const messages = name ? [{ mesgNum: WORKOUT, wktName: name }] : [];
-  messages.push(buildTimerEvent('start', 0));
+  const fileId = { type: 'activity', manufacturer: 'development', product: 1 };
+  writeMessage('file_id', { ...fileId, time_created: getTime(0) });
+  // The writer stores one byte for each character, and FIT text is UTF-8.
+  if (name) writeMessage('workout', { wkt_name: Buffer.from(name).toString('latin1') });
+  writeTimerEvent('start', 0);
+
+  const durationS = countSamples(samples);
+  const resumeIndexes = new Set(samples.resumeIndexes);
   let offsetS = 0;
   for (let index = 0; index < durationS; index += 1) {
-    if (samples.resumeIndexes.includes(index)) {
-      messages.push(
-        buildTimerEvent('stopAll', offsetS),
-        buildTimerEvent('start', offsetS + PAUSE_S),
-      );
+    if (resumeIndexes.has(index)) {
+      writeTimerEvent('stop_all', offsetS);
       offsetS += PAUSE_S;
+      writeTimerEvent('start', offsetS);
     }
     const share = index / Math.max(1, durationS - 1);
-    messages.push({
-      mesgNum: RECORD,
-      timestamp: getTime(offsetS),
-      distance: distanceM && distanceM * share,
-      ...buildSensorFields(samples, index),
-      ...buildTrackFields(samples, index),
-      ...(positions?.length > 0 && buildPositionFields(positions, share)),
-    });
+    writeMessage('record', { timestamp: getTime(offsetS), ...buildRecord(ride, index, share) });
     offsetS += 1;
   }
 
   const timestamp = getTime(offsetS);
   const totals = {
     timestamp,
-    startTime: getTime(0),
+    start_time: getTime(0),
     sport: FIT_SPORTS[sport],
-    totalTimerTime: durationS,
-    totalElapsedTime: offsetS,
-    totalDistance: distanceM,
+    total_timer_time: durationS,
+    total_elapsed_time: offsetS,
+    total_distance: distanceM,
   };
-  return encodeFit({ type: 'activity', timeCreated: getTime(0) }, [
-    ...messages,
-    buildTimerEvent('stopAll', offsetS),
-    { mesgNum: LAP, ...totals },
-    { mesgNum: SESSION, ...totals, firstLapIndex: 0, numLaps: 1 },
-    { mesgNum: ACTIVITY, timestamp, totalTimerTime: durationS, numSessions: 1 },
-  ]);
+  writeTimerEvent('stop_all', offsetS);
+  writeMessage('lap', totals);
+  writeMessage('session', { ...totals, first_lap_index: 0, num_laps: 1 });
+  writeMessage('activity', { timestamp, total_timer_time: durationS, num_sessions: 1 });
+  const { buffer, byteOffset, byteLength } = writer.finish();
+  return Buffer.from(buffer.slice(byteOffset, byteOffset + byteLength));
 }
 
-function buildSensorFields({ powerW, heartRateBpm, cadenceRpm, altitudeM }, index) {
-  return {
-    power: powerW?.[index],
-    heartRate: heartRateBpm?.[index],
-    cadence: cadenceRpm?.[index],
-    enhancedAltitude: altitudeM?.[index],
-  };
+function omitNullFields(fields) {
+  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value != null));
 }
 
-function buildPositionFields(positions, share) {
-  const [latitude, longitude] = positions[Math.round(share * (positions.length - 1))];
+function toSemicircles(degrees) {
+  return Number.isFinite(degrees) ? Math.round(degrees * SEMICIRCLES_PER_DEGREE) : null;
+}
+
+// `share` is the part of the ride that lies before `index`.
+function buildRecord({ samples, distanceM, positions }, index, share) {
+  const [latitude, longitude] = positions?.[Math.round(share * (positions.length - 1))] ?? [
+    samples.latitude?.[index],
+    samples.longitude?.[index],
+  ];
   return {
-    positionLat: Math.round(latitude * SEMICIRCLES_PER_DEGREE),
-    positionLong: Math.round(longitude * SEMICIRCLES_PER_DEGREE),
+    distance: samples.distanceM?.[index] ?? (distanceM && distanceM * share),
+    power: samples.powerW?.[index],
+    heart_rate: samples.heartRateBpm?.[index],
+    cadence: samples.cadenceRpm?.[index],
+    enhanced_altitude: samples.altitudeM?.[index],
+    position_lat: toSemicircles(latitude),
+    position_long: toSemicircles(longitude),
   };
 }

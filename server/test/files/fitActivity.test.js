@@ -39,6 +39,12 @@ describe('writeFitActivity', () => {
     expect(readContent(writeFitActivity(ride))).toMatchObject({ ...ride, durationS: 120 });
   });
 
+  it('writes a name in any script', () => {
+    const name = 'Côte 富士山 🚲';
+
+    expect(readContent(writeFitActivity({ ...ride, name })).name).toBe(name);
+  });
+
   it('writes the route', () => {
     const positions = [
       [-33.9, 18.4],
