@@ -49,7 +49,7 @@ export const chapmansPeak = createRoute({
     {
       distanceM: 3700,
       title: 'Seven years of work',
-      text: 'Convicts chipped and blasted the road out of the cliff. It opened on 6 May 1922.',
+      text: 'Convicts carved the road out of the mountain face. It opened on 6 May 1922.',
     },
     {
       distanceM: 4950,
@@ -59,7 +59,7 @@ export const chapmansPeak = createRoute({
     {
       distanceM: 7000,
       title: 'Nets and roofs',
-      text: 'Rockfalls closed the road in 2000. It now has catch nets, and roofs that carry falling rock over the traffic.',
+      text: 'Rockfalls closed the road in 2000. It now has catch nets, a half tunnel, and concrete roofs over the traffic.',
     },
     {
       distanceM: 9300,
@@ -123,39 +123,51 @@ export const chapmansPeak = createRoute({
   sources: [
     {
       url: 'https://github.com/jurekopac26-beep/dirkaska-igra',
-      covers: 'Coordinates, gradients and waypoints (js/tracks/chapman.js)',
+      covers: 'Coordinates, gradients and OpenStreetMap waypoints (js/tracks/chapman.js)',
     },
     {
       url: 'https://www.cyclingcapetown.com/climbs/chapmans-peak-drive-chappies',
-      covers: 'The name and the toll',
+      covers: 'The names, the toll, and the length and rise of the climb',
     },
     {
       url: 'https://fencelesstravel.com/destinations/chapmans-peak-drive/',
-      covers: 'The coordinates of the peak',
+      covers: 'The position of the peak',
     },
     {
-      url: 'https://www.iol.co.za/weekend-argus/lifestyle/chapmans-peak-drive-celebrates-centenary-anniversary-34a9f659-9146-4ecb-a1ed-70789f3952f6',
-      covers: 'The opening, the bends, the closure',
+      url: 'https://www.khplant.co.za/blog/chapmans-peak-drive-history-road-engineering-feats/',
+      covers: 'The building of the road, its bends and its rock',
     },
     {
-      url: 'https://geogypsytraveler.com/category/places-ive-been/world-travels/south-africa/page/42',
-      covers: 'The granite, the canopies and fences',
+      url: 'https://www.gerbera.org/landscaping-magazine/landscape-sa-index/july-august-2005/chapman-peak-drive/',
+      covers: 'The closure, the catch fences and the half tunnel',
     },
     {
-      url: 'https://wetu.com/Itinerary/Content/fb3efd30-4aba-42aa-9494-a5230557c565?contentEntityId=123&legId=1',
-      covers: 'The Sentinel and the two races',
+      url: 'http://turtlesa.com/ChapmansPeak.html',
+      covers: 'The concrete roofs, and the distance to the fort',
+    },
+    {
+      url: 'https://online.anyflip.com/saqwz/scwz/files/basic-html/page156.html',
+      covers: 'The height of the lookout',
+    },
+    {
+      url: 'http://www.capetown.travel/blog/entry/peak-a-boo-a-photo-essay',
+      covers: 'The view and the Sentinel',
     },
     {
       url: 'https://holidaytravel.cc/Article/travelguides/africa/southafrica/201602/6055.html',
       covers: 'The leopard',
     },
     {
-      url: 'https://en.wikipedia.org/wiki/Cape_Town_Cycle_Tour',
+      url: 'https://www.wheretostay.co.za/topic/6240-cape-town-cycle-tour',
       covers: 'The length, size and date of the Cycle Tour',
     },
     {
-      url: 'https://www.khplant.co.za/blog/chapmans-peak-drive-history-road-engineering-feats/',
-      covers: 'The convicts, 1915, the granite and the softer layers',
+      url: 'https://insideguide.co.za/cape-town/chapmans-peak/',
+      covers: 'The two races on the road',
+    },
+    {
+      url: 'https://iolnewsletters.co.za/capetimes/news?page=1',
+      covers: 'The length of the Two Oceans',
     },
   ],
 });

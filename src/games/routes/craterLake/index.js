@@ -21,8 +21,8 @@ export const craterLake = createRoute({
     { name: 'Watchman Overlook', distanceM: 5800, latitude: 42.946, longitude: -122.169 },
     { name: 'North Junction', distanceM: 9100, latitude: 42.965, longitude: -122.153 },
     { name: 'Cleetwood Cove', distanceM: 16500, latitude: 42.98, longitude: -122.084 },
-    { name: 'Cloudcap junction', distanceM: 27200, latitude: 42.929, longitude: -122.034 },
-    { name: 'Phantom Ship Overlook', distanceM: 33000, latitude: 42.914, longitude: -122.071 },
+    { name: 'Cloudcap junction', distanceM: 27400, latitude: 42.929, longitude: -122.036 },
+    { name: 'Phantom Ship Overlook', distanceM: 33400, latitude: 42.911, longitude: -122.073 },
     { name: 'Park headquarters', distanceM: 46800, latitude: 42.899, longitude: -122.133 },
     { name: 'Rim Village finish', distanceM: 51000, latitude: 42.912, longitude: -122.149 },
   ],
@@ -69,7 +69,7 @@ export const craterLake = createRoute({
       text: 'No river feeds the lake. It is filled by rain and melting snow alone, and is famous for its clear blue water.',
     },
     {
-      distanceM: 33000,
+      distanceM: 33400,
       title: 'Phantom Ship',
       text: 'This island rises about 50 m from the water. At 400,000 years old, it is the oldest exposed rock in the caldera.',
     },
@@ -134,43 +134,53 @@ export const craterLake = createRoute({
   ],
   sources: [
     { url: 'https://github.com/cagnulein/qdomyos-zwift', covers: 'Coordinates and gradients' },
-    { url: 'https://encyclopediahub.com/ar139380', covers: 'The eruption, depth, width and 1902' },
     {
-      url: 'https://www.rvcookingmadesimple.com/2018/06/18/crater-lake-national-park/',
-      covers: 'The water, Watchman Overlook, Wizard Island',
+      url: 'https://encyclopediahub.com/ar139380',
+      covers: 'The eruption, depth, width, range and 1902',
     },
     {
-      url: 'https://www.thefreelibrary.com/Bicycling+around+Crater+Lake+National+Park%3A+Rim+Drive%27s+...-a088748180',
-      covers: 'The loop, the Cascades, Oregon’s only park',
+      url: 'https://easyscienceforkids.com/crater-lake/',
+      covers: 'The water, the islands and the Old Man of the Lake',
     },
     {
-      url: 'https://waterfallhero.blogspot.com/2013/09/crater-lake.html',
-      covers: 'Cleetwood Cove',
+      url: 'https://npshistory.com/publications/crla/rimdrive/index.htm',
+      covers: 'The clear blue water',
     },
-    { url: 'https://outdoorproject.com/gallery/nojs/891', covers: 'Phantom Ship' },
+    {
+      url: 'http://www.willhiteweb.com/crater_lake_national_park/sights_093.htm',
+      covers: 'Oregon’s only national park',
+    },
     {
       url: 'http://kingbirdfeeders.blogspot.com/2011/06/wizard-and-phantom.html',
-      covers: 'The cinder cone',
+      covers: 'The cinder cone and its height',
+    },
+    {
+      url: 'https://pubs.usgs.gov/sim/2832/photos/24-Phantom_Ship.html',
+      covers: 'The age of Phantom Ship',
     },
     {
       url: 'https://lowellsilverman.wordpress.com/2015/07/20/sights-around-crater-lake/',
       covers: 'The name Mazama',
     },
     {
-      url: 'https://truyenhinhcapsongthu.net/en/10-things-you-probably-didn-t-know-about-crater-lake-nationa/OPqa8i4TYI4b4Rwr',
-      covers: 'The Old Man of the Lake',
-    },
-    {
-      url: 'https://www.nationalparked.com/crater-lake/roads/rim-drive-part-2',
-      covers: 'The distances between the waypoints on the east rim',
+      url: 'https://www.go-oregon.com/Crater-Lake-National-Park/exploring/',
+      covers: 'The site and height of Rim Village',
     },
     {
       url: 'http://wikimapia.org/6501639/The-Watchman-Overlook-Trailhead',
       covers: 'The position of Watchman Overlook',
     },
     {
-      url: 'https://pubs.usgs.gov/sim/2832/photos/24-Phantom_Ship.html',
-      covers: 'The age of Phantom Ship',
+      url: 'https://parkingfulltimehiking.blogspot.com/2021/10/crater-lake-national-park-cleetwood.html',
+      covers: 'Cleetwood Cove, its position and its distance from North Junction',
+    },
+    {
+      url: 'https://www.nationalparked.com/crater-lake/roads/rim-drive-part-1',
+      covers: 'The junction at park headquarters, mile 0 of the road log',
+    },
+    {
+      url: 'https://www.nationalparked.com/crater-lake/roads/rim-drive-part-2',
+      covers: 'The road log of the east rim, and the oldest rock',
     },
   ],
 });

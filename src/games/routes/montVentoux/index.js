@@ -40,7 +40,7 @@ export const montVentoux = createRoute({
     {
       distanceM: 800,
       title: 'The Giant of Provence',
-      text: 'The mountain stands alone at the edge of the Alps. You can see its summit, about 1,910 m high, from the very start.',
+      text: 'The mountain stands alone above the Rhône valley. You can see its summit, about 1,910 m high, from the very start.',
     },
     {
       distanceM: 5500,
@@ -65,7 +65,7 @@ export const montVentoux = createRoute({
     {
       distanceM: 20700,
       title: 'The summit',
-      text: 'A weather station was built on top in 1882. The tall telecommunications mast followed in the 1960s.',
+      text: 'A weather station was built on top in 1882. Today the landmark is a telecommunications tower, 50 m tall.',
     },
   ],
   questions: [
@@ -90,7 +90,7 @@ export const montVentoux = createRoute({
       answers: ['Took a wrong turn', 'Rode a tandem', 'Ran without a bike'],
       correctIndex: 2,
       explanation:
-        'A crash with a motorbike broke his bike, so he ran up the road until he got another.',
+        'A crash with a motorbike broke his bike, and the crowd held up his team car. So he ran.',
     },
     {
       distanceM: 16500,
@@ -129,49 +129,37 @@ export const montVentoux = createRoute({
       covers: 'Coordinates and gradients (ventoux.gpx)',
     },
     {
-      url: 'https://simple.wikipedia.org/wiki/Mont_Ventoux',
-      covers: 'Petrarch, the summit buildings, Saint-Estève',
+      url: 'https://github.com/Sacha7766/velo-reims',
+      covers: 'OpenStreetMap positions of the waypoints (public/osm)',
     },
     {
-      url: 'https://en.wikipedia.org/wiki/Mont_Ventoux',
-      covers: 'Summit coordinates, height and wind',
+      url: 'https://en.outver.net/post/mont-ventoux-three-times-up-the-same-mountain',
+      covers: 'The height, the summit buildings and the club',
     },
     {
-      url: 'http://www.letour.fr/le-tour/2013/us/stage-15/finish-town.html',
-      covers: 'The Cinglés, 1951 and 1958',
+      url: 'https://podia.cc/mont-ventoux-ride/',
+      covers: 'The club’s three roads, the vineyards and the forest',
+    },
+    { url: 'https://lemasdelabeaume.fr/?p=1275', covers: 'The lavender' },
+    {
+      url: 'https://flic.kr/photos/studiodobs/35435066163/in/album-72157632804911142',
+      covers: 'Petrarch, the limestone, the Rhône valley and the wind',
+    },
+    {
+      url: 'https://theexplorers.com/photo/un-marqueur-meteorologique/fr',
+      covers: 'The mistral and the wind record',
     },
     {
       url: 'https://roadbikekit.com/mountains/mont-ventoux-2013.html',
-      covers: 'Chalet Reynard, Froome',
-    },
-    {
-      url: 'https://www.philwelchmtb.com/going-solo-blog/mt-ventoux-double-ascent',
-      covers: 'Limestone, Simpson',
+      covers: 'The view from the start, Chalet Reynard, Froome',
     },
     {
       url: 'https://ridevelo.cc/blog/2016/7/13/mont-ventoux-the-giant-of-provence',
-      covers: 'The date of Simpson’s death',
-    },
-    { url: 'http://velonickventoux2013.blogspot.com', covers: 'The landscape' },
-    {
-      url: 'https://theexplorers.com/photo/un-marqueur-meteorologique/fr',
-      covers: 'The winds and their record',
+      covers: 'Simpson, and the last 6 km',
     },
     {
-      url: 'https://flic.kr/photos/studiodobs/35435066163/in/album-72157632804911142',
-      covers: 'Petrarch’s brother, and the doubt about his account',
-    },
-    {
-      url: 'https://www.sport-passion.fr/parcours/ventoux/ascension-ventoux-bedoin.htm',
-      covers: 'The distance to Saint-Estève',
-    },
-    {
-      url: 'https://fr.m.wikipedia.org/wiki/Chalet_Reynard',
-      covers: 'The position and history of Chalet Reynard',
-    },
-    {
-      url: 'https://github.com/Sacha7766/velo-reims',
-      covers: 'OpenStreetMap positions of the waypoints (research/ventoux)',
+      url: 'https://www.cyclingnews.com/features/tour-de-france-gallery-mont-ventoux/',
+      covers: 'The Tours of 1951 and 1958',
     },
   ],
 });

@@ -17,7 +17,7 @@ export const mountFuji = createRoute({
   ],
   location: { latitude: 35.394, longitude: 138.731 },
   waypoints: [
-    { name: 'Foot of the Subaru Line', distanceM: 0, latitude: 35.452, longitude: 138.759 },
+    { name: 'Race start line', distanceM: 0, latitude: 35.452, longitude: 138.759 },
     { name: 'Jukaidai', distanceM: 10500, latitude: 35.415, longitude: 138.703 },
     { name: 'Third Station', distanceM: 12800, latitude: 35.406, longitude: 138.703 },
     { name: 'Osawa', distanceM: 17200, latitude: 35.373, longitude: 138.693 },
@@ -128,40 +128,43 @@ export const mountFuji = createRoute({
   sources: [
     {
       url: 'https://github.com/YuujiKamura/fujihc-trainer',
-      covers: 'Coordinates, gradients and waypoints',
+      covers: 'Coordinates, gradients and the distances to the waypoints',
     },
-    { url: 'https://en.wikipedia.org/wiki/Mount_Fuji', covers: 'Height, eruption, Tokyo, UNESCO' },
+    {
+      url: 'https://geopottering.com/japan/2015subaruline/',
+      covers: 'The heights of the waypoints, and the toll',
+    },
+    {
+      url: 'https://parknavi.info/fujisubaruline/subaruline.html',
+      covers: 'The distances between the viewpoints',
+    },
     {
       url: 'http://tri-japan.blogspot.com/2010/06/7th-fuji-hill-climb.html',
-      covers: 'The race’s gradients',
+      covers: 'The race’s size and gradients',
+    },
+    {
+      url: 'https://hughesjapan.blogspot.com/2010/06/mt-fuji-bicycle-hill-climb-liams-hurdle.html',
+      covers: 'The start line',
     },
     {
       url: 'http://cyclingiq.com/2012/03/16/because-its-there-mt-fuji-hillclimb/',
-      covers: 'The first race',
+      covers: 'The first race, and the end of the road',
     },
     {
-      url: 'http://tokyorunningdays.blogspot.com/2009/06/mt-fuji-hill-climb.html',
-      covers: 'The height of the Fifth Station',
+      url: 'https://www.championsladder.com/volcanoes/mount-fuji/',
+      covers: 'The height, Tokyo and the first ascent',
     },
     {
       url: 'http://www.planettokyo.com/japan/mount-fuji/about-mount-fuji/',
       covers: 'The lakes and Hokusai',
     },
     {
-      url: 'https://wisdomia.ai/place/mount-fuji-japan',
-      covers: 'The first ascent, the Hoei eruption',
-    },
-    {
-      url: 'https://store.adachi-hanga.com/en/collections/ukiyoe_ser_fugaku36?page=1',
-      covers: 'Hokusai’s Thirty-six Views',
-    },
-    {
-      url: 'https://pjammcycling.com/climb/1198.Mt.-Fuji-Subaru-Climb',
-      covers: 'The length, rise and toll of the road',
+      url: 'https://calendarz.com/es/amp/on-this-day/july/31/mount-fuji',
+      covers: 'The UNESCO listing',
     },
     {
       url: 'https://tourism76.blogspot.com/2009/05/mount-fuji-japan-travel-tourism-world.html',
-      covers: 'The older volcanoes',
+      covers: 'The older volcanoes and the Hoei eruption',
     },
   ],
 });

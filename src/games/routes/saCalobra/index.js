@@ -60,7 +60,7 @@ export const saCalobra = createRoute({
     {
       distanceM: 7800,
       title: 'Parietti’s roads',
-      text: 'The engineer Antonio Parietti designed this road. He also built the one to the Formentor lighthouse.',
+      text: 'The engineer Antonio Parietti designed this road. He also built the one from Port de Pollença to Formentor.',
     },
     {
       distanceM: 9500,
@@ -102,7 +102,7 @@ export const saCalobra = createRoute({
       text: 'What is the pass at the top called?',
       answers: ['Coll dels Reis', 'Coll de Femenia', 'Coll de sa Batalla'],
       correctIndex: 0,
-      explanation: 'The sign on the Coll dels Reis gives its height as 682 m.',
+      explanation: 'The road tops out at the Coll dels Reis, which maps put at 682 m.',
     },
   ],
   pictures: [
@@ -123,59 +123,52 @@ export const saCalobra = createRoute({
   sources: [
     {
       url: 'https://github.com/iridemallorca/I-RIDE-MALLORCA',
-      covers: 'Coordinates and gradients, scaled to the signed height',
-    },
-    {
-      url: 'https://mallorcacycleshuttle.com/da/om/blog/sa-calobra-juvelen-i-mallorcas-cykelkrone',
-      covers: 'The building of the road, the loop, the height',
-    },
-    {
-      url: 'https://label-collective.com/es/blogs/voces/picos-la-historia-de-sa-calobra',
-      covers: 'Parietti and the Tramuntana',
-    },
-    {
-      url: 'https://viajeshermatours.blogspot.com/2014/07/la-playa-del-torrente-de-pareis-en-by.html',
-      covers: 'The gorge and the tie knot',
-    },
-    {
-      url: 'https://www.centauro.net/de/urlaub-reisen-pauschalreise-aktivitaten/spanien/sa-calobra-torent-de-pareis/',
-      covers: 'The size of the gorge',
-    },
-    {
-      url: 'http://antoniagonzalez-aula-abierta.blogspot.com.es/2012/06/sa-calobra-y-torrente-de-pareis-traves.html',
-      covers: 'The gap',
-    },
-    {
-      url: 'https://chickswhoridebikes.shop/blogs/blog/postcard-from-sa-callobra',
-      covers: 'The dead end, winter training',
-    },
-    {
-      url: 'https://mallorca.teleweb.es/en/036_sa_calobra_en.html',
-      covers: 'The rock that was moved',
-    },
-    {
-      url: 'https://caib.es/sites/espaisnaturalsprotegits/ca/monumento_natural_del_torrente_de_pareis-21661/',
-      covers: 'The natural monument',
-    },
-    {
-      url: 'http://alcudiapollensa.blogspot.com/2018/02/the-road-to-formentor.html',
-      covers: 'The Formentor road',
-    },
-    {
-      url: 'https://www.altimetrias.net/aspbk/verPuerto.mobi.asp?id=762',
-      covers: 'The length and average gradient',
-    },
-    {
-      url: 'https://www.1001puertos.com/search?by-date=false&max-results=7&reverse-paginate=true&start=14&updated-max=2019-05-09T22%3A47%3A00%2B02%3A00',
-      covers: 'The distance to the gap, and where the trees end',
-    },
-    {
-      url: 'https://cyclingdestination.cc/en/classic-rides/classic-ride-sa-calobra',
-      covers: 'The sign on the pass',
+      covers: 'Coordinates and gradients, scaled to the mapped height of the pass',
     },
     {
       url: 'https://github.com/Sacha7766/velo-reims',
-      covers: 'OpenStreetMap positions of the waypoints (research/sa-calobra)',
+      covers: 'OpenStreetMap positions of the waypoints (public/osm)',
+    },
+    {
+      url: 'https://en.wikipedia.org/wiki/Sa_Calobra',
+      covers: 'Parietti, the tie knot and the height of the pass',
+    },
+    {
+      url: 'http://www.totnmallorca.com/totn-editorial/2017/5/19/mallorcas-best-road-in-the-world',
+      covers: 'The building of the road, and the Formentor road',
+    },
+    {
+      url: 'https://verpueblos.com/baleares/mallorca/escorca/foto/907547',
+      covers: 'The work without machines, and the width of the gap',
+    },
+    {
+      url: 'https://www.mallorcateva.com/sa-calobra',
+      covers: 'How the road follows the mountain and reuses its rock',
+    },
+    {
+      url: 'https://www.1001puertos.com/search?by-date=false&max-results=7&reverse-paginate=true&start=14&updated-max=2019-05-09T22%3A47%3A00%2B02%3A00',
+      covers: 'The length, the gradient, and where the trees end',
+    },
+    {
+      url: 'http://www.hiperbolic.es/respectem-el-nostre-medi-ambient/els-espais-naturals-protegits-de-les-illes-balears-6-eltorrent-de-pareis.html',
+      covers: 'The size and rock of the gorge',
+    },
+    {
+      url: 'http://illesbalears.travel/recurs-turistic/ca/mallorca/monument-natural-torrent-de-pareis',
+      covers: 'The natural monument',
+    },
+    { url: 'http://inrng.com/2014/05/roads-to-ride-sa-calobra/', covers: 'The dead end' },
+    {
+      url: 'https://teamblotto.com/2015/10/12/team-blotto-mallorcan-training-camp/',
+      covers: 'The Tramuntana and the loop',
+    },
+    {
+      url: 'https://chickswhoridebikes.shop/blogs/blog/postcard-from-sa-callobra',
+      covers: 'Winter training',
+    },
+    {
+      url: 'http://fitafter50.co.uk/articles/sacalobra-king-of-the-mountain',
+      covers: 'The climb’s fame',
     },
   ],
 });
