@@ -66,7 +66,8 @@ export function writeFitActivity(ride) {
 }
 
 function omitNullFields(fields) {
-  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value != null));
+  const hasValue = ([, value]) => value !== null && value !== undefined;
+  return Object.fromEntries(Object.entries(fields).filter(hasValue));
 }
 
 function toSemicircles(degrees) {
