@@ -16,7 +16,8 @@ import { createContext, useContext } from 'react';
  * @property {number | null} sizeBytes
  * @property {(request: {
  *   url: string, headers: object, signal: AbortSignal, onProgress: (share: number) => void
- * }) => Promise<{ status: number, body: string }>} upload Posts the file as the request's body.
+ * }) => Promise<{ status: number, body: string }>} upload Posts the file as the request's body. It
+ *   can be repeated until it has succeeded.
  */
 
 /**

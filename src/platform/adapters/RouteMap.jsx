@@ -14,13 +14,15 @@ export function RouteMap(props) {
   const { coordinates = [], color, markers = [], center, isInteractive = false, onPress } = props;
   const mapRef = useRef(null);
   const [initialRegion] = useState(() => findMapRegion(props));
+  const [isReady, setIsReady] = useState(false);
   const { latitude, longitude } = center ?? {};
 
+  // Before the map is ready, Android drops the move, and iOS takes its zoom from an unframed map.
   useEffect(() => {
-    if (latitude === undefined) return;
+    if (!isReady || latitude === undefined) return;
     const camera = { center: { latitude, longitude } };
     mapRef.current.animateCamera(camera, { duration: FOLLOW_ANIMATION_MS });
-  }, [latitude, longitude]);
+  }, [isReady, latitude, longitude]);
 
   const reportPress = ({ nativeEvent }) => onPress?.(nativeEvent.coordinate);
   return (
@@ -32,6 +34,7 @@ export function RouteMap(props) {
       pitchEnabled={false}
       rotateEnabled={false}
       toolbarEnabled={false}
+      onMapReady={() => setIsReady(true)}
       onPress={reportPress}
       // Google's map reports a tap on a place's label only here.
       onPoiClick={reportPress}

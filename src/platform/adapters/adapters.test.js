@@ -1,11 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { Appearance, Linking } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { getGenericPassword, setGenericPassword } from 'react-native-keychain';
 import { usesMetricSystem } from 'react-native-localize';
+import { appearance } from './appearance';
+import { browser } from './browser';
 import { clock } from './clock';
 import { haptics } from './haptics';
 import { keyValueStorage } from './keyValueStorage';
+import { links } from './links';
 import { locale } from './locale';
 import { network } from './network';
 import { secureStorage } from './secureStorage';
@@ -16,6 +21,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 jest.mock('react-native-localize', () => ({ getTimeZone: jest.fn(), usesMetricSystem: jest.fn() }));
 jest.mock('react-native-keychain', () => ({
@@ -23,6 +29,8 @@ jest.mock('react-native-keychain', () => ({
   getGenericPassword: jest.fn(),
   setGenericPassword: jest.fn(),
 }));
+
+const INVITE_URL = 'https://peakward.example/join/K7QM4XWD';
 
 test('a missing Keychain entry reads as null', async () => {
   getGenericPassword.mockResolvedValue(false);
@@ -61,6 +69,35 @@ test('a phone that does not use the metric system gets imperial units', () => {
 test('a commit plays the success pattern', () => {
   haptics.playSuccess();
   expect(trigger).toHaveBeenCalledWith('notificationSuccess');
+});
+
+test('the link that launched the app is reported', async () => {
+  Linking.getInitialURL.mockResolvedValue(INVITE_URL);
+
+  expect(await links.getInitialUrl()).toBe(INVITE_URL);
+});
+
+test('a link that is opened while the app runs is reported', () => {
+  const onUrl = jest.fn();
+  links.subscribe(onUrl);
+
+  const [, handleEvent] = Linking.addEventListener.mock.lastCall;
+  handleEvent({ url: INVITE_URL });
+
+  expect(onUrl).toHaveBeenCalledWith(INVITE_URL);
+});
+
+test('a closed authorization browser gives null', async () => {
+  openAuthSessionAsync.mockResolvedValue({ type: 'cancel' });
+  expect(await browser.authorize('https://provider.test', 'peakward://connections')).toBeNull();
+});
+
+test('the system appearance removes the override', () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockImplementation();
+
+  appearance.setScheme('system');
+
+  expect(setColorScheme).toHaveBeenCalledWith('unspecified');
 });
 
 test('the clock ticks until it is unsubscribed', () => {

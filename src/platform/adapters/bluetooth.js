@@ -1,10 +1,12 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { AppState, PermissionsAndroid, Platform } from 'react-native';
-import { BleManager } from 'react-native-ble-plx';
+import { BleManager, ScanMode } from 'react-native-ble-plx';
 
 const RESTORE_IDENTIFIER = 'app.peakward.bluetooth';
 const ANDROID_12_API_LEVEL = 31;
 const ANDROID_CONNECT_TIMEOUT_MS = 15_000;
+// Android's default mode listens for only a fraction of the time, and so finds devices late.
+const SCAN_OPTIONS = { allowDuplicates: false, scanMode: ScanMode.LowLatency };
 
 const RADIO_STATES = {
   PoweredOn: 'on',
@@ -115,7 +117,7 @@ export function createBluetooth() {
 
     scan(serviceUuids, onFound, onError) {
       getManager()
-        .startDeviceScan(serviceUuids, { allowDuplicates: false }, (error, device) => {
+        .startDeviceScan(serviceUuids, SCAN_OPTIONS, (error, device) => {
           if (error) return onError(error);
           const name = device.localName ?? device.name;
           return onFound({ id: device.id, name, serviceUuids: device.serviceUUIDs ?? [] });
