@@ -1,7 +1,12 @@
-// Checks what can be checked of the native projects without their SDKs: that every package with
-// native code is autolinked, and that code generation accepts its specs.
+// Checks what can be checked of the native projects without their SDKs: that their version is the
+// app's, that every package with native code is autolinked, and that code generation accepts its specs.
 import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
+
+const VERSION_PATTERN_BY_PATH = {
+  'android/app/build.gradle': /versionName "(.+)"/g,
+  'ios/Peakward.xcodeproj/project.pbxproj': /MARKETING_VERSION = (.+);/g,
+};
 
 const runNode = (args) => execFileSync(process.execPath, args, { encoding: 'utf8' });
 const runAutolinking = (command, platform) =>
@@ -22,10 +27,19 @@ function hasNativeCode(name, platform) {
   return podDirectories.some((path) => readdirSync(path).some((file) => file.endsWith('.podspec')));
 }
 
-const packageNames = Object.keys(JSON.parse(readFileSync('package.json')).dependencies).filter(
-  (name) => name !== 'react-native',
-);
+function checkVersions(expectedVersion) {
+  for (const [path, pattern] of Object.entries(VERSION_PATTERN_BY_PATH)) {
+    const versions = [...readFileSync(path, 'utf8').matchAll(pattern)].map((match) => match[1]);
+    if (versions.length === 0 || versions.some((version) => version !== expectedVersion)) {
+      throw new Error(`${path} has versions [${versions}]; package.json has ${expectedVersion}.`);
+    }
+  }
+}
 
+const manifest = JSON.parse(readFileSync('package.json'));
+const packageNames = Object.keys(manifest.dependencies).filter((name) => name !== 'react-native');
+
+checkVersions(manifest.version);
 for (const platform of ['ios', 'android']) {
   const nativeNames = packageNames.filter((name) => hasNativeCode(name, platform));
   const linkedNames = listLinkedPackages(platform);
