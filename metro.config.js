@@ -12,4 +12,7 @@ config.resolver.blockList = [
 // The browser preview loads Skia's WebAssembly build as an asset.
 config.resolver.assetExts.push('wasm');
 
+// A release bundle inlines the server's address, which Metro's cache key otherwise ignores.
+config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
+
 module.exports = config;
