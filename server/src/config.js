@@ -50,7 +50,9 @@ const environmentSchema = z.object({
  * @throws {Error} With one line that names every invalid variable, and none of their values.
  */
 export function parseConfig(environment) {
-  const { data, error } = environmentSchema.safeParse(environment);
+  // Container tools pass an unset variable as an empty one, and an empty PORT would be coerced to 0.
+  const setEntries = Object.entries(environment).filter(([, value]) => value !== '');
+  const { data, error } = environmentSchema.safeParse(Object.fromEntries(setEntries));
   if (error) {
     const problems = error.issues.map(({ path, message }) => `${path[0]}: ${message}`);
     throw new Error(`Invalid configuration. ${problems.join('; ')}`);

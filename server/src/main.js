@@ -19,6 +19,9 @@ const JOB_STOP_TIMEOUT_MS = 15 * SECOND_MS;
 
 async function startServer(config) {
   const logger = createLogger(config.logLevel);
+  // pg-boss does not await the query that records a job's outcome. If that fails, the job expires
+  // and is retried, and the process can go on serving.
+  process.on('unhandledRejection', (err) => logger.error({ err }, 'Unhandled rejection'));
   const pool = createPool(config.databaseUrl, logger);
   const clock = { now: () => new Date() };
   const mailer = createSmtpMailer(config);
@@ -42,6 +45,10 @@ async function startServer(config) {
     logger.info('Server stopping');
     // Exiting during a request is safe: its transaction rolls back, and the app retries it.
     setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
+    // Otherwise a proxy that keeps its connection busy would hold the server open until the timeout.
+    server.prependListener('request', (_request, response) => {
+      response.setHeader('Connection', 'close');
+    });
     await Promise.all([realtime.close(), jobQueue.stop({ timeout: JOB_STOP_TIMEOUT_MS })]);
     // In this order, an import that is still running fails as a whole, not as one unreadable file.
     await pool.end();

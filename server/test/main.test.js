@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { Agent, request as createRequest } from 'node:http';
 import { text } from 'node:stream/consumers';
 import PgBoss from 'pg-boss';
 import supertest from 'supertest';
@@ -5,6 +7,7 @@ import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 
 import { startInbox } from '../dev/inbox.js';
 import { createScratchDatabase } from '../dev/scratchDatabase.js';
 import { spawnScript, startServerProcess } from '../dev/serverProcess.js';
+import { parseConfig } from '../src/config.js';
 
 let database;
 let inbox;
@@ -40,6 +43,18 @@ async function connectScheduler() {
   return boss.start();
 }
 
+// Resolves once the server has the request's headers. The returned function sends the body.
+async function beginCodeRequest(url, { agent, email }) {
+  const headers = { 'Content-Type': 'application/json', Expect: '100-continue' };
+  const request = createRequest(`${url}/v1/auth/codes`, { method: 'POST', agent, headers });
+  await once(request, 'continue');
+  return async function finishRequest() {
+    const [response] = await once(request.end(JSON.stringify({ email })), 'response');
+    await text(response);
+    return response;
+  };
+}
+
 describe('the production server', () => {
   test('starts as two processes on a new database, which share their state', async () => {
     const [first, second] = await Promise.all([startProductionServer(), startProductionServer()]);
@@ -55,6 +70,14 @@ describe('the production server', () => {
     const { http } = await startProductionServer();
 
     await http.get('/dev/riders').expect(404);
+  });
+
+  test("logs a request's path without its query", async () => {
+    const { http, waitForLog } = await startProductionServer();
+
+    await http.post('/v1/imports?fileName=private.fit').expect(401);
+
+    expect((await waitForLog(({ req }) => req)).req.url).toBe('/v1/imports');
   });
 
   test('schedules its jobs', async () => {
@@ -88,6 +111,29 @@ describe('the production server', () => {
     expect(await exitCode).toBe(0);
   });
 
+  test('answers a request that is in flight at SIGTERM', async () => {
+    const { child, url, waitForLog } = await startProductionServer();
+    const finishRequest = await beginCodeRequest(url, { agent: false, email: 'a@example.com' });
+
+    child.kill('SIGTERM');
+    await waitForLog(({ msg }) => msg === 'Server stopping');
+
+    expect((await finishRequest()).statusCode).toBe(202);
+  });
+
+  test('closes a kept-alive connection that goes on sending after SIGTERM', async () => {
+    const { child, url, waitForLog } = await startProductionServer();
+    const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+    const finishRequest = await beginCodeRequest(url, { agent, email: 'b@example.com' });
+    child.kill('SIGTERM');
+    await waitForLog(({ msg }) => msg === 'Server stopping');
+    await finishRequest();
+
+    const [response] = await once(createRequest(`${url}/health`, { agent }).end(), 'response');
+
+    expect(response.headers.connection).toBe('close');
+  });
+
   test('names every invalid setting in one line, without its value', async () => {
     const { child, exitCode } = spawnScript('src/main.js', { SIGN_IN_SECRET: 'short-secret' });
 
@@ -97,6 +143,19 @@ describe('the production server', () => {
     expect(output).not.toContain('short-secret');
     expect(await exitCode).toBe(1);
   });
+});
+
+test('an empty variable counts as unset', () => {
+  const config = parseConfig({
+    DATABASE_URL: database.databaseUrl,
+    SMTP_URL: inbox.smtpUrl,
+    MAIL_FROM: 'sign-in@example.com',
+    SIGN_IN_SECRET: 's'.repeat(32),
+    PORT: '',
+    PUBLIC_URL: '',
+  });
+
+  expect(config).toMatchObject({ port: 4000, publicUrl: null });
 });
 
 test('the dev server reports an unreachable database in one line', async () => {

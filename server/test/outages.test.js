@@ -10,6 +10,7 @@ import { openAuthSession } from '../src/services/authSessions.js';
 import { addMilliseconds, DAY_MS, getLocalDate } from '../src/time.js';
 import { startBreakableProxy } from './support/breakableProxy.js';
 import { createRide } from './support/fixtures.js';
+import { createFitFile } from './support/uploads.js';
 
 const RIDER_COUNT = 6;
 const RIDES_PER_RIDER = 15;
@@ -57,10 +58,14 @@ async function sendUntilAcknowledged(token, body) {
   }
 }
 
+async function issueToken(riderIndex) {
+  const identity = { email: `rider${riderIndex}@example.com`, timeZone: 'UTC', units: 'metric' };
+  return (await openAuthSession(pool, identity, new Date())).token;
+}
+
 async function saveRides(riderIndex, acknowledgedIds) {
   const now = new Date();
-  const identity = { email: `rider${riderIndex}@example.com`, timeZone: 'UTC', units: 'metric' };
-  const { token } = await openAuthSession(pool, identity, now);
+  const token = await issueToken(riderIndex);
   for (let dayCount = 1; dayCount <= RIDES_PER_RIDER; dayCount += 1) {
     const activity = createRide({ start: addMilliseconds(now, -dayCount * DAY_MS).toISOString() });
     const command = { commandId: randomUUID(), raisedOn: getLocalDate(now, 'UTC'), activity };
@@ -98,6 +103,35 @@ test('each acknowledged ride is stored once when the database goes away and retu
   });
 
   expect(storedIds).toEqual(acknowledgedIds);
+});
+
+async function waitForImportJobState(expectedState) {
+  const query = `SELECT FROM pgboss.job WHERE name = 'import-upload' AND state = $1`;
+  const hasState = async () => (await pool.query(query, [expectedState])).rowCount === 1;
+  await vi.waitUntil(hasState, { timeout: 20_000 });
+}
+
+test('a job that is running when the database goes away is queued for a retry', async () => {
+  const lockHolder = await pool.connect();
+  await lockHolder.query('BEGIN; LOCK TABLE import_results IN EXCLUSIVE MODE');
+  await supertest(server.url)
+    .post('/v1/imports?importId=import-id&fileName=ride.fit')
+    .auth(await issueToken(0), { type: 'bearer' })
+    .type('application/octet-stream')
+    .send(createFitFile())
+    .expect(202);
+  await waitForImportJobState('active');
+
+  databaseProxy.setBroken(true);
+  lockHolder.release(true);
+  await vi.waitUntil(() => server.logEntries.some(({ msg }) => msg === 'Job failed'), {
+    timeout: 20_000,
+  });
+  await sleep(OUTAGE_MS);
+  databaseProxy.setBroken(false);
+
+  await waitForImportJobState('retry');
+  await supertest(server.url).get('/health').expect(200);
 });
 
 test('the health check follows the database', async () => {

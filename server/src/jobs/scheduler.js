@@ -3,6 +3,7 @@ import { queueAllSyncs } from '../services/connectionSync.js';
 import { runDailyCheck } from '../services/dailyCheck.js';
 import { refreshPurchases } from '../services/purchases.js';
 import { purgeRecoveryDays } from '../services/recoveryStore.js';
+import { waitForDatabase } from './waitForDatabase.js';
 
 const JOBS = [
   // Midnight falls on a quarter hour of UTC in every time zone.
@@ -21,7 +22,7 @@ const JOBS = [
  * @returns {Promise<void>}
  */
 export async function startScheduler(dependencies) {
-  const { jobQueue, logger } = dependencies;
+  const { pool, jobQueue, logger } = dependencies;
   for (const { name, cron, run } of JOBS) {
     // 'stately' keeps at most one run waiting. The next scheduled run replaces a retry.
     await jobQueue.createQueue(name, { policy: 'stately', retryLimit: 0 });
@@ -31,6 +32,7 @@ export async function startScheduler(dependencies) {
         logger.info({ job: name, ...(await run(dependencies)) }, 'Job finished');
       } catch (err) {
         logger.error({ job: name, err }, 'Job failed');
+        await waitForDatabase(pool);
         throw err;
       }
     });

@@ -3,6 +3,7 @@ import { runConnectionSync } from '../services/connectionSync.js';
 import { runDeliveryUpdate } from '../services/deliveries.js';
 import { failImport, runImport } from '../services/importJob.js';
 import { pushPlanChange } from '../services/push.js';
+import { waitForDatabase } from './waitForDatabase.js';
 
 /** The shortest that pg-boss allows. A rider is usually waiting for the result. */
 const POLLING_INTERVAL_S = 0.5;
@@ -17,13 +18,14 @@ export const QUEUED_JOBS = [
 ];
 
 async function startWorker(dependencies, { queue, run }) {
-  const { jobQueue, logger } = dependencies;
+  const { pool, jobQueue, logger } = dependencies;
   const options = { pollingIntervalSeconds: POLLING_INTERVAL_S };
   const workerId = await jobQueue.work(queue, options, async ([{ data }]) => {
     try {
       await run(dependencies, data);
     } catch (err) {
       logger.warn({ job: queue, err, ...data }, 'Job failed');
+      await waitForDatabase(pool);
       throw err;
     } finally {
       // Otherwise a backlog would drain at one job per polling interval.
