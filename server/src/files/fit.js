@@ -1,4 +1,5 @@
 import { Decoder, Encoder, Profile, Stream } from '@garmin/fitsdk';
+import { expandFitTimestamps } from './expandFitTimestamps.js';
 import { FileError } from './fileError.js';
 
 /** FIT stores a coordinate as a signed 32-bit share of 180 degrees. */
@@ -28,6 +29,24 @@ export function decodeFit(buffer) {
   const declaredBytes = buffer[0] + buffer.readUInt32LE(DATA_SIZE_OFFSET) + CHECKSUM_BYTES;
   if (buffer.length < declaredBytes) throw new FileError('truncatedFile');
 
+  try {
+    return readMessagesOfAnyDevice(buffer);
+  } catch (cause) {
+    throw cause instanceof FileError ? cause : new FileError('damagedFile', { cause });
+  }
+}
+
+function readMessagesOfAnyDevice(buffer) {
+  try {
+    return readMessages(buffer);
+  } catch (error) {
+    // The decoder's errors have no code.
+    if (!error.message.includes('compressed timestamp')) throw error;
+    return readMessages(expandFitTimestamps(buffer, MAX_MESSAGE_COUNT));
+  }
+}
+
+function readMessages(buffer) {
   let messageCount = 0;
   const { messages, errors } = new Decoder(Stream.fromBuffer(buffer)).read({
     mesgListener() {
@@ -35,8 +54,7 @@ export function decodeFit(buffer) {
       if (messageCount > MAX_MESSAGE_COUNT) throw new FileError('fileTooLarge');
     },
   });
-  const [cause] = errors;
-  if (cause) throw cause instanceof FileError ? cause : new FileError('damagedFile', { cause });
+  if (errors.length > 0) throw errors[0];
   return messages;
 }
 

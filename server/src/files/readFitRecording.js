@@ -9,6 +9,9 @@ import { selectMainRecording } from './selectMainRecording.js';
 const SPORT_BY_FIT_SPORT = { cycling: 'cycle', eBiking: 'cycle', generic: 'cycle', running: 'run' };
 const SPORT_BY_FIT_SUB_SPORT = { indoorCycling: 'cycle', spin: 'cycle', treadmill: 'run' };
 
+/** The profile's `date_time.min`. A smaller timestamp counts from the device's power-on. */
+const MIN_ABSOLUTE_TIME_S = Date.parse('1998-07-03T21:24:16Z') / SECOND_MS;
+
 /**
  * @param {Buffer} buffer
  * @returns {Recording}
@@ -19,6 +22,7 @@ export function readFitRecording(buffer) {
   if (fileIdMesgs?.[0]?.type !== 'activity') throw new FileError('notAnActivity');
 
   const points = recordMesgs.filter(({ timestamp }) => timestamp instanceof Date).map(readPoint);
+  if (points.at(-1)?.timeS < MIN_ABSOLUTE_TIME_S) throw new FileError('damagedFile');
   // A device whose battery ran out writes no session.
   const sessions = sessionMesgs.length > 0 ? sessionMesgs : [messages.sportMesgs?.[0] ?? {}];
   const main = selectMainRecording(sessions.map(readSession));

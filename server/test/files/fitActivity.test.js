@@ -103,6 +103,12 @@ describe('reading a FIT file', () => {
     expectRefusal(buildFit(records, 'course'), 'notAnActivity');
   });
 
+  it('refuses times that count from power-on, since the date is unknown', () => {
+    const undated = records.map((record, second) => ({ ...record, timestamp: 5000 + second }));
+
+    expectRefusal(buildFit(undated), 'damagedFile');
+  });
+
   it('refuses a file that was cut off', () => {
     expectRefusal(buildFit(records).subarray(0, 400), 'truncatedFile');
   });
