@@ -91,6 +91,21 @@ describe('a receipt', () => {
   });
 });
 
+describe('a subscription that expires on 31 March at 12:00', () => {
+  test.each([
+    ['stays active while its renewal is awaited', true, '2027-03-31T12:30:00Z', 'active'],
+    ['ends when its renewal is a day overdue', true, '2027-04-01T12:00:00Z', 'expired'],
+    ['ends on time if it was cancelled', false, '2027-03-31T12:00:00Z', 'expired'],
+  ])('%s', async (_name, willRenew, instant, expectedStatus) => {
+    const phone = await signInPhone(server);
+    await phone.verifyPurchase(getStore().sell('monthly', { willRenew })).expect(200);
+
+    server.clock.setInstant(instant);
+
+    expect(await getStatus(phone)).toBe(expectedStatus);
+  });
+});
+
 describe('the hourly refresh', () => {
   test('extends a subscription that the store has renewed', async () => {
     const { phone, receipt } = await subscribeMonthly();

@@ -7,14 +7,19 @@ import { DAY_MS, getLocalDate } from '../time.js';
 // The phone chooses a command's date, so backdating must not extend a subscription without limit.
 const GRACE_PERIOD_MS = 7 * DAY_MS;
 
+// A store may renew at the instant of the expiry, and the server asks it only once an hour.
+const RENEWAL_LEEWAY_MS = DAY_MS;
+
 /**
  * @param {UserRecord} user
  * @param {Date} now
  * @returns {'none' | 'trial' | 'active' | 'expired'}
  */
-export function getSubscriptionStatus({ subscriptionKind, subscriptionExpiresAt }, now) {
+export function getSubscriptionStatus(user, now) {
+  const { subscriptionKind, subscriptionExpiresAt, willSubscriptionRenew } = user;
   if (subscriptionKind === null) return 'none';
-  return subscriptionExpiresAt > now ? subscriptionKind : 'expired';
+  const leewayMs = willSubscriptionRenew ? RENEWAL_LEEWAY_MS : 0;
+  return now - subscriptionExpiresAt < leewayMs ? subscriptionKind : 'expired';
 }
 
 /**
