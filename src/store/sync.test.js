@@ -137,6 +137,21 @@ test('an outage of the whole server never drops a command', async () => {
   expect(select(selectPendingCommands)).toHaveLength(1);
 });
 
+test('one fault at the end of a long outage does not drop a command', async () => {
+  const answerWithFault = async () => buildErrorResponse(500, 'internalError');
+  services.http.fetch.mockImplementation(answerWithFault);
+  store.dispatch(applyTrigger(ILLNESS));
+  await advanceTime(3_600_000);
+
+  services.http.fetch.mockImplementation(async ({ url }) =>
+    url.endsWith('/triggers') ? answerWithFault() : Response.json(riderState),
+  );
+  store.dispatch(refreshRiderState());
+  await advanceTime(30_000);
+
+  expect(select(selectPendingCommands)).toHaveLength(1);
+});
+
 test("a captive portal's 403 is not taken for a refusal", async () => {
   services.http.fetch.mockImplementation(
     async () => new Response('<html>Log in</html>', { status: 403 }),

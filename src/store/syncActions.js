@@ -15,19 +15,25 @@ import {
   selectUser,
 } from './riderSlice';
 import { loadRefusedRides, queueFinishedRides, uploadRide } from './rideUploadActions';
-import { selectServerFaultCount, syncFailed, syncStarted, syncSucceeded } from './syncSlice';
+import {
+  commandFaulted,
+  selectCommandFaultCount,
+  syncFailed,
+  syncStarted,
+  syncSucceeded,
+} from './syncSlice';
 
-const MAX_SERVER_FAULT_COUNT = 6;
+const MAX_COMMAND_FAULT_COUNT = 7;
 
 // A command that keeps failing while the server answers other requests would block the outbox for
-// ever, so it then counts as refused.
+// ever, so it then counts as refused. A failure during an outage says nothing about the command.
 const classifyAnswer = (answer) => async (dispatch, getState) => {
-  const isRepeatedFault =
-    answer.error?.code === 'internalError' &&
-    selectServerFaultCount(getState()) >= MAX_SERVER_FAULT_COUNT;
-  if (!isRepeatedFault) return answer;
+  if (answer.error?.code !== 'internalError') return answer;
   const probe = await dispatch(fetchOnce('getRiderState'));
-  return { error: { ...answer.error, isRefusal: !probe.error } };
+  if (probe.error) return answer;
+  dispatch(commandFaulted());
+  const isRefusal = selectCommandFaultCount(getState()) >= MAX_COMMAND_FAULT_COUNT;
+  return { error: { ...answer.error, isRefusal } };
 };
 
 const sendCommand = (command) => async (dispatch) => {

@@ -1,7 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { signedIn } from './authSlice';
+import { commandSettled } from './outboxSlice';
 
-const initialState = { isSyncing: false, error: null, failureCount: 0, serverFaultCount: 0 };
+const initialState = { isSyncing: false, error: null, failureCount: 0, commandFaultCount: 0 };
 
 /** How the last exchange with the server went. */
 export const syncSlice = createSlice({
@@ -11,22 +12,25 @@ export const syncSlice = createSlice({
     syncStarted: (state) => ({ ...state, isSyncing: true }),
     syncSucceeded: () => initialState,
     syncFailed: (state, { payload: error }) => ({
+      ...state,
       isSyncing: false,
       error,
       failureCount: state.failureCount + 1,
-      serverFaultCount: error.code === 'internalError' ? state.serverFaultCount + 1 : 0,
     }),
+    commandFaulted: (state) => ({ ...state, commandFaultCount: state.commandFaultCount + 1 }),
   },
   extraReducers: (builder) =>
-    builder.addCase(signedIn, (state) => ({ ...initialState, isSyncing: state.isSyncing })),
+    builder
+      .addCase(commandSettled, (state) => ({ ...state, commandFaultCount: 0 }))
+      .addCase(signedIn, (state) => ({ ...initialState, isSyncing: state.isSyncing })),
   selectors: {
     selectIsSyncing: (state) => state.isSyncing,
-    selectServerFaultCount: (state) => state.serverFaultCount,
+    selectCommandFaultCount: (state) => state.commandFaultCount,
     selectSyncError: (state) => state.error,
     selectSyncFailureCount: (state) => state.failureCount,
   },
 });
 
-export const { syncStarted, syncSucceeded, syncFailed } = syncSlice.actions;
-export const { selectIsSyncing, selectServerFaultCount, selectSyncError, selectSyncFailureCount } =
+export const { commandFaulted, syncStarted, syncSucceeded, syncFailed } = syncSlice.actions;
+export const { selectIsSyncing, selectCommandFaultCount, selectSyncError, selectSyncFailureCount } =
   syncSlice.selectors;
