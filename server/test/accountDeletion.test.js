@@ -1,4 +1,6 @@
 import { describe, expect, test, vi } from 'vitest';
+import { deleteExpiredRows } from '../src/services/cleanUp.js';
+import { DAY_MS } from '../src/time.js';
 import { createCompleteRider } from './support/completeRider.js';
 import { onboardRider, signInPhone } from './support/phone.js';
 import { findRowsOfRider, listRiderTables } from './support/tables.js';
@@ -58,6 +60,38 @@ describe('deleting an account', () => {
     await deleteAccount(phone);
 
     await phone.request('get', '/v1/rider').expect(401);
+  });
+});
+
+describe('a refused token', () => {
+  async function readRefusalFacts(phone) {
+    return (await phone.request('get', '/v1/rider').expect(401)).body.error.facts;
+  }
+
+  test('says that its account was deleted from another phone', async () => {
+    const otherPhone = await signInPhone(server);
+
+    await deleteAccount(await signInPhone(server));
+
+    expect(await readRefusalFacts(otherPhone)).toEqual({ isAccountDeleted: true });
+  });
+
+  test('claims no deletion after it has expired', async () => {
+    const phone = await signInPhone(server);
+
+    server.clock.advance(180 * DAY_MS);
+
+    expect(await readRefusalFacts(phone)).toEqual({});
+  });
+
+  test('of a deleted account is purged when it would have expired', async () => {
+    const phone = await signInPhone(server);
+    await deleteAccount(phone);
+    server.clock.advance(180 * DAY_MS);
+
+    await deleteExpiredRows(server.dependencies);
+
+    expect(await readRefusalFacts(phone)).toEqual({});
   });
 });
 

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { deleteExpiredRows } from '../src/services/cleanUp.js';
 import { DAY_MS, MINUTE_MS } from '../src/time.js';
+import { createRide, PLAN_START_DATE } from './support/fixtures.js';
 import { signInPhone } from './support/phone.js';
 import { setUpTestServer } from './support/testServer.js';
 
@@ -24,4 +25,18 @@ test.each([
        (SELECT count(*)::integer FROM auth_sessions) AS "sessionCount"`,
   );
   expect(rows[0]).toEqual(expected);
+});
+
+test('a command that is repeated ten years and a clean-up later is not applied again', async () => {
+  const body = { commandId: 'old-command', raisedOn: PLAN_START_DATE, activity: createRide() };
+  const phone = await signInPhone(server);
+  await phone.request('post', '/v1/activities').send(body).expect(200);
+  await phone.deleteActivity(body.activity.id).expect(200);
+  server.clock.setDate('2037-03-01');
+  await deleteExpiredRows(server.dependencies);
+  const laterPhone = await signInPhone(server);
+
+  await laterPhone.request('post', '/v1/activities').send(body).expect(200);
+
+  await laterPhone.request('get', `/v1/activities/${body.activity.id}`).expect(404);
 });

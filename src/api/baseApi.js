@@ -1,5 +1,5 @@
 import { createApi, fetchBaseQuery, retry } from '@reduxjs/toolkit/query/react';
-import { selectToken, sessionExpired } from '../store/authSlice';
+import { accountDeletionDetected, selectToken, sessionExpired } from '../store/authSlice';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 const MAX_RETRY_COUNT = 2;
@@ -48,7 +48,7 @@ async function baseQuery(request, api) {
   const apiError = toApiError(error);
   // A late refusal of an earlier token must not end the session that replaced it.
   if (apiError.code === 'unauthorized' && token && token === selectToken(api.getState())) {
-    api.dispatch(sessionExpired());
+    api.dispatch(apiError.facts.isAccountDeleted ? accountDeletionDetected() : sessionExpired());
   }
   return { error: apiError };
 }

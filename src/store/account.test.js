@@ -7,8 +7,12 @@ import {
   deleteAccount,
   preferencesChanged,
   purchasePlan,
+  refreshRiderState,
   restorePurchases,
+  rideClosed,
+  rideOpened,
   selectIsAdaptationLocked,
+  selectUser,
   updateProfile,
 } from '.';
 
@@ -137,6 +141,52 @@ describe('deleting the account', () => {
     expect(store.getState().preferences).toMatchObject({
       hasReminders: false,
       hasPlanAlerts: false,
+    });
+  });
+
+  describe('on another phone', () => {
+    async function reconnectToRefusal({ store, services }, facts) {
+      const error = { code: 'unauthorized', facts };
+      services.http.fetch.mockImplementation(async () => Response.json({ error }, { status: 401 }));
+      store.dispatch(connectionChanged(true));
+      await advanceTime();
+    }
+
+    async function readStoredData({ keyValueStorage, fileStorage }) {
+      const { rider, outbox } = JSON.parse(await keyValueStorage.getItem('persist:peakward'));
+      return {
+        hasCache: JSON.parse(rider).user !== null,
+        commandCount: JSON.parse(outbox).length,
+        hasRide: (await fileStorage.readFile(RIDE_PATH)) !== null,
+      };
+    }
+
+    test.each([
+      ['erases this phone’s data', { isAccountDeleted: true }, false, 0],
+      ['is not assumed from an expired token', {}, true, 1],
+    ])('%s', async (_name, facts, isKept, commandCount) => {
+      const app = await launchWithUnsentData();
+
+      await reconnectToRefusal(app, facts);
+
+      expect(await readStoredData(app.services)).toEqual({
+        hasCache: isKept,
+        commandCount,
+        hasRide: isKept,
+      });
+    });
+
+    test('erases the cache only after an open ride', async () => {
+      const app = await launchWithUnsentData();
+      app.store.dispatch(rideOpened());
+      await reconnectToRefusal(app, { isAccountDeleted: true });
+      expect(selectUser(app.store.getState())).not.toBeNull();
+
+      app.store.dispatch(rideClosed());
+      app.store.dispatch(refreshRiderState());
+      await advanceTime();
+
+      expect(selectUser(app.store.getState())).toBeNull();
     });
   });
 

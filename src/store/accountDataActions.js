@@ -23,14 +23,20 @@ export const exportAccount =
     if (isSaved) dispatch(toastShown('preferences.exported'));
   };
 
-/** Deletes the account, then what this phone holds of it. The thunk rejects with an `ApiError`. */
-export const deleteAccount =
+/** Signs out, and erases what this phone holds of the deleted account. */
+export const eraseRiderData =
   () =>
   async (dispatch, getState, { fileStorage, share }) => {
     const riderId = selectUserId(getState());
-    await dispatch(mutateOnce('deleteAccount')).unwrap();
     dispatch(signedOut());
     dispatch(accountDeleted(riderId));
     dispatch(toastShown('deletion.done'));
     await Promise.all([deleteAllRides({ fileStorage, riderId }), share.deleteSharedFiles()]);
   };
+
+/** Deletes the account, then what this phone holds of it. The thunk rejects with an `ApiError`. */
+export const deleteAccount = () => async (dispatch, getState) => {
+  await dispatch(mutateOnce('deleteAccount')).unwrap();
+  // The refusal of a concurrent request may have erased the data already.
+  if (selectUserId(getState())) await dispatch(eraseRiderData());
+};

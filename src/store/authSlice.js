@@ -29,3 +29,6 @@ export const { selectIsAuthRestored, selectToken, selectUserId, selectHasSession
 
 /** Its payload is the rider's id. A slice that outlives sign-out drops that rider's data. */
 export const accountDeleted = createAction('auth/accountDeleted');
+
+/** The server has refused the token because its account no longer exists. */
+export const accountDeletionDetected = createAction('auth/accountDeletionDetected');

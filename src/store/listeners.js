@@ -1,14 +1,17 @@
 import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 import { api, RIDER_DATA_TAG } from '../api';
-import { sessionExpired, signedIn, signedOut } from './authSlice';
+import { eraseRiderData } from './accountDataActions';
+import { accountDeletionDetected, sessionExpired, signedIn, signedOut } from './authSlice';
 import { CREDENTIALS_KEY } from './credentialsKey';
 import { connectionChanged, dateChanged } from './deviceSlice';
 import { readHealthStoreIfDue } from './healthActions';
 import { addNotificationListeners } from './notificationListeners';
 import { commandQueued } from './outboxSlice';
 import { saveIgnoredSuggestion } from './recoveryActions';
+import { selectIsRideOpen } from './rideSlice';
 import { refreshRiderState, syncWithServer } from './syncActions';
 import { selectIsSyncing, selectSyncFailureCount, syncFailed, syncSucceeded } from './syncSlice';
+import { addUnsentIgnoreListeners } from './unsentIgnore';
 
 const FIRST_RETRY_DELAY_MS = 5_000;
 const MAX_RETRY_DELAY_MS = 300_000;
@@ -66,6 +69,15 @@ export function createListeners(services) {
     },
   });
 
+  startListening({
+    actionCreator: accountDeletionDetected,
+    async effect(_action, { dispatch, getState }) {
+      // An open ride needs the cache. The first request after it gets the same answer.
+      if (!selectIsRideOpen(getState())) await dispatch(eraseRiderData());
+    },
+  });
+
   addNotificationListeners(startListening, services);
+  addUnsentIgnoreListeners(startListening, services);
   return middleware;
 }

@@ -3,7 +3,7 @@ import { createSimulatedHealthStore } from '../../dev/fakes/simulatedHealthStore
 import { buildRiderState, TODAY } from '../../test/app/builders';
 import { buildErrorResponse, createTestServices } from '../../test/app/createTestServices';
 import { api } from '../api';
-import { signedIn } from './authSlice';
+import { signedIn, signedOut } from './authSlice';
 import { connectionChanged, dateChanged } from './deviceSlice';
 import {
   connectHealthStore,
@@ -167,6 +167,32 @@ describe('an Ignore that did not reach the server', () => {
     await runAction(dateChanged(addDays(TODAY, 1)));
 
     expect(countIgnoreRequests()).toBe(0);
+  });
+
+  test('is sent after a restart', async () => {
+    await launchApp();
+
+    expect(countIgnoreRequests()).toBe(1);
+  });
+
+  test('is not sent after a restart on a later day', async () => {
+    services.clock.now = () => new Date(`${addDays(TODAY, 1)}T08:00`).getTime();
+
+    await launchApp();
+
+    expect(countIgnoreRequests()).toBe(0);
+  });
+
+  test.each([
+    ['the server has it', refreshRiderState],
+    ['recovery is switched off', disableRecovery],
+    ['the rider signs out', signedOut],
+  ])('leaves secure storage when %s', async (_name, createAction) => {
+    failureByPath['/v1/recovery/deletion'] = [500, 'internalError'];
+
+    await runAction(createAction());
+
+    expect(await services.secureStorage.getItem('peakward.unsentIgnore')).toBeNull();
   });
 
   test('is not written to the phone’s cache', () => {

@@ -3,10 +3,7 @@ import { sessionExpired, signedOut } from './authSlice';
 
 const initialState = { ignoredOn: null, isSaved: false };
 
-/**
- * The rider's latest Ignore, and whether the server has it. An Ignore reveals a low day, so it waits
- * here, in memory, and not in the persisted outbox.
- */
+/** The rider's latest Ignore, and whether the server has it. It reveals a low day, so it is not cached. */
 export const recoverySuggestionSlice = createSlice({
   name: 'recoverySuggestion',
   initialState,

@@ -71,8 +71,9 @@ function renderPrivacyPolicy({ contactEmail }) {
         database lose your data as they expire.
       </p>
       <p>
-        A phone keeps a copy of your plan and activities for use offline. Deleting your account in
-        the app erases it from that phone. On any other phone, remove the app.
+        A phone keeps a copy of your plan and activities for use offline. Deleting your account
+        erases it from each signed-in phone when the app next connects. On a phone that you have not
+        used for six months, remove the app.
       </p>
       ${renderContact(contactEmail)}`,
   });

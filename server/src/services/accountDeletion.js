@@ -2,6 +2,7 @@ import { runInTransaction } from '../database/transaction.js';
 import { ApiError } from '../errors.js';
 import { deleteAccountRows, findUserId } from '../repositories/accounts.js';
 import { listRiderConnections } from '../repositories/connections.js';
+import { insertDeletedSessions } from '../repositories/deletedSessions.js';
 import { lockUser } from '../repositories/users.js';
 import { revokeConnection } from './connections.js';
 import { consumeCode } from './emailCodes.js';
@@ -19,6 +20,7 @@ export async function deleteAccount(dependencies, userId) {
   const connections = await runInTransaction(dependencies.pool, async (client) => {
     const user = await lockUser(client, userId);
     const records = await listRiderConnections(client, userId);
+    await insertDeletedSessions(client, userId);
     await deleteAccountRows(client, user);
     return records;
   });

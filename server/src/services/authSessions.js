@@ -7,6 +7,7 @@ import {
   insertSession,
   listUnexpiredHashes,
 } from '../repositories/authSessions.js';
+import { isDeletedSession } from '../repositories/deletedSessions.js';
 import { findOrCreateUser } from '../repositories/users.js';
 import { addMilliseconds, DAY_MS } from '../time.js';
 import { markRiderSeen } from './dailyCheck.js';
@@ -27,6 +28,12 @@ const RENEWAL_INTERVAL_MS = DAY_MS;
  */
 export function hashToken(token) {
   return createHash('sha256').update(token).digest();
+}
+
+// `isAccountDeleted` makes the phone erase its cache and outbox, which an expiry never does.
+async function buildUnauthorizedError(database, tokenHash) {
+  const isAccountDeleted = await isDeletedSession(database, tokenHash);
+  return new ApiError('unauthorized', isAccountDeleted ? { isAccountDeleted } : {});
 }
 
 /**
@@ -70,7 +77,7 @@ export async function authenticateToken(dependencies, token) {
   const now = clock.now();
   const tokenHash = hashToken(token);
   const session = await findUnexpiredSession(pool, tokenHash, now);
-  if (!session) throw new ApiError('unauthorized');
+  if (!session) throw await buildUnauthorizedError(pool, tokenHash);
 
   const expiresAt = addMilliseconds(now, SESSION_LIFETIME_MS);
   if (expiresAt - session.expiresAt >= RENEWAL_INTERVAL_MS) {

@@ -1,5 +1,6 @@
 import { deleteExpiredStates } from '../repositories/authorizationStates.js';
 import { deleteExpiredSessions } from '../repositories/authSessions.js';
+import { purgeDeletedSessions } from '../repositories/deletedSessions.js';
 import { deleteImportsBefore } from '../repositories/imports.js';
 import { deleteExpiredChallenges } from '../repositories/passkeys.js';
 import { deleteExpiredHits } from '../repositories/rateLimits.js';
@@ -19,6 +20,7 @@ export async function deleteExpiredRows({ pool, clock }) {
   const now = clock.now();
   await deleteExpiredCodes(pool, now);
   await deleteExpiredSessions(pool, now);
+  await purgeDeletedSessions(pool, now);
   await deleteExpiredHits(pool, now);
   await deleteExpiredStates(pool, now);
   await deleteExpiredChallenges(pool, now);
