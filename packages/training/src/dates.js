@@ -3,6 +3,8 @@
  * number of days since 1970-01-01. The conversions are Howard Hinnant's civil calendar algorithms.
  */
 
+import { memoize } from './memoize.js';
+
 /** @import { LocalDate, Weekday } from './types.js' */
 
 export const WEEK_DAY_COUNT = 7;
@@ -15,22 +17,22 @@ const EPOCH_WEEKDAY = 4;
 /** The days that every month has, as `DD`. */
 const COMMON_MONTH_DAYS = Array.from({ length: 28 }, (_, index) => padNumber(index + 1, 2));
 
-/**
- * @param {LocalDate} date
- * @returns {number}
- */
-export function toDay(date) {
+// A replan converts the same few hundred dates thousands of times.
+
+/** @type {(date: LocalDate) => number} */
+export const toDay = memoize(parseDate);
+
+/** @type {(day: number) => LocalDate} */
+export const toDate = memoize(formatDay);
+
+function parseDate(date) {
   const month = Number(date.slice(5, 7));
   const year = Number(date.slice(0, 4)) - (month <= 2 ? 1 : 0);
   const dayOfYear = Math.floor((153 * ((month + 9) % 12) + 2) / 5) + Number(date.slice(8, 10)) - 1;
   return countDaysBeforeYear(year) + dayOfYear - EPOCH_OFFSET_DAYS;
 }
 
-/**
- * @param {number} day
- * @returns {LocalDate}
- */
-export function toDate(day) {
+function formatDay(day) {
   const dayCount = day + EPOCH_OFFSET_DAYS;
   let year = Math.floor(((dayCount + 2) * 400) / ERA_DAY_COUNT);
   if (countDaysBeforeYear(year) > dayCount) year -= 1;

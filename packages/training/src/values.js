@@ -8,10 +8,15 @@
 export function isDeepEqual(left, right) {
   if (left === right) return true;
   if (!isObject(left) || !isObject(right)) return false;
-  const keys = Object.keys(left);
-  if (keys.length !== Object.keys(right).length) return false;
+  if (Array.isArray(left) !== Array.isArray(right)) return false;
+  if (Array.isArray(left)) {
+    return (
+      left.length === right.length && left.every((item, index) => isDeepEqual(item, right[index]))
+    );
+  }
+  if (Object.keys(left).length !== Object.keys(right).length) return false;
   // Most values are equal primitives, which need no call.
-  for (const key of keys) {
+  for (const key in left) {
     if (left[key] !== right[key] && !isDeepEqual(left[key], right[key])) return false;
   }
   return true;
@@ -54,6 +59,6 @@ export function compareStrings(left, right) {
  */
 export function sumField(items, field) {
   let total = 0;
-  for (const item of items) total += item[field];
+  for (let index = 0; index < items.length; index += 1) total += items[index][field];
   return total;
 }

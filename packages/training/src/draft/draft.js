@@ -1,9 +1,11 @@
 import { toDate, toDay, toWeekday } from '../dates.js';
-import { isActiveSession, isKeySession } from '../sessions.js';
+import { isActiveSession } from '../sessions.js';
 import { RULES_BY_SPORT } from '../sports/sportRules.js';
 import { compareStrings } from '../values.js';
+import { summarizeDay } from './summarizeDay.js';
 
 /** @import { Activity, LocalDate, Plan, PlanContext, PlanSettings, Reason, Session } from '../types.js' */
+/** @import { DaySummary } from './summarizeDay.js' */
 
 /**
  * The working copy of a plan. Days are day numbers, and sessions are replaced, never mutated, so
@@ -20,6 +22,8 @@ import { compareStrings } from '../values.js';
  * @property {boolean} isTaperDue Set by an edit that requires the taper to be solved early.
  * @property {Map<string, Session>} sessionById
  * @property {Map<number, Session[]>} sessionsByDay
+ * @property {Map<number, DaySummary>} summaryByDay The cache of getDaySummary.
+ * @property {Map<string, Session>} sessionByPrescription The cache of buildPrescribedSession.
  * @property {Map<string, Activity>} activityById In date order.
  * @property {Map<number, Activity[]>} activitiesByDay
  * @property {Map<string, string>} sessionIdByActivityId
@@ -61,6 +65,8 @@ export function createDraft(plan, context) {
     isTaperDue: false,
     sessionById: new Map(),
     sessionsByDay: new Map(),
+    summaryByDay: new Map(),
+    sessionByPrescription: new Map(),
     activityById: new Map(),
     activitiesByDay: new Map(),
     sessionIdByActivityId: new Map(),
@@ -119,6 +125,7 @@ export function indexSession(draft, session) {
   const day = toDay(session.date);
   const others = draft.sessionsByDay.get(day);
   draft.sessionById.set(session.id, session);
+  draft.summaryByDay.delete(day);
   draft.sessionsByDay.set(day, others ? [...others, session].sort(compareSessions) : [session]);
 }
 
@@ -131,6 +138,7 @@ export function unindexSession(draft, sessionId) {
   if (!session) return;
   const day = toDay(session.date);
   draft.sessionById.delete(sessionId);
+  draft.summaryByDay.delete(day);
   draft.sessionsByDay.set(
     day,
     getSessions(draft, day).filter(({ id }) => id !== sessionId),
@@ -203,16 +211,28 @@ export function listRides(draft, firstDay, lastDay) {
 }
 
 /**
+ * The rules read every day many times and edit few, so a summary is kept until its day is edited.
+ *
+ * @param {Draft} draft
+ * @param {number} day
+ * @returns {DaySummary}
+ */
+export function getDaySummary(draft, day) {
+  let summary = draft.summaryByDay.get(day);
+  if (!summary) {
+    summary = summarizeDay(getSessions(draft, day), getActivities(draft, day), day < draft.today);
+    draft.summaryByDay.set(day, summary);
+  }
+  return summary;
+}
+
+/**
  * @param {Draft} draft
  * @param {number} day
  * @returns {Session | null} The day's active session; on a race day, the race.
  */
 export function findActiveSession(draft, day) {
-  let found = null;
-  for (const session of getSessions(draft, day)) {
-    if (isActiveSession(session) && (found === null || isKeySession(session))) found = session;
-  }
-  return found;
+  return getDaySummary(draft, day).activeSession;
 }
 
 /**

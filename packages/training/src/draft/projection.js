@@ -1,6 +1,5 @@
 import { advanceFitness, advanceState } from '../load/fitness.js';
-import { isActiveSession, isOpenRide } from '../sessions.js';
-import { getActivities, getSessions } from './draft.js';
+import { getDaySummary } from './draft.js';
 
 /** @import { TrainingState } from '../load/fitness.js' */
 /** @import { Draft } from './draft.js' */
@@ -11,14 +10,7 @@ import { getActivities, getSessions } from './draft.js';
  * @returns {number} What was ridden, plus from today on what is still planned.
  */
 export function getDayTss(draft, day) {
-  let tss = 0;
-  for (const activity of getActivities(draft, day)) tss += activity.tss;
-  if (day >= draft.today) {
-    for (const session of getSessions(draft, day)) {
-      if (isOpenRide(session)) tss += session.plannedTss;
-    }
-  }
-  return tss;
+  return getDaySummary(draft, day).tss;
 }
 
 /**
@@ -71,11 +63,7 @@ export function projectFitnessOver(draft, fitness, firstDay, lastDay) {
 export function calculatePlannedGain(draft, weekStartDay, startFitness) {
   let fitness = startFitness;
   for (let day = Math.max(weekStartDay, draft.startDay); day <= weekStartDay + 6; day += 1) {
-    let tss = 0;
-    for (const session of getSessions(draft, day)) {
-      if (isActiveSession(session) && session.role !== 'goalEvent') tss += session.plannedTss;
-    }
-    fitness = advanceFitness(fitness, tss);
+    fitness = advanceFitness(fitness, getDaySummary(draft, day).plannedTss);
   }
   return fitness - startFitness;
 }
@@ -92,14 +80,7 @@ export function findLongestRideS(draft, day, sufficientS = Infinity) {
   let longestS = isEarly ? draft.plan.settings.longestSessionS : 0;
   for (let other = day - 1; other >= day - historyDayCount; other -= 1) {
     if (longestS >= sufficientS) break;
-    for (const { durationS } of getActivities(draft, other)) {
-      longestS = Math.max(longestS, durationS);
-    }
-    if (other >= draft.today) {
-      for (const session of getSessions(draft, other)) {
-        if (isOpenRide(session)) longestS = Math.max(longestS, session.durationS);
-      }
-    }
+    longestS = Math.max(longestS, getDaySummary(draft, other).longestS);
   }
   return longestS;
 }

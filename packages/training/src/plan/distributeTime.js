@@ -1,4 +1,4 @@
-import { DURATION_STEP_S } from '../units.js';
+import { DURATION_STEP_S, floorDuration } from '../units.js';
 import { sumField } from '../values.js';
 
 /**
@@ -10,7 +10,7 @@ import { sumField } from '../values.js';
  * @returns {(Slot & { durationS: number })[]} Each has at least its `minS`, whatever the budget.
  */
 export function distributeTime(slots, budgetS) {
-  const shares = slots.map((slot) => ({ ...slot, durationS: slot.minS }));
+  const shares = allocateInitialShares(slots, budgetS);
   let leftS = budgetS - sumField(shares, 'durationS');
   for (; leftS >= DURATION_STEP_S; leftS -= DURATION_STEP_S) {
     let next = null;
@@ -22,4 +22,16 @@ export function distributeTime(slots, budgetS) {
     next.durationS += DURATION_STEP_S;
   }
   return shares;
+}
+
+// Starts each slot just below its proportional share, which the steps would reach anyway. That
+// holds only while no slot's `minS` takes more than its share.
+function allocateInitialShares(slots, budgetS) {
+  const perWeightS = (budgetS - slots.length * DURATION_STEP_S) / sumField(slots, 'weight');
+  const isProportional = slots.every(({ minS, weight }) => minS <= perWeightS * weight);
+  return slots.map((slot) => {
+    const { minS, maxS, weight } = slot;
+    const extraS = isProportional ? floorDuration(Math.min(perWeightS * weight, maxS) - minS) : 0;
+    return { ...slot, durationS: minS + extraS };
+  });
 }

@@ -1,7 +1,8 @@
 import { toDate, toDay } from '../dates.js';
 import { getSessions } from '../draft/draft.js';
 import { createSessionId, putSession } from '../draft/edits.js';
-import { applyWorkout, createBlankSession, MIN_RIDE_S } from '../workouts/buildSession.js';
+import { MIN_RIDE_S } from '../workouts/buildSession.js';
+import { buildPrescribedSession } from './buildPrescribedSession.js';
 import { easeAfterGoal } from './easeAfterGoal.js';
 import { findIntroductoryWorkout } from './introduction.js';
 
@@ -53,12 +54,11 @@ export function placeSession(draft, range, prescription, fields = {}) {
   if (!eased) return;
   const id = getPlannedSessionId(day);
   if (draft.sessionById.has(id) && !fields.role) return;
-  const blank = createBlankSession(createSessionId(draft, id), toDate(day));
   const introductoryWorkout = findIntroductoryWorkout(draft, day);
   const session = introductoryWorkout
-    ? applyWorkout(blank, introductoryWorkout, Math.min(eased.durationS, MIN_RIDE_S))
-    : applyWorkout({ ...blank, ...fields }, eased.workout, eased.durationS);
-  putSession(draft, session, range.edit);
+    ? buildPrescribedSession(draft, introductoryWorkout, Math.min(eased.durationS, MIN_RIDE_S))
+    : { ...buildPrescribedSession(draft, eased.workout, eased.durationS), ...fields };
+  putSession(draft, { ...session, id: createSessionId(draft, id), date: toDate(day) }, range.edit);
 }
 
 function findLastGoalDay({ goalDay, plan: { previousGoalDate } }, day) {

@@ -1,10 +1,9 @@
 import { WEEK_DAY_COUNT } from '../dates.js';
 import { listRides } from '../draft/draft.js';
-import { calculatePlannedTss } from '../load/intensity.js';
 import { floorDuration, floorToMinutes, HOUR_S } from '../units.js';
 import { sumField } from '../values.js';
-import { buildIntervals } from '../workouts/buildIntervals.js';
 import { allocateUsualWeek } from './allocateWeek.js';
+import { buildPrescribedSession } from './buildPrescribedSession.js';
 import { findShareOfLongestS } from './longRideLimit.js';
 import { placeSession } from './placeSession.js';
 
@@ -39,7 +38,7 @@ export function planRecoveryWeek(draft, range, { template, weekStartDay, budgetS
   });
 
   const findPctFtp = (options) =>
-    options.find((option) => sumTss(rules, slots, option) >= reference.tss * MIN_TSS_SHARE);
+    options.find((option) => sumTss(draft, slots, option) >= reference.tss * MIN_TSS_SHARE);
   let pctFtp = findPctFtp(pctOptions);
   if (!pctFtp) {
     // In a very small week, the minutes that were lost to rounding make the difference.
@@ -71,11 +70,9 @@ function createSteadyWorkout({ longRide, workouts }, { type, durationS }, pctFtp
   return { ...(isLong ? workouts.long : workouts.easy), targetPctFtp: pctFtp };
 }
 
-function sumTss(rules, slots, pctFtp) {
-  return slots.reduce(
-    (sum, slot) =>
-      sum +
-      calculatePlannedTss(buildIntervals(createSteadyWorkout(rules, slot, pctFtp), slot.durationS)),
-    0,
+function sumTss(draft, slots, pctFtp) {
+  const sessions = slots.map((slot) =>
+    buildPrescribedSession(draft, createSteadyWorkout(draft.rules, slot, pctFtp), slot.durationS),
   );
+  return sumField(sessions, 'plannedTss');
 }

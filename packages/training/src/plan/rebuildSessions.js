@@ -4,7 +4,6 @@ import { isAvailableDay, listSessions } from '../draft/draft.js';
 import { removeSession } from '../draft/edits.js';
 import { isActiveSession } from '../sessions.js';
 import { planRaceWeek } from '../taper/raceWeek.js';
-
 import { planMaintenance } from './planMaintenance.js';
 import { planTrainingWeeks } from './planTrainingWeeks.js';
 

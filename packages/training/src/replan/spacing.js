@@ -1,5 +1,5 @@
 import { toDate, toWeekStartDay, WEEK_DAY_COUNT } from '../dates.js';
-import { findActiveSession, getActivities } from '../draft/draft.js';
+import { findActiveSession, getDaySummary } from '../draft/draft.js';
 import { createActivityCause, createCause } from '../draft/edits.js';
 import { getWeek } from '../plan/calendar.js';
 import { getHardDayLimit } from '../plan/weekTemplate.js';
@@ -22,10 +22,9 @@ export const FIXED_PRIORITY = 7;
 
 // A hard ride counts before a session that is only planned for the same day.
 function findHardEffort(draft, day, ignoredSessionId) {
-  const active = findActiveSession(draft, day);
+  const { activeSession: active, hardActivity: activity } = getDaySummary(draft, day);
   const session = active && active.id !== ignoredSessionId && isHardSession(active) ? active : null;
   if (session?.status === 'done') return { day, session, activity: null };
-  const activity = getActivities(draft, day).find(({ rideType }) => rideType === 'hard');
   if (activity) return { day, session: null, activity };
   return session && { day, session, activity: null };
 }
@@ -63,6 +62,7 @@ export function listHardDays(draft, day, ignoredSessionId) {
     const effort = other === draft.goalDay ? null : findHardEffort(draft, other, ignoredSessionId);
     if (effort) efforts.push(effort);
   }
+  if (efforts.every(({ activity }) => !activity)) return efforts;
   // A hard session that was ridden on another day than planned is still one hard day.
   const sessionIds = efforts.flatMap(({ session }) => (session ? [session.id] : []));
   return efforts.filter(
