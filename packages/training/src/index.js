@@ -64,7 +64,7 @@ export {
 export { calculateTimeInZones } from './ride/calculateTimeInZones.js';
 export { calculateMean, countSamples } from './ride/channels.js';
 export { downsampleRide } from './ride/downsampleRide.js';
-export { measureTimerS, resampleRecords } from './ride/resampleRecords.js';
+export { measureTimerS, resampleDistanceM, resampleRecords } from './ride/resampleRecords.js';
 export { summarizeSamples } from './ride/summarizeSamples.js';
 export { isActiveSession, isHardSession, isKeySession } from './sessions.js';
 export { getWorkoutSport, RULES_BY_SPORT } from './sports/sportRules.js';

@@ -7,11 +7,12 @@ import { buildRiderA } from '../testing/riders.js';
 import {
   applyTrigger,
   buildUnplannedRide,
+  missUntil,
   rideUntil,
   saveActivity,
   startSeasonAt,
 } from '../testing/season.js';
-import { isHard, listRides, listWeekRides } from '../testing/sessions.js';
+import { findSessionById, isHard, listRides, listWeekRides } from '../testing/sessions.js';
 import { addRace, moveSession, reportIllness } from '../testing/triggers.js';
 
 const [MONDAY, TUESDAY, WEDNESDAY, THURSDAY, FRIDAY, SATURDAY, SUNDAY] = listDates('2027-03-08', 7);
@@ -169,6 +170,28 @@ describe('addRace with an entry', () => {
 
   it('leaves the warm-up open after the commute home', () => {
     assert.deepEqual(listKindsDoneBy('18:15', 1800, 0.65), []);
+  });
+
+  describe('just after midnight', () => {
+    const { step, session } = addEntry({ ...ENTRY, start: `${THURSDAY}T00:10:00Z` });
+    const saveRideFrom = (startTime, durationS) =>
+      saveActivity(rideUntil(step, THURSDAY), {
+        ...buildUnplannedRide(WEDNESDAY, durationS, 0.9),
+        start: `${WEDNESDAY}T${startTime}:00Z`,
+      });
+    const getRaceStatus = ({ plan }) => findSessionById(plan, session.id).status;
+
+    it('is completed by a recording that began before midnight', () => {
+      assert.equal(getRaceStatus(saveRideFrom('23:50', 4000)), 'done');
+    });
+
+    it('stays done on later days', () => {
+      assert.equal(getRaceStatus(missUntil(saveRideFrom('23:50', 4000), FRIDAY)), 'done');
+    });
+
+    it('stays open after a ride that ended before midnight', () => {
+      assert.equal(getRaceStatus(saveRideFrom('22:55', 3600)), 'planned');
+    });
   });
 });
 

@@ -31,7 +31,7 @@ export function buildActivity(
     ftpW: loadMethod === 'power' ? ftpW : null,
     hasSamples: samples !== null,
   };
-  return { ...activity, rideType: classifyRide(activity, { session, samples }) };
+  return { ...activity, rideType: classifyRide(activity, { session, samples, athlete }) };
 }
 
 function addAverages(input, samples) {

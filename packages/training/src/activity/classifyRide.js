@@ -2,10 +2,11 @@ import { deriveIntensityFactor } from '../load/intensity.js';
 import { isHardSession } from '../sessions.js';
 import { RULES_BY_SPORT } from '../sports/sportRules.js';
 import { MINUTE_S } from '../units.js';
-import { isCompletedBy } from './completion.js';
+import { isCompletedBy, isEasyPacedRun } from './completion.js';
+import { hasRunEfforts } from './hasRunEfforts.js';
 
 /** @import { RideSamples } from '../ride/types.js' */
-/** @import { Activity, Session } from '../types.js' */
+/** @import { Activity, Athlete, Session } from '../types.js' */
 
 /** A ride of this duration is hard at its sport's `hardIntensityFactor`. */
 const MIN_HARD_RIDE_S = 30 * MINUTE_S;
@@ -18,10 +19,11 @@ const HARD_EFFORTS = [
 
 /**
  * @param {Omit<Activity, 'rideType'>} activity
- * @param {{ session: Session | null, samples: RideSamples | null }} context
+ * @param {{ session: Session | null, samples: RideSamples | null, athlete: Athlete }} context
  * @returns {Activity['rideType']}
  */
-export function classifyRide(activity, { session, samples }) {
+export function classifyRide(activity, context) {
+  const { samples } = context;
   const { hardIntensityFactor, minLongS } = RULES_BY_SPORT[activity.sport].activity;
   const hasPowerSamples = activity.loadMethod === 'power' && Boolean(samples?.powerW);
   const isHard =
@@ -30,7 +32,7 @@ export function classifyRide(activity, { session, samples }) {
       minDurationS: MIN_HARD_RIDE_S,
       intensityFactor: hardIntensityFactor,
     }) ||
-    (hasPowerSamples ? hasHardSamples(samples, activity.ftpW) : hasHardSummary(activity, session));
+    (hasPowerSamples ? hasHardSamples(samples, activity.ftpW) : hasHardSummary(activity, context));
   if (isHard) return 'hard';
   return activity.durationS >= minLongS ? 'long' : 'easy';
 }
@@ -54,12 +56,11 @@ function hasHardSamples({ powerW }, ftpW) {
 }
 
 // A summary has no time in zones, so the session stands in for the efforts that it prescribed.
-function hasHardSummary(activity, session) {
+function hasHardSummary(activity, { session, samples, athlete }) {
   const { durationS, tss, loadMethod } = activity;
-  return (
-    HARD_EFFORTS.some((effort) => isSustained(activity, effort)) ||
-    (session !== null &&
-      isHardSession(session) &&
-      isCompletedBy(session, { durationS, tss, loadMethod }))
-  );
+  if (HARD_EFFORTS.some((effort) => isSustained(activity, effort))) return true;
+  if (session === null || !isHardSession(session)) return false;
+  if (!isCompletedBy(session, { durationS, tss, loadMethod })) return false;
+  if (!isEasyPacedRun(activity) || !samples?.distanceM) return true;
+  return hasRunEfforts(session, samples.distanceM, athlete.thresholdPaceSPerKm);
 }

@@ -33,6 +33,29 @@ export function isCompletedBy(session, { durationS, tss, loadMethod, sessionId, 
   );
 }
 
+/**
+ * @param {Pick<Activity, 'durationS' | 'tss'> & Partial<Activity>} activity
+ * @returns {boolean} Whether its mean pace is known, and no faster than easy running.
+ */
+export function isEasyPacedRun({ durationS, tss, loadMethod }) {
+  return loadMethod === 'pace' && deriveIntensityFactor(durationS, tss) < MIN_BRISK_RUN_PCT / 100;
+}
+
+/**
+ * The mean pace of an easy run can pass for that of a fartlek. The run's samples, or the runner's
+ * own word, overrule it.
+ *
+ * @param {Session} session
+ * @param {Activity} activity
+ * @returns {boolean} Whether `activity` is known to lack the efforts of `session`.
+ */
+export function isTooEasyFor(session, activity) {
+  const { hasSamples, perceivedEffort, rideType, sessionId } = activity;
+  if (!isHardSession(session) || session.role === 'goalEvent') return false;
+  if (rideType === 'hard' || sessionId === session.id) return false;
+  return isEasyPacedRun(activity) && (hasSamples === true || perceivedEffort === 'easy');
+}
+
 // A load from pace reflects the mean speed, so it is compared with the mean of the steps.
 function getMinIntensityFactor({ durationS, plannedTss, intervals }, loadMethod) {
   if (loadMethod !== 'pace') {

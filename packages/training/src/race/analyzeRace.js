@@ -56,7 +56,7 @@ export function analyzeRace({ samples, result, bestEfforts, ftpW, weightKg }) {
   const tankPcts = model && calculateTankPcts(powerW, model);
   const getTankPct = (second) => tankPcts && tankPcts[second];
   const packWPerKg = result?.packWPerKg ?? null;
-  const noSurgesCause = findNoSurgesCause(samples, packWPerKg, weightKg);
+  const noSurgesCause = findNoSurgesCause(samples, result, weightKg);
   const surges = noSurgesCause
     ? null
     : findSurges(
@@ -85,22 +85,35 @@ function calculatePercentile({ position, finisherCount }) {
   return roundNumber(((finisherCount - position) / (finisherCount - 1)) * 100);
 }
 
-// Samples omit pauses, so a paused recording cannot be aligned with the platform's clock.
-function isAlignable({ resumeIndexes }) {
-  return resumeIndexes.length === 0;
+// Samples omit pauses, so a pause of unknown duration before the finish loses the platform's clock.
+function isAlignable({ resumeIndexes, pauseDurationsS }, { startOffsetS, durationS }) {
+  return (
+    pauseDurationsS !== undefined ||
+    resumeIndexes.every((index) => index >= startOffsetS + durationS)
+  );
 }
 
-// Leaves out the warm-up and the cool-down. Seconds before a late recording count as zero watts.
+// Leaves out the warm-up and the cool-down. Paused seconds, and those before a late recording,
+// count as zero watts.
 function selectRacePower(samples, result) {
-  if (!result || !isAlignable(samples)) return samples.powerW;
-  const { startOffsetS, durationS } = result;
-  const length = Math.min(durationS, samples.powerW.length - startOffsetS);
-  return Array.from({ length }, (_, second) => samples.powerW[startOffsetS + second] ?? 0);
+  if (!result || !isAlignable(samples, result)) return samples.powerW;
+  const { resumeIndexes, pauseDurationsS = [] } = samples;
+  const pauseSByIndex = new Map(
+    resumeIndexes.map((index, pause) => [index, pauseDurationsS[pause]]),
+  );
+  const powerW = Array.from({ length: result.durationS }, () => 0);
+  let raceS = -result.startOffsetS;
+  samples.powerW.forEach((sampleW, index) => {
+    raceS += pauseSByIndex.get(index) ?? 0;
+    if (raceS >= 0 && raceS < powerW.length) powerW[raceS] = sampleW;
+    raceS += 1;
+  });
+  return powerW.slice(0, Math.max(0, raceS));
 }
 
-function findNoSurgesCause(samples, packWPerKg, weightKg) {
-  if (!packWPerKg) return 'noField';
-  if (!isAlignable(samples)) return 'paused';
+function findNoSurgesCause(samples, result, weightKg) {
+  if (!result?.packWPerKg) return 'noField';
+  if (!isAlignable(samples, result)) return 'paused';
   return weightKg ? null : 'noWeight';
 }
 

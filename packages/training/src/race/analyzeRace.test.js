@@ -8,9 +8,9 @@ const RESULT = { startOffsetS: 0, durationS: 1200, position: 10, finisherCount: 
 const FIELD = { result: { ...RESULT, packWPerKg: PACK } };
 
 // A rider of 80 kg, for whom 3 W/kg is 240 W, with a tank of 18,880 J above 250 W.
-function analyzeBlocks(blocks, { resumeIndexes = [], ...overrides } = {}) {
+function analyzeBlocks(blocks, { resumeIndexes = [], pauseDurationsS, ...overrides } = {}) {
   return analyzeRace({
-    samples: buildSamples({ powerW: buildChannel(...blocks), resumeIndexes }),
+    samples: buildSamples({ powerW: buildChannel(...blocks), resumeIndexes, pauseDurationsS }),
     result: null,
     bestEfforts: [],
     ftpW: 250,
@@ -55,6 +55,23 @@ describe('analyzeRace', () => {
     const { surges } = analyzeBlocks([[560, 240], [30, 400], [570, 240]], { result });
 
     assert.equal(surges[0].isAnswered, true);
+  });
+
+  it('aligns a recording across its pauses', () => {
+    const result = { ...FIELD.result, startOffsetS: 420 };
+    const pauses = { resumeIndexes: [300, 400], pauseDurationsS: [120, 50] };
+    // prettier-ignore
+    const blocks = [[300, 120], [550, 240], [30, 400], [570, 240]];
+
+    const { durationS, surges } = analyzeBlocks(blocks, { result, ...pauses });
+
+    assert.deepEqual([durationS, surges[0].isAnswered], [1200, true]);
+  });
+
+  it('finds the surges of a recording that was paused only after the finish', () => {
+    const { surges } = analyzeBlocks([[1500, 240]], { ...FIELD, resumeIndexes: [1200] });
+
+    assert.equal(surges.length, 1);
   });
 
   it('shows a tank that the rider exceeds as empty', () => {

@@ -31,8 +31,12 @@ export function findMoveRefusal(plan, move, context) {
   for (const { id } of sessions.filter(({ id }) => id in plan.activityIdBySessionId)) {
     activityIdBySessionId[id] = plan.activityIdBySessionId[id];
   }
+  const activityIds = Object.values(activityIdBySessionId);
   const activities = (context.activities ?? []).filter(
-    (activity) => dates.includes(activity.date) || sessionIds.includes(activity.sessionId),
+    (activity) =>
+      dates.includes(activity.date) ||
+      sessionIds.includes(activity.sessionId) ||
+      activityIds.includes(activity.id),
   );
 
   const draft = createDraft(

@@ -1,3 +1,4 @@
+import { roundNumber } from '../units.js';
 import { sumField } from '../values.js';
 import { CHANNEL_KEYS } from './channels.js';
 
@@ -5,6 +6,8 @@ import { CHANNEL_KEYS } from './channels.js';
 
 /** A longer silence between two records is a stop, even if the timer kept running. */
 const MAX_RECORD_GAP_S = 30;
+
+const RECORD_KEYS = [...CHANNEL_KEYS, 'distanceM'];
 
 /**
  * Devices record at irregular intervals, so each record stands for the time since the one before.
@@ -16,8 +19,14 @@ const MAX_RECORD_GAP_S = 30;
 export function resampleRecords(records, pauses = []) {
   const filledRecords = [];
   const resumeIndexes = [];
+  const pauseDurationsS = [];
   for (const { record, durationS, isResuming } of listSpans(records, pauses)) {
-    if (isResuming && filledRecords.length > 0) resumeIndexes.push(filledRecords.length);
+    if (isResuming && filledRecords.length > 0) {
+      resumeIndexes.push(filledRecords.length);
+      pauseDurationsS.push(
+        record.timeS - durationS - filledRecords[filledRecords.length - 1].timeS,
+      );
+    }
     filledRecords.push(...new Array(durationS).fill(record));
   }
 
@@ -34,7 +43,31 @@ export function resampleRecords(records, pauses = []) {
     cadenceRpm: keepIfMeasured(cadenceRpm),
     altitudeM: keepIfMeasured(altitudeM),
     resumeIndexes,
+    ...(resumeIndexes.length > 0 && { pauseDurationsS }),
   };
+}
+
+/**
+ * @param {RideRecord[]} records In any order.
+ * @param {Pause[]} [pauses] In time order.
+ * @returns {number[] | null} The `distanceM` channel for the samples of `resampleRecords`, without
+ *   the distance covered in pauses. Null for records without any distance.
+ */
+export function resampleDistanceM(records, pauses = []) {
+  const distancesM = [];
+  let totalM = 0;
+  let previousM = null;
+  for (const { record, durationS, isResuming } of listSpans(records, pauses)) {
+    if (isResuming) previousM = null;
+    const recordM = record.distanceM ?? previousM;
+    const spanM = previousM === null ? 0 : Math.max(0, recordM - previousM);
+    for (let second = 0; second < durationS; second += 1) {
+      totalM += spanM / durationS;
+      distancesM.push(roundNumber(totalM, 1));
+    }
+    previousM = recordM;
+  }
+  return totalM > 0 ? distancesM : null;
 }
 
 /**
@@ -52,7 +85,7 @@ function mergeBySecond(records) {
   for (const record of records) {
     const timeS = Math.round(record.timeS);
     const merged = recordBySecond.get(timeS) ?? { timeS };
-    for (const key of CHANNEL_KEYS) merged[key] = record[key] ?? merged[key];
+    for (const key of RECORD_KEYS) merged[key] = record[key] ?? merged[key];
     recordBySecond.set(timeS, merged);
   }
   return [...recordBySecond.values()].sort((left, right) => left.timeS - right.timeS);

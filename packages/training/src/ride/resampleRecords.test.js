@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { measureTimerS, resampleRecords } from './resampleRecords.js';
+import { measureTimerS, resampleDistanceM, resampleRecords } from './resampleRecords.js';
 import { summarizeSamples } from './summarizeSamples.js';
 
 const buildRecords = (timesS, fields) => timesS.map((timeS) => ({ timeS, ...fields }));
@@ -37,6 +37,12 @@ describe('resampleRecords', () => {
     assert.deepEqual([powerW, resumeIndexes], [[100, 101, 102, 106, 107], [3]]);
   });
 
+  it('keeps the duration of each pause', () => {
+    const records = buildRecords([0, 1, 101, 102, 142], { powerW: 200 });
+
+    assert.deepEqual(resampleRecords(records).pauseDurationsS, [99, 39]);
+  });
+
   it('counts a record without power as coasting', () => {
     assert.deepEqual(resampleRecords([{ timeS: 0, powerW: 200 }, { timeS: 1 }]).powerW, [200, 0]);
   });
@@ -64,6 +70,28 @@ describe('resampleRecords', () => {
     const records = [2, 1, 0].map((timeS) => ({ timeS, powerW: 100 + timeS }));
 
     assert.deepEqual(resampleRecords(records).powerW, [100, 101, 102]);
+  });
+});
+
+describe('resampleDistanceM', () => {
+  const buildTrack = (...points) => points.map(([timeS, distanceM]) => ({ timeS, distanceM }));
+
+  it('spreads the distance between two records over their seconds', () => {
+    assert.deepEqual(resampleDistanceM(buildTrack([0, 100], [3, 109])), [0, 3, 6, 9]);
+  });
+
+  it('leaves out the distance covered in a pause', () => {
+    const records = buildTrack([0, 0], [1, 3], [100, 50], [101, 53]);
+
+    assert.deepEqual(resampleDistanceM(records), [0, 3, 3, 6]);
+  });
+
+  it('has a value for a record without a distance', () => {
+    assert.deepEqual(resampleDistanceM(buildTrack([0, 0], [1, null], [2, 6])), [0, 0, 6]);
+  });
+
+  it('is null without any distance', () => {
+    assert.equal(resampleDistanceM(buildRecords([0, 1], { heartRateBpm: 140 })), null);
   });
 });
 

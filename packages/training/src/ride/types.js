@@ -7,10 +7,11 @@
  * @property {(number | null)[] | null} heartRateBpm
  * @property {(number | null)[] | null} cadenceRpm
  * @property {(number | null)[] | null} altitudeM
- * @property {(number | null)[]} [latitude] This and the next two come from the phone's GPS.
+ * @property {(number | null)[]} [latitude] This and `longitude` come from the phone's GPS.
  * @property {(number | null)[]} [longitude]
  * @property {number[]} [distanceM] From the start to the end of each second.
  * @property {number[]} resumeIndexes The first sample after each pause. No effort spans one.
+ * @property {number[]} [pauseDurationsS] One for each of `resumeIndexes`, in an imported ride.
  */
 
 /**
@@ -22,6 +23,7 @@
  * @property {number | null} [heartRateBpm]
  * @property {number | null} [cadenceRpm]
  * @property {number | null} [altitudeM]
+ * @property {number | null} [distanceM] Cumulative. It may restart after a pause.
  */
 
 /**

@@ -1,7 +1,7 @@
-import { isCompletedBy } from '../../activity/completion.js';
+import { isCompletedBy, isTooEasyFor } from '../../activity/completion.js';
 import { toDay } from '../../dates.js';
 import { getSessions, indexSession } from '../../draft/draft.js';
-import { isRiddenAtEntryTime } from '../../race/isRiddenAtEntryTime.js';
+import { isRiddenAtEntryTime, isRiddenOvernight } from '../../race/isRiddenAtEntryTime.js';
 import { isKeySession, isOpenRide } from '../../sessions.js';
 
 /** @import { Draft } from '../../draft/draft.js' */
@@ -21,7 +21,10 @@ export function matchActivities(draft) {
     for (const activity of unmatched) {
       if (draft.sessionIdByActivityId.has(activity.id)) continue;
       const session = listCandidates(draft, activity).find(
-        (candidate) => isMatchable(candidate) && isCompletedBy(candidate, activity),
+        (candidate) =>
+          isMatchable(candidate) &&
+          isCompletedBy(candidate, activity) &&
+          !isTooEasyFor(candidate, activity),
       );
       if (session) markDone(draft, session, activity);
     }
@@ -40,9 +43,11 @@ function listSessionsById(draft, { sessionId, date }) {
 
 function listSessionsByDate(draft, activity) {
   const getRank = (session) => Number(isOpenRide(session)) * 2 + Number(isKeySession(session));
-  return getSessions(draft, toDay(activity.date))
-    .filter((session) => isRiddenAtEntryTime(session, activity))
-    .sort((left, right) => getRank(right) - getRank(left));
+  const day = toDay(activity.date);
+  return [
+    ...getSessions(draft, day + 1).filter((session) => isRiddenOvernight(session, activity)),
+    ...getSessions(draft, day).filter((session) => isRiddenAtEntryTime(session, activity)),
+  ].sort((left, right) => getRank(right) - getRank(left));
 }
 
 function isMatchable({ status, durationS }) {

@@ -1,5 +1,6 @@
 import { isCompletedBy } from '../../activity/completion.js';
 import { putSession } from '../../draft/edits.js';
+import { isRiddenOvernight } from '../../race/isRiddenAtEntryTime.js';
 
 /** @import { Draft } from '../../draft/draft.js' */
 
@@ -14,8 +15,7 @@ export function reopenSessions(draft) {
   for (const [sessionId, activityId] of Object.entries(activityIdBySessionId)) {
     const session = draft.sessionById.get(sessionId);
     const activity = draft.activityById.get(activityId);
-    const isLinked = activity?.date === session.date || activity?.sessionId === sessionId;
-    if (isLinked && isCompletedBy(session, activity)) {
+    if (activity && isLinked(session, activity) && isCompletedBy(session, activity)) {
       draft.sessionIdByActivityId.set(activityId, sessionId);
     } else {
       delete activityIdBySessionId[sessionId];
@@ -23,4 +23,12 @@ export function reopenSessions(draft) {
       putSession(draft, { ...session, status: 'planned' }, reason);
     }
   }
+}
+
+function isLinked(session, activity) {
+  return (
+    activity.date === session.date ||
+    activity.sessionId === session.id ||
+    isRiddenOvernight(session, activity)
+  );
 }
