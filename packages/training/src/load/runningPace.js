@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits.js';
-import { HOUR_S, KILOMETER_M, MINUTE_S } from '../units.js';
+import { HOUR_S, KILOMETER_M, MINUTE_S, roundNumber } from '../units.js';
 import { isInRange, sumField } from '../values.js';
 
 /** @import { Activity, Interval } from '../types.js' */
@@ -34,11 +34,12 @@ function findDistanceOfCostM(cost) {
 
 /**
  * @param {{ distanceM: number, durationS: number }} result Of an all-out run.
- * @returns {number} Threshold pace, which is that of a one-hour race, in whole seconds a kilometre.
+ * @returns {number} Threshold pace, which is that of a one-hour race, in seconds a kilometre. Its
+ *   three decimals let predictRaceS give the result back to the second.
  */
 export function calculateThresholdPace({ distanceM, durationS }) {
   const hourDistanceM = findDistanceOfCostM((calculateRaceCost(distanceM) * HOUR_S) / durationS);
-  return Math.round(HOUR_S / (hourDistanceM / KILOMETER_M));
+  return roundNumber(HOUR_S / (hourDistanceM / KILOMETER_M), 3);
 }
 
 /**
@@ -84,12 +85,16 @@ export function calculateRunDistanceM(intervals, thresholdPaceSPerKm) {
  *
  * @param {Activity[]} activities
  * @returns {{ thresholdPaceSPerKm: number, activity: Activity } | null} From the best whole run.
+ *   In whole seconds, since a recorded distance is no more exact than that.
  */
 export function estimateThresholdPace(activities) {
   const [best = null] = activities
     .filter(({ sport, distanceM }) => sport === 'run' && distanceM > 0)
     .filter(({ durationS }) => durationS >= MIN_ESTIMATE_DURATION_S)
-    .map((activity) => ({ thresholdPaceSPerKm: calculateThresholdPace(activity), activity }))
+    .map((activity) => ({
+      thresholdPaceSPerKm: Math.round(calculateThresholdPace(activity)),
+      activity,
+    }))
     .filter(({ thresholdPaceSPerKm }) => isInRange(thresholdPaceSPerKm, LIMITS.thresholdPaceSPerKm))
     .sort((left, right) => left.thresholdPaceSPerKm - right.thresholdPaceSPerKm);
   return best;

@@ -17,14 +17,16 @@ describe('calculateThresholdPace', () => {
   });
 
   it('is 4:15 a kilometre for 5 km in 20 minutes', () => {
-    assert.equal(calculateThresholdPace({ distanceM: 5000, durationS: 1200 }), 255);
+    assert.equal(Math.round(calculateThresholdPace({ distanceM: 5000, durationS: 1200 })), 255);
   });
 
   for (const [name, distanceM] of Object.entries(RACE_DISTANCES_M)) {
-    it(`inverts the prediction for ${name}`, () => {
-      const durationS = predictRaceS(distanceM, 290);
+    it(`predicts the ${name} result that it came from, to the second`, () => {
+      const durationS = Math.round((distanceM / 5000) * 24 * 60);
 
-      assert.equal(calculateThresholdPace({ distanceM, durationS }), 290);
+      const thresholdPaceSPerKm = calculateThresholdPace({ distanceM, durationS });
+
+      assert.equal(predictRaceS(distanceM, thresholdPaceSPerKm), durationS);
     });
   }
 });
