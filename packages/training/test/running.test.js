@@ -118,6 +118,10 @@ describe('a marathon plan', () => {
     assert.deepEqual([shorter.durationS, last.durationS], [135 * MINUTE_S, 90 * MINUTE_S]);
   });
 
+  it('runs for 30 minutes 2 days before the race', () => {
+    assert.equal(findSessionOn(plan, addDays(MARATHON_DATE, -2)).durationS, 30 * MINUTE_S);
+  });
+
   it('labels its last three weeks as taper', () => {
     assert.deepEqual(
       plan.weeks.slice(-4).map(({ phase }) => phase),

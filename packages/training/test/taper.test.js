@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { assertBetween, assertValidSeason } from '../testing/assertions.js';
 import { addDays, getWeekday, HOUR_S, listDates, MINUTE_S } from '../testing/calendar.js';
-import { FORM_BAND } from '../testing/checks/taper.js';
 import { projectFitness, projectGoalMorning } from '../testing/fitness.js';
 import {
   buildDayLimits,
@@ -28,6 +27,7 @@ import {
   listWeekRides,
   sumField,
 } from '../testing/sessions.js';
+import { FORM_BAND } from '../testing/sportLimits.js';
 import { applyToSession, skipSession } from '../testing/triggers.js';
 
 const FINAL_RIDE_DATE = '2027-05-15';
@@ -136,6 +136,24 @@ describe('taper: race week', () => {
     );
 
     assertBetween(sumField(rides, 'durationS'), 30 * MINUTE_S, 90 * MINUTE_S);
+  });
+
+  it('gives the time of a ride that no longer fits to the others', () => {
+    const settings = buildRiderA({
+      hoursPerWeek: 2,
+      availableDays: [WEEKDAY.mon, WEEKDAY.wed, WEEKDAY.thu],
+      maxDurationSByWeekday: buildDayLimits(165, 90),
+      startFitness: 10,
+      longestSessionS: 4 * HOUR_S,
+      goalEvent: { date: '2028-02-29', distanceM: 250_000, estFinishS: 10 * HOUR_S },
+    });
+
+    const { plan } = startSeason(settings, { today: '2027-03-05' });
+
+    assert.deepEqual(
+      listRaceWeekRides(plan).map(({ role, durationS }) => [role, durationS]),
+      [['openers', 45 * MINUTE_S]],
+    );
   });
 
   it('keeps a sharpener and openers', () => {

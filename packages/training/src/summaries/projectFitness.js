@@ -10,8 +10,8 @@ import { readPlan } from './readPlan.js';
  * @param {PlanContext} context
  * @returns {{ date: LocalDate, tss: number, fitness: number, fatigue: number, form: number,
  *   isProjected: boolean }[]} Each day from the plan's start to the goal, or to today if
- *   that is later: its load, and the
- *   unrounded values on its morning, which are projected from tomorrow on.
+ *   that is later: its load, and the unrounded values on its morning, which are projected from
+ *   tomorrow on.
  */
 export function projectFitness(plan, context) {
   const draft = readPlan(plan, context);

@@ -1,7 +1,6 @@
 import { toWeekStartDay, WEEK_DAY_COUNT } from '../dates.js';
 import { listActivities, listRides } from '../draft/draft.js';
 import { projectState } from '../draft/projection.js';
-
 import { isOpenRide } from '../sessions.js';
 import { projectRaceDayForm } from '../taper/raceDayForm.js';
 import { roundNumber } from '../units.js';

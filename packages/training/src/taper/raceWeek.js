@@ -5,25 +5,27 @@ import { projectState } from '../draft/projection.js';
 import { getForm } from '../load/fitness.js';
 import { RACE_WEEK_DAY_COUNT } from '../plan/calendar.js';
 import { distributeTime } from '../plan/distributeTime.js';
-import { findShareOfLongestS } from '../plan/longRideLimit.js';
 import { isDayOpen, placeSession } from '../plan/placeSession.js';
-import { chooseWeekTemplate, getWeekdayCapacityS } from '../plan/weekTemplate.js';
+import { chooseWeekTemplate } from '../plan/weekTemplate.js';
 import { isAdjustableRide, isHardSession } from '../sessions.js';
-import { ceilDuration, floorDuration, HOUR_S, MINUTE_S } from '../units.js';
+import { HOUR_S, MINUTE_S } from '../units.js';
 import { sumField } from '../values.js';
 import { convertToEasyRide, MIN_RIDE_S } from '../workouts/buildSession.js';
 import {
   findMeanLoadWeekS,
-  getRaceWeekRideCapS,
+  findRaceWeekRideLimitS,
+  getRaceWeekBudgetS,
   listRaceWeekRides,
   MAX_RACE_WEEK_SHARE,
+  MIN_RACE_WEEK_SHARE,
+  SPIN_LEAD_DAY_COUNT,
 } from './raceWeekVolume.js';
 
 /** @import { Draft } from '../draft/draft.js' */
 /** @import { BuildRange } from '../plan/placeSession.js' */
 
 /** The two ends of race week's range: its share of the mean load week, and its easy rides. */
-const LIGHT_WEEK = { name: 'light', share: 0.46, maxSpinS: HOUR_S };
+const LIGHT_WEEK = { name: 'light', share: MIN_RACE_WEEK_SHARE, maxSpinS: HOUR_S };
 const FULL_WEEK = { name: 'full', share: MAX_RACE_WEEK_SHARE, maxSpinS: 0 };
 
 /** A light week that would lift form above this wastes fitness. */
@@ -58,18 +60,8 @@ export function planRaceWeek(draft, range) {
 function fillDays(draft, range, days, profile) {
   const meanWeekS = findMeanLoadWeekS(draft);
   const budgetS = findBudgetS(draft, range, meanWeekS, profile.share);
-  const { longestShare } = draft.rules.taper.rideCap;
-  const longestShareS = findShareOfLongestS(
-    draft,
-    draft.goalDay - RACE_WEEK_DAY_COUNT,
-    longestShare,
-  );
-  const createSlot = (day, fields, capS = getRaceWeekRideCapS(draft, meanWeekS)) => {
-    const maxS = Math.min(
-      capS,
-      longestShareS,
-      getWeekdayCapacityS(draft.plan.settings, toWeekday(day)),
-    );
+  const createSlot = (day, fields) => {
+    const maxS = findRaceWeekRideLimitS(draft, { day, role: fields.role }, meanWeekS);
     return { day, minS: Math.min(MIN_RIDE_S, maxS), maxS, ...fields };
   };
 
@@ -77,8 +69,7 @@ function fillDays(draft, range, days, profile) {
   const sharpenerDay = chooseSharpenerDay(draft, days);
   if (sharpenerDay !== undefined) slots.push(createSlot(sharpenerDay, SHARPENER));
   const openersDay = listRoleDays(draft, days, OPENERS.role, OPENERS_LEAD_DAYS)[0];
-  const { maxOpenersS } = draft.rules.taper;
-  if (openersDay !== undefined) slots.push(createSlot(openersDay, OPENERS, maxOpenersS));
+  if (openersDay !== undefined) slots.push(createSlot(openersDay, OPENERS));
 
   // The usual days keep the frequency; others are used only for time that those cannot hold.
   for (const { day, isUsual } of days) {
@@ -120,10 +111,7 @@ function leavesRestDay(draft, slots, day) {
 
 // Days of race week that have passed take their share of the hours with them.
 function findBudgetS(draft, range, meanWeekS, share) {
-  const weekS = Math.min(
-    ceilDuration(meanWeekS * share),
-    floorDuration(meanWeekS * MAX_RACE_WEEK_SHARE),
-  );
+  const weekS = getRaceWeekBudgetS(meanWeekS, share);
   const leftShare = Math.min(1, (draft.goalDay - range.firstDay) / RACE_WEEK_DAY_COUNT);
   return Math.min(weekS * leftShare, weekS - sumField(listRaceWeekRides(draft), 'durationS'));
 }
@@ -165,7 +153,9 @@ function chooseWorkout(draft, { day, role, durationS }, { name, maxSpinS }) {
   const { workouts, taper } = draft.rules;
   if (role === SHARPENER.role && durationS < MIN_FULL_SHARPENER_S) return workouts.compactSharpener;
   if (role) return workouts[role];
-  const isSpinDay = draft.goalDay - day <= 2 || findActiveSession(draft, day - 1)?.kind === 'long';
+  const isSpinDay =
+    draft.goalDay - day <= SPIN_LEAD_DAY_COUNT ||
+    findActiveSession(draft, day - 1)?.kind === 'long';
   return isSpinDay && durationS <= maxSpinS
     ? workouts.recovery
     : { ...workouts.easy, targetPctFtp: taper.easyPct[name] };

@@ -1,9 +1,11 @@
-import { toDay, toWeekStartDay, WEEK_DAY_COUNT } from '../dates.js';
+import { toDay, toWeekday, toWeekStartDay, WEEK_DAY_COUNT } from '../dates.js';
 import { listIllnesses, listTimeOff } from '../draft/breaks.js';
 import { listRides } from '../draft/draft.js';
 import { estimateWeekS } from '../load/fitness.js';
 import { getFinalLongRideDay, RACE_WEEK_DAY_COUNT } from '../plan/calendar.js';
-import { floorDuration } from '../units.js';
+import { findShareOfLongestS } from '../plan/longRideLimit.js';
+import { getWeekdayCapacityS } from '../plan/weekTemplate.js';
+import { ceilDuration, floorDuration } from '../units.js';
 import { sumField } from '../values.js';
 
 /** @import { Draft } from '../draft/draft.js' */
@@ -11,6 +13,10 @@ import { sumField } from '../values.js';
 
 /** Of the mean load week (Bosquet et al. 2007: the best tapers cut volume by 41-60%). */
 export const MAX_RACE_WEEK_SHARE = 0.55;
+export const MIN_RACE_WEEK_SHARE = 0.46;
+
+/** The last days before the goal hold only a spin or the openers. */
+export const SPIN_LEAD_DAY_COUNT = 2;
 
 const REFERENCE_WEEK_COUNT = 3;
 
@@ -44,6 +50,31 @@ export function findMeanLoadWeekS(draft) {
 export function getRaceWeekRideCapS({ rules }, meanWeekS) {
   const { rideCap } = rules.taper;
   return floorDuration(Math.max(rideCap.durationS, meanWeekS * rideCap.weekShare));
+}
+
+/**
+ * @param {Draft} draft
+ * @param {{ day: number, role: Session['role'] }} ride In race week.
+ * @param {number} meanWeekS
+ * @returns {number} The longest duration to plan for `ride`.
+ */
+export function findRaceWeekRideLimitS(draft, { day, role }, meanWeekS) {
+  const { rideCap, maxOpenersS, maxLastDaysS } = draft.rules.taper;
+  return Math.min(
+    role === 'openers' ? maxOpenersS : getRaceWeekRideCapS(draft, meanWeekS),
+    draft.goalDay - day <= SPIN_LEAD_DAY_COUNT ? maxLastDaysS : Infinity,
+    findShareOfLongestS(draft, draft.goalDay - RACE_WEEK_DAY_COUNT, rideCap.longestShare),
+    getWeekdayCapacityS(draft.plan.settings, toWeekday(day)),
+  );
+}
+
+/**
+ * @param {number} meanWeekS
+ * @param {number} share Of `meanWeekS`.
+ * @returns {number} Race week's time, rounded up unless that would exceed MAX_RACE_WEEK_SHARE.
+ */
+export function getRaceWeekBudgetS(meanWeekS, share) {
+  return Math.min(ceilDuration(meanWeekS * share), floorDuration(meanWeekS * MAX_RACE_WEEK_SHARE));
 }
 
 /**

@@ -26,7 +26,6 @@ import { getSportLimits, isNewRunner } from '../sportLimits.js';
 /** @typedef {import('../../src/types.js').Plan} Plan */
 
 export const FINAL_LONG_RIDE_SHARE = 0.7;
-export const FORM_BAND = { min: 5, max: 25 };
 
 /** Rides are prescribed in steps of 5 minutes, so a limit may be undershot by less than one. */
 const DURATION_STEP_S = 5 * MINUTE_S;
@@ -150,14 +149,17 @@ export function* checkRaceWeekVolume(step) {
   const { plan, previous } = step;
   if (previous || isNewRunner(plan)) return;
   const referenceS = getReferenceWeekS(plan);
-  const { getRaceWeekCapS, maxOpenersS } = getSportLimits(plan);
-  const capS = getRaceWeekCapS(
+  const { getRaceWeekCapS, maxOpenersS, maxLastDaysS } = getSportLimits(plan);
+  const weekCapS = getRaceWeekCapS(
     referenceS,
     getLongestRecentRideS(step, getGoalOffsetDate(plan, -6)),
   );
+  const getCapS = ({ date }) =>
+    date >= getGoalOffsetDate(plan, -2) ? Math.min(weekCapS, maxLastDaysS) : weekCapS;
   const rides = listRaceWeekRides(plan);
   const share = sumField(rides, 'durationS') / referenceS;
   for (const ride of rides) {
+    const capS = getCapS(ride);
     if (ride.durationS > capS) yield `${formatSession(ride)} exceeds the cap of ${capS} s`;
     if (ride.durationS < MIN_RIDE_S) yield `${formatSession(ride)} is under 30 minutes`;
   }
@@ -166,7 +168,7 @@ export function* checkRaceWeekVolume(step) {
   const isAtMinimum = rides.every(({ role, durationS }) => role && durationS <= MIN_RIDE_S);
   const canGrow = (ride) =>
     ride.durationS + DURATION_STEP_S <=
-    Math.min(ride.role === 'openers' ? maxOpenersS : capS, getDayLimitS(plan, ride.date));
+    Math.min(ride.role === 'openers' ? maxOpenersS : getCapS(ride), getDayLimitS(plan, ride.date));
   const isFullWeek = plan.startDate <= getGoalOffsetDate(plan, -6);
   if ((share > 0.55 && !isAtMinimum) || (share < 0.45 && isFullWeek && rides.some(canGrow))) {
     yield `race week holds ${(share * 100).toFixed(1)}% of ${Math.round(referenceS)} s`;
@@ -229,8 +231,9 @@ export function* checkGoalForm(step) {
   const { form } = projectGoalMorning(step);
   const isWarned = findWarning(plan, 'formOutOfBand') !== undefined;
   // Riders see whole numbers, so a form that rounds into the band may go either way.
-  const isOutside = Math.round(form) < FORM_BAND.min || Math.round(form) > FORM_BAND.max;
-  const isInside = form >= FORM_BAND.min && form <= FORM_BAND.max;
+  const { min, max } = getSportLimits(plan).formBand;
+  const isOutside = Math.round(form) < min || Math.round(form) > max;
+  const isInside = form >= min && form <= max;
   if (isOutside && !isWarned) yield `form is ${form.toFixed(1)} without a warning`;
   if (isInside && isWarned) yield `form is ${form.toFixed(1)} with a warning`;
 }
