@@ -44,7 +44,7 @@ describe('purity', () => {
 
   it('replans from frozen arguments', () => {
     for (const call of calls) {
-      const { plan } = replanSessions(...freezeDeeply(structuredClone(listArguments(call))));
+      const { plan } = replanSessions(...freezeDeeply(listArguments(call)));
       assert.deepEqual(plan, call.plan);
     }
   });

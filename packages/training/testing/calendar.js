@@ -5,9 +5,25 @@ const DAY_MS = 86_400_000;
 export const MINUTE_S = 60;
 export const HOUR_S = 3_600;
 
+// Parsing and formatting through `Date` would otherwise be most of the checks' time.
+const timeMsByDate = new Map();
+const dateByTimeMs = new Map();
+
+function parseDate(date) {
+  if (!timeMsByDate.has(date)) timeMsByDate.set(date, Date.parse(date));
+  return timeMsByDate.get(date);
+}
+
+function formatDate(timeMs) {
+  if (!dateByTimeMs.has(timeMs)) {
+    dateByTimeMs.set(timeMs, new Date(timeMs).toISOString().slice(0, 10));
+  }
+  return dateByTimeMs.get(timeMs);
+}
+
 /** @param {string} date */
 export function getWeekday(date) {
-  return new Date(date).getUTCDay();
+  return new Date(parseDate(date)).getUTCDay();
 }
 
 /**
@@ -15,7 +31,7 @@ export function getWeekday(date) {
  * @param {number} dayCount
  */
 export function addDays(date, dayCount) {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  return formatDate(parseDate(date) + dayCount * DAY_MS);
 }
 
 /**
@@ -23,7 +39,7 @@ export function addDays(date, dayCount) {
  * @param {string} toDate
  */
 export function countDays(fromDate, toDate) {
-  return (Date.parse(toDate) - Date.parse(fromDate)) / DAY_MS;
+  return (parseDate(toDate) - parseDate(fromDate)) / DAY_MS;
 }
 
 /**

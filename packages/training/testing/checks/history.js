@@ -7,9 +7,16 @@ import { formatSession } from '../sessions.js';
 /** @typedef {import('../season.js').Step} Step */
 
 const indexById = (sessions) => new Map(sessions.map((session) => [session.id, session]));
-const cloneThroughJson = (value) => JSON.parse(JSON.stringify(value));
 const isEqualExcept = (field, left, right) =>
   isDeepStrictEqual({ ...left, [field]: null }, { ...right, [field]: null });
+
+// Each plan is the output of one step and the input of the next, and is large.
+const jsonByPlan = new WeakMap();
+
+function stringifyPlan(plan) {
+  if (!jsonByPlan.has(plan)) jsonByPlan.set(plan, JSON.stringify(plan));
+  return jsonByPlan.get(plan);
+}
 
 /**
  * Invariant 1: equal inputs give equal output, in any order of activities.
@@ -19,10 +26,16 @@ const isEqualExcept = (field, left, right) =>
 export function* checkDeterminism({ plan, changes, error, previous, trigger, context }) {
   const reordered = { ...context, activities: [...context.activities].reverse() };
   const replay = previous
-    ? applyTrigger({ ...previous, plan: cloneThroughJson(previous.plan) }, trigger, reordered)
+    ? applyTrigger(
+        { ...previous, plan: JSON.parse(stringifyPlan(previous.plan)) },
+        trigger,
+        reordered,
+      )
     : startSeason(plan.settings, reordered);
-  const replayedOutput = [replay.plan, replay.changes, replay.error];
-  if (JSON.stringify(replayedOutput) !== JSON.stringify([plan, changes, error])) {
+  const isSame =
+    stringifyPlan(replay.plan) === stringifyPlan(plan) &&
+    JSON.stringify([replay.changes, replay.error]) === JSON.stringify([changes, error]);
+  if (!isSame) {
     yield 'a replay through JSON with reversed activities gave a different result';
   }
 }
