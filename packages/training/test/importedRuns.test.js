@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { buildActivity } from '../src/index.js';
+import { buildActivity, listActivityMessages } from '../src/index.js';
 import { calculateRunDistanceM } from '../src/load/runningPace.js';
 import { buildRunner } from '../testing/riders.js';
 import { buildChannel, buildSamples } from '../testing/samples.js';
@@ -80,6 +80,16 @@ describe('an imported run on the day of a fartlek', () => {
       getStatus(saveRun(easySteps, { perceivedEffort: 'easy', session: null })),
       'planned',
     );
+  });
+
+  it('has 100% of the planned load and intensity when it is run as written', () => {
+    const { plan: savedPlan, context } = saveRun(session.intervals, {});
+    const entry = { activity: context.activities.at(-1), powersW: [] };
+    const bests = { activityCount: 0, longestS: 0, powersW: [] };
+
+    const { comparison } = listActivityMessages(savedPlan, [entry], bests)[0].facts;
+
+    assert.deepEqual([comparison.loadPct, comparison.intensityPct], [100, 100]);
   });
 
   it('completes it by the mean pace when it has no samples', () => {

@@ -1,4 +1,5 @@
-import { deriveIntensityFactor } from '../load/intensity.js';
+import { convertToTss, deriveIntensityFactor } from '../load/intensity.js';
+import { calculateMeanPct } from '../load/runningPace.js';
 import { isHardSession, isKeySession } from '../sessions.js';
 import { toSessionFacts } from './sharedFacts.js';
 
@@ -32,17 +33,25 @@ function judgeTargets(session, { loadPct, intensityPct }) {
   return loadPct > TARGET_BAND.maxLoadPct ? 'over' : 'hit';
 }
 
+// A load from pace reflects the mean speed, and is below `plannedTss` for a run done as written.
+function calculateExpectedTss({ durationS, plannedTss, intervals }, loadMethod) {
+  return loadMethod === 'pace'
+    ? convertToTss(durationS, calculateMeanPct(intervals) / 100)
+    : plannedTss;
+}
+
 function compareWithPlan(plan, { id, durationS, tss, loadMethod }) {
   const session = plan.sessions.find(
     (candidate) => plan.activityIdBySessionId[candidate.id] === id,
   );
   const hasTargets = session && isKeySession(session) && session.kind !== 'race';
   if (!hasTargets || !MEASURED_LOAD_METHODS.includes(loadMethod)) return null;
+  const expectedTss = calculateExpectedTss(session, loadMethod);
   const shares = {
-    loadPct: toPct(tss, session.plannedTss),
+    loadPct: toPct(tss, expectedTss),
     intensityPct: toPct(
       deriveIntensityFactor(durationS, tss),
-      deriveIntensityFactor(session.durationS, session.plannedTss),
+      deriveIntensityFactor(session.durationS, expectedTss),
     ),
   };
   return { verdict: judgeTargets(session, shares), ...shares, session: toSessionFacts(session) };
