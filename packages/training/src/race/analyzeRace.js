@@ -98,13 +98,14 @@ function isAlignable({ resumeIndexes, pauseDurationsS }, { startOffsetS, duratio
 function selectRacePower(samples, result) {
   if (!result || !isAlignable(samples, result)) return samples.powerW;
   const { resumeIndexes, pauseDurationsS = [] } = samples;
-  const pauseSByIndex = new Map(
-    resumeIndexes.map((index, pause) => [index, pauseDurationsS[pause]]),
-  );
-  const powerW = Array.from({ length: result.durationS }, () => 0);
+  const powerW = new Array(Math.floor(result.durationS)).fill(0);
   let raceS = -result.startOffsetS;
+  let pauseIndex = 0;
   samples.powerW.forEach((sampleW, index) => {
-    raceS += pauseSByIndex.get(index) ?? 0;
+    if (index === resumeIndexes[pauseIndex]) {
+      raceS += pauseDurationsS[pauseIndex] ?? 0;
+      pauseIndex += 1;
+    }
     if (raceS >= 0 && raceS < powerW.length) powerW[raceS] = sampleW;
     raceS += 1;
   });
