@@ -167,7 +167,7 @@ export function getSessions(draft, day) {
  * @param {number} day
  * @returns {Activity[]} The largest load first.
  */
-export function getActivities(draft, day) {
+function getActivities(draft, day) {
   return draft.activitiesByDay.get(day) ?? NONE;
 }
 
