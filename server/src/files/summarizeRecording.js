@@ -2,6 +2,7 @@ import {
   isInRange,
   LIMITS,
   measureTimerS,
+  resampleDistanceM,
   resampleRecords,
   summarizeSamples,
 } from '@peakward/training';
@@ -72,6 +73,8 @@ export function summarizeRecording(recording) {
   const { avgPowerW, normPowerW, hrAvg } = summarizeSamples(samples);
   const measured = segments.map(addDistances);
   const distanceM = recording.distanceM || (measureDistanceM(measured) ?? recording.distanceM);
+  // `measured` leaves out the points without a distance, whose seconds the channel needs too.
+  const distancesM = sport === 'run' && resampleDistanceM([...points, ...measured.flat()], pauses);
   return {
     start: new Date(startS * SECOND_MS).toISOString(),
     sport,
@@ -84,7 +87,10 @@ export function summarizeRecording(recording) {
     normPowerW: roundWithin(normPowerW, LIMITS.activityPowerW),
     hrAvg,
     // Running power is not comparable with cycling power, so no curve or zone may see it.
-    samples: sport === 'cycle' ? samples : { ...samples, powerW: null },
+    samples:
+      sport === 'cycle'
+        ? samples
+        : { ...samples, powerW: null, ...(distancesM && { distanceM: distancesM }) },
     route: encodeRoute(points),
   };
 }

@@ -66,6 +66,12 @@ describe('reading a GPX file', () => {
     );
   });
 
+  it("keeps a run's distance for each second", () => {
+    const { samples } = readTrack({ type: 'running' });
+
+    expect([samples.distanceM.length, Math.round(samples.distanceM.at(-1))]).toEqual([121, 1200]);
+  });
+
   it('measures a climb through noise and missing elevations', () => {
     const getAltitude = (second) => 500 + Math.min(Math.max(second - 50, 0), 100) + (second % 2);
 
