@@ -1,6 +1,5 @@
 import { HOUR_S, MINUTE_S } from './calendar.js';
 
-/** Of a cyclist. */
 export const FORM_BAND = { min: 5, max: 25 };
 
 /** The limits that differ by sport, written out again so that the checks share none with the engine. */
@@ -15,7 +14,6 @@ const LIMITS_BY_SPORT = {
     getRaceWeekCapS: (referenceS) => Math.max(90 * MINUTE_S, 0.15 * referenceS),
     maxOpenersS: 45 * MINUTE_S,
     maxLastDaysS: Infinity,
-    formBand: FORM_BAND,
     maxEasyPct: 75,
     recoveryWeekTolerance: { durationS: 0, plannedTss: 0 },
     afterIllness: { maxS: 45 * MINUTE_S, maxPct: 55 },
@@ -31,7 +29,6 @@ const LIMITS_BY_SPORT = {
       Math.min(Math.max(50 * MINUTE_S, 0.11 * referenceS), Math.max(30 * MINUTE_S, 0.8 * longestS)),
     maxOpenersS: 30 * MINUTE_S,
     maxLastDaysS: 30 * MINUTE_S,
-    formBand: { min: 3, max: 25 },
     maxEasyPct: 80,
     // A week of runs near the shortest duration can only shrink by a whole run.
     recoveryWeekTolerance: { durationS: 30 * MINUTE_S, plannedTss: 32 },

@@ -7,6 +7,7 @@ import { buildRaceWarmup, WARMUP_GAP_S } from '../race/buildRaceWarmup.js';
 import { isActiveSession, isOpenRide } from '../sessions.js';
 import { readPlan } from '../summaries/readPlan.js';
 import { projectRaceDayForm } from '../taper/raceDayForm.js';
+import { FORM_BAND } from '../taper/solveTaper.js';
 import { HOUR_S, MINUTE_S, roundNumber } from '../units.js';
 import { planFuelling } from './planFuelling.js';
 import { toThresholdFacts } from './sharedFacts.js';
@@ -91,7 +92,7 @@ function summarizeForm({ plan, context }, event) {
   const draft = readPlan(plan, context);
   const state = projectState(draft, toDay(event.date));
   const form = isGoal(event) ? projectRaceDayForm(draft) : roundNumber(getForm(state));
-  const { min: minFreshForm, max: maxFreshForm } = draft.rules.taper.formBand;
+  const { min: minFreshForm, max: maxFreshForm } = FORM_BAND;
   const belowVerdict = form < minFreshForm ? 'tired' : 'fresh';
   return {
     verdict: form > maxFreshForm ? 'rested' : belowVerdict,

@@ -1,6 +1,7 @@
 import { toDate, toDay, toWeekStartDay, WEEK_DAY_COUNT } from '../dates.js';
 import { findIllnessStage, findTimeOff, listIllnesses } from '../draft/breaks.js';
 import { getDayLimitS, listRides, listSessions } from '../draft/draft.js';
+
 import { estimateWeekS } from '../load/fitness.js';
 import {
   FINAL_LONG_RIDE_PCT,
@@ -9,6 +10,7 @@ import {
   getFinalLongRideTargetS,
 } from '../taper/finalLongRide.js';
 import { projectRaceDayForm } from '../taper/raceDayForm.js';
+import { FORM_BAND } from '../taper/solveTaper.js';
 import { DURATION_STEP_S, HOUR_S } from '../units.js';
 import { isInRange, sumField } from '../values.js';
 import { getFinalLongRideDay, isTaperOnly, RACE_WEEK_DAY_COUNT } from './calendar.js';
@@ -125,7 +127,6 @@ function checkFinalWeekHours(draft, ride) {
 
 function checkForm(draft) {
   const form = projectRaceDayForm(draft);
-  const { formBand } = draft.rules.taper;
-  if (isInRange(form, formBand)) return null;
-  return { form, ...formBand, direction: form < formBand.min ? 'low' : 'high' };
+  if (isInRange(form, FORM_BAND)) return null;
+  return { form, ...FORM_BAND, direction: form < FORM_BAND.min ? 'low' : 'high' };
 }

@@ -67,7 +67,6 @@ export const CYCLING_RULES = {
     rideCap: { durationS: 90 * MINUTE_S, weekShare: 0.15, longestShare: Infinity },
     maxOpenersS: 45 * MINUTE_S,
     maxLastDaysS: Infinity,
-    formBand: { min: 5, max: 25 },
     easyPct: { light: 62, full: 72 },
     minLongestRide: { eventShare: 0.6, sufficientS: Infinity },
   },

@@ -83,8 +83,6 @@ export const RUNNING_RULES = {
     rideCap: { durationS: 50 * MINUTE_S, weekShare: 0.11, longestShare: 0.8 },
     maxOpenersS: 30 * MINUTE_S,
     maxLastDaysS: 30 * MINUTE_S,
-    // Form scales with fitness. At a fitness of 25, +3 is as large a share as +5 is at 42.
-    formBand: { min: 3, max: 25 },
     easyPct: { light: EASY_PCT, full: EASY_PCT },
     minLongestRide: { eventShare: 0.7, sufficientS: 140 * MINUTE_S },
   },

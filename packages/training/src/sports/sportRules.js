@@ -62,7 +62,6 @@ import { RUNNING_RULES } from './running.js';
  *   week: the larger of the first two, within that share of the recent longest session.
  * @property {number} taper.maxOpenersS
  * @property {number} taper.maxLastDaysS Any session of the two days before the goal.
- * @property {{ min: number, max: number }} taper.formBand Fresh without having gone stale.
  * @property {{ light: number, full: number }} taper.easyPct
  * @property {{ eventShare: number, sufficientS: number }} taper.minLongestRide Below the lesser of
  *   these, the goal is a stretch.

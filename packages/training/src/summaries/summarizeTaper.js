@@ -6,6 +6,7 @@ import { isActiveSession } from '../sessions.js';
 import { findFinalLongRide, getEventPct } from '../taper/finalLongRide.js';
 import { projectRaceDayForm } from '../taper/raceDayForm.js';
 import { getHoursCutPct, listRaceWeekRides } from '../taper/raceWeekVolume.js';
+import { FORM_BAND } from '../taper/solveTaper.js';
 import { roundNumber } from '../units.js';
 import { sumField } from '../values.js';
 import { readPlan } from './readPlan.js';
@@ -57,6 +58,6 @@ export function summarizeTaper(plan, context) {
     fitnessKeptPct: peakFitness > 0 ? Math.round((goalState.fitness / peakFitness) * 100) : 100,
     hoursCutPct: getHoursCutPct(draft),
     raceWeekDurationS: sumField(listRaceWeekRides(draft), 'durationS'),
-    formBand: { ...draft.rules.taper.formBand },
+    formBand: { ...FORM_BAND },
   };
 }

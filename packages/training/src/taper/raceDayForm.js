@@ -1,7 +1,7 @@
 import { projectState } from '../draft/projection.js';
 import { getForm } from '../load/fitness.js';
 import { roundNumber } from '../units.js';
-import { isSolveAhead, previewSolvedForm, TARGET_FORM } from './solveTaper.js';
+import { FORM_BAND, isSolveAhead, previewSolvedForm } from './solveTaper.js';
 
 /** @import { Draft } from '../draft/draft.js' */
 
@@ -14,10 +14,9 @@ import { isSolveAhead, previewSolvedForm, TARGET_FORM } from './solveTaper.js';
  */
 export function projectRaceDayForm(draft) {
   let form = getForm(projectState(draft, draft.goalDay));
-  if (form < TARGET_FORM && isSolveAhead(draft) && !draft.isLocked) {
+  if (form < FORM_BAND.min && isSolveAhead(draft) && !draft.isLocked) {
     form = previewSolvedForm(draft);
   }
-  const { min, max } = draft.rules.taper.formBand;
-  if (form < min) return Math.min(roundNumber(form), min - 1);
-  return form > max ? Math.max(roundNumber(form), max + 1) : roundNumber(form);
+  if (form < FORM_BAND.min) return Math.min(roundNumber(form), FORM_BAND.min - 1);
+  return form > FORM_BAND.max ? Math.max(roundNumber(form), FORM_BAND.max + 1) : roundNumber(form);
 }

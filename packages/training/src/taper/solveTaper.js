@@ -10,8 +10,8 @@ import { limitRaceWeek } from './limitRaceWeek.js';
 
 /** @import { Draft } from '../draft/draft.js' */
 
-/** The cuts stop at this form on the morning of the goal. */
-export const TARGET_FORM = 5;
+/** The form in which a rider is fresh without having gone stale. */
+export const FORM_BAND = { min: 5, max: 25 };
 
 /** From this many days before the goal, every trigger solves the taper again. */
 const SOLVE_LEAD_DAY_COUNT = 21;
@@ -20,7 +20,7 @@ const MIN_LOAD_SHARE = 0.5;
 const MIN_FITNESS_SHARE = 0.88;
 
 /**
- * Cuts the week before race week just enough to reach TARGET_FORM on the morning of the goal.
+ * Cuts the week before race week just enough to reach the form band on the morning of the goal.
  * It never adds load.
  *
  * @param {Draft} draft
@@ -96,7 +96,7 @@ function createGoalProjector(draft, firstDay) {
 function cutRide(draft, session, projectGoal) {
   const preTaperTss = session.preTaperTss ?? session.plannedTss;
   let cut = session;
-  while (projectGoal().form < TARGET_FORM && cut.durationS > MIN_RIDE_S) {
+  while (projectGoal().form < FORM_BAND.min && cut.durationS > MIN_RIDE_S) {
     const shorter = { ...resizeSession(cut, floorDuration(cut.durationS - 1)), preTaperTss };
     indexSession(draft, shorter);
     if (shorter.plannedTss < preTaperTss * MIN_LOAD_SHARE || !projectGoal().isFitnessKept) break;

@@ -20,7 +20,7 @@ import {
   listWeekRides,
   sumField,
 } from '../sessions.js';
-import { getSportLimits, isNewRunner } from '../sportLimits.js';
+import { FORM_BAND, getSportLimits, isNewRunner } from '../sportLimits.js';
 
 /** @typedef {import('../season.js').Step} Step */
 /** @typedef {import('../../src/types.js').Plan} Plan */
@@ -231,7 +231,7 @@ export function* checkGoalForm(step) {
   const { form } = projectGoalMorning(step);
   const isWarned = findWarning(plan, 'formOutOfBand') !== undefined;
   // Riders see whole numbers, so a form that rounds into the band may go either way.
-  const { min, max } = getSportLimits(plan).formBand;
+  const { min, max } = FORM_BAND;
   const isOutside = Math.round(form) < min || Math.round(form) > max;
   const isInside = form >= min && form <= max;
   if (isOutside && !isWarned) yield `form is ${form.toFixed(1)} without a warning`;
