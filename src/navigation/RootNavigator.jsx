@@ -156,7 +156,6 @@ const SCREENS_BY_STAGE = {
         options={{ animation: 'slide_from_bottom' }}
       />
       <Stack.Group screenOptions={SHEET_OPTIONS}>
-        <Stack.Screen name="SignOut" component={SignOutSheet} />
         <Stack.Screen name="CoachFacts" component={FactsSheet} />
         <Stack.Screen name="Export" component={ExportSheet} />
         <Stack.Screen name="AddSession" component={AddSessionSheet} />
@@ -195,12 +194,10 @@ export function RootNavigator() {
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {SCREENS_BY_STAGE[stage]}
           <Stack.Screen navigationKey={stage} name="Import" component={ImportScreen} />
-          <Stack.Screen
-            navigationKey={stage}
-            name="Glossary"
-            component={GlossarySheet}
-            options={SHEET_OPTIONS}
-          />
+          <Stack.Group navigationKey={stage} screenOptions={SHEET_OPTIONS}>
+            <Stack.Screen name="Glossary" component={GlossarySheet} />
+            <Stack.Screen name="SignOut" component={SignOutSheet} />
+          </Stack.Group>
         </Stack.Navigator>
       </DevicesProvider>
       {isRideOpen ? null : <ReportHost />}

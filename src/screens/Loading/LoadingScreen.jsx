@@ -40,7 +40,7 @@ export function LoadingScreen() {
           <Button
             isCompact
             variant="plain"
-            label={t('profile.signOut')}
+            label={t('signOut.action')}
             onPress={() => dispatch(signOut())}
           />
         </ErrorState>

@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import LogOut from 'lucide-react-native/icons/log-out';
 import { useCallback, useEffect, useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,7 @@ import { FitnessFields } from '../../forms/plan/FitnessFields';
 import { GoalFields } from '../../forms/plan/GoalFields';
 import { toProfile, toSettings } from '../../forms/plan/planFormValues';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { signOut, startPlan, updateProfile } from '../../store';
+import { startPlan, updateProfile } from '../../store';
 import { BiggestWeekCard } from './BiggestWeekCard';
 import { HistoryCard } from './HistoryCard';
 import { SeasonPreview } from './SeasonPreview';
@@ -74,7 +75,6 @@ export function OnboardingScreen({ navigation }) {
 
   function goBack() {
     if (stepIndex > 0) setStepIndex(stepIndex - 1);
-    else if (isFirstPlan) dispatch(signOut());
     else navigation.goBack();
   }
 
@@ -104,11 +104,15 @@ export function OnboardingScreen({ navigation }) {
         key={step.key}
         header={
           <Row gap="md">
-            <IconButton
-              icon={ChevronLeft}
-              label={t(isFirstPlan && stepIndex === 0 ? 'profile.signOut' : 'common.back')}
-              onPress={goBack}
-            />
+            {isFirstPlan && stepIndex === 0 ? (
+              <IconButton
+                icon={LogOut}
+                label={t('signOut.action')}
+                onPress={() => navigation.navigate('SignOut')}
+              />
+            ) : (
+              <IconButton icon={ChevronLeft} label={t('common.back')} onPress={goBack} />
+            )}
             <StepProgress stepIndex={stepIndex} stepCount={STEPS.length} />
           </Row>
         }
