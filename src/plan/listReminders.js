@@ -31,7 +31,7 @@ function describeSession(session, { settings }, rider) {
 export function listReminders(plan, rider, { time, nowMs }) {
   const sessionByDate = new Map();
   for (const session of plan.sessions.filter(isOpenSession)) {
-    if (session.date < rider.today) continue;
+    if (session.date < rider.today || session.durationS === 0) continue;
     if (session.kind === 'race' || !sessionByDate.has(session.date)) {
       sessionByDate.set(session.date, session);
     }
