@@ -42,7 +42,7 @@ export function NumberInput({ name, label, measure, range, isOptional = false, h
 
   function changeText(nextText) {
     setText(nextText);
-    const typedValue = parseNumber(nextText);
+    const typedValue = parseNumber(nextText, toDisplay(range.max));
     field.onChange(typedValue === null ? null : fromDisplayUnit(typedValue, measure, units));
   }
 

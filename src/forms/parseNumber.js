@@ -5,11 +5,14 @@ const DECIMAL = /^\d+([.,]\d*)?$/;
  * Reads a typed number. Keypads offer a point or a comma by region, so both mark decimals.
  *
  * @param {string} text
+ * @param {number} [maxValue] Decides a comma before three digits: "2,140" is thousands unless that
+ *   would exceed `maxValue`, as "42,195" would for a run's kilometres.
  * @returns {number | null} Null for blank text, and NaN for text that is not a number.
  */
-export function parseNumber(text) {
+export function parseNumber(text, maxValue = Infinity) {
   const trimmed = text.trim();
   if (trimmed === '') return null;
-  if (GROUPED_INTEGER.test(trimmed)) return Number(trimmed.replace(/\D/g, ''));
+  const groupedValue = GROUPED_INTEGER.test(trimmed) ? Number(trimmed.replace(/\D/g, '')) : NaN;
+  if (groupedValue <= maxValue) return groupedValue;
   return DECIMAL.test(trimmed) ? Number(trimmed.replace(',', '.')) : NaN;
 }

@@ -10,6 +10,10 @@ test.each([
   expect(parseNumber(text)).toBe(expected);
 });
 
+test('a comma marks decimals where thousands would exceed the maximum', () => {
+  expect(parseNumber('42,195', 50)).toBe(42.195);
+});
+
 test('blank text is null', () => {
   expect(parseNumber('  ')).toBeNull();
 });
