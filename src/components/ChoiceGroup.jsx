@@ -42,7 +42,7 @@ export function ChoiceGroup({ label, options, value, onChange }) {
             ]}
           >
             {option.icon ? <Icon glyph={option.icon} color={color} size={18} /> : null}
-            <Text variant="strong" color={color}>
+            <Text variant="strong" color={color} align="center" style={styles.label}>
               {option.label}
             </Text>
           </Touchable>
@@ -67,6 +67,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.card,
   },
   // Four options wrap as two even rows rather than three and one.
-  half: { minWidth: '45%' },
+  half: { flexBasis: '45%' },
+  label: { flexShrink: 1 },
   selected: { borderColor: colors.text, backgroundColor: colors.text },
 }));

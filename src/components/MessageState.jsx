@@ -24,12 +24,17 @@ export function MessageState({ icon, title, body, children }) {
           {body}
         </Text>
       </Stack>
-      {children}
+      {children ? (
+        <Stack gap="sm" style={styles.actions}>
+          {children}
+        </Stack>
+      ) : null}
     </Stack>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
+  actions: { minWidth: 220, maxWidth: '100%', marginTop: spacing.xs },
   icon: { padding: spacing.xl, borderRadius: radii.pill, backgroundColor: colors.accentTint },
 }));

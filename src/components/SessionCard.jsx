@@ -20,6 +20,8 @@ import { SessionThumbnail } from './SessionThumbnail';
  */
 export function SessionCard({ session, activity, subtitle, ...cardProps }) {
   const { t } = useTranslation();
+  // No-break spaces keep "4 × 4" on one line.
+  const title = getSessionTitle(session).replace(' × ', '\u00A0×\u00A0');
   const isOpen = isOpenSession(session);
   const load = activity ?? { durationS: session.durationS, tss: session.plannedTss };
   const details = [
@@ -28,7 +30,7 @@ export function SessionCard({ session, activity, subtitle, ...cardProps }) {
   ];
   return (
     <EntryCard
-      title={getSessionTitle(session)}
+      title={title}
       subtitle={subtitle ?? details.filter(Boolean).join(' · ')}
       tint={getKindColor(session.kind)}
       isDone={session.status === 'done'}

@@ -8,6 +8,9 @@ import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** The value is large already, and three must fit across a 360-point screen. */
+const MAX_VALUE_FONT_SCALE = 1.1;
+
 /**
  * A labelled number. With `term`, a tap opens that glossary entry. `dotColor` ties it to a chart's line.
  *
@@ -26,7 +29,7 @@ export function Stat({ label, value, color, dotColor, term }) {
         </Text>
         {term ? <Icon glyph={Info} color="secondary" size={12} /> : null}
       </Row>
-      <Text variant="stat" color={color}>
+      <Text variant="stat" color={color} maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}>
         {value}
       </Text>
     </>

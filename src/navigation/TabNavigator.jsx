@@ -22,6 +22,9 @@ import { createStylesHook, spacing, ThemeProvider } from '../theme';
 
 const Tabs = createBottomTabNavigator();
 
+/** Above this, five labels overflow a 360-point bar. */
+const MAX_LABEL_FONT_SCALE = 1.3;
+
 const ICON_BY_ROUTE_NAME = {
   Today: Sun,
   Plan: CalendarDays,
@@ -78,7 +81,7 @@ function TabBar({ state, descriptors, navigation, insets }) {
               style={styles.tab}
             >
               <Icon glyph={ICON_BY_ROUTE_NAME[route.name]} color={color} size={23} />
-              <Text variant="axis" color={color}>
+              <Text variant="axis" color={color} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
                 {descriptors[route.key].options.title}
               </Text>
               {route.name === 'Coach' ? <UnreadMarker /> : null}
