@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -19,56 +20,70 @@ import {
 import { ActivityCard } from '../Activity/ActivityCard';
 import { findMissingTargetValue, MissingValuePrompt } from '../Athlete/MissingValuePrompt';
 import { RaceSessionScreen } from '../RaceEntry/RaceSessionScreen';
+import { OtherWaysSection } from '../Today/OtherWaysSection';
+import { getSessionPermissions } from './getSessionPermissions';
 import { RatingCard } from './RatingCard';
-import { SessionActions } from './SessionActions';
 import { SessionHero } from './SessionHero';
 import { SessionNotes } from './SessionNotes';
+import { SessionToolbar } from './SessionToolbar';
 import { StepList } from './StepList';
+import { useSessionActions } from './useSessionActions';
 
 /**
  * One session: its graph, steps, purpose and history, and what the rider can do with it.
  *
- * @param {{ navigation: object, route: { params: { sessionId: string } } }} props
+ * @param {{ route: { params: { sessionId: string } } }} props
  */
-export function SessionScreen({ navigation, route }) {
+export function SessionScreen({ route }) {
   const { sessionId } = route.params;
+  const session = useSelector((state) => selectSessionById(state, sessionId));
+  if (!session) return <RemovedSessionScreen sessionId={sessionId} />;
+  if (session.raceEntryId) return <RaceSessionScreen session={session} />;
+  return <WorkoutScreen session={session} />;
+}
+
+function RemovedSessionScreen({ sessionId }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const rider = useSelector(selectRider);
+  const reason = useSelector((state) => selectPlan(state).reasonBySessionId[sessionId]);
+  return (
+    <Screen header={<BackHeader title={t('session.header')} onBack={navigation.goBack} />}>
+      <MessageState
+        icon={CalendarOff}
+        title={t('session.removedTitle')}
+        body={reason ? describeReason(reason, rider) : t('session.removedBody')}
+      >
+        <Button label={t('session.backToPlan')} onPress={navigation.goBack} />
+      </MessageState>
+    </Screen>
+  );
+}
+
+function WorkoutScreen({ session }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const rider = useSelector(selectRider);
   const missingValue = findMissingTargetValue(useSelector(selectUser), rider.sport);
-  const session = useSelector((state) => selectSessionById(state, sessionId));
-  const activity = useSelector((state) => selectSessionActivity(state, sessionId));
-  const reason = useSelector((state) => selectPlan(state).reasonBySessionId[sessionId]);
-
-  if (!session) {
-    return (
-      <Screen header={<BackHeader title={t('session.header')} onBack={navigation.goBack} />}>
-        <MessageState
-          icon={CalendarOff}
-          title={t('session.removedTitle')}
-          body={reason ? describeReason(reason, rider) : t('session.removedBody')}
-        >
-          <Button label={t('session.backToPlan')} onPress={navigation.goBack} />
-        </MessageState>
-      </Screen>
-    );
-  }
-
-  if (session.raceEntryId) return <RaceSessionScreen session={session} />;
-
+  const activity = useSelector((state) => selectSessionActivity(state, session.id));
+  const { canAdjust, canStart, canMarkDone } = getSessionPermissions(session, rider);
+  const { start, markDone } = useSessionActions(session);
   const workout = describeWorkout(session, rider);
+  const needsTargets = isOpenSession(session) && workout && session.workout.id !== 'runWalk';
+
   return (
-    <Screen header={<BackHeader title={formatLongDay(session.date)} onBack={navigation.goBack} />}>
+    <Screen
+      header={<BackHeader title={formatLongDay(session.date)} onBack={navigation.goBack} />}
+      footer={canStart || canMarkDone ? <Button {...(canStart ? start : markDone)} /> : null}
+    >
       <SessionHero
         session={session}
         note={isOpenSession(session) ? undefined : t(`session.status.${session.status}`)}
-      >
-        <SessionActions session={session} />
-      </SessionHero>
+      />
+      {canAdjust ? <SessionToolbar session={session} /> : null}
       {activity ? <ActivityCard isDone activity={activity} /> : null}
       {isRateableSession(session) ? <RatingCard session={session} /> : null}
-      {missingValue && isOpenSession(session) && session.workout?.id !== 'runWalk' ? (
-        <MissingValuePrompt value={missingValue} />
-      ) : null}
+      {missingValue && needsTargets ? <MissingValuePrompt value={missingValue} /> : null}
       <SessionNotes session={session} />
       {session.intervals.length > 0 ? <StepList intervals={session.intervals} /> : null}
       {workout ? (
@@ -77,6 +92,7 @@ export function SessionScreen({ navigation, route }) {
           <TextCard title={t('session.outdoors')} body={workout.outdoorAdvice} />
         </>
       ) : null}
+      {canStart ? <OtherWaysSection isSessionOnly sessionId={session.id} /> : null}
     </Screen>
   );
 }

@@ -1,17 +1,16 @@
 import { calculateTargetPace } from '@peakward/training';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { describeEffort } from '../../coach';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { List } from '../../components/ListRow';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatDistance, formatDuration, formatPower, formatTarget } from '../../format';
 import { selectRider } from '../../store';
-import { getZoneColor, spacing } from '../../theme';
+import { createStylesHook, getZoneColor, radii, spacing } from '../../theme';
 import { groupRepeats } from './groupRepeats';
 
 /**
@@ -21,33 +20,32 @@ import { groupRepeats } from './groupRepeats';
  */
 export function StepList({ intervals }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const rider = useSelector(selectRider);
   return (
     <Card style={styles.card}>
       <Text role="heading" variant="eyebrow" color="accent">
         {t('session.steps')}
       </Text>
-      <List>
-        {groupRepeats(intervals).map((group, groupIndex) => (
-          <Stack key={groupIndex} gap="md" style={styles.group}>
-            {group.repeatCount > 1 ? (
+      {groupRepeats(intervals).map(
+        ({ repeatCount, intervals: steps, lacksLastRest }, groupIndex) => (
+          <Stack key={groupIndex} gap="md" style={repeatCount > 1 ? styles.set : null}>
+            {repeatCount > 1 ? (
               <Row>
-                <Badge icon={Repeat} label={t('session.repeat', { count: group.repeatCount })} />
+                <Badge icon={Repeat} label={t('session.repeat', { count: repeatCount })} />
               </Row>
             ) : null}
-            {group.intervals.map((interval, index) => (
+            {steps.map((interval, index) => (
               <Step
                 key={index}
                 interval={interval}
                 rider={rider}
-                isBetweenRepeats={
-                  group.lacksLastRest ? index === group.intervals.length - 1 : false
-                }
+                isBetweenRepeats={lacksLastRest ? index === steps.length - 1 : false}
               />
             ))}
           </Stack>
-        ))}
-      </List>
+        ),
+      )}
     </Card>
   );
 }
@@ -66,6 +64,7 @@ function describeTarget({ durationS, targetPctFtp }, rider) {
 
 function Step({ interval, rider, isBetweenRepeats }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { durationS, targetPctFtp, cadence, role } = interval;
   const { target, note } = describeTarget(interval, rider);
   const details = [
@@ -101,8 +100,15 @@ function Step({ interval, rider, isBetweenRepeats }) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: 0, paddingBottom: spacing.xs },
-  group: { paddingVertical: spacing.md },
+const useStyles = createStylesHook((colors) => ({
+  card: { gap: spacing.md },
+  // The negative margin keeps the steps of a set aligned with the others.
+  set: {
+    marginHorizontal: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
+    borderRadius: radii.row,
+    backgroundColor: colors.inset,
+  },
   bar: { width: 4, alignSelf: 'stretch', borderRadius: 2 },
-});
+}));

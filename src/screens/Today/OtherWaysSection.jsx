@@ -44,13 +44,15 @@ const FREE_ROWS_BY_SPORT = {
 /**
  * The other ways to complete today's session, then the ways to train outside the plan.
  *
- * @param {{ sessionId?: string }} props Without a session today, only the latter.
+ * @param {{ sessionId?: string, isSessionOnly?: boolean }} props Without `sessionId` it lists only
+ *   the latter, and with `isSessionOnly` only the former.
  */
-export function OtherWaysSection({ sessionId }) {
+export function OtherWaysSection({ sessionId, isSessionOnly = false }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sport = useSelector(selectSport);
   const groupRide = useCurrentGroupRide();
+  const hasGroupRideRow = !isSessionOnly && (sport === 'cycle' || Boolean(groupRide));
 
   const renderRow = ({ titleKey, hintKey = `${titleKey}Hint`, icon, routeName }, params) => (
     <ListRow
@@ -69,8 +71,8 @@ export function OtherWaysSection({ sessionId }) {
           {sessionId
             ? SESSION_ROWS_BY_SPORT[sport].map((row) => renderRow(row, { sessionId }))
             : null}
-          {FREE_ROWS_BY_SPORT[sport].map((row) => renderRow(row))}
-          {sport === 'cycle' || groupRide ? <GroupRideRow ride={groupRide} /> : null}
+          {isSessionOnly ? null : FREE_ROWS_BY_SPORT[sport].map((row) => renderRow(row))}
+          {hasGroupRideRow ? <GroupRideRow ride={groupRide} /> : null}
         </List>
       </Card>
     </Section>

@@ -55,7 +55,7 @@ export function TodayScreen({ navigation }) {
     if (session.raceEntryId) return <RaceHero key={session.id} race={session} {...heroProps} />;
     return (
       <SessionHero key={session.id} session={session} {...heroProps}>
-        <SessionActions isBrief session={session} />
+        <SessionActions session={session} />
       </SessionHero>
     );
   }
