@@ -12,7 +12,6 @@ import { Headline } from '../../components/Headline';
 import { List, ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { formatDayRange, getWeekdayNames, WEEKDAYS_FROM_MONDAY } from '../../format';
-
 import { findRangeOn, getRangeEndDate } from '../../plan/dateRanges';
 import { selectIsGoalAhead, selectPlan, selectRider } from '../../store';
 import { describeGoal } from '../Taper/taperText';
