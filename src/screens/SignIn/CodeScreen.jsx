@@ -58,11 +58,22 @@ export function CodeScreen({ navigation, route }) {
     dispatch(toastShown('toast.codeSent'));
   }
 
+  // The buttons scroll with the field: in a footer, they and the keyboard would cover it on a small phone.
   return (
-    <Screen
-      header={<BackHeader title={t('signIn.header')} onBack={navigation.goBack} />}
-      footer={
-        <>
+    <Screen header={<BackHeader title={t('signIn.header')} onBack={navigation.goBack} />}>
+      <Stack gap="xl">
+        <Headline titleKey="signIn.codeTitle" body={t('signIn.codeBody', { email })} />
+        <TextField
+          autoFocus
+          label={t('signIn.code')}
+          error={errorMessage}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          value={code}
+          onChangeText={changeCode}
+          style={styles.code}
+        />
+        <Stack gap="xs">
           <Button
             label={t('signIn.verify')}
             isBusy={isVerifying}
@@ -77,21 +88,7 @@ export function CodeScreen({ navigation, route }) {
             isDisabled={remainingS > 0}
             onPress={resendCode}
           />
-        </>
-      }
-    >
-      <Stack gap="xl">
-        <Headline titleKey="signIn.codeTitle" body={t('signIn.codeBody', { email })} />
-        <TextField
-          autoFocus
-          label={t('signIn.code')}
-          error={errorMessage}
-          inputMode="numeric"
-          autoComplete="one-time-code"
-          value={code}
-          onChangeText={changeCode}
-          style={styles.code}
-        />
+        </Stack>
       </Stack>
     </Screen>
   );

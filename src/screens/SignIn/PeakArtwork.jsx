@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { createStylesHook, darkColors, radii } from '../../theme';
@@ -9,8 +10,21 @@ const PEAK = `${CLIMB} 54 82 42 30V360H-4Z`;
 /** Heights of a season's weeks: three load weeks and a recovery week, three times, then the taper. */
 const WEEK_HEIGHTS = [20, 25, 30, 17, 34, 40, 46, 26, 52, 58, 64, 30];
 
-/** A climb to a flag above the weeks of a season. */
+/** Below this, the picture would be cropped to its sky. */
+const MIN_HEIGHT = 110;
+
+/** A climb to a flag above the weeks of a season. It takes only the height that the text leaves free. */
 export function PeakArtwork() {
+  const styles = useStyles();
+  const [height, setHeight] = useState(0);
+  return (
+    <View style={styles.space} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      {height >= MIN_HEIGHT ? <Picture /> : null}
+    </View>
+  );
+}
+
+function Picture() {
   const styles = useStyles();
   const { accent, button, good, inset, text } = darkColors;
   return (
@@ -66,9 +80,9 @@ export function PeakArtwork() {
 }
 
 const useStyles = createStylesHook((colors) => ({
+  space: { flexGrow: 1 },
   frame: {
-    flexGrow: 1,
-    minHeight: 140,
+    flex: 1,
     overflow: 'hidden',
     borderRadius: radii.sheet,
     backgroundColor: colors.hero,
