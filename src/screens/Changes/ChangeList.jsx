@@ -3,13 +3,20 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { describeReason } from '../../coach';
 import { Icon } from '../../components/Icon';
 import { List, ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
 import { formatDayRange } from '../../format';
+import { selectRider } from '../../store';
+import { spacing } from '../../theme';
 import { ChangeRow } from './ChangeRow';
 
 const MAX_UNGROUPED_CHANGE_COUNT = 9;
+/** From this many rows with one reason, as after a rebuild, the reason is given once above them. */
+const MIN_SHARED_REASON_ROW_COUNT = 3;
 
 /**
  * The rows of a diff. A long one is folded by week, with the first week open.
@@ -20,13 +27,7 @@ const MAX_UNGROUPED_CHANGE_COUNT = 9;
  */
 export function ChangeList({ changes, renderActions }) {
   const renderRows = (rows) => (
-    <List>
-      {rows.map((change) => (
-        <ChangeRow key={(change.after ?? change.before).id} change={change} changes={changes}>
-          {renderActions?.(change)}
-        </ChangeRow>
-      ))}
-    </List>
+    <ChangeRows rows={rows} changes={changes} renderActions={renderActions} />
   );
   if (changes.length <= MAX_UNGROUPED_CHANGE_COUNT) return renderRows(changes);
 
@@ -46,6 +47,33 @@ export function ChangeList({ changes, renderActions }) {
   );
 }
 
+function ChangeRows({ rows, changes, renderActions }) {
+  const { t } = useTranslation();
+  const rider = useSelector(selectRider);
+  const reasonTexts = rows.map((change) =>
+    change.isMissedTwice ? t('changes.missedTwice') : describeReason(change.reason, rider),
+  );
+  const isReasonShared =
+    rows.length >= MIN_SHARED_REASON_ROW_COUNT && new Set(reasonTexts).size === 1;
+  return (
+    <View>
+      {isReasonShared ? <Text style={styles.sharedReason}>{reasonTexts[0]}</Text> : null}
+      <List>
+        {rows.map((change, index) => (
+          <ChangeRow
+            key={(change.after ?? change.before).id}
+            change={change}
+            changes={changes}
+            reasonText={isReasonShared ? null : reasonTexts[index]}
+          >
+            {renderActions?.(change)}
+          </ChangeRow>
+        ))}
+      </List>
+    </View>
+  );
+}
+
 function WeekGroup({ startDate, changes, isInitiallyOpen, renderRows }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
@@ -61,3 +89,5 @@ function WeekGroup({ startDate, changes, isInitiallyOpen, renderRows }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ sharedReason: { paddingVertical: spacing.xs } });
