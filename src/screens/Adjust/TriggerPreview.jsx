@@ -15,7 +15,6 @@ import { selectRider } from '../../store';
  */
 export function TriggerPreview({ trigger, date }) {
   const { t } = useTranslation();
-
   const rider = useSelector(selectRider);
   const { changes, error } = useReplanPreview(trigger);
   if (error) return <Banner tone="caution" icon={Info} title={describeRefusal(error, rider)} />;

@@ -44,7 +44,7 @@ export function describeTaperSession(session, { taper, goalEvent, rider }) {
   const pct = Math.round(taper.finalLongRidePct);
   return session.targetDistanceM
     ? t('taper.finalRideDistance', {
-        distance: formatDistance(session.targetDistanceM, rider.units),
+        distance: formatDistance(session.targetDistanceM, rider.units, rider.sport),
         pct,
       })
     : t('taper.finalRideTime', { duration, pct });

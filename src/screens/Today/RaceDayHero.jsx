@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
-
 import { HeroCard } from '../../components/Card';
 import { Eyebrow } from '../../components/Eyebrow';
 import { Stack } from '../../components/Stack';

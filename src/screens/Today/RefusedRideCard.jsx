@@ -1,13 +1,11 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { useDispatch } from 'react-redux';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { ErrorText } from '../../components/ErrorText';
-import { Row } from '../../components/Stack';
 import { formatDay, formatDuration, toLocalDate } from '../../format';
 import { useSportTranslation } from '../../hooks/useSportTranslation';
 import { useTask } from '../../hooks/useTask';
 import { retryRefusedRide } from '../../store';
+import { UnsavedRideBanner } from './UnsavedRideBanner';
 
 /**
  * A recorded ride that the server refused, and that only this phone holds.
@@ -24,25 +22,23 @@ export function RefusedRideCard({ input, onDiscard }) {
   });
 
   return (
-    <Banner tone="caution" icon={CloudAlert} title={t('indoor.refused.title')} body={body}>
-      <Row gap="sm" wrap>
-        <Button
-          fill
-          isCompact
-          variant="raised"
-          label={t('common.retry')}
-          isBusy={isBusy}
-          onPress={() => runTask(() => dispatch(retryRefusedRide(input.id)))}
-        />
-        <Button
-          fill
-          isCompact
-          variant="raised"
-          label={t('indoor.end.discard')}
-          onPress={onDiscard}
-        />
-      </Row>
-      {error ? <ErrorText>{t('indoor.end.storageFailed')}</ErrorText> : null}
-    </Banner>
+    <UnsavedRideBanner
+      sport={input.sport}
+      hasFailed={Boolean(error)}
+      onDiscard={onDiscard}
+      tone="caution"
+      icon={CloudAlert}
+      title={t('indoor.refused.title')}
+      body={body}
+    >
+      <Button
+        fill
+        isCompact
+        variant="raised"
+        label={t('common.retry')}
+        isBusy={isBusy}
+        onPress={() => runTask(() => dispatch(retryRefusedRide(input.id)))}
+      />
+    </UnsavedRideBanner>
   );
 }

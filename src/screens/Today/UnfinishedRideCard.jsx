@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { useDispatch } from 'react-redux';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { ErrorText } from '../../components/ErrorText';
-import { Row } from '../../components/Stack';
 import { formatClock } from '../../format';
 import { useSportTranslation } from '../../hooks/useSportTranslation';
 import { useTask } from '../../hooks/useTask';
 import { finishRide } from '../../store';
+import { UnsavedRideBanner } from './UnsavedRideBanner';
 
 /**
  * Offers to resume or save a ride that the app was killed during.
@@ -16,7 +14,8 @@ import { finishRide } from '../../store';
  * @param {{ ride: import('../../recording/ride').Ride, onDiscard: () => void }} props
  */
 export function UnfinishedRideCard({ ride, onDiscard }) {
-  const { t } = useSportTranslation(ride.setup.outdoor?.sport);
+  const sport = ride.setup.outdoor?.sport;
+  const { t } = useSportTranslation(sport);
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { runTask, isBusy, error } = useTask();
@@ -28,39 +27,32 @@ export function UnfinishedRideCard({ ride, onDiscard }) {
   }
 
   return (
-    <Banner
+    <UnsavedRideBanner
+      sport={sport}
+      hasFailed={Boolean(error)}
+      onDiscard={onDiscard}
       icon={CirclePause}
       title={t('indoor.unfinished.title')}
       body={t('indoor.unfinished.body', { time: formatClock(durationS) })}
     >
-      <Row gap="sm" wrap>
-        <Button
-          fill
-          isCompact
-          label={t('indoor.unfinished.resume')}
-          onPress={() =>
-            navigation.navigate(ride.setup.outdoor ? 'Outdoor' : 'Ride', { isRestored: true })
-          }
-        />
-        {canSave ? (
-          <Button
-            fill
-            isCompact
-            variant="raised"
-            label={t('indoor.unfinished.save')}
-            isBusy={isBusy}
-            onPress={() => runTask(saveRide)}
-          />
-        ) : null}
+      <Button
+        fill
+        isCompact
+        label={t('indoor.unfinished.resume')}
+        onPress={() =>
+          navigation.navigate(ride.setup.outdoor ? 'Outdoor' : 'Ride', { isRestored: true })
+        }
+      />
+      {canSave ? (
         <Button
           fill
           isCompact
           variant="raised"
-          label={t('indoor.end.discard')}
-          onPress={onDiscard}
+          label={t('indoor.unfinished.save')}
+          isBusy={isBusy}
+          onPress={() => runTask(saveRide)}
         />
-      </Row>
-      {error ? <ErrorText>{t('indoor.end.storageFailed')}</ErrorText> : null}
-    </Banner>
+      ) : null}
+    </UnsavedRideBanner>
   );
 }
