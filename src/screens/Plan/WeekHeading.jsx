@@ -4,22 +4,17 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { formatDayRange, formatHours, formatNumber } from '../../format';
+import { formatDayRange } from '../../format';
 import { spacing } from '../../theme';
+import { describeWeekTotals } from './describeWeekTotals';
 
 /**
- * A week's dates and totals. Once it has begun, what was ridden stands against the plan.
+ * A week's dates and totals.
  *
  * @param {{ week: object, today: string }} props
  */
 export function WeekHeading({ week, today }) {
   const { t } = useTranslation();
-  const totals = {
-    plannedHours: formatHours(week.plannedDurationS),
-    plannedTss: formatNumber(week.plannedTss),
-    riddenHours: formatHours(week.riddenDurationS),
-    riddenTss: formatNumber(week.riddenTss),
-  };
   return (
     <Row justify="space-between" wrap style={styles.heading}>
       <Row gap="sm">
@@ -29,7 +24,7 @@ export function WeekHeading({ week, today }) {
         {week.isRecoveryWeek ? <Badge tone="good" label={t('plan.recoveryWeek')} /> : null}
       </Row>
       <Text variant="caption" color="secondary">
-        {t(week.startDate <= today ? 'plan.weekProgress' : 'plan.weekTotals', totals)}
+        {describeWeekTotals(week, today)}
       </Text>
     </Row>
   );
