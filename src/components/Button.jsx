@@ -39,7 +39,7 @@ export function Button({
 }) {
   const { colors } = useTheme();
   const { background, foreground } = isDisabled
-    ? { ...VARIANTS[variant === 'plain' ? 'plain' : 'secondary'], foreground: 'secondary' }
+    ? { background: variant === 'plain' ? 'transparent' : 'hairline', foreground: 'secondary' }
     : VARIANTS[variant];
   return (
     <Touchable

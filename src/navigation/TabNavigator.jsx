@@ -94,6 +94,7 @@ function TabBar({ state, descriptors, navigation, insets }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  bar: { backgroundColor: colors.tabBar },
+  // The line parts the bar from a hero card that scrolls under it.
+  bar: { borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.tabBar },
   tab: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingTop: 10, paddingBottom: 6 },
 }));

@@ -9,6 +9,7 @@ const TEXT_PAIRS = [
   ['good', 'goodTint'],
   ['caution', 'cautionTint'],
   ['secondary', 'cautionTint'],
+  ['secondary', 'hairline'],
   ['onButton', 'button'],
 ];
 

@@ -24,8 +24,10 @@ export function ChangeRow({ change, changes, reasonText, children }) {
         {[formatDay(change.date), subject].filter(Boolean).join(' · ')}
       </Text>
       <Row gap="md">
-        <Text
-          variant="strong"
+        <Row
+          accessible
+          fill
+          wrap
           aria-label={from ? t('changes.fromTo', { from, to }) : to}
           style={styles.summary}
         >
@@ -34,11 +36,11 @@ export function ChangeRow({ change, changes, reasonText, children }) {
               <Text color="secondary" style={styles.struck}>
                 {from}
               </Text>
-              {t('changes.arrow')}
+              {t('changes.arrow').trimEnd()}
             </Text>
           ) : null}
-          {to}
-        </Text>
+          <Text variant="strong">{to}</Text>
+        </Row>
         {change.after && isActiveSession(change.after) ? (
           <SessionThumbnail session={change.after} />
         ) : null}
@@ -55,6 +57,6 @@ export function ChangeRow({ change, changes, reasonText, children }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  summary: { flex: 1 },
+  summary: { columnGap: spacing.sm },
   struck: { textDecorationLine: 'line-through' },
 });

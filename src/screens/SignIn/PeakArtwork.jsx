@@ -10,8 +10,10 @@ const PEAK = `${CLIMB} 54 82 42 30V360H-4Z`;
 /** Heights of a season's weeks: three load weeks and a recovery week, three times, then the taper. */
 const WEEK_HEIGHTS = [20, 25, 30, 17, 34, 40, 46, 26, 52, 58, 64, 30];
 
-/** Below this, the picture would be cropped to its sky. */
-const MIN_HEIGHT = 110;
+/** Below this, there is no room for the flag. */
+const MIN_HEIGHT = 72;
+/** Below this, the picture is cropped from just above the flag. */
+const MIN_FULL_SKY_HEIGHT = 200;
 
 /** A climb to a flag above the weeks of a season. It takes only the height that the text leaves free. */
 export function PeakArtwork() {
@@ -19,12 +21,12 @@ export function PeakArtwork() {
   const [height, setHeight] = useState(0);
   return (
     <View style={styles.space} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-      {height >= MIN_HEIGHT ? <Picture /> : null}
+      {height >= MIN_HEIGHT ? <Picture hasFullSky={height >= MIN_FULL_SKY_HEIGHT} /> : null}
     </View>
   );
 }
 
-function Picture() {
+function Picture({ hasFullSky }) {
   const styles = useStyles();
   const { accent, button, good, inset, text } = darkColors;
   return (
@@ -32,7 +34,7 @@ function Picture() {
       <Svg
         width="100%"
         height="100%"
-        viewBox="0 20 360 340"
+        viewBox={hasFullSky ? '0 20 360 340' : '0 60 360 300'}
         preserveAspectRatio="xMidYMin slice"
         style={StyleSheet.absoluteFill}
       >
