@@ -1,7 +1,9 @@
 import { dragDay, openSettings } from '../flows.js';
 import { defineTour, scrollDown } from './capture.js';
 
-const LONG_GOAL_NAME = 'The Great Northern Three Counties Hill Climb and Gran Fondo Challenge';
+const LONG_GOAL_NAME =
+  'The Great Northern Three Counties Hill Climb and Gran Fondo Challenge of Cumbria';
+const FIRST_VERSION_URL = '**/versions/1';
 
 defineTour('today, session and taper', async (phone, capture) => {
   await phone.launchAs('subscriber');
@@ -17,9 +19,18 @@ defineTour('today, session and taper', async (phone, capture) => {
   await capture('session');
   await scrollDown(phone, 600);
   await capture('session-steps');
+  await scrollDown(phone, 2000);
+  await capture('session-end');
   await phone.tap('Load, TSS');
   await capture('glossary');
   await phone.tap('Got it');
+  await phone.setOffline(true);
+  await phone.tap('Send to device');
+  await phone.page.getByRole('alert').scrollIntoViewIfNeeded();
+  await capture('session-offline');
+  await phone.goBack();
+  await scrollDown(phone, -2000);
+  await capture('today-offline');
 });
 
 defineTour('plan and moving', async (phone, capture) => {
@@ -41,6 +52,26 @@ defineTour('plan and moving', async (phone, capture) => {
   await capture('history');
   await phone.tap('Session moved');
   await capture('history-version');
+  await phone.goBack();
+  await phone.page.route(FIRST_VERSION_URL, (route) => route.abort());
+  await phone.tap('Plan created');
+  await capture('history-version-loading');
+  await phone.getButton('Try again').waitFor();
+  await capture('history-version-error');
+  // A version without its cause fails to render.
+  await phone.page.route(FIRST_VERSION_URL, (route) => route.fulfill({ json: {} }));
+  await phone.tap('Try again');
+  await phone.getButton('Back to Today').waitFor();
+  await capture('crash');
+  await phone.tap('Back to Today');
+  await phone.openTab('Plan');
+  await phone.tap('Long ride');
+  await capture('session-future');
+  await phone.tap('Skip / Ill');
+  await phone.tap('Add time off');
+  await phone.tap('Plan around it');
+  await phone.tap(/^Done$/);
+  await capture('session-removed');
 });
 
 defineTour('plan settings', async (phone, capture) => {
@@ -66,6 +97,10 @@ defineTour('plan settings', async (phone, capture) => {
   await phone.goBack();
   await phone.openTab('Today');
   await capture('today-time-off');
+  await phone.tap('Change dates');
+  for (let count = 0; count < 9; count += 1) await phone.tap('Increase: Days off');
+  await scrollDown(phone, 2000);
+  await capture('time-off-edit');
 });
 
 defineTour('race day and after', async (phone, capture) => {
@@ -121,6 +156,9 @@ defineTour('a free rider with miles and a long goal name', async (phone, capture
   await capture('imperial-today');
   await phone.tap('race-day form');
   await capture('imperial-taper');
+  await phone.tap(/^Race day/);
+  await capture('imperial-session-goal');
+  await phone.goBack();
   await phone.goBack();
   await phone.openTab('Progress');
   await phone.tap('Ride history');

@@ -1,5 +1,5 @@
 import { skipTodaysSession } from '../flows.js';
-import { defineTour } from './capture.js';
+import { defineTour, scrollDown } from './capture.js';
 
 defineTour('illness', async (phone, capture) => {
   await phone.launchAs('subscriber');
@@ -43,7 +43,12 @@ defineTour('rides', async (phone, capture) => {
   await capture('ride-delete');
   await phone.tap('Cancel');
   await phone.goBack();
-  await phone.tap('Add a ride');
+  await phone.openTab('Plan');
+  await phone.tap(/Done · /);
+  await capture('session-done');
+  await phone.goBack();
+  await phone.openTab('Today');
+  await phone.tap(/^Add a ride$/);
   await capture('ride-add');
   await phone.goBack();
   await phone.advanceDate(6);
@@ -62,6 +67,11 @@ defineTour('an unreported break', async (phone, capture) => {
   await capture('changes-unreported-break');
   await phone.tap(/^Done$/);
   await capture('today-after-break');
+  await phone.openTab('Plan');
+  await scrollDown(phone, -600);
+  await capture('plan-missed');
+  await phone.tap(/Missed · /);
+  await capture('session-missed');
 });
 
 defineTour('free and expired riders', async (phone, capture) => {

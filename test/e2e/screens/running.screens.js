@@ -1,4 +1,9 @@
-import { finishOnboarding, openTodaysSession, reportTwoDayIllness } from '../flows.js';
+import {
+  finishOnboarding,
+  openSettings,
+  openTodaysSession,
+  reportTwoDayIllness,
+} from '../flows.js';
 import { saveRecording } from '../outdoorFlows.js';
 import { fillResult, fillRunningGoal } from '../runningFlows.js';
 import { defineTour, scrollDown } from './capture.js';
@@ -134,17 +139,18 @@ defineTour('running: a pace test', async (phone, capture) => {
   await capture('run-test-confirmed');
 });
 
-defineTour('running: a timed session', async (phone, capture) => {
+defineTour('running: in miles, and timed', async (phone, capture) => {
   await phone.launchAs('runner');
+  await openSettings(phone);
+  await phone.choose('Imperial');
+  await phone.goBack();
+  await phone.goBack();
+  await capture('run-imperial-today');
+  await openTodaysSession(phone);
+  await scrollDown(phone, 620);
+  await capture('run-imperial-steps');
   await phone.tap('Start run');
   await phone.tap('Start without GPS');
   await phone.skipRideTime(200);
   await capture('run-timed');
-});
-
-defineTour('running: a cyclist outdoors', async (phone, capture) => {
-  await phone.launchAs('subscriber');
-  await capture('ride-outdoors-today');
-  await scrollDown(phone, 2000);
-  await capture('ride-outdoors-free');
 });

@@ -1,12 +1,20 @@
 import { fillFitness, fillGoal, finishOnboarding, requestCode } from '../flows.js';
 import { defineTour, scrollDown } from './capture.js';
 
+const LONG_EMAIL = 'alexandra.featherstonehaugh-montgomery@three-counties-cycling-club.example.com';
+
 defineTour('sign-in and onboarding', async (phone, capture) => {
   await phone.launch();
   await capture('sign-in');
   await phone.tap('Send me a code');
   await capture('sign-in-invalid');
-  await requestCode(phone, 'rider@example.com');
+  await phone.setOffline(true);
+  await phone.fill('E-mail address', LONG_EMAIL);
+  await phone.tap('Send me a code');
+  await phone.getText('Check your connection').waitFor();
+  await capture('sign-in-offline');
+  await phone.setOffline(false);
+  await requestCode(phone, LONG_EMAIL);
   await capture('sign-in-code');
   const code = await phone.readLatestCode();
   await phone.fill('Sign-in code', code === '000000' ? '111111' : '000000');
@@ -17,6 +25,9 @@ defineTour('sign-in and onboarding', async (phone, capture) => {
   await capture('onboarding-goal-errors');
   await fillGoal(phone);
   await capture('onboarding-goal');
+  await phone.tap('Sign out');
+  await capture('onboarding-sign-out');
+  await phone.tap('Cancel');
   await phone.tap('Date,');
   await capture('onboarding-goal-date');
   await phone.tap('Date,');
