@@ -1,17 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { getSessionHeadline, getSessionTitle } from '../../coach';
 import { Badge } from '../../components/Badge';
 import { HeroCard } from '../../components/Card';
 import { PowerGraph } from '../../components/charts/PowerGraph';
-import { Eyebrow } from '../../components/Eyebrow';
-import { Icon } from '../../components/Icon';
+import { HeroHeading } from '../../components/HeroHeading';
 import { Row, Stack } from '../../components/Stack';
 import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { formatHours, formatNumber } from '../../format';
 import { formatStartTime } from '../../plan/raceTimes';
 import { isOpenSession } from '../../plan/sessionStatus';
@@ -37,33 +34,15 @@ export function RaceHero({ race, note, onOpen }) {
   const { warmup, pendingWarmup } = useRaceSessions(race.raceEntryId);
   const { raceEntry } = race;
 
-  const heading = (
-    <Row gap="sm">
-      <Stack gap="xs" fill>
-        <Eyebrow
-          label={[t(`races.types.${raceEntry?.type ?? 'race'}`), note].filter(Boolean).join(' · ')}
-          tint={getKindColor('race')}
-        />
-        <Text variant="headline">{getSessionTitle(race)}</Text>
-        {raceEntry?.type === 'race' ? (
-          <Text variant="caption" color="secondary">
-            {describeRace(raceEntry, rider.units)}
-          </Text>
-        ) : null}
-      </Stack>
-      {onOpen ? <Icon glyph={ChevronRight} color="secondary" /> : null}
-    </Row>
-  );
-
   return (
     <HeroCard>
-      {onOpen ? (
-        <Touchable accessibilityHint={t('session.openHint')} onPress={onOpen}>
-          {heading}
-        </Touchable>
-      ) : (
-        heading
-      )}
+      <HeroHeading
+        eyebrow={[t(`races.types.${raceEntry?.type ?? 'race'}`), note].filter(Boolean).join(' · ')}
+        tint={getKindColor('race')}
+        title={getSessionTitle(race)}
+        subtitle={raceEntry?.type === 'race' ? describeRace(raceEntry, rider.units) : null}
+        onOpen={onOpen}
+      />
       <StatRow>
         {raceEntry && pendingWarmup ? (
           <Stat label={t('races.entry.warmupStart')} value={formatStartTime(pendingWarmup)} />
