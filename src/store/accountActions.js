@@ -16,9 +16,12 @@ function addFtpEntry(state, ftpW) {
 export const restoreSession =
   () =>
   async (dispatch, _getState, { secureStorage }) => {
-    // A Keystore entry that can no longer be decrypted costs only a new sign-in.
-    const stored = await secureStorage.getItem(CREDENTIALS_KEY).catch(() => null);
-    dispatch(stored ? signedIn(JSON.parse(stored)) : noSessionFound());
+    // A Keystore entry that can no longer be decrypted or parsed costs only a new sign-in.
+    const credentials = await secureStorage
+      .getItem(CREDENTIALS_KEY)
+      .then(JSON.parse)
+      .catch(() => null);
+    dispatch(credentials ? signedIn(credentials) : noSessionFound());
   };
 
 /** @param {{ token: string, user: { id: string } }} session As the server issued it. */

@@ -16,6 +16,7 @@ import { createListeners } from './listeners';
 import { outboxSlice } from './outboxSlice';
 import { pairedDevicesSlice } from './pairedDevicesSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { cacheReadSlice, readCache } from './readCache';
 import { recoverySuggestionSlice } from './recoverySuggestionSlice';
 import { riderSlice } from './riderSlice';
 import { rideSlice } from './rideSlice';
@@ -27,6 +28,7 @@ const CACHE_FORMAT_VERSION = 1;
 const rootReducer = combineSlices(
   api,
   authSlice,
+  cacheReadSlice,
   coachSlice,
   deviceSlice,
   feedbackSlice,
@@ -63,6 +65,7 @@ export function createStore(services) {
       inviteSlice.name,
       coachSlice.name,
     ],
+    getStoredState: () => storedStatePromise,
     // After a timeout the library would start empty and overwrite the outbox.
     timeout: 0,
     writeFailHandler: () => store.dispatch(toastShown('toast.storageFailed')),
@@ -82,6 +85,7 @@ export function createStore(services) {
         .concat(api.middleware),
   });
 
+  const storedStatePromise = store.dispatch(readCache(persistConfig));
   persistStore(store, null, () => store.dispatch(restoreSession()));
   return store;
 }

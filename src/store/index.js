@@ -27,6 +27,7 @@ export { selectGameRunById, selectGameRuns, selectUnguessedRun } from './gameSel
 export { selectPendingCommands } from './outboxSlice';
 export { applyTrigger, reconcilePlan, startPlan, undoChange } from './planActions';
 export { markRace, selectPendingRaceMark } from './raceActions';
+export { cacheDiscarded, cacheRetryRequested, selectCacheReadFailureCount } from './readCache';
 export * from './recovery';
 export { selectActivities, selectPlan, selectPlanId, selectUser } from './riderSlice';
 export * from './selectors';
