@@ -26,11 +26,17 @@ describe('pairing', () => {
     ]);
   });
 
-  test('a paired device connects and is reported for remembering', async () => {
-    const { devices, onPairedDevicesChange } = await startSimulation([]);
+  test('a paired device connects', async () => {
+    const { devices } = await startSimulation([]);
     devices.pairDevice('heartRate', { id: 'heartRate', name: 'Strap', roles: ['heartRate'] });
     await flushPromises();
     expect(devices.getSnapshot().heartRateStatus).toBe('connected');
+  });
+
+  test('a paired device is passed to onPairedDevicesChange', async () => {
+    const { devices, onPairedDevicesChange } = await startSimulation([]);
+    devices.pairDevice('heartRate', { id: 'heartRate', name: 'Strap', roles: ['heartRate'] });
+    await flushPromises();
     expect(onPairedDevicesChange).toHaveBeenCalledWith({
       heartRate: { id: 'heartRate', name: 'Strap' },
     });
@@ -94,13 +100,13 @@ describe('the radio', () => {
     await flushPromises();
     expect(devices.getSnapshot().trainerStatus).toBe('connected');
   });
+});
 
-  test('leaves no timer running after stop', async () => {
-    const { devices, radio } = await startSimulation();
-    radio.setConditions({ isTrainerInRange: false });
-    devices.stop();
-    expect(jest.getTimerCount()).toBe(0);
-  });
+test('stop leaves no timer running', async () => {
+  const { devices, radio } = await startSimulation();
+  radio.setConditions({ isTrainerInRange: false });
+  devices.stop();
+  expect(jest.getTimerCount()).toBe(0);
 });
 
 describe('a dropped trainer', () => {

@@ -136,13 +136,19 @@ describe('an FTMS trainer', () => {
     expect(control.getStatus()).toBe('active');
   });
 
-  test('that another app controls gets no commands until control is retaken', async () => {
-    const { control, writes, sendPacket, holdTarget } = await openSession();
+  test('that another app controls gets no commands', async () => {
+    const { writes, sendPacket, holdTarget } = await openSession();
     await holdTarget(buildErgTarget(250));
     sendPacket(machineStatus, [0xff]);
     await holdTarget(buildErgTarget(100), 5);
     expect(writes).toHaveLength(3);
+  });
 
+  test('gets the newest target when control is retaken from another app', async () => {
+    const { control, writes, sendPacket, holdTarget } = await openSession();
+    await holdTarget(buildErgTarget(250));
+    sendPacket(machineStatus, [0xff]);
+    await holdTarget(buildErgTarget(100), 5);
     control.retakeControl();
     await flushPromises();
     expect(writes.slice(3)).toEqual(['00', '07', '05 64 00']);
@@ -180,17 +186,21 @@ test('a device without a control protocol is reported as unsupported', async () 
 
 test('malformed packets leave every reading null or a whole number of at least 0', async () => {
   const uuids = Object.values(CHARACTERISTIC);
-  const packets = fc.array(
+  const packetsArbitrary = fc.array(
     fc.tuple(fc.constantFrom(...uuids), fc.uint8Array({ maxLength: 20, size: 'max' })),
   );
-  const property = fc.asyncProperty(fc.subarray(uuids), packets, async (offeredUuids, sent) => {
-    const store = createReadingStore();
-    const onValues = (values) => store.recordValues('a', values, 0);
-    const { sendPacket } = await openSession({ uuids: offeredUuids, onValues });
-    sent.forEach(([uuid, bytes]) => sendPacket(uuid, bytes));
-    return Object.values(store.getReadings({ trainer: { id: 'a' } }, 0)).every(
-      (value) => value === null || (Number.isInteger(value) && value >= 0),
-    );
-  });
+  const property = fc.asyncProperty(
+    fc.subarray(uuids),
+    packetsArbitrary,
+    async (offeredUuids, packets) => {
+      const store = createReadingStore();
+      const onValues = (values) => store.recordValues('a', values, 0);
+      const { sendPacket } = await openSession({ uuids: offeredUuids, onValues });
+      packets.forEach(([uuid, bytes]) => sendPacket(uuid, bytes));
+      return Object.values(store.getReadings({ trainer: { id: 'a' } }, 0)).every(
+        (value) => value === null || (Number.isInteger(value) && value >= 0),
+      );
+    },
+  );
   await fc.assert(property, { numRuns: 500 });
 });

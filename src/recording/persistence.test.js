@@ -59,13 +59,18 @@ describe('finishing', () => {
     expect((await ride.finish()).samples.powerW).not.toContain(0);
   });
 
-  test('replaces the journal by a file that lasts until it is deleted', async () => {
+  test('replaces the journal by a file', async () => {
     const { ride, dependencies, advanceSeconds } = await startRide();
     await advanceSeconds(60);
     const finishedRide = await ride.finish();
     expect(await listRideIds(dependencies, 'journals')).toEqual([]);
     expect(await readRide(dependencies, 'finished', 'ride-1')).toEqual(finishedRide);
+  });
 
+  test('gives a file that can be deleted', async () => {
+    const { ride, dependencies, advanceSeconds } = await startRide();
+    await advanceSeconds(60);
+    await ride.finish();
     await deleteRide(dependencies, 'finished', 'ride-1');
     expect(await listRideIds(dependencies, 'finished')).toEqual([]);
   });
@@ -169,20 +174,30 @@ describe('after a kill', () => {
   });
 });
 
-test('an append that fails partway is reported, then repeated without duplicates', async () => {
-  const app = await startRide();
-  const { fileStorage } = app.dependencies;
-  const { appendFile } = fileStorage;
-  await app.advanceSeconds(5);
-  jest.spyOn(fileStorage, 'appendFile').mockImplementationOnce(async (path, text) => {
-    await appendFile(path, text.slice(0, text.length / 2));
-    throw new Error('Disk full');
-  });
-  await app.advanceSeconds(5);
-  expect(app.ride.getSnapshot().isJournalFailing).toBe(true);
+describe('an append that fails partway', () => {
+  async function startRideWithFailedAppend() {
+    const app = await startRide();
+    const { fileStorage } = app.dependencies;
+    const { appendFile } = fileStorage;
+    await app.advanceSeconds(5);
+    jest.spyOn(fileStorage, 'appendFile').mockImplementationOnce(async (path, text) => {
+      await appendFile(path, text.slice(0, text.length / 2));
+      throw new Error('Disk full');
+    });
+    await app.advanceSeconds(5);
+    return app;
+  }
 
-  await app.advanceSeconds(5);
-  expect((await relaunchApp(app)).ride.getSnapshot().durationS).toBe(15);
+  test('is reported', async () => {
+    const { ride } = await startRideWithFailedAppend();
+    expect(ride.getSnapshot().isJournalFailing).toBe(true);
+  });
+
+  test('is repeated without duplicates', async () => {
+    const app = await startRideWithFailedAppend();
+    await app.advanceSeconds(5);
+    expect((await relaunchApp(app)).ride.getSnapshot().durationS).toBe(15);
+  });
 });
 
 test('a 6-hour ride with 20 dropouts saves complete', async () => {

@@ -16,12 +16,17 @@ describe('pausing', () => {
     expect(radio.getTrainerLoad()).toEqual({ gradePct: 0 });
   });
 
-  test('is automatic when the rider stops, and ends when the rider pedals', async () => {
+  test('is automatic when the rider stops', async () => {
     const { ride, radio, advanceSeconds } = await startRide({ steps: STEPS });
     radio.setConditions({ cadenceRpm: 0 });
     await advanceSeconds(30);
     expect(ride.getSnapshot()).toMatchObject({ status: 'autoPaused', durationS: 6 });
+  });
 
+  test('that was automatic ends when the rider pedals', async () => {
+    const { ride, radio, advanceSeconds } = await startRide({ steps: STEPS });
+    radio.setConditions({ cadenceRpm: 0 });
+    await advanceSeconds(30);
     radio.setConditions({ cadenceRpm: 90 });
     await advanceSeconds(1);
     expect(ride.getSnapshot().status).toBe('riding');
