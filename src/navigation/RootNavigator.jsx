@@ -35,6 +35,7 @@ import { useInviteLinks } from '../screens/GroupRide/pendingInvite';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { ImportScreen } from '../screens/Import/ImportScreen';
 import { LicencesScreen } from '../screens/Licences/LicencesScreen';
+import { CacheErrorScreen } from '../screens/Loading/CacheErrorScreen';
 import { LoadingScreen } from '../screens/Loading/LoadingScreen';
 import { NotificationRouter } from '../screens/Notifications/NotificationRouter';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
@@ -68,6 +69,7 @@ import { EmailScreen } from '../screens/SignIn/EmailScreen';
 import { SubscriptionScreen } from '../screens/Subscription/SubscriptionScreen';
 import { TaperScreen } from '../screens/Taper/TaperScreen';
 import {
+  selectCacheReadFailureCount,
   selectIsAuthRestored,
   selectIsRideOpen,
   selectPlan,
@@ -180,8 +182,9 @@ export function RootNavigator() {
   const { scheme, colors } = useTheme();
   const stage = useSelector(selectStage);
   const isRideOpen = useSelector(selectIsRideOpen);
+  const hasCacheReadFailed = useSelector(selectCacheReadFailureCount) > 0;
   useInviteLinks(stage !== 'restoring');
-  if (stage === 'restoring') return null;
+  if (stage === 'restoring') return hasCacheReadFailed ? <CacheErrorScreen /> : null;
 
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
