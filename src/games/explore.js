@@ -1,4 +1,4 @@
-import { calculateSpeedKmh } from '@peakward/training';
+import { calculateSpeedKmh, KMH_PER_MPS } from '@peakward/training';
 import { getGradePct } from './road.js';
 
 /**
@@ -6,7 +6,6 @@ import { getGradePct } from './road.js';
  * @import { Explore, LandmarkCard, RideSecond } from './types.js'
  */
 
-const KMH_PER_MPS = 3.6;
 const CARD_DURATION_S = { fact: 45, question: 60, answer: 15 };
 
 /** Riding the whole route earns this, and a part of it earns its share. */

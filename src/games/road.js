@@ -1,12 +1,11 @@
 import polyline from '@mapbox/polyline';
-import { calculateSpeedKmh } from '@peakward/training';
+import { calculateSpeedKmh, KMH_PER_MPS } from '@peakward/training';
 import { scaleLinear } from 'd3-scale';
 import { getDistance } from 'geolib';
 
 /** @import { Coordinate, GameRoute } from './routes/types.js' */
 
 const SECTION_M = 1000;
-const KMH_PER_MPS = 3.6;
 /** Encoding a line rounds its points by about a metre. */
 const WAYPOINT_TOLERANCE_M = 5;
 

@@ -14,13 +14,18 @@ import { ScanSheet } from './ScanSheet';
 /**
  * A screen that connects the devices and lists them by role, below its children.
  *
- * @param {{ title: string, children: import('react').ReactNode, footer?: import('react').ReactNode, roles?: string[] }} props
+ * @param {object} props
+ * @param {string} props.title
+ * @param {import('react').ReactNode} props.children
+ * @param {(pairTrainer: () => void) => import('react').ReactNode} [props.renderFooter]
+ * @param {import('../../bluetooth/types').Role[]} [props.roles]
  */
-export function PairingLayout({ title, children, footer, roles = Object.keys(ROLES) }) {
+export function PairingLayout({ title, children, renderFooter, roles = Object.keys(ROLES) }) {
   const navigation = useNavigation();
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
   const openScan = (role) => setSheet({ type: 'scan', role });
+  const footer = renderFooter?.(() => openScan('trainer'));
   useDeviceConnections();
 
   return (

@@ -1,9 +1,8 @@
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { useDeviceValue } from '../../hooks/useDevices';
-import { useServices } from '../../platform/services';
+import { OpenSettingsButton } from './OpenSettingsButton';
 
 /**
  * @param {import('../../bluetooth/deviceManager').DeviceSnapshot} snapshot
@@ -15,7 +14,6 @@ export const selectIsRadioUnavailable = ({ radioState }) =>
 /** Says why no device can connect, and what to do about it. */
 export function RadioBanner() {
   const { t } = useTranslation();
-  const { appSettings } = useServices();
   const radioState = useDeviceValue((snapshot) => snapshot.radioState);
   if (!useDeviceValue(selectIsRadioUnavailable)) return null;
 
@@ -26,14 +24,7 @@ export function RadioBanner() {
       title={t(`devices.radio.${radioState}.title`)}
       body={t(`devices.radio.${radioState}.body`)}
     >
-      {radioState === 'denied' ? (
-        <Button
-          isCompact
-          variant="raised"
-          label={t('devices.openSettings')}
-          onPress={appSettings.open}
-        />
-      ) : null}
+      {radioState === 'denied' ? <OpenSettingsButton /> : null}
     </Banner>
   );
 }

@@ -1,3 +1,4 @@
+import { KMH_PER_MPS } from '@peakward/training';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,12 +10,14 @@ import { scoreExplore } from '../../games/explore';
 import { getGradePct } from '../../games/road';
 import { selectRider } from '../../store';
 import { createStylesHook, tabularFigures } from '../../theme';
-import { describeRiddenDistance, formatRoadDistance, formatTenths } from './gameText';
+import { formatMetric, formatRoadDistance } from '../Outdoor/metricText';
+import { useIsPanelSpacious } from '../Ride/DashboardPanel';
+import { MAX_LIVE_FONT_SCALE } from '../Ride/fontScale';
+import { describeRiddenDistance } from './gameText';
 import { LandmarkButtons } from './LandmarkCards';
 import { createProfileScale, RouteProfile } from './RouteProfile';
 import { useGame, useGameValue } from './useLiveGame';
 
-const METERS_PER_KM = 1000;
 /** The dot moves in this many steps, about a point each. */
 const DOT_STEP_COUNT = 300;
 const DOT_SIZE = 14;
@@ -25,6 +28,7 @@ export function ExploreProgress() {
   const styles = useStyles();
   const { units } = useSelector(selectRider);
   const { route } = useGame();
+  const isSpacious = useIsPanelSpacious();
 
   const selectDistance = ({ distanceM }) => describeRiddenDistance(distanceM, route, units);
   const selectScore = (game) => t('games.points', { count: scoreExplore(game, route).score });
@@ -39,10 +43,9 @@ export function ExploreProgress() {
 
   function selectPace({ distanceM, speedKmh, isEstimated, finishS }) {
     if (finishS !== null) return null;
-    const value = formatTenths(speedKmh * METERS_PER_KM, units);
     return t(isEstimated ? 'games.explore.estimatedPace' : 'games.explore.pace', {
       gradePct: getGradePct(route, distanceM),
-      speed: t(`indoor.speed.${units}`, { value }),
+      speed: formatMetric(speedKmh / KMH_PER_MPS, 'speed', units),
     });
   }
 
@@ -50,7 +53,7 @@ export function ExploreProgress() {
     <Stack gap="xs">
       <Row gap="sm">
         <Stack fill accessible>
-          <GameText variant="rowTitle" selectText={selectDistance} />
+          <GameText variant={isSpacious ? 'heading' : 'rowTitle'} selectText={selectDistance} />
           <GameText variant="label" color="accent" selectText={selectScore} />
         </Stack>
         <LandmarkButtons />
@@ -63,7 +66,7 @@ export function ExploreProgress() {
         <GameText
           variant="caption"
           color="secondary"
-          numberOfLines={1}
+          numberOfLines={2}
           selectText={selectNextWaypoint}
           style={styles.waypoint}
         />
@@ -77,7 +80,7 @@ export function ExploreProgress() {
 function GameText({ selectText, style, ...props }) {
   const text = useGameValue(selectText);
   return (
-    <Text style={[tabularFigures, style]} {...props}>
+    <Text maxFontSizeMultiplier={MAX_LIVE_FONT_SCALE} style={[tabularFigures, style]} {...props}>
       {text}
     </Text>
   );

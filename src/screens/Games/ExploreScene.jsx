@@ -9,10 +9,13 @@ import { buildTrack, findPictureAt } from '../../games/road';
 import { RoutePicture } from '../../games/routes/RoutePicture';
 import { useServices } from '../../platform/services';
 import { darkColors, radii, spacing, useTheme } from '../../theme';
+import { useLayoutSize } from '../Ride/useLayoutSize';
 import { useGame, useGameValue } from './useLiveGame';
 
 /** The rider's marker moves in steps of this size, so that the map does not re-render each second. */
 const MARKER_STEP_M = 50;
+/** A thinner strip of the picture, above a long card, would not be recognisable. */
+const MIN_VISIBLE_HEIGHT = 40;
 
 /**
  * The picture of the current stretch, or the map. It takes the height that the panel has left.
@@ -24,9 +27,11 @@ export function ExploreScene({ hasControls }) {
   const { route } = useGame();
   const [isMapShown, setIsMapShown] = useState(false);
   const picture = useGameValue(({ distanceM }) => findPictureAt(route, distanceM));
+  const { size, onLayout } = useLayoutSize();
+  const isHidden = size !== null && size.height < MIN_VISIBLE_HEIGHT;
 
   return (
-    <View style={styles.scene}>
+    <View onLayout={onLayout} style={[styles.scene, isHidden && styles.hidden]}>
       {isMapShown ? <LiveMap /> : <RoutePicture picture={picture} />}
       {hasControls ? (
         <View style={styles.controls}>
@@ -48,7 +53,7 @@ function PictureLabel({ text }) {
   return (
     <View style={styles.label}>
       <View style={styles.labelBacking} />
-      <Text variant="axis" numberOfLines={2} maxFontSizeMultiplier={1.2}>
+      <Text variant="axis" numberOfLines={2} maxFontSizeMultiplier={1}>
         {text}
       </Text>
     </View>
@@ -86,6 +91,7 @@ function LiveMap() {
 
 const styles = StyleSheet.create({
   scene: { flexGrow: 1, overflow: 'hidden' },
+  hidden: { opacity: 0 },
   controls: {
     flexGrow: 1,
     justifyContent: 'space-between',

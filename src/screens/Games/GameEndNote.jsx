@@ -6,7 +6,7 @@ import { Banner } from '../../components/Banner';
 import { listOpenQuestions, scoreExplore } from '../../games/explore';
 import { countUnlockedClues } from '../../games/secretStage';
 import { selectRider } from '../../store';
-import { formatRoadDistance } from './gameText';
+import { formatRoadDistance } from '../Outdoor/metricText';
 import { useGameValue } from './useLiveGame';
 
 /** What saving the ride now means for its game. */

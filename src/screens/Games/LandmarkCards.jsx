@@ -14,6 +14,8 @@ import {
   openCard,
 } from '../../games/explore';
 import { createStylesHook, radii, spacing } from '../../theme';
+import { useIsPanelSpacious } from '../Ride/DashboardPanel';
+import { MAX_LIVE_FONT_SCALE } from '../Ride/fontScale';
 import { useAnnouncement } from './useAnnouncement';
 import { useGame, useGameValue } from './useLiveGame';
 
@@ -87,6 +89,7 @@ function OpenQuestion({ index }) {
   const styles = useStyles();
   const { route, applyMove } = useGame();
   const { text, answers } = route.questions[index];
+  const variant = useIsPanelSpacious() ? 'heading' : 'rowTitle';
   useAnnouncement(text);
 
   return (
@@ -98,7 +101,9 @@ function OpenQuestion({ index }) {
             totalCount: route.questions.length,
           })}
         </Text>
-        <Text variant="rowTitle">{text}</Text>
+        <Text variant={variant} maxFontSizeMultiplier={MAX_LIVE_FONT_SCALE}>
+          {text}
+        </Text>
       </Stack>
       {answers.map((answer, answerIndex) => (
         <Touchable
@@ -106,7 +111,7 @@ function OpenQuestion({ index }) {
           onPress={() => applyMove((game) => answerQuestion(game, index, answerIndex))}
           style={styles.answer}
         >
-          <Text variant="rowTitle" align="center">
+          <Text variant={variant} maxFontSizeMultiplier={MAX_LIVE_FONT_SCALE} align="center">
             {answer}
           </Text>
         </Touchable>
@@ -137,7 +142,7 @@ function TextCard({ eyebrow, color, title, text }) {
           onPress={() => applyMove(closeCard)}
         />
       </Row>
-      <Text>{text}</Text>
+      <Text maxFontSizeMultiplier={MAX_LIVE_FONT_SCALE}>{text}</Text>
     </Stack>
   );
 }

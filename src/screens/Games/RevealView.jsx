@@ -43,7 +43,11 @@ export function RevealView({ run }) {
     >
       <RunResult run={run} />
       <SectionCard eyebrow={t('games.reveal.yourPin')} body={describePin(pin, units)}>
-        <View role="img" aria-label={t('games.reveal.map', route)} style={styles.map}>
+        <View
+          role="img"
+          aria-label={t('games.reveal.map', { name: route.name })}
+          style={styles.map}
+        >
           <RouteMap coordinates={[pin, route.location]} color={colors.muted} markers={markers} />
         </View>
       </SectionCard>

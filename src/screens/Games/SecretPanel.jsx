@@ -1,11 +1,13 @@
 import { clampNumber } from '@peakward/training';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { countUnlockedClues } from '../../games/secretStage';
-import { createStylesHook, radii, spacing, useTheme } from '../../theme';
+import { spacing, useTheme } from '../../theme';
+import { DashboardPanel, useIsPanelSpacious } from '../Ride/DashboardPanel';
+import { MAX_LIVE_FONT_SCALE } from '../Ride/fontScale';
 import { useIsPowerMeasured } from '../Ride/readoutValues';
 import { useRideValue } from '../Ride/RideContext';
 import { ClueDeck } from './ClueDeck';
@@ -19,13 +21,13 @@ const BAR_STEP_COUNT = 25;
 /** Secret Stage during the ride. Nothing in it depends on the route but the clues shown so far. */
 export function SecretPanel() {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { clues } = useGame().route;
   const shownCount = useGameValue((game) => game.shownCount);
+  const clueVariant = useIsPanelSpacious() ? 'heading' : 'rowTitle';
   useAnnouncement(clues[shownCount - 1]);
 
   return (
-    <View style={styles.panel}>
+    <DashboardPanel>
       <View style={styles.scene}>
         <SecretArtwork />
         <Text role="heading" variant="eyebrow">
@@ -34,13 +36,13 @@ export function SecretPanel() {
       </View>
       <Stack gap="sm" style={styles.body}>
         {shownCount === 0 ? (
-          <Text variant="heading">{t('games.secret.opening')}</Text>
+          <Text variant={clueVariant}>{t('games.secret.opening')}</Text>
         ) : (
           <ClueDeck
             key={shownCount}
             clues={clues.slice(0, shownCount)}
             totalCount={clues.length}
-            variant="heading"
+            variant={clueVariant}
           />
         )}
         <Row gap="xs" style={styles.bars}>
@@ -50,7 +52,7 @@ export function SecretPanel() {
         </Row>
         <ClueStatus />
       </Stack>
-    </View>
+    </DashboardPanel>
   );
 }
 
@@ -84,20 +86,18 @@ function ClueStatus() {
     findStatus(game, route, isPowerMeasured && hasTarget),
   );
   return (
-    <Text variant="label" color={status === 'onTarget' ? 'good' : 'secondary'}>
+    <Text
+      variant="label"
+      maxFontSizeMultiplier={MAX_LIVE_FONT_SCALE}
+      color={status === 'onTarget' ? 'good' : 'secondary'}
+    >
       {t(`games.secret.statuses.${status}`)}
     </Text>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  panel: {
-    flexGrow: 1,
-    overflow: 'hidden',
-    borderRadius: radii.card,
-    backgroundColor: colors.card,
-  },
+const styles = StyleSheet.create({
   scene: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   body: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   bars: { paddingTop: spacing.xs },
-}));
+});

@@ -1,13 +1,8 @@
-import {
-  formatClock,
-  formatDistance,
-  formatMeasure,
-  getUnitLabel,
-  toDisplayUnit,
-} from '../../format';
+import { formatClock, formatDistance, formatMeasure } from '../../format';
 import { locatePin } from '../../games/pin';
 import { scoreGuess } from '../../games/secretStage';
 import { t } from '../../i18n';
+import { formatRoadDistance, formatTenths } from '../Outdoor/metricText';
 
 /**
  * @import { Units } from '../../format/units'
@@ -15,22 +10,6 @@ import { t } from '../../i18n';
  */
 
 const CITY_RADIUS_M = 5000;
-
-/**
- * @param {number} distanceM
- * @param {Units} units
- * @returns {string} "8.2", without its unit.
- */
-export const formatTenths = (distanceM, units) =>
-  toDisplayUnit(distanceM, 'distance', units).toFixed(1);
-
-/**
- * @param {number} distanceM
- * @param {Units} units
- * @returns {string} "8.2 km"
- */
-export const formatRoadDistance = (distanceM, units) =>
-  `${formatTenths(distanceM, units)} ${getUnitLabel('distance', units)}`;
 
 /**
  * @param {GameRoute} route

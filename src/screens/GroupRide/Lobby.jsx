@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { useServices } from '../../platform/services';
 import { PairingLayout } from '../Devices/PairingLayout';
+import { ignoreRefusal } from '../Ride/useRecordingServices';
 import { EndGroupRideSheet, LeaveSheet } from './leaveSheets';
 import { LobbyFooter } from './LobbyFooter';
 import { LobbyHero } from './LobbyHero';
@@ -19,8 +20,8 @@ function useKeepAwake() {
   const { keepAwake } = useServices();
   useFocusEffect(
     useCallback(() => {
-      Promise.allSettled([keepAwake.activate()]);
-      return () => void Promise.allSettled([keepAwake.deactivate()]);
+      ignoreRefusal(keepAwake.activate());
+      return () => ignoreRefusal(keepAwake.deactivate());
     }, [keepAwake]),
   );
 }
@@ -42,7 +43,10 @@ export function Lobby({ connection }) {
 
   return (
     <>
-      <PairingLayout title={t('groupRide.title')} footer={<LobbyFooter {...props} />}>
+      <PairingLayout
+        title={t('groupRide.title')}
+        renderFooter={(pairTrainer) => <LobbyFooter {...props} onPairTrainer={pairTrainer} />}
+      >
         {status === 'reconnecting' ? (
           <Banner
             icon={WifiOff}

@@ -1,31 +1,26 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import Play from 'lucide-react-native/icons/play';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeApiError } from '../../api';
-import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
 import { Text } from '../../components/Text';
 import { useDeviceValue } from '../../hooks/useDevices';
 import { useTask } from '../../hooks/useTask';
 import { useServices } from '../../platform/services';
-import { selectIsRadioUnavailable } from '../Devices/RadioBanner';
+import { PairTrainerButton, selectPairingStatus, StartButtons } from '../Devices/StartButtons';
 import { buildRideOptions } from './groupSessions';
-
-const selectHasSensors = (snapshot) =>
-  !selectIsRadioUnavailable(snapshot) && Object.keys(snapshot.pairedDevices).length > 0;
 
 /**
  * Starts the ride. A guest with sensors follows the host at once; one without them chooses.
  *
- * @param {import('./Lobby').LobbyProps} props
+ * @param {import('./Lobby').LobbyProps & { onPairTrainer: () => void }} props
  */
-export function LobbyFooter({ connection, ride, self }) {
+export function LobbyFooter({ connection, ride, self, onPairTrainer }) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const hasSensors = useDeviceValue(selectHasSensors);
+  const pairingStatus = useDeviceValue(selectPairingStatus);
   const { runTask, isBusy, error } = useTask();
   const isLive = ride.state === 'live';
   const wasLiveRef = useRef(isLive);
@@ -46,39 +41,29 @@ export function LobbyFooter({ connection, ride, self }) {
     wasLiveRef.current = isLive;
     if (!hasJustStarted || self.isHost) return;
     haptics.playSuccess();
-    if (hasSensors && isFocused) openRide(false);
+    if (pairingStatus === 'paired' && isFocused) openRide(false);
   });
 
   if (!isLive && !self.isHost) {
     return (
-      <Text variant="caption" color="secondary" align="center">
-        {t(hasSensors ? 'groupRide.lobby.autoStart' : 'groupRide.lobby.pairFirst')}
-      </Text>
+      <>
+        {pairingStatus === 'unpaired' ? <PairTrainerButton onPress={onPairTrainer} /> : null}
+        <Text variant="caption" color="secondary" align="center">
+          {t(`groupRide.lobby.guestHints.${pairingStatus}`)}
+        </Text>
+      </>
     );
   }
   return (
     <>
       {error ? <ErrorText>{describeApiError(error)}</ErrorText> : null}
-      {hasSensors ? (
-        <Button
-          icon={Play}
-          label={t(isLive ? 'groupRide.lobby.joinLive' : 'groupRide.lobby.startTogether')}
-          isBusy={isBusy}
-          onPress={() => runTask(() => startRide(false))}
-        />
-      ) : null}
-      <Button
-        isCompact
-        variant={hasSensors ? 'plain' : 'tinted'}
-        label={t(isLive ? 'indoor.setup.startManual' : 'groupRide.lobby.startManual')}
-        isDisabled={isBusy}
-        onPress={() => runTask(() => startRide(true))}
+      <StartButtons
+        label={t(isLive ? 'groupRide.lobby.joinLive' : 'groupRide.lobby.startTogether')}
+        manualLabel={t(isLive ? 'indoor.setup.startManual' : 'groupRide.lobby.startManual')}
+        isBusy={isBusy}
+        onStart={({ isManual }) => runTask(() => startRide(isManual))}
+        onPairTrainer={onPairTrainer}
       />
-      {hasSensors ? null : (
-        <Text variant="caption" color="secondary" align="center">
-          {t('groupRide.lobby.pairHint')}
-        </Text>
-      )}
     </>
   );
 }

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Flag from 'lucide-react-native/icons/flag';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Stack';
@@ -12,7 +12,8 @@ import { formatList } from '../../format';
 import { isGroupRideOver } from '../../groupRide/groupConnection';
 import { listStandings } from '../../groupRide/standings';
 import { selectIsOnline } from '../../store';
-import { createStylesHook, darkColors, radii, spacing } from '../../theme';
+import { darkColors, spacing } from '../../theme';
+import { DashboardPanel } from '../Ride/DashboardPanel';
 import { useRideValue } from '../Ride/RideContext';
 import { RiderStrip } from './RiderStrip';
 import { describeSituation, getEffortColor, getRiderName } from './riderText';
@@ -29,16 +30,15 @@ const SOLO_RIDER = { id: 'self', gapS: 0, color: darkColors.accent };
  */
 export function RoadPanel({ connection, onOpen }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isOnline = useSelector(selectIsOnline);
   const isRiding = useRideValue(({ status }) => status === 'riding');
   const snapshot = useGroupSnapshot(connection);
   if (isGroupRideOver(snapshot)) {
     return (
-      <View style={styles.panel}>
+      <DashboardPanel>
         <RoadScene riders={[SOLO_RIDER]} isMoving={isRiding} minHeight={MIN_SCENE_HEIGHT} />
         <Notice icon={Flag} text={t('groupRide.road.ended')} />
-      </View>
+      </DashboardPanel>
     );
   }
 
@@ -60,11 +60,13 @@ export function RoadPanel({ connection, onOpen }) {
   const situation = self?.tick ? describeSituation(standings) : t('groupRide.road.connecting');
 
   return (
-    <View style={styles.panel}>
+    <DashboardPanel>
       <Touchable
-        aria-label={`${situation}. ${t('groupRide.road.open')}`}
+        aria-label={[isDisconnected ? null : situation, t('groupRide.road.open')]
+          .filter(Boolean)
+          .join('. ')}
         accessibilityHint={formatList(standings.map(getRiderName))}
-        disabled={!self}
+        disabled={!self || isDisconnected}
         onPress={onOpen}
         style={styles.road}
       >
@@ -83,12 +85,11 @@ export function RoadPanel({ connection, onOpen }) {
       ) : (
         <RiderStrip standings={othersInJoinOrder} />
       )}
-    </View>
+    </DashboardPanel>
   );
 }
 
 function Notice({ icon, text }) {
-  const styles = useStyles();
   return (
     <Row role="alert" gap="sm" style={styles.notice}>
       <Icon glyph={icon} color="caution" size={18} />
@@ -99,15 +100,9 @@ function Notice({ icon, text }) {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  panel: {
-    flexGrow: 1,
-    overflow: 'hidden',
-    borderRadius: radii.card,
-    backgroundColor: colors.card,
-  },
+const styles = StyleSheet.create({
   road: { flexGrow: 1 },
   caption: { position: 'absolute', top: spacing.md, left: spacing.lg, right: spacing.md },
   noticeText: { flexShrink: 1 },
   notice: { minHeight: 48, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
-}));
+});

@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { Text } from '../../components/Text';
 import { darkColors, radii, spacing } from '../../theme';
+import { useLayoutSize } from '../Ride/useLayoutSize';
 import { Cyclist } from './Cyclist';
 import { layOutRoad } from './layOutRoad';
 import { getInitial } from './riderText';
@@ -34,8 +34,8 @@ const LANE_OFFSETS = [2, 14];
  *   the front to the back. The scene grows into free space.
  */
 export function RoadScene({ riders, isMoving, minHeight }) {
-  const [size, setSize] = useState({ width: 0, height: 0 });
-  const { width, height } = size;
+  const { size, onLayout } = useLayoutSize();
+  const { width = 0, height = 0 } = size ?? {};
   const scale = getSceneScale(height);
   const riderWidth = Math.min(
     RIDER_WIDTH * Math.min(scale, MAX_RIDER_SCALE),
@@ -47,12 +47,8 @@ export function RoadScene({ riders, isMoving, minHeight }) {
     { minX: marginX, maxX: width - marginX, maxSpacing: riderWidth + spacing.xs },
   );
 
-  // A screen that is covered by another reports a width of 0.
-  const handleLayout = ({ nativeEvent }) =>
-    setSize(nativeEvent.layout.width > 0 ? nativeEvent.layout : size);
-
   return (
-    <View aria-hidden onLayout={handleLayout} style={[styles.scene, { minHeight }]}>
+    <View aria-hidden onLayout={onLayout} style={[styles.scene, { minHeight }]}>
       {width > 0 ? (
         <>
           <Scenery width={width} height={height} isMoving={isMoving} />

@@ -42,6 +42,7 @@ export function StandingsSheet({ connection, onEnd, onClose }) {
       })}
       title={describeSituation(standings)}
       onClose={onClose}
+      footer={<Button fill variant="secondary" label={t('common.close')} onPress={onClose} />}
     >
       <List>
         {standings.map((standing) => (

@@ -1,5 +1,6 @@
 import { createPlan } from '@peakward/training';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { createSimulatedRadio } from '../../../dev/fakes/bluetooth/radio';
 import { buildRiderState, SETTINGS, TODAY } from '../../../test/app/builders';
 import { createTestServices } from '../../../test/app/createTestServices';
 import { pressButton } from '../../../test/app/rideApp';
@@ -37,6 +38,7 @@ async function openLobby(riderState = buildRiderState()) {
   const services = createTestServices(riderState, {
     '/v1/group-rides/current': { membership: snapshot },
   });
+  services.bluetooth = createSimulatedRadio(services.clock).transport;
   render(<App services={services} />);
   await pressButton(/Your lobby is open/);
   return { connection, services };
@@ -50,6 +52,14 @@ test('the lobby keeps the screen awake until it closes', async () => {
   await pressButton('Back');
 
   expect(keepAwake.deactivate).toHaveBeenCalled();
+});
+
+test('the main button pairs a trainer while no device is paired', async () => {
+  await openLobby();
+
+  await pressButton('Pair your trainer');
+
+  expect(screen.getByText('Pair a trainer')).toBeOnTheScreen();
 });
 
 test('the host switches the rubber band off', async () => {

@@ -5,6 +5,7 @@ import { Text } from '../../components/Text';
 import { formatClock } from '../../format';
 import { getStepZone } from '../../recording/outdoor/stepKinds';
 import { createStylesHook, useTheme } from '../../theme';
+import { MAX_LIVE_FONT_SCALE } from '../Ride/fontScale';
 import { LiveText } from '../Ride/LiveText';
 import { useRide, useRideValue } from '../Ride/RideContext';
 import { describeStep, getOutdoorStepName } from './stepText';
@@ -40,21 +41,30 @@ export function CurrentStep() {
     <Stack gap="sm">
       <Row gap="md">
         <Stack fill>
-          <Text variant="eyebrow" style={{ color: getStepColor(stepIndex) }}>
+          <Text
+            variant="eyebrow"
+            maxFontSizeMultiplier={MAX_LIVE_FONT_SCALE}
+            style={{ color: getStepColor(stepIndex) }}
+          >
             {getOutdoorStepName(setup, stepIndex)}
           </Text>
-          <Text role="heading" variant={isSpacious ? 'headline' : 'heading'}>
+          <Text
+            role="heading"
+            variant={isSpacious ? 'headline' : 'heading'}
+            maxFontSizeMultiplier={1}
+          >
             {describeStep(setup, stepIndex)}
           </Text>
         </Stack>
         <LiveText
           variant="stat"
+          maxFontSizeMultiplier={MAX_LIVE_FONT_SCALE}
           accessibilityHint={t('indoor.tiles.stepLeft')}
           selectText={({ stepRemainingS }) => formatClock(stepRemainingS)}
         />
       </Row>
       <StepStrip stepIndex={stepIndex} />
-      <Text variant="caption" color="secondary">
+      <Text variant="caption" color="secondary" maxFontSizeMultiplier={MAX_LIVE_FONT_SCALE}>
         {nextStepIndex === null
           ? t('indoor.lastStep')
           : t('outdoor.next', { step: describeStep(setup, nextStepIndex) })}

@@ -3,8 +3,7 @@ import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import Footprints from 'lucide-react-native/icons/footprints';
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Badge } from '../../components/Badge';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -14,7 +13,8 @@ import {
   getTargetRange,
   getTargetStatus,
 } from '../../recording/outdoor/targetRange';
-import { createStylesHook, radii, typography } from '../../theme';
+import { typography } from '../../theme';
+import { Gauge } from '../Ride/Gauge';
 import { LiveText } from '../Ride/LiveText';
 import { useRide, useRideValue } from '../Ride/RideContext';
 import { useStepColor } from './CurrentStep';
@@ -75,9 +75,13 @@ function findMissingReason(value, metric) {
 // The reason for a missing value has the number's height, so that the layout does not shift.
 function LeadValue({ metric }) {
   const { t } = useTranslation();
-  const { units } = useRide().setup.outdoor;
+  const { setup } = useRide();
+  const { units } = setup.outdoor;
   const field = FIELD_BY_METRIC[metric];
   const missingReason = useRideValue((snapshot) => findMissingReason(snapshot[field], metric));
+  const isOffTarget = useRideValue((snapshot) =>
+    ['below', 'above'].includes(getTargetStatus(setup, snapshot)),
+  );
   const variant = useIsSpacious() ? 'liveCompact' : 'liveClock';
 
   if (missingReason) {
@@ -94,6 +98,7 @@ function LeadValue({ metric }) {
     <Row accessible gap="sm" align="baseline" justify="center">
       <LiveText
         variant={variant}
+        color={isOffTarget ? 'caution' : 'text'}
         maxFontSizeMultiplier={1}
         selectText={(snapshot) => formatMetricValue(snapshot[field], metric, units)}
       />
@@ -106,7 +111,6 @@ function LeadValue({ metric }) {
 
 function StepTarget({ stepIndex, hasGauge }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { setup } = useRide();
   const range = getTargetRange(setup, stepIndex);
   const targetStatus = useRideValue((snapshot) => getTargetStatus(setup, snapshot));
@@ -120,66 +124,53 @@ function StepTarget({ stepIndex, hasGauge }) {
   return (
     <>
       {hasGauge ? <RangeGauge range={range} stepIndex={stepIndex} /> : null}
-      <Row gap="sm" justify="center" wrap style={styles.targetLine}>
-        <Text color="secondary">
-          {t('indoor.target')} <Text variant="strong">{formatTargetRange(setup, stepIndex)}</Text>
+      <Row
+        gap="sm"
+        align="baseline"
+        justify={targetStatus ? 'space-between' : 'center'}
+        wrap
+        style={styles.targetLine}
+      >
+        <Text color="secondary" maxFontSizeMultiplier={1}>
+          {t('indoor.target')}{' '}
+          <Text variant="rowTitle" maxFontSizeMultiplier={1}>
+            {formatTargetRange(setup, stepIndex)}
+          </Text>
         </Text>
         {targetStatus ? (
-          <Badge
-            tone={targetStatus === 'within' ? 'good' : 'caution'}
-            label={t(`outdoor.statuses.${targetStatus}`, { context: setup.outdoor.targetMetric })}
-          />
+          <Text
+            variant="heading"
+            color={targetStatus === 'within' ? 'good' : 'caution'}
+            maxFontSizeMultiplier={1}
+          >
+            {t(`outdoor.statuses.${targetStatus}`, { context: setup.outdoor.targetMetric })}
+          </Text>
         ) : null}
       </Row>
     </>
   );
 }
 
-// It repeats the numbers beside it. Harder is to the right.
 function RangeGauge({ range: { min, max }, stepIndex }) {
-  const styles = useStyles();
   const { setup } = useRide();
   const getStepColor = useStepColor();
   const isEasy = getStepKind(setup.intervals[stepIndex], setup) === 'easy';
-  const leftPct = useRideValue((snapshot) => {
+
+  function selectNeedlePct(snapshot) {
     const value = getTargetedValue(setup, snapshot);
     if (value === null) return null;
     const bandShare = (value - (min + max) / 2) / (max - min);
     return Math.round(clampNumber(50 + bandShare * BAND_WIDTH_PCT, 1, 99));
-  });
+  }
+
   return (
-    <View aria-hidden style={styles.track}>
-      <View
-        style={[
-          styles.band,
-          isEasy && styles.openBand,
-          { backgroundColor: getStepColor(stepIndex) },
-        ]}
-      />
-      {leftPct === null ? null : <View style={[styles.needle, { left: `${leftPct}%` }]} />}
-    </View>
+    <Gauge
+      tint={getStepColor(stepIndex)}
+      bandWidthPct={BAND_WIDTH_PCT}
+      hasNoMinimum={isEasy}
+      selectNeedlePct={selectNeedlePct}
+    />
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  targetLine: { minHeight: 26 },
-  track: {
-    alignItems: 'center',
-    height: 10,
-    marginHorizontal: '6%',
-    marginBottom: 6,
-    borderRadius: radii.pill,
-    backgroundColor: colors.inset,
-  },
-  band: { width: `${BAND_WIDTH_PCT}%`, height: '100%', borderRadius: radii.pill },
-  openBand: { alignSelf: 'flex-start', width: `${50 + BAND_WIDTH_PCT / 2}%` },
-  needle: {
-    position: 'absolute',
-    top: -6,
-    width: 5,
-    height: 22,
-    marginLeft: -2.5,
-    borderRadius: radii.pill,
-    backgroundColor: colors.text,
-  },
-}));
+const styles = StyleSheet.create({ targetLine: { minHeight: typography.heading.lineHeight } });

@@ -4,8 +4,10 @@ import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatClock, formatNumber, getUnitLabel, toDisplayUnit } from '../../format';
 import { createStylesHook, radii, spacing } from '../../theme';
+import { MAX_LIVE_FONT_SCALE } from '../Ride/fontScale';
 import { LiveText } from '../Ride/LiveText';
-import { useRide } from '../Ride/RideContext';
+import { selectHasHours } from '../Ride/readoutValues';
+import { useRide, useRideValue } from '../Ride/RideContext';
 import { getLeadMetric } from './LeadReadout';
 import { formatDistanceValue, formatMetricValue, getMetricUnit } from './metricText';
 import { usePairedRoles } from './sensorRoles';
@@ -48,12 +50,15 @@ export function LiveStats() {
   const { setup } = useRide();
   const { sport, units } = setup.outdoor;
   const names = listStatNames(setup, usePairedRoles(sport));
-  const hasRoom = useIsSpacious() || setup.intervals.length === 0;
+  const isSpacious = useIsSpacious();
+  const hasHours = useRideValue(selectHasHours);
+  const isFree = setup.intervals.length === 0;
   if (names.length === 0) return null;
 
-  const isGrid = names.length === MAX_STAT_COUNT && hasRoom;
-  const isCompact = names.length === MAX_STAT_COUNT && !hasRoom;
-  const variant = isGrid ? 'stat' : 'headline';
+  const isGrid = names.length === MAX_STAT_COUNT && (isSpacious || isFree);
+  const isCompact = names.length === MAX_STAT_COUNT && !isGrid;
+  const gridVariant = isSpacious && isFree && !hasHours ? 'display' : 'stat';
+  const rowVariant = isCompact ? 'heading' : 'headline';
 
   const labelValues = {
     context: isCompact ? 'compact' : undefined,
@@ -65,11 +70,12 @@ export function LiveStats() {
     <Row justify="space-around" wrap style={styles.card}>
       {names.map((name) => (
         <View key={name} accessible style={[styles.stat, isGrid && styles.gridStat]}>
-          <Text variant="caption" color="secondary">
+          <Text variant="caption" color="secondary" maxFontSizeMultiplier={MAX_LIVE_FONT_SCALE}>
             {t(`outdoor.stats.${name}`, labelValues)}
           </Text>
           <LiveText
-            variant={isCompact ? 'heading' : variant}
+            variant={isGrid ? gridVariant : rowVariant}
+            maxFontSizeMultiplier={1}
             selectText={(snapshot) => FORMATTERS[name](snapshot, units)}
           />
         </View>

@@ -73,7 +73,7 @@ const useStyles = createStylesHook((colors) => ({
   panel: {
     flexGrow: 1,
     justifyContent: 'space-between',
-    minHeight: 132,
+    minHeight: 112,
     overflow: 'hidden',
     padding: spacing.sm,
     borderRadius: radii.card,

@@ -3,13 +3,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Icon } from '../../components/Icon';
-import { Row, Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import { useDeviceValue } from '../../hooks/useDevices';
 import { useSportTranslation } from '../../hooks/useSportTranslation';
-import { createStylesHook, radii, spacing } from '../../theme';
 import { ROLES } from '../Devices/roles';
+import { NoticeCard } from '../Ride/NoticeCard';
 import { useRide, useRideValue } from '../Ride/RideContext';
 import { usePairedRoles } from './sensorRoles';
 
@@ -50,7 +47,6 @@ const NOTICES = [
 
 /** The one thing that the user most needs to know, if there is any. */
 export function OutdoorNotice() {
-  const styles = useStyles();
   const { sport, hasGps } = useRide().setup.outdoor;
   const { t } = useSportTranslation(sport);
   const roles = usePairedRoles(sport);
@@ -63,21 +59,13 @@ export function OutdoorNotice() {
   if (!notice) return null;
 
   const { key, icon, isWarning } = notice;
-  const color = isWarning ? 'caution' : 'accent';
   return (
-    <Row gap="md" style={[styles.notice, isWarning && styles.warning]}>
-      <Icon glyph={icon} color={color} size={22} />
-      <Stack fill accessible role="alert">
-        <Text variant="eyebrow" color={color}>
-          {t(`outdoor.notices.${key}.title`)}
-        </Text>
-        <Text variant="caption">{t(`outdoor.notices.${key}.body`)}</Text>
-      </Stack>
-    </Row>
+    <NoticeCard
+      role="alert"
+      icon={icon}
+      isWarning={isWarning}
+      selectTitle={() => t(`outdoor.notices.${key}.title`)}
+      body={t(`outdoor.notices.${key}.body`)}
+    />
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  notice: { padding: spacing.md, borderRadius: radii.row, backgroundColor: colors.card },
-  warning: { backgroundColor: colors.cautionTint },
-}));

@@ -1,12 +1,11 @@
-import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Stack } from '../../components/Stack';
-import { darkColors, spacing, ThemeProvider } from '../../theme';
+import { spacing } from '../../theme';
 import { EndRideSheet } from '../Ride/EndRideSheet';
-import { RideContext, useRide } from '../Ride/RideContext';
-import { useOpenRide } from '../Ride/useOpenRide';
+import { RecordingFrame, useExitGuard } from '../Ride/RecordingFrame';
+import { useRide } from '../Ride/RideContext';
 import { CurrentStep } from './CurrentStep';
 import { EffortGuide } from './EffortGuide';
 import { LeadReadout } from './LeadReadout';
@@ -18,37 +17,27 @@ import { useOutdoorCues } from './useOutdoorCues';
 import { useOutdoorServices } from './useOutdoorServices';
 
 /**
- * A run or an outdoor ride in progress, dark in both schemes.
+ * A run or an outdoor ride in progress.
  *
- * @param {{ route: { params: Parameters<typeof useOpenRide>[0] } }} props
+ * @param {{ route: { params: import('../Ride/useOpenRide').RideOptions } }} props
  */
 export function OutdoorScreen({ route }) {
-  const ride = useOpenRide(route.params);
-  const isFocused = useIsFocused();
   return (
-    <ThemeProvider scheme="dark">
-      <View style={styles.screen}>
-        {isFocused ? <StatusBar barStyle="light-content" /> : null}
-        <RideContext value={ride}>{ride ? <Recording /> : null}</RideContext>
-      </View>
-    </ThemeProvider>
+    <RecordingFrame options={route.params}>
+      <Recording />
+    </RecordingFrame>
   );
 }
 
 function Recording() {
   const ride = useRide();
   const { intervals, outdoor } = ride.setup;
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
   useOutdoorServices();
   useOutdoorCues(ride);
-
-  usePreventRemove(true, ({ data: { action } }) => {
-    if (ride.getSnapshot().status === 'ended') navigation.dispatch(action);
-    else setSheet('end');
-  });
+  useExitGuard(() => setSheet('end'));
 
   // With large text the numbers scroll, and the controls stay in reach.
   return (
@@ -70,6 +59,5 @@ function Recording() {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: darkColors.page },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 });

@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import { formatClock } from '../../format';
 import { spacing, useTheme } from '../../theme';
 import { LiveText } from '../Ride/LiveText';
+import { selectHasHours } from '../Ride/readoutValues';
 import { useRide, useRideValue } from '../Ride/RideContext';
 import { useIsSpacious } from './useIsSpacious';
 
@@ -21,6 +22,7 @@ export function TimerDial() {
   const { t } = useTranslation();
   const { intervals, outdoor } = useRide().setup;
   const isSpacious = useIsSpacious();
+  const hasHours = useRideValue(selectHasHours);
   const hasRing = isSpacious || intervals.length === 0;
   const size = isSpacious ? 300 : 230;
   return (
@@ -31,7 +33,7 @@ export function TimerDial() {
           {t(`outdoor.timed.${outdoor.sport}`)}
         </Text>
         <LiveText
-          variant="display"
+          variant={isSpacious && !hasHours ? 'liveClock' : 'display'}
           maxFontSizeMultiplier={1}
           selectText={({ durationS }) => formatClock(durationS)}
         />

@@ -73,6 +73,22 @@ export const formatDistanceValue = (distanceM, units) =>
   (Math.floor(toDisplayUnit(distanceM * 100, 'distance', units)) / 100).toFixed(2);
 
 /**
+ * @param {number} distanceM
+ * @param {Units} units
+ * @returns {string} "8.2", without its unit.
+ */
+export const formatTenths = (distanceM, units) =>
+  toDisplayUnit(distanceM, 'distance', units).toFixed(1);
+
+/**
+ * @param {number} distanceM
+ * @param {Units} units
+ * @returns {string} "8.2 km"
+ */
+export const formatRoadDistance = (distanceM, units) =>
+  `${formatTenths(distanceM, units)} ${getUnitLabel('distance', units)}`;
+
+/**
  * @param {import('../../recording/types').RideSetup} setup
  * @param {number} stepIndex Of a step with a target.
  * @returns {string} "4:17–4:44 /km" or, for an easy step, "up to 150 W".

@@ -3,32 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { useDeviceConnections, useDeviceValue } from '../../hooks/useDevices';
 import { useServices } from '../../platform/services';
 import { useRide, useRideValue } from '../Ride/RideContext';
+import { ignoreRefusal, useRecordingServices } from '../Ride/useRecordingServices';
 import { usePairedRoles } from './sensorRoles';
 
 const SIGNALS_WITHOUT_ACCESS = ['unknown', 'denied', 'off'];
 
-// The system may refuse any of these requests, and the recording goes on without them.
-const ignoreRefusal = (request) => void Promise.allSettled([request]);
-
 /** Holds the sensors, a lit screen, sound and, on Android, the right to run in the background. */
 export function useOutdoorServices() {
   const { t } = useTranslation();
-  const { audio, foregroundService, keepAwake } = useServices();
+  const { foregroundService } = useServices();
   const { sport } = useRide().setup.outdoor;
   const hasSensors = usePairedRoles(sport).length > 0;
   const usesRadio = useDeviceValue(({ radioState }) => hasSensors && radioState === 'on');
   const usesLocation = useRideValue(({ gpsSignal }) => !SIGNALS_WITHOUT_ACCESS.includes(gpsSignal));
   useDeviceConnections(hasSensors);
-
-  useEffect(() => {
-    ignoreRefusal(keepAwake.activate());
-    ignoreRefusal(audio.prepare());
-    return () => {
-      ignoreRefusal(keepAwake.deactivate());
-      ignoreRefusal(foregroundService.stop());
-      audio.release();
-    };
-  }, [audio, foregroundService, keepAwake]);
+  useRecordingServices();
 
   // Android throws for a type whose permission is missing, so each waits for its own.
   useEffect(() => {

@@ -2,11 +2,10 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { useServices } from '../../platform/services';
 import { createStylesHook, radii, spacing } from '../../theme';
+import { OpenSettingsButton } from '../Devices/OpenSettingsButton';
 import { GpsBadge } from '../Outdoor/GpsBadge';
 import { PositionMap } from '../Outdoor/PositionMap';
 
@@ -40,7 +39,6 @@ export function GpsCard({ signal, position }) {
  */
 export function NoLocationBanner({ signal, sport }) {
   const { t } = useTranslation();
-  const { appSettings } = useServices();
   return (
     <Banner
       tone="caution"
@@ -48,14 +46,7 @@ export function NoLocationBanner({ signal, sport }) {
       title={t(`outdoor.setup.${signal}.title`)}
       body={`${t(`outdoor.setup.${signal}.body`)} ${t(`outdoor.setup.timedHint.${sport}`)}`}
     >
-      {signal === 'denied' ? (
-        <Button
-          isCompact
-          variant="raised"
-          label={t('devices.openSettings')}
-          onPress={appSettings.open}
-        />
-      ) : null}
+      {signal === 'denied' ? <OpenSettingsButton /> : null}
     </Banner>
   );
 }

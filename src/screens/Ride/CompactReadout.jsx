@@ -3,17 +3,23 @@ import { StyleSheet } from 'react-native';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatClock, getUnitLabel } from '../../format';
+import { MAX_LIVE_FONT_SCALE } from './fontScale';
 import { LiveText } from './LiveText';
-import { TargetLine } from './PowerReadout';
-import { selectManualTarget, useIsPowerMeasured, useStepTint } from './readoutValues';
+import {
+  selectManualTarget,
+  useIsPowerMeasured,
+  useStepTint,
+  useTargetText,
+} from './readoutValues';
 import { useRideValue } from './RideContext';
 import { describeCurrentStep } from './stepText';
 import { TargetGauge } from './TargetGauge';
 
 const selectHasStep = ({ stepIndex }) => stepIndex !== null;
+const selectTimer = ({ stepRemainingS, durationS }) => formatClock(stepRemainingS ?? durationS);
 
 /**
- * The step, power, timer and target in a few lines, for a dashboard that has a panel.
+ * The step, power, timer, target and sensors, for a dashboard that has a panel.
  *
  * @param {{ isLarge: boolean }} props
  */
@@ -22,36 +28,51 @@ export function CompactReadout({ isLarge }) {
   const tint = useStepTint();
   const isPowerMeasured = useIsPowerMeasured();
   const hasStep = useRideValue(selectHasStep);
-  const powerVariant = isLarge ? 'liveClock' : 'display';
+  const leadVariant = isLarge ? 'liveClock' : 'display';
+  const stepName = (
+    <LiveText
+      role="heading"
+      variant="eyebrow"
+      maxFontSizeMultiplier={MAX_LIVE_FONT_SCALE}
+      selectText={describeCurrentStep}
+      style={[styles.shrinking, { color: tint }]}
+    />
+  );
 
+  if (!isPowerMeasured && !hasStep) {
+    return (
+      <Stack style={styles.centered}>
+        {stepName}
+        <LiveText variant={leadVariant} maxFontSizeMultiplier={1} selectText={selectTimer} />
+      </Stack>
+    );
+  }
   return (
     <Stack>
       <Row gap="sm" justify="space-between">
-        <LiveText
-          role="heading"
-          variant="eyebrow"
-          selectText={describeCurrentStep}
-          style={[styles.shrinking, { color: tint }]}
-        />
-        <Text variant="eyebrow" color="secondary">
+        {stepName}
+        <Text variant="eyebrow" color="secondary" maxFontSizeMultiplier={MAX_LIVE_FONT_SCALE}>
           {t(hasStep ? 'indoor.tiles.stepLeft' : 'indoor.tiles.time')}
         </Text>
       </Row>
       <Row gap="sm" align="baseline" justify="space-between">
-        {isPowerMeasured ? <MeasuredPower variant={powerVariant} /> : null}
-        {!isPowerMeasured && hasStep ? <ManualTarget variant={powerVariant} /> : null}
+        {isPowerMeasured ? (
+          <MeasuredPower variant={leadVariant} />
+        ) : (
+          <ManualTarget variant={leadVariant} />
+        )}
         <Timer isLarge={isLarge} />
       </Row>
       {isPowerMeasured ? (
         <>
           <TargetGauge tint={tint} />
-          <Row wrap justify="space-between" style={styles.details}>
-            <TargetLine />
-            <SensorLine />
-          </Row>
+          <MetricColumns variant={isLarge ? 'stat' : 'heading'} />
         </>
-      ) : null}
-      {!isPowerMeasured && hasStep ? <Text color="secondary">{t('indoor.rideByFeel')}</Text> : null}
+      ) : (
+        <Text color="secondary" maxFontSizeMultiplier={1}>
+          {t('indoor.rideByFeel')}
+        </Text>
+      )}
     </Stack>
   );
 }
@@ -87,8 +108,6 @@ function ManualTarget({ variant }) {
   return <PowerValue variant={variant} unit={unit} selectText={selectManualTarget} />;
 }
 
-const selectTimer = ({ stepRemainingS, durationS }) => formatClock(stepRemainingS ?? durationS);
-
 function Timer({ isLarge }) {
   const hasHours = useRideValue((snapshot) => selectTimer(snapshot).length > '59:59'.length);
   return (
@@ -104,20 +123,43 @@ function Timer({ isLarge }) {
   );
 }
 
-function SensorLine() {
+function MetricColumns({ variant }) {
   const { t } = useTranslation();
-  const selectText = ({ cadenceRpm, heartRateBpm }) =>
-    [
-      cadenceRpm === null ? null : t('common.rpm', { value: cadenceRpm }),
-      heartRateBpm === null ? null : t('common.bpm', { value: heartRateBpm }),
-    ]
-      .filter(Boolean)
-      .join(' · ');
-  return <LiveText variant="label" selectText={selectText} />;
+  const target = useTargetText();
+  const noValue = t('indoor.noValue');
+  return (
+    <Row gap="sm" justify="space-between" style={styles.columns}>
+      <MetricColumn variant={variant} label={target.label} selectText={() => target.value} />
+      <MetricColumn
+        variant={variant}
+        align="center"
+        label={target.cadenceRange ?? t('indoor.tiles.cadence')}
+        selectText={({ cadenceRpm }) => cadenceRpm ?? noValue}
+      />
+      <MetricColumn
+        variant={variant}
+        align="right"
+        label={t('indoor.tiles.heartRate')}
+        selectText={({ heartRateBpm }) => heartRateBpm ?? noValue}
+      />
+    </Row>
+  );
+}
+
+function MetricColumn({ label, align, ...textProps }) {
+  return (
+    <Stack accessible fill>
+      <Text variant="caption" color="secondary" align={align} maxFontSizeMultiplier={1}>
+        {label}
+      </Text>
+      <LiveText align={align} maxFontSizeMultiplier={1} {...textProps} />
+    </Stack>
+  );
 }
 
 const styles = StyleSheet.create({
+  centered: { alignItems: 'center' },
   shrinking: { flexShrink: 1 },
   timer: { flex: 1 },
-  details: { columnGap: 4, paddingTop: 2 },
+  columns: { paddingTop: 2 },
 });

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -11,8 +12,8 @@ import { createStylesHook, radii, spacing, TOUCH_TARGET_SIZE } from '../../theme
 import { ROLES } from '../Devices/roles';
 import { useRide } from './RideContext';
 
-/** More chips than this, or larger text, fit beside the mode switch only as icons. */
-const MAX_LABELLED_CHIP_COUNT = 2;
+/** With less of the screen's width for each, chips fit beside the mode switch only as icons. */
+const MIN_WIDTH_PER_LABELLED_CHIP = 185;
 
 /** Whether each paired device is connected. A tap opens pairing over the ride. */
 export function DeviceChips() {
@@ -22,8 +23,7 @@ export function DeviceChips() {
   const { isManual } = useRide().setup;
   const pairedDevices = useDeviceValue((snapshot) => snapshot.pairedDevices);
   const roles = Object.keys(ROLES).filter((role) => pairedDevices[role]);
-  const { fontScale } = useWindowDimensions();
-  const hasLabels = roles.length <= MAX_LABELLED_CHIP_COUNT && fontScale <= 1;
+  const hasLabels = useSafeAreaFrame().width >= roles.length * MIN_WIDTH_PER_LABELLED_CHIP;
   const emptyChip = <Chip color="secondary" icon={BluetoothOff} label={t('indoor.chips.manual')} />;
 
   if (isManual) return <View style={styles.chips}>{emptyChip}</View>;
@@ -67,7 +67,13 @@ function Chip({ color, icon, label, accessibilityLabel }) {
         <View style={styles.dot} />
       )}
       {label ? (
-        <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="label"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1}
+          style={styles.label}
+        >
           {label}
         </Text>
       ) : null}

@@ -3,13 +3,18 @@ import { StyleSheet } from 'react-native';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatClock, getUnitLabel } from '../../format';
+import { MAX_LIVE_FONT_SCALE } from './fontScale';
 import { LiveText } from './LiveText';
-import { selectManualTarget, useIsPowerMeasured, useStepTint } from './readoutValues';
+import {
+  selectHasHours,
+  selectManualTarget,
+  useIsPowerMeasured,
+  useStepTint,
+  useTargetText,
+} from './readoutValues';
 import { useRideValue } from './RideContext';
 import { describeCurrentStep } from './stepText';
-import { selectShownTargetW, TargetGauge } from './TargetGauge';
-
-const CADENCE_TOLERANCE_RPM = 5;
+import { TargetGauge } from './TargetGauge';
 
 /**
  * The lead of the ride screen: the step, the 3-second power, and the target.
@@ -63,33 +68,31 @@ function MeasuredPower({ variant, tint, isCompact }) {
         unit={getUnitLabel('power', 'metric')}
         selectText={({ powerW }) => powerW ?? t('indoor.noValue')}
       />
-      <Stack gap={isCompact ? 'xs' : 'md'} style={styles.target}>
+      <Stack gap={isCompact ? undefined : 'sm'} style={styles.target}>
         <TargetGauge tint={tint} />
-        <TargetLine />
+        <TargetLine isCompact={isCompact} />
       </Stack>
     </>
   );
 }
 
-/** The target or the slope in words, with the step's cadence. */
-export function TargetLine() {
-  const { t } = useTranslation();
-  const isErg = useRideValue((snapshot) => snapshot.mode === 'erg');
-  const targetPowerW = useRideValue(selectShownTargetW);
-  const cadenceRpm = useRideValue((snapshot) => snapshot.targetCadenceRpm);
-  const gradePct = useRideValue((snapshot) => snapshot.gradePct);
-  const [label, value] =
-    targetPowerW === null
-      ? [t('indoor.slope'), t('common.pct', { value: gradePct })]
-      : [t(isErg ? 'indoor.target' : 'indoor.guide'), t('common.watts', { value: targetPowerW })];
-
+function TargetLine({ isCompact }) {
+  const { label, value, cadenceRange } = useTargetText();
   return (
-    <Text color="secondary" align="center">
-      {label} <Text variant="strong">{value}</Text>
-      {cadenceRpm
-        ? ` · ${t('indoor.cadenceRange', { min: cadenceRpm - CADENCE_TOLERANCE_RPM, max: cadenceRpm + CADENCE_TOLERANCE_RPM })}`
-        : null}
-    </Text>
+    <Row accessible gap="xs" align="baseline" justify="center" wrap>
+      <Text color="secondary" maxFontSizeMultiplier={MAX_LIVE_FONT_SCALE}>
+        {label}{' '}
+      </Text>
+      <Text variant={isCompact ? 'heading' : 'headline'} maxFontSizeMultiplier={1}>
+        {value}
+      </Text>
+      {cadenceRange ? (
+        <Text color="secondary" maxFontSizeMultiplier={MAX_LIVE_FONT_SCALE}>
+          {' '}
+          · {cadenceRange}
+        </Text>
+      ) : null}
+    </Row>
   );
 }
 
@@ -98,9 +101,13 @@ function ManualTarget({ variant }) {
   const { t } = useTranslation();
   const hasStep = useRideValue((snapshot) => snapshot.stepIndex !== null);
   const hasFtp = useRideValue((snapshot) => snapshot.referenceFtpW !== null);
+  const hasHours = useRideValue(selectHasHours);
   if (!hasStep) {
     return (
-      <LargeValue variant="liveClock" selectText={({ durationS }) => formatClock(durationS)} />
+      <LargeValue
+        variant={hasHours ? 'liveClock' : 'liveCompact'}
+        selectText={({ durationS }) => formatClock(durationS)}
+      />
     );
   }
 
@@ -120,5 +127,5 @@ function ManualTarget({ variant }) {
 
 const styles = StyleSheet.create({
   readout: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  target: { width: '87%' },
+  target: { width: '90%' },
 });

@@ -3,18 +3,22 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { Row, Stack } from '../../components/Stack';
 import { spacing } from '../../theme';
 import { CompactReadout } from './CompactReadout';
+import { useIsPanelSpacious } from './DashboardPanel';
 import { DeviceChips } from './DeviceChips';
 import { MetricTiles } from './MetricTiles';
 import { ModeSwitch } from './ModeSwitch';
 import { PowerReadout } from './PowerReadout';
+import { useRide } from './RideContext';
 import { RideControls } from './RideControls';
-import { RideGraph } from './RideGraph';
+import { RideGraph, RideTimes } from './RideGraph';
 import { RideNotice } from './RideNotice';
 
 const MIN_SPACIOUS_HEIGHT = 740;
-const MIN_SPACIOUS_HEIGHT_WITH_PANEL = 820;
+/** On a shorter screen, a question's three answers need the graph's space. */
+const MIN_HEIGHT_FOR_PANEL_AND_GRAPH = 700;
 const MIN_CONTROLS_WIDTH = 320;
 const COMPACT_PLOT_HEIGHT = 26;
+const PANEL_PLOT_HEIGHT = 40;
 
 /**
  * Lays out a ride for portrait or landscape. It reads no live value, so it does not re-render.
@@ -25,14 +29,16 @@ const COMPACT_PLOT_HEIGHT = 26;
 export function RideDashboard({ onFinish, panel }) {
   const { width, height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const isCompact = height < (panel ? MIN_SPACIOUS_HEIGHT_WITH_PANEL : MIN_SPACIOUS_HEIGHT);
+  const isPanelSpacious = useIsPanelSpacious();
+  const isCompact = panel ? !isPanelSpacious : height < MIN_SPACIOUS_HEIGHT;
   const padding = {
     paddingTop: insets.top + spacing.xs,
     paddingBottom: insets.bottom + (isCompact ? spacing.xs : spacing.lg),
     paddingLeft: Math.max(insets.left, spacing.lg),
     paddingRight: Math.max(insets.right, spacing.lg),
   };
-  const gap = isCompact ? 'sm' : 'lg';
+  const spaciousGap = panel ? 'md' : 'lg';
+  const gap = isCompact ? 'sm' : spaciousGap;
   const layout = { gap, isCompact, isLandscape: width > height, onFinish };
 
   return (
@@ -48,6 +54,7 @@ export function RideDashboard({ onFinish, panel }) {
 
 function PlainLayout({ gap, isCompact, isLandscape, onFinish }) {
   const readout = <PowerReadout isCompact={isCompact} />;
+  const graph = <RideGraph minPlotHeight={isCompact ? COMPACT_PLOT_HEIGHT : undefined} />;
   const notice = <RideNotice onFinish={onFinish} />;
   if (isLandscape) {
     return (
@@ -61,7 +68,7 @@ function PlainLayout({ gap, isCompact, isLandscape, onFinish }) {
         }
       >
         <MetricTiles />
-        <RideGraph />
+        {graph}
       </TwoColumns>
     );
   }
@@ -70,9 +77,9 @@ function PlainLayout({ gap, isCompact, isLandscape, onFinish }) {
       <ScrollingColumn gap={gap}>
         {readout}
         <MetricTiles />
-        <RideGraph />
-        {notice}
+        {graph}
       </ScrollingColumn>
+      {notice}
       <RideControls />
     </>
   );
@@ -81,10 +88,14 @@ function PlainLayout({ gap, isCompact, isLandscape, onFinish }) {
 // A panel that does not fit scrolls by itself, so that it never pushes the watts out of sight.
 function PanelLayout({ gap, isCompact, isLandscape, onFinish, panel }) {
   const readout = <CompactReadout isLarge={!isCompact} />;
-  const smallGraph = <RideGraph minPlotHeight={COMPACT_PLOT_HEIGHT} />;
+  const hasSteps = useRide().setup.intervals.length > 0;
+  const hasRoomForGraph = useSafeAreaFrame().height >= MIN_HEIGHT_FOR_PANEL_AND_GRAPH;
+  const times = hasSteps ? <RideTimes /> : null;
+  const smallGraph =
+    isLandscape || hasRoomForGraph ? <RideGraph minPlotHeight={COMPACT_PLOT_HEIGHT} /> : times;
   const graphAndNotice = (
     <>
-      {isCompact ? null : <RideGraph />}
+      {isCompact ? null : <RideGraph minPlotHeight={PANEL_PLOT_HEIGHT} />}
       <RideNotice onFinish={onFinish} fallback={isCompact ? smallGraph : null} />
     </>
   );

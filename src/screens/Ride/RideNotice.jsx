@@ -1,21 +1,16 @@
+import { KMH_PER_MPS } from '@peakward/training';
 import Activity from 'lucide-react-native/icons/activity';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { describeEffort } from '../../coach';
 import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { Row, Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { getUnitLabel, toDisplayUnit } from '../../format';
 import { useDevices } from '../../hooks/useDevices';
 import { selectRider } from '../../store';
-import { createStylesHook, radii, spacing } from '../../theme';
+import { formatMetric, formatRoadDistance } from '../Outdoor/metricText';
 import { findNotice } from './findNotice';
-import { LiveText } from './LiveText';
+import { NoticeCard } from './NoticeCard';
 import { useRide, useRideValue } from './RideContext';
-
-const METERS_PER_KM = 1000;
 
 function useNotice() {
   const ride = useRide();
@@ -40,23 +35,20 @@ function useNotice() {
  */
 export function RideNotice({ onFinish, fallback = <StepAdvice /> }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { retakeControl } = useDevices();
   const ftpW = useRideValue((snapshot) => snapshot.referenceFtpW);
   const notice = useNotice();
   if (!notice) return fallback;
 
   const { key, icon, isWarning, action } = notice;
-  const color = isWarning ? 'caution' : 'accent';
   return (
-    <Row gap="md" style={[styles.card, isWarning && styles.warning]}>
-      {icon ? <Icon glyph={icon} color={color} size={22} /> : null}
-      <Stack fill accessible role="alert">
-        <Text variant="eyebrow" color={color}>
-          {t(`indoor.notices.${key}.title`)}
-        </Text>
-        <Text style={styles.body}>{t(`indoor.notices.${key}.body`, { ftpW })}</Text>
-      </Stack>
+    <NoticeCard
+      role="alert"
+      icon={icon}
+      isWarning={isWarning}
+      selectTitle={() => t(`indoor.notices.${key}.title`)}
+      body={t(`indoor.notices.${key}.body`, { ftpW })}
+    >
       {action ? (
         <Button
           isCompact
@@ -65,44 +57,28 @@ export function RideNotice({ onFinish, fallback = <StepAdvice /> }) {
           onPress={action === 'finish' ? onFinish : retakeControl}
         />
       ) : null}
-    </Row>
+    </NoticeCard>
   );
 }
 
 function StepAdvice() {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { units } = useSelector(selectRider);
   const { isManual } = useRide().setup;
   const step = useRideValue(({ intervals, stepIndex }) => intervals[stepIndex]);
-  const formatDistance = (distanceM) => toDisplayUnit(distanceM, 'distance', units).toFixed(1);
 
   function selectTitle({ speedKmh, distanceM }) {
     if (speedKmh === null) return t('indoor.feel');
-    const speed = t(`indoor.speed.${units}`, { value: formatDistance(speedKmh * METERS_PER_KM) });
-    return `${speed} · ${formatDistance(distanceM)} ${getUnitLabel('distance', units)}`;
+    const speed = formatMetric(speedKmh / KMH_PER_MPS, 'speed', units);
+    return `${speed} · ${formatRoadDistance(distanceM, units)}`;
   }
 
   const freeRideAdvice = t(isManual ? 'indoor.manualAdvice' : 'indoor.freeRideAdvice');
   return (
-    <Row gap="md" style={styles.card}>
-      <Icon glyph={Activity} color="accent" size={22} />
-      <Stack fill accessible>
-        <LiveText variant="eyebrow" color="accent" selectText={selectTitle} />
-        <Text style={styles.body}>{step ? describeEffort(step.targetPctFtp) : freeRideAdvice}</Text>
-      </Stack>
-    </Row>
+    <NoticeCard
+      icon={Activity}
+      selectTitle={selectTitle}
+      body={step ? describeEffort(step.targetPctFtp) : freeRideAdvice}
+    />
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  card: {
-    minHeight: 70,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.card,
-    backgroundColor: colors.card,
-  },
-  warning: { backgroundColor: colors.cautionTint },
-  body: { lineHeight: 19 },
-}));

@@ -1,47 +1,37 @@
-import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
-import { darkColors, ThemeProvider } from '../../theme';
 import { GameEndNote } from '../Games/GameEndNote';
 import { GamePanel } from '../Games/GamePanel';
 import { GameContext, useLiveGame } from '../Games/useLiveGame';
 import { GroupRideDashboard } from '../GroupRide/GroupRideDashboard';
 import { EndRideSheet } from './EndRideSheet';
-import { RideContext } from './RideContext';
+import { RecordingFrame, useExitGuard } from './RecordingFrame';
+import { useRide } from './RideContext';
 import { RideDashboard } from './RideDashboard';
-import { useOpenRide } from './useOpenRide';
 import { useRideServices } from './useRideServices';
 
 /**
- * A ride in progress, dark in both schemes.
+ * An indoor ride in progress.
  *
- * @param {{ route: { params: Parameters<typeof useOpenRide>[0] & { game?: object } } }} props
+ * @param {{ route: { params: import('./useOpenRide').RideOptions & { game?: object } } }} props
  *   `game` is the choice that `useLiveGame` takes.
  */
 export function RideScreen({ route }) {
-  const ride = useOpenRide(route.params);
-  const isFocused = useIsFocused();
   return (
-    <ThemeProvider scheme="dark">
-      <View style={styles.screen}>
-        {isFocused ? <StatusBar barStyle="light-content" /> : null}
-        {ride ? <OpenRide ride={ride} gameChoice={route.params.game} /> : null}
-      </View>
-    </ThemeProvider>
+    <RecordingFrame options={route.params}>
+      <IndoorRide gameChoice={route.params.game} />
+    </RecordingFrame>
   );
 }
 
-function OpenRide({ ride, gameChoice }) {
+function IndoorRide({ gameChoice }) {
   const navigation = useNavigation();
+  const ride = useRide();
   const [isEnding, setIsEnding] = useState(false);
   const game = useLiveGame(ride, gameChoice);
   const Dashboard = ride.setup.groupRide ? GroupRideDashboard : RideDashboard;
   useRideServices(!ride.setup.isManual);
-
-  usePreventRemove(true, ({ data: { action } }) => {
-    if (ride.getSnapshot().status === 'ended') navigation.dispatch(action);
-    else setIsEnding(true);
-  });
+  useExitGuard(() => setIsEnding(true));
 
   function openGuess() {
     if (game?.getSnapshot().mode !== 'secret') return;
@@ -49,19 +39,15 @@ function OpenRide({ ride, gameChoice }) {
   }
 
   return (
-    <RideContext value={ride}>
-      <GameContext value={game}>
-        <Dashboard panel={game ? <GamePanel /> : null} onFinish={() => setIsEnding(true)} />
-        {isEnding ? (
-          <EndRideSheet
-            note={game ? <GameEndNote /> : null}
-            onSaved={openGuess}
-            onClose={() => setIsEnding(false)}
-          />
-        ) : null}
-      </GameContext>
-    </RideContext>
+    <GameContext value={game}>
+      <Dashboard panel={game ? <GamePanel /> : null} onFinish={() => setIsEnding(true)} />
+      {isEnding ? (
+        <EndRideSheet
+          note={game ? <GameEndNote /> : null}
+          onSaved={openGuess}
+          onClose={() => setIsEnding(false)}
+        />
+      ) : null}
+    </GameContext>
   );
 }
-
-const styles = StyleSheet.create({ screen: { flex: 1, backgroundColor: darkColors.page } });

@@ -74,6 +74,15 @@ test('a saved ride releases what it held on the phone', async () => {
   expect(services.foregroundService.stop).toHaveBeenCalled();
 });
 
+test('the summary draws how far the session was ridden', async () => {
+  const { advanceSeconds } = await startRideInApp('Ride without sensors');
+  await advanceSeconds(60);
+
+  await saveRide();
+
+  expect(await screen.findByRole('img', { name: /Stopped after / })).toBeOnTheScreen();
+});
+
 test('a save that fails says so and keeps the ride', async () => {
   const { services, advanceSeconds } = await startRideInApp();
   await advanceSeconds(60);

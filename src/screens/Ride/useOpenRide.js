@@ -5,10 +5,16 @@ import { useDevices } from '../../hooks/useDevices';
 import { prepareRide, restoreRide, rideClosed, rideOpened } from '../../store';
 
 /**
+ * @typedef {{
+ *   sessionId?: string, isManual?: boolean, isRestored?: boolean, outdoor?: object, groupRide?: object
+ * }} RideOptions
+ */
+
+/**
  * Runs a ride for as long as the caller is mounted. Android may destroy the screens and keep the
  * process, so unmounting closes the ride, and the next launch finds it unfinished.
  *
- * @param {{ sessionId?: string, isManual?: boolean, isRestored?: boolean, outdoor?: object, groupRide?: object }} options
+ * @param {RideOptions} options
  * @returns {import('../../recording/ride').Ride | null} Null until it has loaded.
  */
 export function useOpenRide({ sessionId, isManual, isRestored, outdoor, groupRide }) {

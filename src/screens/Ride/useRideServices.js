@@ -3,9 +3,7 @@ import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeviceConnections, useDeviceValue } from '../../hooks/useDevices';
 import { useServices } from '../../platform/services';
-
-// The system may refuse any of these requests, and the ride goes on without them.
-const ignoreRefusal = (request) => void Promise.allSettled([request]);
+import { ignoreRefusal, useRecordingServices } from './useRecordingServices';
 
 /**
  * Holds what a ride needs from the phone: devices, a lit screen, sound, rotation and, on Android,
@@ -15,19 +13,10 @@ const ignoreRefusal = (request) => void Promise.allSettled([request]);
  */
 export function useRideServices(hasSensors) {
   const { t } = useTranslation();
-  const { audio, foregroundService, keepAwake, orientation } = useServices();
+  const { foregroundService, orientation } = useServices();
   const isRadioOn = useDeviceValue((snapshot) => snapshot.radioState === 'on');
   useDeviceConnections(hasSensors);
-
-  useEffect(() => {
-    ignoreRefusal(keepAwake.activate());
-    ignoreRefusal(audio.prepare());
-    return () => {
-      ignoreRefusal(keepAwake.deactivate());
-      ignoreRefusal(foregroundService.stop());
-      audio.release();
-    };
-  }, [audio, foregroundService, keepAwake]);
+  useRecordingServices();
 
   // The service outlasts a radio that goes off, because it cannot restart from the background.
   useEffect(() => {

@@ -1,72 +1,49 @@
-import { useTranslation } from 'react-i18next';
-import { List } from '../../components/ListRow';
-import { SectionCard } from '../../components/SectionCard';
 import { formatClock, formatSigned } from '../../format';
+import { t } from '../../i18n';
 import { TARGET_TOLERANCE_SHARE } from '../../recording/targets';
 import { getZoneColor } from '../../theme';
 import { getStepName } from '../Ride/stepText';
-import { StepResultRow } from './StepResultRow';
+import { StepsCard } from './StepsCard';
 
-const isOnTarget = ({ avgPowerW, targetPowerW }) =>
-  avgPowerW !== null && Math.abs(avgPowerW / targetPowerW - 1) <= TARGET_TOLERANCE_SHARE;
-const isCutShort = ({ durationS, plannedS }) => durationS < plannedS;
+const formatWatts = (value) => t('common.watts', { value });
 
 /**
- * Each ridden step against its target.
+ * Each step of an indoor session against its target. It is empty if no step has power.
  *
- * @param {{ steps: import('../../recording/types').RiddenStep[] }} props
+ * @param {object} props
+ * @param {import('../../recording/types').RiddenStep[]} props.steps
+ * @param {import('@peakward/training').Interval[]} props.intervals The whole session, so that an
+ *   effort keeps its number in a ride that ended early.
  */
-export function IntervalsCard({ steps }) {
-  const { t } = useTranslation();
-  const efforts = steps.filter((step) => step.role === 'work' && !step.isTestStep);
-  const hitCount = efforts.filter((step) => isOnTarget(step) && !isCutShort(step)).length;
-
-  return (
-    <SectionCard
-      eyebrow={t('indoor.summary.steps')}
-      title={
-        efforts.length > 0
-          ? t('indoor.summary.onTarget', { hitCount, count: efforts.length })
-          : undefined
-      }
-      body={t('indoor.summary.stepsBody')}
-    >
-      <List>
-        {steps.map((step, index) => (
-          <StepRow
-            key={step.index}
-            step={step}
-            name={step.isTestStep ? t('indoor.steps.test') : getStepName(steps, index)}
-          />
-        ))}
-      </List>
-    </SectionCard>
-  );
+export function IntervalsCard({ steps, intervals }) {
+  if (steps.every(({ avgPowerW }) => avgPowerW === null)) return null;
+  const results = steps.map((step) => buildStepResult(step, intervals));
+  return <StepsCard results={results} body={t('indoor.summary.stepsBody')} />;
 }
 
-function StepRow({ step, name }) {
-  const { t } = useTranslation();
-  const { durationS, plannedS, targetPctFtp, targetPowerW, avgPowerW, isTestStep } = step;
-  const formatWatts = (value) => t('common.watts', { value });
-  const target = t(isCutShort(step) ? 'indoor.summary.stepCutShort' : 'indoor.summary.stepTarget', {
+function buildStepResult(step, intervals) {
+  const { index, durationS, plannedS, targetPowerW, avgPowerW, isTestStep } = step;
+  const hasVerdict = avgPowerW !== null && !isTestStep;
+  const isOnTarget = hasVerdict && Math.abs(avgPowerW / targetPowerW - 1) <= TARGET_TOLERANCE_SHARE;
+  const isCutShort = durationS < plannedS;
+  const target = t(isCutShort ? 'indoor.summary.stepCutShort' : 'indoor.summary.stepTarget', {
     time: formatClock(durationS),
     planned: formatClock(plannedS),
     power: formatWatts(targetPowerW),
   });
-
-  const hasResult = avgPowerW !== null && !isTestStep;
-  const result = isOnTarget(step)
+  const verdict = isOnTarget
     ? t('indoor.summary.stepOnTarget')
     : formatWatts(formatSigned(avgPowerW - targetPowerW));
 
-  return (
-    <StepResultRow
-      name={name}
-      tint={getZoneColor(targetPctFtp)}
-      target={isTestStep ? formatClock(durationS) : target}
-      average={avgPowerW === null ? null : formatWatts(avgPowerW)}
-      result={hasResult ? result : null}
-      isOnTarget={isOnTarget(step)}
-    />
-  );
+  return {
+    index,
+    name: isTestStep ? t('indoor.steps.test') : getStepName(intervals, index),
+    tint: getZoneColor(step.targetPctFtp),
+    target: isTestStep ? formatClock(durationS) : target,
+    average: avgPowerW === null ? null : formatWatts(avgPowerW),
+    verdict: hasVerdict ? verdict : null,
+    isEffort: step.role === 'work' && !isTestStep,
+    isOnTarget,
+    isCutShort,
+  };
 }

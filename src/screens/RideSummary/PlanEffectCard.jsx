@@ -21,7 +21,9 @@ export function PlanEffectCard({ activity, session, report }) {
   const isGoalAhead = useSelector(selectIsGoalAhead);
   const isPlanSport = useSelector(selectPlan).settings.sport === activity.sport;
   const extraKey = isPlanSport ? 'indoor.summary.extraRide' : 'indoor.summary.otherSport';
-  const titleWithoutSession = t(activity.sessionId ? 'indoor.summary.sessionOpen' : extraKey);
+  const isSessionOpen = !session && Boolean(activity.sessionId);
+  const titleWithoutSession = t(isSessionOpen ? 'indoor.summary.sessionOpen' : extraKey);
+  const unchangedKey = isSessionOpen ? 'indoor.summary.tooShort' : 'indoor.summary.planUnchanged';
 
   return (
     <SectionCard
@@ -31,7 +33,7 @@ export function PlanEffectCard({ activity, session, report }) {
           ? t('indoor.summary.sessionDone', { title: getSessionTitle(session) })
           : titleWithoutSession
       }
-      body={report.changes.length === 0 ? t('indoor.summary.planUnchanged') : undefined}
+      body={report.changes.length === 0 ? t(unchangedKey) : undefined}
     >
       <OutlookSummary
         before={report.outlookBefore}

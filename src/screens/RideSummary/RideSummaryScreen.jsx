@@ -27,6 +27,7 @@ import { OutdoorNotices } from './OutdoorNotices';
 import { OutdoorStepsCard } from './OutdoorStepsCard';
 import { PaceTestResult } from './PaceTestResult';
 import { PlanEffectCard } from './PlanEffectCard';
+import { RiddenGraph } from './RiddenGraph';
 import { ShareActivityButton } from './ShareActivityButton';
 
 const MIN_REPORTED_DROPOUT_S = 30;
@@ -42,8 +43,8 @@ function selectUploadStatus(state, rideId) {
  * @param {{ navigation: object }} props
  */
 export function RideSummaryScreen({ navigation }) {
-  const { rideId, activity, steps, unmeasuredS, outdoor, detail, isFtpTest, ftpEstimate, report } =
-    useSelector(selectRideSummary);
+  const summary = useSelector(selectRideSummary);
+  const { rideId, activity, snapshot, steps, unmeasuredS, outdoor, detail, isFtpTest } = summary;
   const { t } = useSportTranslation(activity.sport);
   // The server may recalculate the load, as it does for a first FTP.
   const currentActivity = useSelector((state) => selectActivityById(state, activity.id));
@@ -60,12 +61,18 @@ export function RideSummaryScreen({ navigation }) {
       footer={<Button label={t('common.done')} onPress={navigation.popToTop} />}
     >
       <Headline titleKey="indoor.summary.headline" body={t(`indoor.summary.${uploadStatus}`)} />
-      {isFtpTest && activity.sport === 'cycle' ? <FtpTestResult estimate={ftpEstimate} /> : null}
+      {isFtpTest && activity.sport === 'cycle' ? (
+        <FtpTestResult estimate={summary.ftpEstimate} />
+      ) : null}
       {isFtpTest && activity.sport === 'run' ? (
         <PaceTestResult activity={activity} effort={outdoor.testEffort} />
       ) : null}
       <GameRunCard rideId={rideId} />
-      <ActivityHero activity={currentActivity ?? activity} summary={detail?.summary} />
+      <ActivityHero activity={currentActivity ?? activity} summary={detail?.summary}>
+        {activity.sport === 'cycle' && steps.length > 0 ? (
+          <RiddenGraph snapshot={snapshot} />
+        ) : null}
+      </ActivityHero>
       {unmeasuredS >= MIN_REPORTED_DROPOUT_S ? (
         <Banner
           tone="caution"
@@ -77,11 +84,12 @@ export function RideSummaryScreen({ navigation }) {
       {outdoor ? <OutdoorNotices results={outdoor} activity={activity} /> : null}
       {detail?.route ? <RouteCard route={detail.route} /> : null}
       {session && isRateableSession(session) ? <RatingCard session={session} /> : null}
-      <PlanEffectCard activity={activity} session={session} report={report} />
-      {outdoor ? <OutdoorStepsCard steps={steps} results={outdoor} /> : null}
-      {!outdoor && steps.some((step) => step.avgPowerW !== null) ? (
-        <IntervalsCard steps={steps} />
-      ) : null}
+      {outdoor ? (
+        <OutdoorStepsCard steps={steps} results={outdoor} />
+      ) : (
+        <IntervalsCard steps={steps} intervals={snapshot.intervals} />
+      )}
+      <PlanEffectCard activity={activity} session={session} report={summary.report} />
       {detail ? (
         <>
           <ActivityAnalysis
