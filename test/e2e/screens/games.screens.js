@@ -8,6 +8,7 @@ import {
   tapAnswer,
 } from '../gameFlows.js';
 import { defineTour, scrollDown } from './capture.js';
+import { switchToImperial } from './units.js';
 
 async function captureBothWays(phone, capture, name) {
   await capture(name);
@@ -70,12 +71,13 @@ defineTour('games Explore', async (phone, capture) => {
   await capture('games-routes');
   await phone.page.getByRole('radio', { name: /About/ }).first().click();
   await startTrainerRide(phone);
-  await rideUntilText(phone, /^Landmark$/);
-  await captureBothWays(phone, capture, 'games-explore-fact');
   await rideUntilQuestion(phone);
   await captureBothWays(phone, capture, 'games-explore-question');
   await tapAnswer(phone, 1);
   await capture('games-explore-answer');
+  await phone.tap('Back to the road');
+  await phone.tap('Read the last landmark again');
+  await captureBothWays(phone, capture, 'games-explore-fact');
   await rideUntilQuestion(phone);
   await rideUntilText(phone, / points$/);
   await phone.choose('Gradient');
@@ -89,8 +91,10 @@ defineTour('games Explore', async (phone, capture) => {
   await capture('games-summary-explore');
 });
 
-defineTour('games without sensors', async (phone, capture) => {
+defineTour('games without sensors, offline and in miles', async (phone, capture) => {
   await phone.launchAs('free');
+  await switchToImperial(phone);
+  await phone.setOffline(true);
   await phone.tap(/^Free ride/);
   await phone.choose('Explore');
   await phone.tap('Ride without sensors');

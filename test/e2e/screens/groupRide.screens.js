@@ -10,6 +10,8 @@ import {
 import { defineTour, scrollDown } from './capture.js';
 
 const SPREAD_MS = 6000;
+const LONGEST_NAME =
+  'Maximiliana Wilhelmina Featherstonehaugh-Cholmondeley of the Lakes Wheelers Club';
 
 defineTour('group ride as its host', async (phone, capture) => {
   await phone.launchAs('subscriber');
@@ -76,8 +78,12 @@ defineTour('group ride as a guest', async (phone, capture) => {
   await openLink(phone, open.inviteUrl);
   await capture('group-invite-offline');
   await phone.setOffline(false);
-  await enterName(phone, 'Maximiliana Featherstonehaugh-Cholmondeley of the Lakes');
+  await enterName(phone, LONGEST_NAME);
   await capture('group-lobby-guest');
+  await phone.setOffline(true);
+  await scrollDown(phone, -4000);
+  await capture('group-lobby-offline');
+  await phone.setOffline(false);
   await openLink(phone, old.inviteUrl);
   await phone.tap('Not now');
   await phone.tap(/^Leave$/);
@@ -95,4 +101,7 @@ defineTour('group ride as a guest', async (phone, capture) => {
   await openLink(phone, old.inviteUrl);
   await phone.getText('This invite has expired').waitFor();
   await capture('group-expired');
+  await phone.page.route('**/v1/**', () => {});
+  await openLink(phone, open.inviteUrl);
+  await capture('group-invite-loading');
 });

@@ -7,6 +7,7 @@ import {
   startSensorRide,
 } from '../flows.js';
 import { defineTour, scrollDown } from './capture.js';
+import { switchToImperial } from './units.js';
 
 defineTour('indoor pairing and a manual ride', async (phone, capture) => {
   await phone.launchAs('subscriber');
@@ -15,7 +16,10 @@ defineTour('indoor pairing and a manual ride', async (phone, capture) => {
   await capture('indoor-session');
   await phone.tap(/^Ride indoors/);
   await capture('indoor-setup-empty');
-  await phone.tap('Pair: Trainer');
+  await phone.setRideConditions({ isTrainerInRange: false });
+  await phone.tap('Pair your trainer');
+  await capture('indoor-scan-empty');
+  await phone.setRideConditions({});
   await phone.getButton('Smart Trainer').waitFor();
   await capture('indoor-scan');
   await phone.tap('Smart Trainer');
@@ -37,8 +41,17 @@ defineTour('indoor pairing and a manual ride', async (phone, capture) => {
   await phone.getButton('Pause').waitFor();
   await phone.skipRideTime(1200);
   await capture('indoor-manual');
+  await phone.setOffline(true);
   await saveRide(phone);
   await capture('indoor-summary-manual');
+  await phone.tap(/^Done$/);
+  await phone.tap(/^Free ride/);
+  await phone.tap('Ride without sensors');
+  await phone.getButton('Pause').waitFor();
+  await capture('indoor-manual-free');
+  await phone.tap('Pause');
+  await phone.tap('Finish');
+  await capture('indoor-leave');
 });
 
 defineTour('indoor session', async (phone, capture) => {
@@ -83,14 +96,17 @@ defineTour('indoor session', async (phone, capture) => {
   await capture('indoor-finish');
   await phone.tap('Save ride');
   await capture('indoor-summary');
-  await scrollDown(phone, 800);
+  await phone.getButton(/^Show all/).scrollIntoViewIfNeeded();
   await capture('indoor-summary-middle');
+  await phone.tap(/^Show all/);
+  await capture('indoor-summary-steps');
   await scrollDown(phone, 4000);
   await capture('indoor-summary-end');
 });
 
-defineTour('indoor free ride', async (phone, capture) => {
+defineTour('indoor free ride in miles', async (phone, capture) => {
   await phone.launchAs('free');
+  await switchToImperial(phone);
   await phone.tap('Profile');
   await phone.tap('Trainer and sensors');
   await pairDevice(phone, 'Power meter');

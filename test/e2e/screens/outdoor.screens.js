@@ -6,6 +6,7 @@ import {
   startFreeRun,
 } from '../outdoorFlows.js';
 import { defineTour, scrollDown } from './capture.js';
+import { switchToImperial } from './units.js';
 
 defineTour('outdoor free run', async (phone, capture) => {
   await phone.launchAs('subscriber');
@@ -41,26 +42,43 @@ defineTour('outdoor free run', async (phone, capture) => {
   await capture('outdoor-summary-splits');
 });
 
-defineTour('outdoor guided ride', async (phone, capture) => {
+defineTour('outdoor guided ride and free run in miles', async (phone, capture) => {
   await phone.launchAs('subscriber');
+  await switchToImperial(phone);
   await setOutdoorConditions(phone, { speedKmh: 28 });
   await openOutdoorSetup(phone, 'session');
   await capture('outdoor-setup-ride-empty');
   await pairSensors(phone, ['Power meter', 'Heart rate']);
   await capture('outdoor-setup-ride');
+  await phone.tap(/^Power meter/);
+  await capture('outdoor-sensors');
+  await phone.goBack();
   await phone.tap('Start ride');
   await phone.getButton(/^Pause$/).waitFor();
   await phone.skipRideTime(240);
   await capture('outdoor-ride-warm-up');
   await phone.skipRideTime(900);
   await capture('outdoor-ride');
+  await phone.tap(/^Pause$/);
+  await capture('outdoor-paused');
+  await phone.tap('Resume');
   await saveRecording(phone, 'ride');
-  await scrollDown(phone, 900);
+  await capture('outdoor-summary-ride');
+  await phone.getButton(/^Show all/).scrollIntoViewIfNeeded();
   await capture('outdoor-summary-steps');
+  await phone.tap(/^Done$/);
+  await setOutdoorConditions(phone, { speedKmh: 9 });
+  await startFreeRun(phone);
+  await phone.skipRideTime(700);
+  await capture('outdoor-run-imperial');
 });
 
 defineTour('outdoor timed run', async (phone, capture) => {
   await phone.launchAs('subscriber');
+  await setOutdoorConditions(phone, { access: 'off' });
+  await openOutdoorSetup(phone, 'free');
+  await capture('outdoor-location-off');
+  await phone.goBack();
   await setOutdoorConditions(phone, { access: 'denied' });
   await openOutdoorSetup(phone, 'free');
   await phone.choose('Run');
