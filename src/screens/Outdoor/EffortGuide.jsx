@@ -6,7 +6,7 @@ import { createStylesHook, radii, spacing, useTheme } from '../../theme';
 
 const ZONE_BY_EFFORT = { easy: 2, steady: 3, hard: 4 };
 
-/** The talk test, by which to judge the effort of a recording that has neither steps nor GPS. */
+/** The talk test, by which to judge the effort of a recording that has no steps and no measured effort. */
 export function EffortGuide() {
   const { t } = useTranslation();
   const { colors } = useTheme();

@@ -75,7 +75,7 @@ export function LiveStats() {
           </Text>
           <LiveText
             variant={isGrid ? gridVariant : rowVariant}
-            maxFontSizeMultiplier={1}
+            maxFontSizeMultiplier={MAX_LIVE_FONT_SCALE}
             selectText={(snapshot) => FORMATTERS[name](snapshot, units)}
           />
         </View>

@@ -4,6 +4,7 @@ import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatClock } from '../../format';
 import { createStylesHook, radii, spacing } from '../../theme';
+import { EffortGuide } from '../Outdoor/EffortGuide';
 import { LiveText } from './LiveText';
 import { useRide, useRideValue } from './RideContext';
 
@@ -15,10 +16,11 @@ const SELECTOR_BY_METRIC = {
   heartRate: ({ heartRateBpm }) => heartRateBpm,
 };
 
-/** The timer, cadence and heart rate. A manual ride has only timers. */
+/** The timer, cadence and heart rate. A manual ride has only timers or, if it is free, the talk test. */
 export function MetricTiles() {
-  const { isManual } = useRide().setup;
+  const { isManual, intervals } = useRide().setup;
   const hasStep = useRideValue((snapshot) => snapshot.stepIndex !== null);
+  if (isManual && intervals.length === 0) return <EffortGuide />;
   if (isManual && !hasStep) return null;
 
   const metrics = isManual

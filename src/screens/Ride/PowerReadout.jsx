@@ -68,7 +68,7 @@ function MeasuredPower({ variant, tint, isCompact }) {
         unit={getUnitLabel('power', 'metric')}
         selectText={({ powerW }) => powerW ?? t('indoor.noValue')}
       />
-      <Stack gap={isCompact ? undefined : 'sm'} style={styles.target}>
+      <Stack gap={isCompact ? 'xs' : 'sm'} style={styles.target}>
         <TargetGauge tint={tint} />
         <TargetLine isCompact={isCompact} />
       </Stack>
@@ -81,14 +81,13 @@ function TargetLine({ isCompact }) {
   return (
     <Row accessible gap="xs" align="baseline" justify="center" wrap>
       <Text color="secondary" maxFontSizeMultiplier={MAX_LIVE_FONT_SCALE}>
-        {label}{' '}
+        {label}
       </Text>
       <Text variant={isCompact ? 'heading' : 'headline'} maxFontSizeMultiplier={1}>
         {value}
       </Text>
       {cadenceRange ? (
         <Text color="secondary" maxFontSizeMultiplier={MAX_LIVE_FONT_SCALE}>
-          {' '}
           · {cadenceRange}
         </Text>
       ) : null}

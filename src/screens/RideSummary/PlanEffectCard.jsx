@@ -21,9 +21,9 @@ export function PlanEffectCard({ activity, session, report }) {
   const isGoalAhead = useSelector(selectIsGoalAhead);
   const isPlanSport = useSelector(selectPlan).settings.sport === activity.sport;
   const extraKey = isPlanSport ? 'indoor.summary.extraRide' : 'indoor.summary.otherSport';
-  const isSessionOpen = !session && Boolean(activity.sessionId);
-  const titleWithoutSession = t(isSessionOpen ? 'indoor.summary.sessionOpen' : extraKey);
-  const unchangedKey = isSessionOpen ? 'indoor.summary.tooShort' : 'indoor.summary.planUnchanged';
+  const isSessionIncomplete = !session && Boolean(activity.sessionId);
+  const titleWithoutSession = t(isSessionIncomplete ? 'indoor.summary.incomplete' : extraKey);
+  const unchangedText = report.changes.length === 0 ? t('indoor.summary.planUnchanged') : undefined;
 
   return (
     <SectionCard
@@ -33,7 +33,7 @@ export function PlanEffectCard({ activity, session, report }) {
           ? t('indoor.summary.sessionDone', { title: getSessionTitle(session) })
           : titleWithoutSession
       }
-      body={report.changes.length === 0 ? t(unchangedKey) : undefined}
+      body={isSessionIncomplete ? t('indoor.summary.incompleteBody') : unchangedText}
     >
       <OutlookSummary
         before={report.outlookBefore}

@@ -6,6 +6,18 @@ import { formatDuration } from '../../format';
 import { useLayoutSize } from '../Ride/useLayoutSize';
 import { WorkoutPlot } from '../Ride/WorkoutPlot';
 
+// The plot dims whole steps, so the step in which the ride stopped becomes two.
+function splitCurrentStep({ intervals, stepIndex, stepRemainingS }) {
+  return intervals.flatMap((step, index) =>
+    index === stepIndex
+      ? [
+          { ...step, durationS: step.durationS - stepRemainingS },
+          { ...step, durationS: stepRemainingS },
+        ]
+      : step,
+  );
+}
+
 /**
  * The session as it was ridden.
  *
@@ -16,21 +28,27 @@ export function RiddenGraph({ snapshot }) {
   const { size, onLayout } = useLayoutSize();
   const { durationS, plannedS } = snapshot;
   const axisS = Math.max(durationS, plannedS);
-  const progress =
+  const stopText =
     durationS < plannedS
       ? t('indoor.summary.partRidden', { duration: formatDuration(durationS) })
-      : t('indoor.summary.allRidden');
+      : null;
+  const plottedSnapshot = { ...snapshot, intervals: splitCurrentStep(snapshot) };
 
   return (
-    <Stack accessible role="img" aria-label={t('indoor.summary.graph', { progress })} gap="xs">
+    <Stack accessible role="img" aria-label={stopText ?? t('indoor.summary.graph')} gap="xs">
       <View onLayout={onLayout} style={styles.plot}>
         {size ? (
-          <WorkoutPlot snapshot={snapshot} axisS={axisS} width={size.width} height={size.height} />
+          <WorkoutPlot
+            snapshot={plottedSnapshot}
+            axisS={axisS}
+            width={size.width}
+            height={size.height}
+          />
         ) : null}
       </View>
       <Row gap="sm" justify="space-between">
-        <Text variant="axis" color={durationS < plannedS ? 'secondary' : 'good'}>
-          {progress}
+        <Text variant="axis" color="secondary">
+          {stopText ?? t('charts.start')}
         </Text>
         <Text variant="axis" color="secondary">
           {formatDuration(axisS)}
