@@ -86,6 +86,7 @@ export const finishRide =
       rideSummarized({
         rideId: input.id,
         activity,
+        snapshot: ride.getSnapshot(),
         steps,
         unmeasuredS,
         outdoor,

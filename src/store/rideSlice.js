@@ -7,6 +7,7 @@ import { signedIn } from './authSlice';
  * @typedef {import('../recording/analyzeRide').RideAnalysis & {
  *   rideId: string,
  *   activity: import('@peakward/training').Activity,
+ *   snapshot: import('../recording/types').RideSnapshot,
  *   steps: import('../recording/types').RiddenStep[],
  *   unmeasuredS: number,
  *   outdoor?: import('../recording/outdoor/results').OutdoorResults,

@@ -80,7 +80,7 @@ for (const viewport of [
 
     await rideUntilQuestion(phone);
 
-    for (const text of [/^W$/, /^Target \d+ W/, 'Interval left', /^Question \d/]) {
+    for (const text of [/^W$/, /^\d+ W$/, 'Interval left', /^Question \d/]) {
       await expect(phone.getText(text)).toBeInViewport({ ratio: 1 });
     }
   });

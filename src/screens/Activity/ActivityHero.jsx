@@ -16,9 +16,10 @@ const MIN_RECORDED_SHARE = 0.95;
 /**
  * A ride's name and numbers, and how its load was found.
  *
- * @param {{ activity: import('@peakward/training').Activity, summary?: object | null }} props
+ * @param {{ activity: import('@peakward/training').Activity, summary?: object | null,
+ *   children?: import('react').ReactNode }} props `children` go below the name.
  */
-export function ActivityHero({ activity, summary }) {
+export function ActivityHero({ activity, summary, children }) {
   const { t } = useTranslation();
   const { units } = useSelector(selectRider);
   const { durationS, distanceM, normPowerW, avgPowerW, ftpW, hrAvg, ascentM, loadMethod, source } =
@@ -49,6 +50,7 @@ export function ActivityHero({ activity, summary }) {
           {getActivityTitle(activity)}
         </Text>
       </Stack>
+      {children}
       <ActivityStats activity={activity} />
       {details.length > 0 ? (
         <Row wrap style={styles.details}>
