@@ -9,7 +9,9 @@ const executablePath =
 
 export default defineConfig({
   testDir: 'test/e2e',
-  globalSetup: './test/e2e/buildPreview.js',
+  globalSetup: ['./test/e2e/buildPreview.js', './test/e2e/templateDatabase.js'],
+  // Node runs these as they are.
+  build: { external: ['**/server/**', '**/packages/**'] },
   fullyParallel: true,
   workers: 2,
   timeout: 120_000,
@@ -22,11 +24,14 @@ export default defineConfig({
     reducedMotion: 'reduce',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath, args: ['--enable-unsafe-swiftshader'] },
+    launchOptions: {
+      executablePath,
+      args: ['--enable-unsafe-swiftshader', '--disable-gpu-compositing'],
+    },
   },
   projects: [
     { name: 'e2e', testMatch: '*.test.js' },
-    { name: 'screenshots', testMatch: '*.screens.js', timeout: 300_000 },
-    { name: 'timings', testMatch: '*.timing.js', timeout: 300_000 },
+    { name: 'screenshots', testMatch: '*.screens.js', timeout: 300_000, use: { hasOwnPage: true } },
+    { name: 'timings', testMatch: '*.timing.js', timeout: 300_000, use: { hasOwnPage: true } },
   ],
 });

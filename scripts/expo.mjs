@@ -25,9 +25,16 @@ export function spawnExpo(args, options = {}) {
 /**
  * Builds one minified bundle with its assets.
  *
- * @param {{ platform: string, entryFile: string, bundlePath: string, assetDirectory: string, env?: object }} options
+ * @param {{ platform: string, entryFile: string, bundlePath: string, assetDirectory: string, env?: object, extraArgs?: string[] }} options
  */
-export async function exportBundle({ platform, entryFile, bundlePath, assetDirectory, env }) {
+export async function exportBundle({
+  platform,
+  entryFile,
+  bundlePath,
+  assetDirectory,
+  env,
+  extraArgs = [],
+}) {
   const args = [
     '--platform',
     platform,
@@ -40,7 +47,7 @@ export async function exportBundle({ platform, entryFile, bundlePath, assetDirec
   ];
   const outputArgs = ['--bundle-output', bundlePath, '--assets-dest', assetDirectory];
   const [exitCode] = await once(
-    spawnExpo(['export:embed', ...args, ...outputArgs], { env }),
+    spawnExpo(['export:embed', ...args, ...outputArgs, ...extraArgs], { env }),
     'exit',
   );
   if (exitCode !== 0) {

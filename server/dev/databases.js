@@ -39,6 +39,17 @@ export function replaceDatabaseName(databaseUrl, name) {
 
 /**
  * @param {string} databaseUrl
+ * @param {string} [templateUrl] A database without connections, to copy. By default, none.
+ * @returns {Promise<void>}
+ */
+export async function createDatabase(databaseUrl, templateUrl) {
+  const templateClause = templateUrl ? ` TEMPLATE ${getQuotedName(templateUrl)}` : '';
+  const statement = `CREATE DATABASE ${getQuotedName(databaseUrl)}${templateClause}`;
+  await runStatement(replaceDatabaseName(databaseUrl, 'postgres'), statement);
+}
+
+/**
+ * @param {string} databaseUrl
  * @returns {Promise<void>}
  */
 export async function createDatabaseIfMissing(databaseUrl) {
@@ -46,8 +57,7 @@ export async function createDatabaseIfMissing(databaseUrl) {
     await runStatement(databaseUrl, 'SELECT 1');
   } catch (error) {
     if (error.code !== UNKNOWN_DATABASE_CODE) throw error;
-    const statement = `CREATE DATABASE ${getQuotedName(databaseUrl)}`;
-    await runStatement(replaceDatabaseName(databaseUrl, 'postgres'), statement);
+    await createDatabase(databaseUrl);
   }
 }
 

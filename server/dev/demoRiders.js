@@ -133,6 +133,26 @@ export const DEMO_RIDERS = [
   },
 ];
 
+const getDemoRider = (key) => DEMO_RIDERS.find((rider) => rider.key === key);
+
+const buildIdentity = (key, timeZone) => ({
+  email: getDemoRider(key).email,
+  timeZone,
+  units: 'metric',
+});
+
+/**
+ * Signs a demo rider in with the data that it has.
+ *
+ * @param {Dependencies} dependencies
+ * @param {string} key The key of one of `DEMO_RIDERS`.
+ * @param {string} timeZone
+ * @returns {Promise<{ token: string, user: User }>}
+ */
+export function signInDemoRider(dependencies, key, timeZone) {
+  return signIn(dependencies, buildIdentity(key, timeZone));
+}
+
 /**
  * Deletes a demo rider, creates it again through the real services, and signs it in.
  *
@@ -142,10 +162,9 @@ export const DEMO_RIDERS = [
  * @returns {Promise<{ token: string, user: User }>}
  */
 export async function recreateDemoRider(dependencies, key, timeZone) {
-  const { email, create } = DEMO_RIDERS.find((rider) => rider.key === key);
-  await dependencies.pool.query('DELETE FROM users WHERE email = $1', [email]);
-  const identity = { email, timeZone, units: 'metric' };
-  await create(dependencies, identity);
+  const identity = buildIdentity(key, timeZone);
+  await dependencies.pool.query('DELETE FROM users WHERE email = $1', [identity.email]);
+  await getDemoRider(key).create(dependencies, identity);
   return signIn(dependencies, identity);
 }
 

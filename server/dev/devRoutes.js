@@ -6,11 +6,16 @@ import { profileSchema } from '../src/schemas/rider.js';
 import { runDailyCheck } from '../src/services/dailyCheck.js';
 import { DAY_MS } from '../src/time.js';
 import { DEV_ACCOUNT_ROUTES } from './accountRoutes.js';
-import { DEMO_RIDERS, recreateDemoRider } from './demoRiders.js';
+import { DEMO_RIDERS, recreateDemoRider, signInDemoRider } from './demoRiders.js';
 import { rideTodayAsPlanned } from './rideAsPlanned.js';
 import { SIMULATED_RIDER_ROUTES } from './simulatedRiders.js';
 
 const MAX_ADVANCE_DAY_COUNT = 366;
+
+const DEMO_RIDER_SCHEMAS = {
+  params: z.object({ key: z.enum(DEMO_RIDERS.map(({ key }) => key)) }),
+  body: profileSchema.pick({ timeZone: true }),
+};
 
 function listMessages({ inbox }) {
   const messages = inbox.messages.map(({ text, html, ...summary }) => summary);
@@ -72,10 +77,16 @@ export const DEV_ROUTES = [
   {
     method: 'post',
     path: '/riders/{key}',
-    params: z.object({ key: z.enum(DEMO_RIDERS.map(({ key }) => key)) }),
-    body: profileSchema.pick({ timeZone: true }),
+    ...DEMO_RIDER_SCHEMAS,
     handle: (dependencies, { params, body }) =>
       recreateDemoRider(dependencies, params.key, body.timeZone),
+  },
+  {
+    method: 'post',
+    path: '/riders/{key}/sessions',
+    ...DEMO_RIDER_SCHEMAS,
+    handle: (dependencies, { params, body }) =>
+      signInDemoRider(dependencies, params.key, body.timeZone),
   },
   { method: 'get', path: '/providers', handle: listProviders },
   {

@@ -159,6 +159,15 @@ describe('the demo riders', () => {
     expect((await getState()).plan).toBeNull();
   });
 
+  test('a further session keeps the rider', async () => {
+    const http = await startServer();
+    const { user } = await signInDemoRider(http, 'new');
+
+    const { body } = await http.post('/dev/riders/new/sessions').send({ timeZone: 'UTC' });
+
+    expect(body.user.id).toBe(user.id);
+  });
+
   test('free has a 12-week plan made today', async () => {
     const { user, getState } = await signInDemoRider(await startServer(MONDAY), 'free');
 

@@ -1,10 +1,13 @@
 import { expect } from '@playwright/test';
+import { TIME_ZONE } from './templateDatabase.js';
 
 const CREDENTIALS_STORAGE_KEY = 'secure:peakward.credentials';
 const CACHE_STORAGE_KEY = 'cache:persist:peakward';
 
 /** Drives the previewed app as a rider would, and its stand-ins as the dev panel would. */
 export class Phone {
+  #hasLaunched = false;
+
   constructor(page, { apiUrl, previewUrl }) {
     this.page = page;
     this.apiUrl = apiUrl;
@@ -12,6 +15,7 @@ export class Phone {
   }
 
   async launch() {
+    this.#hasLaunched = true;
     await this.page.goto(`${this.previewUrl}/app.html?api=${this.apiUrl}`);
     await expect(this.page.locator('#launch')).toHaveCount(0);
   }
@@ -22,10 +26,14 @@ export class Phone {
     await this.launch();
   }
 
+  // The database starts with the demo riders. A later launch recreates its rider, which the test
+  // may have changed by then.
   async launchAs(demoRiderKey) {
-    const { token, user } = await this.callApi(`/dev/riders/${demoRiderKey}`, {
-      body: { timeZone: 'Europe/London' },
-    });
+    const riderPath = `/dev/riders/${demoRiderKey}`;
+    const { token, user } = await this.callApi(
+      this.#hasLaunched ? riderPath : `${riderPath}/sessions`,
+      { body: { timeZone: TIME_ZONE } },
+    );
     await this.launchWithCredentials({ token, userId: user.id });
     await expect.poll(async () => (await this.readCache())?.rider.user?.id).toBe(user.id);
   }

@@ -3,6 +3,9 @@ import { exportBundle } from '../../scripts/expo.mjs';
 
 export const PREVIEW_DIRECTORY = 'build/preview';
 
+// With a cold cache, the minifier and the worker threads more than double the CPU time.
+const BUNDLER_ARGS = ['--minify', 'false', '--max-workers', '1'];
+
 /** Builds the preview as static files. Set `REUSE_PREVIEW=1` to rerun tests on the last build. */
 export default async function buildPreview() {
   if (process.env.REUSE_PREVIEW) return;
@@ -14,6 +17,7 @@ export default async function buildPreview() {
       entryFile: `${directory}/index.js`,
       bundlePath: `${PREVIEW_DIRECTORY}/${directory}/index.bundle`,
       assetDirectory: PREVIEW_DIRECTORY,
+      extraArgs: BUNDLER_ARGS,
     });
   }
 }

@@ -55,7 +55,7 @@ test('history imported after onboarding offers a rebuild from the real fitness',
 });
 
 test.describe('on an American phone', () => {
-  test.use({ locale: 'en-US' });
+  test.use({ locale: 'en-US', hasOwnPage: true });
 
   test('a goal typed in miles is stored in metres', async ({ phone }) => {
     await phone.launch();
