@@ -1,6 +1,13 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  // Each file creates a database, which is slow on a busy machine.
-  test: { hookTimeout: 60_000, testTimeout: 30_000 },
+  test: {
+    globalSetup: 'test/support/createTemplateDatabase.js',
+    // Importing the server takes longer than most files' tests. No test mocks a module.
+    isolate: false,
+    // Vitest's default leaves one core idle.
+    maxWorkers: '100%',
+    hookTimeout: 60_000,
+    testTimeout: 30_000,
+  },
 });

@@ -4,14 +4,13 @@ import { fileURLToPath } from 'node:url';
 import express from 'express';
 import { middleware as createOpenapiValidator } from 'express-openapi-validator';
 import supertest from 'supertest';
-import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
 import { createFakePush } from '../../dev/fakePush.js';
 import { createFakeStore } from '../../dev/fakeStore.js';
 import { startInbox } from '../../dev/inbox.js';
 import { createFakeProviders } from '../../dev/providers/fakeProvider.js';
 import { createScratchDatabase } from '../../dev/scratchDatabase.js';
 import { createApp } from '../../src/app.js';
-import { migrateDatabase } from '../../src/database/migrate.js';
 import { createPool } from '../../src/database/pool.js';
 import { startJobQueue } from '../../src/jobs/jobQueue.js';
 import { QUEUED_JOBS } from '../../src/jobs/workers.js';
@@ -89,10 +88,9 @@ export function setUpTestServer() {
   let httpServer;
 
   beforeAll(async () => {
-    database = await createScratchDatabase();
+    database = await createScratchDatabase(inject('templateDatabaseUrl'));
     const logger = createLogger('info', { write: (line) => server.logLines.push(line) });
     server.pool = createPool(database.databaseUrl, logger);
-    await migrateDatabase(server.pool, logger);
     server.inbox = await startInbox(server.clock);
     server.dependencies = {
       pool: server.pool,
