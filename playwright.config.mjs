@@ -13,7 +13,8 @@ export default defineConfig({
   // Node runs these as they are.
   build: { external: ['**/server/**', '**/packages/**'] },
   fullyParallel: true,
-  workers: 2,
+  // Tests also wait for timers, so two workers would not keep two cores busy.
+  workers: 3,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

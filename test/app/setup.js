@@ -1,6 +1,5 @@
 require('@shopify/react-native-skia/jestSetup.js');
 require('@shopify/flash-list/jestSetup');
-require('react-native-reanimated').setUpTests();
 
 jest.mock(
   'react-native-safe-area-context',
