@@ -25,6 +25,7 @@ export default defineConfig({
     reducedMotion: 'reduce',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
+    // Skia needs WebGL. Everything else is drawn faster without the emulated GPU.
     launchOptions: {
       executablePath,
       args: ['--enable-unsafe-swiftshader', '--disable-gpu-compositing'],
