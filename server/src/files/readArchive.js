@@ -19,6 +19,9 @@ const METADATA_PREFIX = '._';
 /** Inner archives stay in memory. They are compressed already, so together they fit in this. */
 const MAX_INNER_ARCHIVE_BYTES = 2 * LIMITS.archiveBytes.max;
 
+/** Each chunk is a round trip to the thread pool, and zlib's default is 16 KiB. */
+const GUNZIP_CHUNK_BYTES = 512 * 1024;
+
 /**
  * @param {Buffer} buffer
  * @returns {boolean}
@@ -104,7 +107,8 @@ async function measureUnpackedBytes(file) {
   if (!GZIP_NAME_PATTERN.test(file.fileName)) return file.byteCount;
   const maxOutputLength = LIMITS.activityFileBytes.max;
   try {
-    return (await promisify(gunzip)(await readActivityEntry(file), { maxOutputLength })).length;
+    const options = { maxOutputLength, chunkSize: GUNZIP_CHUNK_BYTES };
+    return (await promisify(gunzip)(await readActivityEntry(file), options)).length;
   } catch {
     // Its own import reports the cause, and unpacks at most this much.
     return maxOutputLength;
