@@ -9,9 +9,12 @@ const executablePath =
 
 export default defineConfig({
   testDir: 'test/e2e',
-  globalSetup: './test/e2e/buildPreview.js',
+  globalSetup: ['./test/e2e/buildPreview.js', './test/e2e/templateDatabase.js'],
+  // Node runs these as they are.
+  build: { external: ['**/server/**', '**/packages/**'] },
   fullyParallel: true,
-  workers: 2,
+  // Tests also wait for timers, so two workers would not keep two cores busy.
+  workers: 3,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
@@ -22,11 +25,15 @@ export default defineConfig({
     reducedMotion: 'reduce',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath, args: ['--enable-unsafe-swiftshader'] },
+    // Skia needs WebGL. Everything else is drawn faster without the emulated GPU.
+    launchOptions: {
+      executablePath,
+      args: ['--enable-unsafe-swiftshader', '--disable-gpu-compositing'],
+    },
   },
   projects: [
     { name: 'e2e', testMatch: '*.test.js' },
-    { name: 'screenshots', testMatch: '*.screens.js', timeout: 300_000 },
-    { name: 'timings', testMatch: '*.timing.js', timeout: 300_000 },
+    { name: 'screenshots', testMatch: '*.screens.js', timeout: 300_000, use: { hasOwnPage: true } },
+    { name: 'timings', testMatch: '*.timing.js', timeout: 300_000, use: { hasOwnPage: true } },
   ],
 });
