@@ -35,6 +35,7 @@ import { useInviteLinks } from '../screens/GroupRide/pendingInvite';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { ImportScreen } from '../screens/Import/ImportScreen';
 import { LicencesScreen } from '../screens/Licences/LicencesScreen';
+import { CacheErrorScreen } from '../screens/Loading/CacheErrorScreen';
 import { LoadingScreen } from '../screens/Loading/LoadingScreen';
 import { NotificationRouter } from '../screens/Notifications/NotificationRouter';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
@@ -68,6 +69,7 @@ import { EmailScreen } from '../screens/SignIn/EmailScreen';
 import { SubscriptionScreen } from '../screens/Subscription/SubscriptionScreen';
 import { TaperScreen } from '../screens/Taper/TaperScreen';
 import {
+  selectCacheReadFailureCount,
   selectIsAuthRestored,
   selectIsRideOpen,
   selectPlan,
@@ -156,7 +158,6 @@ const SCREENS_BY_STAGE = {
         options={{ animation: 'slide_from_bottom' }}
       />
       <Stack.Group screenOptions={SHEET_OPTIONS}>
-        <Stack.Screen name="SignOut" component={SignOutSheet} />
         <Stack.Screen name="CoachFacts" component={FactsSheet} />
         <Stack.Screen name="Export" component={ExportSheet} />
         <Stack.Screen name="AddSession" component={AddSessionSheet} />
@@ -180,8 +181,9 @@ export function RootNavigator() {
   const { scheme, colors } = useTheme();
   const stage = useSelector(selectStage);
   const isRideOpen = useSelector(selectIsRideOpen);
+  const hasCacheReadFailed = useSelector(selectCacheReadFailureCount) > 0;
   useInviteLinks(stage !== 'restoring');
-  if (stage === 'restoring') return null;
+  if (stage === 'restoring') return hasCacheReadFailed ? <CacheErrorScreen /> : null;
 
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
@@ -195,12 +197,10 @@ export function RootNavigator() {
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {SCREENS_BY_STAGE[stage]}
           <Stack.Screen navigationKey={stage} name="Import" component={ImportScreen} />
-          <Stack.Screen
-            navigationKey={stage}
-            name="Glossary"
-            component={GlossarySheet}
-            options={SHEET_OPTIONS}
-          />
+          <Stack.Group navigationKey={stage} screenOptions={SHEET_OPTIONS}>
+            <Stack.Screen name="Glossary" component={GlossarySheet} />
+            <Stack.Screen name="SignOut" component={SignOutSheet} />
+          </Stack.Group>
         </Stack.Navigator>
       </DevicesProvider>
       {isRideOpen ? null : <ReportHost />}

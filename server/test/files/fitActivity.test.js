@@ -39,6 +39,12 @@ describe('writeFitActivity', () => {
     expect(readContent(writeFitActivity(ride))).toMatchObject({ ...ride, durationS: 120 });
   });
 
+  it('writes a name in any script', () => {
+    const name = 'Côte 富士山 🚲';
+
+    expect(readContent(writeFitActivity({ ...ride, name })).name).toBe(name);
+  });
+
   it('writes the route', () => {
     const positions = [
       [-33.9, 18.4],
@@ -101,6 +107,12 @@ describe('reading a FIT file', () => {
 
   it('refuses a course, although it has timed records', () => {
     expectRefusal(buildFit(records, 'course'), 'notAnActivity');
+  });
+
+  it('refuses times that count from power-on, since the date is unknown', () => {
+    const undated = records.map((record, second) => ({ ...record, timestamp: 5000 + second }));
+
+    expectRefusal(buildFit(undated), 'damagedFile');
   });
 
   it('refuses a file that was cut off', () => {

@@ -82,6 +82,7 @@ export const RUNNING_RULES = {
     finalLongRideLeadDays: 7,
     rideCap: { durationS: 50 * MINUTE_S, weekShare: 0.11, longestShare: 0.8 },
     maxOpenersS: 30 * MINUTE_S,
+    maxLastDaysS: 30 * MINUTE_S,
     easyPct: { light: EASY_PCT, full: EASY_PCT },
     minLongestRide: { eventShare: 0.7, sufficientS: 140 * MINUTE_S },
   },
