@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { describeReason } from '../../coach';
+
 import { Icon } from '../../components/Icon';
 import { List, ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
@@ -13,6 +13,7 @@ import { formatDayRange } from '../../format';
 import { selectRider } from '../../store';
 import { spacing } from '../../theme';
 import { ChangeRow } from './ChangeRow';
+import { describeChangeReason } from './describeChange';
 
 const MAX_UNGROUPED_CHANGE_COUNT = 9;
 /** From this many rows with one reason, as after a rebuild, the reason is given once above them. */
@@ -48,23 +49,20 @@ export function ChangeList({ changes, renderActions }) {
 }
 
 function ChangeRows({ rows, changes, renderActions }) {
-  const { t } = useTranslation();
   const rider = useSelector(selectRider);
-  const reasonTexts = rows.map((change) =>
-    change.isMissedTwice ? t('changes.missedTwice') : describeReason(change.reason, rider),
-  );
+  const reasonTexts = rows.map((change) => describeChangeReason(change, rider));
   const isReasonShared =
     rows.length >= MIN_SHARED_REASON_ROW_COUNT && new Set(reasonTexts).size === 1;
   return (
     <View>
       {isReasonShared ? <Text style={styles.sharedReason}>{reasonTexts[0]}</Text> : null}
       <List>
-        {rows.map((change, index) => (
+        {rows.map((change) => (
           <ChangeRow
             key={(change.after ?? change.before).id}
             change={change}
             changes={changes}
-            reasonText={isReasonShared ? null : reasonTexts[index]}
+            isReasonHidden={isReasonShared}
           >
             {renderActions?.(change)}
           </ChangeRow>

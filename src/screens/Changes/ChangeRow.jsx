@@ -1,21 +1,24 @@
 import { isActiveSession } from '@peakward/training';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 import { SessionThumbnail } from '../../components/SessionThumbnail';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatDay } from '../../format';
+import { selectRider } from '../../store';
 import { spacing } from '../../theme';
-import { describeChange } from './describeChange';
+import { describeChange, describeChangeReason } from './describeChange';
 
 /**
  * One change: its day, before and after, and the reason. Its children are follow-up actions.
  *
  * @param {{ change: import('@peakward/training').Change, changes: import('@peakward/training').Change[],
- *   reasonText: string | null, children?: import('react').ReactNode }} props
+ *   isReasonHidden?: boolean, children?: import('react').ReactNode }} props
  */
-export function ChangeRow({ change, changes, reasonText, children }) {
+export function ChangeRow({ change, changes, isReasonHidden = false, children }) {
   const { t } = useTranslation();
+  const rider = useSelector(selectRider);
   const { subject, from, to } = describeChange(change, changes);
 
   return (
@@ -45,11 +48,11 @@ export function ChangeRow({ change, changes, reasonText, children }) {
           <SessionThumbnail session={change.after} />
         ) : null}
       </Row>
-      {reasonText ? (
+      {isReasonHidden ? null : (
         <Text variant="caption" color="secondary">
-          {reasonText}
+          {describeChangeReason(change, rider)}
         </Text>
-      ) : null}
+      )}
       {children}
     </Stack>
   );

@@ -1,5 +1,5 @@
 import { isActiveSession } from '@peakward/training';
-import { getSessionTitle } from '../../coach';
+import { describeReason, getSessionTitle } from '../../coach';
 import { formatDay, formatDuration, formatLoad } from '../../format';
 import { t } from '../../i18n';
 
@@ -50,4 +50,13 @@ export function describeChange({ date, before, after }, changes) {
     };
   }
   return describeEdit(before, after);
+}
+
+/**
+ * @param {import('@peakward/training').Change} change
+ * @param {object} rider The result of `selectRider`.
+ * @returns {string}
+ */
+export function describeChangeReason(change, rider) {
+  return change.isMissedTwice ? t('changes.missedTwice') : describeReason(change.reason, rider);
 }
