@@ -14,6 +14,14 @@ test('the trial carries out the action that opened the paywall', async ({ phone 
   expect(findSkippedSessions(plan)).toHaveLength(1);
 });
 
+test('the paywall shows what the replan would do, and why', async ({ phone }) => {
+  await phone.launchAs('free');
+
+  await skipTodaysSession(phone);
+
+  await expect(phone.getText('Dropped, as no day was free.')).toBeVisible();
+});
+
 test('declining the trial leaves the plan as it was', async ({ phone }) => {
   await phone.launchAs('free');
   await skipTodaysSession(phone);
