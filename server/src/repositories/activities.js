@@ -131,8 +131,8 @@ export async function listLatestActivityDates(
  */
 export async function listRideLoads(database, userId, sport) {
   const { rows } = await database.query(
-    `SELECT local_date AS date, duration_s AS "durationS", tss FROM activities
-     WHERE user_id = $1 AND sport = $2 ORDER BY start_at`,
+    `SELECT local_date AS date, activity_duration_s AS "durationS", activity_tss AS tss
+     FROM activities WHERE user_id = $1 AND activity_sport = $2 ORDER BY start_at`,
     [userId, sport],
   );
   return rows;

@@ -15,9 +15,10 @@ const POWER_COLUMNS = RECORD_DURATIONS_S.map(
  */
 export async function getBestsBefore(database, { userId, sport }, date) {
   const { rows } = await database.query(
-    `SELECT count(*)::integer AS "activityCount", coalesce(max(duration_s), 0) AS "longestS",
+    `SELECT count(*)::integer AS "activityCount",
+       coalesce(max(activity_duration_s), 0) AS "longestS",
        ARRAY[${POWER_COLUMNS.map((column) => `max(${column})`).join(', ')}] AS "powersW"
-     FROM activities WHERE user_id = $1 AND sport = $2 AND local_date < $3`,
+     FROM activities WHERE user_id = $1 AND activity_sport = $2 AND local_date < $3`,
     [userId, sport, date],
   );
   return rows[0];
@@ -32,7 +33,7 @@ export async function getBestsBefore(database, { userId, sport }, date) {
 export async function listActivitiesWithBests(database, { userId, sport }, firstDate) {
   const { rows } = await database.query(
     `SELECT activity, ARRAY[${POWER_COLUMNS.join(', ')}] AS "powersW" FROM activities
-     WHERE user_id = $1 AND sport = $2 AND local_date >= $3 ORDER BY start_at, id`,
+     WHERE user_id = $1 AND activity_sport = $2 AND local_date >= $3 ORDER BY start_at, id`,
     [userId, sport, firstDate],
   );
   return rows;
