@@ -24,6 +24,12 @@ async function registerRider(conditions) {
   return { phone, key, credential };
 }
 
+function createCredentials(phone, credentialCount) {
+  const createCredential = async () =>
+    createPasskey(await requestCreationOptions(phone)).credential;
+  return Promise.all(Array.from({ length: credentialCount }, createCredential));
+}
+
 describe('registering', () => {
   test.each([
     ['ios', {}],
@@ -51,6 +57,28 @@ describe('registering', () => {
     expect(await requestCreationOptions(phone)).toMatchObject({
       excludeCredentials: [{ id: key.id }],
     });
+  });
+
+  test('refuses a challenge for a 21st passkey', async () => {
+    const phone = await signInPhone(server);
+    for (const credential of await createCredentials(phone, 20)) {
+      await sendAttestation(phone, credential).expect(201);
+    }
+
+    expectError(await phone.request('post', '/v1/passkey-challenges'), 409, 'tooManyPasskeys');
+  });
+
+  test('stores only 20 of the passkeys that arrive together', async () => {
+    const phone = await signInPhone(server);
+    const credentials = await createCredentials(phone, 21);
+
+    const responses = await Promise.all(
+      credentials.map((credential) => sendAttestation(phone, credential)),
+    );
+
+    const refusals = responses.filter(({ status }) => status !== 201);
+    expect(refusals.map(({ body }) => body.error.code)).toEqual(['tooManyPasskeys']);
+    expect((await phone.getBody('/v1/passkeys')).passkeys).toHaveLength(20);
   });
 });
 

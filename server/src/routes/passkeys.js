@@ -71,7 +71,7 @@ export const passkeyRoutes = [
     body: attestationSchema,
     status: 201,
     response: passkeyListSchema,
-    errorCodes: ['invalidPasskey', 'passkeysNotConfigured'],
+    errorCodes: ['invalidPasskey', 'passkeysNotConfigured', 'tooManyPasskeys'],
     handle: (dependencies, { userId, body }) =>
       registerPasskey(dependencies, { userId, response: body }),
   },

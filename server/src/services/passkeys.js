@@ -4,6 +4,7 @@ import {
   verifyAuthenticationResponse,
   verifyRegistrationResponse,
 } from '@simplewebauthn/server';
+import { runInTransaction } from '../database/transaction.js';
 import { ApiError } from '../errors.js';
 import {
   consumeChallenge,
@@ -14,7 +15,7 @@ import {
   removePasskey,
   savePasskeyUse,
 } from '../repositories/passkeys.js';
-import { getUser } from '../repositories/users.js';
+import { getUser, lockUser } from '../repositories/users.js';
 import { addMilliseconds, MINUTE_MS } from '../time.js';
 import { issueAuthSession } from './authSessions.js';
 
@@ -34,6 +35,10 @@ function getRelyingPartyId({ publicUrl }) {
 function toAndroidOrigin(fingerprint) {
   const hash = Buffer.from(fingerprint.replaceAll(':', ''), 'hex');
   return ANDROID_ORIGIN_PREFIX + hash.toString('base64url');
+}
+
+function assertPasskeyCapacity(passkeys) {
+  if (passkeys.length >= MAX_PASSKEY_COUNT) throw new ApiError('tooManyPasskeys');
 }
 
 async function storeChallenge({ pool, clock }, userId, options) {
@@ -74,7 +79,7 @@ export async function startPasskeyRegistration(dependencies, userId) {
   const { pool, config } = dependencies;
   const { email } = await getUser(pool, userId);
   const passkeys = await listRiderPasskeys(pool, userId);
-  if (passkeys.length >= MAX_PASSKEY_COUNT) throw new ApiError('tooManyPasskeys');
+  assertPasskeyCapacity(passkeys);
   const options = await generateRegistrationOptions({
     rpName: 'Peakward',
     rpID: getRelyingPartyId(config),
@@ -100,7 +105,12 @@ export async function registerPasskey(dependencies, registration) {
   const { credential, origin } = result.registrationInfo;
   const platform = origin.startsWith(ANDROID_ORIGIN_PREFIX) ? 'android' : 'ios';
   const passkey = { ...credential, platform, createdAt: clock.now() };
-  if (!(await insertPasskey(pool, userId, passkey))) throw new ApiError('invalidPasskey');
+  await runInTransaction(pool, async (client) => {
+    // A rider can hold several challenges, so the count may have grown since this one was issued.
+    await lockUser(client, userId);
+    assertPasskeyCapacity(await listRiderPasskeys(client, userId));
+    if (!(await insertPasskey(client, userId, passkey))) throw new ApiError('invalidPasskey');
+  });
   return listPasskeys(dependencies, userId);
 }
 
