@@ -5,8 +5,16 @@ import { FIT_SPORTS, SEMICIRCLES_PER_DEGREE } from './fit.js';
 
 /** @import { RideSamples } from '@peakward/training/src/ride/types.js' */
 
-/** Samples mark where a pause was, but not its length. */
-const PAUSE_S = 60;
+/** The phone's samples mark where a pause was, but not its length. */
+const DEFAULT_PAUSE_S = 60;
+
+/** A field's size is stored in one byte, and text ends with a NUL. */
+const MAX_TEXT_BYTES = 254;
+
+// The resolution and range of FIT's fields.
+const DISTANCE_STEP_M = 0.01;
+const ALTITUDE_STEP_M = 0.2;
+const MIN_ALTITUDE_M = -500;
 
 /**
  * @param {object} ride
@@ -14,8 +22,6 @@ const PAUSE_S = 60;
  * @param {'cycle' | 'run'} ride.sport
  * @param {RideSamples} ride.samples
  * @param {number | null} [ride.distanceM]
- * @param {[latitude: number, longitude: number][] | null} [ride.positions] Any number of them,
- *   spread evenly over the ride.
  * @param {string | null} [ride.name]
  * @returns {Buffer}
  */
@@ -30,17 +36,16 @@ export function writeFitActivity(ride) {
 
   const fileId = { type: 'activity', manufacturer: 'development', product: 1 };
   writeMessage('file_id', { ...fileId, time_created: getTime(0) });
-  // The writer stores one byte for each character, and FIT text is UTF-8.
-  if (name) writeMessage('workout', { wkt_name: Buffer.from(name).toString('latin1') });
+  if (name) writeMessage('workout', { wkt_name: encodeText(name) });
   writeTimerEvent('start', 0);
 
   const durationS = countSamples(samples);
-  const resumeIndexes = new Set(samples.resumeIndexes);
+  const pauseSByIndex = getPauseSByIndex(samples);
   let offsetS = 0;
   for (let index = 0; index < durationS; index += 1) {
-    if (resumeIndexes.has(index)) {
+    if (pauseSByIndex.has(index)) {
       writeTimerEvent('stop_all', offsetS);
-      offsetS += PAUSE_S;
+      offsetS += pauseSByIndex.get(index);
       writeTimerEvent('start', offsetS);
     }
     const share = index / Math.max(1, durationS - 1);
@@ -55,7 +60,7 @@ export function writeFitActivity(ride) {
     sport: FIT_SPORTS[sport],
     total_timer_time: durationS,
     total_elapsed_time: offsetS,
-    total_distance: distanceM,
+    total_distance: addHalfStep(distanceM, DISTANCE_STEP_M),
   };
   writeTimerEvent('stop_all', offsetS);
   writeMessage('lap', totals);
@@ -63,6 +68,27 @@ export function writeFitActivity(ride) {
   writeMessage('activity', { timestamp, total_timer_time: durationS, num_sessions: 1 });
   const { buffer, byteOffset, byteLength } = writer.finish();
   return Buffer.from(buffer.slice(byteOffset, byteOffset + byteLength));
+}
+
+function getPauseSByIndex({ resumeIndexes, pauseDurationsS }) {
+  return new Map(
+    resumeIndexes.map((sampleIndex, pauseIndex) => [
+      sampleIndex,
+      pauseDurationsS?.[pauseIndex] ?? DEFAULT_PAUSE_S,
+    ]),
+  );
+}
+
+// The writer stores one byte for each character, and FIT text is UTF-8.
+function encodeText(text) {
+  const bytes = Buffer.alloc(MAX_TEXT_BYTES);
+  const { written } = new TextEncoder().encodeInto(text, bytes);
+  return `${bytes.toString('latin1', 0, written)}\0`;
+}
+
+// The writer truncates a value to a multiple of its field's `step`. This makes that a rounding.
+function addHalfStep(value, step = 1) {
+  return Number.isFinite(value) ? value + step / 2 : null;
 }
 
 function omitNullFields(fields) {
@@ -75,18 +101,16 @@ function toSemicircles(degrees) {
 }
 
 // `share` is the part of the ride that lies before `index`.
-function buildRecord({ samples, distanceM, positions }, index, share) {
-  const [latitude, longitude] = positions?.[Math.round(share * (positions.length - 1))] ?? [
-    samples.latitude?.[index],
-    samples.longitude?.[index],
-  ];
+function buildRecord({ samples, distanceM }, index, share) {
+  const riddenM = samples.distanceM?.[index] ?? (distanceM && distanceM * share);
+  const altitudeM = addHalfStep(samples.altitudeM?.[index], ALTITUDE_STEP_M);
   return {
-    distance: samples.distanceM?.[index] ?? (distanceM && distanceM * share),
-    power: samples.powerW?.[index],
-    heart_rate: samples.heartRateBpm?.[index],
-    cadence: samples.cadenceRpm?.[index],
-    enhanced_altitude: samples.altitudeM?.[index],
-    position_lat: toSemicircles(latitude),
-    position_long: toSemicircles(longitude),
+    distance: addHalfStep(riddenM, DISTANCE_STEP_M),
+    power: addHalfStep(samples.powerW?.[index]),
+    heart_rate: addHalfStep(samples.heartRateBpm?.[index]),
+    cadence: addHalfStep(samples.cadenceRpm?.[index]),
+    enhanced_altitude: altitudeM < MIN_ALTITUDE_M ? null : altitudeM,
+    position_lat: toSemicircles(samples.latitude?.[index]),
+    position_long: toSemicircles(samples.longitude?.[index]),
   };
 }

@@ -1,7 +1,7 @@
 import { Profile } from '@garmin/fitsdk';
 import polyline from '@mapbox/polyline';
 import { describe, expect, it } from 'vitest';
-import { encodeFit } from '../../src/files/fit.js';
+import { decodeFit, encodeFit } from '../../src/files/fit.js';
 import { writeFitActivity } from '../../src/files/writeFitActivity.js';
 import { expectRefusal, getTime, readContent, START } from './builders.js';
 
@@ -45,16 +45,59 @@ describe('writeFitActivity', () => {
     expect(readContent(writeFitActivity({ ...ride, name })).name).toBe(name);
   });
 
+  it('shortens a name to the whole characters that a FIT field holds', () => {
+    const { workoutMesgs } = decodeFit(writeFitActivity({ ...ride, name: '🚲'.repeat(80) }));
+
+    expect(workoutMesgs[0].wktName).toBe('🚲'.repeat(63));
+  });
+
   it('writes the route', () => {
-    const positions = [
+    const latitude = buildChannel((second) => (second < 60 ? -33.9 : -33.89));
+    const longitude = buildChannel(() => 18.4);
+    const samples = { ...ride.samples, latitude, longitude };
+
+    const { route } = readContent(writeFitActivity({ ...ride, samples }));
+
+    expect(polyline.decode(route)).toEqual([
       [-33.9, 18.4],
       [-33.89, 18.4],
-      [-33.89, 18.41],
-    ];
+    ]);
+  });
 
-    const { route } = readContent(writeFitActivity({ ...ride, positions }));
+  it.each([0, 900])('keeps an imported pause of %i s', (pauseS) => {
+    const samples = { ...ride.samples, pauseDurationsS: [pauseS] };
 
-    expect(polyline.decode(route)).toEqual(positions);
+    expect(readContent(writeFitActivity({ ...ride, samples }))).toMatchObject({
+      elapsedS: 120 + pauseS,
+      samples: { resumeIndexes: [40], pauseDurationsS: [pauseS] },
+    });
+  });
+
+  it('rounds each value to the nearest that FIT can store', () => {
+    const samples = {
+      powerW: [199.9],
+      heartRateBpm: [139.9],
+      cadenceRpm: [89.9],
+      altitudeM: [100.19],
+      distanceM: [1.15],
+      resumeIndexes: [],
+    };
+
+    expect(decodeFit(writeFitActivity({ ...ride, samples })).recordMesgs[0]).toMatchObject({
+      power: 200,
+      heartRate: 140,
+      cadence: 90,
+      enhancedAltitude: expect.closeTo(100.2),
+      distance: 1.15,
+    });
+  });
+
+  it('leaves out an altitude below the lowest that FIT can store', () => {
+    const samples = { ...ride.samples, altitudeM: buildChannel(() => -600) };
+
+    const [record] = decodeFit(writeFitActivity({ ...ride, samples })).recordMesgs;
+
+    expect(record).not.toHaveProperty('enhancedAltitude');
   });
 
   it('writes an indoor ride with power alone', () => {
