@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import {
   getAccountConditions,
   sendAccountEvent,
@@ -6,9 +5,10 @@ import {
   STORE_MODES,
 } from '../accountState';
 import { payForPlan } from '../fakes/billing';
-import { callDevApi, subscribeToPreviewState } from '../previewState';
+import { callDevApi } from '../previewState';
 import { getSignedInUserId } from './phoneStorage';
 import { usePolledResource } from './usePolledResource';
+import { usePreviewValue } from './usePreviewValue';
 
 const SUBSCRIPTION_STATUSES = ['none', 'trial', 'active', 'expired'];
 const SHOWN_NOTIFICATION_COUNT = 2;
@@ -20,18 +20,17 @@ async function setSubscription(status) {
 
 /** The signed-in rider's subscription, the fake store, and the phone's notifications. */
 export function Account() {
-  const [conditions, setConditions] = useState(getAccountConditions);
+  const [conditions, refreshValue] = usePreviewValue(getAccountConditions);
   const pushMessages = usePolledResource('/push').data?.messages ?? [];
-  useEffect(() => subscribeToPreviewState(() => setConditions(getAccountConditions())), []);
 
   function changeConditions(changes) {
     setAccountConditions(changes);
-    setConditions(getAccountConditions());
+    refreshValue();
   }
 
   async function approvePurchase() {
     sendAccountEvent('entitlementChange', await payForPlan(conditions.pendingPlanId));
-    setConditions(getAccountConditions());
+    refreshValue();
   }
 
   return (

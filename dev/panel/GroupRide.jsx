@@ -1,16 +1,16 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTask } from '../../src/hooks/useTask';
 import { getSharedText } from '../fakes/files';
 import { openLink } from '../fakes/links';
-import { callDevApi, subscribeToPreviewState } from '../previewState';
+import { callDevApi } from '../previewState';
 import { getSignedInUserId } from './phoneStorage';
+import { usePreviewValue } from './usePreviewValue';
 
 /** Simulated friends: as guests of the rider's own ride, or as hosts who send a link. */
 export function GroupRide() {
   const { runTask, isBusy, error } = useTask();
   const [inviteCode, setInviteCode] = useState(null);
-  const [sharedText, setSharedText] = useState(null);
-  useEffect(() => subscribeToPreviewState(() => setSharedText(getSharedText())), []);
+  const [sharedText] = usePreviewValue(getSharedText);
 
   const addRider = () =>
     callDevApi('/group-riders', { userId: getSignedInUserId(), riderCount: 1 });

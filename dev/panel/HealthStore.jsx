@@ -1,6 +1,5 @@
-import { useEffect, useState } from 'react';
 import { getHealthStoreState, setHealthStoreState } from '../healthStoreState';
-import { subscribeToPreviewState } from '../previewState';
+import { usePreviewValue } from './usePreviewValue';
 
 const LABEL_BY_MODE = {
   granted: 'Granted, with data',
@@ -10,12 +9,11 @@ const LABEL_BY_MODE = {
 
 /** What the simulated health store holds, and how often the app has used it. */
 export function HealthStore() {
-  const [{ mode, requestCount, readCount }, setState] = useState(getHealthStoreState);
-  useEffect(() => subscribeToPreviewState(() => setState(getHealthStoreState())), []);
+  const [{ mode, requestCount, readCount }, refreshValue] = usePreviewValue(getHealthStoreState);
 
   function changeMode(event) {
     setHealthStoreState({ mode: event.target.value });
-    setState(getHealthStoreState());
+    refreshValue();
   }
 
   return (

@@ -1,11 +1,5 @@
-import { useEffect, useState } from 'react';
-import {
-  getRideConditions,
-  getSkipS,
-  setRideConditions,
-  setSkipS,
-  subscribeToPreviewState,
-} from '../previewState';
+import { getRideConditions, getSkipS, setRideConditions, setSkipS } from '../previewState';
+import { usePreviewValue } from './usePreviewValue';
 
 const LABEL_BY_CONDITION = {
   isPoweredOn: 'Bluetooth on',
@@ -18,12 +12,11 @@ const SKIP_MINUTE_COUNTS = [1, 10, 60];
 
 /** The simulated radio and rider, and the speed of ride time. */
 export function IndoorRide() {
-  const [conditions, setConditions] = useState(getRideConditions);
-  useEffect(() => subscribeToPreviewState(() => setConditions(getRideConditions())), []);
+  const [conditions, refreshValue] = usePreviewValue(getRideConditions);
 
   function changeConditions(changes) {
     setRideConditions(changes);
-    setConditions(getRideConditions());
+    refreshValue();
   }
 
   return (

@@ -1,6 +1,5 @@
-import { useEffect, useState } from 'react';
 import { getOutdoorConditions, listSpokenTexts, setOutdoorConditions } from '../outdoorState';
-import { subscribeToPreviewState } from '../previewState';
+import { usePreviewValue } from './usePreviewValue';
 
 const SHOWN_TEXT_COUNT = 5;
 
@@ -41,12 +40,11 @@ const readState = () => ({ conditions: getOutdoorConditions(), spokenTexts: list
 
 /** The simulated GPS, which laps a park in ride time, and what the voice has said. */
 export function Outdoors() {
-  const [{ conditions, spokenTexts }, setState] = useState(readState);
-  useEffect(() => subscribeToPreviewState(() => setState(readState())), []);
+  const [{ conditions, spokenTexts }, refreshValue] = usePreviewValue(readState);
 
   function changeCondition(name, value) {
     setOutdoorConditions({ [name]: value });
-    setState(readState());
+    refreshValue();
   }
 
   return (

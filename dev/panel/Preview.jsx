@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useTask } from '../../src/hooks/useTask';
 import {
   callDevApi,
   getNowMs,
@@ -28,22 +29,14 @@ export function Preview() {
   const [isLandscape, setIsLandscape] = useState(false);
   const [riders, setRiders] = useState([]);
   const [ridesAsPlanned, setRidesAsPlanned] = useState(true);
-  const [status, setStatus] = useState({ isBusy: false, error: null });
-
-  async function runTask(task) {
-    setStatus({ isBusy: true, error: null });
-    const error = await task().then(
-      () => null,
-      (taskError) => taskError,
-    );
-    setStatus({ isBusy: false, error });
-  }
+  const [loadError, setLoadError] = useState(null);
+  const { runTask, isBusy, error: taskError } = useTask();
+  const error = taskError ?? loadError;
 
   useEffect(() => {
-    runTask(async () => {
-      await loadClockOffset();
-      setRiders((await callDevApi('/riders')).riders);
-    });
+    loadClockOffset()
+      .then(() => callDevApi('/riders'))
+      .then((body) => setRiders(body.riders), setLoadError);
   }, []);
 
   const relaunchApp = () => setLaunchCount((count) => count + 1);
@@ -73,12 +66,12 @@ export function Preview() {
       </div>
       <aside className="panel">
         <h1>Peakward dev panel</h1>
-        {status.error ? <p className="error">{status.error.message}</p> : null}
+        {error ? <p className="error">{error.message}</p> : null}
         <Inbox />
         <section>
           <h2>Demo riders</h2>
           {riders.map(({ key, label }) => (
-            <button key={key} disabled={status.isBusy} onClick={() => runTask(() => signInAs(key))}>
+            <button key={key} disabled={isBusy} onClick={() => runTask(() => signInAs(key))}>
               {label}
             </button>
           ))}
@@ -90,7 +83,7 @@ export function Preview() {
             {ADVANCE_OPTIONS.map(({ dayCount, label }) => (
               <button
                 key={dayCount}
-                disabled={status.isBusy}
+                disabled={isBusy}
                 onClick={() => runTask(() => advanceClock(dayCount))}
               >
                 {label}

@@ -14,6 +14,8 @@ export function Providers() {
           <label className="row">
             {name}
             <select
+              // Linking resets the mode on the server.
+              key={mode}
               defaultValue={mode}
               onChange={(event) =>
                 callDevApi(`/providers/${provider}`, { mode: event.target.value })

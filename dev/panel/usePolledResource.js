@@ -10,12 +10,12 @@ const POLL_INTERVAL_MS = 1000;
 export function usePolledResource(path) {
   const [result, setResult] = useState({});
   useEffect(() => {
-    const load = () =>
+    const loadResource = () =>
       callDevApi(path).then(
         (data) => setResult({ data }),
         (error) => setResult({ error }),
       );
-    const timer = setInterval(load, POLL_INTERVAL_MS);
+    const timer = setInterval(loadResource, POLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [path]);
   return result;

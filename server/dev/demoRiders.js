@@ -1,12 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { addDays } from '@peakward/training';
-import { saveSubscription } from '../src/repositories/users.js';
 import { openAuthSession } from '../src/services/authSessions.js';
-import { startPlan } from '../src/services/plans.js';
-import { updateProfile } from '../src/services/profile.js';
-import { getTrainingHistory } from '../src/services/progress.js';
-import { importActivities } from '../src/services/recordedActivities.js';
-import { addMilliseconds, DAY_MS, getLocalDate, HOUR_MS } from '../src/time.js';
+import { getLocalDate } from '../src/time.js';
 import { addDemoCourse } from './demoCourse.js';
 import { importDemoRaces } from './demoRaces.js';
 import { recordPlannedRides, recordUnplannedRides } from './demoRides.js';
@@ -17,11 +11,11 @@ import {
   findSubscriberSettings,
   getSubscriberStartDate,
 } from './demoSettings.js';
+import { createRiderActions } from './riderActions.js';
 import { SIMULATED_HEART_RATES } from './rides/simulateRide.js';
 
 /** @import { Dependencies, User } from '../src/types.js' */
 
-const SUBSCRIPTION_MS = 365 * DAY_MS;
 const FREE_HISTORY_DAY_COUNT = 28;
 const SUBSCRIBER_PROFILE = { ...DEMO_PROFILE, ...SIMULATED_HEART_RATES, strengthTable: 'men' };
 
@@ -29,40 +23,8 @@ const SUBSCRIBER_PROFILE = { ...DEMO_PROFILE, ...SIMULATED_HEART_RATES, strength
 const EARLIER_FTPS_W = [228, 236, 243];
 const FTP_PERIOD_DAY_COUNT = 42;
 
-// Returns the same services with their clock stopped in the daytime of a local date.
-function freezeClockOn(dependencies, date, timeZone) {
-  const noonUtc = new Date(`${date}T12:00:00Z`);
-  const isNextDay = getLocalDate(noonUtc, timeZone) > date;
-  const instant = isNextDay ? addMilliseconds(noonUtc, -12 * HOUR_MS) : noonUtc;
-  return { ...dependencies, clock: { now: () => instant } };
-}
-
 function signIn({ pool, clock }, identity) {
   return openAuthSession(pool, identity, clock.now());
-}
-
-// Signs the rider up, and returns what the rider can do on any past date.
-async function createRiderActions(dependencies, identity, signUpDate) {
-  const { timeZone } = identity;
-  const freezeOn = (date) => freezeClockOn(dependencies, date, timeZone);
-  const userId = (await signIn(freezeOn(signUpDate), identity)).user.id;
-  const createCommand = (raisedOn, fields) => ({
-    userId,
-    commandId: randomUUID(),
-    raisedOn,
-    ...fields,
-  });
-
-  return {
-    userId,
-    saveProfile: (date, profile) => updateProfile(freezeOn(date), createCommand(date, { profile })),
-    startPlan: (date, settings) => startPlan(freezeOn(date), createCommand(date, { settings })),
-    importRides: (date, rides) => importActivities(freezeOn(date), userId, rides),
-    async getStartingPoint(date) {
-      const { history } = await getTrainingHistory(freezeOn(date), userId);
-      return { startFitness: history.startFitness, longestSessionS: history.longestSessionS };
-    },
-  };
 }
 
 async function createFreeRider(dependencies, identity) {
@@ -84,14 +46,12 @@ async function createFreeRider(dependencies, identity) {
 }
 
 async function createSubscriber(dependencies, identity) {
-  const { pool, clock } = dependencies;
   const { timeZone } = identity;
-  const today = getLocalDate(clock.now(), timeZone);
+  const today = getLocalDate(dependencies.clock.now(), timeZone);
   const startDate = getSubscriberStartDate(today);
   const signUpDate = addDays(startDate, -EARLIER_FTPS_W.length * FTP_PERIOD_DAY_COUNT);
   const rider = await createRiderActions(dependencies, identity, signUpDate);
-  const expiresAt = addMilliseconds(clock.now(), SUBSCRIPTION_MS);
-  await saveSubscription(pool, rider.userId, { kind: 'active', expiresAt });
+  await rider.startSubscription();
 
   for (const [index, ftpW] of EARLIER_FTPS_W.entries()) {
     const firstDate = addDays(signUpDate, index * FTP_PERIOD_DAY_COUNT);
@@ -129,7 +89,7 @@ export const DEMO_RIDERS = [
     key: 'runner',
     label: 'Runner in mid-plan',
     email: 'runner@example.com',
-    create: (dependencies, identity) => createRunner(dependencies, identity, createRiderActions),
+    create: createRunner,
   },
 ];
 

@@ -1,15 +1,13 @@
-import {
-  addDays,
-  countDaysBetween,
-  createPlan,
-  getWeekday,
-  getWeekStartDate,
-} from '@peakward/training';
-import { saveSubscription } from '../src/repositories/users.js';
-import { getTrainingHistory } from '../src/services/progress.js';
-import { addMilliseconds, DAY_MS, getLocalDate } from '../src/time.js';
+import { addDays, countDaysBetween, getWeekday } from '@peakward/training';
+import { getLocalDate } from '../src/time.js';
 import { getUtcOffset } from './demoRides.js';
-import { listWeekLayouts } from './demoSettings.js';
+import {
+  buildAvailability,
+  findHardDaySettings,
+  getGoalDate,
+  getSubscriberStartDate,
+} from './demoSettings.js';
+import { createRiderActions } from './riderActions.js';
 import { createRandom } from './rides/random.js';
 import { SIMULATED_HEART_RATES } from './rides/simulateRide.js';
 import { simulateRun } from './rides/simulateRun.js';
@@ -20,12 +18,8 @@ const PROFILE = {
   weightKg: 64,
   ...SIMULATED_HEART_RATES,
 };
-const SUBSCRIPTION_MS = 365 * DAY_MS;
 const HISTORY_DAY_COUNT = 84;
-const ELAPSED_WEEK_COUNT = 4;
-const PLAN_WEEK_COUNT = 12;
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
-const DAY_LIMIT_S = { long: 150 * 60, other: 75 * 60 };
+const DAY_LIMITS = { longDayS: 150 * 60, otherDayS: 75 * 60 };
 
 /** The runner's habits before the plan: a name, a range of minutes and a share of threshold speed. */
 const HABIT_BY_WEEKDAY = {
@@ -78,36 +72,20 @@ function recordPlannedRuns({ sessions }, today, timeZone) {
     }));
 }
 
-function buildSettings(startDate, { restDays, longDay }, { startFitness, longestSessionS }) {
-  const availableDays = WEEKDAYS.filter((weekday) => !restDays.includes(weekday));
-  const getLimitS = (weekday) => DAY_LIMIT_S[weekday === longDay ? 'long' : 'other'];
+function buildSettings(startDate, layout, startingPoint) {
   return {
     sport: 'run',
     hoursPerWeek: 5.5,
-    availableDays,
-    maxDurationSByWeekday: Object.fromEntries(availableDays.map((day) => [day, getLimitS(day)])),
+    ...buildAvailability(layout, DAY_LIMITS),
     thresholdPaceSPerKm: THRESHOLD_PACE_S_PER_KM,
-    startFitness,
-    longestSessionS,
+    ...startingPoint,
     goalEvent: {
       name: 'Riverside Half',
-      date: addDays(startDate, PLAN_WEEK_COUNT * 7 - 1),
+      date: getGoalDate(startDate),
       type: 'run',
       distanceM: 21_098,
     },
   };
-}
-
-// The engine decides where hard days go, so this tries week layouts until today is one.
-function findSettings(startDate, today, history) {
-  const candidates = listWeekLayouts().map((layout) => buildSettings(startDate, layout, history));
-  const findWithKind = (kind) =>
-    candidates.find((settings) =>
-      createPlan(settings, { today: startDate, activities: [] }).sessions.some(
-        (session) => session.date === today && session.kind === kind,
-      ),
-    );
-  return findWithKind('threshold') ?? findWithKind('vo2');
 }
 
 /**
@@ -115,28 +93,22 @@ function findSettings(startDate, today, history) {
  *
  * @param {import('../src/types.js').Dependencies} dependencies
  * @param {{ timeZone: string }} identity
- * @param {Function} createRiderActions From demoRiders.js.
  * @returns {Promise<void>}
  */
-export async function createRunner(dependencies, identity, createRiderActions) {
-  const { pool, clock } = dependencies;
+export async function createRunner(dependencies, identity) {
   const { timeZone } = identity;
-  const today = getLocalDate(clock.now(), timeZone);
-  const startDate = addDays(getWeekStartDate(today), -ELAPSED_WEEK_COUNT * 7);
+  const today = getLocalDate(dependencies.clock.now(), timeZone);
+  const startDate = getSubscriberStartDate(today);
   const signUpDate = addDays(startDate, -HISTORY_DAY_COUNT);
   const runner = await createRiderActions(dependencies, identity, signUpDate);
-  const expiresAt = addMilliseconds(clock.now(), SUBSCRIPTION_MS);
-  await saveSubscription(pool, runner.userId, { kind: 'active', expiresAt });
+  await runner.startSubscription();
   await runner.saveProfile(signUpDate, PROFILE);
   await runner.importRides(startDate, recordHabitualRuns(signUpDate, startDate, timeZone));
 
-  const startClock = {
-    now: () => new Date(`${startDate}T12:00:00${getUtcOffset(startDate, timeZone)}`),
-  };
-  const { runHistory } = await getTrainingHistory(
-    { ...dependencies, clock: startClock },
-    runner.userId,
+  const startingPoint = await runner.getStartingPoint(startDate, 'run');
+  const settings = findHardDaySettings(today, (layout) =>
+    buildSettings(startDate, layout, startingPoint),
   );
-  const { plan } = await runner.startPlan(startDate, findSettings(startDate, today, runHistory));
+  const { plan } = await runner.startPlan(startDate, settings);
   await runner.importRides(today, recordPlannedRuns(plan, today, timeZone));
 }

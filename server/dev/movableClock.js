@@ -19,11 +19,11 @@ export async function createMovableClock(pool, startInstant) {
 
   const now = () => new Date(Date.now() + offsetMs);
 
-  async function advance(durationMs) {
+  async function advanceClock(durationMs) {
     offsetMs += durationMs;
     await pool.query('UPDATE dev_clock SET offset_ms = $1', [offsetMs]);
   }
 
-  if (startInstant !== undefined) await advance(new Date(startInstant) - now());
-  return { now, getOffsetMs: () => offsetMs, advance };
+  if (startInstant !== undefined) await advanceClock(new Date(startInstant) - now());
+  return { now, getOffsetMs: () => offsetMs, advance: advanceClock };
 }

@@ -3,6 +3,8 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
+const UNUSED_SMTP_URL = 'smtp://unused.invalid';
+
 /**
  * @param {string} path Relative to `server/`.
  * @param {Record<string, string>} environment Replaces that of this process.
@@ -15,21 +17,25 @@ export function spawnScript(path, environment) {
 }
 
 /**
- * Starts the production entry point as its own process, on a free port.
+ * Starts the production entry point as its own process.
  *
- * @param {{ databaseUrl: string, smtpUrl: string }} addresses
- * @returns {Promise<ReturnType<typeof spawnScript> & { url: string, logEntries: object[], stop: () => Promise<unknown> }>}
+ * @param {{ databaseUrl: string, smtpUrl?: string, port?: number }} options By default, the port is
+ *   a free one and no mail can be sent.
+ * @returns {Promise<ReturnType<typeof spawnScript> & {
+ *   url: string, port: number, logEntries: object[], stop: (signal?: string) => Promise<number | null>
+ * }>} `stop` resolves with the exit code.
  */
-export async function startServerProcess({ databaseUrl, smtpUrl }) {
+export async function startServerProcess({ databaseUrl, smtpUrl = UNUSED_SMTP_URL, port = 0 }) {
   const { child, exitCode } = spawnScript('src/main.js', {
     DATABASE_URL: databaseUrl,
     SMTP_URL: smtpUrl,
     MAIL_FROM: 'sign-in@example.com',
     SIGN_IN_SECRET: 's'.repeat(32),
-    PORT: '0',
+    PORT: String(port),
   });
+  child.stderr.pipe(process.stderr);
   const logEntries = [];
-  const port = await new Promise((resolve, reject) => {
+  const listeningPort = await new Promise((resolve, reject) => {
     exitCode.then((code) => reject(new Error(`The server exited with code ${code}.`)));
     createInterface({ input: child.stdout }).on('line', (line) => {
       const entry = JSON.parse(line);
@@ -38,9 +44,10 @@ export async function startServerProcess({ databaseUrl, smtpUrl }) {
     });
   });
 
-  function stop() {
-    child.kill();
+  function stopServer(signal = 'SIGTERM') {
+    child.kill(signal);
     return exitCode;
   }
-  return { child, exitCode, url: `http://127.0.0.1:${port}`, logEntries, stop };
+  const url = `http://127.0.0.1:${listeningPort}`;
+  return { child, exitCode, url, port: listeningPort, logEntries, stop: stopServer };
 }

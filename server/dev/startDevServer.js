@@ -92,7 +92,7 @@ export async function startDevServer({ databaseUrl, port, startInstant, demoTime
   await startWorkers(dependencies);
   const realtime = await startRealtime(dependencies, server);
 
-  async function close() {
+  async function closeServer() {
     server.close();
     // Browsers keep connections open that never carry a request.
     server.closeAllConnections();
@@ -100,5 +100,5 @@ export async function startDevServer({ databaseUrl, port, startInstant, demoTime
     await pool.end();
     await fileReader.close();
   }
-  return { url, dependencies, close };
+  return { url, dependencies, close: closeServer };
 }

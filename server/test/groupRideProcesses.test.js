@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { spawnServer } from '../dev/spawnServer.js';
+import { startServerProcess } from '../dev/serverProcess.js';
 import { SECOND_MS } from '../src/time.js';
 import { acceptInvite, createGroupRide, openSocket, TICK } from './support/groupRides.js';
 import { signInPhone } from './support/phone.js';
@@ -9,7 +9,10 @@ import { setUpTestServer } from './support/testServer.js';
 const server = setUpTestServer();
 
 async function startProcess(port) {
-  const child = await spawnServer({ databaseUrl: server.pool.options.connectionString, port });
+  const child = await startServerProcess({
+    databaseUrl: server.pool.options.connectionString,
+    port,
+  });
   onTestFinished(() => child.stop());
   return child;
 }
@@ -58,9 +61,9 @@ test('riders on two processes share one ride', async () => {
   await host.send('tick', TICK);
   await guest.send('tick', { ...TICK, speedKmh: 26 });
 
-  const isOf = (rider) => (tick) => tick.riderId === rider.riderId;
-  expect(await guest.waitForEvent('tick', isOf(host))).toMatchObject({ speedKmh: 36 });
-  expect((await host.waitForEvent('tick', isOf(guest))).speedKmh).toBeGreaterThan(26);
+  const isFromRider = (rider) => (tick) => tick.riderId === rider.riderId;
+  expect(await guest.waitForEvent('tick', isFromRider(host))).toMatchObject({ speedKmh: 36 });
+  expect((await host.waitForEvent('tick', isFromRider(guest))).speedKmh).toBeGreaterThan(26);
 });
 
 test('a process with connected riders stops cleanly on SIGTERM', async () => {

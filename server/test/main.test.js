@@ -27,7 +27,7 @@ async function startProductionServer() {
     databaseUrl: database.databaseUrl,
     smtpUrl: inbox.smtpUrl,
   });
-  onTestFinished(server.stop);
+  onTestFinished(() => server.stop());
   const waitForLog = (isMatch) =>
     vi.waitUntil(() => server.logEntries.find(isMatch), { timeout: 20_000 });
   return { ...server, waitForLog, http: supertest(server.url) };

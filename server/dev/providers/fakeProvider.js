@@ -28,7 +28,7 @@ function createFakeProvider(providerId, { clock, baseUrl }) {
     if (provider.mode === 'failing') throw new Error(`${provider.name} answered 503.`);
   }
 
-  function authenticate({ credentials }) {
+  function authenticateAccount({ credentials }) {
     assertReachable();
     if (provider.mode === 'expired' || revokedTokens.has(credentials.accessToken)) {
       throw new CredentialsRejectedError(`${provider.name} answered 401.`);
@@ -61,11 +61,11 @@ function createFakeProvider(providerId, { clock, baseUrl }) {
     },
 
     async unlink(account) {
-      revokedTokens.add(authenticate(account).accessToken);
+      revokedTokens.add(authenticateAccount(account).accessToken);
     },
 
     async listActivities(account, { since, cursor }) {
-      const rides = listFakeRides(providerId, authenticate(account).linkedOn).filter(
+      const rides = listFakeRides(providerId, authenticateAccount(account).linkedOn).filter(
         ({ start }) => since === null || new Date(start) >= since,
       );
       const endIndex = Number(cursor) + PAGE_SIZE;
@@ -76,27 +76,27 @@ function createFakeProvider(providerId, { clock, baseUrl }) {
     },
 
     async listRecoveryDays(account, range) {
-      authenticate(account);
+      authenticateAccount(account);
       return listFakeRecoveryDays(providerId, range);
     },
 
     async sendSession(account, session) {
-      authenticate(account);
+      authenticateAccount(account);
       sessionById.set(session.id, session);
     },
 
     async deleteSession(account, sessionId) {
-      authenticate(account);
+      authenticateAccount(account);
       sessionById.delete(sessionId);
     },
 
     async listEvents(account, period) {
-      authenticate(account);
+      authenticateAccount(account);
       return FAKE_PLATFORMS[providerId].hasCalendar ? listFakeEvents(period) : [];
     },
 
     async listRaceResults(account, { since }) {
-      return listFakeRaceResults(providerId, authenticate(account).linkedOn).filter(
+      return listFakeRaceResults(providerId, authenticateAccount(account).linkedOn).filter(
         ({ start }) => since === null || new Date(start) >= since,
       );
     },

@@ -42,9 +42,9 @@ function advanceSpeed(speed, powerW, grade) {
  */
 export function advanceHeartRate(heartRate, intensity, elapsedS) {
   const { thresholdHr, maxHr } = SIMULATED_HEART_RATES;
-  const steady = IDLE_HR + (thresholdHr - IDLE_HR) * intensity ** 1.2;
-  const target = Math.min(maxHr, steady + elapsedS * HEART_RATE_DRIFT_BPM_PER_S);
-  return heartRate + (target - heartRate) / HEART_RATE_LAG_S;
+  const steadyBpm = IDLE_HR + (thresholdHr - IDLE_HR) * intensity ** 1.2;
+  const targetBpm = Math.min(maxHr, steadyBpm + elapsedS * HEART_RATE_DRIFT_BPM_PER_S);
+  return heartRate + (targetBpm - heartRate) / HEART_RATE_LAG_S;
 }
 
 function recordSteps(random, { steps, ftpW, isOutdoor }) {
