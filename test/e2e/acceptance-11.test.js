@@ -1,5 +1,5 @@
 import { expect, test } from './fixtures.js';
-import { saveRide, startSensorRide } from './flows.js';
+import { dropNextResponse, saveRide, startSensorRide } from './flows.js';
 
 const listRecordedRides = ({ activities }) => activities.filter(({ source }) => source === 'app');
 
@@ -22,11 +22,7 @@ test('a ride finished offline is in History at once', async ({ phone }) => {
 test('a ride finished offline syncs once, as the phone built it', async ({ phone }) => {
   await phone.launch();
   const phoneRides = listRecordedRides((await phone.readCache()).rider);
-  const dropAnswer = async (route) => {
-    await route.fetch();
-    await route.abort();
-  };
-  await phone.page.route('**/v1/activities', dropAnswer, { times: 1 });
+  await dropNextResponse(phone, '**/v1/activities');
 
   await phone.setOffline(false);
 

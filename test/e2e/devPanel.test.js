@@ -1,14 +1,19 @@
 import { expect, test } from './fixtures.js';
 
+async function openPanelAsSubscriber({ page, apiUrl, previewUrl }) {
+  await page.goto(`${previewUrl}/preview.html?api=${apiUrl}`);
+  const app = page.frameLocator('iframe');
+  await page.getByRole('button', { name: /Subscriber/ }).click();
+  await expect(app.getByText('Threshold · key session')).toBeVisible();
+  return app;
+}
+
 test('the dev panel signs in a demo rider and moves the date for the app', async ({
   page,
   apiUrl,
   previewUrl,
 }) => {
-  await page.goto(`${previewUrl}/preview.html?api=${apiUrl}`);
-  const app = page.frameLocator('iframe');
-  await page.getByRole('button', { name: /Subscriber/ }).click();
-  await expect(app.getByText('Threshold · key session')).toBeVisible();
+  const app = await openPanelAsSubscriber({ page, apiUrl, previewUrl });
 
   await page.getByRole('button', { name: '+1 day' }).click();
 
@@ -33,4 +38,18 @@ test('the dev panel switches Bluetooth off and skips ride time', async ({
   await page.getByRole('button', { name: '+60 min' }).click();
 
   await expect(app.getByText('Finish to save your ride.')).toBeVisible();
+});
+
+test('the dev panel sends an invite and adds a simulated rider', async ({
+  page,
+  apiUrl,
+  previewUrl,
+}) => {
+  const app = await openPanelAsSubscriber({ page, apiUrl, previewUrl });
+
+  await page.getByRole('button', { name: 'Get an invite' }).click();
+  await expect(app.getByText('4 of 10 riders')).toBeVisible();
+  await page.getByRole('button', { name: 'Add a rider' }).click();
+
+  await expect(app.getByText('5 of 10 riders')).toBeVisible();
 });

@@ -176,3 +176,17 @@ export async function onboardWithoutFtp(phone) {
   await phone.fill('Weight', '70');
   await finishOnboarding(phone);
 }
+
+/**
+ * Lets the next request to `urlPattern` reach the server, and aborts it before its response.
+ *
+ * @param {Phone} phone
+ * @param {string} urlPattern
+ */
+export async function dropNextResponse({ page }, urlPattern) {
+  const dropResponse = async (route) => {
+    await route.fetch();
+    await route.abort();
+  };
+  await page.route(urlPattern, dropResponse, { times: 1 });
+}

@@ -2,8 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { readFitRecording } from '../../server/src/files/readFitRecording.js';
 import { expect, test } from './fixtures.js';
 import {
-  fillGoal,
-  finishOnboarding,
+  onboardWithoutFtp,
   pairDevice,
   saveRide,
   skipToTestEffort,
@@ -154,12 +153,7 @@ test('a free rider shares a ride as a FIT activity', async ({ phone }) => {
 });
 
 test('the FTP of a test applies only once it is confirmed', async ({ phone }) => {
-  await phone.launchAs('new');
-  await fillGoal(phone);
-  await phone.tap('Continue');
-  await phone.choose('Estimate later');
-  await phone.fill('Weight', '70');
-  await finishOnboarding(phone);
+  await onboardWithoutFtp(phone);
   await startSensorRide(phone);
   await skipToTestEffort(phone);
   await phone.skipRideTime(1200);

@@ -1,5 +1,5 @@
 import { expect, test } from './fixtures.js';
-import { reportTwoDayIllness, skipTodaysSession } from './flows.js';
+import { dropNextResponse, reportTwoDayIllness, skipTodaysSession } from './flows.js';
 
 async function listCauseTypes(phone) {
   const { planId } = await phone.fetchFromServer();
@@ -34,11 +34,7 @@ test('an offline replan survives a restart, and the server computes the same pla
 
 test('a command whose answer is lost is applied once', async ({ phone }) => {
   await phone.launchAs('subscriber');
-  const dropAnswer = async (route) => {
-    await route.fetch();
-    await route.abort();
-  };
-  await phone.page.route('**/triggers', dropAnswer, { times: 1 });
+  await dropNextResponse(phone, '**/triggers');
 
   await skipTodaysSession(phone);
   await expect(phone.getText('Session skipped')).toBeVisible();
