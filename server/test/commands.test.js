@@ -83,8 +83,12 @@ describe('a command applies once', () => {
     await runWhileLocked(
       (client) => client.query('LOCK TABLE commands IN SHARE MODE'),
       async () => {
-        const terminate = (pid) => server.pool.query('SELECT pg_terminate_backend($1)', [pid]);
-        await Promise.all([sendSkip().expect(500), waitForBlockedBackendPid().then(terminate)]);
+        const terminateBackend = (pid) =>
+          server.pool.query('SELECT pg_terminate_backend($1)', [pid]);
+        await Promise.all([
+          sendSkip().expect(500),
+          waitForBlockedBackendPid().then(terminateBackend),
+        ]);
       },
     );
 

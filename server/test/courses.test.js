@@ -51,9 +51,9 @@ describe('an upload', () => {
 
   test('takes the name of its file if it has none', async () => {
     const { phone } = await onboardRider(server);
-    const unnamed = buildCourseGpx({ name: '', distanceM: 40_000, hills: null });
+    const unnamedGpx = buildCourseGpx({ name: '', distanceM: 40_000, hills: null });
 
-    const { body } = await uploadCourse(phone, unnamed, { fileName: 'Étape 2027.GPX' });
+    const { body } = await uploadCourse(phone, unnamedGpx, { fileName: 'Étape 2027.GPX' });
 
     expect(body.name).toBe('Étape 2027');
   });
@@ -88,7 +88,7 @@ describe('an upload', () => {
   test('is refused at the limit on courses', async () => {
     const { phone } = await onboardRider(server);
     const course = readCourseFile(GPX);
-    for (let count = 0; count < LIMITS.courseCount.max; count += 1) {
+    for (let index = 0; index < LIMITS.courseCount.max; index += 1) {
       const key = { userId: phone.userId, courseId: randomUUID() };
       await storeCourse(server.dependencies, key, course);
     }

@@ -30,9 +30,9 @@ async function startServer(startInstant) {
 
 async function signInDemoRider(http, key, timeZone = 'UTC') {
   const { body } = await http.post(`/dev/riders/${key}`).send({ timeZone }).expect(200);
-  const request = (method, path) => http[method](path).auth(body.token, { type: 'bearer' });
-  const getBody = async (path) => (await request('get', path).expect(200)).body;
-  return { user: body.user, request, getBody, getState: () => getBody('/v1/rider') };
+  const sendRequest = (method, path) => http[method](path).auth(body.token, { type: 'bearer' });
+  const getBody = async (path) => (await sendRequest('get', path).expect(200)).body;
+  return { user: body.user, request: sendRequest, getBody, getState: () => getBody('/v1/rider') };
 }
 
 function listPastStatuses(plan, today) {
@@ -80,7 +80,7 @@ test('a worker imports an uploaded file', async () => {
 });
 
 describe('the consent page', () => {
-  async function decide(decision) {
+  async function sendDecision(decision) {
     const rider = await signInDemoRider(await startServer(MONDAY), 'new');
     const { body } = await rider.request('post', '/v1/connections/bikeComputerB/authorizations');
     const response = await fetch(body.url, {
@@ -92,7 +92,7 @@ describe('the consent page', () => {
   }
 
   test('gives a code that links the provider on Allow', async () => {
-    const { request, outcome } = await decide('allow');
+    const { request, outcome } = await sendDecision('allow');
 
     const { body } = await request('post', '/v1/connections/bikeComputerB')
       .send(outcome)
@@ -102,7 +102,7 @@ describe('the consent page', () => {
   });
 
   test('gives an error on Deny', async () => {
-    const { outcome } = await decide('deny');
+    const { outcome } = await sendDecision('deny');
 
     expect(outcome).toEqual({ error: 'access_denied', state: expect.any(String) });
   });
@@ -127,9 +127,9 @@ describe('the clock', () => {
     const { offsetMs } = (await http.get('/dev/clock')).body;
     await http.post('/dev/clock/advance').send({ dayCount: 3 }).expect(200);
 
-    const restarted = await startServer();
+    const restartedServer = await startServer();
 
-    await restarted.get('/dev/clock').expect(200, { offsetMs: offsetMs + 3 * DAY_MS });
+    await restartedServer.get('/dev/clock').expect(200, { offsetMs: offsetMs + 3 * DAY_MS });
   });
 
   test.each([

@@ -176,7 +176,7 @@ describe('an invite', () => {
 
 describe('guessing codes', () => {
   async function guessWrongly(phone, guessCount) {
-    for (let count = 0; count < guessCount; count += 1) {
+    for (let attempt = 0; attempt < guessCount; attempt += 1) {
       expectError(await acceptInvite(phone, UNKNOWN_CODE), 404, 'inviteNotFound');
     }
   }

@@ -26,9 +26,9 @@ describe('access', () => {
 
   test("the ride's id does not admit a rider without an invite", async () => {
     const { url, ride } = await openLobby(server);
-    const stranger = openSocket(url, (await signInPhone(server)).token);
+    const nonMember = openSocket(url, (await signInPhone(server)).token);
 
-    expect((await stranger.send('join', { rideId: ride.id })).error.code).toBe('notFound');
+    expect((await nonMember.send('join', { rideId: ride.id })).error.code).toBe('notFound');
   });
 
   test('a socket is disconnected when its rider signs out', async () => {
@@ -62,7 +62,7 @@ describe('access', () => {
 
   test('the 21st event in 5 seconds is refused', async () => {
     const client = openSocket(await startSocketServer(server), (await signInPhone(server)).token);
-    for (let count = 0; count < 20; count += 1) await client.send('leave');
+    for (let attempt = 0; attempt < 20; attempt += 1) await client.send('leave');
 
     expect((await client.send('leave')).error.code).toBe('rateLimited');
   });

@@ -94,13 +94,13 @@ describe('a batch of ticks', () => {
 
   test('does not band riders of different rides', async () => {
     const { ride, host } = await openLiveRide(server);
-    const stranger = await signInPhone(server);
-    const { ride: otherRide } = (await createGroupRide(stranger)).body;
-    await startRide(server.dependencies, { userId: stranger.userId, rideId: otherRide.id });
+    const nonMember = await signInPhone(server);
+    const { ride: otherRide } = (await createGroupRide(nonMember)).body;
+    await startRide(server.dependencies, { userId: nonMember.userId, rideId: otherRide.id });
 
     const results = await applyTicks(server.dependencies, [
       buildRequest(host.phone, ride),
-      buildRequest(stranger, otherRide, { ...TICK, speedKmh: 20 }),
+      buildRequest(nonMember, otherRide, { ...TICK, speedKmh: 20 }),
     ]);
 
     expect(results).toMatchObject([{ speedKmh: 36 }, { speedKmh: 20 }]);

@@ -140,13 +140,13 @@ describe('the hourly refresh', () => {
 
 test('resubscribing replans what was missed, once', async () => {
   const { phone, planId } = await onboardRider(server);
-  const reconcile = async () =>
+  const reconcileActivities = async () =>
     (await phone.sendTrigger(planId, { type: 'reconcileActivities' }).expect(200)).body.plan;
   server.clock.setDate('2027-03-19');
-  const frozenPlan = await reconcile();
+  const frozenPlan = await reconcileActivities();
 
   await phone.verifyPurchase(getStore().sell('monthly')).expect(200);
 
-  expect((await reconcile()).version).toBe(frozenPlan.version + 1);
-  expect((await reconcile()).version).toBe(frozenPlan.version + 1);
+  expect((await reconcileActivities()).version).toBe(frozenPlan.version + 1);
+  expect((await reconcileActivities()).version).toBe(frozenPlan.version + 1);
 });

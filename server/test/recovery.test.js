@@ -143,10 +143,16 @@ describe('switching off', () => {
 
   test('wins against uploads in flight', async () => {
     const phone = await onboardConsentingPhone(server);
-    const upload = (daysAgo) =>
+    const uploadDay = (daysAgo) =>
       phone.saveDays([createRecoveryDay({ date: addDays(TODAY, -daysAgo) })]);
 
-    await Promise.all([upload(1), upload(2), phone.disableRecovery(), upload(3), upload(4)]);
+    await Promise.all([
+      uploadDay(1),
+      uploadDay(2),
+      phone.disableRecovery(),
+      uploadDay(3),
+      uploadDay(4),
+    ]);
 
     expect(await phone.countStoredDays()).toBe(0);
   });

@@ -46,9 +46,9 @@ describe('requesting a code', () => {
   test('answers the same for known and unknown addresses', async () => {
     await signInPhone(server, { email: EMAIL });
 
-    const known = await requestCode().expect(202, { resendAfterS: 30 });
+    const knownAddressResponse = await requestCode().expect(202, { resendAfterS: 30 });
 
-    await requestCode('unknown@example.com').expect(202, known.body);
+    await requestCode('unknown@example.com').expect(202, knownAddressResponse.body);
   });
 
   test('stores neither the code nor the token', async () => {
@@ -176,7 +176,7 @@ describe('submitting a code', () => {
 
 describe('rate limits', () => {
   async function exhaustAddressLimit() {
-    for (let count = 0; count < 10; count += 1) {
+    for (let attempt = 0; attempt < 10; attempt += 1) {
       await requestCode().expect(202);
       server.clock.advance(MINUTE_MS);
     }

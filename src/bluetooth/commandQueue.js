@@ -21,7 +21,7 @@ const DEFAULT_TIMEOUT_MS = 3000;
  */
 export function createCommandQueue(connection, scheduler) {
   let previousCommand = Promise.resolve();
-  let active = null;
+  let activeCommand = null;
   let isClosed = false;
 
   async function runCommand({ uuid, bytes, hasResponse, timeoutMs = DEFAULT_TIMEOUT_MS }) {
@@ -29,7 +29,7 @@ export function createCommandQueue(connection, scheduler) {
     let cancelTimeout;
     try {
       return await new Promise((resolve, reject) => {
-        active = { uuid, opcode: bytes[0], resolve, reject };
+        activeCommand = { uuid, opcode: bytes[0], resolve, reject };
         cancelTimeout = scheduler.scheduleAt(scheduler.now() + timeoutMs, () =>
           reject(new Error(`The command on ${uuid} timed out after ${timeoutMs} ms.`)),
         );
@@ -39,7 +39,7 @@ export function createCommandQueue(connection, scheduler) {
       });
     } finally {
       cancelTimeout();
-      active = null;
+      activeCommand = null;
     }
   }
 
@@ -54,11 +54,15 @@ export function createCommandQueue(connection, scheduler) {
     request: (uuid, bytes, timeoutMs) =>
       enqueueCommand({ uuid, bytes, hasResponse: true, timeoutMs }),
     receiveResponse(uuid, response) {
-      if (active?.uuid === uuid && active.opcode === response?.opcode) active.resolve(response);
+      if (activeCommand?.uuid === uuid && activeCommand.opcode === response?.opcode) {
+        activeCommand.resolve(response);
+      }
     },
     close() {
       isClosed = true;
-      active?.reject(new Error(`The connection closed during the command on ${active.uuid}.`));
+      activeCommand?.reject(
+        new Error(`The connection closed during the command on ${activeCommand.uuid}.`),
+      );
     },
   };
 }

@@ -54,9 +54,14 @@ export function openDeviceLink({ deviceId, transport, scheduler, onValues, onSta
     try {
       const connection = await transport.connect(deviceId, () => scheduleRetry(attempt));
       if (attempt !== currentAttempt) return;
-      const opened = await openDeviceSession({ connection, scheduler, onValues, onStatusChange });
+      const openedSession = await openDeviceSession({
+        connection,
+        scheduler,
+        onValues,
+        onStatusChange,
+      });
       if (attempt !== currentAttempt) return;
-      session = opened;
+      session = openedSession;
     } catch {
       scheduleRetry(attempt);
       return;

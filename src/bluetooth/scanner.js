@@ -41,14 +41,14 @@ export function createScanner(transport, onChange) {
 
   // The name and the services may arrive in separate packets.
   function mergeAdvertisement({ id, name, serviceUuids }) {
-    const known = advertisementById.get(id);
-    const merged = {
+    const knownAdvertisement = advertisementById.get(id);
+    const mergedAdvertisement = {
       id,
-      name: name ?? known?.name ?? null,
-      serviceUuids: [...new Set([...(known?.serviceUuids ?? []), ...serviceUuids])],
+      name: name ?? knownAdvertisement?.name ?? null,
+      serviceUuids: [...new Set([...(knownAdvertisement?.serviceUuids ?? []), ...serviceUuids])],
     };
-    if (JSON.stringify(merged) === JSON.stringify(known)) return;
-    advertisementById.set(id, merged);
+    if (JSON.stringify(mergedAdvertisement) === JSON.stringify(knownAdvertisement)) return;
+    advertisementById.set(id, mergedAdvertisement);
     foundDevices = [...advertisementById.values()]
       .map((found) => ({ id: found.id, name: found.name, roles: findRoles(found) }))
       .filter(({ roles }) => roles.length > 0);

@@ -8,16 +8,16 @@ const STOP_DELAY_MS = 1500;
  * @returns {() => () => void} Acquires the connections, and returns a function that releases them.
  */
 export function shareConnections(devices) {
-  let holderCount = 0;
+  let referenceCount = 0;
   let stopTimer = null;
 
   return function acquireConnections() {
-    holderCount += 1;
+    referenceCount += 1;
     clearTimeout(stopTimer);
     devices.start();
     return function releaseConnections() {
-      holderCount -= 1;
-      if (holderCount === 0) stopTimer = setTimeout(devices.stop, STOP_DELAY_MS);
+      referenceCount -= 1;
+      if (referenceCount === 0) stopTimer = setTimeout(devices.stop, STOP_DELAY_MS);
     };
   };
 }

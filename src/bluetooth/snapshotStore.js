@@ -19,9 +19,9 @@ export function createSnapshotStore(buildSnapshot) {
     },
     getSnapshot: () => snapshot,
     publish() {
-      const next = buildSnapshot();
-      if (Object.keys(next).every((key) => next[key] === snapshot[key])) return;
-      snapshot = next;
+      const nextSnapshot = buildSnapshot();
+      if (Object.keys(nextSnapshot).every((key) => nextSnapshot[key] === snapshot[key])) return;
+      snapshot = nextSnapshot;
       listeners.forEach((listener) => listener());
     },
   };

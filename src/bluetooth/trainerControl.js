@@ -35,8 +35,12 @@ export async function openTrainerControl({ connection, queue, scheduler, onStatu
   let isClosed = false;
 
   // Lost control is not requested again unasked, because two apps would fight over the trainer.
-  const onControlLost = () => setStatus('lost');
-  const protocol = await openTrainerProtocol({ connection, queue, onControlLost });
+  const handleControlLost = () => setStatus('lost');
+  const protocol = await openTrainerProtocol({
+    connection,
+    queue,
+    onControlLost: handleControlLost,
+  });
   if (!protocol) status = 'unsupported';
 
   function setStatus(nextStatus) {

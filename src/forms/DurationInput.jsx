@@ -18,12 +18,12 @@ const MAX_LENGTH_BY_PART = { hours: 2, minutes: 3, seconds: 2 };
 export function DurationInput({ name, check }) {
   const { t } = useTranslation();
 
-  function validate(durationS, values) {
+  function validateDuration(durationS, values) {
     if (Number.isNaN(durationS)) return t('running.time.invalid');
     return durationS ? check(durationS, values) : t('running.time.required');
   }
 
-  const { field, fieldState } = useController({ name, rules: { validate } });
+  const { field, fieldState } = useController({ name, rules: { validate: validateDuration } });
   const [parts, setParts] = useState(() => splitDuration(field.value));
 
   function changePart(part, text) {

@@ -77,8 +77,8 @@ function updateCard(game, route) {
   if (game.card && game.elapsedS < game.card.untilS) return game;
   const landmark = listLandmarks(route)[game.shownCount];
   if (!landmark || landmark.distanceM > game.distanceM) return closeCard(game);
-  const next = { ...game, shownCount: game.shownCount + 1 };
-  return isAnswered(game, landmark) ? closeCard(next) : openCard(next, landmark);
+  const nextGame = { ...game, shownCount: game.shownCount + 1 };
+  return isAnswered(game, landmark) ? closeCard(nextGame) : openCard(nextGame, landmark);
 }
 
 /**

@@ -64,7 +64,7 @@ export function createLiveGame(ride, { mode, route }) {
     return countIntervals(game) > countIntervals(savedGame);
   }
 
-  function catchUp() {
+  function advanceToRideTime() {
     const snapshot = ride.getSnapshot();
     while (game.elapsedS < snapshot.durationS) {
       game = advance(game, route, describeSecond(ride.setup, snapshot, game.elapsedS));
@@ -83,8 +83,8 @@ export function createLiveGame(ride, { mode, route }) {
       publish();
     },
     followRide() {
-      catchUp();
-      return ride.subscribe(catchUp);
+      advanceToRideTime();
+      return ride.subscribe(advanceToRideTime);
     },
   };
 }

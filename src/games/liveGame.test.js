@@ -155,14 +155,14 @@ describe('Explore', () => {
 
   test('moves a manual ride as far while the phone is locked', async () => {
     const options = { route: CLIMB, isManual: true };
-    const awake = await startGame('explore', options);
-    await awake.advanceSeconds(300);
-    const locked = await startGame('explore', options);
+    const foregroundGame = await startGame('explore', options);
+    await foregroundGame.advanceSeconds(300);
+    const backgroundGame = await startGame('explore', options);
 
-    locked.jumpClock(299);
-    await locked.advanceSeconds(1);
+    backgroundGame.jumpClock(299);
+    await backgroundGame.advanceSeconds(1);
 
-    expect(locked.game.getSnapshot()).toEqual(awake.game.getSnapshot());
+    expect(backgroundGame.game.getSnapshot()).toEqual(foregroundGame.game.getSnapshot());
   });
 
   test('does not move through seconds that have no readings', async () => {

@@ -48,18 +48,18 @@ export const countUnlockedClues = ({ clueProgress }) => Math.floor(clueProgress)
  */
 export function advanceSecretStage(game, route, { accuracy, isEasy }) {
   const gain = CLUES_PER_SESSION[accuracy] / game.plannedS;
-  const next = {
+  const nextGame = {
     ...game,
     elapsedS: game.elapsedS + 1,
     clueProgress: Math.min(game.clueProgress + gain, route.clues.length),
     isOnTarget: accuracy === 'onTarget',
   };
-  const isClueWaiting = countUnlockedClues(next) > next.shownCount;
-  if (!isClueWaiting || !isEasy || next.elapsedS < next.nextShowS) return next;
+  const isClueWaiting = countUnlockedClues(nextGame) > nextGame.shownCount;
+  if (!isClueWaiting || !isEasy || nextGame.elapsedS < nextGame.nextShowS) return nextGame;
   return {
-    ...next,
-    shownCount: next.shownCount + 1,
-    nextShowS: next.elapsedS + MIN_CLUE_SPACING_S,
+    ...nextGame,
+    shownCount: nextGame.shownCount + 1,
+    nextShowS: nextGame.elapsedS + MIN_CLUE_SPACING_S,
   };
 }
 

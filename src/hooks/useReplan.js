@@ -17,7 +17,7 @@ export function useReplan({ closes } = {}) {
   const isLocked = useSelector(selectIsAdaptationLocked);
   const plan = useSelector(selectPlan);
 
-  return function replan(trigger) {
+  return function requestReplan(trigger) {
     if (isLocked && isPaidTrigger(trigger, plan)) {
       const openScreen = closes === 'sheet' ? navigation.replace : navigation.navigate;
       openScreen('Paywall', { trigger, closesOpener: closes === 'form' });

@@ -138,7 +138,7 @@ export function createRecorder({ state, journal, devices, clock, location, onCue
     if (cue && nowMs - state.recordedUntilMs < SAMPLE_INTERVAL_MS) onCue?.(cue);
   }
 
-  function catchUp() {
+  function advanceToNow() {
     const nowMs = clock.now();
     if (status === 'riding') {
       // The phone's clock was set back.
@@ -159,21 +159,21 @@ export function createRecorder({ state, journal, devices, clock, location, onCue
     resume() {
       if (status === 'riding' || status === 'ended') return;
       if (state.durationS >= LIMITS.activityDurationS.max) return;
-      pollTimer ??= setInterval(catchUp, POLL_INTERVAL_MS);
-      if (!isManual) unsubscribeFromPackets ??= devices.subscribeToPackets(catchUp);
-      unsubscribeFromGps ??= outdoorSensors?.subscribe(catchUp);
+      pollTimer ??= setInterval(advanceToNow, POLL_INTERVAL_MS);
+      if (!isManual) unsubscribeFromPackets ??= devices.subscribeToPackets(advanceToNow);
+      unsubscribeFromGps ??= outdoorSensors?.subscribe(advanceToNow);
       startRiding(clock.now());
       publish();
     },
     pause() {
       if (status !== 'riding' && status !== 'autoPaused') return;
-      catchUp();
+      advanceToNow();
       stopRiding('paused');
       publish();
     },
     applyCommand(buildEvent) {
       if (status === 'ended') return;
-      catchUp();
+      advanceToNow();
       recordEvent(buildEvent());
       if (status === 'riding') resistance?.holdTarget(clock.now());
       flushJournal();

@@ -54,7 +54,7 @@ function assembleRide(state, journal, dependencies) {
     ]);
   }
 
-  function close() {
+  function closeRide() {
     pause();
     recorder.end();
   }
@@ -80,7 +80,7 @@ function assembleRide(state, journal, dependencies) {
     getSnapshot,
     resume,
     pause,
-    close,
+    close: closeRide,
     skipStep: () => applyCommand(() => ['skip']),
     extendStep: (durationS) => applyCommand(() => ['extend', durationS]),
     setMode: (mode) => applyCommand(() => ['settings', { mode }]),
@@ -103,7 +103,7 @@ function assembleRide(state, journal, dependencies) {
       return saving;
     },
     async discard() {
-      close();
+      closeRide();
       await journal.remove();
     },
   };

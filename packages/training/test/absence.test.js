@@ -30,7 +30,7 @@ import { addRace, addTimeOff, moveSession, reportIllness } from '../testing/trig
 
 const TUESDAY = '2027-03-30';
 
-const fallIll = (startDate, dayCount, settings = buildRiderA()) =>
+const startIllness = (startDate, dayCount, settings = buildRiderA()) =>
   reportIllness(startSeasonAt(settings, startDate), startDate, dayCount);
 const findFirstRide = ({ plan }, firstDate, predicate) =>
   listRides(plan).find((ride) => ride.date >= firstDate && predicate(ride));
@@ -45,7 +45,7 @@ describe('illness', () => {
       ({ kind }) => kind === 'threshold',
     );
 
-    const { changes } = fallIll(date, 2);
+    const { changes } = startIllness(date, 2);
 
     const recoveryRows = changes.filter(({ after }) => after?.kind === 'recovery');
     assert.deepEqual(
@@ -55,7 +55,7 @@ describe('illness', () => {
   });
 
   it('plans no riding on ill days and unavailable days', () => {
-    const { plan } = fallIll(TUESDAY, 2);
+    const { plan } = startIllness(TUESDAY, 2);
 
     for (const date of [TUESDAY, '2027-03-31', '2027-04-02']) {
       assert.equal(findSessionOn(plan, date).durationS, 0);
@@ -63,22 +63,25 @@ describe('illness', () => {
   });
 
   it('plans at most 45 minutes at 55% FTP on an available day after it', () => {
-    const spin = findSessionOn(fallIll(TUESDAY, 2).plan, '2027-04-01');
+    const spin = findSessionOn(startIllness(TUESDAY, 2).plan, '2027-04-01');
 
     assertBetween(spin.durationS, 1, 45 * MINUTE_S);
     assertBetween(getPeakPctFtp(spin), 1, 55);
   });
 
   it('holds key sessions back for as many days as the rider was ill', () => {
-    assert.equal(findFirstRide(fallIll(TUESDAY, 5), TUESDAY, isKey).date, '2027-04-10');
+    assert.equal(findFirstRide(startIllness(TUESDAY, 5), TUESDAY, isKey).date, '2027-04-10');
   });
 
   it('holds key sessions back for 7 days at most', () => {
-    assert.equal(findFirstRide(fallIll('2027-03-28', 9), '2027-03-28', isKey).date, '2027-04-13');
+    assert.equal(
+      findFirstRide(startIllness('2027-03-28', 9), '2027-03-28', isKey).date,
+      '2027-04-13',
+    );
   });
 
   it('gives the first hard session two thirds of its work after 4 ill days', () => {
-    const step = fallIll('2027-03-29', 4);
+    const step = startIllness('2027-03-29', 4);
     const session = findFirstRide(step, '2027-03-29', isHard);
 
     assertBetween(
@@ -89,7 +92,7 @@ describe('illness', () => {
   });
 
   it('gives the first long ride 75% of its time after 4 ill days, even the final one', () => {
-    const step = fallIll('2027-05-05', 4);
+    const step = startIllness('2027-05-05', 4);
     const getDurationS = ({ plan }) => findSessionByRole(plan, 'finalLongRide').durationS;
 
     assertBetween(getDurationS(step) / getDurationS(step.previous), 0.7, 0.76);
@@ -97,7 +100,7 @@ describe('illness', () => {
   });
 
   it('extends the recovery days for "still ill"', () => {
-    const step = reportIllness(rideUntil(fallIll(TUESDAY, 2), '2027-04-01'), TUESDAY, 4);
+    const step = reportIllness(rideUntil(startIllness(TUESDAY, 2), '2027-04-01'), TUESDAY, 4);
 
     assert.deepEqual(step.plan.illnesses, [{ startDate: TUESDAY, dayCount: 4 }]);
     assert.equal(findSessionOn(step.plan, '2027-04-04').kind, 'recovery');
@@ -105,13 +108,13 @@ describe('illness', () => {
   });
 
   it('gives the days back for "better already"', () => {
-    const ill = fallIll(TUESDAY, 6);
+    const illnessStep = startIllness(TUESDAY, 6);
 
-    const step = reportIllness(rideUntil(ill, '2027-03-31'), TUESDAY, 1);
+    const step = reportIllness(rideUntil(illnessStep, '2027-03-31'), TUESDAY, 1);
 
     assert.deepEqual(
       findSessionOn(step.plan, '2027-04-03'),
-      findSessionOn(ill.previous.plan, '2027-04-03'),
+      findSessionOn(illnessStep.previous.plan, '2027-04-03'),
     );
     assertValidSeason(step);
   });
@@ -126,17 +129,17 @@ describe('illness', () => {
   });
 
   it('overrides time off', () => {
-    const away = addTimeOff(startSeasonAt(buildRiderA(), TUESDAY), TUESDAY, 4);
+    const timeOffStep = addTimeOff(startSeasonAt(buildRiderA(), TUESDAY), TUESDAY, 4);
 
-    const { plan } = reportIllness(away, TUESDAY, 2);
+    const { plan } = reportIllness(timeOffStep, TUESDAY, 2);
 
     assert.equal(findSessionOn(plan, TUESDAY).kind, 'recovery');
   });
 
   it('withdraws a virtual race in the range', () => {
-    const entered = addRace(startSeasonAt(buildRiderA(), TUESDAY), '2027-04-01');
+    const raceStep = addRace(startSeasonAt(buildRiderA(), TUESDAY), '2027-04-01');
 
-    const step = reportIllness(entered, TUESDAY, 3);
+    const step = reportIllness(raceStep, TUESDAY, 3);
 
     assert.deepEqual(
       listRides(step.plan).filter(({ raceEntryId }) => raceEntryId),
@@ -146,7 +149,7 @@ describe('illness', () => {
   });
 
   it('never marks a day without riding as missed', () => {
-    const { plan } = missUntil(fallIll(TUESDAY, 2), '2027-04-01');
+    const { plan } = missUntil(startIllness(TUESDAY, 2), '2027-04-01');
 
     assert.deepEqual(
       plan.sessions.filter(({ status }) => status === 'missed'),
@@ -156,13 +159,13 @@ describe('illness', () => {
 });
 
 describe('time off', () => {
-  const goAway = (startDate, dayCount) =>
+  const startTimeOff = (startDate, dayCount) =>
     addTimeOff(startSeasonAt(buildRiderA(), startDate), startDate, dayCount);
   const isRecoveryWeek = ({ plan }, weekStart) =>
     plan.weeks.find(({ startDate }) => startDate === weekStart).isRecoveryWeek;
 
   it('plans and misses nothing in the range', () => {
-    const { plan } = missUntil(goAway(TUESDAY, 3), '2027-04-02');
+    const { plan } = missUntil(startTimeOff(TUESDAY, 3), '2027-04-02');
 
     const sessions = filterByDate(plan.sessions, TUESDAY, '2027-04-01');
     assert.deepEqual(
@@ -172,26 +175,26 @@ describe('time off', () => {
   });
 
   it('makes the first ride back easy', () => {
-    const [ride] = listFutureRides(goAway('2027-03-31', 6));
+    const [ride] = listFutureRides(startTimeOff('2027-03-31', 6));
 
     assert.equal(ride.date, '2027-04-06');
     assert.equal(isKey(ride), false);
   });
 
   it('counts 5 days as the recovery week that starts within 14 days', () => {
-    assert.equal(isRecoveryWeek(goAway('2027-04-05', 5), '2027-04-19'), false);
+    assert.equal(isRecoveryWeek(startTimeOff('2027-04-05', 5), '2027-04-19'), false);
   });
 
   it('keeps the recovery week after only 4 days', () => {
-    assert.equal(isRecoveryWeek(goAway('2027-04-05', 4), '2027-04-19'), true);
+    assert.equal(isRecoveryWeek(startTimeOff('2027-04-05', 4), '2027-04-19'), true);
   });
 
   it('keeps a recovery week that starts more than 14 days later', () => {
-    assert.equal(isRecoveryWeek(goAway('2027-03-29', 5), '2027-04-19'), true);
+    assert.equal(isRecoveryWeek(startTimeOff('2027-03-29', 5), '2027-04-19'), true);
   });
 
   it('rebuilds from the lower fitness after more than 10 days', () => {
-    const step = goAway('2027-03-08', 21);
+    const step = startTimeOff('2027-03-08', 21);
     const getWeekTss = ({ plan }) => sumField(listWeekRides(plan, '2027-04-05'), 'plannedTss');
 
     assert.ok(getWeekTss(step) < getWeekTss(step.previous));

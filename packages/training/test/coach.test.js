@@ -29,19 +29,19 @@ import { findSessionOn } from '../testing/sessions.js';
 import { addRace, skipSession } from '../testing/triggers.js';
 
 const TUESDAY = '2027-03-09';
-const onTuesday = startSeasonAt(buildRiderA(), TUESDAY);
+const tuesdayStep = startSeasonAt(buildRiderA(), TUESDAY);
 
-const ask = (question, step, overrides) =>
+const askQuestion = (question, step, overrides) =>
   answerQuestion(question, buildCoachInput(step, overrides));
 const reviewFirstWeek = (step) => listWeekReviews(buildCoachInput(step), START_DATE)[0];
 
 describe('the week ahead', () => {
   it("totals the week's sessions and lists the key ones", () => {
-    const { facts } = buildWeekAhead(buildCoachInput(onTuesday));
+    const { facts } = buildWeekAhead(buildCoachInput(tuesdayStep));
 
     assert.equal(
       facts.durationS,
-      summarizeOutlook(onTuesday.plan, onTuesday.context).weekDurationS,
+      summarizeOutlook(tuesdayStep.plan, tuesdayStep.context).weekDurationS,
     );
     assert.deepEqual(
       facts.keySessions.map(({ date }) => date),
@@ -50,7 +50,7 @@ describe('the week ahead', () => {
   });
 
   it('keeps its key through the week', () => {
-    const keys = [onTuesday, rideUntil(onTuesday, '2027-03-12')].map(
+    const keys = [tuesdayStep, rideUntil(tuesdayStep, '2027-03-12')].map(
       (step) => buildWeekAhead(buildCoachInput(step)).key,
     );
 
@@ -58,18 +58,18 @@ describe('the week ahead', () => {
   });
 
   it('has another key for a new plan towards the same goal', () => {
-    const plan = createPlan(onTuesday.plan.settings, onTuesday.context);
+    const plan = createPlan(tuesdayStep.plan.settings, tuesdayStep.context);
 
     assert.notEqual(
-      buildWeekAhead(buildCoachInput({ ...onTuesday, plan })).key,
-      buildWeekAhead(buildCoachInput(onTuesday)).key,
+      buildWeekAhead(buildCoachInput({ ...tuesdayStep, plan })).key,
+      buildWeekAhead(buildCoachInput(tuesdayStep)).key,
     );
   });
 });
 
 describe('the week reviewed', () => {
   it('is dated on the Monday after, and covers only weeks that have ended', () => {
-    const reviews = listWeekReviews(buildCoachInput(onTuesday), START_DATE);
+    const reviews = listWeekReviews(buildCoachInput(tuesdayStep), START_DATE);
 
     assert.deepEqual(
       reviews.map(({ date, facts }) => [date, facts.verdict]),
@@ -95,11 +95,11 @@ describe('the week reviewed', () => {
 });
 
 describe('an activity', () => {
-  const session = findSessionOn(onTuesday.plan, TUESDAY);
+  const session = findSessionOn(tuesdayStep.plan, TUESDAY);
   const bests = { activityCount: 30, longestS: 4 * HOUR_S, powersW: [900, 450, 320, 260] };
 
   function listMessages(activity, { powersW = [800, 400, 300, 250], earlierBests = bests } = {}) {
-    const { plan } = saveActivity(onTuesday, activity);
+    const { plan } = saveActivity(tuesdayStep, activity);
     return listActivityMessages(plan, [{ activity, powersW }], earlierBests);
   }
 
@@ -163,45 +163,51 @@ describe('the FTP', () => {
 
 describe('an answer', () => {
   it('is on track for a rider who follows the plan', () => {
-    assert.equal(ask('onTrack', onTuesday).facts.verdict, 'onTrack');
+    assert.equal(askQuestion('onTrack', tuesdayStep).facts.verdict, 'onTrack');
   });
 
   it('is behind after a missed week', () => {
-    assert.equal(ask('onTrack', missUntil(onTuesday, '2027-03-16')).facts.verdict, 'behind');
+    assert.equal(
+      askQuestion('onTrack', missUntil(tuesdayStep, '2027-03-16')).facts.verdict,
+      'behind',
+    );
   });
 
   it('predicts what skipping then does', () => {
-    const { facts } = ask('skipSession', onTuesday);
+    const { facts } = askQuestion('skipSession', tuesdayStep);
 
-    const skipped = skipSession(onTuesday, TUESDAY);
+    const skipped = skipSession(tuesdayStep, TUESDAY);
     assert.equal(facts.changeCount, skipped.changes.length);
     assert.deepEqual(facts.outlookAfter, summarizeOutlook(skipped.plan, skipped.context));
   });
 
   it('has the same key on the phone, where the session is marked as sent', () => {
-    const sessions = onTuesday.plan.sessions.map((session) =>
+    const sessions = tuesdayStep.plan.sessions.map((session) =>
       session.date === TUESDAY ? { ...session, status: 'sent' } : session,
     );
-    const onPhone = { ...onTuesday, plan: { ...onTuesday.plan, sessions } };
+    const phoneStep = { ...tuesdayStep, plan: { ...tuesdayStep.plan, sessions } };
 
-    assert.equal(ask('skipSession', onPhone).key, ask('skipSession', onTuesday).key);
+    assert.equal(
+      askQuestion('skipSession', phoneStep).key,
+      askQuestion('skipSession', tuesdayStep).key,
+    );
   });
 
   it('gets a new key when its facts change', () => {
     const profile = { ...COACH_PROFILE, ftpW: 251 };
 
     assert.notEqual(
-      ask('whySession', onTuesday, { profile }).key,
-      ask('whySession', onTuesday).key,
+      askQuestion('whySession', tuesdayStep, { profile }).key,
+      askQuestion('whySession', tuesdayStep).key,
     );
   });
 
   it('about virtual races is not offered to a runner', () => {
-    assert.equal(ask('raceRoom', startSeason(buildRunner())), null);
+    assert.equal(askQuestion('raceRoom', startSeason(buildRunner())), null);
   });
 
   it('about the goal is not offered once the goal has passed', () => {
-    const { plan, context } = rideUntil(onTuesday, '2027-05-25');
+    const { plan, context } = rideUntil(tuesdayStep, '2027-05-25');
 
     assert.deepEqual(listQuestions(plan, context.today), ['whySession', 'skipSession', 'raceRoom']);
   });
@@ -211,37 +217,37 @@ describe('the briefing', () => {
   const listDueDates = ({ plan }, today) => listDueEvents(plan, today).map(({ date }) => date);
 
   it('of the goal is due from six days before', () => {
-    assert.deepEqual(listDueDates(onTuesday, '2027-05-16'), []);
-    assert.deepEqual(listDueDates(onTuesday, '2027-05-17'), [GOAL_DATE]);
+    assert.deepEqual(listDueDates(tuesdayStep, '2027-05-16'), []);
+    assert.deepEqual(listDueDates(tuesdayStep, '2027-05-17'), [GOAL_DATE]);
   });
 
   it('of a virtual race is due from the day before', () => {
-    const step = addRace(onTuesday, '2027-03-11');
+    const step = addRace(tuesdayStep, '2027-03-11');
 
     assert.deepEqual(listDueDates(step, TUESDAY), []);
     assert.deepEqual(listDueDates(step, '2027-03-10'), ['2027-03-11']);
   });
 
   it("of a virtual race has the plan's own warm-up", () => {
-    const step = addRace(onTuesday, TUESDAY);
+    const step = addRace(tuesdayStep, TUESDAY);
     const warmup = step.plan.sessions.find(
       ({ date, kind }) => date === TUESDAY && kind === 'warmup',
     );
 
-    assert.deepEqual(ask('briefing', step).facts.warmup.intervals, warmup.intervals);
+    assert.deepEqual(askQuestion('briefing', step).facts.warmup.intervals, warmup.intervals);
   });
 
   it('of a virtual race keeps a warm-up that a ride has completed', () => {
-    const { plan, context } = addRace(onTuesday, TUESDAY);
+    const { plan, context } = addRace(tuesdayStep, TUESDAY);
     const sessions = plan.sessions.map((session) =>
       session.kind === 'warmup' ? { ...session, status: 'done' } : session,
     );
 
-    assert.ok(ask('briefing', { plan: { ...plan, sessions }, context }).facts.warmup);
+    assert.ok(askQuestion('briefing', { plan: { ...plan, sessions }, context }).facts.warmup);
   });
 
   it('paces each climb as the course analysis does', () => {
-    const { facts } = ask('briefing', onTuesday, { course: HILLY_COURSE });
+    const { facts } = askQuestion('briefing', tuesdayStep, { course: HILLY_COURSE });
 
     const { climbs } = analyzeCourse(HILLY_COURSE, { ...COACH_PROFILE, goalType: 'road' });
     assert.equal(climbs.length, 2);
@@ -249,20 +255,23 @@ describe('the briefing', () => {
   });
 
   it('says so when the course is not at hand', () => {
-    assert.equal(ask('briefing', onTuesday, { course: null }).facts.isCourseMissing, true);
+    assert.equal(
+      askQuestion('briefing', tuesdayStep, { course: null }).facts.isCourseMissing,
+      true,
+    );
   });
 });
 
 describe('a stored briefing', () => {
-  const withRace = addRace(onTuesday, TUESDAY);
-  const briefing = ask('briefing', withRace);
+  const withRace = addRace(tuesdayStep, TUESDAY);
+  const briefing = askQuestion('briefing', withRace);
 
   it('is current while the plan holds its race', () => {
     assert.equal(isObsoleteBriefing(briefing, withRace.plan), false);
   });
 
   it('is obsolete once the plan lacks its race', () => {
-    assert.equal(isObsoleteBriefing(briefing, onTuesday.plan), true);
+    assert.equal(isObsoleteBriefing(briefing, tuesdayStep.plan), true);
   });
 
   it('is obsolete once its race is skipped', () => {
@@ -274,7 +283,7 @@ describe('a stored briefing', () => {
   });
 
   it('is kept if its race was before the start of the plan', () => {
-    const laterPlan = { ...onTuesday.plan, startDate: '2027-03-10' };
+    const laterPlan = { ...tuesdayStep.plan, startDate: '2027-03-10' };
 
     assert.equal(isObsoleteBriefing(briefing, laterPlan), false);
   });

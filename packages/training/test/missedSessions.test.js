@@ -82,15 +82,15 @@ describe('missed and skipped sessions', () => {
 
   it('gives the step of a dropped hard session to the next of its kind, and only to that one', () => {
     const before = startSeasonAt(buildRiderA(), TUESDAY);
-    const dropped = findSessionOn(before.plan, TUESDAY);
-    const next = listRides(before.plan).find(
-      ({ date, kind }) => date > SUNDAY && kind === dropped.kind,
+    const droppedSession = findSessionOn(before.plan, TUESDAY);
+    const nextRide = listRides(before.plan).find(
+      ({ date, kind }) => date > SUNDAY && kind === droppedSession.kind,
     );
 
     const step = skipSession(before, TUESDAY);
 
-    assert.equal(findSessionById(step.plan, next.id).workout.step, dropped.workout.step);
-    assert.deepEqual(listChangedDates(step), [TUESDAY, next.date]);
+    assert.equal(findSessionById(step.plan, nextRide.id).workout.step, droppedSession.workout.step);
+    assert.deepEqual(listChangedDates(step), [TUESDAY, nextRide.date]);
   });
 
   it('gives the progression step back when a late import reverses the miss', () => {

@@ -83,14 +83,14 @@ describe('purity', () => {
         buildUnplannedRide('2027-03-09', HOUR_S, intensityFactor),
       ),
     ];
-    const reconcile = (ordered) =>
+    const reconcileActivities = (ordered) =>
       applyTrigger(before, RECONCILE, { today: TODAY, activities: ordered }).plan;
 
     for (const shuffled of fc.sample(
       fc.shuffledSubarray(activities, { minLength: activities.length }),
       { seed: 1, numRuns: 20 },
     )) {
-      assert.deepEqual(reconcile(shuffled), reconcile(activities));
+      assert.deepEqual(reconcileActivities(shuffled), reconcileActivities(activities));
     }
   });
 });

@@ -269,14 +269,14 @@ describe('running settings', () => {
 });
 
 describe('a recorded run', () => {
-  const classify = (distanceM) =>
+  const classifyDistance = (distanceM) =>
     buildActivity(
       { sport: 'run', durationS: 3600, distanceM },
       { date: START_DATE, athlete: { thresholdPaceSPerKm: 300 } },
     ).rideType;
 
-  it('is easy at 88% of threshold speed', () => assert.equal(classify(10_560), 'easy'));
-  it('is hard at 93%', () => assert.equal(classify(11_160), 'hard'));
+  it('is easy at 88% of threshold speed', () => assert.equal(classifyDistance(10_560), 'easy'));
+  it('is hard at 93%', () => assert.equal(classifyDistance(11_160), 'hard'));
 
   it('counts as the longest for only 30 days', () => {
     const runs = [

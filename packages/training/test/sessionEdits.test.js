@@ -32,9 +32,9 @@ describe('moveSession', () => {
 
     const step = moveSession(before, THURSDAY, FRIDAY);
 
-    const moved = findSessionOn(step.plan, FRIDAY);
-    assert.equal(moved.id, findSessionOn(before.plan, THURSDAY).id);
-    assert.equal(moved.isPinned, true);
+    const movedSession = findSessionOn(step.plan, FRIDAY);
+    assert.equal(movedSession.id, findSessionOn(before.plan, THURSDAY).id);
+    assert.equal(movedSession.isPinned, true);
     assert.equal(step.changes.length, 1);
     assertValidSeason(step);
   });
@@ -53,9 +53,9 @@ describe('moveSession', () => {
 
     const step = moveSession(before, THURSDAY, SATURDAY);
 
-    const swapped = findSessionOn(step.plan, THURSDAY);
-    assert.equal(swapped.id, findSessionOn(before.plan, SATURDAY).id);
-    assert.equal(swapped.durationS, 90 * MINUTE_S);
+    const swappedSession = findSessionOn(step.plan, THURSDAY);
+    assert.equal(swappedSession.id, findSessionOn(before.plan, SATURDAY).id);
+    assert.equal(swappedSession.durationS, 90 * MINUTE_S);
     assertValidSeason(step);
   });
 
@@ -76,8 +76,8 @@ describe('moveSession', () => {
     'the day of a race': () => moveSession(addRace(startOn(MONDAY), THURSDAY), SUNDAY, THURSDAY),
     'a day with a finished ride': () => {
       const step = startOn(TUESDAY);
-      const done = saveActivity(step, buildPlannedRide(findSessionOn(step.plan, TUESDAY)));
-      return moveSession(done, SUNDAY, TUESDAY);
+      const completedStep = saveActivity(step, buildPlannedRide(findSessionOn(step.plan, TUESDAY)));
+      return moveSession(completedStep, SUNDAY, TUESDAY);
     },
     'the day after a done hard session': () => moveSession(startOn(WEDNESDAY), THURSDAY, WEDNESDAY),
     'the day before a pinned hard session': () =>

@@ -11,12 +11,12 @@ const listFutureRides = ({ plan, context }) =>
 describe('an unreported break', () => {
   const FIRST_DATE = '2027-03-15';
   const RETURN_DATE = '2027-04-05';
-  const stayAwayUntil = (date) => missUntil(startSeasonAt(buildRiderA(), FIRST_DATE), date);
+  const missSessionsUntil = (date) => missUntil(startSeasonAt(buildRiderA(), FIRST_DATE), date);
   const isRebuilt = ({ changes }) =>
     changes.some(({ reason }) => reason.code === 'rebuiltAfterBreak');
 
   it('rebuilds from the lower fitness after more than 10 days', () => {
-    const step = stayAwayUntil(RETURN_DATE);
+    const step = missSessionsUntil(RETURN_DATE);
     const getWeekTss = ({ plan }) => sumField(listWeekRides(plan, RETURN_DATE), 'plannedTss');
 
     assert.equal(isRebuilt(step), true);
@@ -25,7 +25,7 @@ describe('an unreported break', () => {
   });
 
   it('sets the progression back', () => {
-    const step = stayAwayUntil(RETURN_DATE);
+    const step = missSessionsUntil(RETURN_DATE);
     const isThreshold = ({ kind }) => kind === 'threshold';
     const lastRidden = listRides(step.plan)
       .filter((ride) => isThreshold(ride) && ride.status === 'done')
@@ -35,31 +35,34 @@ describe('an unreported break', () => {
   });
 
   it('stands in for a recovery week that follows it', () => {
-    const { plan } = stayAwayUntil('2027-04-19');
+    const { plan } = missSessionsUntil('2027-04-19');
 
     assert.ok(listWeekRides(plan, '2027-04-19').some(isHard));
   });
 
   it('gives that recovery week back when the rides are imported late', () => {
-    const ridden = startSeasonAt(buildRiderA(), '2027-04-12');
-    const away = missUntil(startSeasonAt(buildRiderA(), '2027-03-29'), '2027-04-12');
+    const riddenStep = startSeasonAt(buildRiderA(), '2027-04-12');
+    const breakStep = missUntil(startSeasonAt(buildRiderA(), '2027-03-29'), '2027-04-12');
 
-    assert.deepEqual(applyTrigger(away, RECONCILE, ridden.context).plan.weeks, ridden.plan.weeks);
+    assert.deepEqual(
+      applyTrigger(breakStep, RECONCILE, riddenStep.context).plan.weeks,
+      riddenStep.plan.weeks,
+    );
   });
 
   it('does not rebuild after 10 days', () => {
-    assert.equal(isRebuilt(stayAwayUntil('2027-03-26')), false);
+    assert.equal(isRebuilt(missSessionsUntil('2027-03-26')), false);
   });
 
   it('leaves the rebuilt plan alone once it is ridden as written', () => {
-    assert.deepEqual(rideUntil(stayAwayUntil(RETURN_DATE), '2027-04-19').changes, []);
+    assert.deepEqual(rideUntil(missSessionsUntil(RETURN_DATE), '2027-04-19').changes, []);
   });
 
   it('gives the plan back when the rides are imported late', () => {
-    const ridden = startSeasonAt(buildRiderA(), RETURN_DATE);
+    const riddenStep = startSeasonAt(buildRiderA(), RETURN_DATE);
 
-    const step = applyTrigger(stayAwayUntil(RETURN_DATE), RECONCILE, ridden.context);
+    const step = applyTrigger(missSessionsUntil(RETURN_DATE), RECONCILE, riddenStep.context);
 
-    assert.deepEqual(listFutureRides(step), listFutureRides(ridden));
+    assert.deepEqual(listFutureRides(step), listFutureRides(riddenStep));
   });
 });

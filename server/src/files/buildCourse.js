@@ -62,33 +62,37 @@ const hasAltitude = ({ altitudeM }) => altitudeM !== null;
 
 // A gap between segments is neither distance nor ascent, so each continues where the last ended.
 function joinSegments(segments) {
-  const joined = [];
+  const joinedPoints = [];
   let lastAltitudeM = null;
   for (const points of segments) {
-    const offsetM = joined.at(-1)?.distanceM ?? 0;
+    const offsetM = joinedPoints.at(-1)?.distanceM ?? 0;
     const firstAltitudeM = points.find(hasAltitude)?.altitudeM;
     const shiftM = (lastAltitudeM ?? firstAltitudeM) - firstAltitudeM;
     for (const point of points) {
       const altitudeM = hasAltitude(point) ? point.altitudeM + shiftM : null;
       const { latitude, longitude } = point;
-      joined.push({ latitude, longitude, altitudeM, distanceM: offsetM + point.distanceM });
+      joinedPoints.push({ latitude, longitude, altitudeM, distanceM: offsetM + point.distanceM });
       lastAltitudeM = altitudeM ?? lastAltitudeM;
     }
   }
-  return joined;
+  return joinedPoints;
 }
 
 // Planners without terrain data write 0 for every point.
 function hasElevation(points) {
-  const known = points.filter(hasAltitude);
-  return known.length >= 2 && known.some(({ altitudeM }) => altitudeM !== 0);
+  const measuredPoints = points.filter(hasAltitude);
+  return measuredPoints.length >= 2 && measuredPoints.some(({ altitudeM }) => altitudeM !== 0);
 }
 
 // Returns `stepCount` + 1 values from start to finish. The first and last known ones fill the ends.
 function sampleEvenly(points, field, stepCount) {
   const { distanceM } = points.at(-1);
-  const known = points.filter((point) => point[field] !== null);
-  const padded = [{ ...known[0], distanceM: 0 }, ...known, { ...known.at(-1), distanceM }];
-  const values = resampleTrack(padded, field, distanceM / stepCount);
-  return [...values.slice(0, stepCount), known.at(-1)[field]];
+  const measuredPoints = points.filter((point) => point[field] !== null);
+  const paddedPoints = [
+    { ...measuredPoints[0], distanceM: 0 },
+    ...measuredPoints,
+    { ...measuredPoints.at(-1), distanceM },
+  ];
+  const values = resampleTrack(paddedPoints, field, distanceM / stepCount);
+  return [...values.slice(0, stepCount), measuredPoints.at(-1)[field]];
 }

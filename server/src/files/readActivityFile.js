@@ -29,11 +29,11 @@ const READER_BY_ROOT_NAME = new Map([
  */
 export function readActivityFile(buffer) {
   if (buffer.length > LIMITS.activityFileBytes.max) throw new FileError('fileTooLarge');
-  const content = GZIP_SIGNATURE.equals(buffer.subarray(0, 2)) ? decompress(buffer) : buffer;
+  const content = GZIP_SIGNATURE.equals(buffer.subarray(0, 2)) ? decompressFile(buffer) : buffer;
   return summarizeRecording(isFitFile(content) ? readFitRecording(content) : readXml(content));
 }
 
-function decompress(buffer) {
+function decompressFile(buffer) {
   try {
     return gunzipSync(buffer, { maxOutputLength: LIMITS.activityFileBytes.max });
   } catch (cause) {

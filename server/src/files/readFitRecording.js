@@ -25,10 +25,11 @@ export function readFitRecording(buffer) {
   if (points.at(-1)?.timeS < MIN_ABSOLUTE_TIME_S) throw new FileError('damagedFile');
   // A device whose battery ran out writes no session.
   const sessions = sessionMesgs.length > 0 ? sessionMesgs : [messages.sportMesgs?.[0] ?? {}];
-  const main = selectMainRecording(sessions.map(readSession));
-  const isInMain = ({ timeS }) => timeS >= main.startS && timeS <= main.startS + main.elapsedS;
+  const mainSession = selectMainRecording(sessions.map(readSession));
+  const isInMain = ({ timeS }) =>
+    timeS >= mainSession.startS && timeS <= mainSession.startS + mainSession.elapsedS;
   return {
-    ...main,
+    ...mainSession,
     name: messages.workoutMesgs?.[0]?.wktName ?? null,
     segments: [sessions.length > 1 ? points.filter(isInMain) : points],
     pauses: readPauses(eventMesgs),

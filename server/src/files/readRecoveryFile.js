@@ -46,17 +46,21 @@ function readRecords(rows, { dateColumn, measureColumns }, today) {
 // A few outliers are sensor faults. A majority means another unit, or a score under a measure's name.
 function countImplausibleValues(records, { field, name }) {
   const values = records.map((record) => record[field]).filter((value) => value !== null);
-  const count = values.filter((value) => !isInRange(value, RECOVERY_MEASURES[field])).length;
-  if (count > values.length / 2) throw new RecoveryFileError('implausibleColumn', { column: name });
-  return count;
+  const implausibleCount = values.filter(
+    (value) => !isInRange(value, RECOVERY_MEASURES[field]),
+  ).length;
+  if (implausibleCount > values.length / 2) {
+    throw new RecoveryFileError('implausibleColumn', { column: name });
+  }
+  return implausibleCount;
 }
 
 // Of a night and a nap, the night stands. Other rows of one date may only complete each other.
 function mergeRecords(earlier, later) {
-  const differs = (measure) =>
+  const isDifferent = (measure) =>
     earlier[measure] !== null && later[measure] !== null && earlier[measure] !== later[measure];
-  if (differs('sleepMin')) return later.sleepMin > earlier.sleepMin ? later : earlier;
-  if (RECOVERY_MEASURE_NAMES.some(differs)) {
+  if (isDifferent('sleepMin')) return later.sleepMin > earlier.sleepMin ? later : earlier;
+  if (RECOVERY_MEASURE_NAMES.some(isDifferent)) {
     throw new RecoveryFileError('conflictingRows', { line: later.line, date: later.date });
   }
   const values = RECOVERY_MEASURE_NAMES.map((name) => [name, earlier[name] ?? later[name]]);
@@ -66,8 +70,8 @@ function mergeRecords(earlier, later) {
 function buildDays(records, hrvMetric) {
   const recordByDate = new Map();
   for (const record of keepPlausibleValues(records)) {
-    const earlier = recordByDate.get(record.date);
-    recordByDate.set(record.date, earlier ? mergeRecords(earlier, record) : record);
+    const earlierRecord = recordByDate.get(record.date);
+    recordByDate.set(record.date, earlierRecord ? mergeRecords(earlierRecord, record) : record);
   }
   return [...recordByDate.keys()].sort().map((date) => {
     const { hrvMs, restingHr, sleepMin, breathRate } = recordByDate.get(date);

@@ -106,11 +106,11 @@ function cleanSegments(segments) {
 }
 
 function cleanPoint(point) {
-  const cleaned = { timeS: point.timeS };
+  const cleanedPoint = { timeS: point.timeS };
   for (const [key, range] of PLAUSIBLE_RANGES) {
-    cleaned[key] = isInRange(point[key], range) ? point[key] : null;
+    cleanedPoint[key] = isInRange(point[key], range) ? point[key] : null;
   }
-  return cleaned;
+  return cleanedPoint;
 }
 
 function listSegmentGaps(segments) {

@@ -56,8 +56,10 @@ export function measureAscentM(segments) {
     .filter((points) => points.length > 0);
   const lengthM = sumValues(profiles.map(measureSpanM));
   if (profiles.length === 0 || !isInRange(lengthM, LIMITS.activityDistanceM)) return null;
-  const resampled = profiles.map((points) => resampleTrack(points, 'altitudeM', PROFILE_STEP_M));
-  return sumValues(resampled.map((altitudesM) => sumRises(smoothProfile(altitudesM))));
+  const resampledProfiles = profiles.map((points) =>
+    resampleTrack(points, 'altitudeM', PROFILE_STEP_M),
+  );
+  return sumValues(resampledProfiles.map((altitudesM) => sumRises(smoothProfile(altitudesM))));
 }
 
 /**
@@ -65,12 +67,12 @@ export function measureAscentM(segments) {
  * @returns {string | null} A simplified encoded polyline, or null without two positions.
  */
 export function encodeRoute(points) {
-  const located = points.filter(hasPosition);
-  if (located.length < 2) return null;
+  const locatedPoints = points.filter(hasPosition);
+  if (locatedPoints.length < 2) return null;
   // Simplification takes quadratic time on a track that zigzags, so its input is bounded.
-  const stride = Math.ceil(located.length / MAX_ROUTE_INPUT_COUNT);
-  const vertices = located
-    .filter((_, index) => index % stride === 0 || index === located.length - 1)
+  const stride = Math.ceil(locatedPoints.length / MAX_ROUTE_INPUT_COUNT);
+  const vertices = locatedPoints
+    .filter((_, index) => index % stride === 0 || index === locatedPoints.length - 1)
     .map(({ latitude, longitude }) => ({ x: longitude, y: latitude }));
   return polyline.encode(simplify(vertices, ROUTE_TOLERANCE_DEGREES).map(({ x, y }) => [y, x]));
 }
@@ -86,11 +88,13 @@ function hasPosition({ latitude, longitude }) {
 }
 
 function calculateHaversineM(from, to) {
-  const haversine = (degrees) => Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
-  const cosine = (degrees) => Math.cos(degrees * RADIANS_PER_DEGREE);
+  const calculateHaversine = (degrees) => Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
+  const calculateCosine = (degrees) => Math.cos(degrees * RADIANS_PER_DEGREE);
   const share =
-    haversine(to.latitude - from.latitude) +
-    cosine(from.latitude) * cosine(to.latitude) * haversine(to.longitude - from.longitude);
+    calculateHaversine(to.latitude - from.latitude) +
+    calculateCosine(from.latitude) *
+      calculateCosine(to.latitude) *
+      calculateHaversine(to.longitude - from.longitude);
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, share)));
 }
 

@@ -68,8 +68,8 @@ function buildTarget({ heartRate, powerW, targetPctFtp }) {
     return { targetType: 'heartRate', low: minBpm + BPM_OFFSET, high: maxBpm + BPM_OFFSET };
   }
   const margin = Math.round((powerW ?? targetPctFtp) * POWER_MARGIN_SHARE);
-  const middle = powerW === null ? targetPctFtp : powerW + WATTS_OFFSET;
-  return { targetType: 'power', low: middle - margin, high: middle + margin };
+  const targetValue = powerW === null ? targetPctFtp : powerW + WATTS_OFFSET;
+  return { targetType: 'power', low: targetValue - margin, high: targetValue + margin };
 }
 
 // FIT holds a pace as a speed in millimetres a second.

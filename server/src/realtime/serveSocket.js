@@ -47,8 +47,8 @@ export async function authenticateSocket(dependencies, socket, next) {
     socket.data = { token, userId: await authenticateToken(dependencies, token) };
     next();
   } catch (error) {
-    const data = toErrorBody(dependencies, error);
-    next(Object.assign(new Error(data.message), { data }));
+    const errorBody = toErrorBody(dependencies, error);
+    next(Object.assign(new Error(errorBody.message), { data: errorBody }));
   }
 }
 

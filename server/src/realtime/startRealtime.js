@@ -46,11 +46,11 @@ export async function startRealtime(dependencies, httpServer) {
   const runAudit = createAudit(dependencies, io);
   const auditTimer = setInterval(() => trackTask(runAudit().catch(logError)), AUDIT_INTERVAL_MS);
 
-  async function close() {
+  async function closeRealtime() {
     clearInterval(auditTimer);
     await io.close();
     // A task may start another: an event's broadcast is a query.
     while (pendingTasks.size > 0) await Promise.all(pendingTasks);
   }
-  return { close };
+  return { close: closeRealtime };
 }

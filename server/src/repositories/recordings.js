@@ -3,8 +3,8 @@ import { constants, gunzip, gzip } from 'node:zlib';
 
 /** @import { Database } from '../types.js' */
 
-const compress = promisify(gzip);
-const decompress = promisify(gunzip);
+const compressBytes = promisify(gzip);
+const decompressBytes = promisify(gunzip);
 
 /**
  * @param {Database} database
@@ -13,7 +13,7 @@ const decompress = promisify(gunzip);
  * @returns {Promise<void>}
  */
 export async function saveSamples(database, { userId, activityId }, samples) {
-  const content = await compress(JSON.stringify(samples), { level: constants.Z_BEST_SPEED });
+  const content = await compressBytes(JSON.stringify(samples), { level: constants.Z_BEST_SPEED });
   await database.query(
     `INSERT INTO activity_recordings (user_id, activity_id, samples) VALUES ($1, $2, $3)
      ON CONFLICT (user_id, activity_id) DO UPDATE SET samples = $3`,
@@ -46,5 +46,5 @@ export async function getRecording(database, { userId, activityId }) {
     [userId, activityId],
   );
   const { samples = null, route = null } = rows[0] ?? {};
-  return { samples: samples && JSON.parse(await decompress(samples)), route };
+  return { samples: samples && JSON.parse(await decompressBytes(samples)), route };
 }

@@ -38,11 +38,11 @@ async function listNewReplanPosts(database, { userId, current, summaries, firstD
   );
   if (recentSummaries.length === 0) return [];
   const keys = recentSummaries.map(({ version }) => getReplanKey(planId, version));
-  const stored = await getFactsTextByKey(database, userId, keys);
+  const storedFactsByKey = await getFactsTextByKey(database, userId, keys);
 
   const posts = [];
   for (const { version, createdAt } of recentSummaries.toReversed()) {
-    if (stored.has(getReplanKey(planId, version))) continue;
+    if (storedFactsByKey.has(getReplanKey(planId, version))) continue;
     const detail = await findVersionDetail(database, { userId, planId }, version);
     posts.push({ ...buildReplanMessage({ planId, settings: plan.settings }, detail), createdAt });
   }

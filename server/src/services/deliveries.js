@@ -30,7 +30,7 @@ function hashContent(providerSession) {
   );
 }
 
-async function trySending(dependencies, connection, providerSession) {
+async function trySendSession(dependencies, connection, providerSession) {
   try {
     return await runWithAccount(dependencies, connection, (provider, account) =>
       provider.sendSession(account, providerSession),
@@ -61,7 +61,7 @@ export async function sendSession(dependencies, key) {
 
   const providerSession = toProviderSession(await getUser(pool, userId), { planId, plan }, session);
   const acceptances = await Promise.all(
-    connections.map((connection) => trySending(dependencies, connection, providerSession)),
+    connections.map((connection) => trySendSession(dependencies, connection, providerSession)),
   );
   if (!acceptances.includes(true)) throw new ApiError('providerUnavailable');
 

@@ -98,20 +98,20 @@ export function getFtpHistory({ pool, clock }, userId) {
  */
 export async function recordFtp({ client, user, today }, ftpW) {
   const entries = await listFtpEntries(client, user.id);
-  const latest = entries.at(-1);
-  if (!latest || latest.date < today) {
+  const latestEntry = entries.at(-1);
+  if (!latestEntry || latestEntry.date < today) {
     await saveFtpEntry(client, user.id, { date: today, ftpW });
-    return { isFirst: !latest, correction: null };
+    return { isFirst: !latestEntry, correction: null };
   }
 
   const estimate = await findEstimate(client, { user, entries, today });
   // After a change of time zone, the latest entry may be dated tomorrow.
-  await saveFtpEntry(client, user.id, { date: latest.date, ftpW });
+  await saveFtpEntry(client, user.id, { date: latestEntry.date, ftpW });
   const dateRange = {
     // The first entry also covers all earlier dates.
-    firstDate: entries.length > 1 ? latest.date : undefined,
+    firstDate: entries.length > 1 ? latestEntry.date : undefined,
     // A confirmed estimate is a gain from today's riding, not a typing error.
     lastDate: estimate?.ftpW === ftpW ? addDays(today, -1) : undefined,
   };
-  return { isFirst: false, correction: { previousFtpW: latest.ftpW, dateRange } };
+  return { isFirst: false, correction: { previousFtpW: latestEntry.ftpW, dateRange } };
 }

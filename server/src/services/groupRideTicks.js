@@ -35,12 +35,12 @@ function moveSender(liveRiders, { userId, rideId, tick }, tickedAtMs) {
   if (previous?.tickedAtMs === tickedAtMs) return createRateLimitError();
 
   const others = riders.filter((rider) => rider !== sender && rider.tickedAtMs !== null);
-  const moved = advanceRider(
+  const movedRider = advanceRider(
     previous,
     { ownSpeedKmh: tick.speedKmh, ownDistanceM: tick.distanceM, tickedAtMs },
     { others, hasRubberBand: sender.hasRubberBand },
   );
-  return Object.assign(sender, moved);
+  return Object.assign(sender, movedRider);
 }
 
 function toRoadTick({ rideId, riderId, positionM, speedKmh, tickedAtMs }, tick) {

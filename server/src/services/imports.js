@@ -25,10 +25,10 @@ const RETRY_AFTER_S = 60;
  * @returns {Promise<void>} Rejects with `rateLimited` if the upload would exceed `MAX_UNFINISHED`.
  */
 export async function assertImportCapacity({ pool }, { byteCount, ...key }) {
-  const unfinished = await sumUnfinishedImports(pool, key);
+  const unfinishedTotals = await sumUnfinishedImports(pool, key);
   const hasCapacity =
-    unfinished.importCount < MAX_UNFINISHED.importCount &&
-    unfinished.byteCount + byteCount <= MAX_UNFINISHED.byteCount;
+    unfinishedTotals.importCount < MAX_UNFINISHED.importCount &&
+    unfinishedTotals.byteCount + byteCount <= MAX_UNFINISHED.byteCount;
   if (!hasCapacity) throw new ApiError('rateLimited', { retryAfterS: RETRY_AFTER_S });
 }
 

@@ -32,14 +32,14 @@ async function rebuildActivity({ client, user, today }, plan, { stored, ftpW }) 
     hasSamples && date >= addDays(today, -SAMPLED_DAY_COUNT)
       ? await getRecording(client, { userId: user.id, activityId: id })
       : null;
-  const rebuilt = buildActivity(stored, {
+  const rebuiltActivity = buildActivity(stored, {
     date,
     ftpW,
     session: plan && findSessionOfActivity(plan, stored),
     samples: recording?.samples,
     athlete: user,
   });
-  return { ...rebuilt, hasSamples };
+  return { ...rebuiltActivity, hasSamples };
 }
 
 /**
@@ -52,14 +52,14 @@ async function rebuildActivity({ client, user, today }, plan, { stored, ftpW }) 
 export async function recalculateEstimatedLoads(transaction, plan) {
   const { client, user } = transaction;
   const ftpEntries = await listFtpEntries(client, user.id);
-  const improved = [];
+  const improvedActivities = [];
   for (const stored of await listEstimatedActivities(client, user.id)) {
     const ftpW = findFtpOn(ftpEntries, stored.date);
-    const rebuilt = await rebuildActivity(transaction, plan, { stored, ftpW });
-    if (isImprovement(stored, rebuilt)) improved.push(rebuilt);
+    const rebuiltActivity = await rebuildActivity(transaction, plan, { stored, ftpW });
+    if (isImprovement(stored, rebuiltActivity)) improvedActivities.push(rebuiltActivity);
   }
-  await updateActivities(client, user.id, improved);
-  return improved.length;
+  await updateActivities(client, user.id, improvedActivities);
+  return improvedActivities.length;
 }
 
 /**
@@ -72,10 +72,10 @@ export async function recalculateEstimatedLoads(transaction, plan) {
  */
 export async function recalculateCorrectedLoads(transaction, plan, { previousFtpW, dateRange }) {
   const { client, user } = transaction;
-  const corrected = [];
+  const correctedActivities = [];
   for (const stored of await listActivitiesByFtp(client, user.id, previousFtpW, dateRange)) {
-    corrected.push(await rebuildActivity(transaction, plan, { stored, ftpW: user.ftpW }));
+    correctedActivities.push(await rebuildActivity(transaction, plan, { stored, ftpW: user.ftpW }));
   }
-  await updateActivities(client, user.id, corrected);
-  return corrected.length;
+  await updateActivities(client, user.id, correctedActivities);
+  return correctedActivities.length;
 }

@@ -11,7 +11,7 @@ import { findPlanBeforeCommand, saveUndoPoint } from '../repositories/undoPoints
 import { runCommand } from './commands.js';
 import { queueDeliveryUpdates } from './deliveryQueue.js';
 import { isEntitledOnDate } from './entitlement.js';
-import { findWorkingPlan, loadPlanContext, replan } from './replan.js';
+import { findWorkingPlan, loadPlanContext, replanAndSave } from './replan.js';
 
 /** @import { Command, Dependencies, RiderState } from '../types.js' */
 
@@ -29,9 +29,9 @@ export function startPlan(dependencies, command) {
     const errors = findSettingsErrors(settings, today);
     if (errors.length > 0) throw new ApiError('invalidSettings', { errors });
 
-    const replaced = await findCurrentPlan(client, userId);
-    const context = await loadPlanContext(transaction, replaced?.plan ?? null);
-    const plan = createPlan(settings, { ...context, previousPlan: replaced?.plan });
+    const replacedPlan = await findCurrentPlan(client, userId);
+    const context = await loadPlanContext(transaction, replacedPlan?.plan ?? null);
+    const plan = createPlan(settings, { ...context, previousPlan: replacedPlan?.plan });
 
     const key = { userId, planId: commandId };
     await insertVersion(client, key, {
@@ -74,6 +74,6 @@ export function applyTrigger(dependencies, command) {
       throw new ApiError('subscriptionRequired');
     }
     const trigger = await toEngineTrigger(transaction.client, command);
-    await replan(transaction, workingPlan, { trigger, cause: command.trigger });
+    await replanAndSave(transaction, workingPlan, { trigger, cause: command.trigger });
   });
 }

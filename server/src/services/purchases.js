@@ -30,10 +30,12 @@ async function applyReceipt(dependencies, { userId, receipt }) {
     const record = { ...purchase, receipt, verifiedAt: clock.now() };
     if (!(await savePurchase(client, userId, record))) throw new ApiError('purchaseInUse');
 
-    const longest = await findLongestPurchase(client, userId);
+    const longestPurchase = await findLongestPurchase(client, userId);
     const isTrialLonger =
-      user.subscriptionKind === 'trial' && user.subscriptionExpiresAt > longest.expiresAt;
-    if (!isTrialLonger) await saveSubscription(client, userId, { kind: 'active', ...longest });
+      user.subscriptionKind === 'trial' && user.subscriptionExpiresAt > longestPurchase.expiresAt;
+    if (!isTrialLonger) {
+      await saveSubscription(client, userId, { kind: 'active', ...longestPurchase });
+    }
   });
 }
 

@@ -61,12 +61,12 @@ function countEffects(days, readings) {
   const storedDates = new Set(readings.map(({ date }) => date));
   const isStored = (date, measure) =>
     readings.some((reading) => reading.date === date && reading[measure] !== null);
-  const addsValue = (day) =>
+  const hasNewValue = (day) =>
     RECOVERY_MEASURE_NAMES.some((measure) => day[measure] !== null && !isStored(day.date, measure));
   const knownDays = days.filter(({ date }) => storedDates.has(date));
   return {
     newDayCount: days.length - knownDays.length,
-    completedDayCount: knownDays.filter(addsValue).length,
+    completedDayCount: knownDays.filter(hasNewValue).length,
   };
 }
 

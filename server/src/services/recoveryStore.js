@@ -40,9 +40,9 @@ function completeDay(preferred, fallback) {
 function mergeDays(storedDays, days, source) {
   const dayByDate = new Map(storedDays.map((day) => [day.date, day]));
   for (const day of days) {
-    const stored = dayByDate.get(day.date) ?? day;
-    const merged = source === 'file' ? completeDay(stored, day) : completeDay(day, stored);
-    dayByDate.set(day.date, merged);
+    const storedDay = dayByDate.get(day.date) ?? day;
+    const mergedDay = source === 'file' ? completeDay(storedDay, day) : completeDay(day, storedDay);
+    dayByDate.set(day.date, mergedDay);
   }
   return [...new Set(days.map(({ date }) => date))].map((date) => dayByDate.get(date));
 }

@@ -58,7 +58,7 @@ function rebaseResult(result, currentPlan) {
  * @param {{ trigger: object, cause: object }} request `cause` is what the plan's history shows.
  * @returns {Promise<object[]>} The changes. Rejects with an `ApiError` when the engine refuses the trigger.
  */
-export async function replan(transaction, workingPlan, { trigger, cause }) {
+export async function replanAndSave(transaction, workingPlan, { trigger, cause }) {
   const { client, jobQueue, user, now, today, commandId } = transaction;
   const { planId, plan: currentPlan, basePlan } = workingPlan;
 
@@ -106,5 +106,5 @@ export async function replan(transaction, workingPlan, { trigger, cause }) {
 export async function reconcilePlan(transaction, workingPlan, causeType) {
   if (!workingPlan) return [];
   const trigger = { type: 'reconcileActivities' };
-  return replan(transaction, workingPlan, { trigger, cause: { type: causeType } });
+  return replanAndSave(transaction, workingPlan, { trigger, cause: { type: causeType } });
 }

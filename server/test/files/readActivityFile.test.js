@@ -7,7 +7,7 @@ const POINTS = buildPoints(121);
 const GPX = buildGpx([POINTS]);
 const OVERSIZED = Buffer.alloc(LIMITS.activityFileBytes.max + 1);
 
-const cutInHalf = (content) => Buffer.from(content).subarray(0, content.length / 2);
+const truncateToHalf = (content) => Buffer.from(content).subarray(0, content.length / 2);
 const buildTcxOfDuration = (timerS) => buildTcx([{ timerS, tracks: [POINTS] }]);
 
 describe('readActivityFile', () => {
@@ -18,8 +18,8 @@ describe('readActivityFile', () => {
   it.each([
     ['an empty file', 'emptyFile', ''],
     ['white space', 'emptyFile', ' \n'],
-    ['a GPX file cut in half', 'truncatedFile', cutInHalf(GPX)],
-    ['a gzip file cut in half', 'truncatedFile', cutInHalf(gzipSync(GPX))],
+    ['a GPX file cut in half', 'truncatedFile', truncateToHalf(GPX)],
+    ['a gzip file cut in half', 'truncatedFile', truncateToHalf(gzipSync(GPX))],
     ['an unmatched tag', 'damagedFile', GPX.replace('</ele>', '')],
     ['deep nesting', 'damagedFile', `<gpx>${'<a>'.repeat(1e5)}${'</a>'.repeat(1e5)}</gpx>`],
     ['a spreadsheet', 'unsupportedFormat', 'date,watts\n2027-03-02,200'],

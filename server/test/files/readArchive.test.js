@@ -98,9 +98,9 @@ describe('listArchiveEntries', () => {
 
   it('counts gzipped entries at their unpacked size', async () => {
     const fileBytes = LIMITS.activityFileBytes.max;
-    const count = LIMITS.archiveUnpackedBytes.max / fileBytes + 1;
+    const fileCount = LIMITS.archiveUnpackedBytes.max / fileBytes + 1;
 
-    const archive = await buildZipOfCopies(count, 'fit.gz', gzipSync(Buffer.alloc(fileBytes)));
+    const archive = await buildZipOfCopies(fileCount, 'fit.gz', gzipSync(Buffer.alloc(fileBytes)));
 
     await expectArchiveRefusal(archive, 'archiveTooLarge');
   });

@@ -17,10 +17,11 @@ const SESSION = {
 };
 const RIDER = { ftpW: 250, thresholdHr: 160, hasPowerMeter: true, goalName: 'Marmotte' };
 
-const build = (rider) => buildWorkout(SESSION, { ...RIDER, ...rider });
+const buildForRider = (rider) => buildWorkout(SESSION, { ...RIDER, ...rider });
 
 describe('buildWorkout', () => {
-  it('names the main set and the date', () => expect(build().name).toBe('Threshold 3x12 9 Mar'));
+  it('names the main set and the date', () =>
+    expect(buildForRider().name).toBe('Threshold 3x12 9 Mar'));
 
   it.each(WORKOUT_IDS)('has a title for %s', (id) => {
     const session = { ...SESSION, workout: { id, repetitionCount: 0 } };
@@ -29,7 +30,7 @@ describe('buildWorkout', () => {
   });
 
   it('gives watts to a rider with a power meter', () => {
-    expect(build().steps[1]).toEqual({
+    expect(buildForRider().steps[1]).toEqual({
       durationS: 720,
       role: 'work',
       targetPctFtp: 98,
@@ -40,29 +41,29 @@ describe('buildWorkout', () => {
   });
 
   it('gives heart rate instead to a rider without one', () => {
-    expect(build({ hasPowerMeter: false }).steps[1]).toMatchObject({
+    expect(buildForRider({ hasPowerMeter: false }).steps[1]).toMatchObject({
       powerW: null,
       heartRate: { minBpm: 152, maxBpm: 168 },
     });
   });
 
   it('keeps watts while the threshold heart rate is unknown', () => {
-    expect(build({ hasPowerMeter: false, thresholdHr: null }).steps[1].powerW).toBe(245);
+    expect(buildForRider({ hasPowerMeter: false, thresholdHr: null }).steps[1].powerW).toBe(245);
   });
 });
 
 describe('writeFitWorkout', () => {
-  const decode = (rider) => decodeFit(writeFitWorkout(build(rider)));
+  const writeAndDecode = (rider) => decodeFit(writeFitWorkout(buildForRider(rider)));
 
   it('writes a named cycling workout', () => {
-    expect(decode()).toMatchObject({
+    expect(writeAndDecode()).toMatchObject({
       fileIdMesgs: [{ type: 'workout', timeCreated: new Date(SESSION.date) }],
       workoutMesgs: [{ wktName: 'Threshold 3x12 9 Mar', sport: 'cycling', numValidSteps: 3 }],
     });
   });
 
   it('decodes to the same steps and watts', () => {
-    const steps = decode().workoutStepMesgs.map((step) => [
+    const steps = writeAndDecode().workoutStepMesgs.map((step) => [
       step.intensity,
       step.durationTime,
       (step.customTargetPowerLow + step.customTargetPowerHigh) / 2 - 1000,
@@ -76,38 +77,38 @@ describe('writeFitWorkout', () => {
   });
 
   it('writes cadence as the secondary target', () => {
-    expect(decode().workoutStepMesgs[1]).toMatchObject({
+    expect(writeAndDecode().workoutStepMesgs[1]).toMatchObject({
       secondaryCustomTargetCadenceLow: 85,
       secondaryCustomTargetCadenceHigh: 95,
     });
   });
 
   it('writes heart rate plus 100 without a power meter', () => {
-    expect(decode({ hasPowerMeter: false }).workoutStepMesgs[1]).toMatchObject({
+    expect(writeAndDecode({ hasPowerMeter: false }).workoutStepMesgs[1]).toMatchObject({
       customTargetHeartRateLow: 252,
       customTargetHeartRateHigh: 268,
     });
   });
 
   it('writes percentages without an FTP', () => {
-    expect(decode({ ftpW: null }).workoutStepMesgs[1]).toMatchObject({
+    expect(writeAndDecode({ ftpW: null }).workoutStepMesgs[1]).toMatchObject({
       customTargetPowerLow: 93,
       customTargetPowerHigh: 103,
     });
   });
 
   it('gives a changed workout a new serial number', () => {
-    const getSerialNumber = (ftpW) => decode({ ftpW }).fileIdMesgs[0].serialNumber;
+    const getSerialNumber = (ftpW) => writeAndDecode({ ftpW }).fileIdMesgs[0].serialNumber;
 
     expect(getSerialNumber(260)).not.toBe(getSerialNumber(250));
   });
 });
 
 describe('writeZwoWorkout', () => {
-  const decode = (workout) => parseXml(String(writeZwoWorkout(workout)), 'workout_file');
+  const writeAndDecode = (workout) => parseXml(String(writeZwoWorkout(workout)), 'workout_file');
 
   it('writes each step as a share of FTP', () => {
-    expect(decode(build()).workout.SteadyState).toEqual([
+    expect(writeAndDecode(buildForRider()).workout.SteadyState).toEqual([
       { Duration: '600', Power: '0.55' },
       { Duration: '720', Power: '0.98', Cadence: '90' },
       { Duration: '240', Power: '0.5' },
@@ -117,17 +118,18 @@ describe('writeZwoWorkout', () => {
   it('keeps markup characters in a name', () => {
     const name = 'Cols & <Crêtes> "200"';
 
-    expect(decode({ ...build(), name }).name).toBe(name);
+    expect(writeAndDecode({ ...buildForRider(), name }).name).toBe(name);
   });
 
   it("describes the rider's goal without control characters", () => {
-    expect(decode(build({ goalName: 'A\u0007&B' })).description).toBe(
+    expect(writeAndDecode(buildForRider({ goalName: 'A\u0007&B' })).description).toBe(
       'Threshold 3x12, from your Peakward plan for A&B.',
     );
   });
 
   it('shows the heart-rate range without a power meter', () => {
-    const { textevent } = decode(build({ hasPowerMeter: false })).workout.SteadyState[1];
+    const { textevent } = writeAndDecode(buildForRider({ hasPowerMeter: false })).workout
+      .SteadyState[1];
 
     expect(textevent.message).toBe('Heart rate 152 to 168');
   });

@@ -17,25 +17,26 @@ export async function signInPhone(server, { email = 'rider@example.com', timeZon
   const identity = { email, timeZone, units: 'metric' };
   const { token, user } = await openAuthSession(server.pool, identity, server.clock.now());
 
-  const request = (method, path) => server.http[method](path).auth(token, { type: 'bearer' });
+  const createRequest = (method, path) => server.http[method](path).auth(token, { type: 'bearer' });
   const sendCommand = (method, path, fields) =>
-    request(method, path).send({
+    createRequest(method, path).send({
       commandId: randomUUID(),
       raisedOn: getLocalDate(server.clock.now(), timeZone),
       ...fields,
     });
 
   const getBody = async (path, query = {}) =>
-    (await request('get', path).query(query).expect(200)).body;
-  const upload = (content, query) =>
-    request('post', '/v1/imports')
+    (await createRequest('get', path).query(query).expect(200)).body;
+  const uploadFile = (content, query) =>
+    createRequest('post', '/v1/imports')
       .query({ importId: randomUUID(), fileName: 'ride.fit', ...query })
       .type('application/octet-stream')
       .send(content);
-  const authorize = async (providerId) => {
-    const { body } = await request('post', `/v1/connections/${providerId}/authorizations`).expect(
-      200,
-    );
+  const authorizeProvider = async (providerId) => {
+    const { body } = await createRequest(
+      'post',
+      `/v1/connections/${providerId}/authorizations`,
+    ).expect(200);
     const state = new URL(body.url).searchParams.get('state');
     return { state, code: server.providers[providerId].issueCode() };
   };
@@ -43,13 +44,14 @@ export async function signInPhone(server, { email = 'rider@example.com', timeZon
   return {
     token,
     userId: user.id,
-    request,
+    request: createRequest,
     getBody,
     getState: () => getBody('/v1/rider'),
     listVersions: (planId, query) => getBody(`/v1/plans/${planId}/versions`, query),
     getVersion: (planId, version) => getBody(`/v1/plans/${planId}/versions/${version}`),
-    startTrial: () => request('post', '/v1/subscription/trial'),
-    verifyPurchase: (receipt) => request('post', '/v1/subscription/purchases').send({ receipt }),
+    startTrial: () => createRequest('post', '/v1/subscription/trial'),
+    verifyPurchase: (receipt) =>
+      createRequest('post', '/v1/subscription/purchases').send({ receipt }),
     updateProfile: (profile, command) =>
       sendCommand('patch', '/v1/profile', { profile, ...command }),
     createPlan: (settings, command) => sendCommand('post', '/v1/plans', { settings, ...command }),
@@ -60,26 +62,26 @@ export async function signInPhone(server, { email = 'rider@example.com', timeZon
     deleteActivity: (activityId) => sendCommand('post', `/v1/activities/${activityId}/deletion`),
     listActivities: async () => (await getBody('/v1/activities')).activities,
     getActivity: (activityId) => getBody(`/v1/activities/${activityId}`),
-    upload,
+    upload: uploadFile,
     async importFile(content, query) {
-      const { body } = await upload(content, query).expect(202);
+      const { body } = await uploadFile(content, query).expect(202);
       await server.runJobs();
       return getBody(`/v1/imports/${body.id}`);
     },
-    authorize,
+    authorize: authorizeProvider,
     linkProvider: async (providerId) =>
-      request('post', `/v1/connections/${providerId}`)
-        .send(await authorize(providerId))
+      createRequest('post', `/v1/connections/${providerId}`)
+        .send(await authorizeProvider(providerId))
         .expect(200),
     getConnection: async (providerId) =>
       (await getBody('/v1/connections')).connections.find(
         ({ provider }) => provider === providerId,
       ),
-    syncConnection: (providerId) => request('post', `/v1/connections/${providerId}/syncs`),
+    syncConnection: (providerId) => createRequest('post', `/v1/connections/${providerId}/syncs`),
     sendSession: (planId, sessionId) =>
-      request('post', `/v1/plans/${planId}/sessions/${sessionId}/deliveries`),
+      createRequest('post', `/v1/plans/${planId}/sessions/${sessionId}/deliveries`),
     exportSession: (planId, sessionId, format) =>
-      request('get', `/v1/plans/${planId}/sessions/${sessionId}/exports/${format}`),
+      createRequest('get', `/v1/plans/${planId}/sessions/${sessionId}/exports/${format}`),
   };
 }
 

@@ -43,10 +43,10 @@ export function decodeFields(fields, bytes) {
     if (!isPresent(field, values.flags)) continue;
     const { byteCount, max } = TYPES[field.type];
     if (offset + byteCount > bytes.length) return null;
-    const unsigned = bytes
+    const unsignedValue = bytes
       .subarray(offset, offset + byteCount)
       .reduceRight((total, byte) => total * 256 + byte, 0);
-    const integer = unsigned > max ? unsigned - 256 ** byteCount : unsigned;
+    const integer = unsignedValue > max ? unsignedValue - 256 ** byteCount : unsignedValue;
     values[field.name] = integer / (field.scale ?? 1);
     offset += byteCount;
   }

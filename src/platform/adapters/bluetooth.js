@@ -79,13 +79,13 @@ export function createBluetooth() {
     stateReporters.forEach((reportState) => reportState());
   }
 
-  async function disconnect(deviceId) {
+  async function disconnectDevice(deviceId) {
     // The library rejects when the device is already disconnected.
     await Promise.allSettled([getManager().cancelDeviceConnection(deviceId)]);
   }
 
   return {
-    disconnect,
+    disconnect: disconnectDevice,
 
     async requestPermission() {
       if (!isAndroid) return;
@@ -142,7 +142,7 @@ export function createBluetooth() {
         return await openConnection(getManager(), deviceId);
       } catch (error) {
         subscription.remove();
-        await disconnect(deviceId);
+        await disconnectDevice(deviceId);
         throw error;
       }
     },

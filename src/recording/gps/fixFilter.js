@@ -46,14 +46,17 @@ export function createFixFilter({ accelerationVariance, typicalSpeedMps }) {
     if (accuracyM > MAX_ACCURACY_M || elapsedMs === 0) return null;
     if (elapsedMs < 0 || elapsedMs > MAX_FIX_GAP_MS) return restartAt(fix);
 
-    const predicted = predictEstimate(estimate, timeMs, accelerationVariance);
-    const innovation = getInnovation(predicted, { ...toPlanePoint(position, fix), accuracyM });
+    const predictedEstimate = predictEstimate(estimate, timeMs, accelerationVariance);
+    const innovation = getInnovation(predictedEstimate, {
+      ...toPlanePoint(position, fix),
+      accuracyM,
+    });
     jump = isJump(innovation, jump) ? innovation : null;
     if (jump) return estimate.fixCount < MIN_FIX_COUNT ? restartAt(fix) : null;
 
-    const corrected = correctEstimate(predicted, innovation);
-    position = toCoordinate(position, corrected);
-    estimate = { ...corrected, eastM: 0, northM: 0 };
+    const correctedEstimate = correctEstimate(predictedEstimate, innovation);
+    position = toCoordinate(position, correctedEstimate);
+    estimate = { ...correctedEstimate, eastM: 0, northM: 0 };
     if (estimate.fixCount < MIN_FIX_COUNT) return null;
     return { position, speedMps: Math.hypot(estimate.eastMps, estimate.northMps) };
   };

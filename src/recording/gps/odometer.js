@@ -107,14 +107,14 @@ export function createOdometer(sport) {
 
   return {
     addFix(fix) {
-      const filtered = filterFix(fix);
-      if (!filtered) return null;
+      const filteredFix = filterFix(fix);
+      if (!filteredFix) return null;
       const elapsedMs = reading ? fix.timeMs - reading.timeMs : Infinity;
-      if (elapsedMs < 0 || elapsedMs > MAX_FIX_GAP_MS) startPath(filtered.position, fix.timeMs);
+      if (elapsedMs < 0 || elapsedMs > MAX_FIX_GAP_MS) startPath(filteredFix.position, fix.timeMs);
 
       hasDopplerSpeed ||= fix.speedMps > 0;
-      const speedMps = (hasDopplerSpeed ? fix.speedMps : null) ?? filtered.speedMps;
-      reading = buildReading(fix, filtered.position, speedMps);
+      const speedMps = (hasDopplerSpeed ? fix.speedMps : null) ?? filteredFix.speedMps;
+      reading = buildReading(fix, filteredFix.position, speedMps);
       return reading;
     },
   };

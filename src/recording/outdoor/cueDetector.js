@@ -29,29 +29,29 @@ function findStepCue(previous, { stepIndex }) {
 }
 
 function createTargetWatcher(setup) {
-  let watched = { stepIndex: null, targetStatus: null };
+  let trackedTarget = { stepIndex: null, targetStatus: null };
   let respondsAtS = 0;
   let dueS = 0;
-  let quietUntilS = 0;
+  let mutedUntilS = 0;
   let repeatS = FIRST_REPEAT_S;
 
   return function findTargetCue(snapshot) {
     const { durationS, stepIndex, stepRemainingS } = snapshot;
     const targetStatus = getTargetStatus(setup, snapshot);
-    if (stepIndex !== watched.stepIndex) {
+    if (stepIndex !== trackedTarget.stepIndex) {
       respondsAtS = durationS + RESPONSE_S_BY_METRIC[setup.outdoor.targetMetric];
-      quietUntilS = 0;
+      mutedUntilS = 0;
       repeatS = FIRST_REPEAT_S;
     }
-    if (stepIndex !== watched.stepIndex || targetStatus !== watched.targetStatus) {
+    if (stepIndex !== trackedTarget.stepIndex || targetStatus !== trackedTarget.targetStatus) {
       dueS = Math.max(durationS, respondsAtS) + OFF_TARGET_AFTER_S;
     }
-    watched = { stepIndex, targetStatus };
+    trackedTarget = { stepIndex, targetStatus };
 
     const isOffTarget = targetStatus === 'below' || targetStatus === 'above';
-    const isDue = durationS >= Math.max(dueS, quietUntilS) && stepRemainingS >= MIN_REMAINING_S;
+    const isDue = durationS >= Math.max(dueS, mutedUntilS) && stepRemainingS >= MIN_REMAINING_S;
     if (!isOffTarget || !isDue) return null;
-    quietUntilS = durationS + repeatS;
+    mutedUntilS = durationS + repeatS;
     repeatS *= 2;
     return targetStatus;
   };

@@ -243,7 +243,7 @@ test("each step's result compares its own pace with its target", async () => {
 });
 
 describe('after a kill', () => {
-  async function killAfter(durationS) {
+  async function terminateAfter(durationS) {
     const { ride, dependencies, advanceSeconds } = await startOutdoors();
     await advanceSeconds(durationS);
     const killedSnapshot = ride.getSnapshot();
@@ -254,7 +254,7 @@ describe('after a kill', () => {
   }
 
   test('the run returns with its distance, route and splits', async () => {
-    const { ride, killedSnapshot } = await killAfter(400);
+    const { ride, killedSnapshot } = await terminateAfter(400);
     const { durationS, distanceM, route, splits } = killedSnapshot;
     expect(ride.getSnapshot()).toMatchObject({
       status: 'paused',
@@ -266,12 +266,12 @@ describe('after a kill', () => {
   });
 
   test('GPS stays off until the run is resumed', async () => {
-    const { gps } = await killAfter(100);
+    const { gps } = await terminateAfter(100);
     expect(gps.getListenerCount()).toBe(0);
   });
 
   test('the resumed run adds no distance for the move in between', async () => {
-    const { ride, advanceSeconds } = await killAfter(200);
+    const { ride, advanceSeconds } = await terminateAfter(200);
     ride.resume();
     await advanceSeconds(100);
     expectNear((await ride.finish()).input.distanceM, 885, 20);

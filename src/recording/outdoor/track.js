@@ -53,7 +53,7 @@ export function resumeTrack(track) {
 }
 
 // The seconds in a tunnel share its length, so that splits and steps get their own part of it.
-function spreadDistance(track, gainedM) {
+function interpolateDistance(track, gainedM) {
   const { channels, distanceM: startM, lastPointS } = track;
   const gapS = channels.distanceM.length - lastPointS;
   for (let second = 1; second <= gapS; second += 1) {
@@ -79,7 +79,7 @@ export function addTrackPoint(track, latitude, longitude, altitudeM, gainedM, ac
   channels.latitude[index] = latitude;
   channels.longitude[index] = longitude;
   channels.altitudeM[index] = altitudeM;
-  spreadDistance(track, gainedM);
+  interpolateDistance(track, gainedM);
   track.route.addPosition({ latitude, longitude });
   if (gainedM > 0 && altitudeM !== null) track.ascent.addAltitude(altitudeM, accuracyM);
 

@@ -42,17 +42,23 @@ const DETAIL_CRITERIA = [
  *   the record as stored, and whether its values, and so its samples, are those of `activity`.
  */
 export function addActivity(activities, activity) {
-  const stored =
+  const storedActivity =
     activities.find(({ id }) => id === activity.id) ??
     activities.find((candidate) => isSameRide(candidate, activity));
-  if (!stored) return { activities: [...activities, activity], activity, isIncomingRicher: true };
+  if (!storedActivity) {
+    return { activities: [...activities, activity], activity, isIncomingRicher: true };
+  }
 
-  const isEdit = stored.id === activity.id;
-  const isIncomingRicher = isEdit || hasMoreDetail(activity, stored);
-  const [primary, secondary] = isIncomingRicher ? [activity, stored] : [stored, activity];
-  const result = isEdit ? activity : { ...mergeActivities(primary, secondary), id: stored.id };
+  const isEdit = storedActivity.id === activity.id;
+  const isIncomingRicher = isEdit || hasMoreDetail(activity, storedActivity);
+  const [primary, secondary] = isIncomingRicher
+    ? [activity, storedActivity]
+    : [storedActivity, activity];
+  const result = isEdit
+    ? activity
+    : { ...mergeActivities(primary, secondary), id: storedActivity.id };
   return {
-    activities: activities.map((candidate) => (candidate === stored ? result : candidate)),
+    activities: activities.map((candidate) => (candidate === storedActivity ? result : candidate)),
     activity: result,
     isIncomingRicher,
   };
@@ -87,16 +93,18 @@ export function parseInstantS(instant) {
 }
 
 function mergeActivities(primary, secondary) {
-  const merged = { ...primary };
+  const mergedActivity = { ...primary };
   for (const field of OPTIONAL_FIELDS) {
-    if (merged[field] == null && secondary[field] != null) merged[field] = secondary[field];
+    if (mergedActivity[field] == null && secondary[field] != null) {
+      mergedActivity[field] = secondary[field];
+    }
   }
   // A record can have samples and still lack the power meter that its duplicate had.
   if (rankLoadMethod(secondary) > rankLoadMethod(primary)) {
-    for (const field of LOAD_FIELDS) merged[field] = secondary[field];
+    for (const field of LOAD_FIELDS) mergedActivity[field] = secondary[field];
   }
-  if (secondary.rideType === 'hard') merged.rideType = 'hard';
-  return merged;
+  if (secondary.rideType === 'hard') mergedActivity.rideType = 'hard';
+  return mergedActivity;
 }
 
 function hasMoreDetail(left, right) {

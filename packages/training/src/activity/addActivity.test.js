@@ -13,7 +13,7 @@ const STORED = {
   sessionId: 'session',
 };
 
-const add = (fields) =>
+const addToStored = (fields) =>
   addActivity([STORED], { ...STORED, id: 'incoming', sessionId: null, ...fields });
 
 describe('addActivity', () => {
@@ -27,12 +27,12 @@ describe('addActivity', () => {
     ['another sport', { sport: 'run' }, 2],
   ]) {
     it(`${expectedCount === 1 ? 'merges' : 'does not merge'} ${name}`, () => {
-      assert.equal(add(fields).activities.length, expectedCount);
+      assert.equal(addToStored(fields).activities.length, expectedCount);
     });
   }
 
   it('keeps the stored id and session with the values of a more detailed record', () => {
-    const { id, sessionId, tss } = add({
+    const { id, sessionId, tss } = addToStored({
       normPowerW: 200,
       tss: 64,
       isLoadEstimated: false,
@@ -42,17 +42,17 @@ describe('addActivity', () => {
   });
 
   it('replaces the record with the same id', () => {
-    const edited = { ...STORED, durationS: 1800, sessionId: null };
+    const editedActivity = { ...STORED, durationS: 1800, sessionId: null };
 
-    assert.deepEqual(addActivity([STORED], edited), {
-      activities: [edited],
-      activity: edited,
+    assert.deepEqual(addActivity([STORED], editedActivity), {
+      activities: [editedActivity],
+      activity: editedActivity,
       isIncomingRicher: true,
     });
   });
 
   it('keeps the stored record when its duplicate has no more detail', () => {
-    assert.equal(add({ sessionId: 'session' }).isIncomingRicher, false);
+    assert.equal(addToStored({ sessionId: 'session' }).isIncomingRicher, false);
   });
 
   it('prefers samples to a summary with more fields', () => {

@@ -18,34 +18,34 @@ const THRESHOLD_SESSION = {
   plannedTss: 88,
 };
 
-const build = (fields, options) =>
+const buildTestActivity = (fields, options) =>
   buildActivity({ ...INPUT, ...fields }, { date: '2027-03-02', ftpW: 250, ...options });
 
 describe('buildActivity', () => {
   it('takes the load from normalized power', () => {
-    const { tss, isLoadEstimated } = build({ normPowerW: 200 });
+    const { tss, isLoadEstimated } = buildTestActivity({ normPowerW: 200 });
 
     assert.deepEqual({ tss, isLoadEstimated }, { tss: 64, isLoadEstimated: false });
   });
 
   it('labels a load from average power as an estimate', () => {
-    assert.equal(build({ avgPowerW: 200 }).isLoadEstimated, true);
+    assert.equal(buildTestActivity({ avgPowerW: 200 }).isLoadEstimated, true);
   });
 
   it('scales the planned load by time without power', () => {
-    assert.equal(build({}, { session: THRESHOLD_SESSION }).tss, 66);
+    assert.equal(buildTestActivity({}, { session: THRESHOLD_SESSION }).tss, 66);
   });
 
   it('counts 65 an hour for a run without a distance or a session', () => {
-    assert.equal(build({ sport: 'run' }).tss, 65);
+    assert.equal(buildTestActivity({ sport: 'run' }).tss, 65);
   });
 
   it('counts 50 an hour without an FTP or a session', () => {
-    assert.equal(build({ normPowerW: 200, durationS: 5400 }, { ftpW: null }).tss, 75);
+    assert.equal(buildTestActivity({ normPowerW: 200, durationS: 5400 }, { ftpW: null }).tss, 75);
   });
 
   it('ignores running power', () =>
-    assert.equal(build({ sport: 'run', normPowerW: 300 }).loadMethod, 'duration'));
+    assert.equal(buildTestActivity({ sport: 'run', normPowerW: 300 }).loadMethod, 'duration'));
 
   for (const [name, fields, options, expected] of [
     ['30 minutes at IF 0.85', { durationS: 1800, normPowerW: 213 }, {}, 'hard'],
@@ -59,13 +59,16 @@ describe('buildActivity', () => {
     ['the start of a hard session', { durationS: 900 }, { session: THRESHOLD_SESSION }, 'easy'],
   ]) {
     it(`classifies ${name} as ${expected}`, () =>
-      assert.equal(build(fields, options).rideType, expected));
+      assert.equal(buildTestActivity(fields, options).rideType, expected));
   }
 });
 
 describe('buildActivity with samples', () => {
   const buildFromPower = (powerW, options) =>
-    build({ durationS: powerW.length }, { samples: buildSamples({ powerW }), ...options });
+    buildTestActivity(
+      { durationS: powerW.length },
+      { samples: buildSamples({ powerW }), ...options },
+    );
   const buildRepeats = (count, durationS, powerW) =>
     new Array(count).fill(buildChannel([durationS, powerW], [900, 100])).flat();
 
@@ -104,13 +107,13 @@ describe('buildActivity without power', () => {
     ['time alone', {}, { athlete }, ['duration', 50]],
   ]) {
     it(`uses the method ${expected[0]} for ${name}`, () => {
-      const { loadMethod, tss } = build(fields, options);
+      const { loadMethod, tss } = buildTestActivity(fields, options);
 
       assert.deepEqual([loadMethod, tss], expected);
     });
   }
 
   it('classifies an hour near threshold heart rate as hard', () => {
-    assert.equal(build({ hrAvg: 162 }, { athlete }).rideType, 'hard');
+    assert.equal(buildTestActivity({ hrAvg: 162 }, { athlete }).rideType, 'hard');
   });
 });

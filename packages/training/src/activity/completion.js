@@ -10,7 +10,7 @@ const MIN_HARD_INTENSITY_SHARE = 0.9;
 
 // With its recoveries, a hard run averages only a few percent more than an easy one.
 const MIN_PLANNED_SPEED_SHARE = 0.98;
-const MIN_BRISK_RUN_PCT = RULES_BY_SPORT.run.easyPct.steady + 2.5;
+const MIN_HARD_RUN_PCT = RULES_BY_SPORT.run.easyPct.steady + 2.5;
 
 /**
  * A ride completes a session with half of its planned load. For a hard session it must also carry
@@ -38,7 +38,7 @@ export function isCompletedBy(session, { durationS, tss, loadMethod, sessionId, 
  * @returns {boolean} Whether its mean pace is known, and no faster than easy running.
  */
 export function isEasyPacedRun({ durationS, tss, loadMethod }) {
-  return loadMethod === 'pace' && deriveIntensityFactor(durationS, tss) < MIN_BRISK_RUN_PCT / 100;
+  return loadMethod === 'pace' && deriveIntensityFactor(durationS, tss) < MIN_HARD_RUN_PCT / 100;
 }
 
 /**
@@ -61,5 +61,5 @@ function getMinIntensityFactor({ durationS, plannedTss, intervals }, loadMethod)
   if (loadMethod !== 'pace') {
     return deriveIntensityFactor(durationS, plannedTss) * MIN_HARD_INTENSITY_SHARE;
   }
-  return Math.min(calculateMeanPct(intervals) * MIN_PLANNED_SPEED_SHARE, MIN_BRISK_RUN_PCT) / 100;
+  return Math.min(calculateMeanPct(intervals) * MIN_PLANNED_SPEED_SHARE, MIN_HARD_RUN_PCT) / 100;
 }

@@ -27,7 +27,7 @@ const MEASURED_LOAD_METHODS = ['power', 'pace', 'heartRate'];
 
 const toPct = (part, whole) => Math.round((part / whole) * 100);
 
-function judgeTargets(session, { loadPct, intensityPct }) {
+function classifyCompletion(session, { loadPct, intensityPct }) {
   if (loadPct < TARGET_BAND.minLoadPct) return 'short';
   if (isHardSession(session) && intensityPct < TARGET_BAND.minIntensityPct) return 'soft';
   return loadPct > TARGET_BAND.maxLoadPct ? 'over' : 'hit';
@@ -54,7 +54,11 @@ function compareWithPlan(plan, { id, durationS, tss, loadMethod }) {
       deriveIntensityFactor(session.durationS, expectedTss),
     ),
   };
-  return { verdict: judgeTargets(session, shares), ...shares, session: toSessionFacts(session) };
+  return {
+    verdict: classifyCompletion(session, shares),
+    ...shares,
+    session: toSessionFacts(session),
+  };
 }
 
 function listRecords(powersW, bests) {

@@ -43,7 +43,7 @@ function findNextSession({ sessions }, today) {
     .find((session) => session.date >= today && isOpenRide(session));
 }
 
-function judgeProgress({ dueCount, doneCount }, warning) {
+function classifyProgress({ dueCount, doneCount }, warning) {
   if (doneCount < dueCount * MIN_ON_TRACK_SHARE) return 'behind';
   if (warning) return 'warning';
   return dueCount === 0 ? 'starting' : 'onTrack';
@@ -61,7 +61,7 @@ function buildOnTrackFacts({ plan, context }) {
     index === days.length - 1 ||
     countDaysBetween(date, today) % WEEK_DAY_COUNT === 0;
   return {
-    verdict: judgeProgress({ dueCount, doneCount }, warning),
+    verdict: classifyProgress({ dueCount, doneCount }, warning),
     periodDayCount: ADHERENCE_DAY_COUNT,
     dueCount,
     doneCount,

@@ -125,7 +125,7 @@ function planWarmup(plan, event, raceDayForm) {
   return toWarmupFacts({ durationS: runS, workout, intervals: null });
 }
 
-function thinProfile(course) {
+function downsampleProfile(course) {
   return Array.from({ length: PROFILE_STEP_COUNT + 1 }, (_, index) =>
     Math.round(interpolateAltitudeM(course, (course.distanceM * index) / PROFILE_STEP_COUNT)),
   );
@@ -137,7 +137,7 @@ function summarizeCourse({ plan, profile: { ftpW, weightKg }, course }) {
   return {
     distanceM: course.distanceM,
     ascentM: course.ascentM,
-    altitudesM: course.altitudesM && thinProfile(course),
+    altitudesM: course.altitudesM && downsampleProfile(course),
     surface,
     finish,
     decision,

@@ -74,7 +74,7 @@ export function buildWeekAhead(input) {
   };
 }
 
-function judgeWeek({ dueCount, doneCount, keyDueCount, keyDoneCount }) {
+function classifyWeek({ dueCount, doneCount, keyDueCount, keyDoneCount }) {
   if (dueCount === 0) return 'unplanned';
   if (doneCount === dueCount) return 'complete';
   if (doneCount === 0) return 'lost';
@@ -98,7 +98,7 @@ function buildWeekReview({ plan, context }, week, fitnessDays) {
     date,
     facts: {
       weekStartDate,
-      verdict: judgeWeek(adherence),
+      verdict: classifyWeek(adherence),
       isLightWeek: isRecoveryWeek || phase === 'taper',
       ...adherence,
       fromFitness: getFitness(weekStartDate),

@@ -33,8 +33,8 @@ export function analyzeCourse(course, rider) {
     decisiveReason: decisiveClimbs.find((entry) => entry.index === index)?.reason ?? null,
     pacing: pacing?.climbs[index] ?? null,
   }));
-  const decisive = climbs[decisiveClimbs[0]?.index];
-  const decision = predictDecision(course, { climbs, decisive, finish });
+  const decisiveClimb = climbs[decisiveClimbs[0]?.index];
+  const decision = predictDecision(course, { climbs, decisive: decisiveClimb, finish });
   return { surface, missingFields, finish, climbs, decision };
 }
 

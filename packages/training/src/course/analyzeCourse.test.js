@@ -102,15 +102,15 @@ describe('decisive climbs', () => {
 });
 
 describe('how the race is decided', () => {
-  const repeat = (count, part) => Array.from({ length: count }, () => part).flat();
+  const repeatPart = (count, part) => Array.from({ length: count }, () => part).flat();
 
   for (const [expectedCode, course] of Object.entries({
     noElevation: buildCourseWithoutElevation(50_000),
     flat: buildCourse([50_000, 0]),
-    rolling: joinSections(repeat(20, buildHill(1000, 2))),
+    rolling: joinSections(repeatPart(20, buildHill(1000, 2))),
     summitFinish: buildCourse([50_000, 0], [8000, 7]),
     shortClimbs: joinSections(buildFlat(50_000), buildHill(800, 6), buildFlat(5000)),
-    attrition: joinSections(repeat(8, buildHill(3000, 5))),
+    attrition: joinSections(repeatPart(8, buildHill(3000, 5))),
     lastClimb: joinSections(buildFlat(80_000), buildHill(6000, 6)),
     longRunIn: joinSections(buildHill(6000, 6), buildFlat(80_000)),
   })) {

@@ -80,13 +80,13 @@ function canMerge(lower, upper) {
   const scaleLimitM = ({ share, minM, maxM }, totalM) => clampNumber(share * totalM, minM, maxM);
   const dipLengthM = upper.startM - lower.endM;
   const dipLossM = lower.endAltitudeM - upper.startAltitudeM;
-  const merged = mergeRamps(lower, upper);
+  const mergedRamp = mergeRamps(lower, upper);
   return (
     dipLengthM <= scaleLimitM(MAX_DIP_LENGTH, getLengthM(lower) + getLengthM(upper)) &&
     dipLossM <= scaleLimitM(MAX_DIP_LOSS, getGainM(lower) + getGainM(upper)) &&
     // A climb starts at its lowest point and ends at its highest.
     dipLossM < Math.min(getGainM(lower), getGainM(upper)) &&
-    getGradePct(merged) >= MIN_GRADE_PCT
+    getGradePct(mergedRamp) >= MIN_GRADE_PCT
   );
 }
 

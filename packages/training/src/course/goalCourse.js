@@ -30,14 +30,14 @@ export function canAttachCourse(settings, course) {
  *   `enteredSize`, for `detachCourse`.
  */
 export function attachCourse(settings, course) {
-  const entered = detachCourse(settings).goalEvent;
+  const enteredGoal = detachCourse(settings).goalEvent;
   const goalEvent = {
-    ...entered,
+    ...enteredGoal,
     courseId: course.id,
-    enteredSize: selectSize(entered),
-    distanceM: getGoalDistanceM(course, entered),
-    ascentM: course.ascentM ?? entered.ascentM ?? null,
-    estFinishS: estimateGoalFinishS(course, { ...settings, goalEvent: entered }),
+    enteredSize: selectSize(enteredGoal),
+    distanceM: getGoalDistanceM(course, enteredGoal),
+    ascentM: course.ascentM ?? enteredGoal.ascentM ?? null,
+    estFinishS: estimateGoalFinishS(course, { ...settings, goalEvent: enteredGoal }),
   };
   return { ...settings, goalEvent };
 }

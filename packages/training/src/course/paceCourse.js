@@ -44,7 +44,7 @@ export function paceCourse(course, { ftpW, weightKg, surface }) {
   }
 
   let sections = listSections(course);
-  for (let count = 0; count < PACING_ITERATION_COUNT; count += 1) {
+  for (let iteration = 0; iteration < PACING_ITERATION_COUNT; iteration += 1) {
     const dayShare = estimateSustainableShare(sumField(sections, 'durationS'));
     sections = sections.map((section) => paceSection(section, dayShare));
   }

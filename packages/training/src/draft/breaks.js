@@ -17,7 +17,7 @@ import { revertCause } from './revertCause.js';
 export const EASY_DAYS_AFTER_ILLNESS = 2;
 
 /** Time off of this many days does the job of a recovery week. */
-export const RESTFUL_BREAK_DAY_COUNT = 5;
+export const RECOVERY_BREAK_DAY_COUNT = 5;
 
 /** After a longer break, the plan starts again from present fitness. */
 export const MAX_SHORT_BREAK_DAY_COUNT = 10;
@@ -37,9 +37,9 @@ function createBreak(type, { startDate, dayCount }) {
  * @returns {DateRange[]} In date order.
  */
 export function putRange(ranges, { startDate, dayCount }) {
-  const others = ranges.filter((range) => range.startDate !== startDate);
-  if (dayCount === 0) return others;
-  return [...others, { startDate, dayCount }].sort((left, right) =>
+  const otherRanges = ranges.filter((range) => range.startDate !== startDate);
+  if (dayCount === 0) return otherRanges;
+  return [...otherRanges, { startDate, dayCount }].sort((left, right) =>
     compareStrings(left.startDate, right.startDate),
   );
 }
@@ -99,16 +99,16 @@ export function findTimeOff(draft, day) {
  *   an illness that applies on `day`.
  */
 export function findIllnessStage(draft, day) {
-  const started = listIllnesses(draft)
+  const startedIllnesses = listIllnesses(draft)
     .filter(({ firstDay }) => firstDay <= day)
     .reverse();
   const stages = [
-    { stage: 'ill', illness: started.find(({ lastDay }) => day <= lastDay) },
+    { stage: 'ill', illness: startedIllnesses.find(({ lastDay }) => day <= lastDay) },
     {
       stage: 'easy',
-      illness: started.find(({ lastDay }) => day <= lastDay + EASY_DAYS_AFTER_ILLNESS),
+      illness: startedIllnesses.find(({ lastDay }) => day <= lastDay + EASY_DAYS_AFTER_ILLNESS),
     },
-    { stage: 'noKey', illness: started.find(({ keyFromDay }) => day < keyFromDay) },
+    { stage: 'noKey', illness: startedIllnesses.find(({ keyFromDay }) => day < keyFromDay) },
   ];
   return stages.find(({ illness }) => illness) ?? null;
 }

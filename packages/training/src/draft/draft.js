@@ -83,10 +83,10 @@ export function createDraft(plan, context) {
 
 function indexActivities(draft, activities) {
   const firstDate = getHistoryStartDate(draft.plan);
-  const relevant = activities
+  const relevantActivities = activities
     .filter(({ sport, date }) => sport === draft.plan.settings.sport && date >= firstDate)
     .sort(compareActivities);
-  for (const activity of relevant) {
+  for (const activity of relevantActivities) {
     if (draft.activityById.has(activity.id)) continue;
     const day = toDay(activity.date);
     draft.activityById.set(activity.id, activity);
@@ -123,10 +123,13 @@ export function setSettings(draft, settings) {
 export function indexSession(draft, session) {
   unindexSession(draft, session.id);
   const day = toDay(session.date);
-  const others = draft.sessionsByDay.get(day);
+  const otherSessions = draft.sessionsByDay.get(day);
   draft.sessionById.set(session.id, session);
   draft.summaryByDay.delete(day);
-  draft.sessionsByDay.set(day, others ? [...others, session].sort(compareSessions) : [session]);
+  draft.sessionsByDay.set(
+    day,
+    otherSessions ? [...otherSessions, session].sort(compareSessions) : [session],
+  );
 }
 
 /**

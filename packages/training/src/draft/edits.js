@@ -91,11 +91,14 @@ function recordEdit(draft, sessionId, { code, facts, cause, isDerived = cause ==
   }
 
   const adjustments = draft.plan.adjustmentsBySessionId[sessionId] ?? [];
-  const last = adjustments[adjustments.length - 1];
+  const lastAdjustment = adjustments[adjustments.length - 1];
   const indirectCauses = isDerived
     ? [...draft.activeCauses].filter((other) => other !== cause).sort()
     : null;
-  if (last?.cause !== cause || !isDeepEqual(last.indirectCauses, indirectCauses)) {
+  if (
+    lastAdjustment?.cause !== cause ||
+    !isDeepEqual(lastAdjustment.indirectCauses, indirectCauses)
+  ) {
     const before = draft.sessionById.get(sessionId) ?? null;
     setAdjustments(draft, sessionId, [...adjustments, { cause, indirectCauses, before }]);
   }

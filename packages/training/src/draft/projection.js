@@ -78,9 +78,9 @@ export function findLongestRideS(draft, day, sufficientS = Infinity) {
   const { historyDayCount } = draft.rules.longRide;
   const isEarly = day - draft.startDay < historyDayCount;
   let longestS = isEarly ? draft.plan.settings.longestSessionS : 0;
-  for (let other = day - 1; other >= day - historyDayCount; other -= 1) {
+  for (let earlierDay = day - 1; earlierDay >= day - historyDayCount; earlierDay -= 1) {
     if (longestS >= sufficientS) break;
-    longestS = Math.max(longestS, getDaySummary(draft, other).longestS);
+    longestS = Math.max(longestS, getDaySummary(draft, earlierDay).longestS);
   }
   return longestS;
 }

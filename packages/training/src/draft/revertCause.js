@@ -37,11 +37,11 @@ export function listCauseKeys(draft, type) {
 export function revertCause(draft, cause, reason) {
   const restores = [];
   for (const id of Object.keys(draft.plan.adjustmentsBySessionId).sort()) {
-    const popped = popAdjustments(draft, id, cause);
-    const before = popped[0]?.before;
+    const poppedAdjustments = popAdjustments(draft, id, cause);
+    const before = poppedAdjustments[0]?.before;
     const current = draft.sessionById.get(id) ?? null;
-    if (popped.length > 0 && isEditable(draft, before) && isEditable(draft, current)) {
-      restores.push({ id, before, current, popped });
+    if (poppedAdjustments.length > 0 && isEditable(draft, before) && isEditable(draft, current)) {
+      restores.push({ id, before, current, popped: poppedAdjustments });
     }
   }
   draft.activeCauses.delete(cause);
@@ -80,25 +80,25 @@ function isEditable(draft, session) {
 // Returns the adjustments that come off the top, the oldest first. Below one that has to stay, the
 // older state is handed on for that adjustment's own revert.
 function popAdjustments(draft, sessionId, revertedCause) {
-  const kept = [];
-  let popped = [];
+  const keptAdjustments = [];
+  let poppedAdjustments = [];
   for (const adjustment of draft.plan.adjustmentsBySessionId[sessionId]) {
     const { cause, indirectCauses } = adjustment;
     // Without a subscription the rules do not run, so nothing would be derived again.
     const isDerivedAgain =
       indirectCauses !== null &&
       !draft.isLocked &&
-      (popped.length > 0 || indirectCauses.includes(revertedCause));
+      (poppedAdjustments.length > 0 || indirectCauses.includes(revertedCause));
     if (cause === revertedCause || isDerivedAgain) {
-      popped.push(adjustment);
+      poppedAdjustments.push(adjustment);
       for (const indirectCause of indirectCauses ?? []) draft.activeCauses.add(indirectCause);
     } else {
-      kept.push({ ...adjustment, before: (popped[0] ?? adjustment).before });
-      popped = [];
+      keptAdjustments.push({ ...adjustment, before: (poppedAdjustments[0] ?? adjustment).before });
+      poppedAdjustments = [];
     }
   }
-  setAdjustments(draft, sessionId, kept);
-  return popped;
+  setAdjustments(draft, sessionId, keptAdjustments);
+  return poppedAdjustments;
 }
 
 function restoreSession(draft, { id, before, current }, reason) {

@@ -34,9 +34,13 @@ describe('withdrawing an event', () => {
   });
 
   it('keeps an edit that the rider has made since', () => {
-    const ill = reportIllness(startOn('2027-03-29'), '2027-03-29', 4);
-    const sessionId = findSessionOn(ill.plan, '2027-04-06').id;
-    const shortened = applyTrigger(ill, { type: 'shortenSession', sessionId, durationS: 2400 });
+    const illnessStep = reportIllness(startOn('2027-03-29'), '2027-03-29', 4);
+    const sessionId = findSessionOn(illnessStep.plan, '2027-04-06').id;
+    const shortened = applyTrigger(illnessStep, {
+      type: 'shortenSession',
+      sessionId,
+      durationS: 2400,
+    });
 
     const { plan } = reportIllness(shortened, '2027-03-29', 0);
 

@@ -30,15 +30,15 @@ const STAGES = [
  */
 export function trimRides(draft, rides, ceiling) {
   const { reason, isMet, isProtected = isKeyOrTaperRide, canDrop = () => true } = ceiling;
-  const ordered = [...rides].sort(compareExpendability);
+  const sortedRides = [...rides].sort(compareExpendability);
   for (const stage of STAGES) {
-    for (const ride of ordered) {
+    for (const ride of sortedRides) {
       if (stage.isProtected !== isProtected(ride)) continue;
       if (stage.minS > 0) shortenRide(draft, ride, stage.minS, isMet);
       else if (canDrop(ride) && !isMet()) unindexSession(draft, ride.id);
     }
   }
-  for (const ride of ordered) recordTrim(draft, ride, reason);
+  for (const ride of sortedRides) recordTrim(draft, ride, reason);
 }
 
 function isKeyOrTaperRide(ride) {
@@ -63,15 +63,21 @@ function shortenRide(draft, ride, minS, isMet) {
 
 // The trials above bypass the edit log, so the original goes back before the result is recorded.
 function recordTrim(draft, ride, { code, facts }) {
-  const trimmed = draft.sessionById.get(ride.id);
-  if (trimmed === ride) return;
+  const trimmedRide = draft.sessionById.get(ride.id);
+  if (trimmedRide === ride) return;
   const { kind, date, durationS } = ride;
   const edit = {
     code,
-    facts: { ...facts, kind, date, fromDurationS: durationS, toDurationS: trimmed?.durationS ?? 0 },
+    facts: {
+      ...facts,
+      kind,
+      date,
+      fromDurationS: durationS,
+      toDurationS: trimmedRide?.durationS ?? 0,
+    },
     cause: LIMIT_CAUSE,
   };
   indexSession(draft, ride);
-  if (trimmed) putSession(draft, trimmed, edit);
+  if (trimmedRide) putSession(draft, trimmedRide, edit);
   else removeSession(draft, ride.id, edit);
 }

@@ -1,3 +1,4 @@
+import { calculateMean } from '../ride/channels.js';
 import { clampNumber } from '../units.js';
 import { calculateGapS, isTickCurrent, KMH_PER_MPS, projectPositionM } from './road.js';
 
@@ -15,8 +16,6 @@ const MAX_CLOSING_SHARE = 0.3;
 const MAX_REJOIN_CORRECTION_SHARE = 0.4;
 /** Above any speed from power, so that it only limits a wrong `ownDistanceM`. */
 const MAX_SPEED_MPS = 20;
-
-const calculateMean = (values) => values.reduce((total, value) => total + value) / values.length;
 
 function findGroup(rider, others) {
   const riders = [rider, ...others].sort((left, right) => left.positionM - right.positionM);

@@ -61,7 +61,7 @@ export function calculateSpeedKmh({ powerW, massKg, grade, surface }) {
     (massKg * GRAVITY_MPS2 * (grade + rollingResistance)) / Math.sqrt(1 + grade * grade);
   let lowMps = 0;
   let highMps = maxSpeedKmh / KMH_PER_MPS;
-  for (let count = 0; count < SPEED_BISECTION_COUNT; count += 1) {
+  for (let iteration = 0; iteration < SPEED_BISECTION_COUNT; iteration += 1) {
     const speedMps = (lowMps + highMps) / 2;
     const dragN = 0.5 * AIR_DENSITY_KG_PER_M3 * dragAreaM2 * speedMps * speedMps;
     if ((resistanceN + dragN) * speedMps < powerW * DRIVETRAIN_EFFICIENCY) lowMps = speedMps;
@@ -111,7 +111,7 @@ export function estimateFinishS(goalEvent, { ftpW, weightKg } = {}) {
   const surface = getSurface(type);
   let finishS = (distanceM * KMH_PER_MPS) / SURFACES[surface].defaultSpeedKmh;
   if (ftpW && weightKg) {
-    for (let count = 0; count < PACING_ITERATION_COUNT; count += 1) {
+    for (let iteration = 0; iteration < PACING_ITERATION_COUNT; iteration += 1) {
       const powerW = ftpW * estimateSustainableShare(finishS);
       finishS = calculateCourseS(goalEvent, { powerW, massKg: weightKg + BIKE_MASS_KG, surface });
     }

@@ -56,10 +56,10 @@ describe('estimateFinishS', () => {
   });
 
   it('takes longer with more ascent', () => {
-    const estimate = (ascentM) =>
+    const estimateWithAscentS = (ascentM) =>
       estimateFinishS({ type: 'road', distanceM: 120_000, ascentM }, RIDER);
 
-    assert.ok(estimate(3000) > estimate(1000));
+    assert.ok(estimateWithAscentS(3000) > estimateWithAscentS(1000));
   });
 
   it('is null without a distance or a duration', () => {

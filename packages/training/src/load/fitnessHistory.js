@@ -27,14 +27,16 @@ const VOLUME_DAY_COUNT = 42;
  */
 export function calculateFitnessHistory(activities, { endDate, sport }) {
   if (activities.length === 0) return [];
-  const sorted = [...activities].sort((left, right) => compareStrings(left.date, right.date));
-  const firstDate = sorted[0].date;
+  const sortedActivities = [...activities].sort((left, right) =>
+    compareStrings(left.date, right.date),
+  );
+  const firstDate = sortedActivities[0].date;
   const seed = estimateSeed(activities, firstDate, endDate, sport);
   let state = { fitness: seed, fatigue: seed };
   let index = 0;
   return listDates(firstDate, endDate).map((date) => {
     let tss = 0;
-    for (; sorted[index]?.date === date; index += 1) tss += sorted[index].tss;
+    for (; sortedActivities[index]?.date === date; index += 1) tss += sortedActivities[index].tss;
     const morning = state;
     state = advanceState(morning, tss);
     return {
@@ -57,17 +59,24 @@ export function calculateFitnessHistory(activities, { endDate, sport }) {
  *   The longest run is of the last 30.
  */
 export function summarizeHistory(activities, today, sport = 'cycle') {
-  const recent = filterByDate(activities, addDays(today, 1 - RELEVANT_DAY_COUNT), today);
-  if (recent.length === 0) return null;
+  const recentActivities = filterByDate(activities, addDays(today, 1 - RELEVANT_DAY_COUNT), today);
+  if (recentActivities.length === 0) return null;
 
   const history = calculateFitnessHistory(activities, { endDate: today, sport });
-  const latest = filterByDate(recent, addDays(today, 1 - LONGEST_SESSION_DAY_COUNT[sport]), today);
+  const latestActivities = filterByDate(
+    recentActivities,
+    addDays(today, 1 - LONGEST_SESSION_DAY_COUNT[sport]),
+    today,
+  );
   const volumeStartDate = history[Math.max(0, history.length - VOLUME_DAY_COUNT)].date;
   return {
-    rideCount: recent.length,
+    rideCount: recentActivities.length,
     startFitness: roundNumber(history[history.length - 1].fitness, 1),
-    longestSessionS: Math.max(0, ...latest.map(({ durationS }) => durationS)),
-    recentHoursPerWeek: roundNumber(calculateHoursPerWeek(recent, volumeStartDate, today), 1),
+    longestSessionS: Math.max(0, ...latestActivities.map(({ durationS }) => durationS)),
+    recentHoursPerWeek: roundNumber(
+      calculateHoursPerWeek(recentActivities, volumeStartDate, today),
+      1,
+    ),
   };
 }
 

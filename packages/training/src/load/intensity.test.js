@@ -20,14 +20,14 @@ describe('calculateIntensityFactor', () => {
   });
 
   it('gives the same result when the intervals are cut shorter than the rolling window', () => {
-    const whole = [buildInterval(300, 55), buildInterval(30, 130), buildInterval(90, 70)];
-    const cut = whole.flatMap(({ durationS, targetPctFtp }) =>
+    const intervals = [buildInterval(300, 55), buildInterval(30, 130), buildInterval(90, 70)];
+    const splitIntervals = intervals.flatMap(({ durationS, targetPctFtp }) =>
       new Array(durationS / 10).fill(buildInterval(10, targetPctFtp)),
     );
 
     assert.equal(
-      calculateIntensityFactor(cut).toFixed(9),
-      calculateIntensityFactor(whole).toFixed(9),
+      calculateIntensityFactor(splitIntervals).toFixed(9),
+      calculateIntensityFactor(intervals).toFixed(9),
     );
   });
 

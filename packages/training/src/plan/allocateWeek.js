@@ -65,15 +65,15 @@ export function allocateWeek(settings, template, week) {
     if (isWorthAdding(slot, slots, othersS, weekRules)) slots.push(slot);
   });
 
-  const others = distributeTime(slots, othersS);
-  const unusedS = floorDuration(othersS - sumField(others, 'durationS'));
-  const long = {
+  const otherSlots = distributeTime(slots, othersS);
+  const unusedS = floorDuration(othersS - sumField(otherSlots, 'durationS'));
+  const longSlot = {
     day: getDayOfWeek(weekStartDay, template.longWeekday),
     type: 'long',
     durationS: Math.min(longS + unusedS, maxLongS),
     maxS: maxLongS,
   };
-  return [long, ...others];
+  return [longSlot, ...otherSlots];
 }
 
 /**
@@ -102,9 +102,9 @@ export function allocateUsualWeek(draft, template, week) {
 function chooseUsualLongS(rules, template, budgetS) {
   const usualS = getUsualLongS(rules, template, budgetS);
   const otherDayCount = template.hardWeekdays.length + template.easyWeekdays.length;
-  const leftS = budgetS - otherDayCount * MIN_RIDE_S;
-  const canKeepAllDays = leftS >= Math.max(MIN_RIDE_S, usualS * rules.week.minLongShareKept);
-  return canKeepAllDays ? Math.min(usualS, leftS) : usualS;
+  const remainingS = budgetS - otherDayCount * MIN_RIDE_S;
+  const canKeepAllDays = remainingS >= Math.max(MIN_RIDE_S, usualS * rules.week.minLongShareKept);
+  return canKeepAllDays ? Math.min(usualS, remainingS) : usualS;
 }
 
 function createHardSlot(day, maxS, othersS, { hard }) {

@@ -82,8 +82,8 @@ function budgetBuildUpWeek(draft, { template, weekStartDay, budgetS }, weeksToPe
 // The limits on single runs can keep the weeks below their budget, and the taper must cut real hours.
 function findPeakWeekS(draft, { weekStartDay, budgetS }) {
   let peakS = estimateWeekS(draft.plan.settings.startFitness, draft.rules);
-  for (let count = 1; count <= PEAK_LOOKBACK_WEEK_COUNT; count += 1) {
-    const firstDay = weekStartDay - count * WEEK_DAY_COUNT;
+  for (let weekOffset = 1; weekOffset <= PEAK_LOOKBACK_WEEK_COUNT; weekOffset += 1) {
+    const firstDay = weekStartDay - weekOffset * WEEK_DAY_COUNT;
     const runs = listRides(draft, firstDay, firstDay + WEEK_DAY_COUNT - 1);
     peakS = Math.max(peakS, sumField(runs, 'durationS'));
   }

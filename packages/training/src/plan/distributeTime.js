@@ -11,15 +11,17 @@ import { sumField } from '../values.js';
  */
 export function distributeTime(slots, budgetS) {
   const shares = allocateInitialShares(slots, budgetS);
-  let leftS = budgetS - sumField(shares, 'durationS');
-  for (; leftS >= DURATION_STEP_S; leftS -= DURATION_STEP_S) {
-    let next = null;
+  let remainingS = budgetS - sumField(shares, 'durationS');
+  for (; remainingS >= DURATION_STEP_S; remainingS -= DURATION_STEP_S) {
+    let nextShare = null;
     for (const share of shares) {
       if (share.durationS + DURATION_STEP_S > share.maxS) continue;
-      if (!next || share.durationS / share.weight < next.durationS / next.weight) next = share;
+      if (!nextShare || share.durationS / share.weight < nextShare.durationS / nextShare.weight) {
+        nextShare = share;
+      }
     }
-    if (!next) break;
-    next.durationS += DURATION_STEP_S;
+    if (!nextShare) break;
+    nextShare.durationS += DURATION_STEP_S;
   }
   return shares;
 }

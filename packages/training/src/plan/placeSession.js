@@ -47,17 +47,21 @@ export function placeSession(draft, range, prescription, fields = {}) {
   const { day } = prescription;
   if (!isDayOpen(draft, range, day)) return;
   const lastGoalDay = findLastGoalDay(draft, day);
-  const eased =
+  const easedSession =
     lastGoalDay === null || fields.role
       ? prescription
       : easeAfterGoal(prescription, lastGoalDay, draft.rules);
-  if (!eased) return;
+  if (!easedSession) return;
   const id = getPlannedSessionId(day);
   if (draft.sessionById.has(id) && !fields.role) return;
   const introductoryWorkout = findIntroductoryWorkout(draft, day);
   const session = introductoryWorkout
-    ? buildPrescribedSession(draft, introductoryWorkout, Math.min(eased.durationS, MIN_RIDE_S))
-    : { ...buildPrescribedSession(draft, eased.workout, eased.durationS), ...fields };
+    ? buildPrescribedSession(
+        draft,
+        introductoryWorkout,
+        Math.min(easedSession.durationS, MIN_RIDE_S),
+      )
+    : { ...buildPrescribedSession(draft, easedSession.workout, easedSession.durationS), ...fields };
   putSession(draft, { ...session, id: createSessionId(draft, id), date: toDate(day) }, range.edit);
 }
 

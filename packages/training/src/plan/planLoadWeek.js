@@ -62,14 +62,14 @@ export function planLoadWeek(draft, range, week) {
   const isPlannable = (day) => day < draft.goalDay && !isInRaceWeek(draft, day);
 
   const hardCount = countHardDays(draft, week, isFinalWeek);
-  const allocate = (budget) =>
+  const allocateBudget = (budget) =>
     allocateWeek(settings, template, { weekStartDay, hardCount, ...budget });
   const { hasDressRehearsal } = draft.rules.taper;
   const budgetWeek = hasDressRehearsal ? budgetOrdinaryWeek : budgetRunningWeek;
-  const ordinarySlots = allocate(budgetWeek(draft, week));
+  const ordinarySlots = allocateBudget(budgetWeek(draft, week));
   const slots =
     isFinalWeek && hasDressRehearsal
-      ? allocate(budgetFinalWeek(draft, week, ordinarySlots[0].durationS))
+      ? allocateBudget(budgetFinalWeek(draft, week, ordinarySlots[0].durationS))
       : ordinarySlots;
 
   const weekIndex = (weekStartDay - toWeekStartDay(draft.startDay)) / WEEK_DAY_COUNT;
@@ -92,8 +92,8 @@ export function planLoadWeek(draft, range, week) {
     if (day !== finalDay && isPlannable(day)) placeSession(draft, range, prescription);
   }
   if (!isFinalWeek) return;
-  const long = prescriptions.find(({ type }) => type === 'long');
-  (hasDressRehearsal ? planFinalLongRide : planFinalLongRun)(draft, range, long);
+  const longPrescription = prescriptions.find(({ type }) => type === 'long');
+  (hasDressRehearsal ? planFinalLongRide : planFinalLongRun)(draft, range, longPrescription);
 }
 
 // A rider who is still growing into the hours gets each hard day only on reaching them. A

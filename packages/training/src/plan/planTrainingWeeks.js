@@ -77,8 +77,8 @@ function findFirstBudgetS(draft, firstDay, fitness) {
     draft.rules.ramp.minWeekS,
     estimateWeekS(fitness, draft.rules) * FIRST_WEEK_FACTOR,
   );
-  for (let count = 1; count <= RECENT_WEEK_COUNT; count += 1) {
-    const weekStartDay = toWeekStartDay(firstDay) - count * WEEK_DAY_COUNT;
+  for (let weekOffset = 1; weekOffset <= RECENT_WEEK_COUNT; weekOffset += 1) {
+    const weekStartDay = toWeekStartDay(firstDay) - weekOffset * WEEK_DAY_COUNT;
     if (breaks.some(({ lastDay }) => lastDay >= weekStartDay)) break;
     const rides = listRides(draft, weekStartDay, weekStartDay + WEEK_DAY_COUNT - 1);
     budgetS = Math.max(budgetS, growBudget(draft, sumField(rides, 'durationS')));

@@ -52,15 +52,21 @@ export function prescribeWeek(settings, slots, { phase, weekIndex, chooseHardWor
   const maxWorkS =
     sumField(slots, 'durationS') *
     rules.week.maxWorkShare[isPolarized ? 'polarized' : 'timeCrunched'];
-  const hard = prescribeHardSlots(slots, chooseHardWorkout, maxWorkS);
-  const long = slots
+  const hardPrescriptions = prescribeHardSlots(slots, chooseHardWorkout, maxWorkS);
+  const longPrescriptions = slots
     .filter(({ type }) => type === 'long')
     .map((slot) => ({
       ...slot,
-      workout: chooseLongWorkout(settings, slot, phase, weekIndex, maxWorkS - sumWorkS(hard)),
+      workout: chooseLongWorkout(
+        settings,
+        slot,
+        phase,
+        weekIndex,
+        maxWorkS - sumWorkS(hardPrescriptions),
+      ),
     }));
 
-  const prescriptions = [...hard, ...long];
+  const prescriptions = [...hardPrescriptions, ...longPrescriptions];
   for (const slot of slots.filter(({ type }) => type === 'easy')) {
     const spareWorkS = maxWorkS - sumWorkS(prescriptions);
     const workout = chooseEasyWorkout(rules, slot, prescriptions, { phase, weekIndex, spareWorkS });
@@ -77,15 +83,15 @@ function sumWorkS(prescriptions) {
 }
 
 function prescribeHardSlots(slots, chooseHardWorkout, maxWorkS) {
-  const hard = slots
+  const hardPrescriptions = slots
     .filter(({ type }) => type === 'hard')
     .map((slot, index) => ({
       ...slot,
       workout: fitWorkout(chooseHardWorkout(slot, index), slot.durationS),
     }));
-  const workS = sumWorkS(hard);
-  if (workS <= maxWorkS) return hard;
-  return hard.map((slot) => ({
+  const workS = sumWorkS(hardPrescriptions);
+  if (workS <= maxWorkS) return hardPrescriptions;
+  return hardPrescriptions.map((slot) => ({
     ...slot,
     workout: limitWork(slot.workout, (sumWorkS([slot]) * maxWorkS) / workS),
   }));
@@ -145,11 +151,11 @@ function chooseEasyWorkout(
 // A short ride has two shorter efforts, since one alone would be less than in the phase before.
 function createTempoWorkout({ id, targetPctFtp }, phase, maxWorkS) {
   const effortS = TEMPO_EFFORT_MINUTES[phase] * MINUTE_S;
-  const count = clampNumber(Math.floor(maxWorkS / effortS), 2, MAX_EFFORT_COUNT);
+  const effortCount = clampNumber(Math.floor(maxWorkS / effortS), 2, MAX_EFFORT_COUNT);
   return createWorkout(
     id,
     targetPctFtp,
-    count,
-    Math.min(effortS, floorToMinutes(maxWorkS / count)),
+    effortCount,
+    Math.min(effortS, floorToMinutes(maxWorkS / effortCount)),
   );
 }

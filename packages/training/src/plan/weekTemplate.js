@@ -28,7 +28,7 @@ const MAX_RIDING_DAY_COUNT = WEEK_DAY_COUNT - 1;
 export const MIN_HOURS_FOR_TWO_HARD_DAYS = 5;
 
 /** A day limit above this makes no day better than another for a hard or an easy ride. */
-const AMPLE_DAY_S = HOUR_S;
+const SUFFICIENT_DAY_LIMIT_S = HOUR_S;
 
 /**
  * @param {PlanSettings} settings
@@ -72,7 +72,7 @@ export function chooseWeekTemplate(settings) {
   const { availableDays, hoursPerWeek } = settings;
   const longWeekday = chooseLongWeekday(settings);
   const toWeekdays = (offsets) => offsets.map((offset) => (longWeekday + offset) % WEEK_DAY_COUNT);
-  const getUsefulS = (day) => Math.min(getWeekdayCapacityS(settings, day), AMPLE_DAY_S);
+  const getUsefulS = (day) => Math.min(getWeekdayCapacityS(settings, day), SUFFICIENT_DAY_LIMIT_S);
 
   const hardOptions = HARD_OFFSET_PREFERENCE.map(toWeekdays).filter(
     (days) =>

@@ -11,11 +11,11 @@ const buildEffort = (ageDays, powerW) => ({
 });
 const EFFORTS = [buildEffort(1, 240), buildEffort(89, 272), buildEffort(90, 300)];
 
-const estimate = (rider) => estimateFtp(EFFORTS, { today: TODAY, ...rider });
+const estimateForRider = (rider) => estimateFtp(EFFORTS, { today: TODAY, ...rider });
 
 describe('estimateFtp', () => {
   it('proposes 258 W from a best of 272 W in the last 90 days', () => {
-    assert.deepEqual(estimate({ ftpW: 250 }), {
+    assert.deepEqual(estimateForRider({ ftpW: 250 }), {
       ftpW: 258,
       bestPowerW: 272,
       date: addDays(TODAY, -89),
@@ -28,7 +28,7 @@ describe('estimateFtp', () => {
     ['a decrease after a test', { ftpW: 280, lastTestDate: addDays(TODAY, -1) }],
     ['a decrease after a long break', { ftpW: 280, hadLongBreak: true }],
   ]) {
-    it(`proposes ${name}`, () => assert.equal(estimate(rider).ftpW, 258));
+    it(`proposes ${name}`, () => assert.equal(estimateForRider(rider).ftpW, 258));
   }
 
   for (const [name, rider] of [
@@ -36,7 +36,7 @@ describe('estimateFtp', () => {
     ['a decrease from ordinary training', { ftpW: 280 }],
     ['a decrease long after a test', { ftpW: 280, lastTestDate: addDays(TODAY, -90) }],
   ]) {
-    it(`does not propose ${name}`, () => assert.equal(estimate(rider), null));
+    it(`does not propose ${name}`, () => assert.equal(estimateForRider(rider), null));
   }
 
   it('ignores an effort from a faulty power meter', () => {

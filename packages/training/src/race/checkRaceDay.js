@@ -29,13 +29,13 @@ const FIXED_NEIGHBOR_STATES = ['done', 'pinned', 'finalLongRide', 'goalEvent'];
 export function checkRaceDay(draft, day) {
   const weekStartDay = toWeekStartDay(day);
   const rides = listRides(draft, weekStartDay, weekStartDay + WEEK_DAY_COUNT - 1);
-  const replaced = findSessionToReplace(rides, day);
+  const sessionToReplace = findSessionToReplace(rides, day);
   const refusal =
     findRaceDateRefusal(draft, day) ??
-    findFrequencyRefusal(draft, day, rides, replaced) ??
+    findFrequencyRefusal(draft, day, rides, sessionToReplace) ??
     findSpacingRefusal(draft, { id: null, kind: 'race' }, day, FIXED_NEIGHBOR_STATES) ??
-    findOccupantRefusal(draft, day, replaced);
-  return { refusal, replacedSession: refusal ? null : replaced };
+    findOccupantRefusal(draft, day, sessionToReplace);
+  return { refusal, replacedSession: refusal ? null : sessionToReplace };
 }
 
 // The session on the same date, else the nearest, else the earlier. The sharpener is never one.

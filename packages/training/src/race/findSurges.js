@@ -27,21 +27,21 @@ function listRangesAbove(values, threshold) {
   const ranges = [];
   values.forEach((value, second) => {
     if (value <= threshold) return;
-    const last = ranges[ranges.length - 1];
-    if (last?.endS === second) last.endS += 1;
+    const lastRange = ranges[ranges.length - 1];
+    if (lastRange?.endS === second) lastRange.endS += 1;
     else ranges.push({ startS: second, endS: second + 1 });
   });
   return ranges;
 }
 
 function mergeCloseRanges(ranges) {
-  const merged = [];
+  const mergedRanges = [];
   for (const range of ranges) {
-    const last = merged[merged.length - 1];
-    if (last && range.startS - last.endS < MIN_GAP_S) last.endS = range.endS;
-    else merged.push({ ...range });
+    const lastRange = mergedRanges[mergedRanges.length - 1];
+    if (lastRange && range.startS - lastRange.endS < MIN_GAP_S) lastRange.endS = range.endS;
+    else mergedRanges.push({ ...range });
   }
-  return merged;
+  return mergedRanges;
 }
 
 /**
@@ -50,9 +50,9 @@ function mergeCloseRanges(ranges) {
  * @returns {Surge[]} In order, as far as both series go.
  */
 export function findSurges(packWPerKg, riderWPerKg) {
-  const smoothed = smoothValues(packWPerKg);
-  const threshold = findMedian(smoothed) * SURGE_MEDIAN_RATIO;
-  const ranges = listRangesAbove(smoothed.slice(0, riderWPerKg.length), threshold).filter(
+  const smoothedWPerKg = smoothValues(packWPerKg);
+  const threshold = findMedian(smoothedWPerKg) * SURGE_MEDIAN_RATIO;
+  const ranges = listRangesAbove(smoothedWPerKg.slice(0, riderWPerKg.length), threshold).filter(
     ({ startS, endS }) => endS - startS >= MIN_SURGE_S,
   );
   return mergeCloseRanges(ranges).map(({ startS, endS }) => {

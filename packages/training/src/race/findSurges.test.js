@@ -4,10 +4,10 @@ import { assertBetween } from '../../testing/assertions.js';
 import { buildChannel } from '../../testing/samples.js';
 import { findSurges } from './findSurges.js';
 
-const CALM = [300, 3];
+const BASELINE = [300, 3];
 
 const findPackSurges = (...blocks) => {
-  const pack = buildChannel(CALM, ...blocks, CALM);
+  const pack = buildChannel(BASELINE, ...blocks, BASELINE);
   return findSurges(pack, pack);
 };
 
@@ -18,8 +18,8 @@ describe('findSurges', () => {
   ]) {
     it(`counts ${riderWPerKg} W/kg against 5.0 as ${isAnswered ? 'answered' : 'missed'}`, () => {
       const [surge] = findSurges(
-        buildChannel(CALM, [30, 5], CALM),
-        buildChannel(CALM, [30, riderWPerKg], CALM),
+        buildChannel(BASELINE, [30, 5], BASELINE),
+        buildChannel(BASELINE, [30, riderWPerKg], BASELINE),
       );
 
       assert.equal(surge.isAnswered, isAnswered);
@@ -46,6 +46,9 @@ describe('findSurges', () => {
   });
 
   it("ignores a surge after the rider's recording ends", () => {
-    assert.deepEqual(findSurges(buildChannel(CALM, [30, 5], CALM), buildChannel([200, 3])), []);
+    assert.deepEqual(
+      findSurges(buildChannel(BASELINE, [30, 5], BASELINE), buildChannel([200, 3])),
+      [],
+    );
   });
 });

@@ -57,11 +57,13 @@ function findDraftingLesson({ surges, powerW, packWPerKg, weightKg }) {
   if (!surges) return null;
   const firstMissS = surges.find(({ isAnswered }) => !isAnswered)?.startS ?? Infinity;
   const endS = Math.min(firstMissS, powerW.length, packWPerKg.length);
-  const calmFlags = new Array(endS).fill(true);
-  for (const { startS, durationS } of surges) calmFlags.fill(false, startS, startS + durationS);
-  const isCalm = (_, second) => calmFlags[second];
-  const packW = calculateMean(packWPerKg.filter(isCalm)) * weightKg;
-  const excessW = calculateMean(powerW.filter(isCalm)) - packW;
+  const betweenSurgesFlags = new Array(endS).fill(true);
+  for (const { startS, durationS } of surges) {
+    betweenSurgesFlags.fill(false, startS, startS + durationS);
+  }
+  const isBetweenSurges = (_, second) => betweenSurgesFlags[second];
+  const packW = calculateMean(packWPerKg.filter(isBetweenSurges)) * weightKg;
+  const excessW = calculateMean(powerW.filter(isBetweenSurges)) - packW;
   return excessW > packW * MIN_WASTED_SHARE
     ? { code: 'workedBetweenSurges', facts: { excessW: roundNumber(excessW) } }
     : null;

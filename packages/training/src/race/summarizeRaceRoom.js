@@ -66,7 +66,7 @@ export function summarizeRaceRoom(plan, context, date) {
   const nextWeekDays = findNextWeekWithRoom(draft, weekStartDay);
   const hasRoomForTwo =
     races.length === 0 &&
-    openDays.some((day) => isHardDay(day) && leavesRoom(plan, unlockedContext, day.date));
+    openDays.some((day) => isHardDay(day) && allowsSecondRace(plan, unlockedContext, day.date));
 
   return {
     weekStartDate: toDate(weekStartDay),
@@ -103,7 +103,7 @@ function findBestDay(days) {
   return days.find(isHardDay) ?? days.find(isOpenDay);
 }
 
-function leavesRoom(plan, context, date) {
+function allowsSecondRace(plan, context, date) {
   const trigger = { type: 'addRace', race: { ...TYPICAL_RACE, date } };
   const draft = createDraft(replanSessions(plan, trigger, context).plan, context);
   return checkWeek(draft, toWeekStartDay(toDay(date))).some(isOpenDay);

@@ -57,12 +57,3 @@ export function keepPlausibleValues(days) {
     })
     .filter((day) => RECOVERY_MEASURE_NAMES.some((measure) => day[measure] !== null));
 }
-
-/**
- * @param {number[]} values
- * @returns {number | null} Null without values.
- */
-export function calculateMean(values) {
-  if (values.length === 0) return null;
-  return values.reduce((total, value) => total + value, 0) / values.length;
-}

@@ -1,7 +1,8 @@
 import { toDay } from '../dates.js';
+import { calculateMean } from '../ride/channels.js';
 import { roundNumber } from '../units.js';
 import { compareStrings } from '../values.js';
-import { calculateMean, RECOVERY_LIMITS, RECOVERY_MEASURES } from './measures.js';
+import { RECOVERY_LIMITS, RECOVERY_MEASURES } from './measures.js';
 
 /** @import { Measure, RecoveryReading } from './measures.js' */
 

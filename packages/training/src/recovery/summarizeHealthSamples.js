@@ -1,5 +1,6 @@
+import { calculateMean } from '../ride/channels.js';
 import { compareStrings } from '../values.js';
-import { calculateMean, keepPlausibleValues } from './measures.js';
+import { keepPlausibleValues } from './measures.js';
 
 /** @import { LocalDate } from '../types.js' */
 /** @import { RecoveryValues } from './measures.js' */
@@ -25,7 +26,8 @@ function splitByOrigin(samples) {
 
 function joinIntoPeriods(intervals) {
   const periods = [];
-  for (const { startMs, endMs } of [...intervals].sort((a, b) => a.startMs - b.startMs)) {
+  const sortedIntervals = [...intervals].sort((left, right) => left.startMs - right.startMs);
+  for (const { startMs, endMs } of sortedIntervals) {
     const period = periods[periods.length - 1];
     if (!period || startMs - period.endMs > MAX_WAKE_GAP_MS) {
       periods.push({ startMs, endMs, asleepMs: endMs - startMs });
@@ -50,7 +52,7 @@ function findNightByDate(sleep, toLocalDate) {
 // Daytime samples depend on what the rider was doing, so only those of the night count.
 function selectNightSamples(samples, { startMs, endMs }) {
   const nightSamples = samples.filter(({ timeMs }) => timeMs >= startMs && timeMs <= endMs);
-  return splitByOrigin(nightSamples).sort((a, b) => b.length - a.length)[0] ?? [];
+  return splitByOrigin(nightSamples).sort((left, right) => right.length - left.length)[0] ?? [];
 }
 
 function summarizeNight(night, { hrv, breathRate }) {
@@ -82,7 +84,7 @@ export function summarizeHealthSamples(samples, toLocalDate) {
   // A store refines resting heart rate during the day, so the last sample of a date stands.
   const restingHrByDate = new Map(
     [...samples.restingHr]
-      .sort((a, b) => a.timeMs - b.timeMs)
+      .sort((left, right) => left.timeMs - right.timeMs)
       .map(({ timeMs, value }) => [toLocalDate(timeMs), value]),
   );
   const dates = [...new Set([...nightByDate.keys(), ...restingHrByDate.keys()])].sort();

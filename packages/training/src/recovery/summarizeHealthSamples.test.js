@@ -19,7 +19,7 @@ const buildSample = (hour, value, metric = 'sdnn') => ({
   origin: 'watch',
 });
 
-function summarize(samples) {
+function summarizeSamples(samples) {
   const defaults = { sleep: [buildSleep(-1, 6)], hrv: [], restingHr: [], breathRate: [] };
   return summarizeHealthSamples({ ...defaults, ...samples }, toLocalDate);
 }
@@ -27,32 +27,35 @@ function summarize(samples) {
 describe('summarizeHealthSamples', () => {
   it('gives a night to the date of waking', () => {
     const sleep = [buildSleep(-2, -0.5), buildSleep(0, 6)];
-    assert.deepEqual(summarize({ sleep }), [
+    assert.deepEqual(summarizeSamples({ sleep }), [
       { date: DATE, hrvMs: null, restingHr: null, sleepMin: 450, breathRate: null },
     ]);
   });
 
   it('counts overlapping stages once', () => {
     const sleep = [buildSleep(-1, 6), buildSleep(1, 2), buildSleep(5, 7)];
-    assert.equal(summarize({ sleep })[0].sleepMin, 480);
+    assert.equal(summarizeSamples({ sleep })[0].sleepMin, 480);
   });
 
   it('takes the longer of two apps’ copies of a night', () => {
     const sleep = [buildSleep(-1, 5), buildSleep(0, 7, 'ring')];
-    assert.equal(summarize({ sleep })[0].sleepMin, 420);
+    assert.equal(summarizeSamples({ sleep })[0].sleepMin, 420);
   });
 
   it('leaves out a nap', () => {
-    assert.equal(summarize({ sleep: [buildSleep(-1, 6), buildSleep(14, 15)] })[0].sleepMin, 420);
+    assert.equal(
+      summarizeSamples({ sleep: [buildSleep(-1, 6), buildSleep(14, 15)] })[0].sleepMin,
+      420,
+    );
   });
 
   it('averages only the HRV of the night', () => {
     const hrv = [buildSample(1, 50), buildSample(4, 60), buildSample(13, 20)];
-    assert.equal(summarize({ hrv })[0].hrvMs, 55);
+    assert.equal(summarizeSamples({ hrv })[0].hrvMs, 55);
   });
 
   it('prefers rMSSD, and never averages it with SDNN', () => {
-    const [{ hrvMs, hrvMetric }] = summarize({
+    const [{ hrvMs, hrvMetric }] = summarizeSamples({
       hrv: [buildSample(1, 80), buildSample(2, 50, 'rmssd')],
     });
     assert.deepEqual([hrvMs, hrvMetric], [50, 'rmssd']);
@@ -60,10 +63,10 @@ describe('summarizeHealthSamples', () => {
 
   it('takes the last resting heart rate of a date, also without sleep', () => {
     const restingHr = [buildSample(18, 49), buildSample(8, 52)];
-    assert.equal(summarize({ sleep: [], restingHr })[0].restingHr, 49);
+    assert.equal(summarizeSamples({ sleep: [], restingHr })[0].restingHr, 49);
   });
 
   it('drops an implausible value', () => {
-    assert.equal(summarize({ restingHr: [buildSample(8, 400)] })[0].restingHr, null);
+    assert.equal(summarizeSamples({ restingHr: [buildSample(8, 400)] })[0].restingHr, null);
   });
 });

@@ -24,10 +24,10 @@ function buildHistory(dayCount, values) {
   });
 }
 
-const summarize = (readings, activities = []) =>
+const summarizeReadings = (readings, activities = []) =>
   summarizeRecovery(readings, { today: TODAY, activities });
 const assessToday = (history, values) =>
-  summarize([...history, buildReading(0, values)]).days.at(-1);
+  summarizeReadings([...history, buildReading(0, values)]).days.at(-1);
 
 describe('the daily status', () => {
   for (const [hrvMs, restingHr, expectedStatus] of [
@@ -80,17 +80,20 @@ describe('the daily status', () => {
 describe('a measure', () => {
   it('has the norm of the 30 days before the latest day', () => {
     const outliers = [buildReading(31, { hrvMs: 200 }), buildReading(0, { hrvMs: 20 })];
-    const [hrv] = summarize([...buildHistory(30), ...outliers]).measures;
+    const [hrv] = summarizeReadings([...buildHistory(30), ...outliers]).measures;
     assert.deepEqual(hrv.norm, { mean: 60, min: 55, max: 65 });
   });
 
   it('keeps its norm on a day that lacks its value', () => {
-    const [hrv] = summarize([...buildHistory(30), buildReading(0, { hrvMs: null })]).measures;
+    const [hrv] = summarizeReadings([
+      ...buildHistory(30),
+      buildReading(0, { hrvMs: null }),
+    ]).measures;
     assert.deepEqual([hrv.value, hrv.norm.mean], [null, 60]);
   });
 
   it('has a trend of 8 weeks', () => {
-    const [{ trend }] = summarize([...buildHistory(90), buildReading(0)]).measures;
+    const [{ trend }] = summarizeReadings([...buildHistory(90), buildReading(0)]).measures;
     assert.deepEqual([trend.length, trend.at(-1).date], [56, TODAY]);
   });
 });
@@ -109,7 +112,7 @@ describe('the response to rides', () => {
       buildReading(daysAgo, mornings.includes(daysAgo) ? { hrvMs: 54, restingHr: 53 } : {}),
     );
     const activities = mornings.map((daysAgo) => buildActivity(daysAgo + 1, 'hard'));
-    assert.deepEqual(summarize(readings, activities).responses[0], {
+    assert.deepEqual(summarizeReadings(readings, activities).responses[0], {
       sport: 'cycle',
       rideType: 'hard',
       rideCount: 3,
@@ -120,16 +123,19 @@ describe('the response to rides', () => {
 
   it('has no figure from two rides', () => {
     const activities = [buildActivity(2, 'hard'), buildActivity(4, 'hard')];
-    assert.equal(summarize(buildHistory(30), activities).responses[0].hrvChangePct, null);
+    assert.equal(summarizeReadings(buildHistory(30), activities).responses[0].hrvChangePct, null);
   });
 
   it('counts only the hardest activity of a day, under its sport', () => {
     const activities = [buildActivity(2, 'easy'), buildActivity(2, 'hard', 'run')];
-    assert.deepEqual(listCounts(summarize(buildHistory(30), activities)), [0, 0, 0, 1, 0, 0]);
+    assert.deepEqual(
+      listCounts(summarizeReadings(buildHistory(30), activities)),
+      [0, 0, 0, 1, 0, 0],
+    );
   });
 
   it('leaves out a ride whose next morning has no norm', () => {
-    const summary = summarize(buildHistory(30), [buildActivity(25, 'hard')]);
+    const summary = summarizeReadings(buildHistory(30), [buildActivity(25, 'hard')]);
     assert.equal(summary.responses[0].rideCount, 0);
   });
 });

@@ -1,6 +1,7 @@
 import { addDays } from '../dates.js';
+import { calculateMean } from '../ride/channels.js';
 import { roundNumber } from '../units.js';
-import { calculateMean, RECOVERY_LIMITS } from './measures.js';
+import { RECOVERY_LIMITS } from './measures.js';
 
 /** @import { Activity, LocalDate } from '../types.js' */
 /** @import { Measure } from './measures.js' */
@@ -24,8 +25,8 @@ const rankActivity = ({ rideType }) => RIDE_TYPES_HARDEST_FIRST.indexOf(rideType
 function findHardestActivities(activities) {
   const activityByDate = new Map();
   for (const activity of activities) {
-    const other = activityByDate.get(activity.date);
-    if (!other || rankActivity(activity) < rankActivity(other)) {
+    const hardestActivity = activityByDate.get(activity.date);
+    if (!hardestActivity || rankActivity(activity) < rankActivity(hardestActivity)) {
       activityByDate.set(activity.date, activity);
     }
   }

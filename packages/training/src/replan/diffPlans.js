@@ -48,6 +48,6 @@ export function isEquivalentSession(left, right) {
 function isChanged(before, after) {
   if (before === after) return false;
   if (before === null) return true;
-  const comparable = after.status === 'done' ? { ...before, status: 'done' } : before;
-  return !isEquivalentSession(comparable, after);
+  const comparableSession = after.status === 'done' ? { ...before, status: 'done' } : before;
+  return !isEquivalentSession(comparableSession, after);
 }

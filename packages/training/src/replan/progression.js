@@ -25,10 +25,10 @@ const COMEBACK_DAY_COUNT = 28;
  */
 export function findNextRide(draft, firstDay, isMatch, lastDay = getEndDay(draft)) {
   for (let day = firstDay; day <= lastDay; day += 1) {
-    const found = getSessions(draft, day).find(
+    const ride = getSessions(draft, day).find(
       (session) => isActiveSession(session) && session.durationS > 0 && isMatch(session),
     );
-    if (found) return found;
+    if (ride) return ride;
   }
   return null;
 }
@@ -70,20 +70,20 @@ export function applyStep(draft, session, step) {
 export function carryStep(draft, dropped, cause) {
   const { kind, date, workout } = dropped;
   if (workout?.step == null) return;
-  const next = findNextRide(
+  const nextRide = findNextRide(
     draft,
     toWeekStartDay(toDay(date)) + WEEK_DAY_COUNT,
     (session) => session.kind === kind && session.workout.step !== null,
     draft.goalDay - TAPER_DAY_COUNT - 1,
   );
-  if (!next || !isAdjustableRide(next) || next.workout.step <= workout.step) return;
+  if (!nextRide || !isAdjustableRide(nextRide) || nextRide.workout.step <= workout.step) return;
   const isComeback = listIllnesses(draft).some(
-    (illness) => findComebackRide(draft, illness, isHardSession) === next,
+    (illness) => findComebackRide(draft, illness, isHardSession) === nextRide,
   );
   if (isComeback) return;
-  putSession(draft, applyStep(draft, next, workout.step), {
+  putSession(draft, applyStep(draft, nextRide, workout.step), {
     code: 'progressionStepCarried',
-    facts: { kind, droppedDate: date, fromStep: next.workout.step, toStep: workout.step },
+    facts: { kind, droppedDate: date, fromStep: nextRide.workout.step, toStep: workout.step },
     cause,
   });
 }

@@ -18,11 +18,11 @@ export function withdrawRace(draft, race, edit) {
   for (const { id, raceEntryId, status } of getSessions(draft, toDay(race.date))) {
     if (raceEntryId === race.raceEntryId && status !== 'done') removeSession(draft, id, edit);
   }
-  const replaced = draft.sessionById.get(race.replacedSessionId);
-  if (replaced?.status !== 'replaced' || draft.isLocked) return;
-  const day = toDay(replaced.date);
+  const replacedSession = draft.sessionById.get(race.replacedSessionId);
+  if (replacedSession?.status !== 'replaced' || draft.isLocked) return;
+  const day = toDay(replacedSession.date);
   if (day >= draft.today && !findActiveSession(draft, day) && !findTimeOff(draft, day)) {
-    putSession(draft, { ...replaced, status: 'planned' }, edit);
+    putSession(draft, { ...replacedSession, status: 'planned' }, edit);
   }
 }
 

@@ -58,8 +58,9 @@ export function listSpacingConflicts(draft, session, day) {
 export function listHardDays(draft, day, ignoredSessionId) {
   const efforts = [];
   const weekStartDay = toWeekStartDay(day);
-  for (let other = weekStartDay; other < weekStartDay + WEEK_DAY_COUNT; other += 1) {
-    const effort = other === draft.goalDay ? null : findHardEffort(draft, other, ignoredSessionId);
+  for (let otherDay = weekStartDay; otherDay < weekStartDay + WEEK_DAY_COUNT; otherDay += 1) {
+    const effort =
+      otherDay === draft.goalDay ? null : findHardEffort(draft, otherDay, ignoredSessionId);
     if (effort) efforts.push(effort);
   }
   if (efforts.every(({ activity }) => !activity)) return efforts;

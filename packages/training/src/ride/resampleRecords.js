@@ -84,9 +84,9 @@ function mergeBySecond(records) {
   const recordBySecond = new Map();
   for (const record of records) {
     const timeS = Math.round(record.timeS);
-    const merged = recordBySecond.get(timeS) ?? { timeS };
-    for (const key of RECORD_KEYS) merged[key] = record[key] ?? merged[key];
-    recordBySecond.set(timeS, merged);
+    const mergedRecord = recordBySecond.get(timeS) ?? { timeS };
+    for (const key of RECORD_KEYS) mergedRecord[key] = record[key] ?? mergedRecord[key];
+    recordBySecond.set(timeS, mergedRecord);
   }
   return [...recordBySecond.values()].sort((left, right) => left.timeS - right.timeS);
 }

@@ -90,9 +90,11 @@ function explainOrdinarySession(draft, session, day) {
 function explainHardSession(draft, session, day) {
   const { kind, workout } = session;
   if (workout.step === null) return ['sharpener', describeWork(session)];
-  const earlier = listRides(draft, draft.startDay, day - 1).filter(isKeySession);
-  const previous = earlier.filter((ride) => ride.kind === kind && ride.workout.step !== null).pop();
-  const lastKeySession = earlier[earlier.length - 1];
+  const earlierKeySessions = listRides(draft, draft.startDay, day - 1).filter(isKeySession);
+  const previous = earlierKeySessions
+    .filter((ride) => ride.kind === kind && ride.workout.step !== null)
+    .pop();
+  const lastKeySession = earlierKeySessions[earlierKeySessions.length - 1];
   return [
     kind === 'vo2' ? 'vo2Progression' : 'thresholdProgression',
     {

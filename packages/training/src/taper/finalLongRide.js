@@ -109,8 +109,10 @@ export function planFinalLongRun(draft, range, prescription) {
 
 function chooseWorkout({ rules }, durationS) {
   const { pctFtp, durationS: effortS, maxCount } = EVENT_PACE_EFFORT;
-  const count = Math.min(maxCount, Math.floor(durationS / HOUR_S));
-  return count > 0 ? createWorkout('dressRehearsal', pctFtp, count, effortS) : rules.workouts.long;
+  const effortCount = Math.min(maxCount, Math.floor(durationS / HOUR_S));
+  return effortCount > 0
+    ? createWorkout('dressRehearsal', pctFtp, effortCount, effortS)
+    : rules.workouts.long;
 }
 
 function getTargetDistanceM({ plan, finishS }, durationS) {

@@ -103,8 +103,8 @@ function listOpenDays(draft, range) {
 function leavesRestDay(draft, slots, day) {
   const weekStartDay = toWeekStartDay(day);
   const takenDays = [day, ...slots.map((slot) => slot.day)];
-  for (let other = weekStartDay; other < weekStartDay + WEEK_DAY_COUNT; other += 1) {
-    if (!takenDays.includes(other) && !findActiveSession(draft, other)) return true;
+  for (let otherDay = weekStartDay; otherDay < weekStartDay + WEEK_DAY_COUNT; otherDay += 1) {
+    if (!takenDays.includes(otherDay) && !findActiveSession(draft, otherDay)) return true;
   }
   return false;
 }

@@ -95,13 +95,18 @@ function createGoalProjector(draft, firstDay) {
 // Leaves the cut session in the draft, so that the next ride is cut against it.
 function cutRide(draft, session, projectGoal) {
   const preTaperTss = session.preTaperTss ?? session.plannedTss;
-  let cut = session;
-  while (projectGoal().form < FORM_BAND.min && cut.durationS > MIN_RIDE_S) {
-    const shorter = { ...resizeSession(cut, floorDuration(cut.durationS - 1)), preTaperTss };
-    indexSession(draft, shorter);
-    if (shorter.plannedTss < preTaperTss * MIN_LOAD_SHARE || !projectGoal().isFitnessKept) break;
-    cut = shorter;
+  let cutSession = session;
+  while (projectGoal().form < FORM_BAND.min && cutSession.durationS > MIN_RIDE_S) {
+    const shorterSession = {
+      ...resizeSession(cutSession, floorDuration(cutSession.durationS - 1)),
+      preTaperTss,
+    };
+    indexSession(draft, shorterSession);
+    if (shorterSession.plannedTss < preTaperTss * MIN_LOAD_SHARE || !projectGoal().isFitnessKept) {
+      break;
+    }
+    cutSession = shorterSession;
   }
-  indexSession(draft, cut);
-  return cut;
+  indexSession(draft, cutSession);
+  return cutSession;
 }

@@ -48,16 +48,16 @@ export function createBlankSession(id, date) {
  * @returns {Session} Its status is `planned`, since a copy on a bike computer is now out of date.
  */
 export function applyWorkout(session, workout, durationS) {
-  const fitted = fitWorkout(workout, durationS);
-  const intervals = buildIntervals(fitted, durationS);
+  const fittedWorkout = fitWorkout(workout, durationS);
+  const intervals = buildIntervals(fittedWorkout, durationS);
   return {
     ...session,
-    kind: WORKOUT_TEMPLATES[fitted.id].kind,
+    kind: WORKOUT_TEMPLATES[fittedWorkout.id].kind,
     status: 'planned',
     intervals,
     durationS,
     plannedTss: calculatePlannedTss(intervals),
-    workout: { ...fitted },
+    workout: { ...fittedWorkout },
   };
 }
 
@@ -67,10 +67,10 @@ export function applyWorkout(session, workout, durationS) {
  * @returns {Session} The same workout in `durationS`, with its distance in proportion.
  */
 export function resizeSession(session, durationS) {
-  const resized = applyWorkout(session, session.workout, durationS);
-  if (session.targetDistanceM === null) return resized;
+  const resizedSession = applyWorkout(session, session.workout, durationS);
+  if (session.targetDistanceM === null) return resizedSession;
   const targetDistanceM = Math.round((session.targetDistanceM * durationS) / session.durationS);
-  return { ...resized, targetDistanceM };
+  return { ...resizedSession, targetDistanceM };
 }
 
 /**
@@ -105,7 +105,7 @@ function clampToSession(session, durationS) {
  */
 export function convertToEasyRide(session) {
   const maxS = session.kind === 'long' ? MAX_EASED_LONG_S : MAX_EASED_HARD_S;
-  const plain = { ...session, role: null, targetDistanceM: null, isComeback: false };
+  const sessionWithoutRole = { ...session, role: null, targetDistanceM: null, isComeback: false };
   const { easy } = getWorkoutRules(session.workout).workouts;
-  return applyWorkout(plain, easy, Math.min(session.durationS, maxS));
+  return applyWorkout(sessionWithoutRole, easy, Math.min(session.durationS, maxS));
 }

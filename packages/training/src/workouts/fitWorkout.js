@@ -42,9 +42,11 @@ export function fitWorkout(workout, durationS) {
   if (layout === 'intervals') {
     const marginS =
       ownMarginS ?? clampNumber(durationS * minMargin.share, minMargin.minS, minMargin.maxS);
-    let fitted = workout;
-    while (getMainSetS(fitted) > durationS - marginS && canTrim(fitted)) fitted = trimOnce(fitted);
-    return fitted;
+    let fittedWorkout = workout;
+    while (getMainSetS(fittedWorkout) > durationS - marginS && canTrim(fittedWorkout)) {
+      fittedWorkout = trimOnce(fittedWorkout);
+    }
+    return fittedWorkout;
   }
   if (layout !== 'embedded') return workout;
 
@@ -64,10 +66,13 @@ export function fitWorkout(workout, durationS) {
 export function limitWork(workout, maxWorkS) {
   const stepS = getRepetitionStepS(workout);
   let best = { ...workout, repetitionCount: 1, repetitionS: Math.min(stepS, workout.repetitionS) };
-  for (let count = 1; count <= workout.repetitionCount; count += 1) {
-    const repetitionS = Math.min(workout.repetitionS, Math.floor(maxWorkS / count / stepS) * stepS);
-    if (count * repetitionS > best.repetitionCount * best.repetitionS) {
-      best = { ...workout, repetitionCount: count, repetitionS };
+  for (let repetitionCount = 1; repetitionCount <= workout.repetitionCount; repetitionCount += 1) {
+    const repetitionS = Math.min(
+      workout.repetitionS,
+      Math.floor(maxWorkS / repetitionCount / stepS) * stepS,
+    );
+    if (repetitionCount * repetitionS > best.repetitionCount * best.repetitionS) {
+      best = { ...workout, repetitionCount: repetitionCount, repetitionS };
     }
   }
   return best;

@@ -24,14 +24,14 @@ function stringifyPlan(plan) {
  * @param {Step} step
  */
 export function* checkDeterminism({ plan, changes, error, previous, trigger, context }) {
-  const reordered = { ...context, activities: [...context.activities].reverse() };
+  const reorderedContext = { ...context, activities: [...context.activities].reverse() };
   const replay = previous
     ? applyTrigger(
         { ...previous, plan: JSON.parse(stringifyPlan(previous.plan)) },
         trigger,
-        reordered,
+        reorderedContext,
       )
-    : startSeason(plan.settings, reordered);
+    : startSeason(plan.settings, reorderedContext);
   const isSame =
     stringifyPlan(replay.plan) === stringifyPlan(plan) &&
     JSON.stringify([replay.changes, replay.error]) === JSON.stringify([changes, error]);
@@ -47,16 +47,16 @@ export function* checkDeterminism({ plan, changes, error, previous, trigger, con
  */
 export function* checkSessionIds({ plan, changes }) {
   if (indexById(plan.sessions).size !== plan.sessions.length) yield 'session ids are not unique';
-  const added = changes.filter(({ before }) => !before);
+  const additions = changes.filter(({ before }) => !before);
   for (const { before } of changes.filter(({ after }) => !after)) {
-    if (added.some(({ after }) => isEqualExcept('id', before, after))) {
+    if (additions.some(({ after }) => isEqualExcept('id', before, after))) {
       yield `${formatSession(before)} changed only its id`;
     }
   }
 }
 
 // A replaced session that is restored to a day that the rider has since given up is then dropped.
-function mustStayVisible({ status, date }, { settings }) {
+function mustRemainVisible({ status, date }, { settings }) {
   const isAvailable = settings.availableDays.includes(getWeekday(date));
   return status === 'missed' || (status === 'replaced' && isAvailable);
 }
@@ -74,7 +74,7 @@ export function* checkHistory({ plan, previous, context }) {
     const after = currentById.get(before.id);
     if (before.date < context.today && !isEqualExcept('status', before, after)) {
       yield `past session ${formatSession(before)} was edited or removed`;
-    } else if (!after && mustStayVisible(before, plan)) {
+    } else if (!after && mustRemainVisible(before, plan)) {
       yield `${formatSession(before)} is no longer visible`;
     }
   }

@@ -46,11 +46,11 @@ export function readTable(bytes) {
 
   const { delimiter, index: headerIndex, fieldCount } = locateHeader(text);
   if (fieldCount === 0) throw new RecoveryFileError('noMeasureColumn');
-  const transform = (cell) => cell.normalize('NFKC').trim();
+  const normalizeCell = (cell) => cell.normalize('NFKC').trim();
   const { maxFileLineCount } = RECOVERY_LIMITS;
   const { data, errors } = Papa.parse(text, {
     delimiter,
-    transform,
+    transform: normalizeCell,
     preview: maxFileLineCount + 1,
   });
   if (data.length > maxFileLineCount) throw new RecoveryFileError('tooManyLines');

@@ -25,23 +25,31 @@ export function easeComebackSessions(draft) {
       const session = findComebackRide(draft, illness, isMatch);
       return session && isOpenRide(session) && !session.isComeback ? session : null;
     };
-    const hard = findFirst(isHardSession);
-    if (hard && hard.kind !== 'race') easeHardSession(draft, hard, totalDayCount, cause);
-    const long = findFirst(({ kind }) => kind === 'long');
-    if (long) easeLongRide(draft, long, totalDayCount, cause);
+    const hardSession = findFirst(isHardSession);
+    if (hardSession && hardSession.kind !== 'race') {
+      easeHardSession(draft, hardSession, totalDayCount, cause);
+    }
+    const longRide = findFirst(({ kind }) => kind === 'long');
+    if (longRide) easeLongRide(draft, longRide, totalDayCount, cause);
   }
 }
 
 function easeHardSession(draft, session, illDayCount, cause) {
   const { kind, date, role } = session;
-  const eased = scaleWork(session, HARD_WORK_SHARE);
-  if (getWorkS(eased) < (MIN_WORK_S_BY_ROLE[role] ?? 0)) return;
+  const easedSession = scaleWork(session, HARD_WORK_SHARE);
+  if (getWorkS(easedSession) < (MIN_WORK_S_BY_ROLE[role] ?? 0)) return;
   putSession(
     draft,
-    { ...eased, isComeback: true },
+    { ...easedSession, isComeback: true },
     {
       code: 'illnessFirstHardSession',
-      facts: { kind, date, illDayCount, fromWorkS: getWorkS(session), toWorkS: getWorkS(eased) },
+      facts: {
+        kind,
+        date,
+        illDayCount,
+        fromWorkS: getWorkS(session),
+        toWorkS: getWorkS(easedSession),
+      },
       cause,
       isDerived: true,
     },
@@ -50,16 +58,16 @@ function easeHardSession(draft, session, illDayCount, cause) {
 
 function easeLongRide(draft, session, illDayCount, cause) {
   const { date, durationS } = session;
-  const eased = scaleDuration(
+  const easedSession = scaleDuration(
     { ...session, workout: draft.rules.workouts.long },
     LONG_DURATION_SHARE,
   );
   putSession(
     draft,
-    { ...eased, isComeback: true },
+    { ...easedSession, isComeback: true },
     {
       code: 'illnessFirstLongRide',
-      facts: { date, illDayCount, fromDurationS: durationS, toDurationS: eased.durationS },
+      facts: { date, illDayCount, fromDurationS: durationS, toDurationS: easedSession.durationS },
       cause,
       isDerived: true,
     },

@@ -1,5 +1,5 @@
 import { toDate, toDay } from '../../dates.js';
-import { listTimeOff, RESTFUL_BREAK_DAY_COUNT } from '../../draft/breaks.js';
+import { listTimeOff, RECOVERY_BREAK_DAY_COUNT } from '../../draft/breaks.js';
 import { hasFinishedRide } from '../../draft/draft.js';
 import { createCause, putSession } from '../../draft/edits.js';
 import { getWorkS, isAdjustableRide } from '../../sessions.js';
@@ -26,17 +26,17 @@ export function easeFirstRideBack(draft) {
     if (hasRiddenBetween(draft, lastDay + 1, toDay(session.date))) continue;
 
     const { id, kind, date, role, durationS } = session;
-    const staysLong =
-      kind === 'long' && (role === 'finalLongRide' || dayCount < RESTFUL_BREAK_DAY_COUNT);
-    if (staysLong && getWorkS(session) === 0) continue;
+    const isStillLong =
+      kind === 'long' && (role === 'finalLongRide' || dayCount < RECOVERY_BREAK_DAY_COUNT);
+    if (isStillLong && getWorkS(session) === 0) continue;
     putSession(
       draft,
-      staysLong
+      isStillLong
         ? applyWorkout(session, draft.rules.workouts.long, durationS)
         : convertToEasyRide(session),
       {
         code: 'firstRideBack',
-        facts: { kind, date, dayCount, endDate: toDate(lastDay), isStillLong: staysLong },
+        facts: { kind, date, dayCount, endDate: toDate(lastDay), isStillLong: isStillLong },
         cause,
         isDerived: true,
       },

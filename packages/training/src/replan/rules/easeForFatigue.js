@@ -21,16 +21,16 @@ const LONG_DURATION_SHARE = 0.75;
  */
 export function easeForFatigue(draft) {
   const handledIds = new Set(draft.plan.handledActivityIds);
-  const unplanned = [...draft.activityById.values()].filter(
+  const unplannedActivities = [...draft.activityById.values()].filter(
     ({ id, date }) => !draft.sessionIdByActivityId.has(id) && date >= draft.plan.startDate,
   );
   const easedIds = new Set();
-  for (const activity of unplanned) {
+  for (const activity of unplannedActivities) {
     if (handledIds.has(activity.id)) continue;
     draft.activeCauses.add(createActivityCause(activity));
     easeNextKeySession(draft, activity, easedIds);
   }
-  draft.plan.handledActivityIds = unplanned.map(({ id }) => id);
+  draft.plan.handledActivityIds = unplannedActivities.map(({ id }) => id);
 }
 
 function easeNextKeySession(draft, activity, easedIds) {
@@ -50,12 +50,12 @@ function easeNextKeySession(draft, activity, easedIds) {
   if (form >= MIN_FORM) return;
 
   const { id, kind, date } = session;
-  const eased =
+  const easedSession =
     kind === 'long'
       ? scaleDuration(session, LONG_DURATION_SHARE)
       : scaleWork(session, HARD_WORK_SHARE);
   easedIds.add(id);
-  putSession(draft, eased, {
+  putSession(draft, easedSession, {
     code: 'easedForFatigue',
     facts: {
       kind,

@@ -20,14 +20,14 @@ export function limitHardDays(draft) {
     const efforts = listHardDays(draft, day);
     if (efforts.length <= hardDayLimit) continue;
 
-    const excess = efforts
+    const excessEfforts = efforts
       .filter(({ session }) => session && isAdjustableRide(session))
       .sort((left, right) => getPriority(left) - getPriority(right) || right.day - left.day)
       .slice(0, efforts.length - hardDayLimit);
-    const kept = efforts.filter((effort) => !excess.includes(effort));
-    const hardDates = kept.map((effort) => toDate(effort.day));
-    const cause = kept.map(getEffortCause).filter(Boolean).pop() ?? SPACING_CAUSE;
-    for (const { session } of excess) {
+    const keptEfforts = efforts.filter((effort) => !excessEfforts.includes(effort));
+    const hardDates = keptEfforts.map((effort) => toDate(effort.day));
+    const cause = keptEfforts.map(getEffortCause).filter(Boolean).pop() ?? SPACING_CAUSE;
+    for (const { session } of excessEfforts) {
       const { id, kind, date } = session;
       const facts = { kind, date, hardDayLimit, hardDates };
       putSession(draft, convertToEasyRide(session), {

@@ -35,18 +35,18 @@ export function limitLongRides(draft, { rides }) {
       : getLongRideLimitS(rules, longestRideS);
     if (durationS <= limitS) continue;
 
-    const cut = cutRide(
+    const shortenedRide = cutRide(
       ride,
       isFinalLongRide ? floorToMinutes(limitS) : floorLongRide(rules, limitS),
     );
-    putSession(draft, cut, {
+    putSession(draft, shortenedRide, {
       code: 'longRideLimit',
       facts: {
         date,
         longestRideS,
         isFinalLongRide,
         fromDurationS: durationS,
-        toDurationS: cut.durationS,
+        toDurationS: shortenedRide.durationS,
       },
       cause: LIMIT_CAUSE,
     });

@@ -47,9 +47,9 @@ function markDay(draft, day) {
 
   const date = toDate(day);
   const id = session?.id ?? createSessionId(draft, findMarkerId(draft, day));
-  const blank = { ...createBlankSession(id, date), role };
+  const blankSession = { ...createBlankSession(id, date), role };
   const workout = findIntroductoryWorkout(draft, day) ?? draft.rules.workouts.recovery;
-  putSession(draft, durationS > 0 ? applyWorkout(blank, workout, durationS) : blank, {
+  putSession(draft, durationS > 0 ? applyWorkout(blankSession, workout, durationS) : blankSession, {
     ...describeDay(draft, { stage, illness, day, durationS }),
     cause: illness.cause,
     isDerived: true,

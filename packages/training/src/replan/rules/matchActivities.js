@@ -12,13 +12,13 @@ import { isKeySession, isOpenRide } from '../../sessions.js';
  * @param {Draft} draft
  */
 export function matchActivities(draft) {
-  const unmatched = [];
+  const unmatchedActivities = [];
   for (const activity of draft.activityById.values()) {
     const isUnmatched = !draft.sessionIdByActivityId.has(activity.id);
-    if (isUnmatched && activity.date >= draft.plan.startDate) unmatched.push(activity);
+    if (isUnmatched && activity.date >= draft.plan.startDate) unmatchedActivities.push(activity);
   }
   for (const listCandidates of [listSessionsById, listSessionsByDate]) {
-    for (const activity of unmatched) {
+    for (const activity of unmatchedActivities) {
       if (draft.sessionIdByActivityId.has(activity.id)) continue;
       const session = listCandidates(draft, activity).find(
         (candidate) =>

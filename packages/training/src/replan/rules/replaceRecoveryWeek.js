@@ -1,5 +1,5 @@
 import { toDate, toDay, WEEK_DAY_COUNT } from '../../dates.js';
-import { listTimeOff, RESTFUL_BREAK_DAY_COUNT } from '../../draft/breaks.js';
+import { listTimeOff, RECOVERY_BREAK_DAY_COUNT } from '../../draft/breaks.js';
 import { rebuildSessions } from '../../plan/rebuildSessions.js';
 
 /** @import { Break } from '../../draft/breaks.js' */
@@ -14,7 +14,7 @@ const REST_EFFECT_DAY_COUNT = 14;
  */
 export function isWeekReplacedBy({ dayCount, firstDay, lastDay }, weekStartDay) {
   return (
-    dayCount >= RESTFUL_BREAK_DAY_COUNT &&
+    dayCount >= RECOVERY_BREAK_DAY_COUNT &&
     weekStartDay > firstDay &&
     weekStartDay + WEEK_DAY_COUNT - 1 > lastDay &&
     weekStartDay <= lastDay + REST_EFFECT_DAY_COUNT

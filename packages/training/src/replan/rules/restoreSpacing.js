@@ -25,10 +25,10 @@ export function restoreSpacing(draft) {
   for (let day = draft.today; day <= endDay; day += 1) {
     const session = findActiveSession(draft, day);
     if (!session || !isKeySession(session) || !isOpenRide(session)) continue;
-    const winner = listSpacingConflicts(draft, session, day).find((neighbor) =>
+    const higherPriorityNeighbor = listSpacingConflicts(draft, session, day).find((neighbor) =>
       isOutranked({ day, session }, neighbor),
     );
-    if (winner) giveWay(draft, session, winner);
+    if (higherPriorityNeighbor) moveOrEaseSession(draft, session, higherPriorityNeighbor);
   }
 }
 
@@ -40,7 +40,7 @@ function isOutranked(effort, neighbor) {
     : getPriority(neighbor) > priority;
 }
 
-function giveWay(draft, session, neighbor) {
+function moveOrEaseSession(draft, session, neighbor) {
   const origin = { cause: getEffortCause(neighbor) ?? SPACING_CAUSE, isDerived: true };
   const facts = describeNeighbor(neighbor);
   if (relocateSession(draft, session, { code: 'movedForSpacing', facts, ...origin })) return;

@@ -16,14 +16,15 @@ import { isWeekReplacedBy } from './replaceRecoveryWeek.js';
  */
 export function revertCorrectedActivities(draft) {
   for (const sessionId of listCauseKeys(draft, 'miss')) {
-    const missed = draft.sessionById.get(sessionId);
-    const ridden = [missed, draft.sessionById.get(missed?.originalSessionId)].find(
-      (session) => session?.status === 'done',
-    );
-    if (!ridden) continue;
+    const missedSession = draft.sessionById.get(sessionId);
+    const riddenSession = [
+      missedSession,
+      draft.sessionById.get(missedSession?.originalSessionId),
+    ].find((session) => session?.status === 'done');
+    if (!riddenSession) continue;
     revertCause(draft, createCause('miss', sessionId), {
       code: 'restoredAfterLateImport',
-      facts: { kind: ridden.kind, date: ridden.date },
+      facts: { kind: riddenSession.kind, date: riddenSession.date },
     });
   }
 

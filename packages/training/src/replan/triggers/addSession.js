@@ -37,10 +37,10 @@ export function addSession(draft, { date, durationS: requestedS }) {
   if (refusal) return refusal;
 
   const { workout, maxS, limit } = chooseRide(draft, day);
-  const blank = createBlankSession(createSessionId(draft, `added-${date}`), date);
+  const blankSession = createBlankSession(createSessionId(draft, `added-${date}`), date);
   const durationS = floorToMinutes(Math.min(requestedS, maxS));
-  const requested = applyWorkout({ ...blank, isPinned: true }, workout, durationS);
-  const session = fitToRamp(draft, requested);
+  const requestedSession = applyWorkout({ ...blankSession, isPinned: true }, workout, durationS);
+  const session = fitToRamp(draft, requestedSession);
   const maxFitnessGain = draft.rules.ramp.maxWeeklyFitnessGain;
   if (!session) return createError('rampLimitReached', { maxFitnessGain });
 
@@ -52,7 +52,7 @@ export function addSession(draft, { date, durationS: requestedS }) {
       date,
       requestedS,
       durationS: session.durationS,
-      limitedBy: session === requested ? durationLimit : 'ramp',
+      limitedBy: session === requestedSession ? durationLimit : 'ramp',
     },
   });
   return null;

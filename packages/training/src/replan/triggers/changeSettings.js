@@ -80,8 +80,8 @@ export function changeSettings(draft, { settings }) {
  */
 export function isGoalRename(previous, next) {
   const name = next?.goalEvent?.name;
-  const renamed = { ...previous, goalEvent: { ...previous.goalEvent, name } };
-  return name !== previous.goalEvent.name && isDeepEqual(renamed, next);
+  const renamedSettings = { ...previous, goalEvent: { ...previous.goalEvent, name } };
+  return name !== previous.goalEvent.name && isDeepEqual(renamedSettings, next);
 }
 
 function findSettingsRefusal(draft, settings) {
@@ -145,8 +145,8 @@ function clearForNewGoalDate(draft, edit) {
 
 // Returns the new last day, which still covers every pin.
 function moveHorizon(draft, edit) {
-  const later = listSessions(draft, getHorizonDay(draft) + 1, getEndDay(draft));
-  const lastPin = later.filter((session) => session.isPinned && isOpenRide(session)).pop();
+  const laterSessions = listSessions(draft, getHorizonDay(draft) + 1, getEndDay(draft));
+  const lastPin = laterSessions.filter((session) => session.isPinned && isOpenRide(session)).pop();
   const lastDay = lastPin
     ? toWeekStartDay(toDay(lastPin.date)) + WEEK_DAY_COUNT - 1
     : getHorizonDay(draft);

@@ -77,9 +77,15 @@ export function moveSession(draft, trigger) {
 
   if (isActiveSession(session)) {
     const occupant = findActiveSession(draft, day);
-    const moved = { ...session, date, status: 'planned', isPinned: true, movedFromDate: fromDate };
+    const movedSession = {
+      ...session,
+      date,
+      status: 'planned',
+      isPinned: true,
+      movedFromDate: fromDate,
+    };
     if (occupant && canSwap(draft, occupant, toDay(fromDate))) swapBack(draft, occupant, session);
-    placePinned(draft, moved, edit);
+    placePinned(draft, movedSession, edit);
     return null;
   }
 
@@ -98,11 +104,11 @@ function canSwap(draft, occupant, day) {
 function swapBack(draft, occupant, session) {
   const limitS = getDayLimitS(draft, toDay(session.date));
   const isTooLong = occupant.durationS > limitS;
-  const fitted = isTooLong ? resizeSession(occupant, floorToMinutes(limitS)) : occupant;
+  const fittedSession = isTooLong ? resizeSession(occupant, floorToMinutes(limitS)) : occupant;
   putSession(
     draft,
     {
-      ...fitted,
+      ...fittedSession,
       date: session.date,
       status: 'planned',
       isPinned: false,

@@ -64,18 +64,18 @@ function findEasyStreak(draft, { kind, date }, rating) {
 }
 
 function findNextOfKind(draft, { kind, date }) {
-  const next = findNextRide(
+  const nextSession = findNextRide(
     draft,
     toDay(date) + 1,
     (session) => session.kind === kind && session.role === null,
   );
-  return next && isAdjustableRide(next) ? next : null;
+  return nextSession && isAdjustableRide(nextSession) ? nextSession : null;
 }
 
 function adjustNextStep(draft, session, rating, cause) {
-  const next = findNextOfKind(draft, session);
-  if (!next || next.isComeback) return;
-  const fromStep = next.workout.step;
+  const nextSession = findNextOfKind(draft, session);
+  if (!nextSession || nextSession.isComeback) return;
+  const fromStep = nextSession.workout.step;
   const toStep = clampNumber(
     session.workout.step + STEP_OFFSET_BY_RATING[rating],
     0,
@@ -83,7 +83,7 @@ function adjustNextStep(draft, session, rating, cause) {
   );
   const isHarder = rating === 'tooEasy';
   if (isHarder ? toStep <= fromStep : toStep >= fromStep) return;
-  putSession(draft, applyStep(draft, next, toStep), {
+  putSession(draft, applyStep(draft, nextSession, toStep), {
     code: isHarder ? 'ratedTooEasy' : 'ratedTooHard',
     facts: { kind: session.kind, rating, ratedDate: session.date, fromStep, toStep },
     cause,
@@ -92,14 +92,14 @@ function adjustNextStep(draft, session, rating, cause) {
 
 // Long rides progress by duration, so the next one repeats it.
 function holdLongRide(draft, session, rating, cause) {
-  const next = findNextOfKind(draft, session);
-  if (!next || next.durationS <= session.durationS) return;
-  putSession(draft, resizeSession(next, session.durationS), {
+  const nextSession = findNextOfKind(draft, session);
+  if (!nextSession || nextSession.durationS <= session.durationS) return;
+  putSession(draft, resizeSession(nextSession, session.durationS), {
     code: 'longRideHeld',
     facts: {
       rating,
       ratedDate: session.date,
-      fromDurationS: next.durationS,
+      fromDurationS: nextSession.durationS,
       toDurationS: session.durationS,
     },
     cause,

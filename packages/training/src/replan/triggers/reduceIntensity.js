@@ -81,14 +81,21 @@ function easeSteadyRide({ workouts }, session) {
     return getWorkS(eased) < getWorkS(session) ? { eased, method: 'lessWork' } : null;
   }
   if (workout.repetitionCount > 0 && workout.id !== 'cadenceDrills') {
-    const steady = kind === 'long' ? workouts.long : workouts.easy;
-    const eased = applyWorkout(session, kind === 'warmup' ? workouts.recovery : steady, durationS);
+    const steadyWorkout = kind === 'long' ? workouts.long : workouts.easy;
+    const eased = applyWorkout(
+      session,
+      kind === 'warmup' ? workouts.recovery : steadyWorkout,
+      durationS,
+    );
     return { eased, method: 'lessWork' };
   }
   if (durationS > MIN_SHORTENED_RIDE_S) {
     return { eased: scaleDuration(session, DURATION_SHARE), method: 'shorter' };
   }
   if (workout.targetPctFtp <= workouts.recovery.targetPctFtp) return null;
-  const plain = { ...session, role: null, targetDistanceM: null };
-  return { eased: applyWorkout(plain, workouts.recovery, durationS), method: 'lowerPower' };
+  const sessionWithoutRole = { ...session, role: null, targetDistanceM: null };
+  return {
+    eased: applyWorkout(sessionWithoutRole, workouts.recovery, durationS),
+    method: 'lowerPower',
+  };
 }

@@ -113,9 +113,9 @@ function restoreSessions(draft, { version, sessions }) {
   for (const session of sessions) {
     if (session.date < today || draft.sessionById.has(session.id)) continue;
     // The earlier version may have had a ride that has been deleted since.
-    const restored = session.status === 'done' ? { ...session, status: 'planned' } : session;
-    if (!isActiveSession(restored) || !isDayTaken(draft, restored)) {
-      putSession(draft, restored, edit);
+    const restoredSession = session.status === 'done' ? { ...session, status: 'planned' } : session;
+    if (!isActiveSession(restoredSession) || !isDayTaken(draft, restoredSession)) {
+      putSession(draft, restoredSession, edit);
     }
   }
 }

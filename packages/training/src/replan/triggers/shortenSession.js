@@ -21,16 +21,16 @@ export function shortenSession(draft, { sessionId, durationS }) {
     return createError('notShorter', { durationS: session.durationS });
   }
 
-  const shortened = resizeSession(session, floorToMinutes(durationS));
-  putSession(draft, shortened, {
+  const shortenedSession = resizeSession(session, floorToMinutes(durationS));
+  putSession(draft, shortenedSession, {
     code: 'shortenedByRider',
     facts: {
       kind: session.kind,
       date: session.date,
       fromDurationS: session.durationS,
-      toDurationS: shortened.durationS,
+      toDurationS: shortenedSession.durationS,
       fromRepetitionCount: session.workout.repetitionCount,
-      toRepetitionCount: shortened.workout.repetitionCount,
+      toRepetitionCount: shortenedSession.workout.repetitionCount,
     },
   });
   return null;

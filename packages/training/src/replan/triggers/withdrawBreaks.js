@@ -21,12 +21,12 @@ const INTERACTION_DAY_COUNT = 21;
  */
 export function withdrawBreaks(draft, revised, dayCount, reason) {
   // Without a subscription, the rules would not apply the others again.
-  const others = draft.isLocked ? [] : listInteractingBreaks(draft, revised);
-  for (const range of [revised, ...others]) withdrawBreak(draft, range, reason);
-  for (const { cause } of others) draft.activeCauses.add(cause);
+  const otherBreaks = draft.isLocked ? [] : listInteractingBreaks(draft, revised);
+  for (const range of [revised, ...otherBreaks]) withdrawBreak(draft, range, reason);
+  for (const { cause } of otherBreaks) draft.activeCauses.add(cause);
 
-  const resized = { ...revised, dayCount, lastDay: revised.firstDay + dayCount - 1 };
-  restoreRecoveryWeeks(draft, [revised, ...others], [resized, ...others]);
+  const resizedBreak = { ...revised, dayCount, lastDay: revised.firstDay + dayCount - 1 };
+  restoreRecoveryWeeks(draft, [revised, ...otherBreaks], [resizedBreak, ...otherBreaks]);
 }
 
 function listInteractingBreaks(draft, revised) {
