@@ -149,7 +149,13 @@ export class Phone {
 
   async readCache() {
     const stored = JSON.parse(await this.readSharedValue(CACHE_STORAGE_KEY));
-    return stored && { rider: JSON.parse(stored.rider), outbox: JSON.parse(stored.outbox) };
+    return (
+      stored && {
+        rider: JSON.parse(stored.rider),
+        outbox: JSON.parse(stored.outbox),
+        invite: JSON.parse(stored.invite),
+      }
+    );
   }
 
   async fetchFromServer(path = '/v1/rider') {

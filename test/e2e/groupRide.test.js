@@ -27,9 +27,10 @@ async function joinSimulatedRide(phone) {
 
 test('an invite is kept through a restart, sign-in and onboarding', async ({ phone }) => {
   await launchByLink(phone, (await createSimulatedRide(phone, 1)).inviteUrl);
-  await expect(phone.getText('You’re invited to a group ride')).toBeVisible();
+  await expect.poll(async () => (await phone.readCache())?.invite.code).toEqual(expect.any(String));
 
   await phone.launch();
+  await expect(phone.getText('You’re invited to a group ride')).toBeVisible();
   await signInByEmail(phone, 'friend@example.com');
   await fillGoal(phone);
   await phone.tap('Continue');
