@@ -13,16 +13,17 @@ import { Touchable } from './Touchable';
  * @param {string} props.eyebrow
  * @param {string} props.tint Colour of the eyebrow.
  * @param {string} props.title
+ * @param {string} [props.titleVariant]
  * @param {string | null} [props.subtitle]
  * @param {() => void} [props.onOpen] Makes the heading a link to the session.
  */
-export function HeroHeading({ eyebrow, tint, title, subtitle, onOpen }) {
+export function HeroHeading({ eyebrow, tint, title, titleVariant = 'headline', subtitle, onOpen }) {
   const { t } = useTranslation();
   const heading = (
     <Row gap="sm">
       <Stack gap="xs" fill>
         <Eyebrow label={eyebrow} tint={tint} />
-        <Text variant="headline">{title}</Text>
+        <Text variant={titleVariant}>{title}</Text>
         {subtitle ? (
           <Text variant="caption" color="secondary">
             {subtitle}

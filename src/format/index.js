@@ -13,6 +13,7 @@ export {
   toLocalTime,
   WEEKDAYS_FROM_MONDAY,
 } from './dates';
+export { joinUnits } from './joinUnits';
 export {
   formatClock,
   formatDuration,

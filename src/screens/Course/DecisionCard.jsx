@@ -18,7 +18,7 @@ export const DecisionCard = memo(function DecisionCard({ analysis, units }) {
   const body = (
     <>
       {before}
-      {after === undefined ? null : <Text variant="strong">{watts.replace(' ', '\u00A0')}</Text>}
+      {after === undefined ? null : <Text variant="strong">{watts}</Text>}
       {after}
     </>
   );

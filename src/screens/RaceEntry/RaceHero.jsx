@@ -6,6 +6,7 @@ import { Badge } from '../../components/Badge';
 import { HeroCard } from '../../components/Card';
 import { PowerGraph } from '../../components/charts/PowerGraph';
 import { HeroHeading } from '../../components/HeroHeading';
+import { getNameVariant } from '../../components/NameHeading';
 import { Row, Stack } from '../../components/Stack';
 import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
@@ -33,13 +34,15 @@ export function RaceHero({ race, note, onOpen }) {
   const rider = useSelector(selectRider);
   const { warmup, pendingWarmup } = useRaceSessions(race.raceEntryId);
   const { raceEntry } = race;
+  const name = getSessionTitle(race);
 
   return (
     <HeroCard>
       <HeroHeading
         eyebrow={[t(`races.types.${raceEntry?.type ?? 'race'}`), note].filter(Boolean).join(' · ')}
         tint={getKindColor('race')}
-        title={getSessionTitle(race)}
+        title={name}
+        titleVariant={getNameVariant(name, 'headline')}
         subtitle={raceEntry?.type === 'race' ? describeRace(raceEntry, rider.units) : null}
         onOpen={onOpen}
       />

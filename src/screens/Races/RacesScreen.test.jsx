@@ -1,8 +1,9 @@
-import { createPlan } from '@peakward/training';
+import { createPlan, replanSessions } from '@peakward/training';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { buildRiderState, SETTINGS, TODAY } from '../../../test/app/builders';
 import { createTestServices } from '../../../test/app/createTestServices';
 import { App } from '../../App';
+import { typography } from '../../theme';
 
 const LAUNCH_OPTIONS = { timeout: 20_000 };
 
@@ -31,4 +32,17 @@ test('a runner has no Races tab', async () => {
   await launchApp({ ...buildRiderState(), plan });
 
   expect(screen.queryByRole('tab', { name: 'Races' })).toBeNull();
+});
+
+test('the long name of today’s race is set in smaller type', async () => {
+  const name = 'North Downs Wheelers Tuesday night winter league';
+  const entry = { name, start: `${TODAY}T19:00:00Z`, type: 'race', profile: 'punchy' };
+  const race = { id: 'league', date: TODAY, durationS: 2700, entry };
+  const riderState = buildRiderState();
+  const context = { today: TODAY, activities: [] };
+  const { plan } = replanSessions(riderState.plan, { type: 'addRace', race }, context);
+
+  await launchApp({ ...riderState, plan });
+
+  expect(screen.getByText(name)).toHaveStyle({ fontSize: typography.heading.fontSize });
 });

@@ -24,8 +24,6 @@ export function SessionHero({ session, note, onOpen, children }) {
   const rider = useSelector(selectRider);
   const paceProps = { thresholdPaceSPerKm: rider.thresholdPaceSPerKm, units: rider.units };
   const title = getSessionTitle(session);
-  // A no-break space keeps the unit from wrapping onto a line of its own.
-  const headline = getSessionHeadline(session, rider).replace(/ (W|min)$/, '\u00A0$1');
   const name = session.role ? title : getKindLabel(session.kind);
   const { goalEvent } = useSelector(selectPlan).settings;
   const subtitle = session.role === 'goalEvent' ? goalEvent.name : title;
@@ -36,7 +34,7 @@ export function SessionHero({ session, note, onOpen, children }) {
       <HeroHeading
         eyebrow={[name, qualifier].filter(Boolean).join(' · ')}
         tint={getKindColor(session.kind)}
-        title={headline}
+        title={getSessionHeadline(session, rider)}
         subtitle={subtitle.startsWith(name) ? null : subtitle}
         onOpen={onOpen}
       />
