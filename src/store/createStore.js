@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { persistReducer, persistStore } from 'redux-persist';
 import { api } from '../api';
 import { toLocalDate } from '../format';
+import { acceptedCommandsSlice } from './acceptedCommandsSlice';
 import { restoreSession } from './accountActions';
 import { authSlice } from './authSlice';
 import { coachSlice } from './coachSlice';
@@ -26,6 +27,7 @@ import { syncSlice } from './syncSlice';
 const CACHE_FORMAT_VERSION = 1;
 
 const rootReducer = combineSlices(
+  acceptedCommandsSlice,
   api,
   authSlice,
   cacheReadSlice,

@@ -1,3 +1,4 @@
+export { selectOptimisticCommands } from './acceptedCommandsSlice';
 export { signIn, signOut, updateProfile } from './accountActions';
 export { deleteActivity, saveActivity } from './activityActions';
 export { selectHasSessionExpired, selectIsAuthRestored, selectUserId } from './authSlice';

@@ -1,4 +1,4 @@
-import { selectPendingCommands } from './outboxSlice';
+import { selectOptimisticCommands } from './acceptedCommandsSlice';
 import { queueCommand } from './queueCommand';
 
 /**
@@ -13,10 +13,10 @@ export const markRace = (activityId, isRace) =>
 /**
  * @param {object} state
  * @param {string} activityId
- * @returns {boolean | undefined} The rider's latest mark that has not synced.
+ * @returns {boolean | undefined} The rider's latest mark that the loaded list of races may lack.
  */
 export function selectPendingRaceMark(state, activityId) {
-  return selectPendingCommands(state)
+  return selectOptimisticCommands(state)
     .filter(({ operationId }) => operationId === 'markRace')
     .filter(({ pathParams }) => pathParams.activityId === activityId)
     .pop()?.payload.isRace;

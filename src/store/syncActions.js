@@ -1,5 +1,6 @@
 import { diffPlans } from '@peakward/training';
 import { fetchOnce, mutateOnce } from '../api';
+import { commandAccepted } from './acceptedCommandsSlice';
 import { updateProfile } from './accountActions';
 import { selectUserId } from './authSlice';
 import { selectIsOnline } from './deviceSlice';
@@ -48,6 +49,7 @@ const sendCommand = (command) => async (dispatch) => {
     : sendRequest());
   if (error && !error.isRefusal) return { error };
 
+  if (!error) dispatch(commandAccepted(command));
   dispatch(commandSettled(commandId));
   if (error) dispatch(reportQueued({ refusal: error, operationId, trigger: payload?.trigger }));
   return { data };

@@ -16,7 +16,7 @@ import { Stack } from '../../components/Stack';
 import {
   refreshRiderState,
   selectActivities,
-  selectPendingCommands,
+  selectOptimisticCommands,
   selectPlan,
   selectRider,
 } from '../../store';
@@ -41,14 +41,14 @@ export function HistoryScreen({ navigation }) {
   const dispatch = useDispatch();
   const { today, sport } = useSelector(selectRider);
   const cachedActivities = useSelector(selectActivities);
-  const pendingCommands = useSelector(selectPendingCommands);
+  const optimisticCommands = useSelector(selectOptimisticCommands);
   const beforeDate = getHistoryStartDate(useSelector(selectPlan));
   const query = api.endpoints.activityPages.useInfiniteQuery({ beforeDate });
   const refreshProps = useRefreshProps(() => dispatch(refreshRiderState()));
   const openImport = () => navigation.navigate('Import');
 
   const rows = useMemo(() => {
-    const deletedIds = pendingCommands
+    const deletedIds = optimisticCommands
       .filter(({ operationId }) => operationId === 'deleteActivity')
       .map(({ pathParams }) => pathParams.activityId);
     const olderActivities = (query.data?.pages ?? [])
@@ -58,7 +58,7 @@ export function HistoryScreen({ navigation }) {
       ...cachedActivities.filter(({ date }) => date >= beforeDate),
       ...olderActivities,
     ]);
-  }, [cachedActivities, beforeDate, query.data, pendingCommands]);
+  }, [cachedActivities, beforeDate, query.data, optimisticCommands]);
 
   function renderRow({ item }) {
     if (item.type === 'week') return <WeekHeading week={item} />;

@@ -1,6 +1,6 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { buildRiderState } from '../../../test/app/builders';
-import { createTestServices } from '../../../test/app/createTestServices';
+import { buildErrorResponse, createTestServices } from '../../../test/app/createTestServices';
 import { pressButton } from '../../../test/app/rideApp';
 import { App } from '../../App';
 
@@ -20,8 +20,13 @@ const OLD_RIDE = {
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
 afterEach(() => jest.clearAllTimers());
 
-// Once the ride is open, the server stops answering, so each command stays in the outbox.
-async function openOldRide() {
+const withholdAnswer = () => new Promise(() => {});
+const acceptCommand = async () => Response.json(buildRiderState());
+const refuseCommand = async () => buildErrorResponse(422, 'invalidRequest');
+const waitForSync = () => act(() => jest.advanceTimersByTimeAsync(100));
+
+// Once the ride is open, no query gets an answer. By default, each command stays in the outbox.
+async function openOldRide(answerCommand = withholdAnswer) {
   const services = createTestServices(buildRiderState(), {
     '/v1/progress': { pastDays: [], recentCurve: [], allTimeCurve: [], strength: null },
     '/v1/ftp': { entries: [], estimate: null },
@@ -34,7 +39,9 @@ async function openOldRide() {
   await pressButton(/^Ride history/);
   await pressButton(/^Autumn loop/);
   await screen.findByRole('button', { name: 'Analyse as a race' });
-  services.http.fetch.mockReturnValue(new Promise(() => {}));
+  services.http.fetch.mockImplementation(({ method }) =>
+    method === 'GET' ? withholdAnswer() : answerCommand(),
+  );
 }
 
 test('an older ride stays in the list while its race mark is unsynced', async () => {
@@ -54,4 +61,34 @@ test('an older ride leaves the list before its deletion has synced', async () =>
   fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
 
   expect(await screen.findByText('No rides yet')).toBeOnTheScreen();
+});
+
+test('a deleted older ride stays out of the list while the list reloads', async () => {
+  await openOldRide(acceptCommand);
+  await pressButton('Delete');
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
+  await waitForSync();
+
+  expect(screen.getByText('No rides yet')).toBeOnTheScreen();
+});
+
+test('an older ride returns to the list when its deletion is refused', async () => {
+  await openOldRide(refuseCommand);
+  await pressButton('Delete');
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
+  await waitForSync();
+
+  expect(screen.getByText('Autumn loop', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('a synced race mark stays while the list of races reloads', async () => {
+  await openOldRide(acceptCommand);
+
+  await pressButton('Analyse as a race');
+  await waitForSync();
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: /^Race analysis/ })).toBeOnTheScreen();
 });

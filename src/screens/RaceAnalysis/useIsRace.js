@@ -4,7 +4,7 @@ import { selectIsAdaptationLocked, selectPendingRaceMark } from '../../store';
 
 /**
  * @param {string} activityId
- * @returns {boolean} Whether the ride counts as a race, with marks that have not synced.
+ * @returns {boolean} Whether the ride counts as a race, with marks that the loaded list lacks.
  */
 export function useIsRace(activityId) {
   const isLocked = useSelector(selectIsAdaptationLocked);
