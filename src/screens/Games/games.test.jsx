@@ -1,28 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { listUnchangedRenders, textRenders } from '../../../test/app/profiledText';
 import { pressButton, startRideInApp } from '../../../test/app/rideApp';
 import { GAME_ROUTES } from '../../games/routes';
-
-const mockRenders = [];
 
 jest.mock('../../games/routes', () => {
   const route = require('../../../test/app/gameRoute').buildGameRoute();
   return { GAME_ROUTES: [route], findGameRoute: (id) => (id === route.id ? route : undefined) };
 });
 
-jest.mock('../../components/Text', () => {
-  const { Profiler, useId } = require('react');
-  const { Text } = jest.requireActual('../../components/Text');
-  return {
-    Text: function ProfiledText(props) {
-      const recordRender = (id) => mockRenders.push({ id, text: String(props.children) });
-      return (
-        <Profiler id={useId()} onRender={recordRender}>
-          <Text {...props} />
-        </Profiler>
-      );
-    },
-  };
-});
+jest.mock('../../components/Text', () => require('../../../test/app/profiledText'));
 
 const [ROUTE] = GAME_ROUTES;
 const RouteMap = jest.fn(() => null);
@@ -47,16 +33,11 @@ test.each(['Secret Stage', 'Explore'])(
   'with %s, a text re-renders only when it has changed',
   async (name) => {
     const { advanceSeconds } = await startGameInApp(name);
-    const startIndex = mockRenders.length;
+    const startIndex = textRenders.length;
 
     await advanceSeconds(60);
 
-    const findPreviousText = (id, index) =>
-      mockRenders.slice(0, index).findLast((render) => render.id === id)?.text;
-    const unchangedRenders = mockRenders.filter(
-      ({ id, text }, index) => index >= startIndex && text === findPreviousText(id, index),
-    );
-    expect(unchangedRenders).toEqual([]);
+    expect(listUnchangedRenders(startIndex)).toEqual([]);
   },
 );
 
@@ -68,11 +49,11 @@ describe('Secret Stage', () => {
   }
 
   test('shows only the unlocked clues until the guess', async () => {
-    mockRenders.length = 0;
+    textRenders.length = 0;
 
     await rideToGuess();
 
-    const shownText = mockRenders.map(({ text }) => text).join('\n');
+    const shownText = textRenders.map(({ text }) => text).join('\n');
     const secrets = [ROUTE.name, ROUTE.country, ROUTE.region, ...ROUTE.clues];
     expect(secrets.filter((secret) => shownText.includes(secret))).toEqual([ROUTE.clues[0]]);
   });
