@@ -13,8 +13,10 @@ import { formatDay } from '../../format';
 import { useReplan } from '../../hooks/useReplan';
 import { getRangeEndDate } from '../../plan/dateRanges';
 import { selectToday } from '../../store';
+import { getExtendableIllness } from './getExtendableIllness';
 
 const DEFAULT_DAY_COUNT = 2;
+const MAX_DAY_COUNT = LIMITS.illnessDayCount.max;
 const PAST_DAY_COUNTS = [0, 1, 2];
 
 /**
@@ -23,16 +25,17 @@ const PAST_DAY_COUNTS = [0, 1, 2];
  * @param {{ navigation: object, route: { params?: { illness: import('@peakward/training').DateRange } } }} props
  */
 export function IllnessSheet({ navigation, route }) {
-  const illness = route.params?.illness;
   const { t } = useTranslation();
   const today = useSelector(selectToday);
+  const illness = route.params?.illness && getExtendableIllness(route.params.illness, today);
   const replan = useReplan({ closes: 'sheet' });
   const [startDate, setStartDate] = useState(illness?.startDate ?? today);
   const pastDayCount = countDaysBetween(startDate, today);
   const [remainingDayCount, setRemainingDayCount] = useState(
     illness ? Math.max(1, illness.dayCount - pastDayCount + 1) : DEFAULT_DAY_COUNT,
   );
-  const dayCount = pastDayCount + remainingDayCount;
+  const dayCount = Math.min(pastDayCount + remainingDayCount, MAX_DAY_COUNT);
+  const endDay = formatDay(getRangeEndDate({ startDate, dayCount }));
   const startOptions = PAST_DAY_COUNTS.map((count) => ({
     value: addDays(today, -count),
     label: t(`illness.since.${count}`),
@@ -62,13 +65,13 @@ export function IllnessSheet({ navigation, route }) {
         </Field>
       )}
       <Field
-        hint={t('illness.until', { day: formatDay(getRangeEndDate({ startDate, dayCount })) })}
+        hint={t(dayCount < MAX_DAY_COUNT ? 'illness.until' : 'illness.untilLimit', { day: endDay })}
       >
         <Stepper
           variant="display"
           label={t('illness.dayCount')}
-          value={remainingDayCount}
-          range={{ min: 1, max: LIMITS.illnessDayCount.max - pastDayCount }}
+          value={dayCount - pastDayCount}
+          range={{ min: 1, max: MAX_DAY_COUNT - pastDayCount }}
           onChange={setRemainingDayCount}
         />
       </Field>
