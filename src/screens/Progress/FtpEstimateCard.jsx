@@ -20,7 +20,8 @@ export function FtpEstimateCard({ estimate }) {
 
   function confirmEstimate() {
     dispatch(updateProfile({ ftpW: estimate.ftpW }));
-    dispatch(toastShown('toast.ftpSaved'));
+    // A first FTP also recalculates the loads that were estimated without one.
+    dispatch(toastShown(ftpW ? 'toast.ftpSaved' : 'toast.firstFtpSaved'));
   }
 
   const watts = t('common.watts', { value: estimate.ftpW });

@@ -14,15 +14,18 @@ import { OutlookSummary } from '../Changes/OutlookSummary';
  * @param {import('@peakward/training').Activity} props.activity
  * @param {import('@peakward/training').Session} [props.session] The session that it completed.
  * @param {import('../../store/feedbackSlice').ChangeReport} props.report
+ * @param {boolean} props.isAwaitingFtp The ride has tested a first FTP. Until that is confirmed, its
+ *   load comes from its duration, which may be too short to complete the session.
  */
-export function PlanEffectCard({ activity, session, report }) {
+export function PlanEffectCard({ activity, session, report, isAwaitingFtp }) {
   const { t } = useSportTranslation(activity.sport);
   const rider = useSelector(selectRider);
   const isGoalAhead = useSelector(selectIsGoalAhead);
   const isPlanSport = useSelector(selectPlan).settings.sport === activity.sport;
   const extraKey = isPlanSport ? 'indoor.summary.extraRide' : 'indoor.summary.otherSport';
   const isSessionIncomplete = !session && Boolean(activity.sessionId);
-  const titleWithoutSession = t(isSessionIncomplete ? 'indoor.summary.incomplete' : extraKey);
+  const incompleteKey = isAwaitingFtp ? 'indoor.summary.awaitingFtp' : 'indoor.summary.incomplete';
+  const titleWithoutSession = t(isSessionIncomplete ? incompleteKey : extraKey);
   const unchangedText = report.changes.length === 0 ? t('indoor.summary.planUnchanged') : undefined;
 
   return (
@@ -33,7 +36,7 @@ export function PlanEffectCard({ activity, session, report }) {
           ? t('indoor.summary.sessionDone', { title: getSessionTitle(session) })
           : titleWithoutSession
       }
-      body={isSessionIncomplete ? t('indoor.summary.incompleteBody') : unchangedText}
+      body={isSessionIncomplete ? t(`${incompleteKey}Body`) : unchangedText}
     >
       <OutlookSummary
         before={report.outlookBefore}

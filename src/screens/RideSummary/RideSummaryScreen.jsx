@@ -89,7 +89,12 @@ export function RideSummaryScreen({ navigation }) {
       ) : (
         <IntervalsCard steps={steps} intervals={snapshot.intervals} />
       )}
-      <PlanEffectCard activity={activity} session={session} report={summary.report} />
+      <PlanEffectCard
+        activity={activity}
+        session={session}
+        report={summary.report}
+        isAwaitingFtp={isFtpTest && Boolean(summary.ftpEstimate) ? activity.ftpW === null : null}
+      />
       {detail ? (
         <>
           <ActivityAnalysis

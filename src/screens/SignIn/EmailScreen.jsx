@@ -1,9 +1,7 @@
-import Clock from 'lucide-react-native/icons/clock';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { api, describeApiError } from '../../api';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/Field';
 import { Headline } from '../../components/Headline';
@@ -11,13 +9,20 @@ import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useTask } from '../../hooks/useTask';
 import { selectHasSessionExpired } from '../../store';
-import { InviteBanner } from '../GroupRide/pendingInvite';
+import { selectPendingInviteCode } from '../../store/inviteSlice';
 import { PasskeyButton } from './PasskeyButton';
 import { PeakArtwork } from './PeakArtwork';
 
 // Catches slips before a round trip. The server decides what is a valid address.
 const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/;
+
+// A small phone has room for one message, so a notice takes the place of the welcome.
+function selectMessageKey(state) {
+  if (selectHasSessionExpired(state)) return 'signIn.expired';
+  return selectPendingInviteCode(state) ? 'groupRide.signIn' : 'signIn';
+}
 
 /**
  * The first screen: asks for an e-mail address and sends a code to it.
@@ -26,7 +31,8 @@ const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/;
  */
 export function EmailScreen({ navigation }) {
   const { t } = useTranslation();
-  const hasSessionExpired = useSelector(selectHasSessionExpired);
+  const messageKey = useSelector(selectMessageKey);
+  const passkeyTask = useTask();
   const [requestCode] = api.endpoints.requestSignInCode.useMutation();
   const { control, formState, handleSubmit, setError } = useForm({ defaultValues: { email: '' } });
   const invalidMessage = t('signIn.invalidEmail');
@@ -77,16 +83,15 @@ export function EmailScreen({ navigation }) {
             onSubmitEditing={submit}
           />
           <Button label={t('signIn.sendCode')} isBusy={formState.isSubmitting} onPress={submit} />
-          <PasskeyButton />
+          <PasskeyButton task={passkeyTask} />
         </Stack>
       }
     >
-      {hasSessionExpired ? (
-        <Banner icon={Clock} title={t('signIn.expiredTitle')} body={t('signIn.expiredBody')} />
-      ) : null}
-      <InviteBanner />
       <PeakArtwork />
-      <Headline titleKey="signIn.title" body={t('signIn.body')} />
+      <Headline
+        titleKey={`${messageKey}.title`}
+        body={passkeyTask.error ? undefined : t(`${messageKey}.body`)}
+      />
     </Screen>
   );
 }

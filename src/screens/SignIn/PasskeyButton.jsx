@@ -5,14 +5,17 @@ import { describeApiError } from '../../api';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
 import { useHasPasskeys } from '../../hooks/useHasPasskeys';
-import { useTask } from '../../hooks/useTask';
 import { signInWithPasskey } from '../../store';
 
-/** Signs a returning rider in without a code. */
-export function PasskeyButton() {
+/**
+ * Signs a returning rider in without a code.
+ *
+ * @param {{ task: ReturnType<typeof import('../../hooks/useTask').useTask> }} props The screen owns
+ *   `task`, since it makes room for the error.
+ */
+export function PasskeyButton({ task: { runTask, isBusy, error } }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { runTask, isBusy, error } = useTask();
   if (!useHasPasskeys()) return null;
   return (
     <>

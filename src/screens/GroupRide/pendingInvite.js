@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import Users from 'lucide-react-native/icons/users';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { Banner } from '../../components/Banner';
 import { findInviteCodeInUrl } from '../../groupRide/inviteLinks';
 import { useServices } from '../../platform/services';
 import { selectIsRideOpen } from '../../store';
@@ -39,13 +36,4 @@ export function usePendingInvite() {
     navigation.push('GroupInvite', { inviteCode });
     dispatch(inviteOpened());
   }, [dispatch, inviteCode, isRideOpen, navigation]);
-}
-
-/** Tells a signed-out rider that their invite is kept. */
-export function InviteBanner() {
-  const { t } = useTranslation();
-  if (!useSelector(selectPendingInviteCode)) return null;
-  return (
-    <Banner icon={Users} title={t('groupRide.signIn.title')} body={t('groupRide.signIn.body')} />
-  );
 }
