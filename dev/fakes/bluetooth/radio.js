@@ -9,6 +9,7 @@ const MAX_STEP_S = 5;
  * @property {boolean} isSupported
  * @property {boolean} isPoweredOn
  * @property {boolean} isPermissionGranted
+ * @property {boolean} isScanFailing A scan that starts while this is true reports a failure.
  * @property {boolean} isTrainerInRange
  * @property {boolean} isTrainerTakenOver Another app takes control when this turns true.
  * @property {number | undefined} cadenceRpm 0 stops pedalling; undefined is the rider's own.
@@ -108,8 +109,9 @@ export function createSimulatedRadio(clock) {
         onChange(getState());
         return () => stateListeners.delete(onChange);
       },
-      scan(serviceUuids, onFound) {
-        scanListeners.add(onFound);
+      scan(serviceUuids, onFound, onError) {
+        if (conditions.isScanFailing) onError();
+        else scanListeners.add(onFound);
         return () => scanListeners.delete(onFound);
       },
     },

@@ -6,6 +6,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { PowerGraph } from '../../components/charts/PowerGraph';
 import { BackHeader } from '../../components/Header';
@@ -105,7 +106,9 @@ export function BriefingScreen({ navigation, route }) {
           icon={Flag}
           title={t('coachFeed.briefing.gone.title')}
           body={t('coachFeed.briefing.gone.body')}
-        />
+        >
+          <Button label={t('coachFeed.briefing.gone.action')} onPress={navigation.goBack} />
+        </MessageState>
       )}
     </Screen>
   );

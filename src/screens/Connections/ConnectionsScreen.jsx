@@ -44,6 +44,9 @@ export function ConnectionsScreen({ navigation, route }) {
     if (lastSyncTimes) dispatch(refreshRiderState());
   }, [dispatch, lastSyncTimes]);
 
+  const hasNoPlatforms = connections?.length === 0;
+  const bodyKey = route.params?.needsDevice ? 'connections.needsDevice' : 'connections.body';
+
   function confirmUnlink() {
     deleteConnection({ provider: connectionToUnlink.provider });
     setConnectionToUnlink(null);
@@ -55,12 +58,9 @@ export function ConnectionsScreen({ navigation, route }) {
         header={<BackHeader title={t('connections.title')} onBack={navigation.goBack} />}
         onRefresh={query.refetch}
       >
-        <Headline
-          titleKey="connections.headline"
-          body={t(route.params?.needsDevice ? 'connections.needsDevice' : 'connections.body')}
-        />
+        <Headline titleKey="connections.headline" body={hasNoPlatforms ? undefined : t(bodyKey)} />
         {connections ? null : <QueryFallback query={query} heights={CARD_HEIGHTS} />}
-        {connections?.length === 0 ? (
+        {hasNoPlatforms ? (
           <Banner
             icon={Unplug}
             title={t('connections.noneTitle')}

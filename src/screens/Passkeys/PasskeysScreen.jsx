@@ -42,7 +42,7 @@ export function PasskeysScreen({ navigation }) {
   const footer = (
     <>
       {error ? <ErrorText>{describeApiError(error)}</ErrorText> : null}
-      {passkeys && canAdd ? (
+      {canAdd ? (
         <Button
           icon={Plus}
           label={t('passkeys.add')}
@@ -57,7 +57,7 @@ export function PasskeysScreen({ navigation }) {
     <>
       <Screen
         header={<BackHeader title={t('passkeys.title')} onBack={navigation.goBack} />}
-        footer={footer}
+        footer={passkeys ? footer : null}
       >
         <Headline titleKey="passkeys.headline" body={t('passkeys.body')} />
         {passkeys ? null : <QueryFallback query={query} />}

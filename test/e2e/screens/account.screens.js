@@ -1,5 +1,6 @@
 import { openSettings, signOut, skipTodaysSession } from '../flows.js';
 import { defineTour, scrollDown } from './capture.js';
+import { captureQueryStates } from './queryStates.js';
 
 defineTour('profile and settings', async (phone, capture) => {
   await phone.launchAs('subscriber');
@@ -35,7 +36,11 @@ defineTour('profile and settings', async (phone, capture) => {
 defineTour('passkeys', async (phone, capture) => {
   await phone.launchAs('free');
   await openSettings(phone);
-  await phone.tap('Passkeys');
+  await captureQueryStates(phone, capture, {
+    name: 'passkeys',
+    url: '**/v1/passkeys',
+    open: () => phone.tap('Passkeys'),
+  });
   await capture('passkeys-empty');
   await phone.tap('Add a passkey');
   await phone.getText('Passkey added.').waitFor();
@@ -47,6 +52,16 @@ defineTour('passkeys', async (phone, capture) => {
   await phone.tap(/^Remove/);
   await phone.page.getByRole('alert').waitFor();
   await capture('passkeys-offline');
+  await phone.goBack();
+  await phone.tap('Delete account');
+  await phone.tap('Delete my account');
+  await phone.tap(/^Delete$/);
+  await phone.page.getByRole('alert').waitFor();
+  await capture('delete-account-offline');
+  await phone.tap('Export all my data');
+  await phone.page.getByRole('alert').nth(1).waitFor();
+  await scrollDown(phone, 2000);
+  await capture('account-export-offline');
   await phone.setOffline(false);
   await phone.goBack();
   await phone.tap('Sign out');
@@ -89,6 +104,13 @@ defineTour('purchases', async (phone, capture) => {
   await phone.tap('Subscription');
   await phone.getText('Prices didn’t load').scrollIntoViewIfNeeded();
   await capture('paywall-offline');
+  await phone.page.route('**/v1/capabilities', () => {});
+  await phone.setOffline(false);
+  await phone.launch();
+  await phone.tap('Profile');
+  await phone.tap('Subscription');
+  await phone.page.getByRole('progressbar', { name: 'Loading' }).scrollIntoViewIfNeeded();
+  await capture('paywall-loading');
 });
 
 defineTour('web pages', async ({ page, apiUrl }, capture) => {

@@ -83,6 +83,13 @@ defineTour('coach virtual race', async (phone, capture) => {
   await phone.tap('Open the briefing');
   await scrollDown(phone, 300);
   await capture('coach-virtual-briefing');
+  await phone.setOffline(true);
+  const trigger = { type: 'removeRace', raceId: race.id };
+  await sendCommand(phone, `/v1/plans/${planId}/triggers`, { trigger });
+  await phone.setOffline(false);
+  await phone.tap(/^Done$/);
+  await phone.getText('This briefing is gone').waitFor();
+  await capture('coach-briefing-removed');
 });
 
 defineTour('coach runner, in miles', async (phone, capture) => {

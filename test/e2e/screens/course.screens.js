@@ -10,6 +10,7 @@ import {
 import { onboardWithoutFtp } from '../flows.js';
 import { CYCLING_WORDS } from '../runningFlows.js';
 import { defineTour, scrollDown } from './capture.js';
+import { captureQueryStates } from './queryStates.js';
 
 const MANY_HILLS = Array.from({ length: 14 }, (_, index) => ({
   topM: 16_000 + index * 21_000,
@@ -120,6 +121,23 @@ defineTour('course in miles and offline', async (phone, capture) => {
   await phone.setOffline(true);
   await openCourseList(phone);
   await capture('courses-offline');
+  await phone.setOffline(false);
+  await captureQueryStates(phone, capture, {
+    name: 'course',
+    url: '**/v1/courses/*',
+    async open() {
+      await phone.launch();
+      await openGoalCourse(phone);
+    },
+  });
+  await captureQueryStates(phone, capture, {
+    name: 'courses',
+    url: '**/v1/courses',
+    open: () => phone.tap('All courses'),
+  });
+  await phone.tap(/^Lakes Gran Fondo.*climbs/);
+  await phone.setSubscription('expired');
+  await capture('course-locked');
 });
 
 defineTour('course for a runner', async (phone, capture) => {

@@ -13,7 +13,15 @@ const SPREAD_MS = 6000;
 const LONGEST_NAME =
   'Maximiliana Wilhelmina Featherstonehaugh-Cholmondeley of the Lakes Wheelers Club';
 
+// The names of the simulated riders are all short.
+function renameSimulatedRider({ page }, name, newName) {
+  return page.routeWebSocket(/socket\.io/, (socket) => {
+    socket.connectToServer().onMessage((message) => socket.send(message.replaceAll(name, newName)));
+  });
+}
+
 defineTour('group ride as its host', async (phone, capture) => {
+  await renameSimulatedRider(phone, 'Jonas', LONGEST_NAME);
   await phone.launchAs('subscriber');
   await scrollDown(phone, 4000);
   await capture('group-today');
@@ -104,4 +112,8 @@ defineTour('group ride as a guest', async (phone, capture) => {
   await phone.page.route('**/v1/**', () => {});
   await openLink(phone, open.inviteUrl);
   await capture('group-invite-loading');
+  await phone.page.route('**/v1/**', (route) => route.abort());
+  await openLink(phone, full.inviteUrl);
+  await phone.getButton('Try again').waitFor();
+  await capture('group-invite-error');
 });

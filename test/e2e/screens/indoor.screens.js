@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import {
   onboardWithoutFtp,
   openTodaysSession,
@@ -16,8 +17,11 @@ defineTour('indoor pairing and a manual ride', async (phone, capture) => {
   await capture('indoor-session');
   await phone.tap(/^Ride indoors/);
   await capture('indoor-setup-empty');
-  await phone.setRideConditions({ isTrainerInRange: false });
+  await phone.setRideConditions({ isScanFailing: true });
   await phone.tap('Pair your trainer');
+  await capture('indoor-scan-failed');
+  await phone.setRideConditions({ isScanFailing: false, isTrainerInRange: false });
+  await phone.tap('Try again');
   await capture('indoor-scan-empty');
   await phone.setRideConditions({});
   await phone.getButton('Smart Trainer').waitFor();
@@ -147,4 +151,15 @@ defineTour('indoor FTP test', async (phone, capture) => {
   await phone.skipRideTime(660);
   await saveRide(phone);
   await capture('indoor-ftp-result');
+  await phone.getText('Use your new FTP').scrollIntoViewIfNeeded();
+  await capture('indoor-ftp-unconfirmed');
+  await phone.tap('Use it');
+  await phone.getText('FTP saved.').waitFor();
+  await expect
+    .poll(
+      async () =>
+        (await phone.readCache()).rider.plan.sessions.find(({ role }) => role === 'ftpTest').status,
+    )
+    .toBe('done');
+  await capture('indoor-ftp-confirmed');
 });

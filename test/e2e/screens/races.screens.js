@@ -6,6 +6,7 @@ import {
   startPlanWithOneHardSession,
 } from '../raceFlows.js';
 import { defineTour, scrollDown } from './capture.js';
+import { captureQueryStates } from './queryStates.js';
 
 const LONG_NAME =
   'North Downs Wheelers and Weald Road Club Tuesday night winter league, round nine';
@@ -78,7 +79,11 @@ defineTour('races: by hand', async (phone, capture) => {
 
 defineTour('races: analysis', async (phone, capture) => {
   await phone.launchAs('subscriber');
-  await phone.openTab('Races');
+  await captureQueryStates(phone, capture, {
+    name: 'races-past',
+    url: '**/race-analysis',
+    open: () => phone.openTab('Races'),
+  });
   await phone.tap(/^Last race/i);
   await capture('races-analysis');
   await scrollDown(phone, 700);
@@ -86,16 +91,27 @@ defineTour('races: analysis', async (phone, capture) => {
   await scrollDown(phone, 3000);
   await capture('races-analysis-end');
   await phone.goBack();
-  await openOrdinaryRide(phone);
+  await captureQueryStates(phone, capture, {
+    name: 'ride-detail',
+    url: '**/v1/activities/*',
+    open: () => openOrdinaryRide(phone),
+  });
   await phone.getText('Best efforts').waitFor();
   await scrollDown(phone, 3000);
   await capture('races-ride-unmarked');
-  await phone.tap('Analyse as a race');
+  await captureQueryStates(phone, capture, {
+    name: 'races-analysis',
+    url: '**/race-analysis',
+    open: () => phone.tap('Analyse as a race'),
+  });
   await phone.getText('What to take from it').waitFor();
   await capture('races-analysis-no-field');
   await phone.goBack();
   await scrollDown(phone, -3000);
   await capture('races-ride');
+  await phone.tap(/^Race analysis/);
+  await phone.setSubscription('expired');
+  await capture('races-analysis-locked');
 });
 
 defineTour('races: states', async (phone, capture) => {

@@ -8,6 +8,7 @@ import {
   switchRecoveryOn,
 } from '../recoveryFlows.js';
 import { defineTour, scrollDown } from './capture.js';
+import { captureQueryStates } from './queryStates.js';
 
 async function returnToToday(phone) {
   await phone.goBack();
@@ -86,6 +87,9 @@ defineTour('recovery files', async (phone, capture) => {
   await phone.tap('Sources and privacy');
   await phone.tap('Import a file');
   await capture('recovery-import');
+  await phone.setOffline(true);
+  await capture('recovery-import-offline');
+  await phone.setOffline(false);
   const buffer = Buffer.from('Date,HRV\n01/02/2027,55\n02/02/2027,61');
   await phone.pickFiles('Choose a file', [{ name: 'february.csv', buffer }]);
   await phone.getText('either way round').waitFor();
@@ -99,6 +103,14 @@ defineTour('recovery files', async (phone, capture) => {
   await capture('recovery-normal');
   await returnToToday(phone);
   await capture('recovery-today-normal');
+  await captureQueryStates(phone, capture, {
+    name: 'recovery',
+    url: '**/v1/recovery/days',
+    async open() {
+      await phone.launch();
+      await openRecovery(phone);
+    },
+  });
 });
 
 defineTour('recovery locked and health workouts', async (phone, capture) => {

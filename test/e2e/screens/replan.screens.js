@@ -1,5 +1,7 @@
+import { sendCommand } from '../coachFlows.js';
 import { skipTodaysSession } from '../flows.js';
 import { defineTour, scrollDown } from './capture.js';
+import { captureQueryStates } from './queryStates.js';
 
 defineTour('illness', async (phone, capture) => {
   await phone.launchAs('subscriber');
@@ -13,6 +15,20 @@ defineTour('illness', async (phone, capture) => {
   await capture('today-ill');
   await phone.tap('Still ill');
   await capture('illness-extend');
+  const { planId } = await phone.waitUntilSynced();
+  const trigger = { type: 'reportIllness', startDate: '2027-03-09', dayCount: 60 };
+  await sendCommand(phone, `/v1/plans/${planId}/triggers`, { trigger });
+  await phone.launch();
+  await phone.tap(/^Done$/);
+  await phone.tap('Still ill');
+  await capture('illness-limit');
+  await phone.launch();
+  await phone.openTab('Plan');
+  await captureQueryStates(phone, capture, {
+    name: 'history',
+    url: /\/versions(\?|$)/,
+    open: () => phone.tap('Plan history'),
+  });
 });
 
 defineTour('adjusting a session', async (phone, capture) => {

@@ -8,6 +8,7 @@ import {
 } from '../flows.js';
 import { buildFitFile } from '../rideFiles.js';
 import { defineTour, scrollDown } from './capture.js';
+import { captureQueryStates } from './queryStates.js';
 
 const LONG_NAME =
   'Over the North Downs and back along the river with the Wheelers, into a headwind';
@@ -129,7 +130,11 @@ defineTour('a rider without rides', async (phone, capture) => {
   await phone.getText('Not enough yet').waitFor();
   await scrollDown(phone, 3000);
   await capture('progress-empty-end');
-  await phone.tap('Ride history');
+  await captureQueryStates(phone, capture, {
+    name: 'rides',
+    url: '**/v1/activities?*',
+    open: () => phone.tap('Ride history'),
+  });
   await capture('rides-empty');
   await phone.tap('Import rides');
   const longRides = [2, 4, 6, 7].map((day) =>
@@ -152,8 +157,14 @@ defineTour('connections and export', async (phone, capture) => {
   await openTodaysSession(phone);
   await phone.tap('Export');
   await capture('export');
-  await phone.launch();
-  await openConnections(phone);
+  await captureQueryStates(phone, capture, {
+    name: 'connections',
+    url: '**/v1/connections',
+    async open() {
+      await phone.launch();
+      await openConnections(phone);
+    },
+  });
   await capture('connections');
   await linkBikeComputer(phone);
   await linkBikeComputer(phone);
@@ -170,4 +181,11 @@ defineTour('connections and export', async (phone, capture) => {
     .first()
     .click();
   await capture('connections-consent');
+  await phone.page.route('**/v1/connections', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { connections: [] } }),
+  );
+  await phone.launch();
+  await openConnections(phone);
+  await phone.getText('No platforms are available yet').waitFor();
+  await capture('connections-none');
 });

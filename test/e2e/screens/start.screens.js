@@ -87,4 +87,11 @@ defineTour('first load', async (phone, capture) => {
   await phone.setOffline(false);
   await phone.getText('Please sign in again').waitFor();
   await capture('sign-in-expired');
+  await phone.page.goto(`${phone.previewUrl}/panel.css`);
+  await phone.setSharedValue('cache:persist:peakward', '{"rider":');
+  await phone.launch();
+  await capture('cache-error');
+  await phone.tap('Try again');
+  await phone.getButton('Reload from my account').waitFor();
+  await capture('cache-error-discard');
 });
