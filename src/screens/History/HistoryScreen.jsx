@@ -94,7 +94,7 @@ export function HistoryScreen({ navigation }) {
         keyExtractor={getRowKey}
         getItemType={getRowType}
         ListHeaderComponent={
-          <Stack gap="md">
+          <Stack gap="md" style={rows.length === 0 && styles.headerWithoutRows}>
             <Headline titleKey="rides.headline" />
             <RecentWeeksCard />
           </Stack>
@@ -114,4 +114,7 @@ export function HistoryScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ ride: { paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  ride: { paddingBottom: spacing.sm },
+  headerWithoutRows: { paddingBottom: spacing.md },
+});
