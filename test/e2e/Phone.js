@@ -42,8 +42,11 @@ export class Phone {
     return this.page.getByRole('button', { name }).last();
   }
 
+  // Playwright normalizes no-break spaces for a string, but not for a pattern.
   getText(text) {
-    return this.page.getByText(text).filter({ visible: true }).last();
+    const matcher =
+      text instanceof RegExp ? new RegExp(text.source.replaceAll(' ', '\\s'), text.flags) : text;
+    return this.page.getByText(matcher).filter({ visible: true }).last();
   }
 
   getSheet() {

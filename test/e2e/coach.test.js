@@ -86,7 +86,7 @@ test('a runner is briefed with pace, and has no race question', async ({ phone }
 
   await askQuestion(phone, 'Brief me for my race');
 
-  await expect(getNewestMessage(phone)).toContainText(/\d:\d\d \/km/);
+  await expect(getNewestMessage(phone)).toContainText(/\d:\d\d\s\/km/);
   await expect(phone.getButton('Can I race this week?')).toHaveCount(0);
   const texts = await phone.page.getByRole('listitem').allInnerTexts();
   expect(texts.join(' ')).not.toMatch(CYCLING_WORDS);

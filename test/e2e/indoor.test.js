@@ -164,7 +164,7 @@ test('the FTP of a test applies only once it is confirmed', async ({ phone }) =>
   await skipToTestEffort(phone);
   await phone.skipRideTime(1200);
   await saveRide(phone);
-  const [bestPowerW] = /\d+(?= W)/.exec(await phone.getText(/^95% of/).textContent());
+  const [bestPowerW] = /\d+(?=\sW)/.exec(await phone.getText(/^95% of/).textContent());
   expect((await phone.waitUntilSynced()).user.ftpW).toBeNull();
 
   await phone.tap('Use it');
