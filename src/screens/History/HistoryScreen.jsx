@@ -94,7 +94,7 @@ export function HistoryScreen({ navigation }) {
         keyExtractor={getRowKey}
         getItemType={getRowType}
         ListHeaderComponent={
-          <Stack gap="md" style={rows.length === 0 && styles.headerWithoutRows}>
+          <Stack gap="md" style={rows.length === 0 ? styles.headerWithoutRows : null}>
             <Headline titleKey="rides.headline" />
             <RecentWeeksCard />
           </Stack>
