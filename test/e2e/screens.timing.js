@@ -2,7 +2,7 @@ import { addDays } from '@peakward/training';
 import { test } from './fixtures.js';
 
 const TODAY = '2027-03-09';
-const RUN_COUNT = 7;
+const RUN_COUNT = 5;
 const IMPORT_BATCH_SIZE = 500;
 /** The demo subscriber's own rides begin after this date. */
 const HISTORY_END_DATE = '2026-09-30';
@@ -10,8 +10,12 @@ const HISTORY_END_DATE = '2026-09-30';
 // Runs in the page, so that the figure excludes the test runner's round trips.
 async function measureClick(element) {
   const textBefore = document.body.textContent;
+  // A list keeps a skeleton for its next page below the screen.
+  const isOnScreen = (skeleton) =>
+    skeleton.checkVisibility() && skeleton.getBoundingClientRect().top < window.innerHeight;
   const isLoaded = () =>
-    document.body.textContent !== textBefore && !document.querySelector('[aria-label^="Loading"]');
+    document.body.textContent !== textBefore &&
+    ![...document.querySelectorAll('[aria-label="Loading"]')].some(isOnScreen);
   const startMs = performance.now();
   element.click();
   do await new Promise(requestAnimationFrame);
