@@ -10,7 +10,7 @@ export const textRenders = [];
  *
  * @param {Parameters<typeof ActualText>[0]} props
  */
-export function Text(props) {
+export function ProfiledText(props) {
   const recordRender = (id) => textRenders.push({ id, text: String(props.children) });
   return (
     <Profiler id={useId()} onRender={recordRender}>

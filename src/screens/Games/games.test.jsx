@@ -8,7 +8,9 @@ jest.mock('../../games/routes', () => {
   return { GAME_ROUTES: [route], findGameRoute: (id) => (id === route.id ? route : undefined) };
 });
 
-jest.mock('../../components/Text', () => require('../../../test/app/profiledText'));
+jest.mock('../../components/Text', () => ({
+  Text: require('../../../test/app/profiledText').ProfiledText,
+}));
 
 const [ROUTE] = GAME_ROUTES;
 const RouteMap = jest.fn(() => null);

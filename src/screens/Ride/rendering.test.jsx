@@ -2,7 +2,9 @@ import { listUnchangedRenders, textRenders } from '../../../test/app/profiledTex
 import { startRideInApp } from '../../../test/app/rideApp';
 
 // Every panel shows text and none is memoized, so a panel that re-renders shows up here too.
-jest.mock('../../components/Text', () => require('../../../test/app/profiledText'));
+jest.mock('../../components/Text', () => ({
+  Text: require('../../../test/app/profiledText').ProfiledText,
+}));
 
 afterEach(() => jest.clearAllTimers());
 
