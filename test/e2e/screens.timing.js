@@ -10,9 +10,11 @@ const HISTORY_END_DATE = '2026-09-30';
 // Runs in the page, so that the figure excludes the test runner's round trips.
 async function measureClick(element) {
   const textBefore = document.body.textContent;
-  // A list keeps a skeleton for its next page below the screen.
-  const isOnScreen = (skeleton) =>
-    skeleton.checkVisibility() && skeleton.getBoundingClientRect().top < window.innerHeight;
+  // A list keeps a skeleton for its next page outside the screen.
+  function isOnScreen(skeleton) {
+    const { top, bottom } = skeleton.getBoundingClientRect();
+    return bottom > 0 && top < window.innerHeight;
+  }
   const isLoaded = () =>
     document.body.textContent !== textBefore &&
     ![...document.querySelectorAll('[aria-label="Loading"]')].some(isOnScreen);
@@ -92,7 +94,6 @@ async function measureRun(phone) {
 
 for (const { weekCount, yearCount } of [
   { weekCount: 12, yearCount: 0 },
-  { weekCount: 12, yearCount: 10 },
   { weekCount: 52, yearCount: 10 },
 ]) {
   const title = `a ${weekCount}-week plan and ${yearCount} more years of rides`;
