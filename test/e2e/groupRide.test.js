@@ -25,6 +25,13 @@ async function joinSimulatedRide(phone) {
   return inviteCode;
 }
 
+async function openLobbyWithGuest(host, guest) {
+  await host.launchAs('subscriber');
+  await guest.launchAs('free');
+  await openLink(guest, await hostGroupRide(host, 'Anna'));
+  await pairDevice(guest, 'Trainer');
+}
+
 test('an invite is kept through a restart, sign-in and onboarding', async ({ phone }) => {
   await launchByLink(phone, (await createSimulatedRide(phone, 1)).inviteUrl);
   await expect.poll(async () => (await phone.readCache())?.invite.code).toEqual(expect.any(String));
@@ -55,10 +62,7 @@ test("a guest rides the host's session at their own FTP, and it counts for their
   phone: guest,
   secondPhone: host,
 }) => {
-  await host.launchAs('subscriber');
-  await guest.launchAs('free');
-  await openLink(guest, await hostGroupRide(host, 'Anna'));
-  await pairDevice(guest, 'Trainer');
+  await openLobbyWithGuest(host, guest);
   const { session } = (await guest.fetchFromServer('/v1/group-rides/current')).membership.ride;
   const { ftpW } = (await guest.fetchFromServer()).user;
 
@@ -114,10 +118,7 @@ test('a guest becomes the host when the host leaves during the ride', async ({
   phone: guest,
   secondPhone: host,
 }) => {
-  await host.launchAs('subscriber');
-  await guest.launchAs('free');
-  await openLink(guest, await hostGroupRide(host, 'Anna'));
-  await pairDevice(guest, 'Trainer');
+  await openLobbyWithGuest(host, guest);
   await host.tap('Start without sensors');
   await expect(guest.getText('All together')).toBeVisible();
 
