@@ -9,6 +9,10 @@ export default defineConfig({
     server: { deps: { external: [/\/server\/(src|dev)\//, /\/packages\/training\//] } },
     // Vitest's default leaves one core idle.
     maxWorkers: '100%',
+    // No test crashes PostgreSQL, so a commit need not wait for the disk.
+    env: { PGOPTIONS: '-c synchronous_commit=off' },
+    // Files share a server, so a spy must not outlive its test.
+    restoreMocks: true,
     hookTimeout: 60_000,
     testTimeout: 30_000,
   },

@@ -1,4 +1,4 @@
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { expectError } from './support/assertions.js';
 import { createRide, SETTINGS } from './support/fixtures.js';
 import { onboardRider, signInPhone } from './support/phone.js';
@@ -56,8 +56,7 @@ test('an unknown path is notFound', async () => {
 
 test('a database fault while checking the token is a 500, so the app stays signed in', async () => {
   const { phone } = await onboardRider(server);
-  const query = vi.spyOn(server.pool, 'query').mockRejectedValue(new Error('Connection refused'));
-  onTestFinished(() => query.mockRestore());
+  vi.spyOn(server.pool, 'query').mockRejectedValue(new Error('Connection refused'));
 
   expectError(await phone.request('get', '/v1/rider'), 500, 'internalError', {});
 });

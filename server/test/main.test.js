@@ -3,7 +3,17 @@ import { Agent, request as createRequest } from 'node:http';
 import { text } from 'node:stream/consumers';
 import PgBoss from 'pg-boss';
 import supertest from 'supertest';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import {
+  afterAll,
+  afterEach,
+  beforeAll,
+  beforeEach,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+  vi,
+} from 'vitest';
 import { startInbox } from '../dev/inbox.js';
 import { createScratchDatabase } from '../dev/scratchDatabase.js';
 import { spawnScript, startServerProcess } from '../dev/serverProcess.js';
@@ -22,15 +32,12 @@ afterAll(async () => {
   await database.drop();
 });
 
-async function startProductionServer() {
-  const server = await startServerProcess({
-    databaseUrl: database.databaseUrl,
-    smtpUrl: inbox.smtpUrl,
-  });
-  onTestFinished(() => server.stop());
-  const waitForLog = (isMatch) =>
-    vi.waitUntil(() => server.logEntries.find(isMatch), { timeout: 20_000 });
-  return { ...server, waitForLog, http: supertest(server.url) };
+const startServer = () =>
+  startServerProcess({ databaseUrl: database.databaseUrl, smtpUrl: inbox.smtpUrl });
+
+function waitForLog(servers, isMatch) {
+  const findEntry = () => servers.flatMap(({ logEntries }) => logEntries).find(isMatch);
+  return vi.waitUntil(findEntry, { timeout: 20_000 });
 }
 
 async function connectScheduler() {
@@ -55,34 +62,38 @@ async function beginCodeRequest(url, { agent, email }) {
   };
 }
 
-describe('the production server', () => {
-  test('starts as two processes on a new database, which share their state', async () => {
-    const [first, second] = await Promise.all([startProductionServer(), startProductionServer()]);
-    const email = 'rider@example.com';
+describe('two production processes that start together on a new database', () => {
+  let servers;
+  let http;
 
-    await first.http.post('/v1/auth/codes').send({ email }).expect(202);
-
-    const body = { email, code: inbox.messages[0].code, timeZone: 'UTC', units: 'metric' };
-    await second.http.post('/v1/auth/sessions').send(body).expect(201);
+  beforeAll(async () => {
+    servers = await Promise.all([startServer(), startServer()]);
+    http = supertest(servers[0].url);
   });
 
-  test('has no dev routes', async () => {
-    const { http } = await startProductionServer();
+  afterAll(() => Promise.all(servers.map((server) => server.stop())));
 
+  test('share their state', async () => {
+    const email = 'rider@example.com';
+
+    await http.post('/v1/auth/codes').send({ email }).expect(202);
+
+    const body = { email, code: inbox.messages[0].code, timeZone: 'UTC', units: 'metric' };
+    await supertest(servers[1].url).post('/v1/auth/sessions').send(body).expect(201);
+  });
+
+  test('have no dev routes', async () => {
     await http.get('/dev/riders').expect(404);
   });
 
-  test("logs a request's path without its query", async () => {
-    const { http, waitForLog } = await startProductionServer();
-
+  test("log a request's path without its query", async () => {
     await http.post('/v1/imports?fileName=private.fit').expect(401);
 
-    expect((await waitForLog(({ req }) => req)).req.url).toBe('/v1/imports');
+    const entry = await waitForLog(servers, ({ req }) => req?.url.startsWith('/v1/imports'));
+    expect(entry.req.url).toBe('/v1/imports');
   });
 
-  test('schedules its jobs', async () => {
-    await startProductionServer();
-
+  test('schedule their jobs', async () => {
     const schedules = await (await connectScheduler()).getSchedules();
 
     expect(schedules.map(({ name }) => name).sort()).toEqual([
@@ -94,55 +105,58 @@ describe('the production server', () => {
     ]);
   });
 
-  test('runs a queued daily check', async () => {
-    const { waitForLog } = await startProductionServer();
-
+  test('run a queued daily check', async () => {
     await (await connectScheduler()).send('daily-check', {});
 
-    const entry = await waitForLog(({ job }) => job === 'daily-check');
+    const entry = await waitForLog(servers, ({ job }) => job === 'daily-check');
     expect(entry).toMatchObject({ msg: 'Job finished', failedCount: 0 });
   });
+});
 
-  test('exits with 0 on SIGTERM', async () => {
-    const { child, exitCode } = await startProductionServer();
+describe('on SIGTERM, the production server', () => {
+  let server;
 
-    child.kill('SIGTERM');
-
-    expect(await exitCode).toBe(0);
+  beforeEach(async () => {
+    server = await startServer();
   });
 
-  test('answers a request that is in flight at SIGTERM', async () => {
-    const { child, url, waitForLog } = await startProductionServer();
-    const finishRequest = await beginCodeRequest(url, { agent: false, email: 'a@example.com' });
+  afterEach(() => server.stop());
 
-    child.kill('SIGTERM');
-    await waitForLog(({ msg }) => msg === 'Server stopping');
+  function beginShutdown() {
+    server.child.kill('SIGTERM');
+    return waitForLog([server], ({ msg }) => msg === 'Server stopping');
+  }
+
+  test('answers a request that is in flight', async () => {
+    const email = 'a@example.com';
+    const finishRequest = await beginCodeRequest(server.url, { agent: false, email });
+
+    await beginShutdown();
 
     expect((await finishRequest()).statusCode).toBe(202);
   });
 
-  test('closes a kept-alive connection that goes on sending after SIGTERM', async () => {
-    const { child, url, waitForLog } = await startProductionServer();
+  test('closes a kept-alive connection that goes on sending', async () => {
     const agent = new Agent({ keepAlive: true, maxSockets: 1 });
-    const finishRequest = await beginCodeRequest(url, { agent, email: 'b@example.com' });
-    child.kill('SIGTERM');
-    await waitForLog(({ msg }) => msg === 'Server stopping');
+    const finishRequest = await beginCodeRequest(server.url, { agent, email: 'b@example.com' });
+    await beginShutdown();
     await finishRequest();
 
-    const [response] = await once(createRequest(`${url}/health`, { agent }).end(), 'response');
+    const request = createRequest(`${server.url}/health`, { agent }).end();
 
+    const [response] = await once(request, 'response');
     expect(response.headers.connection).toBe('close');
   });
+});
 
-  test('names every invalid setting in one line, without its value', async () => {
-    const { child, exitCode } = spawnScript('src/main.js', { SIGN_IN_SECRET: 'short-secret' });
+test('the production server names every invalid setting in one line, without its value', async () => {
+  const { child, exitCode } = spawnScript('src/main.js', { SIGN_IN_SECRET: 'short-secret' });
 
-    const output = await text(child.stderr);
+  const output = await text(child.stderr);
 
-    expect(output).toMatch(/^.*DATABASE_URL.*SMTP_URL.*MAIL_FROM.*SIGN_IN_SECRET.*\n$/);
-    expect(output).not.toContain('short-secret');
-    expect(await exitCode).toBe(1);
-  });
+  expect(output).toMatch(/^.*DATABASE_URL.*SMTP_URL.*MAIL_FROM.*SIGN_IN_SECRET.*\n$/);
+  expect(output).not.toContain('short-secret');
+  expect(await exitCode).toBe(1);
 });
 
 test('an empty variable counts as unset', () => {

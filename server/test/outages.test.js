@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import supertest from 'supertest';
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, inject, test, vi } from 'vitest';
 import { startInbox } from '../dev/inbox.js';
 import { createScratchDatabase } from '../dev/scratchDatabase.js';
 import { startServerProcess } from '../dev/serverProcess.js';
@@ -30,8 +30,9 @@ let server;
 const startServer = () =>
   startServerProcess({ databaseUrl: databaseProxy.url, smtpUrl: smtpProxy.url });
 
-beforeEach(async () => {
-  database = await createScratchDatabase();
+// Each test ends with a server that has recovered, and the next test goes on with it.
+beforeAll(async () => {
+  database = await createScratchDatabase(inject('templateDatabaseUrl'));
   pool = new pg.Pool({ connectionString: database.databaseUrl });
   inbox = await startInbox({ now: () => new Date() });
   databaseProxy = await startBreakableProxy(database.databaseUrl, 5432);
@@ -39,7 +40,13 @@ beforeEach(async () => {
   server = await startServer();
 });
 
-afterEach(async () => {
+beforeEach(async () => {
+  databaseProxy.setBroken(false);
+  smtpProxy.setBroken(false);
+  await pool.query('DELETE FROM users');
+});
+
+afterAll(async () => {
   await server.stop();
   databaseProxy.close();
   smtpProxy.close();

@@ -1,4 +1,4 @@
-import { afterEach, describe, expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { MINUTE_MS, SECOND_MS } from '../src/time.js';
 import { expectError } from './support/assertions.js';
 import { signInPhone } from './support/phone.js';
@@ -6,8 +6,6 @@ import { setUpTestServer } from './support/testServer.js';
 
 const EMAIL = 'rider@example.com';
 const server = setUpTestServer();
-
-afterEach(() => vi.restoreAllMocks());
 
 function requestCode(email = EMAIL) {
   return server.http.post('/v1/auth/codes').send({ email });

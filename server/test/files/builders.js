@@ -87,12 +87,13 @@ export function buildTcx(laps, sport = 'Biking') {
 
 /**
  * @param {Record<string, string | Buffer>} contentByPath
+ * @param {{ compress?: boolean }} [options]
  * @returns {Promise<Buffer>}
  */
-export function buildZip(contentByPath) {
+export function buildZip(contentByPath, { compress = true } = {}) {
   const archive = new yazl.ZipFile();
   for (const [path, content] of Object.entries(contentByPath)) {
-    archive.addBuffer(Buffer.from(content), path);
+    archive.addBuffer(Buffer.from(content), path, { compress });
   }
   archive.end();
   return readStream(archive.outputStream);

@@ -23,7 +23,7 @@ async function buildZipDeclaring(fileName, byteCount) {
 
 function buildZipOfCopies(count, extension, content) {
   const paths = Array.from({ length: count }, (_, index) => `${index}.${extension}`);
-  return buildZip(Object.fromEntries(paths.map((path) => [path, content])));
+  return buildZip(Object.fromEntries(paths.map((path) => [path, content])), { compress: false });
 }
 
 async function expectArchiveRefusal(archive, code) {

@@ -5,7 +5,7 @@ import { startJobQueue } from '../../src/jobs/jobQueue.js';
 import { createLogger } from '../../src/logger.js';
 
 /**
- * Vitest's global setup: migrates one database, which each test file copies.
+ * Vitest's global setup: migrates one database, which each worker copies.
  *
  * @param {import('vitest/node').TestProject} project
  * @returns {Promise<() => Promise<void>>} Drops the database.

@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import express from 'express';
 import { middleware as createOpenapiValidator } from 'express-openapi-validator';
 import supertest from 'supertest';
-import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
+import { beforeEach, inject, test } from 'vitest';
 import { createFakePush } from '../../dev/fakePush.js';
 import { createFakeStore } from '../../dev/fakeStore.js';
 import { startInbox } from '../../dev/inbox.js';
@@ -21,6 +21,17 @@ import { createFileReader } from '../../src/workers/fileReader.js';
 import { PLAN_START_DATE } from './fixtures.js';
 
 const OPENAPI_FILE = fileURLToPath(new URL('../../openapi.json', import.meta.url));
+
+/** Deleting their rows cascades to every other table. */
+const ROOT_TABLES = [
+  'users',
+  'deleted_sessions',
+  'group_rides',
+  'passkey_challenges',
+  'rate_limits',
+  'sign_in_codes',
+  'pgboss.job',
+];
 
 /**
  * @typedef {object} TestServer
@@ -70,83 +81,97 @@ async function runWaitingJobs(dependencies, { ignoreStartAfter }) {
   }
 }
 
+function createConfig() {
+  return {
+    signInSecret: 'test-secret',
+    credentialsKey: randomBytes(32),
+    publicUrl: 'https://peakward.example',
+    appleAppId: 'ABCDE12345.app.peakward',
+    androidFingerprints: [Array(32).fill('AB').join(':')],
+    contactEmail: 'support@example.com',
+    authorizationReturnUrl: 'peakward://connections',
+    dataRegion: 'EU',
+    trustedProxyCount: 1,
+    clientLimitFactor: 1,
+  };
+}
+
+async function startTestServer() {
+  const { databaseUrl, drop } = await createScratchDatabase(inject('templateDatabaseUrl'));
+  const clock = createTestClock();
+  const logLines = [];
+  const logger = createLogger('info', { write: (line) => logLines.push(line) });
+  const pool = createPool(databaseUrl, logger);
+  const inbox = await startInbox(clock);
+  const providers = {};
+  const dependencies = {
+    pool,
+    mailer: createSmtpMailer({ smtpUrl: inbox.smtpUrl, mailFrom: 'sign-in@example.com' }),
+    clock,
+    logger,
+    jobQueue: await startJobQueue({ databaseUrl, logger, hasSchedules: false }),
+    fileReader: createFileReader(),
+    providers,
+    config: createConfig(),
+  };
+  const httpServer = createValidatedApp(dependencies).listen(0, '127.0.0.1');
+  await once(httpServer, 'listening');
+  const url = `http://127.0.0.1:${httpServer.address().port}`;
+
+  return {
+    http: supertest(url),
+    url,
+    dependencies,
+    pool,
+    clock,
+    inbox,
+    logLines,
+    providers,
+    runJobs: () => runWaitingJobs(dependencies, { ignoreStartAfter: false }),
+    runRetries: () => runWaitingJobs(dependencies, { ignoreStartAfter: true }),
+    async close() {
+      httpServer.close();
+      await Promise.all([inbox.close(), dependencies.jobQueue.stop()]);
+      await dependencies.fileReader.close();
+      await pool.end();
+      await drop();
+    },
+  };
+}
+
+async function resetTestServer({ pool, providers, dependencies, clock, url, inbox, logLines }) {
+  await pool.query(ROOT_TABLES.map((table) => `DELETE FROM ${table}`).join(';'));
+  Object.assign(providers, createFakeProviders({ clock, baseUrl: url }));
+  dependencies.billingVerifier = createFakeStore(clock);
+  dependencies.push = createFakePush();
+  clock.setDate(PLAN_START_DATE);
+  inbox.messages.length = 0;
+  logLines.length = 0;
+}
+
+// The files of a worker share one server. Copying a database, starting threads and compiling the
+// validator take longer than most files' tests.
+const serverTest = test.extend({
+  workerServer: [
+    // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from it.
+    async ({}, use) => {
+      const server = await startTestServer();
+      await use(server);
+      await server.close();
+    },
+    { scope: 'worker' },
+  ],
+});
+
 /**
- * Serves the app for one test file, on a scratch database and a real SMTP inbox. Each test starts
- * with empty tables, at noon UTC on `PLAN_START_DATE`.
+ * Serves the app on a scratch database and a real SMTP inbox. Each test starts with empty tables,
+ * at noon UTC on `PLAN_START_DATE`.
  *
  * @returns {TestServer} Filled in before the first test.
  */
 export function setUpTestServer() {
-  const server = {
-    clock: createTestClock(),
-    logLines: [],
-    providers: {},
-    runJobs: () => runWaitingJobs(server.dependencies, { ignoreStartAfter: false }),
-    runRetries: () => runWaitingJobs(server.dependencies, { ignoreStartAfter: true }),
-  };
-  let database;
-  let httpServer;
-
-  beforeAll(async () => {
-    database = await createScratchDatabase(inject('templateDatabaseUrl'));
-    const logger = createLogger('info', { write: (line) => server.logLines.push(line) });
-    server.pool = createPool(database.databaseUrl, logger);
-    server.inbox = await startInbox(server.clock);
-    server.dependencies = {
-      pool: server.pool,
-      mailer: createSmtpMailer({ smtpUrl: server.inbox.smtpUrl, mailFrom: 'sign-in@example.com' }),
-      clock: server.clock,
-      logger,
-      jobQueue: await startJobQueue({
-        databaseUrl: database.databaseUrl,
-        logger,
-        hasSchedules: false,
-      }),
-      fileReader: createFileReader(),
-      providers: server.providers,
-      config: {
-        signInSecret: 'test-secret',
-        credentialsKey: randomBytes(32),
-        publicUrl: 'https://peakward.example',
-        appleAppId: 'ABCDE12345.app.peakward',
-        androidFingerprints: [Array(32).fill('AB').join(':')],
-        contactEmail: 'support@example.com',
-        authorizationReturnUrl: 'peakward://connections',
-        dataRegion: 'EU',
-        trustedProxyCount: 1,
-        clientLimitFactor: 1,
-      },
-    };
-    httpServer = createValidatedApp(server.dependencies).listen(0, '127.0.0.1');
-    await once(httpServer, 'listening');
-    server.url = `http://127.0.0.1:${httpServer.address().port}`;
-    server.http = supertest(server.url);
-  });
-
-  beforeEach(async () => {
-    await server.pool.query(
-      'DELETE FROM users; DELETE FROM sign_in_codes; DELETE FROM rate_limits; DELETE FROM passkey_challenges',
-    );
-    for (const { queue } of QUEUED_JOBS) await server.dependencies.jobQueue.purgeQueue(queue);
-    Object.assign(
-      server.providers,
-      createFakeProviders({ clock: server.clock, baseUrl: server.url }),
-    );
-    server.dependencies.billingVerifier = createFakeStore(server.clock);
-    server.dependencies.push = createFakePush();
-    server.clock.setDate(PLAN_START_DATE);
-    server.inbox.messages.length = 0;
-    server.logLines.length = 0;
-  });
-
-  afterAll(async () => {
-    httpServer.close();
-    await server.inbox.close();
-    await server.dependencies.jobQueue.stop();
-    await server.dependencies.fileReader.close();
-    await server.pool.end();
-    await database.drop();
-  });
-
+  const server = {};
+  serverTest.beforeAll(({ workerServer }) => void Object.assign(server, workerServer));
+  beforeEach(() => resetTestServer(server));
   return server;
 }
