@@ -86,11 +86,23 @@ describe('a checklist', () => {
     expect((await findMessage(phone, 'briefing')).checkedItems).toEqual(['kit']);
   });
 
-  test('cannot be read or ticked by another rider', async () => {
-    const { key } = await onboardWithBriefing();
-    const { phone: otherPhone } = await onboardRider(server, { email: 'other@example.com' });
+  describe('of another rider', () => {
+    async function onboardOtherRider() {
+      const { key } = await onboardWithBriefing();
+      const { phone } = await onboardRider(server, { email: 'other@example.com' });
+      return { phone, key };
+    }
 
-    expectError(await tickItem(otherPhone, key, 'bike'), 404, 'notFound');
-    expect(await listTypes(otherPhone)).toEqual(['weekAhead']);
+    test('is not in the feed', async () => {
+      const { phone } = await onboardOtherRider();
+
+      expect(await listTypes(phone)).toEqual(['weekAhead']);
+    });
+
+    test('cannot be ticked', async () => {
+      const { phone, key } = await onboardOtherRider();
+
+      expectError(await tickItem(phone, key, 'bike'), 404, 'notFound');
+    });
   });
 });

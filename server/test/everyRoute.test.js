@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { findPaidFeature, OPERATION_IDS_BY_PAID_FEATURE } from '../src/paidFeatures.js';
 import { expectError } from './support/assertions.js';
 import { createCompleteRider, PRIVATE_TEXT } from './support/completeRider.js';
@@ -48,28 +48,36 @@ describe('a token', () => {
   });
 });
 
-describe("a rider who names another rider's ids in every operation", { timeout: 120_000 }, () => {
-  test('reads none of their data', async () => {
-    const { resources, userId, email } = await createCompleteRider(server);
+describe("a rider who names another rider's ids in every operation", () => {
+  let owner;
+  let responses;
+  let rowsBefore;
+  let rowsAfter;
 
-    const responses = await sendEachOperation(resources, { isFree: false });
+  beforeAll(async () => {
+    await server.reset();
+    owner = await createCompleteRider(server);
+    rowsBefore = await findRowsOfRider(server.pool, owner);
+    responses = await sendEachOperation(owner.resources, { isFree: false });
+    rowsAfter = await findRowsOfRider(server.pool, owner);
+  }, 120_000);
 
-    const secrets = [PRIVATE_TEXT, userId, email];
-    const hasSecret = ({ text }) => secrets.some((secret) => text?.includes(secret));
-    expect(findOperationIds(responses, hasSecret)).toEqual([]);
-    // A request that fails early would prove nothing.
+  test('passes validation, without which the next tests would prove nothing', () => {
     const isInconclusive = ({ status, body }) =>
       status >= 500 || body.error?.code === 'invalidRequest';
+
     expect(findOperationIds(responses, isInconclusive)).toEqual([]);
   });
 
-  test('changes none of their rows', async () => {
-    const owner = await createCompleteRider(server);
-    const rowsBefore = await findRowsOfRider(server.pool, owner);
+  test('reads none of their data', () => {
+    const secrets = [PRIVATE_TEXT, owner.userId, owner.email];
+    const hasSecret = ({ text }) => secrets.some((secret) => text?.includes(secret));
 
-    await sendEachOperation(owner.resources, { isFree: false });
+    expect(findOperationIds(responses, hasSecret)).toEqual([]);
+  });
 
-    expect(await findRowsOfRider(server.pool, owner)).toEqual(rowsBefore);
+  test('changes none of their rows', () => {
+    expect(rowsAfter).toEqual(rowsBefore);
   });
 });
 

@@ -45,6 +45,7 @@ const ROOT_TABLES = [
  * @property {ReturnType<typeof createFakeProviders>} providers New for each test.
  * @property {() => Promise<void>} runJobs Runs the jobs that are due. None runs otherwise.
  * @property {() => Promise<void>} runRetries Runs the jobs that are waiting for a retry, once each.
+ * @property {() => Promise<void>} reset Runs before each test. A `beforeAll` calls it itself.
  */
 
 function createTestClock() {
@@ -170,8 +171,8 @@ const serverTest = test.extend({
  * @returns {TestServer} Filled in before the first test.
  */
 export function setUpTestServer() {
-  const server = {};
+  const server = { reset: () => resetTestServer(server) };
   serverTest.beforeAll(({ workerServer }) => void Object.assign(server, workerServer));
-  beforeEach(() => resetTestServer(server));
+  beforeEach(server.reset);
   return server;
 }
