@@ -25,12 +25,12 @@ const requestFeed = (direction) => ({
 
 const ASKED = localChangeAdded({ commandId: 'command', answer: { key: 'answer' } });
 
-test('an answer stays on the phone until the server has it and the feed has reloaded', () => {
-  const countChanges = (actions) => reduceActions(actions).localChanges.length;
-
-  expect(countChanges([ASKED, loadFeed([])])).toBe(1);
-  expect(countChanges([ASKED, commandSettled('command')])).toBe(1);
-  expect(countChanges([ASKED, commandSettled('command'), requestFeed(), loadFeed([])])).toBe(0);
+test.each([
+  ['stays while its command is unsent', [loadFeed([])], 1],
+  ['stays until the feed has reloaded', [commandSettled('command')], 1],
+  ['is dropped after the reload', [commandSettled('command'), requestFeed(), loadFeed([])], 0],
+])('a local answer %s', (_name, actions, expectedCount) => {
+  expect(reduceActions([ASKED, ...actions]).localChanges).toHaveLength(expectedCount);
 });
 
 test('loading an older page keeps an answer that the first page lacks', () => {
@@ -48,12 +48,13 @@ test('of a loaded feed, only the newest briefing is kept', () => {
   });
 });
 
-test('the briefing outlives a restart, but not a change of rider', () => {
+test.each([
+  ['is kept when the same rider signs in', 'first', { type: 'briefing' }],
+  ['is dropped when another rider signs in', 'second', null],
+])('the briefing %s', (_name, userId, expected) => {
   const actions = [signedIn({ userId: 'first' }), loadFeed([{ type: 'briefing' }])];
-  const getBriefingFor = (userId) => reduceActions([...actions, signedIn({ userId })]).briefing;
 
-  expect(getBriefingFor('first')).toEqual({ type: 'briefing' });
-  expect(getBriefingFor('second')).toBeNull();
+  expect(reduceActions([...actions, signedIn({ userId })]).briefing).toEqual(expected);
 });
 
 test('signing out leaves nothing for the next rider', () => {

@@ -1,6 +1,9 @@
 require('@shopify/react-native-skia/jestSetup.js');
 require('@shopify/flash-list/jestSetup');
 
+// React captures a stack for each element. Jest raises V8's limit of 10 frames to 100.
+Error.stackTraceLimit = 10;
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

@@ -33,7 +33,7 @@ describe('distance', () => {
   test('the mean speed holds while the signal is lost', async () => {
     const { ride, gps, advanceSeconds } = await startOutdoors();
     await advanceSeconds(200);
-    gps.setConditions({ noise: NOISE_BY_RECEPTION.none });
+    gps.setConditions(TUNNEL);
     await advanceSeconds(100);
     expectNear(ride.getSnapshot().meanSpeedMps, 3, 0.15);
   });
