@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { findSession, SETTINGS } from './support/fixtures.js';
 import {
   acceptInvite,
@@ -13,6 +13,11 @@ import { signInPhone } from './support/phone.js';
 import { setUpTestServer } from './support/testServer.js';
 
 const server = setUpTestServer();
+
+// The audit of the sockets runs on an interval.
+beforeEach(() => vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] }));
+afterEach(() => vi.useRealTimers());
+const startAudit = () => vi.runOnlyPendingTimers();
 
 const hasRiderCount = (riderCount) => (ride) => ride.riders.length === riderCount;
 const deleteUser = (phone) => server.pool.query('DELETE FROM users WHERE id = $1', [phone.userId]);
@@ -35,6 +40,7 @@ describe('access', () => {
     const { guest } = await openLobby(server);
 
     await guest.phone.request('delete', '/v1/auth/sessions/current').expect(204);
+    startAudit();
 
     expect(await guest.waitForEvent('disconnect')).toBe('io server disconnect');
   });
@@ -43,6 +49,7 @@ describe('access', () => {
     const { guest } = await openLobby(server);
 
     await deleteUser(guest.phone);
+    startAudit();
 
     expect(await guest.waitForEvent('disconnect')).toBe('io server disconnect');
   });
@@ -51,6 +58,7 @@ describe('access', () => {
     const { host, guest } = await openLiveRide(server);
     const { body } = await createGroupRide(await signInPhone(server));
     await acceptInvite(guest.phone, body.ride.inviteCode, { leavesCurrentRide: true });
+    startAudit();
     await guest.waitForEvent('lobby:update', hasRiderCount(1));
 
     await host.send('tick', TICK);
@@ -114,7 +122,7 @@ describe('the host', () => {
 
   test.each([
     ['leaves', (host) => host.send('leave')],
-    ['is deleted', (host) => deleteUser(host.phone)],
+    ['is deleted', (host) => deleteUser(host.phone).then(startAudit)],
   ])('who %s hands the live ride to the next rider', async (_name, removeHost) => {
     const { host, guest } = await openLiveRide(server);
 

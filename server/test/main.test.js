@@ -3,17 +3,7 @@ import { Agent, request as createRequest } from 'node:http';
 import { text } from 'node:stream/consumers';
 import PgBoss from 'pg-boss';
 import supertest from 'supertest';
-import {
-  afterAll,
-  afterEach,
-  beforeAll,
-  beforeEach,
-  describe,
-  expect,
-  onTestFinished,
-  test,
-  vi,
-} from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { startInbox } from '../dev/inbox.js';
 import { createScratchDatabase } from '../dev/scratchDatabase.js';
 import { spawnScript, startServerProcess } from '../dev/serverProcess.js';
@@ -113,39 +103,29 @@ describe('two production processes that start together on a new database', () =>
   });
 });
 
-describe('on SIGTERM, the production server', () => {
+describe('a production server that gets SIGTERM during a request', () => {
+  const agent = new Agent({ keepAlive: true, maxSockets: 1 });
   let server;
+  let inFlightResponse;
+  let nextResponse;
 
-  beforeEach(async () => {
+  beforeAll(async () => {
     server = await startServer();
-  });
-
-  afterEach(() => server.stop());
-
-  function beginShutdown() {
+    const finishRequest = await beginCodeRequest(server.url, { agent, email: 'a@example.com' });
     server.child.kill('SIGTERM');
-    return waitForLog([server], ({ msg }) => msg === 'Server stopping');
-  }
-
-  test('answers a request that is in flight', async () => {
-    const email = 'a@example.com';
-    const finishRequest = await beginCodeRequest(server.url, { agent: false, email });
-
-    await beginShutdown();
-
-    expect((await finishRequest()).statusCode).toBe(202);
+    await waitForLog([server], ({ msg }) => msg === 'Server stopping');
+    inFlightResponse = await finishRequest();
+    [nextResponse] = await once(createRequest(`${server.url}/health`, { agent }).end(), 'response');
   });
 
-  test('closes a kept-alive connection that goes on sending', async () => {
-    const agent = new Agent({ keepAlive: true, maxSockets: 1 });
-    const finishRequest = await beginCodeRequest(server.url, { agent, email: 'b@example.com' });
-    await beginShutdown();
-    await finishRequest();
+  afterAll(() => server.stop());
 
-    const request = createRequest(`${server.url}/health`, { agent }).end();
+  test('answers that request', () => {
+    expect(inFlightResponse.statusCode).toBe(202);
+  });
 
-    const [response] = await once(request, 'response');
-    expect(response.headers.connection).toBe('close');
+  test('closes its kept-alive connection at the next request', () => {
+    expect(nextResponse.headers.connection).toBe('close');
   });
 });
 

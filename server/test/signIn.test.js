@@ -230,8 +230,6 @@ test('the log holds no address, code or token', async () => {
   const { token } = (await submitCode(code)).body;
   await server.http.delete('/v1/auth/sessions/current').auth(token, { type: 'bearer' }).expect(204);
 
-  const log = server.logLines.join('');
-
-  expect(log).toContain('/v1/auth/sessions/current');
-  expect(log).not.toMatch(new RegExp(`${EMAIL}|\\b${code}\\b|${token}`));
+  await expect.poll(() => server.logLines.join()).toContain('/v1/auth/sessions/current');
+  expect(server.logLines.join()).not.toMatch(new RegExp(`${EMAIL}|\\b${code}\\b|${token}`));
 });

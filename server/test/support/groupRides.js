@@ -8,6 +8,7 @@ import { signInPhone } from './phone.js';
 /** @import { TestServer } from './testServer.js' */
 
 const EVENT_TIMEOUT_MS = 15_000;
+const RECONNECTION_DELAY_MS = 200;
 
 /** A rider at 200 W and 36 km/h, which is 10 m/s. */
 export const TICK = { powerW: 200, effortPctFtp: 80, speedKmh: 36, distanceM: 0 };
@@ -30,7 +31,13 @@ export async function startSocketServer(server) {
  * @returns {object} A client that records the events that it receives.
  */
 export function openSocket(url, token) {
-  const socket = io(url, { auth: { token }, transports: ['websocket'], forceNew: true });
+  const socket = io(url, {
+    auth: { token },
+    transports: ['websocket'],
+    forceNew: true,
+    reconnectionDelay: RECONNECTION_DELAY_MS,
+    reconnectionDelayMax: RECONNECTION_DELAY_MS,
+  });
   onTestFinished(() => void socket.disconnect());
   const events = [];
   socket.onAny((name, payload) => events.push({ name, payload }));

@@ -143,6 +143,7 @@ async function startTestServer() {
 async function resetTestServer({ pool, providers, dependencies, clock, url, inbox, logLines }) {
   await pool.query(ROOT_TABLES.map((table) => `DELETE FROM ${table}`).join(';'));
   Object.assign(providers, createFakeProviders({ clock, baseUrl: url }));
+  Object.assign(dependencies.config, createConfig());
   dependencies.billingVerifier = createFakeStore(clock);
   dependencies.push = createFakePush();
   clock.setDate(PLAN_START_DATE);
