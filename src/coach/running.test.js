@@ -23,6 +23,10 @@ const RUNNER = {
 };
 const MAX_TITLE_LENGTH = 20;
 
+const removeDuplicates = (items) => [
+  ...new Map(items.map((item) => [JSON.stringify(item), item])).values(),
+];
+
 beforeAll(() => setWordingSport('run'));
 
 describe('the headline of a run', () => {
@@ -43,18 +47,24 @@ describe('the headline of a run', () => {
 
 describe('the texts of simulated running seasons', () => {
   const seasons = sampleSeasons(40, 1, runningSeasonArbitrary).map(simulateSeason);
-  const lastPlans = seasons.map((steps) => steps.at(-1).plan);
+  const lastPlans = seasons.map((season) => season.at(-1).plan);
+  const steps = seasons.flat();
+  const reasons = removeDuplicates(
+    steps.flatMap(({ changes }) => changes.map(({ reason }) => reason)),
+  );
+  const warnings = removeDuplicates(steps.flatMap(({ plan }) => plan.warnings));
+  const refusals = steps
+    .map(({ error }) => error)
+    .filter((error) => error && error.code !== 'racesNeedCycling');
   let textsWithPace;
   let textsWithoutPace;
 
   function listTexts(runner) {
-    const stepTexts = seasons
-      .flat()
-      .flatMap(({ changes, plan, error }) => [
-        ...changes.map(({ reason }) => describeReason(reason, runner)),
-        ...plan.warnings.flatMap((warning) => Object.values(describeWarning(warning, runner))),
-        ...(error && error.code !== 'racesNeedCycling' ? [describeRefusal(error, runner)] : []),
-      ]);
+    const stepTexts = [
+      ...reasons.map((reason) => describeReason(reason, runner)),
+      ...warnings.flatMap((warning) => Object.values(describeWarning(warning, runner))),
+      ...refusals.map((refusal) => describeRefusal(refusal, runner)),
+    ];
     const sessionTexts = lastPlans.flatMap((plan) =>
       plan.sessions.flatMap((session) => [
         getSessionTitle(session),

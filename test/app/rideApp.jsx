@@ -34,13 +34,15 @@ export async function startRideInApp(buttonName = 'Start ride', prepareRide) {
   const addBackListener = jest.spyOn(BackHandler, 'addEventListener').mockClear();
   const addAppStateListener = jest.spyOn(AppState, 'addEventListener').mockClear();
 
-  async function advanceSeconds(durationS) {
+  async function simulateSeconds(durationS) {
     for (let second = 0; second < durationS; second += 1) {
-      await act(async () => {
-        await jest.advanceTimersByTimeAsync(1000);
-        radio.emitPackets();
-      });
+      await jest.advanceTimersByTimeAsync(1000);
+      radio.emitPackets();
     }
+  }
+
+  async function advanceSeconds(durationS) {
+    for (let second = 0; second < durationS; second += 1) await act(() => simulateSeconds(1));
   }
 
   render(<App services={services} />);
@@ -59,6 +61,8 @@ export async function startRideInApp(buttonName = 'Start ride', prepareRide) {
     services,
     radio,
     advanceSeconds,
+    // Like `advanceSeconds`, but renders only the last second.
+    skipSeconds: (durationS) => act(() => simulateSeconds(durationS)),
     pressAndroidBack: () => act(async () => void handleBackPress()),
     returnToForeground: () => act(async () => handleAppState('active')),
   };

@@ -44,16 +44,14 @@ test.each(['Secret Stage', 'Explore'])(
 );
 
 describe('Secret Stage', () => {
-  async function rideToGuess() {
-    const { advanceSeconds } = await startGameInApp('Secret Stage', 'Ride without sensors');
-    await advanceSeconds(240);
-    await saveRide();
-  }
+  const startStage = () => startGameInApp('Secret Stage', 'Ride without sensors');
 
   test('shows only the unlocked clues until the guess', async () => {
     textRenders.length = 0;
+    const { advanceSeconds } = await startStage();
 
-    await rideToGuess();
+    await advanceSeconds(240);
+    await saveRide();
 
     const shownText = textRenders.map(({ text }) => text).join('\n');
     const secrets = [ROUTE.name, ROUTE.country, ROUTE.region, ...ROUTE.clues];
@@ -61,7 +59,10 @@ describe('Secret Stage', () => {
   });
 
   test('tells the map nothing about the route', async () => {
-    await rideToGuess();
+    const { skipSeconds } = await startStage();
+
+    await skipSeconds(240);
+    await saveRide();
 
     expect(RouteMap.mock.lastCall[0]).toEqual({
       isInteractive: true,
@@ -77,8 +78,8 @@ describe('Explore', () => {
     ['Correct answer', 'Correct · +100 points'],
     ['Wrong answer', 'Not quite. The answer:'],
   ])('responds to "%s" with "%s"', async (answer, expectedVerdict) => {
-    const { advanceSeconds } = await startGameInApp('Explore');
-    await advanceSeconds(70);
+    const { skipSeconds } = await startGameInApp('Explore');
+    await skipSeconds(70);
 
     await pressButton(answer);
 
@@ -86,8 +87,8 @@ describe('Explore', () => {
   });
 
   test('says how far the finish is before a ride is saved short of it', async () => {
-    const { advanceSeconds } = await startGameInApp('Explore');
-    await advanceSeconds(70);
+    const { skipSeconds } = await startGameInApp('Explore');
+    await skipSeconds(70);
 
     await pressButton('Pause');
     await pressButton('Finish');

@@ -39,9 +39,9 @@ test.each([
 });
 
 test('the last three seconds of a step sound and vibrate', async () => {
-  const { riderState, services, advanceSeconds } = await startRideInApp();
+  const { riderState, services, skipSeconds } = await startRideInApp();
 
-  await advanceSeconds(riderState.plan.sessions[0].intervals[0].durationS);
+  await skipSeconds(riderState.plan.sessions[0].intervals[0].durationS);
 
   expect(services.audio.playCue.mock.calls.flat()).toEqual([
     'countdown',
@@ -63,8 +63,8 @@ test('the power is dimmed during a dropout', async () => {
 });
 
 test('a saved ride releases what it held on the phone', async () => {
-  const { services, advanceSeconds } = await startRideInApp();
-  await advanceSeconds(60);
+  const { services, skipSeconds } = await startRideInApp();
+  await skipSeconds(60);
 
   await saveRide();
 
@@ -75,8 +75,8 @@ test('a saved ride releases what it held on the phone', async () => {
 });
 
 test('the summary draws how far the session was ridden', async () => {
-  const { advanceSeconds } = await startRideInApp('Ride without sensors');
-  await advanceSeconds(60);
+  const { skipSeconds } = await startRideInApp('Ride without sensors');
+  await skipSeconds(60);
 
   await saveRide();
 
@@ -84,8 +84,8 @@ test('the summary draws how far the session was ridden', async () => {
 });
 
 test('a save that fails says so and keeps the ride', async () => {
-  const { services, advanceSeconds } = await startRideInApp();
-  await advanceSeconds(60);
+  const { services, skipSeconds } = await startRideInApp();
+  await skipSeconds(60);
   jest
     .spyOn(services.fileStorage, 'writeFile')
     .mockRejectedValueOnce(new Error('The disk is full.'));
@@ -113,15 +113,15 @@ test('a change to the plan is shown only after the ride', async () => {
 });
 
 test('an expired token neither interrupts nor loses the ride', async () => {
-  const { riderState, services, advanceSeconds, returnToForeground } = await startRideInApp();
+  const { riderState, services, skipSeconds, returnToForeground } = await startRideInApp();
   services.http.fetch.mockImplementation(async () => buildErrorResponse(401, 'unauthorized'));
   await returnToForeground();
-  await advanceSeconds(60);
+  await skipSeconds(60);
 
   await saveRide();
 
   await screen.findByText('Send me a code');
-  await advanceSeconds(1);
+  await skipSeconds(1);
   const { outbox } = JSON.parse(await services.keyValueStorage.getItem('persist:peakward'));
   expect(JSON.parse(outbox)).toMatchObject([
     { operationId: 'saveActivity', userId: riderState.user.id },
