@@ -19,6 +19,11 @@
       * {
         scrollbar-width: none;
       }
+      /* A phone keeps the layout of a covered screen. Without one, a list renders all its rows. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       .browser {
         position: fixed;
         inset: 44px 0 0;
