@@ -12,7 +12,9 @@ import { createOutdoorServices } from './outdoorServices';
 
 const PACKET_INTERVAL_MS = 1000;
 const PROMISE_CHAIN_LENGTH = 30;
-const SKIP_BATCH_S = 60;
+const SKIP_BATCH_S = 300;
+/** Awaiting also lets React render, which costs more than the simulated second. */
+const AWAIT_INTERVAL_S = 4;
 
 // Skipped time counts only during a ride. Otherwise the next ride would start in the server's future.
 let isRiding = false;
@@ -28,11 +30,14 @@ const outdoors = createOutdoorServices({ now: getRideNowMs });
 
 const ignoreCall = async () => {};
 
-async function skipSecond() {
+function skipSecond() {
   skippedMs += PACKET_INTERVAL_MS;
   outdoors.advanceSecond();
   radio.emitPackets();
-  // Lets the trainer's command and its response complete, without the delay of a timer.
+}
+
+// Lets the trainer's command and its response complete, without the delay of a timer.
+async function flushPromises() {
   for (let count = 0; count < PROMISE_CHAIN_LENGTH; count += 1) await null;
 }
 
@@ -42,7 +47,10 @@ async function skipRequestedTime() {
   isSkipping = true;
   while (isRiding && getSkipS() > 0) {
     const batchS = Math.min(getSkipS(), SKIP_BATCH_S);
-    for (let second = 0; second < batchS; second += 1) await skipSecond();
+    for (let second = 0; second < batchS; second += 1) {
+      skipSecond();
+      if (second % AWAIT_INTERVAL_S === 0) await flushPromises();
+    }
     setSkipS(getSkipS() - batchS);
     await new Promise((resolve) => setTimeout(resolve));
   }

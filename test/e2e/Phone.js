@@ -119,7 +119,7 @@ export class Phone {
   async skipRideTime(durationS) {
     await this.setSharedValue('preview:skipS', String(durationS));
     await expect
-      .poll(() => this.readSharedValue('preview:skipS'), { timeout: 90_000, intervals: [200] })
+      .poll(() => this.readSharedValue('preview:skipS'), { timeout: 90_000, intervals: [100] })
       .toBe('0');
   }
 
