@@ -1,4 +1,5 @@
 import { advanceFitness, advanceState } from '../load/fitness.js';
+import { getStartFitness } from '../plan/carryOver.js';
 import { getDaySummary } from './draft.js';
 
 /** @import { TrainingState } from '../load/fitness.js' */
@@ -19,7 +20,7 @@ export function getDayTss(draft, day) {
  * @returns {TrainingState[]} The state on each morning from the plan's start to `lastDay`.
  */
 export function projectStates(draft, lastDay) {
-  const { startFitness } = draft.plan.settings;
+  const startFitness = getStartFitness(draft.plan);
   const states = [{ fitness: startFitness, fatigue: startFitness - draft.plan.startForm }];
   for (let day = draft.startDay; day < lastDay; day += 1) {
     states.push(advanceState(states[states.length - 1], getDayTss(draft, day)));

@@ -33,11 +33,11 @@ export function getHorizonDay({ goalDay, today }) {
  * @param {BuildRange} range
  */
 export function planMaintenance(draft, range) {
-  const { settings } = draft.plan;
+  const { settings, carryOver } = draft.plan;
   const template = chooseWeekTemplate(settings);
   const firstDay = Math.max(range.firstDay, draft.goalDay + 1);
   const fullWeekS = clampNumber(
-    findMeanLoadWeekS(draft),
+    carryOver?.meanLoadWeekSByLongWeekday[template.longWeekday] ?? findMeanLoadWeekS(draft),
     draft.rules.ramp.minWeekS,
     settings.hoursPerWeek * HOUR_S,
   );

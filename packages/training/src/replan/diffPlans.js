@@ -1,3 +1,4 @@
+import { isInRetiredPeriod } from '../plan/carryOver.js';
 import { compareStrings, isDeepEqual } from '../values.js';
 
 /** @import { Change, Plan, Session } from '../types.js' */
@@ -8,7 +9,7 @@ const PENDING_STATUSES = ['planned', 'sent'];
  * @param {Plan} previousPlan
  * @param {Plan} nextPlan
  * @returns {Change[]} One row for each session that differs, in date order. Marking a session done
- *   or sent needs none.
+ *   or sent needs none, and nor does one that only a rollover has taken out of either plan.
  */
 export function diffPlans(previousPlan, nextPlan) {
   const previousById = new Map(previousPlan.sessions.map((session) => [session.id, session]));
@@ -16,9 +17,11 @@ export function diffPlans(previousPlan, nextPlan) {
   for (const after of nextPlan.sessions) {
     const before = previousById.get(after.id) ?? null;
     previousById.delete(after.id);
+    if (!before && isInRetiredPeriod(previousPlan, after)) continue;
     if (isChanged(before, after)) pairs.push({ id: after.id, date: after.date, before, after });
   }
   for (const before of previousById.values()) {
+    if (isInRetiredPeriod(nextPlan, before)) continue;
     pairs.push({ id: before.id, date: before.date, before, after: null });
   }
   return pairs

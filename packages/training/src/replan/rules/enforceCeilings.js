@@ -1,6 +1,7 @@
 import { toWeekStartDay, WEEK_DAY_COUNT } from '../../dates.js';
 import { getEndDay, listRides } from '../../draft/draft.js';
 import { projectFitnessOver } from '../../draft/projection.js';
+import { getStartFitness } from '../../plan/carryOver.js';
 import { keepRestDay } from './keepRestDay.js';
 import { limitDayDurations } from './limitDayDurations.js';
 import { limitFitnessRamp } from './limitFitnessRamp.js';
@@ -33,7 +34,7 @@ const CEILINGS = [
 export function enforceCeilings(draft) {
   const firstDay = toWeekStartDay(draft.today);
   const endDay = getEndDay(draft);
-  const { startFitness } = draft.plan.settings;
+  const startFitness = getStartFitness(draft.plan);
   let fitness = projectFitnessOver(draft, startFitness, draft.startDay, firstDay - 1);
 
   for (let startDay = firstDay; startDay <= endDay; startDay += WEEK_DAY_COUNT) {

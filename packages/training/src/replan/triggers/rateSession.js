@@ -55,12 +55,17 @@ export function rateSession(draft, { sessionId, rating }) {
 
 // Returns the dates of this and the previous rated session of the kind, if both were too easy.
 function findEasyStreak(draft, { kind, date }, rating) {
-  const { ratingBySessionId } = draft.plan;
-  const previous = listSessions(draft, draft.startDay, toDay(date) - 1)
-    .filter((session) => session.kind === kind && ratingBySessionId[session.id])
+  const previous = findLastRating(draft, kind, toDay(date) - 1);
+  return rating === 'tooEasy' && previous?.rating === 'tooEasy' ? [previous.date, date] : null;
+}
+
+function findLastRating(draft, kind, lastDay) {
+  const { ratingBySessionId, carryOver } = draft.plan;
+  const session = listSessions(draft, draft.startDay, lastDay)
+    .filter((other) => other.kind === kind && ratingBySessionId[other.id])
     .pop();
-  const isStreak = rating === 'tooEasy' && ratingBySessionId[previous?.id] === 'tooEasy';
-  return isStreak ? [previous.date, date] : null;
+  if (!session) return carryOver?.lastRatingByKind[kind];
+  return { date: session.date, rating: ratingBySessionId[session.id] };
 }
 
 function findNextOfKind(draft, { kind, date }) {

@@ -2,6 +2,7 @@ import { isLocalDate, toDate, toDay } from '../../dates.js';
 import { getSessions, setSettings } from '../../draft/draft.js';
 import { putSession, removeSession } from '../../draft/edits.js';
 import { GOAL_SESSION_ID } from '../../plan/buildGoalSession.js';
+import { getOriginalStartDate } from '../../plan/carryOver.js';
 import { findSettingsErrors } from '../../plan/findSettingsErrors.js';
 import { isActiveSession, isOpenRide } from '../../sessions.js';
 import { isDeepEqual, isObject } from '../../values.js';
@@ -32,9 +33,11 @@ const isAdjustment = ({ cause, indirectCauses, before }) =>
 export function isRestorablePlan(plan) {
   return (
     isObject(plan) &&
-    isLocalDate(plan.startDate) &&
+    isLocalDate(getOriginalStartDate(plan)) &&
     isLocalDate(plan.endDate) &&
-    findSettingsErrors(plan.settings, plan.startDate).every(({ code }) => code === 'goalTooFar') &&
+    findSettingsErrors(plan.settings, getOriginalStartDate(plan)).every(
+      ({ code }) => code === 'goalTooFar',
+    ) &&
     isListOf(plan.sessions, isSession) &&
     plan.sessions.some(({ id }) => id === GOAL_SESSION_ID) &&
     isListOf(plan.weeks, ({ startDate }) => isLocalDate(startDate)) &&
@@ -58,10 +61,11 @@ export function isRestorablePlan(plan) {
  * @returns {Reason | null}
  */
 export function restoreVersion(draft, { previousPlan }) {
-  const { startDate, settings } = draft.plan;
-  if (previousPlan.startDate !== startDate || previousPlan.settings.sport !== settings.sport) {
-    return createError('differentPlan');
-  }
+  const isSamePlan =
+    getOriginalStartDate(previousPlan) === getOriginalStartDate(draft.plan) &&
+    previousPlan.settings.sport === draft.plan.settings.sport;
+  if (!isSamePlan) return createError('differentPlan');
+
   const goalDate = toDate(draft.goalDay);
   const previousGoalDate = previousPlan.settings.goalEvent.date;
   if (previousGoalDate !== goalDate) {
@@ -86,8 +90,9 @@ export function restoreVersion(draft, { previousPlan }) {
   if (conflict) return conflict;
 
   setSettings(draft, previousPlan.settings);
-  const { endDate, weeks, illnesses, timeOff, handledBreakCauses, ratingBySessionId } =
-    previousPlan;
+  const { endDate, illnesses, timeOff, handledBreakCauses, ratingBySessionId } = previousPlan;
+  // The weeks are indexed from `startDate`, which a rollover between the two versions has moved.
+  const { weeks } = previousPlan.startDate === draft.plan.startDate ? previousPlan : draft.plan;
   Object.assign(draft.plan, {
     endDate,
     weeks,
