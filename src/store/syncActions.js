@@ -1,4 +1,4 @@
-import { diffPlans } from '@peakward/training';
+import { diffPlans, getHistoryStartDate } from '@peakward/training';
 import { fetchOnce, mutateOnce } from '../api';
 import { commandAccepted } from './acceptedCommandsSlice';
 import { updateProfile } from './accountActions';
@@ -55,9 +55,12 @@ const sendCommand = (command) => async (dispatch) => {
   return { data };
 };
 
-function findCauseType(changes, knownActivities, activities) {
+function findCauseType(changes, knownActivities, { plan, activities }) {
   if (changes.some(({ after }) => after?.status === 'missed')) return 'dailyCheck';
-  return activities.length > knownActivities.length ? 'importActivities' : 'sync';
+  // A rollover drops the oldest activities, which must not hide a new one.
+  const firstDate = getHistoryStartDate(plan);
+  const knownCount = knownActivities.filter(({ date }) => date >= firstDate).length;
+  return activities.length > knownCount ? 'importActivities' : 'sync';
 }
 
 const adoptRiderState = (riderState) => (dispatch, getState) => {
@@ -67,9 +70,7 @@ const adoptRiderState = (riderState) => (dispatch, getState) => {
 
   const changes = diffPlans(selectPlan(previousState), riderState.plan);
   if (changes.length === 0) return;
-  const cause = {
-    type: findCauseType(changes, selectActivities(previousState), riderState.activities),
-  };
+  const cause = { type: findCauseType(changes, selectActivities(previousState), riderState) };
   dispatch(reportPlanChanges(previousState, { cause, changes }));
 };
 

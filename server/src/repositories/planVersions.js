@@ -122,7 +122,7 @@ export async function findVersionDetail(database, { userId, planId }, version) {
 }
 
 /**
- * Lists the plans in whose latest version `activityId` completes a session.
+ * Lists the latest plan versions and the retired periods in which `activityId` completes a session.
  *
  * @param {Database} database
  * @param {string} userId
@@ -131,10 +131,12 @@ export async function findVersionDetail(database, { userId, planId }, version) {
  */
 export async function listPlansByActivityId(database, userId, activityId) {
   const { rows } = await database.query(
-    `SELECT plan FROM plan_versions
+    `SELECT plan, created_at FROM plan_versions
      WHERE user_id = $1 AND $2 = ANY (activity_ids) AND (plan_id, version) IN (
        SELECT plan_id, max(version) FROM plan_versions WHERE user_id = $1 GROUP BY plan_id
      )
+     UNION ALL
+     SELECT period, created_at FROM retired_periods WHERE user_id = $1 AND $2 = ANY (activity_ids)
      ORDER BY created_at DESC`,
     [userId, activityId],
   );

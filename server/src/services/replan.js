@@ -6,6 +6,7 @@ import { getPlanAsOf, insertVersion, updateVersionPlan } from '../repositories/p
 import { saveUndoPoint } from '../repositories/undoPoints.js';
 import { queueDeliveryUpdates } from './deliveryQueue.js';
 import { isEntitledOnDate } from './entitlement.js';
+import { retireOldWeeks } from './planRollover.js';
 import { listPlanActivities } from './riderState.js';
 
 /** @import { CurrentPlan, RiderTransaction } from '../types.js' */
@@ -67,13 +68,14 @@ export async function replanAndSave(transaction, workingPlan, { trigger, cause }
   if (result.error) throw new ApiError(result.error.code, result.error.facts);
   const { plan, changes } =
     basePlan.version === currentPlan.version ? result : rebaseResult(result, currentPlan);
+  const storedPlan = await retireOldWeeks(transaction, workingPlan, { plan, context });
 
   const key = { userId: user.id, planId };
   if (changes.length === 0) {
-    await updateVersionPlan(client, key, plan);
+    await updateVersionPlan(client, key, storedPlan);
   } else {
     await insertVersion(client, key, {
-      plan,
+      plan: storedPlan,
       createdAt: now,
       appliedOn: today,
       cause,
