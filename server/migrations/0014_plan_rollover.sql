@@ -12,11 +12,6 @@ CREATE TABLE retired_periods (
   PRIMARY KEY (user_id, plan_id, start_date)
 );
 
-ALTER TABLE auth_sessions
-  -- False until the session's app has said so. Version 0.2.1 and older never do.
-  ADD COLUMN supports_plan_rollover boolean NOT NULL DEFAULT false;
-
 -- Down Migration
 
-ALTER TABLE auth_sessions DROP COLUMN supports_plan_rollover;
 DROP TABLE retired_periods;

@@ -34,6 +34,7 @@ export { getIntensityZone } from './load/intensity.js';
 export * from './load/runningPace.js';
 export { createPlan } from './plan/createPlan.js';
 export { findSettingsErrors } from './plan/findSettingsErrors.js';
+export { rollOverPlan } from './plan/rollOverPlan.js';
 export { calculateStrengthProfile } from './power/calculateStrengthProfile.js';
 export { estimateFtp } from './power/estimateFtp.js';
 export {

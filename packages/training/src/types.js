@@ -108,7 +108,8 @@
 /**
  * @typedef {object} Plan
  * @property {number} version
- * @property {LocalDate} startDate
+ * @property {LocalDate} startDate A rollover moves it forward.
+ * @property {CarryOver} [carryOver] Only after a rollover.
  * @property {PlanSettings} settings
  * @property {Session[]} sessions In date order.
  * @property {{ startDate: LocalDate, phase: Phase, isRecoveryWeek: boolean }[]} weeks Up to the goal's week.
@@ -128,6 +129,23 @@
  * @property {string[]} unhandledMissIds Missed sessions that wait for a subscription.
  * @property {Session[]} unhandledDrops Hard sessions lost to illness that wait for one.
  * @property {{ kind: SessionKind, ratedDates: LocalDate[] } | null} ftpCheck Why one is suggested.
+ */
+
+/**
+ * What later replans need of the weeks that rollovers have retired.
+ *
+ * @typedef {object} CarryOver
+ * @property {LocalDate} originalStartDate
+ * @property {number} startFitness On the morning of the plan's `startDate`.
+ * @property {number[]} meanLoadWeekSByLongWeekday Of the season, of which maintenance is a share.
+ * @property {Partial<Record<SessionKind, { date: LocalDate, rating: Rating }>>} lastRatingByKind
+ */
+
+/**
+ * What one rollover took out of a plan.
+ *
+ * @typedef {Pick<Plan, 'startDate' | 'endDate' | 'sessions' | 'weeks' | 'illnesses' | 'timeOff'
+ *   | 'reasonBySessionId' | 'activityIdBySessionId' | 'ratingBySessionId'>} RetiredPeriod
  */
 
 /**

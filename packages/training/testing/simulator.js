@@ -48,7 +48,7 @@ function applyToUpcomingRide(step, event, fields) {
   return applyTrigger(step, { type: event.type, sessionId, ...fields });
 }
 
-const EVENT_HANDLERS = {
+export const EVENT_HANDLERS = {
   missDays: (step, { dayCount }) => missUntil(step, addDays(step.context.today, dayCount)),
 
   missDayByDay: (step, { dayCount }) =>

@@ -22,6 +22,7 @@ export const EXPORTED_COLUMNS_BY_TABLE = {
   recovery_consents: 'given_at, suggestion_ignored_on',
   recovery_days:
     'local_date, source, hrv_ms, hrv_metric, hrv_origin, resting_hr, sleep_min, breath_rate',
+  retired_periods: 'plan_id, period',
 };
 
 /**

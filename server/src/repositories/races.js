@@ -53,14 +53,17 @@ export async function findRaceResult(database, { userId, activityId }) {
 /**
  * @param {Database} database
  * @param {string} userId
- * @returns {Promise<object[]>} The latest version of each plan in which a session was completed.
+ * @returns {Promise<object[]>} Each plan's latest version and retired periods, if they have a
+ *   completed session.
  */
 export async function listRiddenPlans(database, userId) {
   const { rows } = await database.query(
     `SELECT plan FROM plan_versions
      WHERE user_id = $1 AND activity_ids <> '{}' AND (plan_id, version) IN (
        SELECT plan_id, max(version) FROM plan_versions WHERE user_id = $1 GROUP BY plan_id
-     )`,
+     )
+     UNION ALL
+     SELECT period FROM retired_periods WHERE user_id = $1 AND activity_ids <> '{}'`,
     [userId],
   );
   return rows.map((row) => row.plan);

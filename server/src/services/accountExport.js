@@ -12,7 +12,7 @@ import { getRiderState } from './riderState.js';
 const README = `Your Peakward data
 
 profile.json   your account and settings
-plan.json      your current plan, with every session
+plan.json      your current plan; weeks that it no longer holds are in data/retired_periods.json
 data/          one file for each kind of record, such as activities and plan changes
 activities/    a FIT file for each activity with recorded samples
 

@@ -1,5 +1,4 @@
 import { rollOverPlan } from '@peakward/training';
-import { hasSessionWithoutPlanRollover } from '../repositories/authSessions.js';
 import { deleteRetiredPeriodsFrom, insertRetiredPeriod } from '../repositories/retiredPeriods.js';
 
 /** @import { CurrentPlan, RiderTransaction } from '../types.js' */
@@ -20,8 +19,7 @@ export async function retireOldWeeks({ client, user, now }, current, { plan, con
   }
 
   const rollover = rollOverPlan(plan, context);
-  // Version 0.2.1 of the app would list the retired sessions as removed, and refuse every Undo.
-  if (!rollover || (await hasSessionWithoutPlanRollover(client, user.id, now))) return plan;
+  if (!rollover) return plan;
 
   await insertRetiredPeriod(client, key, { period: rollover.retiredPeriod, createdAt: now });
   return rollover.plan;

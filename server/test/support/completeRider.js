@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildCourseGpx } from '../../dev/demoCourse.js';
 import { createPasskey } from '../../dev/softwareAuthenticator.js';
+import { insertRetiredPeriod } from '../../src/repositories/retiredPeriods.js';
 import { createRide, createSamples, createSkipTrigger, findSession, SETTINGS } from './fixtures.js';
 import { addGroupRide } from './groupRideData.js';
 import { signInPhone } from './phone.js';
@@ -39,6 +40,12 @@ async function addTraining(phone, resources) {
 
   const sessionId = findSession(plan, '2027-03-02').id;
   Object.assign(resources, { planId, version: 1, sessionId, activityId: ride.id, format: 'fit' });
+}
+
+// A real rollover would take half a year.
+async function addRetiredPeriod({ userId }, { planId }, { pool, clock }) {
+  const period = { startDate: '2026-01-05', sessions: [], activityIdBySessionId: {} };
+  await insertRetiredPeriod(pool, { userId, planId }, { period, createdAt: clock.now() });
 }
 
 async function addGameRun(phone, resources) {
@@ -94,6 +101,7 @@ export async function createCompleteRider(server) {
   await phone.verifyPurchase(resources.receipt).expect(200);
   const steps = [
     addTraining,
+    addRetiredPeriod,
     addGameRun,
     addImports,
     addCourse,

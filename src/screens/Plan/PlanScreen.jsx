@@ -55,10 +55,10 @@ export function PlanScreen({ navigation }) {
   const currentStartDate = getWeekStartDate(today);
   const [visibleStartDate, setVisibleStartDate] = useState(currentStartDate);
 
-  // A new plan or a new week starts the list again at the current week. That waits for focus, as a
-  // hidden list cannot measure its rows and would land on another week.
+  // A new plan, week or rollover starts the list again at the current week. That waits for focus, as
+  // a hidden list cannot measure its rows and would land on another week.
   const isFocused = useIsFocused();
-  const currentListKey = `${planId}:${currentStartDate}`;
+  const currentListKey = `${planId}:${allWeeks[0].startDate}:${currentStartDate}`;
   const [listKey, setListKey] = useState(currentListKey);
   if (isFocused && listKey !== currentListKey) setListKey(currentListKey);
 

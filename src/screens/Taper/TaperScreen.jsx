@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
@@ -30,6 +31,13 @@ export function TaperScreen({ navigation }) {
   const fullTaper = useSelector(selectTaper);
   const taper = { ...fullTaper, days: fullTaper.days.filter(({ date }) => date >= startDate) };
   const { goalEvent } = settings;
+
+  // The screen may still be open when a rollover retires the taper.
+  const isRetired = goalEvent.date < startDate;
+  useEffect(() => {
+    if (isRetired) navigation.goBack();
+  }, [isRetired, navigation]);
+  if (isRetired) return null;
 
   function renderDay({ date, sessions }) {
     return (
