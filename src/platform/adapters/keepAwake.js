@@ -1,10 +1,20 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 // The default tag is shared with other callers, such as Expo's development tools.
-const TAG = 'recording';
+const TAG = 'peakward';
 
-/** Stops the screen from locking. */
+let activationCount = 0;
+
+/** Stops the screen from locking until each `activate` has had its `deactivate`. */
 export const keepAwake = {
-  activate: () => activateKeepAwakeAsync(TAG),
-  deactivate: () => deactivateKeepAwake(TAG),
+  async activate() {
+    activationCount += 1;
+    // Android keeps a tag whose activity was destroyed, and then sets no flag on the next activity.
+    // The native module runs these calls in order.
+    await Promise.all([deactivateKeepAwake(TAG), activateKeepAwakeAsync(TAG)]);
+  },
+  async deactivate() {
+    activationCount -= 1;
+    if (activationCount === 0) await deactivateKeepAwake(TAG);
+  },
 };
