@@ -109,3 +109,12 @@ test('the clock ticks until it is unsubscribed', () => {
   jest.advanceTimersByTime(60_000);
   expect(onTick).toHaveBeenCalledTimes(2);
 });
+
+test('a connection of unknown type is reported as online', () => {
+  const onChange = jest.fn();
+  network.subscribe(onChange);
+
+  NetInfo.addEventListener.mock.lastCall[0]({ type: 'unknown', isConnected: false });
+
+  expect(onChange).toHaveBeenCalledWith(true);
+});
