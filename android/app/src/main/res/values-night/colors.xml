@@ -1,1 +1,3 @@
-<resources/>
+<resources>
+  <color name="colorAccent">#9DB4FF</color>
+</resources>
