@@ -1,4 +1,4 @@
-import { BIKE_MASS_KG, calculateSpeedKmh } from '@peakward/training';
+import { BIKE_MASS_KG, calculateSpeedKmh, clampNumber, LIMITS } from '@peakward/training';
 import { addTrackPoint, addTrackSecond, createTrack, resumeTrack } from './outdoor/track.js';
 import { createPowerLine } from './powerLine.js';
 import { getCurrentTarget, getReferenceFtpW, getRiderMassKg } from './targets.js';
@@ -25,6 +25,7 @@ const FREE_POWER_STEP_W = 5;
  * @property {{ durationS: number, targetJ: number, workJ: number, measuredS: number }[]} stepTotals
  * @property {Record<'powerW' | 'cadenceRpm' | 'heartRateBpm', (number | null)[]>} channels
  * @property {number[]} resumeIndexes
+ * @property {number[]} pauseDurationsS One for each of `resumeIndexes`.
  * @property {number} durationS
  * @property {number | null} startMs
  * @property {number | null} endMs The end of the last sample.
@@ -53,6 +54,7 @@ export function createRideState(setup) {
     stepTotals: intervals.map(() => ({ durationS: 0, targetJ: 0, workJ: 0, measuredS: 0 })),
     channels: { powerW: [], cadenceRpm: [], heartRateBpm: [] },
     resumeIndexes: [],
+    pauseDurationsS: [],
     durationS: 0,
     startMs: null,
     endMs: null,
@@ -117,13 +119,20 @@ function addSample(state, powerW, cadenceRpm, heartRateBpm) {
   leaveCompletedSteps(state);
 }
 
+// Pauses with no sample between them are one.
+function addPause(state, resumeMs) {
+  if (state.resumeIndexes.at(-1) === state.durationS) state.pauseDurationsS.pop();
+  else state.resumeIndexes.push(state.durationS);
+  // The phone's clock may have been set back, and a ride may be resumed days later.
+  const pauseS = Math.round((resumeMs - state.endMs) / 1000);
+  state.pauseDurationsS.push(clampNumber(pauseS, 0, LIMITS.activityDurationS.max));
+}
+
 function resumeRecording(state, atMs) {
   state.recordedUntilMs = atMs;
   if (state.track) resumeTrack(state.track);
   if (state.durationS === 0) state.startMs = atMs;
-  else if (state.resumeIndexes.at(-1) !== state.durationS) {
-    state.resumeIndexes.push(state.durationS);
-  }
+  else addPause(state, atMs);
 }
 
 const EVENT_HANDLERS = {

@@ -64,7 +64,18 @@ function describeStep(state, index) {
   };
 }
 
-function buildSamples({ channels, durationS, resumeIndexes }) {
+/**
+ * @param {RideState} state
+ * @returns {{ resumeIndexes: number[], pauseDurationsS: number[] }} Without a pause after the last
+ *   sample, which separates nothing.
+ */
+export function getPauseFields(state) {
+  const resumeIndexes = state.resumeIndexes.filter((index) => index < state.durationS);
+  return { resumeIndexes, pauseDurationsS: state.pauseDurationsS.slice(0, resumeIndexes.length) };
+}
+
+function buildSamples(state) {
+  const { channels, resumeIndexes } = state;
   if (!Object.values(channels).some(hasValues)) return null;
   const { powerW, cadenceRpm, heartRateBpm } = channels;
   return {
@@ -72,8 +83,7 @@ function buildSamples({ channels, durationS, resumeIndexes }) {
     heartRateBpm: hasValues(heartRateBpm) ? heartRateBpm : null,
     cadenceRpm: hasValues(cadenceRpm) ? cadenceRpm : null,
     altitudeM: null,
-    // A pause after the last sample separates nothing.
-    resumeIndexes: resumeIndexes.filter((index) => index < durationS),
+    ...getPauseFields(state),
   };
 }
 

@@ -13,7 +13,7 @@ function createChannelSchema(valueSchema) {
   return z.array(valueSchema).min(min).max(max).nullable();
 }
 
-function listChannelLengths({ resumeIndexes, ...channels }) {
+function listChannelLengths({ resumeIndexes, pauseDurationsS, ...channels }) {
   return Object.values(channels)
     .filter((channel) => channel !== null)
     .map((channel) => channel.length);
@@ -28,6 +28,10 @@ function hasOrderedResumeIndexes(samples) {
   return bounds.every((bound, index) => index === 0 || bound > bounds[index - 1]);
 }
 
+function hasDurationForEachPause({ resumeIndexes, pauseDurationsS }) {
+  return !pauseDurationsS || pauseDurationsS.length === resumeIndexes.length;
+}
+
 export const rideSamplesSchema = z
   .object({
     powerW: createChannelSchema(createRangeSchema(POWER_RANGE_W)),
@@ -38,8 +42,10 @@ export const rideSamplesSchema = z
     longitude: createChannelSchema(z.number().min(-180).max(180).nullable()).optional(),
     distanceM: createChannelSchema(createRangeSchema(LIMITS.activityDistanceM)).optional(),
     resumeIndexes: z.array(z.int()).max(LIMITS.activityDurationS.max),
+    pauseDurationsS: z.array(z.int().min(0).max(LIMITS.activityDurationS.max)).optional(),
   })
   .refine(hasConsistentTrack, 'Expected both coordinates, and a distanceM that never decreases')
   .refine(hasOneLength, 'Expected one or more channels, all of the same length')
   .refine(hasOrderedResumeIndexes, 'Expected ascending resumeIndexes within the channels')
+  .refine(hasDurationForEachPause, 'Expected one of pauseDurationsS for each of resumeIndexes')
   .meta({ id: 'RideSamples' });

@@ -1,4 +1,5 @@
 import { calculateMean, isInRange, LIMITS } from '@peakward/training';
+import { getPauseFields } from '../rideViews.js';
 import { compareWithTarget, getTargetRange } from './targetRange.js';
 
 /** @import { RideState } from '../rideState.js' */
@@ -39,12 +40,9 @@ function buildSamples(sensorSamples, state, { hasDistance, isPowerDiscarded }) {
   if (isPowerDiscarded) samples.powerW = null;
   if (hasDistance) Object.assign(samples, state.track.channels);
   if (!samples.altitudeM?.some((altitudeM) => altitudeM !== null)) samples.altitudeM = null;
-  const { resumeIndexes, ...channels } = samples;
+  const { resumeIndexes, pauseDurationsS, ...channels } = samples;
   if (Object.values(channels).every((channel) => channel === null)) return null;
-  return {
-    ...channels,
-    resumeIndexes: state.resumeIndexes.filter((index) => index < state.durationS),
-  };
+  return { ...channels, ...getPauseFields(state) };
 }
 
 function measureStepM({ durationS }, startS, { distanceM }) {

@@ -11,7 +11,8 @@
  * @property {(number | null)[]} [longitude]
  * @property {number[]} [distanceM] From the start to the end of each second.
  * @property {number[]} resumeIndexes The first sample after each pause. No effort spans one.
- * @property {number[]} [pauseDurationsS] One for each of `resumeIndexes`, in an imported ride.
+ * @property {number[]} [pauseDurationsS] One for each of `resumeIndexes`. Recordings of app
+ *   version 0.2.1 or earlier lack it.
  */
 
 /**
