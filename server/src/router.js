@@ -1,10 +1,10 @@
-import { pipeline } from 'node:stream/promises';
 import express from 'express';
 import { createAuthenticator } from './middleware/authenticate.js';
 import { createClientRateLimit } from './middleware/clientRateLimit.js';
 import { parseInput } from './middleware/parseInput.js';
 import { createUploadParser } from './middleware/parseUpload.js';
 import { createSubscriptionGuard } from './middleware/requireSubscription.js';
+import { sendDownload } from './sendDownload.js';
 
 const DEFAULT_MAX_BODY_BYTES = 16 * 1024;
 
@@ -35,7 +35,7 @@ export function createRouter(dependencies, routes) {
       const input = { ...parseInput(route, request), ...auth, upload };
       const result = await route.handle(dependencies, input);
       response.status(route.status).set('Cache-Control', 'no-store');
-      if (route.downloadType) await pipeline(result.stream, response.attachment(result.fileName));
+      if (route.downloadType) await sendDownload(response, result);
       else response.json(result);
     });
   }

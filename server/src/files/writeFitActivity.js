@@ -1,11 +1,10 @@
 import { FitWriter } from '@markw65/fit-file-writer';
 import { countSamples } from '@peakward/training';
-import { SECOND_MS } from '../time.js';
 import { FIT_SPORTS, SEMICIRCLES_PER_DEGREE } from './fit.js';
 
 /** @import { RideSamples } from '@peakward/training/src/ride/types.js' */
 
-/** The phone's samples mark where a pause was, but not its length. */
+/** For samples without `pauseDurationsS`. */
 const DEFAULT_PAUSE_S = 60;
 
 /** A field's size is stored in one byte, and text ends with a NUL. */
@@ -29,14 +28,17 @@ export function writeFitActivity(ride) {
   const { start, sport, samples, distanceM, name } = ride;
   // Garmin's encoder takes five times as long, which is minutes for an account's export.
   const writer = new FitWriter({ noCompressedTimestamps: true });
-  const getTime = (offsetS) => writer.time(new Date(Date.parse(start) + offsetS * SECOND_MS));
-  const writeMessage = (kind, fields) => writer.writeMessage(kind, omitNullFields(fields));
+  const startS = writer.time(new Date(start));
   const writeTimerEvent = (eventType, offsetS) =>
-    writeMessage('event', { timestamp: getTime(offsetS), event: 'timer', event_type: eventType });
+    writer.writeMessage('event', {
+      timestamp: startS + offsetS,
+      event: 'timer',
+      event_type: eventType,
+    });
 
   const fileId = { type: 'activity', manufacturer: 'development', product: 1 };
-  writeMessage('file_id', { ...fileId, time_created: getTime(0) });
-  if (name) writeMessage('workout', { wkt_name: encodeText(name) });
+  writer.writeMessage('file_id', { ...fileId, time_created: startS });
+  if (name) writer.writeMessage('workout', { wkt_name: encodeText(name) });
   writeTimerEvent('start', 0);
 
   const durationS = countSamples(samples);
@@ -49,23 +51,23 @@ export function writeFitActivity(ride) {
       writeTimerEvent('start', offsetS);
     }
     const share = index / Math.max(1, durationS - 1);
-    writeMessage('record', { timestamp: getTime(offsetS), ...buildRecord(ride, index, share) });
+    writer.writeMessage('record', buildRecord(ride, { index, share, timestamp: startS + offsetS }));
     offsetS += 1;
   }
 
-  const timestamp = getTime(offsetS);
+  const timestamp = startS + offsetS;
   const totals = {
     timestamp,
-    start_time: getTime(0),
+    start_time: startS,
     sport: FIT_SPORTS[sport],
     total_timer_time: durationS,
     total_elapsed_time: offsetS,
     total_distance: addHalfStep(distanceM, DISTANCE_STEP_M),
   };
   writeTimerEvent('stop_all', offsetS);
-  writeMessage('lap', totals);
-  writeMessage('session', { ...totals, first_lap_index: 0, num_laps: 1 });
-  writeMessage('activity', { timestamp, total_timer_time: durationS, num_sessions: 1 });
+  writer.writeMessage('lap', totals);
+  writer.writeMessage('session', { ...totals, first_lap_index: 0, num_laps: 1 });
+  writer.writeMessage('activity', { timestamp, total_timer_time: durationS, num_sessions: 1 });
   const { buffer, byteOffset, byteLength } = writer.finish();
   return Buffer.from(buffer.slice(byteOffset, byteOffset + byteLength));
 }
@@ -91,20 +93,16 @@ function addHalfStep(value, step = 1) {
   return Number.isFinite(value) ? value + step / 2 : null;
 }
 
-function omitNullFields(fields) {
-  const hasValue = ([, value]) => value !== null && value !== undefined;
-  return Object.fromEntries(Object.entries(fields).filter(hasValue));
-}
-
 function toSemicircles(degrees) {
   return Number.isFinite(degrees) ? Math.round(degrees * SEMICIRCLES_PER_DEGREE) : null;
 }
 
-// `share` is the part of the ride that lies before `index`.
-function buildRecord({ samples, distanceM }, index, share) {
+// `share` is the part of the ride that lies before `index`. The writer leaves out null fields.
+function buildRecord({ samples, distanceM }, { index, share, timestamp }) {
   const riddenM = samples.distanceM?.[index] ?? (distanceM && distanceM * share);
   const altitudeM = addHalfStep(samples.altitudeM?.[index], ALTITUDE_STEP_M);
   return {
+    timestamp,
     distance: addHalfStep(riddenM, DISTANCE_STEP_M),
     power: addHalfStep(samples.powerW?.[index]),
     heart_rate: addHalfStep(samples.heartRateBpm?.[index]),

@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { constants } from 'node:zlib';
 import yazl from 'yazl';
 import {
   EXPORTED_COLUMNS_BY_TABLE,
@@ -19,8 +20,24 @@ activities/    a FIT file for each activity with recorded samples
 Units are in the field names: S is seconds, M metres, W watts. A route is an encoded polyline.
 `;
 
+// The default level takes three times as long, for FIT files that are 1% smaller.
+const ENTRY_OPTIONS = { compressionLevel: constants.Z_BEST_SPEED };
+
+// Returns a function that gives each activity's file, in order. It also starts on the following
+// file, so that a worker thread writes that one while this one is compressed and sent.
+function createPrefetchingReader(activities, buildFile) {
+  let nextFile = null;
+  return (index) => {
+    const file = nextFile ?? buildFile(activities[index]);
+    nextFile = index + 1 < activities.length ? buildFile(activities[index + 1]) : null;
+    // A failure is reported once the download reaches that file, which an aborted one never does.
+    nextFile?.catch(() => {});
+    return file;
+  };
+}
+
 /**
- * Streams the archive: each entry is read only when the download reaches it.
+ * Streams the archive, reading at most one entry ahead of the download.
  *
  * @param {import('../types.js').Dependencies} dependencies
  * @param {string} userId
@@ -35,7 +52,7 @@ export async function exportAccount(dependencies, userId) {
   // A download that ends early is then visibly broken, not silently incomplete.
   archive.on('error', (error) => archive.outputStream.destroy(error));
   function addEntry(path, readContent) {
-    archive.addReadStreamLazy(path, (callback) =>
+    archive.addReadStreamLazy(path, ENTRY_OPTIONS, (callback) =>
       readContent().then((content) => callback(null, Readable.from(content)), callback),
     );
   }
@@ -46,10 +63,13 @@ export async function exportAccount(dependencies, userId) {
   for (const table of Object.keys(EXPORTED_COLUMNS_BY_TABLE)) {
     addEntry(`data/${table}.json`, () => readTableAsJson(pool, userId, table));
   }
+  const readActivityFile = createPrefetchingReader(activities, (activity) =>
+    buildActivityFile(dependencies, userId, activity),
+  );
   // An activity's id may hold any printable character, so it is no safe file name.
   activities.forEach((activity, index) =>
     addEntry(`activities/${activity.date}-${activity.sport}-${index + 1}.fit`, () =>
-      buildActivityFile(dependencies, userId, activity),
+      readActivityFile(index),
     ),
   );
   archive.end();
