@@ -12,7 +12,7 @@ export {
   WARNING_CODES,
 } from './codes.js';
 export * from './coach/index.js';
-export { analyzeCourse } from './course/analyzeCourse.js';
+export { analyzeCourse, MAX_ESTIMATED_RUN_M } from './course/analyzeCourse.js';
 export { findClimbs } from './course/findClimbs.js';
 export {
   attachCourse,

@@ -1,5 +1,7 @@
 import { estimateFinishS, estimateSustainableShare, getSurface } from '../load/finishTime.js';
+import { predictRaceS } from '../load/runningPace.js';
 import { MINUTE_S } from '../units.js';
+import { calculateFlatDistanceM } from './calculateFlatDistance.js';
 import { findDecisiveClimbs } from './findDecisiveClimbs.js';
 import { paceCourse } from './paceCourse.js';
 import { predictDecision } from './predictDecision.js';
@@ -9,8 +11,11 @@ import { predictDecision } from './predictDecision.js';
 const FINISH_RANGE = { minShare: 0.95, maxShare: 1.1 };
 const REQUIRED_RIDER_FIELDS = ['ftpW', 'weightKg'];
 
+/** The longest running goal, with a margin for the file's error. Beyond it, predictions do not hold. */
+export const MAX_ESTIMATED_RUN_M = 55_000;
+
 /**
- * What a course means for a rider. It is never stored, so it follows the present FTP and weight.
+ * What a course means for a rider. It is never stored, so it follows the rider's present values.
  *
  * @param {Course} course
  * @param {CourseRider} rider
@@ -23,6 +28,7 @@ export function analyzeCourse(course, rider) {
   const pacing =
     isRun || missingFields.length > 0 ? null : estimatePacing(course, { ...rider, surface });
   const finish = pacing && buildFinishEstimate(pacing.finishS, rider.ftpW);
+  const runFinish = isRun ? estimateRunFinish(course, rider) : null;
 
   const decisiveClimbs = findDecisiveClimbs(course);
   const climbs = course.climbs.map((climb, index) => ({
@@ -35,7 +41,7 @@ export function analyzeCourse(course, rider) {
   }));
   const decisiveClimb = climbs[decisiveClimbs[0]?.index];
   const decision = predictDecision(course, { climbs, decisive: decisiveClimb, finish });
-  return { surface, missingFields, finish, climbs, decision };
+  return { surface, missingFields, finish, runFinish, climbs, decision };
 }
 
 // Without elevation, the estimate is the plan's own for a goal of that distance.
@@ -45,12 +51,27 @@ function estimatePacing(course, rider) {
   return { finishS: estimateFinishS(goalEvent, rider), climbs: [] };
 }
 
-function buildFinishEstimate(finishS, ftpW) {
-  const roundToMinutes = (durationS) => Math.max(1, Math.round(durationS / MINUTE_S)) * MINUTE_S;
+function roundToMinutes(durationS) {
+  return Math.max(1, Math.round(durationS / MINUTE_S)) * MINUTE_S;
+}
+
+function buildFinishRange(finishS) {
   return {
     estimateS: roundToMinutes(finishS),
     minS: roundToMinutes(finishS * FINISH_RANGE.minShare),
     maxS: roundToMinutes(finishS * FINISH_RANGE.maxShare),
-    powerW: Math.round(ftpW * estimateSustainableShare(finishS)),
+  };
+}
+
+function buildFinishEstimate(finishS, ftpW) {
+  const powerW = Math.round(ftpW * estimateSustainableShare(finishS));
+  return { ...buildFinishRange(finishS), powerW };
+}
+
+function estimateRunFinish(course, { thresholdPaceSPerKm }) {
+  if (!thresholdPaceSPerKm || course.distanceM > MAX_ESTIMATED_RUN_M) return null;
+  return {
+    ...buildFinishRange(predictRaceS(calculateFlatDistanceM(course), thresholdPaceSPerKm)),
+    flatS: roundToMinutes(predictRaceS(course.distanceM, thresholdPaceSPerKm)),
   };
 }

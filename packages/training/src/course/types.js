@@ -28,6 +28,7 @@
  * @typedef {object} CourseRider
  * @property {number | null} [ftpW]
  * @property {number | null} [weightKg]
+ * @property {number | null} [thresholdPaceSPerKm]
  * @property {'road' | 'gravel' | 'custom' | 'run'} goalType Decides the surface and the sport.
  */
 
@@ -58,10 +59,17 @@
  */
 
 /**
+ * @typedef {Omit<FinishEstimate, 'powerW'> & { flatS: number }} RunFinishEstimate `flatS` is the
+ *   time for the same distance on the flat.
+ */
+
+/**
  * @typedef {object} CourseAnalysis
  * @property {'road' | 'gravel' | null} surface Null for a run.
  * @property {('ftpW' | 'weightKg')[]} missingFields What a cyclist must enter to get times and watts.
  * @property {FinishEstimate | null} finish Null for a run, and with `missingFields`.
+ * @property {RunFinishEstimate | null} runFinish Null for a ride, without a threshold pace, and
+ *   beyond `MAX_ESTIMATED_RUN_M`.
  * @property {AnalyzedClimb[]} climbs
  * @property {import('../types.js').Reason} decision How the race will be decided.
  */
