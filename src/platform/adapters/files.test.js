@@ -13,6 +13,10 @@ jest.mock('expo-file-system', () => ({
   File: Object.assign(jest.fn(), { downloadFileAsync: jest.fn() }),
   Paths: { cache: 'file:///cache' },
 }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
 let directory;

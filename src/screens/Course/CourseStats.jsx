@@ -16,7 +16,7 @@ import { formatLengthValue } from './courseText';
 export function CourseStats({ course: { distanceM, ascentM, climbs }, analysis, units }) {
   const { t } = useTranslation();
   const { sport } = useSelector(selectRider);
-  const { finish } = analysis;
+  const finish = analysis.finish ?? analysis.runFinish;
   const hasElevation = ascentM !== null;
   return (
     <StatRow>

@@ -9,6 +9,7 @@ import { Segmented } from '../../components/Segmented';
 import { Row } from '../../components/Stack';
 import { formatDuration, formatList, formatMeasure } from '../../format';
 import { selectUser } from '../../store';
+import { RunFinishCard } from './RunFinishCard';
 
 const SURFACES = ['road', 'gravel'];
 
@@ -43,7 +44,7 @@ export function FinishCard({ course, analysis, onSurfaceChange }) {
       </Banner>
     );
   }
-  if (!finish) return null;
+  if (!surface) return <RunFinishCard course={course} finish={analysis.runFinish} />;
 
   return (
     <SectionCard

@@ -7,7 +7,7 @@ import { selectIsAdaptationLocked, selectPlan, selectUser } from '../../store';
 const MAX_COURSE_AGE_S = 60;
 
 /**
- * Loads a course and analyses it for the rider's present FTP and weight.
+ * Loads a course and analyses it for the rider's present values.
  *
  * @param {string} courseId
  * @param {'road' | 'gravel' | null} [surface] In place of the goal's.
@@ -19,7 +19,7 @@ const MAX_COURSE_AGE_S = 60;
  */
 export function useCourse(courseId, surface = null) {
   const isLocked = useSelector(selectIsAdaptationLocked);
-  const { ftpW, weightKg } = useSelector(selectUser);
+  const { ftpW, weightKg, thresholdPaceSPerKm } = useSelector(selectUser);
   const { goalEvent } = useSelector(selectPlan).settings;
   const query = courseApi.endpoints.getCourse.useQuery(
     { courseId },
@@ -28,8 +28,8 @@ export function useCourse(courseId, surface = null) {
   const course = isLocked || query.error?.code === 'notFound' ? undefined : query.currentData;
   const goalType = surface ?? goalEvent.type;
   const analysis = useMemo(
-    () => course && analyzeCourse(course, { ftpW, weightKg, goalType }),
-    [course, ftpW, weightKg, goalType],
+    () => course && analyzeCourse(course, { ftpW, weightKg, thresholdPaceSPerKm, goalType }),
+    [course, ftpW, weightKg, thresholdPaceSPerKm, goalType],
   );
   return { query, course, analysis };
 }
