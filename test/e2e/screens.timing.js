@@ -1,5 +1,6 @@
 import { addDays } from '@peakward/training';
 import { test } from './fixtures.js';
+import { switchRecoveryOn } from './recoveryFlows.js';
 
 const TODAY = '2027-03-09';
 const RUN_COUNT = 5;
@@ -80,8 +81,17 @@ async function measureRun(phone) {
   await measureAndGoBack('Session', /key session/i);
   await measureAndGoBack('Taper', /race-day form/);
   await measureAndGoBack('Course', 'Climbs and pacing');
-  await measureAndGoBack('Settings', 'Profile');
-  await measureAndGoBack('Indoor ride', 'Ride indoors');
+  await measure('Profile', phone.getButton('Profile'));
+  await measureAndGoBack('Recovery', /^Recovery HRV/);
+  await phone.goBack();
+  await measure('Indoor ride', phone.getButton('Ride indoors'));
+  await phone.choose('Explore');
+  await measureAndGoBack('Explore routes', 'Change route');
+  await phone.goBack();
+  await phone.tap(/^Group ride/);
+  await measure('Lobby', phone.getButton('Host a group ride'));
+  await phone.tap(/^Leave$/);
+  await phone.getSheet().getByRole('button', { name: 'Leave' }).click();
 
   await phone.tap('Skip / Ill');
   await phone.tap('I’m ill');
@@ -99,8 +109,10 @@ for (const { weekCount, yearCount } of [
   const title = `a ${weekCount}-week plan and ${yearCount} more years of rides`;
   test(title, async ({ phone }) => {
     await phone.launchAs('subscriber');
+    await switchRecoveryOn(phone, 'granted');
     await importHistory(phone, yearCount);
     await startPlan(phone, weekCount);
+
     await phone.launch();
     await phone.waitUntilSynced();
     const runs = [];
