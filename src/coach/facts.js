@@ -77,7 +77,7 @@ export function formatFacts(facts, rider) {
 }
 
 /**
- * Words a code from a section of coach.json. A code that this version of the app does not know
+ * Translates a code from a section of coach.json. A code that this version of the app does not know
  * gets the section's `unknown` text.
  *
  * @param {string} section

@@ -11,7 +11,7 @@ import { describeMessage } from './messageText';
 import { useMessageRider } from './useMessageRider';
 
 /**
- * The facts that a message was worded from.
+ * The facts that a message was built from.
  *
  * @param {{ navigation: object, route: { params: { message: object } } }} props
  */

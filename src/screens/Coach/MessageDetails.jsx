@@ -62,7 +62,7 @@ function Changes({ facts }) {
   const { changes, changeCount, version, outlookBefore, outlookAfter, isGoalAhead } = facts;
   if (changeCount === 0) return null;
 
-  const restOfChanges = isCurrentPlan ? (
+  const remainingChanges = isCurrentPlan ? (
     <Button
       isCompact
       variant="tinted"
@@ -82,7 +82,7 @@ function Changes({ facts }) {
           <ChangeRow key={(change.after ?? change.before).id} change={change} changes={changes} />
         ))}
       </List>
-      {changeCount > changes.length ? restOfChanges : null}
+      {changeCount > changes.length ? remainingChanges : null}
     </Stack>
   );
 }

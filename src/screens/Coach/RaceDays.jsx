@@ -11,7 +11,7 @@ import { Text } from '../../components/Text';
 import { formatWeekday, getWeekdayNames } from '../../format';
 import { radii, spacing, useTheme } from '../../theme';
 
-const LOOK_BY_STATE = {
+const APPEARANCE_BY_STATE = {
   open: { glyph: Check, ...TONES.good },
   race: { glyph: Flag, ...TONES.accent },
   closed: { glyph: Minus, ...TONES.neutral },
@@ -29,7 +29,7 @@ export function RaceDays({ days, races }) {
   function renderDay({ date, refusal }) {
     const freeState = refusal ? 'closed' : 'open';
     const state = races.some((race) => race.date === date) ? 'race' : freeState;
-    const { glyph, foreground, background } = LOOK_BY_STATE[state];
+    const { glyph, foreground, background } = APPEARANCE_BY_STATE[state];
     return (
       <Stack
         key={date}

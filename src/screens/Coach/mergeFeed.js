@@ -8,7 +8,7 @@ function applyAnswer(messages, answer) {
   return [message, ...messages.filter((other) => other !== stored)];
 }
 
-function applyTick(messages, { key, item, isChecked }) {
+function applyChecklistChange(messages, { key, item, isChecked }) {
   return messages.map((message) => {
     if (message.key !== key) return message;
     const otherItems = message.checkedItems.filter((other) => other !== item);
@@ -24,7 +24,7 @@ function applyTick(messages, { key, item, isChecked }) {
 export function mergeFeed(storedMessages, localChanges) {
   return localChanges.reduce(
     (messages, { answer, tick }) =>
-      answer ? applyAnswer(messages, answer) : applyTick(messages, tick),
+      answer ? applyAnswer(messages, answer) : applyChecklistChange(messages, tick),
     storedMessages,
   );
 }

@@ -4,7 +4,7 @@ import { getMessageRider } from './formatMessageFacts';
 
 /**
  * @param {{ date: string, facts: object }} message
- * @returns {import('../../coach/facts').Rider} The `rider` argument for wording that message.
+ * @returns {import('../../coach/facts').Rider} The `rider` argument of the functions that describe that message.
  */
 export function useMessageRider(message) {
   return getMessageRider(message, useSelector(selectRider));

@@ -82,7 +82,7 @@ export function OnboardingScreen({ navigation }) {
     dispatch(updateProfile(toProfile(form.getValues())));
   }
 
-  function goForward() {
+  function openNextStep() {
     // A first FTP or pace changes the load of imported rides, which the season's preview builds on.
     if (isFirstPlan && step.key === 'fitness') saveProfile();
     setStepIndex(stepIndex + 1);
@@ -96,7 +96,7 @@ export function OnboardingScreen({ navigation }) {
   }
 
   // Only the fields of the visible step are mounted, so only they are validated.
-  const submitStep = form.handleSubmit(isLastStep ? submitPlan : goForward);
+  const submitStep = form.handleSubmit(isLastStep ? submitPlan : openNextStep);
 
   return (
     <FormProvider {...form}>

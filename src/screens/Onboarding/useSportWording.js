@@ -4,7 +4,7 @@ import { setWordingSport } from '../../i18n/sportWording';
 import { selectSport } from '../../store';
 
 /**
- * Words the app for a sport that no plan has yet, until the calling screen closes.
+ * Selects the translations of `sport`, which no plan has yet, until the calling screen unmounts.
  *
  * @param {import('@peakward/training').Sport} sport
  */

@@ -23,7 +23,7 @@ import {
 import { spacing } from '../../theme';
 import { SyncStatus } from '../Today/SyncStatus';
 import { DayRow } from './DayRow';
-import { DragGhost } from './DragGhost';
+import { DragPreview } from './DragPreview';
 import { selectPlanItems } from './selectPlanItems';
 import { useSessionDrag } from './useSessionDrag';
 import { WeekHeading } from './WeekHeading';
@@ -78,7 +78,7 @@ export function PlanScreen({ navigation }) {
     if (date === session.date) navigation.navigate('Move', { sessionId: session.id });
     else replan({ type: 'moveSession', sessionId: session.id, date });
   }
-  const { gesture, fingerY, drag } = useSessionDrag({ listRef, items, today, onDrop: dropSession });
+  const { gesture, touchY, drag } = useSessionDrag({ listRef, items, today, onDrop: dropSession });
 
   function renderItem({ item }) {
     if (item.type === 'week') return <WeekHeading week={item.week} today={today} />;
@@ -148,7 +148,7 @@ export function PlanScreen({ navigation }) {
             contentContainerStyle={CONTENT_STYLE}
             {...refreshProps}
           />
-          {drag ? <DragGhost session={drag.session} fingerY={fingerY} /> : null}
+          {drag ? <DragPreview session={drag.session} touchY={touchY} /> : null}
         </Stack>
       </GestureDetector>
     </Screen>

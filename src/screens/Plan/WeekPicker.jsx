@@ -20,10 +20,13 @@ export function WeekPicker({ weeks, currentStartDate, selectedStartDate, onSelec
   const selectIndex = (index) =>
     onSelect(weeks[Math.min(Math.max(index, 0), weeks.length - 1)].startDate);
   const selectTouchedWeek = ({ x }) => selectIndex(Math.floor((x / width) * weeks.length));
-  const slide = Gesture.Pan().runOnJS(true).onBegin(selectTouchedWeek).onUpdate(selectTouchedWeek);
+  const panGesture = Gesture.Pan()
+    .runOnJS(true)
+    .onBegin(selectTouchedWeek)
+    .onUpdate(selectTouchedWeek);
 
   return (
-    <GestureDetector gesture={slide}>
+    <GestureDetector gesture={panGesture}>
       <View
         accessible
         role="slider"

@@ -34,7 +34,7 @@ function findItemAt(list, items, y) {
  * @param {import('./selectPlanItems').DayItem[]} options.items
  * @param {string} options.today
  * @param {(session: object, date: string) => void} options.onDrop
- * @returns {{ gesture: object, fingerY: object, drag: { session: object, targetDate: string } | null }}
+ * @returns {{ gesture: object, touchY: object, drag: { session: object, targetDate: string } | null }}
  */
 export function useSessionDrag({ listRef, items, today, onDrop }) {
   const { haptics } = useServices();
@@ -42,7 +42,7 @@ export function useSessionDrag({ listRef, items, today, onDrop }) {
   const [isEnabled, setIsEnabled] = useState(true);
   // Gesture callbacks can fire faster than React renders, so they read the drag from a ref.
   const dragRef = useRef(null);
-  const fingerY = useSharedValue(0);
+  const touchY = useSharedValue(0);
 
   function storeDrag(nextDrag) {
     dragRef.current = nextDrag;
@@ -70,13 +70,13 @@ export function useSessionDrag({ listRef, items, today, onDrop }) {
   function startDrag({ y }) {
     const session = findMovableSession(y);
     if (!session) return;
-    fingerY.set(y);
+    touchY.set(y);
     storeDrag({ session, targetDate: session.date, startY: y });
   }
 
-  function trackFinger({ y }) {
+  function updateDrag({ y }) {
     if (!dragRef.current) return;
-    fingerY.set(y);
+    touchY.set(y);
     const item = findItemAt(listRef.current, items, y);
     if (item?.type === 'day' && item.date !== dragRef.current.targetDate) {
       storeDrag({ ...dragRef.current, targetDate: item.date });
@@ -91,7 +91,7 @@ export function useSessionDrag({ listRef, items, today, onDrop }) {
 
   const scrollAtEdge = useEffectEvent(() => {
     const list = listRef.current;
-    const y = fingerY.get();
+    const y = touchY.get();
     if (!dragRef.current || Math.abs(y - dragRef.current.startY) < MIN_EDGE_SCROLL_TRAVEL) return;
     const step = getEdgeScrollStep(y, list.getWindowSize().height);
     if (step === 0) return;
@@ -99,7 +99,7 @@ export function useSessionDrag({ listRef, items, today, onDrop }) {
       offset: list.getAbsoluteLastScrollOffset() + step,
       animated: false,
     });
-    trackFinger({ y });
+    updateDrag({ y });
   });
 
   const isDragging = drag !== null;
@@ -115,8 +115,8 @@ export function useSessionDrag({ listRef, items, today, onDrop }) {
     .enabled(isEnabled)
     .onBegin(cancelUnlessMovable)
     .onStart(startDrag)
-    .onUpdate(trackFinger)
+    .onUpdate(updateDrag)
     .onEnd(endDrag);
 
-  return { gesture, fingerY, drag };
+  return { gesture, touchY, drag };
 }

@@ -27,7 +27,7 @@ export function ExportSheet({ navigation }) {
   const { runTask, isBusy, error } = useTask();
   const [chosenFormat, setChosenFormat] = useState(null);
 
-  async function shareAs(format) {
+  async function shareWorkoutFile(format) {
     setChosenFormat(format);
     const result = await runTask(() => dispatch(exportSession({ sessionId: session.id, format })));
     if (!result.error && navigation.isFocused()) navigation.goBack();
@@ -43,7 +43,7 @@ export function ExportSheet({ navigation }) {
             title={t(`export.formats.${format}.title`)}
             subtitle={t(`export.formats.${format}.body`)}
             accessory={isBusy && format === chosenFormat ? <ActivityIndicator aria-hidden /> : null}
-            onPress={isBusy ? undefined : () => shareAs(format)}
+            onPress={isBusy ? undefined : () => shareWorkoutFile(format)}
           />
         ))}
       </List>

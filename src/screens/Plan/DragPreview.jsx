@@ -6,20 +6,20 @@ import { Text } from '../../components/Text';
 import { createStylesHook, radii, shadows, spacing } from '../../theme';
 
 /** Keeps the label clear of the thumb. */
-const LIFT_HEIGHT = 64;
+const TOUCH_OFFSET_Y = 64;
 
 /**
  * The dragged session, following the finger.
  *
- * @param {{ session: import('@peakward/training').Session, fingerY: object }} props
+ * @param {{ session: import('@peakward/training').Session, touchY: object }} props
  */
-export function DragGhost({ session, fingerY }) {
+export function DragPreview({ session, touchY }) {
   const styles = useStyles();
   const position = useAnimatedStyle(() => ({
-    transform: [{ translateY: Math.max(0, fingerY.get() - LIFT_HEIGHT) }, { rotate: '-2deg' }],
+    transform: [{ translateY: Math.max(0, touchY.get() - TOUCH_OFFSET_Y) }, { rotate: '-2deg' }],
   }));
   return (
-    <Animated.View style={[styles.ghost, position]}>
+    <Animated.View style={[styles.preview, position]}>
       <Icon glyph={GripVertical} color="onButton" size={16} />
       <Text variant="strong" color="onButton">
         {getSessionTitle(session)}
@@ -29,7 +29,7 @@ export function DragGhost({ session, fingerY }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  ghost: {
+  preview: {
     position: 'absolute',
     top: 0,
     left: 56,
