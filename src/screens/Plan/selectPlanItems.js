@@ -1,7 +1,8 @@
 import { addDays } from '@peakward/training';
 import { createSelector } from '@reduxjs/toolkit';
 import { findRangeOn } from '../../plan/dateRanges';
-import { selectActivities, selectPlan, selectWeeks } from '../../store';
+import { selectWeekTotals } from '../../plan/selectWeekTotals';
+import { selectActivities, selectPlan } from '../../store';
 
 /**
  * @typedef {object} DayItem
@@ -23,7 +24,7 @@ function groupByDate(records) {
 
 /** The rows of the Plan list: each week's heading, then its days from the plan's start. */
 export const selectPlanItems = createSelector(
-  [selectPlan, selectActivities, selectWeeks],
+  [selectPlan, selectActivities, selectWeekTotals],
   (plan, activities, weeks) => {
     const activityById = new Map(activities.map((activity) => [activity.id, activity]));
     const matchedIds = new Set(Object.values(plan.activityIdBySessionId));
