@@ -31,6 +31,7 @@ function describeWeekAhead(facts, rider) {
     ...formatMessageFacts(facts, rider),
     range: formatWeekRange(facts.weekStartDate),
     count: facts.trainingDayCount,
+    context: facts.theme,
   };
   return {
     title: t(`coachFeed.weekAhead.titles.${facts.theme}`),
@@ -76,14 +77,14 @@ function getActivityTitle({ records, previousLongestS, comparison }) {
 
 function describeActivity(facts, rider) {
   const { records, previousLongestS, comparison } = facts;
-  const translate = (key, values) =>
+  const translateActivity = (key, values) =>
     t(`coachFeed.activity.${key}`, formatMessageFacts(values, rider));
   return {
     title: getActivityTitle(facts),
     sentences: [
-      ...records.map((record) => translate('record', record)),
-      previousLongestS && translate('longest', facts),
-      comparison && translate(`verdicts.${comparison.verdict}`, comparison),
+      ...records.map((record) => translateActivity('record', record)),
+      previousLongestS && translateActivity('longest', facts),
+      comparison && translateActivity(`verdicts.${comparison.verdict}`, comparison),
     ],
   };
 }
@@ -106,7 +107,8 @@ function describeOnTrack(facts, rider) {
     title: t(`coachFeed.onTrack.titles.${facts.verdict}`),
     sentences: [
       facts.dueCount > 0 && t('coachFeed.onTrack.adherence', { ...values, count: facts.dueCount }),
-      t('coachFeed.onTrack.projection', values),
+      // The warning about form gives that number itself.
+      t('coachFeed.onTrack.projection', { ...values, context: facts.warning?.code }),
       facts.warning && describeWarning(facts.warning, rider).body,
       facts.verdict === 'behind' && t('coachFeed.onTrack.behind'),
     ],
