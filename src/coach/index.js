@@ -4,6 +4,7 @@ export { describeRefusal, describeRefusalBriefly } from './refusals';
 export {
   describeEffort,
   describeWorkout,
+  getActivityName,
   getKindLabel,
   getSessionHeadline,
   getSessionTitle,

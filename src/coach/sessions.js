@@ -38,6 +38,15 @@ export function getSessionTitle(session) {
   });
 }
 
+/**
+ * @param {Session} session
+ * @param {import('@peakward/training').GoalEvent} goalEvent
+ * @returns {string} The name of the activity that completes `session`.
+ */
+export function getActivityName(session, goalEvent) {
+  return session.role === 'goalEvent' ? goalEvent.name : getSessionTitle(session);
+}
+
 const WORKOUT_IDS_WITH_OWN_HEADLINE = [
   'ftpTest',
   'overUnders',

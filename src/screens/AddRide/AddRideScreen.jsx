@@ -3,6 +3,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { getActivityName } from '../../coach';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
@@ -60,11 +61,12 @@ export function AddRideScreen({ navigation, route }) {
     );
   }
 
-  const submit = form.handleSubmit((values) => {
+  const saveRide = form.handleSubmit((values) => {
     allowLeaving();
     navigation.goBack();
+    const name = session && getActivityName(session, plan.settings.goalEvent);
     dispatch(
-      saveActivity(toActivityInput(values, { id: nanoid(), sessionId: session?.id, sport })),
+      saveActivity(toActivityInput(values, { id: nanoid(), sessionId: session?.id, name, sport })),
     );
   });
 
@@ -77,12 +79,12 @@ export function AddRideScreen({ navigation, route }) {
             onBack={navigation.goBack}
           />
         }
-        footer={<Button label={t('ride.save')} onPress={submit} />}
+        footer={<Button label={t('ride.save')} onPress={saveRide} />}
       >
         <Stack gap="lg">
           <Headline
             titleKey={session ? 'ride.doneTitle' : 'ride.addTitle'}
-            body={t(session ? 'ride.doneBody' : 'ride.addBody')}
+            body={t(session ? 'ride.doneBody' : 'ride.addBody', { context: session?.kind })}
           />
           {session ? (
             <SessionCard session={session} />

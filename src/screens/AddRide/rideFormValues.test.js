@@ -23,3 +23,15 @@ test('the start is the local time as an instant', () => {
     toMs('2027-03-01T12:00'),
   );
 });
+
+test.each([
+  ['has begun keeps its start', '2027-03-02T22:00', '19:00'],
+  ['has not begun has just ended', '2027-03-02T17:00', '16:15'],
+])('a virtual race that %s', (_description, now, expected) => {
+  const raceEntry = { start: new Date('2027-03-02T19:00').toISOString() };
+  const session = { kind: 'race', durationS: 2700, raceEntry };
+
+  expect(buildRideValues({ date: '2027-03-02', session, nowMs: toMs(now) }).startTime).toBe(
+    expected,
+  );
+});

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useSelector } from 'react-redux';
-import { getSessionTitle } from '../../coach';
+import { getActivityName } from '../../coach';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useSportTranslation } from '../../hooks/useSportTranslation';
-import { selectActivitySession } from '../../store';
+import { selectActivitySession, selectPlan } from '../../store';
 import { ActivityStats } from '../Activity/ActivityStats';
 import { getActivityTitle } from '../Activity/activityText';
 
@@ -21,6 +21,7 @@ export function RiddenCard({ activity }) {
   const { t } = useSportTranslation(activity.sport);
   const navigation = useNavigation();
   const session = useSelector((state) => selectActivitySession(state, activity.id));
+  const { goalEvent } = useSelector(selectPlan).settings;
 
   return (
     <Card>
@@ -31,7 +32,7 @@ export function RiddenCard({ activity }) {
               {t(session ? 'today.done' : 'today.ridden')}
             </Text>
             <Text variant="heading">
-              {session ? getSessionTitle(session) : getActivityTitle(activity)}
+              {session ? getActivityName(session, goalEvent) : getActivityTitle(activity)}
             </Text>
           </Stack>
           <Icon glyph={CircleCheck} color="good" size={32} />
