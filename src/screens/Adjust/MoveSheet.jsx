@@ -1,4 +1,4 @@
-import { addDays } from '@peakward/training';
+import { addDays, isActiveSession } from '@peakward/training';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { getSessionTitle } from '../../coach';
@@ -7,7 +7,7 @@ import { List, ListRow } from '../../components/ListRow';
 import { formatDay } from '../../format';
 import { useReplan } from '../../hooks/useReplan';
 import { checkMove } from '../../plan/checkMove';
-import { isOpenSession } from '../../plan/sessionStatus';
+import { findRangeOn } from '../../plan/dateRanges';
 import { selectPlan, selectPlanContext } from '../../store';
 import { SessionSheet } from './SessionSheet';
 import { useRouteSession } from './useRouteSession';
@@ -28,12 +28,13 @@ export function MoveSheet() {
   function renderDay(date) {
     const move = { sessionId: session.id, date };
     const fit = checkMove(plan, move, context);
-    const occupant = plan.sessions.find((other) => other.date === date && isOpenSession(other));
+    const occupant = plan.sessions.find((other) => other.date === date && isActiveSession(other));
+    const emptyDayKey = findRangeOn(plan.timeOff, date) ? 'timeOff.label' : 'plan.restDay';
     return (
       <ListRow
         key={date}
         title={formatDay(date)}
-        subtitle={occupant ? getSessionTitle(occupant) : t('plan.restDay')}
+        subtitle={occupant ? getSessionTitle(occupant) : t(emptyDayKey)}
         accessory={<FitBadge fit={fit} />}
         onPress={fit.isAllowed ? () => replan({ type: 'moveSession', ...move }) : undefined}
       />

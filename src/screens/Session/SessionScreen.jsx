@@ -10,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { TextCard } from '../../components/TextCard';
 import { formatLongDay } from '../../format';
 import { isOpenSession, isRateableSession } from '../../plan/sessionStatus';
+import { useSessionWithEstimate } from '../../plan/useSessionWithEstimate';
 import {
   selectPlan,
   selectRider,
@@ -68,7 +69,8 @@ function WorkoutScreen({ session }) {
   const activity = useSelector((state) => selectSessionActivity(state, session.id));
   const { canAdjust, canStart, canMarkDone } = getSessionPermissions(session, rider);
   const { start, markDone } = useSessionActions(session);
-  const workout = describeWorkout(session, rider);
+  const estimatedSession = useSessionWithEstimate(session);
+  const workout = describeWorkout(estimatedSession, rider);
   const needsTargets = isOpenSession(session) && workout && session.workout.id !== 'runWalk';
 
   return (
@@ -77,7 +79,7 @@ function WorkoutScreen({ session }) {
       footer={canStart || canMarkDone ? <Button {...(canStart ? start : markDone)} /> : null}
     >
       <SessionHero
-        session={session}
+        session={estimatedSession}
         note={isOpenSession(session) ? undefined : t(`session.status.${session.status}`)}
       />
       {canAdjust ? <SessionToolbar session={session} /> : null}
@@ -85,7 +87,12 @@ function WorkoutScreen({ session }) {
       {isRateableSession(session) ? <RatingCard session={session} /> : null}
       {missingValue && needsTargets ? <MissingValuePrompt value={missingValue} /> : null}
       <SessionNotes session={session} />
-      {session.intervals.length > 0 ? <StepList intervals={session.intervals} /> : null}
+      {session.intervals.length > 0 ? (
+        <StepList
+          intervals={estimatedSession.intervals}
+          distanceM={session.role === 'goalEvent' ? session.targetDistanceM : null}
+        />
+      ) : null}
       {workout ? (
         <>
           <TextCard title={t('session.purpose')} body={workout.purpose} />

@@ -16,9 +16,10 @@ import { groupRepeats } from './groupRepeats';
 /**
  * A session's steps with their time and target.
  *
- * @param {{ intervals: import('@peakward/training').Interval[] }} props
+ * @param {{ intervals: import('@peakward/training').Interval[], distanceM?: number | null }} props
+ *   `distanceM` is the fixed distance of a session with one step.
  */
-export function StepList({ intervals }) {
+export function StepList({ intervals, distanceM }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const rider = useSelector(selectRider);
@@ -40,6 +41,7 @@ export function StepList({ intervals }) {
                 key={index}
                 interval={interval}
                 rider={rider}
+                distanceM={distanceM}
                 isBetweenRepeats={lacksLastRest ? index === steps.length - 1 : false}
               />
             ))}
@@ -51,7 +53,7 @@ export function StepList({ intervals }) {
 }
 
 // A run's step without a pace has no target beyond the effort that is beside it.
-function describeTarget({ durationS, targetPctFtp }, rider) {
+function describeTarget({ durationS, targetPctFtp }, rider, distanceM) {
   const target = formatTarget(targetPctFtp, rider);
   if (rider.sport !== 'run') {
     const isAbsolute = rider.ftpW || rider.thresholdHr;
@@ -59,14 +61,17 @@ function describeTarget({ durationS, targetPctFtp }, rider) {
   }
   const paceSPerKm = calculateTargetPace(targetPctFtp, rider.thresholdPaceSPerKm);
   if (!paceSPerKm) return {};
-  return { target, note: formatDistance((durationS / paceSPerKm) * 1000, rider.units, 'run') };
+  return {
+    target,
+    note: formatDistance(distanceM ?? (durationS / paceSPerKm) * 1000, rider.units, 'run'),
+  };
 }
 
-function Step({ interval, rider, isBetweenRepeats }) {
+function Step({ interval, rider, distanceM, isBetweenRepeats }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { durationS, targetPctFtp, cadence, role } = interval;
-  const { target, note } = describeTarget(interval, rider);
+  const { target, note } = describeTarget(interval, rider, distanceM);
   const details = [
     describeEffort(targetPctFtp, rider.sport),
     cadence ? t('common.rpm', { value: cadence }) : null,

@@ -2,13 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { HeroCard } from '../../components/Card';
-import { DateGutter } from '../../components/DateGutter';
 import { BackHeader } from '../../components/Header';
 import { Headline } from '../../components/Headline';
-import { RestDayRow } from '../../components/RestDayRow';
 import { Screen } from '../../components/Screen';
-import { SessionCard } from '../../components/SessionCard';
-import { Row, Stack } from '../../components/Stack';
+import { Row } from '../../components/Stack';
 import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { WarningBanner } from '../../components/WarningBanner';
@@ -16,7 +13,8 @@ import { formatDayRange, formatNumber, formatSigned } from '../../format';
 import { selectPlan, selectRider, selectTaper } from '../../store';
 import { GoalCourseCard } from '../Course/GoalCourseCard';
 import { FormChart } from './FormChart';
-import { describeTaperSession, getFormColor } from './taperText';
+import { TaperDays } from './TaperDays';
+import { getFormColor } from './taperText';
 
 /**
  * The last days before the goal: where form ends up, and each day that gets it there.
@@ -30,24 +28,6 @@ export function TaperScreen({ navigation }) {
   const fullTaper = useSelector(selectTaper);
   const taper = { ...fullTaper, days: fullTaper.days.filter(({ date }) => date >= startDate) };
   const { goalEvent } = settings;
-
-  function renderDay({ date, sessions }) {
-    return (
-      <DateGutter key={date} date={date} isToday={date === rider.today}>
-        <Stack gap="sm">
-          {sessions.length === 0 ? <RestDayRow label={t('plan.restDay')} /> : null}
-          {sessions.map((session) => (
-            <SessionCard
-              key={session.id}
-              session={session}
-              subtitle={describeTaperSession(session, { taper, goalEvent, rider })}
-              onPress={() => navigation.navigate('Session', { sessionId: session.id })}
-            />
-          ))}
-        </Stack>
-      </DateGutter>
-    );
-  }
 
   return (
     <Screen header={<BackHeader title={goalEvent.name} onBack={navigation.goBack} />}>
@@ -101,7 +81,7 @@ export function TaperScreen({ navigation }) {
       <Text role="heading" variant="heading">
         {formatDayRange(taper.days[0].date, goalEvent.date)}
       </Text>
-      <Stack gap="sm">{taper.days.map(renderDay)}</Stack>
+      <TaperDays taper={taper} />
     </Screen>
   );
 }

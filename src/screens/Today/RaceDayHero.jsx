@@ -1,4 +1,3 @@
-import { predictRaceS } from '@peakward/training';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -10,15 +9,16 @@ import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { formatClock, formatHours, formatNumber, formatSigned, formatTarget } from '../../format';
 import { findRangeOn } from '../../plan/dateRanges';
+import { useSessionWithEstimate } from '../../plan/useSessionWithEstimate';
 import { selectPlan, selectRider, selectTaper } from '../../store';
 import { getKindColor } from '../../theme';
 import { SessionActions } from '../Session/SessionActions';
 import { describeGoal, getFormColor } from '../Taper/taperText';
 
-// A runner's finish follows the present pace, which may be newer than the plan or still unknown.
-function formatFinishTime({ durationS, targetDistanceM }, { sport, thresholdPaceSPerKm }) {
+// A runner without a pace has no estimate.
+function formatFinishTime({ durationS }, { sport, thresholdPaceSPerKm }) {
   if (sport !== 'run') return formatHours(durationS);
-  return thresholdPaceSPerKm && formatClock(predictRaceS(targetDistanceM, thresholdPaceSPerKm));
+  return thresholdPaceSPerKm && formatClock(durationS);
 }
 
 /**
@@ -36,7 +36,8 @@ export function RaceDayHero({ session }) {
   } = useSelector(selectPlan);
   const isIll = Boolean(findRangeOn(illnesses, session.date));
   const taper = useSelector(selectTaper);
-  const finishTime = formatFinishTime(session, rider);
+  const estimatedSession = useSessionWithEstimate(session);
+  const finishTime = formatFinishTime(estimatedSession, rider);
 
   return (
     <HeroCard>
@@ -66,7 +67,9 @@ export function RaceDayHero({ session }) {
         <Text variant="strong">
           {isIll
             ? t('today.raceIllTitle')
-            : t('today.racePace', { power: formatTarget(session.workout.targetPctFtp, rider) })}
+            : t('today.racePace', {
+                power: formatTarget(estimatedSession.workout.targetPctFtp, rider),
+              })}
         </Text>
         <Text color="secondary">{t(isIll ? 'today.raceIllAdvice' : 'today.raceAdvice')}</Text>
       </Stack>

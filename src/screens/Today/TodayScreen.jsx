@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { formatDay, formatLongDay } from '../../format';
 import { isAdjustableSession } from '../../plan/sessionStatus';
 import { refreshRiderState, selectIsGoalAhead, selectPlan, selectRider } from '../../store';
+import { GoalCourseCard } from '../Course/GoalCourseCard';
 import { UnguessedStageCard } from '../Games/GameRunCard';
 import { RaceHero } from '../RaceEntry/RaceHero';
 import { RecoveryChip } from '../Recovery/RecoveryChip';
@@ -41,7 +42,9 @@ export function TodayScreen({ navigation }) {
   const isGoalAhead = useSelector(selectIsGoalAhead);
   const view = useSelector(selectTodayView);
   const { unsavedRideCards, discardSheet } = useUnsavedRides();
-  const isRaceDay = useSelector(selectPlan).settings.goalEvent.date === today;
+  const { goalEvent } = useSelector(selectPlan).settings;
+  const isRaceDay = goalEvent.date === today;
+  const hasOpenGoal = view.sessions.some(({ role }) => role === 'goalEvent');
   const isDayOff = view.sessions.length === 0;
   const shownSessions = isDayOff ? [view.nextSession].filter(Boolean) : view.sessions;
   const workoutSession = view.sessions.find((session) => isAdjustableSession(session, today));
@@ -102,10 +105,13 @@ export function TodayScreen({ navigation }) {
         <SuggestionCard />
         {shownSessions.map(renderSession)}
         {isGoalAhead && !isRaceDay ? <GoalCard /> : null}
+        {hasOpenGoal && goalEvent.courseId ? <GoalCourseCard /> : null}
         {!isDayOff && view.unratedSession ? <RatingCard session={view.unratedSession} /> : null}
         {isRaceDay && view.isIll
           ? null
-          : shownSessions.map((session) => <SessionNotes key={session.id} session={session} />)}
+          : shownSessions.map((session) => (
+              <SessionNotes isBrief key={session.id} session={session} />
+            ))}
         <OtherWaysSection sessionId={workoutSession?.id} />
       </Screen>
       {discardSheet}
