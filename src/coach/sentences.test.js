@@ -24,7 +24,7 @@ describe('describeReason', () => {
 
   it('names the new day and why an earlier one was passed over', () => {
     expect(describeReason(moved, RIDER)).toBe(
-      "Moved to Friday, your next free day. Wednesday was too close to Thursday's VO2 max session.",
+      'Moved to Friday, your next free day. Wednesday was too close to Thursday’s VO2 max session.',
     );
   });
 
@@ -64,7 +64,7 @@ describe('describeReason', () => {
     ];
 
     expect(describeReason({ code: 'keySessionDropped', facts: { passedOverDays } }, RIDER)).toBe(
-      "Dropped, as no day was free. Thursday and Saturday already had key sessions, and Sunday was too close to Saturday's long ride.",
+      'Dropped, as no day was free. Thursday and Saturday already had key sessions, and Sunday was too close to Saturday’s long ride.',
     );
   });
 
@@ -98,7 +98,7 @@ describe('describeReason', () => {
   });
 
   it('admits that it does not know a newer code', () => {
-    expect(describeReason(UNKNOWN, RIDER)).toMatch(/^This version of Peakward can't show why/);
+    expect(describeReason(UNKNOWN, RIDER)).toMatch(/^This version of Peakward can’t show why/);
   });
 });
 

@@ -49,7 +49,7 @@ function getFullText(message, rider) {
     .join(' | ');
 }
 
-function wordSeasons(seasons, sport) {
+function listDescribedMessages(seasons, sport) {
   setWordingSport(sport);
   return seasons
     .map(simulateSeason)
@@ -61,8 +61,14 @@ function wordSeasons(seasons, sport) {
     });
 }
 
-const runnerMessages = wordSeasons(sampleSeasons(SEASON_COUNT, 1, runningSeasonArbitrary), 'run');
-const messages = [...runnerMessages, ...wordSeasons(sampleSeasons(SEASON_COUNT, 1), 'cycle')];
+const runnerMessages = listDescribedMessages(
+  sampleSeasons(SEASON_COUNT, 1, runningSeasonArbitrary),
+  'run',
+);
+const messages = [
+  ...runnerMessages,
+  ...listDescribedMessages(sampleSeasons(SEASON_COUNT, 1), 'cycle'),
+];
 
 const findUnfounded = ({ text, facts, rider }) => findUnfoundedFigures(text, facts, rider.units);
 

@@ -6,7 +6,8 @@ import { AxisLabel } from '../../components/charts/AxisLabel';
 import { ChartSurface } from '../../components/charts/ChartSurface';
 import { SectionCard } from '../../components/SectionCard';
 import { formatDayRange, formatNumber, formatShortDate } from '../../format';
-import { selectToday, selectWeeks } from '../../store';
+import { selectWeekTotals } from '../../plan/selectWeekTotals';
+import { selectToday } from '../../store';
 import { createStylesHook } from '../../theme';
 
 const MAX_WEEK_COUNT = 12;
@@ -18,7 +19,7 @@ export function WeeklyLoadCard() {
   const { t } = useTranslation();
   const styles = useStyles();
   const today = useSelector(selectToday);
-  const allWeeks = useSelector(selectWeeks);
+  const allWeeks = useSelector(selectWeekTotals);
   const begunCount = allWeeks.filter(({ startDate }) => startDate <= today).length;
   const weeks = allWeeks.slice(0, begunCount + UPCOMING_WEEK_COUNT).slice(-MAX_WEEK_COUNT);
   const currentWeek = allWeeks[Math.max(0, begunCount - 1)];

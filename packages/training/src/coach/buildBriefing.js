@@ -3,6 +3,7 @@ import { interpolateAltitudeM } from '../course/profile.js';
 import { countDaysBetween, toDay } from '../dates.js';
 import { projectState } from '../draft/projection.js';
 import { getForm } from '../load/fitness.js';
+import { predictRaceS } from '../load/runningPace.js';
 import { buildRaceWarmup, WARMUP_GAP_S } from '../race/buildRaceWarmup.js';
 import { isActiveSession, isOpenRide } from '../sessions.js';
 import { readPlan } from '../summaries/readPlan.js';
@@ -145,6 +146,13 @@ function summarizeCourse({ plan, profile: { ftpW, weightKg }, course }) {
   };
 }
 
+// A runner's time follows the present pace, as the target beside it does.
+function estimateEventS({ plan, profile: { thresholdPaceSPerKm } }, event) {
+  return plan.settings.sport === 'run' && thresholdPaceSPerKm
+    ? Math.round(predictRaceS(event.targetDistanceM, thresholdPaceSPerKm))
+    : event.durationS;
+}
+
 function getSetting(plan, event) {
   if (!isGoal(event)) return 'virtual';
   return plan.settings.sport === 'run' ? 'run' : 'ride';
@@ -162,7 +170,7 @@ export function buildBriefing(input, event) {
   const { goalEvent } = plan.settings;
   const hasCourse = isGoal(event) && Boolean(goalEvent.courseId);
   const course = hasCourse && input.course ? summarizeCourse(input) : null;
-  const durationS = course?.finish?.estimateS ?? event.durationS;
+  const durationS = course?.finish?.estimateS ?? estimateEventS(input, event);
   const form = summarizeForm(input, event);
   const fuelling = planFuelling(durationS);
   const setting = getSetting(plan, event);

@@ -7,4 +7,5 @@ export {
   listDueEvents,
 } from './buildBriefing.js';
 export { buildReplanMessage, getReplanKey, listFtpMessages } from './changeMessages.js';
+export { listDueSessions } from './measureAdherence.js';
 export { buildWeekAhead, listWeekReviews } from './weekMessages.js';

@@ -18,8 +18,7 @@ export function listDueSessions({ sessions }, { firstDate, lastDate }) {
     .filter(
       ({ date, status }) => date >= firstDate && date <= lastDate && DUE_STATUSES.includes(status),
     )
-    .filter((session) => session.durationS > 0 && !movedIds.has(session.id))
-    .filter((session) => session.raceEntryId === null || session.kind === 'race');
+    .filter((session) => session.durationS > 0 && !movedIds.has(session.id));
 }
 
 /**
@@ -42,7 +41,9 @@ export function listPeriodActivities(plan, { activities }, { firstDate, lastDate
  *   plannedDurationS: number, doneDurationS: number, plannedTss: number, doneTss: number }}
  */
 export function measureAdherence(plan, context, period) {
-  const sessions = listDueSessions(plan, period);
+  const dueSessions = listDueSessions(plan, period);
+  // A race and its warm-up count as one session.
+  const sessions = dueSessions.filter(({ raceEntryId, kind }) => !raceEntryId || kind === 'race');
   const keySessions = sessions.filter(isKeySession);
   const activities = listPeriodActivities(plan, context, period);
   return {
@@ -50,9 +51,9 @@ export function measureAdherence(plan, context, period) {
     doneCount: sessions.filter(isDone).length,
     keyDueCount: keySessions.length,
     keyDoneCount: keySessions.filter(isDone).length,
-    plannedDurationS: sumField(sessions, 'durationS'),
+    plannedDurationS: sumField(dueSessions, 'durationS'),
     doneDurationS: sumField(activities, 'durationS'),
-    plannedTss: Math.round(sumField(sessions, 'plannedTss')),
+    plannedTss: Math.round(sumField(dueSessions, 'plannedTss')),
     doneTss: Math.round(sumField(activities, 'tss')),
   };
 }

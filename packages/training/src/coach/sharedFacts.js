@@ -36,6 +36,7 @@ export function toSessionFacts(session) {
     targetDistanceM,
     workout,
     intervals,
+    ...(session.raceEntry && { raceEntry: { name: session.raceEntry.name } }),
   };
 }
 

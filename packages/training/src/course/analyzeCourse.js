@@ -47,10 +47,13 @@ function estimatePacing(course, rider) {
 
 function buildFinishEstimate(finishS, ftpW) {
   const roundToMinutes = (durationS) => Math.max(1, Math.round(durationS / MINUTE_S)) * MINUTE_S;
+  const estimateS = roundToMinutes(finishS);
+  // In whole percent, like the target of the goal's session, so that both give the same watts.
+  const targetPctFtp = Math.round(estimateSustainableShare(estimateS) * 100);
   return {
-    estimateS: roundToMinutes(finishS),
+    estimateS,
     minS: roundToMinutes(finishS * FINISH_RANGE.minShare),
     maxS: roundToMinutes(finishS * FINISH_RANGE.maxShare),
-    powerW: Math.round(ftpW * estimateSustainableShare(finishS)),
+    powerW: Math.round((ftpW * targetPctFtp) / 100),
   };
 }
