@@ -64,8 +64,10 @@ function buildFinishRange(finishS) {
 }
 
 function buildFinishEstimate(finishS, ftpW) {
-  const powerW = Math.round(ftpW * estimateSustainableShare(finishS));
-  return { ...buildFinishRange(finishS), powerW };
+  const range = buildFinishRange(finishS);
+  // In whole percent, like the target of the goal's session, so that both give the same watts.
+  const targetPctFtp = Math.round(estimateSustainableShare(range.estimateS) * 100);
+  return { ...range, powerW: Math.round((ftpW * targetPctFtp) / 100) };
 }
 
 function estimateRunFinish(course, { thresholdPaceSPerKm }) {
