@@ -12,7 +12,7 @@ export {
   WARNING_CODES,
 } from './codes.js';
 export * from './coach/index.js';
-export { analyzeCourse } from './course/analyzeCourse.js';
+export { analyzeCourse, MAX_ESTIMATED_RUN_M } from './course/analyzeCourse.js';
 export { findClimbs } from './course/findClimbs.js';
 export {
   attachCourse,
@@ -34,6 +34,7 @@ export { getIntensityZone } from './load/intensity.js';
 export * from './load/runningPace.js';
 export { createPlan } from './plan/createPlan.js';
 export { findSettingsErrors } from './plan/findSettingsErrors.js';
+export { rollOverPlan } from './plan/rollOverPlan.js';
 export { calculateStrengthProfile } from './power/calculateStrengthProfile.js';
 export { estimateFtp } from './power/estimateFtp.js';
 export {
