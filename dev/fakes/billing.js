@@ -12,7 +12,7 @@ const PLANS = [
   { id: 'monthly', period: 'month', price: 9.99, priceText: '£9.99' },
 ];
 
-async function contactStore() {
+async function simulateStoreRequest() {
   const { storeMode } = getAccountConditions();
   if (storeMode === 'timing out') {
     await new Promise((resolve) => setTimeout(resolve, TIMEOUT_MS));
@@ -37,13 +37,13 @@ export async function payForPlan(planId) {
 
 /** @type {import('../../src/platform/accountServices').Billing} */
 export const billing = {
-  getPlans: async () => ((await contactStore()) === 'absent' ? [] : PLANS),
+  getPlans: async () => ((await simulateStoreRequest()) === 'absent' ? [] : PLANS),
   async startTrial() {
-    await contactStore();
+    await simulateStoreRequest();
     return { status: 'purchased', receipt: null };
   },
   async purchase(planId) {
-    const storeMode = await contactStore();
+    const storeMode = await simulateStoreRequest();
     if (isOffline()) throw new Error('The preview is offline.');
     if (storeMode === 'cancelling') return { status: 'cancelled', receipt: null };
     if (storeMode === 'pending') {
@@ -53,7 +53,7 @@ export const billing = {
     return { status: 'purchased', receipt: await payForPlan(planId) };
   },
   async restore() {
-    await contactStore();
+    await simulateStoreRequest();
     return getAccountConditions().receipts;
   },
   onEntitlementChange: (onChange) => subscribeToAccountEvent('entitlementChange', onChange),

@@ -23,7 +23,7 @@ const RULES_BY_MODE = {
  * @property {(listener: () => void) => () => void} subscribe
  * @property {() => Game} getSnapshot
  * @property {(change: (game: Game) => Game) => void} applyMove Stores the result at once.
- * @property {() => () => void} followRide Plays until the function that it returns is called.
+ * @property {() => () => void} subscribeToRide Plays until the function that it returns is called.
  */
 
 // Secret Stage leaves the slope alone, because it would give the route away. So does the FTP
@@ -82,7 +82,7 @@ export function createLiveGame(ride, { mode, route }) {
       saveCheckpoint();
       publish();
     },
-    followRide() {
+    subscribeToRide() {
       advanceToRideTime();
       return ride.subscribe(advanceToRideTime);
     },

@@ -87,7 +87,7 @@ export function createRecorder({ state, journal, devices, clock, location, onCue
     coastingS = 0;
     recordEvent(['resume', nowMs]);
     resistance?.restartRamp(nowMs);
-    resistance?.holdTarget(nowMs);
+    resistance?.updateTrainerTarget(nowMs);
   }
 
   function stopRiding(nextStatus) {
@@ -131,9 +131,9 @@ export function createRecorder({ state, journal, devices, clock, location, onCue
       const isRecent = nowMs - state.recordedUntilMs <= READING_LIFETIME_MS;
       cue = recordSecond(isRecent ? readings : NO_READINGS);
     }
-    const pointEvent = outdoorSensors?.takePointEvent();
+    const pointEvent = outdoorSensors?.consumePointEvent();
     if (pointEvent) recordEvent(pointEvent);
-    if (status === 'riding') resistance?.holdTarget(nowMs);
+    if (status === 'riding') resistance?.updateTrainerTarget(nowMs);
     // Only the newest second sounds, so that catching up is silent.
     if (cue && nowMs - state.recordedUntilMs < SAMPLE_INTERVAL_MS) onCue?.(cue);
   }
@@ -175,7 +175,7 @@ export function createRecorder({ state, journal, devices, clock, location, onCue
       if (status === 'ended') return;
       advanceToNow();
       recordEvent(buildEvent());
-      if (status === 'riding') resistance?.holdTarget(clock.now());
+      if (status === 'riding') resistance?.updateTrainerTarget(clock.now());
       flushJournal();
       publish();
     },

@@ -7,7 +7,7 @@ import { getCurrentTarget, getRiderMassKg } from './targets.js';
  * @param {import('./rideState.js').RideState} state
  * @param {import('../bluetooth/deviceManager.js').DeviceManager} devices
  * @returns {{
- *   holdTarget: (nowMs: number) => void,
+ *   updateTrainerTarget: (nowMs: number) => void,
  *   release: () => void,
  *   restartRamp: (nowMs: number) => void,
  *   isErgReleased: () => boolean
@@ -22,7 +22,7 @@ export function createResistance(state, devices) {
     devices.setTrainerTarget({ mode: 'gradient', gradePct, riderMassKg });
 
   return {
-    holdTarget(nowMs) {
+    updateTrainerTarget(nowMs) {
       const { mode, targetPowerW, gradePct } = getCurrentTarget(state);
       const powerW =
         mode === 'erg' ? regulatePower(targetPowerW, devices.getReadings(), nowMs) : null;

@@ -51,7 +51,7 @@ const uploadImport = (entry, file) => async (dispatch, getState) => {
   return !error;
 };
 
-const awaitImport = (entry) => async (dispatch, getState) => {
+const pollImport = (entry) => async (dispatch, getState) => {
   while (selectIsInBatch(getState(), entry.id)) {
     const { data, error } = await dispatch(fetchOnce('getImport', { importId: entry.id }));
     if (error?.isRefusal) {
@@ -78,7 +78,7 @@ export const importFiles =
     let polling = Promise.resolve();
     for (const [index, entry] of entries.entries()) {
       const isUploaded = await dispatch(uploadImport(entry, files[index]));
-      if (isUploaded) polling = polling.then(() => dispatch(awaitImport(entry)));
+      if (isUploaded) polling = polling.then(() => dispatch(pollImport(entry)));
     }
     await polling;
     await dispatch(refreshRiderState());

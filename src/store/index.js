@@ -3,7 +3,7 @@ export { signIn, signOut, updateProfile } from './accountActions';
 export { deleteActivity, saveActivity } from './activityActions';
 export { selectHasSessionExpired, selectIsAuthRestored, selectUserId } from './authSlice';
 export { createStore } from './createStore';
-export { followPlanSport } from './followPlanSport';
+export { syncWordingWithSport } from './syncWordingWithSport';
 export { selectIsOnline, selectToday } from './deviceSlice';
 export {
   feedbackCleared,

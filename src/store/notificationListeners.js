@@ -49,7 +49,9 @@ export function addNotificationListeners(startListening, { clock, notifications 
     predicate: (_action, state, previousState) =>
       selectIsAuthRestored(state) &&
       (selectPreferences(state).hasReminders || selectPreferences(previousState).hasReminders) &&
-      REMINDER_INPUT_SELECTORS.some((select) => select(state) !== select(previousState)),
+      REMINDER_INPUT_SELECTORS.some(
+        (selectInput) => selectInput(state) !== selectInput(previousState),
+      ),
     async effect(_action, { cancelActiveListeners, delay, getState }) {
       cancelActiveListeners();
       await delay(RESCHEDULE_DELAY_MS);
@@ -65,7 +67,7 @@ export function addNotificationListeners(startListening, { clock, notifications 
   startListening({
     predicate: (_action, state, previousState) =>
       (selectHasPlanAlerts(state) || selectPreferences(state).hasPushToken) &&
-      PUSH_INPUT_SELECTORS.some((select) => select(state) !== select(previousState)),
+      PUSH_INPUT_SELECTORS.some((selectInput) => selectInput(state) !== selectInput(previousState)),
     async effect(_action, { dispatch }) {
       await pushMutex.runExclusive(() => dispatch(syncPushToken()));
     },

@@ -6,10 +6,11 @@ import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { Field } from '../../components/Field';
 import { NumberInput } from '../NumberInput';
 
-const OTHER = 'other';
+const CUSTOM_DISTANCE_KEY = 'other';
 
 const findDistanceKey = (distanceM) =>
-  Object.keys(RACE_DISTANCES_M).find((key) => RACE_DISTANCES_M[key] === distanceM) ?? OTHER;
+  Object.keys(RACE_DISTANCES_M).find((key) => RACE_DISTANCES_M[key] === distanceM) ??
+  CUSTOM_DISTANCE_KEY;
 
 /**
  * One of the standard race distances, or any other as a number.
@@ -21,7 +22,7 @@ export function RaceDistanceInput({ name, label, range }) {
   const { setValue, clearErrors } = useFormContext();
   const distanceM = useWatch({ name });
   const [distanceKey, setDistanceKey] = useState(findDistanceKey(distanceM));
-  const options = [...Object.keys(RACE_DISTANCES_M), OTHER].map((value) => ({
+  const options = [...Object.keys(RACE_DISTANCES_M), CUSTOM_DISTANCE_KEY].map((value) => ({
     value,
     label: t(`running.distances.${value}`),
   }));
@@ -43,7 +44,7 @@ export function RaceDistanceInput({ name, label, range }) {
           onChange={chooseDistance}
         />
       </Field>
-      {distanceKey === OTHER ? (
+      {distanceKey === CUSTOM_DISTANCE_KEY ? (
         <NumberInput name={name} label={t('form.distance')} measure="distance" range={range} />
       ) : null}
     </>

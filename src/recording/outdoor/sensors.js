@@ -21,7 +21,7 @@ const roundTo = (value, digitCount) => Number(value.toFixed(digitCount));
  *   subscribe: (onUpdate: () => void) => () => void,
  *   getGpsState: () => GpsState,
  *   getReadings: () => Record<'powerW' | 'cadenceRpm' | 'heartRateBpm', number | null>,
- *   takePointEvent: () => import('../types.js').RideEvent | null,
+ *   consumePointEvent: () => import('../types.js').RideEvent | null,
  *   discardPausedDistance: (pause: { wasAutoPaused: boolean }) => void,
  *   hasStopped: () => boolean,
  *   isMoving: () => boolean
@@ -52,7 +52,7 @@ export function createOutdoorSensors(state, { devices, clock, location }) {
         ? { powerW: meterPowerW, cadenceRpm, heartRateBpm }
         : { powerW: null, cadenceRpm: null, heartRateBpm };
     },
-    takePointEvent() {
+    consumePointEvent() {
       const { reading } = gps.getState();
       if (reading === takenReading) return null;
       const { position, altitudeM, accuracyM, distanceM } = reading;

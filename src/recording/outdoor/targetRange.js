@@ -7,12 +7,15 @@ const POWER_TOLERANCE_SHARE = 0.1;
 
 /** @typedef {{ min: number, max: number }} TargetRange In m/s for pace, else in watts or bpm. */
 
-const widenTarget = (value, share) => ({ min: value * (1 - share), max: value * (1 + share) });
+const buildToleranceRange = (value, share) => ({
+  min: value * (1 - share),
+  max: value * (1 + share),
+});
 
 const RANGE_BUILDERS = {
   pace: (pct, { outdoor }) =>
-    widenTarget((pct / 100) * (1000 / outdoor.thresholdPaceSPerKm), PACE_TOLERANCE_SHARE),
-  power: (pct, { ftpW }) => widenTarget((pct / 100) * ftpW, POWER_TOLERANCE_SHARE),
+    buildToleranceRange((pct / 100) * (1000 / outdoor.thresholdPaceSPerKm), PACE_TOLERANCE_SHARE),
+  power: (pct, { ftpW }) => buildToleranceRange((pct / 100) * ftpW, POWER_TOLERANCE_SHARE),
   heartRate(pct, { outdoor }) {
     const { minBpm, maxBpm } = getHeartRateTarget(pct, outdoor);
     return { min: minBpm, max: maxBpm };

@@ -13,7 +13,7 @@ const MAX_COLUMN_COUNT = 3;
 export function StatGrid({ children }) {
   const [gridWidth, setGridWidth] = useState(Infinity);
   const [maxContentWidth, setMaxContentWidth] = useState(0);
-  const isCramped = maxContentWidth > gridWidth / MAX_COLUMN_COUNT;
+  const isOverflowing = maxContentWidth > gridWidth / MAX_COLUMN_COUNT;
 
   // A screen that is covered by another reports a width of 0.
   const measureGrid = ({ nativeEvent }) => setGridWidth(nativeEvent.layout.width || gridWidth);
@@ -25,7 +25,7 @@ export function StatGrid({ children }) {
   return (
     <Row align="flex-start" wrap onLayout={measureGrid} style={styles.grid}>
       {Children.toArray(children).map((child) => (
-        <View key={child.key} style={isCramped ? styles.half : styles.third}>
+        <View key={child.key} style={isOverflowing ? styles.half : styles.third}>
           <View onLayout={measureContent} style={styles.content}>
             {child}
           </View>

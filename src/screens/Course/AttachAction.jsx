@@ -16,11 +16,13 @@ import { useGoalCourse } from './useGoalCourse';
 export function AttachAction({ course }) {
   const { t } = useTranslation();
   const { units } = useSelector(selectUser);
-  const { attach } = useGoalCourse(course.id);
+  const { attachToGoal } = useGoalCourse(course.id);
   const { settings } = useSelector(selectPlan);
 
   if (canAttachCourse(settings, course)) {
-    return <Button icon={Flag} label={t('course.goal.attach')} onPress={() => attach(course)} />;
+    return (
+      <Button icon={Flag} label={t('course.goal.attach')} onPress={() => attachToGoal(course)} />
+    );
   }
   const { goalDistanceM } = RULES_BY_SPORT[settings.sport];
   return (

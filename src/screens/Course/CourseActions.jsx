@@ -16,7 +16,7 @@ import { useGoalCourse } from './useGoalCourse';
 export function CourseActions({ course: { id: courseId, name }, onDelete }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isAttached, detach } = useGoalCourse(courseId);
+  const { isAttached, detachFromGoal } = useGoalCourse(courseId);
   return (
     <Card isFlush>
       <List>
@@ -36,7 +36,7 @@ export function CourseActions({ course: { id: courseId, name }, onDelete }) {
             icon={FlagOff}
             title={t('course.goal.detach')}
             subtitle={t('course.goal.detachHint')}
-            onPress={detach}
+            onPress={detachFromGoal}
           />
         ) : (
           <ListRow icon={Trash} title={t('course.manage.delete')} onPress={onDelete} />

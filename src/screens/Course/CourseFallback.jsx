@@ -22,7 +22,7 @@ export function CourseFallback({ courseId, query }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLocked = useSelector(selectIsAdaptationLocked);
-  const { isAttached, detach } = useGoalCourse(courseId);
+  const { isAttached, detachFromGoal } = useGoalCourse(courseId);
 
   function renderContent() {
     if (isLocked) return <CourseLockedState />;
@@ -38,7 +38,7 @@ export function CourseFallback({ courseId, query }) {
       >
         <Button label={t('course.manage.all')} onPress={() => navigation.popTo('Courses')} />
         {isAttached ? (
-          <Button variant="plain" label={t('course.goal.detach')} onPress={detach} />
+          <Button variant="plain" label={t('course.goal.detach')} onPress={detachFromGoal} />
         ) : null}
       </MessageState>
     );

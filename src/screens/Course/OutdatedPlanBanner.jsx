@@ -18,7 +18,7 @@ import { useGoalCourse } from './useGoalCourse';
 export function OutdatedPlanBanner({ course, finish }) {
   const { t } = useTranslation();
   const { settings } = useSelector(selectPlan);
-  const { attach } = useGoalCourse(course.id);
+  const { attachToGoal } = useGoalCourse(course.id);
   const canSetGoalTime = course.altitudesM && isInRange(finish?.estimateS, LIMITS.goalDurationS);
   if (!canSetGoalTime) return null;
 
@@ -37,7 +37,7 @@ export function OutdatedPlanBanner({ course, finish }) {
         isCompact
         variant="raised"
         label={t('course.goal.update')}
-        onPress={() => attach(course)}
+        onPress={() => attachToGoal(course)}
       />
     </Banner>
   );

@@ -102,11 +102,11 @@ export function describeDecision({ decision: { code, facts }, surface }, units) 
     lastClimbToFinish: formatLength(facts.lastClimbToFinishM ?? 0, units),
     watts: t('common.watts', { value: facts.targetW }),
   };
-  const translate = (part, context) =>
+  const translatePart = (part, context) =>
     t(`course.decisions.${code}.${part}`, { ...values, context });
   return [
-    translate('situation', surface ? '' : 'run'),
-    translate('advice', facts.targetW ? 'power' : ''),
+    translatePart('situation', surface ? '' : 'run'),
+    translatePart('advice', facts.targetW ? 'power' : ''),
   ].join(' ');
 }
 

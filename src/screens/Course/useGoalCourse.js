@@ -17,8 +17,8 @@ export function useGoalCourse(courseId) {
   const settings = { ...useSelector(selectPlan).settings, ftpW, weightKg };
   return {
     isAttached: isGoalAhead && settings.goalEvent.courseId === courseId,
-    attach: (course) =>
+    attachToGoal: (course) =>
       replan({ type: 'changeSettings', settings: attachCourse(settings, course) }),
-    detach: () => replan({ type: 'changeSettings', settings: detachCourse(settings) }),
+    detachFromGoal: () => replan({ type: 'changeSettings', settings: detachCourse(settings) }),
   };
 }

@@ -21,7 +21,7 @@ import { getRiderMassKg } from '../../recording/targets';
 import { selectSessionById, selectUser } from '../../store';
 import { createStylesHook, radii, shadows, spacing } from '../../theme';
 import { BestScoreBadge } from './BestScoreBadge';
-import { describePlace, describeSize } from './gameText';
+import { describeLocation, describeSize } from './gameText';
 import { RouteProfile } from './RouteProfile';
 
 const ESTIMATE_STEP_S = 300;
@@ -86,7 +86,7 @@ function RouteOption({ route, units, estimatedS, isSelected, onSelect }) {
           <Stack fill>
             <Text variant="heading">{route.name}</Text>
             <Text variant="caption" color="secondary">
-              {describePlace(route)}
+              {describeLocation(route)}
             </Text>
           </Stack>
           {isSelected ? <Icon glyph={CircleCheck} color="accent" size={26} /> : null}

@@ -17,7 +17,7 @@ import { RoutePicture } from '../../games/routes/RoutePicture';
 import { selectGameRuns, selectRider } from '../../store';
 import { spacing } from '../../theme';
 import { BestScoreBadge } from './BestScoreBadge';
-import { describePlace, describeRun } from './gameText';
+import { describeLocation, describeRun } from './gameText';
 
 /**
  * A scored run under a picture of its route. Its children go at the end.
@@ -48,7 +48,7 @@ export function RunResult({ run, children }) {
           <Text role="heading" variant="headline">
             {route.name}
           </Text>
-          <Text color="secondary">{describePlace(route)}</Text>
+          <Text color="secondary">{describeLocation(route)}</Text>
         </Stack>
         <Stack gap="xs">
           <Row gap="sm" justify="space-between" wrap>

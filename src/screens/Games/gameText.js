@@ -15,7 +15,7 @@ const CITY_RADIUS_M = 5000;
  * @param {GameRoute} route
  * @returns {string} "Provence, France"
  */
-export const describePlace = ({ region, country }) => `${region}, ${country}`;
+export const describeLocation = ({ region, country }) => `${region}, ${country}`;
 
 /**
  * @param {GameRoute} route

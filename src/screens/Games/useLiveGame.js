@@ -31,7 +31,7 @@ function openGame(ride, choice, state) {
 export function useLiveGame(ride, choice) {
   const store = useStore();
   const [game] = useState(() => openGame(ride, choice, store.getState()));
-  useEffect(() => game?.followRide(), [game]);
+  useEffect(() => game?.subscribeToRide(), [game]);
   return game;
 }
 

@@ -18,13 +18,15 @@ export function layOutRoad(gapsS, { minX, maxX, maxSpacing }) {
   const lastIndex = gapsS.length - 1;
   const spacing = Math.min(maxSpacing, (maxX - minX) / Math.max(lastIndex, 1));
   const halfWidth = (maxX - minX) / 2;
-  const trueXs = gapsS.map(
+  const unadjustedXs = gapsS.map(
     (gapS) => minX + halfWidth * (1 + scaleGap(gapS) / scaleGap(EDGE_GAP_S)),
   );
 
   // The mean of pushing riders back and pushing them forward spreads a bunch around its middle.
-  const xs = trueXs.map((_x, index) => {
-    const limits = trueXs.map((otherX, otherIndex) => otherX + (otherIndex - index) * spacing);
+  const xs = unadjustedXs.map((_x, index) => {
+    const limits = unadjustedXs.map(
+      (otherX, otherIndex) => otherX + (otherIndex - index) * spacing,
+    );
     const pushedBackX = Math.min(...limits.slice(0, index + 1));
     const pushedForwardX = Math.max(...limits.slice(index));
     return clampNumber(

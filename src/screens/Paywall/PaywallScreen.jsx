@@ -62,10 +62,10 @@ export function PaywallScreen({ navigation, route }) {
 
   function selectOffer(selected) {
     setPlanId(selected.planId);
-    if (!task.isPaid && !task.isBusy) task.reset();
+    if (!task.isPaid && !task.isBusy) task.resetTask();
   }
 
-  function takeOffer() {
+  function acceptOffer() {
     if (task.error) task.retryAction();
     else task.runAction(offer.planId ? purchasePlan(offer.planId) : startTrial());
   }
@@ -78,7 +78,7 @@ export function PaywallScreen({ navigation, route }) {
           <Button
             label={task.error || task.outcome === 'pending' ? t('common.retry') : offer.action}
             isBusy={task.isBusy}
-            onPress={takeOffer}
+            onPress={acceptOffer}
           />
           <Text variant="caption" color="secondary" align="center">
             {offer.terms}

@@ -44,6 +44,6 @@ export function useBillingTask(onEntitled) {
     isPaid: Boolean(state.error?.facts?.receipt),
     runAction,
     retryAction: () => runAction(failedAction),
-    reset: () => setState(IDLE),
+    resetTask: () => setState(IDLE),
   };
 }

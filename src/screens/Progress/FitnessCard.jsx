@@ -7,7 +7,7 @@ import { formatDay, formatNumber, formatShortDate, formatSigned } from '../../fo
 import { t } from '../../i18n';
 import { selectTaper, selectToday } from '../../store';
 import { useTheme } from '../../theme';
-import { selectPeriodDays, thinOutDays } from './fitnessPeriods';
+import { selectPeriodDays, downsampleDays } from './fitnessPeriods';
 
 const PROJECTED_OPACITY = 0.4;
 const PROJECTED_BAR_OPACITY = 0.6;
@@ -75,7 +75,10 @@ export function FitnessCard({ period, planDays, pastDays }) {
   const taper = useSelector(selectTaper);
   const days = useMemo(
     () =>
-      thinOutDays(selectPeriodDays(period, { pastDays: pastDays ?? [], planDays, today }), today),
+      downsampleDays(
+        selectPeriodDays(period, { pastDays: pastDays ?? [], planDays, today }),
+        today,
+      ),
     [period, pastDays, planDays, today],
   );
   const chart = useMemo(

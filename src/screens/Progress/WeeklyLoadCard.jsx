@@ -19,9 +19,9 @@ export function WeeklyLoadCard() {
   const styles = useStyles();
   const today = useSelector(selectToday);
   const allWeeks = useSelector(selectWeeks);
-  const begunCount = allWeeks.filter(({ startDate }) => startDate <= today).length;
-  const weeks = allWeeks.slice(0, begunCount + UPCOMING_WEEK_COUNT).slice(-MAX_WEEK_COUNT);
-  const currentWeek = allWeeks[Math.max(0, begunCount - 1)];
+  const startedWeekCount = allWeeks.filter(({ startDate }) => startDate <= today).length;
+  const weeks = allWeeks.slice(0, startedWeekCount + UPCOMING_WEEK_COUNT).slice(-MAX_WEEK_COUNT);
+  const currentWeek = allWeeks[Math.max(0, startedWeekCount - 1)];
   const maxTss = Math.max(
     1,
     ...weeks.flatMap(({ plannedTss, riddenTss }) => [plannedTss, riddenTss]),

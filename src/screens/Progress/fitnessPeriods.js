@@ -6,7 +6,7 @@ const MAX_DAILY_POINT_COUNT = 200;
 const TREND_DAY_COUNT = 14;
 /** A smaller change of fitness over the trend's days counts as steady. */
 const MIN_TREND_CHANGE = 1;
-const TIRED_FORM = -30;
+const FATIGUE_FORM_THRESHOLD = -30;
 
 /**
  * @param {'sixWeeks' | 'season' | 'year'} period
@@ -29,7 +29,7 @@ export function findTrend(planDays, today) {
   const todayIndex = planDays.findIndex(({ date }) => date === today);
   if (todayIndex < 7) return 'starting';
   const { fitness, form } = planDays[todayIndex];
-  if (form < TIRED_FORM) return 'tired';
+  if (form < FATIGUE_FORM_THRESHOLD) return 'tired';
   const change = fitness - planDays[Math.max(0, todayIndex - TREND_DAY_COUNT)].fitness;
   if (Math.abs(change) < MIN_TREND_CHANGE) return 'steady';
   return change > 0 ? 'building' : 'easing';
@@ -42,7 +42,7 @@ export function findTrend(planDays, today) {
  * @param {string} today Stays in the result, as does the last day.
  * @returns {object[]}
  */
-export function thinOutDays(days, today) {
+export function downsampleDays(days, today) {
   if (days.length <= MAX_DAILY_POINT_COUNT) return days;
   return days.filter(
     ({ date }, index) => countDaysBetween(today, date) % 7 === 0 || index === days.length - 1,

@@ -33,8 +33,8 @@ export function SprintCard({ sprint, hasResult }) {
   }, [powerW, colors, t]);
 
   function describePoint(index) {
-    const toGo = t('races.analysis.sprint.toGo', { value: powerW.length - index });
-    return `${toGo} · ${t('common.watts', { value: Math.round(powerW[index]) })}`;
+    const remainingText = t('races.analysis.sprint.toGo', { value: powerW.length - index });
+    return `${remainingText} · ${t('common.watts', { value: Math.round(powerW[index]) })}`;
   }
 
   return (

@@ -43,7 +43,7 @@ function TankPlot({ analysis: { tank, surges, durationS }, width, height, touchX
   const findPoint = (timeS) => points[Math.round(timeS / tank.stepS)];
   const getX = ({ timeS }) => toX(timeS);
   const getY = ({ pct }) => toY(pct);
-  const touched = touchX === null ? null : findPoint(toX.invert(touchX));
+  const touchedPoint = touchX === null ? null : findPoint(toX.invert(touchX));
 
   function renderSurge(surge) {
     const point = findPoint(surge.startS + surge.durationS);
@@ -81,18 +81,21 @@ function TankPlot({ analysis: { tank, surges, durationS }, width, height, touchX
           strokeJoin="round"
         />
         {surges?.map(renderSurge)}
-        {touched ? (
+        {touchedPoint ? (
           <Line
-            p1={{ x: getX(touched), y: toY(100) }}
-            p2={{ x: getX(touched), y: toY(0) }}
+            p1={{ x: getX(touchedPoint), y: toY(100) }}
+            p2={{ x: getX(touchedPoint), y: toY(0) }}
             color={colors.text}
             strokeWidth={1}
           />
         ) : null}
       </Canvas>
-      <AxisLabel top={0} left={0} color={touched ? 'text' : 'secondary'}>
-        {touched
-          ? t('races.analysis.tank.point', { time: formatClock(touched.timeS), pct: touched.pct })
+      <AxisLabel top={0} left={0} color={touchedPoint ? 'text' : 'secondary'}>
+        {touchedPoint
+          ? t('races.analysis.tank.point', {
+              time: formatClock(touchedPoint.timeS),
+              pct: touchedPoint.pct,
+            })
           : t('races.analysis.tank.legend')}
       </AxisLabel>
       {Y_TICKS_PCT.map((pct) => (

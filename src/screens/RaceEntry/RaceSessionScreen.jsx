@@ -28,8 +28,10 @@ export function RaceSessionScreen({ session }) {
   const { ftpW, thresholdHr } = useSelector(selectRider);
   const { race, warmup, pendingWarmup } = useRaceSessions(session.raceEntryId);
   const activity = useSelector((state) => selectSessionActivity(state, session.id));
-  const shown = race ?? warmup;
-  const note = isOpenSession(shown) ? undefined : t(`session.status.${shown.status}`);
+  const displayedSession = race ?? warmup;
+  const note = isOpenSession(displayedSession)
+    ? undefined
+    : t(`session.status.${displayedSession.status}`);
 
   return (
     <Screen header={<BackHeader title={formatLongDay(session.date)} onBack={navigation.goBack} />}>
@@ -41,7 +43,7 @@ export function RaceSessionScreen({ session }) {
           <StepList intervals={warmup.intervals} ftpW={ftpW} thresholdHr={thresholdHr} />
         </>
       ) : null}
-      <SessionNotes session={shown} />
+      <SessionNotes session={displayedSession} />
     </Screen>
   );
 }

@@ -8,7 +8,6 @@ import { Segmented } from '../../components/Segmented';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatDay, formatShortDate } from '../../format';
-import { t as translate } from '../../i18n';
 import { selectToday } from '../../store';
 import { useTheme } from '../../theme';
 import { describeNorm, formatValue, formatValueWithUnit, locateValue } from './measureText';
@@ -16,7 +15,7 @@ import { describeNorm, formatValue, formatValueWithUnit, locateValue } from './m
 /** The horizontal axis counts days from today. */
 const FIRST_X = 1 - RECOVERY_LIMITS.trendDayCount;
 
-function buildChart(summary, { today, colors }) {
+function buildChart(summary, { today, colors, t }) {
   const { measure, norm, trend } = summary;
   const points = trend.map(({ date, value }) => ({ x: countDaysBetween(today, date), y: value }));
   const lastPoint = points[points.length - 1];
@@ -29,7 +28,7 @@ function buildChart(summary, { today, colors }) {
     formatY: (value) => formatValue(measure, value),
     xTicks: [
       { x: FIRST_X, label: formatShortDate(addDays(today, FIRST_X)) },
-      { x: 0, label: translate('recovery.trend.today') },
+      { x: 0, label: t('recovery.trend.today') },
     ],
   };
 }
@@ -45,7 +44,10 @@ export function TrendCard({ measures }) {
   const today = useSelector(selectToday);
   const [selectedMeasure, setSelectedMeasure] = useState(null);
   const summary = measures.find(({ measure }) => measure === selectedMeasure) ?? measures[0];
-  const chart = useMemo(() => buildChart(summary, { today, colors }), [summary, today, colors]);
+  const chart = useMemo(
+    () => buildChart(summary, { today, colors, t }),
+    [summary, today, colors, t],
+  );
 
   const { measure, trend } = summary;
   const title = t('recovery.trend.title', { name: t(`recovery.measures.${measure}.name`) });

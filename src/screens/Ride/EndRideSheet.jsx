@@ -42,7 +42,7 @@ export function EndRideSheet({ note, onSaved, onClose }) {
     navigation.goBack();
   }
 
-  function keepRiding() {
+  function resumeRide() {
     ride.resume();
     onClose();
   }
@@ -67,7 +67,7 @@ export function EndRideSheet({ note, onSaved, onClose }) {
             fill
             variant="secondary"
             label={t('indoor.end.keepRiding')}
-            onPress={keepRiding}
+            onPress={resumeRide}
           />
           {canSave ? (
             <Button

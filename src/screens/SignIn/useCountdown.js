@@ -21,11 +21,11 @@ export function useCountdown(initialS) {
     return () => clearInterval(timer);
   }, [clock, isRunning]);
 
-  function restart(durationS) {
+  function restartCountdown(durationS) {
     const startMs = clock.now();
     setNowMs(startMs);
     setEndMs(startMs + durationS * 1000);
   }
 
-  return [Math.max(0, Math.ceil((endMs - nowMs) / 1000)), restart];
+  return [Math.max(0, Math.ceil((endMs - nowMs) / 1000)), restartCountdown];
 }

@@ -19,11 +19,11 @@ async function auditPage({ rules, minSize }) {
   // An open sheet dims the screen behind it, which is then neither read nor tapped.
   const root = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
   const { violations } = await window.axe.run(root, { runOnly: rules });
-  const describe = (element) => (element.ariaLabel ?? element.textContent).slice(0, 40);
+  const getElementLabel = (element) => (element.ariaLabel ?? element.textContent).slice(0, 40);
   const ruleFaults = violations.flatMap(({ id, nodes }) =>
     nodes.map(({ target, any }) => {
       const ratio = any[0]?.data?.contrastRatio ?? '';
-      return `${id} ${ratio}: ${describe(document.querySelector(target[0]))}`;
+      return `${id} ${ratio}: ${getElementLabel(document.querySelector(target[0]))}`;
     }),
   );
 
@@ -32,7 +32,8 @@ async function auditPage({ rules, minSize }) {
     .filter((control) => control.checkVisibility())
     .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
     .map(
-      (control) => `target ${control.offsetWidth}x${control.offsetHeight}: ${describe(control)}`,
+      (control) =>
+        `target ${control.offsetWidth}x${control.offsetHeight}: ${getElementLabel(control)}`,
     );
   return [...ruleFaults, ...sizeFaults];
 }

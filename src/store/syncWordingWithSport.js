@@ -7,7 +7,7 @@ import { selectSport } from './sportSelectors';
  * @param {import('@reduxjs/toolkit').EnhancedStore} store
  * @returns {() => void} Unsubscribes.
  */
-export function followPlanSport(store) {
+export function syncWordingWithSport(store) {
   let sport = selectSport(store.getState());
   setWordingSport(sport);
   return store.subscribe(() => {
