@@ -30,6 +30,15 @@ export const sendSession =
     dispatch(toastShown('toast.sessionSent'));
   };
 
+async function openShareSheet(share, file) {
+  try {
+    await share.shareFile(file);
+  } catch (cause) {
+    const error = new Error(`Sharing ${file.fileName} failed.`, { cause });
+    throw Object.assign(error, { code: 'shareFailed', facts: {} });
+  }
+}
+
 /**
  * Opens the share sheet with a session's workout file. The thunk rejects with an `ApiError`.
  *
@@ -40,9 +49,8 @@ export const exportSession =
   async (dispatch, getState, { share }) => {
     await dispatch(requireEmptyOutbox());
     const planId = selectPlanId(getState());
-    await share.shareFile(
-      await dispatch(fetchOnce('exportSession', { planId, sessionId, format })).unwrap(),
-    );
+    const file = await dispatch(fetchOnce('exportSession', { planId, sessionId, format })).unwrap();
+    await openShareSheet(share, file);
   };
 
 /**
@@ -54,5 +62,6 @@ export const exportActivity =
   (activityId) =>
   async (dispatch, _getState, { share }) => {
     await dispatch(requireEmptyOutbox());
-    await share.shareFile(await dispatch(fetchOnce('exportActivity', { activityId })).unwrap());
+    const file = await dispatch(fetchOnce('exportActivity', { activityId })).unwrap();
+    await openShareSheet(share, file);
   };
