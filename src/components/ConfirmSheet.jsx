@@ -5,9 +5,9 @@ import { Sheet } from './Sheet';
 /**
  * Asks before an action that cannot be undone.
  *
- * @param {{ title: string, body: string, confirmLabel: string, onConfirm: () => void, onCancel: () => void }} props
+ * @param {{ title: string, body: string, confirmLabel: string, isBusy?: boolean, onConfirm: () => void, onCancel: () => void, children?: import('react').ReactNode }} props
  */
-export function ConfirmSheet({ title, body, confirmLabel, onConfirm, onCancel }) {
+export function ConfirmSheet({ title, body, confirmLabel, isBusy, onConfirm, onCancel, children }) {
   const { t } = useTranslation();
   return (
     <Sheet
@@ -17,9 +17,11 @@ export function ConfirmSheet({ title, body, confirmLabel, onConfirm, onCancel })
       footer={
         <>
           <Button fill variant="secondary" label={t('common.cancel')} onPress={onCancel} />
-          <Button fill variant="danger" label={confirmLabel} onPress={onConfirm} />
+          <Button fill variant="danger" label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
         </>
       }
-    />
+    >
+      {children}
+    </Sheet>
   );
 }

@@ -3,11 +3,9 @@ import Unplug from 'lucide-react-native/icons/unplug';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { api, describeApiError } from '../../api';
+import { api } from '../../api';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { ErrorText } from '../../components/ErrorText';
 import { BackHeader } from '../../components/Header';
 import { Headline } from '../../components/Headline';
 import { ListRow } from '../../components/ListRow';
@@ -16,6 +14,7 @@ import { refreshRiderState } from '../../store';
 import { QueryFallback } from '../Loading/QueryFallback';
 import { ConnectionCard } from './ConnectionCard';
 import { HealthStoreCard } from './HealthStoreCard';
+import { UnlinkSheet } from './UnlinkSheet';
 
 const POLL_INTERVAL_MS = 1500;
 const CARD_HEIGHTS = [130, 130, 130];
@@ -29,7 +28,6 @@ export function ConnectionsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [connectionToUnlink, setConnectionToUnlink] = useState(null);
-  const [deleteConnection, { error: unlinkError }] = api.endpoints.deleteConnection.useMutation();
   const { data } = api.endpoints.listConnections.useQueryState();
   const connections = data?.connections.filter((connection) => connection.isConfigured);
   const isSyncing = Boolean(connections?.some((connection) => connection.isSyncing));
@@ -47,11 +45,6 @@ export function ConnectionsScreen({ navigation, route }) {
   const hasNoPlatforms = connections?.length === 0;
   const bodyKey = route.params?.needsDevice ? 'connections.needsDevice' : 'connections.body';
 
-  function confirmUnlink() {
-    deleteConnection({ provider: connectionToUnlink.provider });
-    setConnectionToUnlink(null);
-  }
-
   return (
     <>
       <Screen
@@ -67,7 +60,6 @@ export function ConnectionsScreen({ navigation, route }) {
             body={t('connections.noneBody')}
           />
         ) : null}
-        {unlinkError ? <ErrorText>{describeApiError(unlinkError)}</ErrorText> : null}
         {connections?.map((connection) => (
           <ConnectionCard
             key={connection.provider}
@@ -86,13 +78,7 @@ export function ConnectionsScreen({ navigation, route }) {
         </Card>
       </Screen>
       {connectionToUnlink ? (
-        <ConfirmSheet
-          title={t('connections.unlinkTitle', { name: connectionToUnlink.name })}
-          body={t('connections.unlinkBody')}
-          confirmLabel={t('connections.unlink')}
-          onConfirm={confirmUnlink}
-          onCancel={() => setConnectionToUnlink(null)}
-        />
+        <UnlinkSheet connection={connectionToUnlink} onClose={() => setConnectionToUnlink(null)} />
       ) : null}
     </>
   );

@@ -8,6 +8,8 @@ import { GuessView } from './GuessView';
 import { RevealView } from './RevealView';
 import { useGameRun } from './useGameRun';
 
+const CARD_HEIGHTS = [400, 240];
+
 /**
  * The end of a Secret Stage: the guess, then the answer. The pin is a parameter, because the city
  * picker also sets it.
@@ -30,7 +32,7 @@ export function SecretStageScreen({ navigation, route }) {
   if (!run) {
     return (
       <Screen header={<BackHeader title={t('games.modes.secret')} onBack={navigation.goBack} />}>
-        <QueryFallback query={query} />
+        <QueryFallback query={query} heights={CARD_HEIGHTS} />
       </Screen>
     );
   }

@@ -26,6 +26,7 @@ export function InviteRow({ ride, isPrimary }) {
 
   return (
     <>
+      {error ? <ErrorText>{t('groupRide.lobby.shareFailed')}</ErrorText> : null}
       <Row gap="sm" justify="space-between" wrap>
         <Stack>
           <Text variant="caption" color="secondary">
@@ -43,7 +44,6 @@ export function InviteRow({ ride, isPrimary }) {
           onPress={() => runTask(shareInvite)}
         />
       </Row>
-      {error ? <ErrorText>{t('groupRide.lobby.shareFailed')}</ErrorText> : null}
     </>
   );
 }

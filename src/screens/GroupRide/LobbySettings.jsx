@@ -17,6 +17,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { formatLoad } from '../../format';
 import { useTask } from '../../hooks/useTask';
 import { selectRider } from '../../store';
+import { spacing } from '../../theme';
 
 /**
  * The session, in this rider's watts, and the rubber band. The host can change both.
@@ -45,7 +46,7 @@ export function LobbySettings({ connection, ride, self, onChooseSession }) {
     runTask(() => connection.send('lobby:update', { hasRubberBand: isOn }));
 
   return (
-    <Card isFlush>
+    <Card isFlush style={error ? { paddingBottom: spacing.lg } : null}>
       <List>
         <SessionRow session={ride.session} onPress={canChange ? onChooseSession : undefined} />
         {canChange ? (

@@ -55,14 +55,17 @@ export function LeaveSheet({ connection, ride, self, onEnd, onClose }) {
  */
 export function EndGroupRideSheet({ connection, onClose }) {
   const { t } = useTranslation();
-  const { runTask, error } = useTask();
+  const { runTask, isBusy, error } = useTask();
   return (
     <ConfirmSheet
       title={t('groupRide.end.title')}
-      body={error ? describeApiError(error) : t('groupRide.end.body')}
+      body={t('groupRide.end.body')}
       confirmLabel={t('groupRide.end.action')}
+      isBusy={isBusy}
       onConfirm={() => runTask(() => connection.send('end').then(onClose))}
       onCancel={onClose}
-    />
+    >
+      {error ? <ErrorText>{describeApiError(error)}</ErrorText> : null}
+    </ConfirmSheet>
   );
 }

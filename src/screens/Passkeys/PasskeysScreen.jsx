@@ -59,7 +59,7 @@ export function PasskeysScreen({ navigation }) {
         header={<BackHeader title={t('passkeys.title')} onBack={navigation.goBack} />}
         footer={passkeys ? footer : null}
       >
-        <Headline titleKey="passkeys.headline" body={t('passkeys.body')} />
+        <Headline titleKey="passkeys.headline" body={canAdd ? t('passkeys.body') : undefined} />
         {passkeys ? null : <QueryFallback query={query} />}
         {passkeys?.length === 0 ? (
           <MessageState

@@ -21,7 +21,7 @@ export function ExportRow() {
         icon={Download}
         title={t('preferences.export')}
         subtitle={t(isBusy ? 'preferences.exporting' : 'preferences.exportHint')}
-        accessory={isBusy ? <ActivityIndicator color={colors.accent} /> : undefined}
+        accessory={isBusy ? <ActivityIndicator aria-hidden color={colors.accent} /> : undefined}
         onPress={isBusy ? undefined : () => runTask(() => dispatch(exportAccount()))}
       />
       {error ? <ErrorText>{describeApiError(error)}</ErrorText> : null}
