@@ -1,4 +1,4 @@
-// What the panel and the app's stand-ins share about the store, passkeys and notifications.
+// What the panel and the app's stand-ins share about the store, passkeys, notifications and failures.
 
 const CONDITIONS_KEY = 'preview:account';
 const EVENT_KEY = 'preview:accountEvent';
@@ -11,6 +11,8 @@ const DEFAULT_CONDITIONS = {
   passkeyKeys: [],
   areNotificationsAllowed: true,
   reminders: [],
+  /** Read by `addFailureSwitches`. */
+  failingMethods: [],
 };
 
 export const STORE_MODES = ['working', 'pending', 'cancelling', 'failing', 'timing out', 'absent'];

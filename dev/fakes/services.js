@@ -9,6 +9,7 @@ import {
 import { accountServices } from './accountServices';
 import { browser } from './browser';
 import { DatePicker } from './DatePicker';
+import { addFailureSwitches } from './failureSwitches';
 import { filePicker, share } from './files';
 import { createFileStorage } from './fileStorage';
 import { healthStore } from './healthStore';
@@ -26,6 +27,11 @@ function createBrowserStorage(prefix) {
     setItem: async (key, value) => localStorage.setItem(prefix + key, value),
     removeItem: async (key) => localStorage.removeItem(prefix + key),
   };
+}
+
+async function connectBluetoothDevice(deviceId, onDisconnect) {
+  const link = await rideServices.bluetooth.connect(deviceId, onDisconnect);
+  return addFailureSwitches('bluetoothLink', link, ['write']);
 }
 
 /** @type {import('../../src/platform/services').Services} */
@@ -55,16 +61,25 @@ export const services = {
     vibrate: ignoreCall,
   },
   launchScreen: { hide: () => document.getElementById('launch')?.remove() },
-  keyValueStorage: createBrowserStorage(KEY_VALUE_STORAGE_PREFIX),
+  keyValueStorage: addFailureSwitches(
+    'keyValueStorage',
+    createBrowserStorage(KEY_VALUE_STORAGE_PREFIX),
+    ['setItem'],
+  ),
   secureStorage: createBrowserStorage(SECURE_STORAGE_PREFIX),
-  fileStorage: createFileStorage(localStorage, FILE_STORAGE_PREFIX),
+  fileStorage: addFailureSwitches(
+    'fileStorage',
+    createFileStorage(localStorage, FILE_STORAGE_PREFIX),
+    ['writeFile', 'appendFile'],
+  ),
   ...accountServices,
   ...rideServices,
+  bluetooth: { ...rideServices.bluetooth, connect: connectBluetoothDevice },
   browser,
   DatePicker,
-  filePicker,
-  healthStore,
+  filePicker: addFailureSwitches('filePicker', filePicker, ['pickFiles']),
+  healthStore: addFailureSwitches('healthStore', healthStore, ['requestAccess', 'readWorkouts']),
   links,
   RouteMap,
-  share,
+  share: addFailureSwitches('share', share, ['shareFile', 'shareText']),
 };

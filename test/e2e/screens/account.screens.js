@@ -1,5 +1,6 @@
 import { openSettings, signOut, skipTodaysSession } from '../flows.js';
 import { defineTour, scrollDown } from './capture.js';
+import { setFailingMethods, waitForAlert } from './failures.js';
 import { captureQueryStates } from './queryStates.js';
 
 defineTour('profile and settings', async (phone, capture) => {
@@ -35,6 +36,20 @@ defineTour('profile and settings', async (phone, capture) => {
 
 defineTour('passkeys', async (phone, capture) => {
   await phone.launchAs('free');
+  await phone.page.route('**/v1/capabilities', async (route) => {
+    const response = await route.fetch();
+    const json = { ...(await response.json()), hasPasskeys: false, hasPush: false };
+    await route.fulfill({ response, json });
+  });
+  await phone.launch();
+  await openSettings(phone);
+  await phone.getText('Not available in this version').scrollIntoViewIfNeeded();
+  await capture('app-settings-no-push');
+  await phone.tap('Passkeys');
+  await phone.getText('Passkeys aren’t available here').waitFor();
+  await capture('passkeys-unavailable');
+  await phone.page.unrouteAll();
+  await phone.launch();
   await openSettings(phone);
   await captureQueryStates(phone, capture, {
     name: 'passkeys',
@@ -62,8 +77,22 @@ defineTour('passkeys', async (phone, capture) => {
   await phone.page.getByRole('alert').nth(1).waitFor();
   await scrollDown(phone, 2000);
   await capture('account-export-offline');
-  await phone.setOffline(false);
   await phone.goBack();
+  await phone.choose('Imperial');
+  await phone.tap('Sign out');
+  await capture('sign-out-unsynced');
+  await phone.tap('Cancel');
+  await phone.setOffline(false);
+  await phone.waitUntilSynced();
+  await phone.page.route('**/v1/account/export', () => {});
+  await phone.tap('Export all my data');
+  await capture('account-exporting');
+  await setFailingMethods(phone, ['keyValueStorage.setItem']);
+  await phone.choose('Metric');
+  await phone.getText('storage is full').waitFor();
+  await capture('toast-storage-full');
+  await setFailingMethods(phone, []);
+  await phone.getText('storage is full').waitFor({ state: 'hidden' });
   await phone.tap('Sign out');
   await capture('sign-out');
   await phone.tap('Cancel');
@@ -81,6 +110,9 @@ defineTour('purchases', async (phone, capture) => {
   await phone.tap('Profile');
   await phone.tap('Subscription');
   await capture('paywall-plans');
+  await phone.tap('Restore purchases');
+  await waitForAlert(phone);
+  await capture('paywall-nothing-to-restore');
   await phone.choose(/Yearly/);
   await phone.setAccountConditions({ storeMode: 'failing' });
   await phone.tap('Subscribe for');
@@ -89,6 +121,11 @@ defineTour('purchases', async (phone, capture) => {
   await phone.tap('Try again');
   await scrollDown(phone, 2000);
   await capture('paywall-pending');
+  await phone.setAccountConditions({ storeMode: 'working' });
+  await phone.page.route('**/v1/subscription/purchases', (route) => route.abort());
+  await phone.tap('Try again');
+  await phone.getText('The store has your purchase').waitFor();
+  await capture('paywall-unconfirmed');
   await phone.goBack();
   await phone.setSubscription('trial');
   await phone.tap('Subscription');

@@ -10,6 +10,7 @@ import {
 import { onboardWithoutFtp } from '../flows.js';
 import { CYCLING_WORDS } from '../runningFlows.js';
 import { defineTour, scrollDown } from './capture.js';
+import { captureFailedTap, waitForAlert } from './failures.js';
 import { captureQueryStates } from './queryStates.js';
 
 const MANY_HILLS = Array.from({ length: 14 }, (_, index) => ({
@@ -51,9 +52,19 @@ defineTour('course analysis', async (phone, capture) => {
   await phone.goBack();
   await phone.tap('Delete course');
   await capture('course-delete');
+  await phone.setOffline(true);
+  await phone.tap(/^Delete$/);
+  await waitForAlert(phone);
+  await capture('course-delete-failed');
+  await phone.setOffline(false);
   await phone.tap('Cancel');
   await phone.goBack();
   await capture('courses');
+  await captureFailedTap(phone, capture, {
+    name: 'courses-picker-failed',
+    methods: ['filePicker.pickFiles'],
+    buttonName: 'Choose a GPX file',
+  });
   const { courses } = await phone.fetchFromServer('/v1/courses');
   const { token } = await phone.readCredentials();
   const { id } = courses.find(({ name }) => name === 'Lakes Gran Fondo');

@@ -8,6 +8,7 @@ import {
   tapAnswer,
 } from '../gameFlows.js';
 import { defineTour, scrollDown } from './capture.js';
+import { captureQueryStates } from './queryStates.js';
 import { switchToImperial } from './units.js';
 
 async function captureBothWays(phone, capture, name) {
@@ -60,6 +61,23 @@ defineTour('games Secret Stage', async (phone, capture) => {
   await phone.tap('Continue');
   await phone.tap(/^Ridden today/i);
   await capture('games-activity');
+  await phone.setOffline(false);
+  await phone.waitUntilSynced();
+  await phone.tap(/map$/);
+  // The screen loads its run only if a sync drops the run and its ride from the cache.
+  await phone.page.route('**/v1/rider', async (route) => {
+    const response = await route.fetch();
+    const json = { ...(await response.json()), activities: [], gameRuns: [] };
+    await route.fulfill({ response, json });
+  });
+  await captureQueryStates(phone, capture, {
+    name: 'games-secret',
+    url: '**/v1/game-runs/*',
+    async open() {
+      await phone.setOffline(true);
+      await phone.setOffline(false);
+    },
+  });
 });
 
 defineTour('games Explore', async (phone, capture) => {

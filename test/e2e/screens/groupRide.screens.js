@@ -8,6 +8,7 @@ import {
   sendHostEvent,
 } from '../groupFlows.js';
 import { defineTour, scrollDown } from './capture.js';
+import { captureFailedTap, waitForAlert } from './failures.js';
 
 const SPREAD_MS = 6000;
 const LONGEST_NAME =
@@ -20,6 +21,33 @@ function renameSimulatedRider({ page }, name, newName) {
   });
 }
 
+async function captureOfflineLobbyActions(phone, capture) {
+  await phone.setOffline(true);
+  await phone.getText('You keep your place').waitFor();
+  await phone.tap('Change your name');
+  await phone.tap(/^Save$/);
+  await capture('group-name-failed');
+  await phone.tap('Change your name');
+  await phone.tap(/ TSS$/);
+  await phone.tap(/^Free ride/);
+  await capture('group-session-failed');
+  await phone.page.mouse.click(10, 10); // On the sheet's backdrop.
+  await phone.getSheet().waitFor({ state: 'hidden' });
+  await phone.tap(/^Leave$/);
+  await phone.tap(/^Leave/);
+  await capture('group-leave-failed');
+  await phone.tap('End for everyone');
+  await phone.tap('End for everyone');
+  await capture('group-end-failed');
+  await phone.tap('Cancel');
+  await phone.toggle('Rubber band');
+  await capture('group-band-failed');
+  await phone.tap('Start for everyone');
+  await capture('group-start-failed');
+  await phone.setOffline(false);
+  await phone.getText('You keep your place').waitFor({ state: 'hidden' });
+}
+
 defineTour('group ride as its host', async (phone, capture) => {
   await renameSimulatedRider(phone, 'Jonas', LONGEST_NAME);
   await phone.launchAs('subscriber');
@@ -27,17 +55,28 @@ defineTour('group ride as its host', async (phone, capture) => {
   await capture('group-today');
   await phone.tap(/^Group ride/);
   await capture('group-start');
+  await phone.page.route('**/v1/group-rides', (route) => route.abort());
+  await phone.tap('Host a group ride');
+  await waitForAlert(phone);
+  await capture('group-host-failed');
+  await phone.page.unroute('**/v1/group-rides');
   await phone.tap('Host a group ride');
   await phone.getText('Invite your friends').waitFor();
   await capture('group-lobby-name');
   await enterName(phone, 'Anna');
   await addSimulatedRiders(phone, 3);
   await capture('group-lobby');
+  await captureFailedTap(phone, capture, {
+    name: 'group-share-failed',
+    methods: ['share.shareText'],
+    buttonName: 'Share link',
+  });
   await phone.tap(/ TSS$/);
   await capture('group-session');
   await phone.getSheet().getByRole('button', { name: 'Chosen' }).click();
   await pairDevice(phone, 'Trainer');
   await capture('group-lobby-end');
+  await captureOfflineLobbyActions(phone, capture);
   await phone.tap('Start for everyone');
   await phone.getText('All together').waitFor();
   await phone.skipRideTime(900);

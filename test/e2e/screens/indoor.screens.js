@@ -8,6 +8,7 @@ import {
   startSensorRide,
 } from '../flows.js';
 import { defineTour, scrollDown } from './capture.js';
+import { captureFailedTap, FILE_WRITE_METHODS, setFailingMethods } from './failures.js';
 import { switchToImperial } from './units.js';
 
 defineTour('indoor pairing and a manual ride', async (phone, capture) => {
@@ -33,6 +34,11 @@ defineTour('indoor pairing and a manual ride', async (phone, capture) => {
   await phone.tap('Power Pedals');
   await phone.tap('Zero the meter');
   await capture('indoor-zero-offset');
+  await captureFailedTap(phone, capture, {
+    name: 'indoor-zero-offset-failed',
+    methods: ['bluetoothLink.write'],
+    buttonName: 'Zero the meter',
+  });
   await phone.tap('Forget');
   await phone.setRideConditions({ isSupported: false });
   await scrollDown(phone, -2000);
@@ -69,7 +75,18 @@ defineTour('indoor session', async (phone, capture) => {
   await phone.setRideConditions({ isTrainerTakenOver: true });
   await phone.skipRideTime(15);
   await capture('indoor-control-lost');
+  await setFailingMethods(phone, ['bluetoothLink.write']);
   await phone.tap(/^Take/);
+  await phone.skipRideTime(15);
+  await phone.getText('Shift gears').waitFor();
+  await capture('indoor-control-refused');
+  await setFailingMethods(phone, FILE_WRITE_METHODS);
+  await phone.tap(/^Take/);
+  await phone.skipRideTime(30);
+  await phone.getText('Free some space').waitFor();
+  await capture('indoor-storage-failing');
+  await setFailingMethods(phone, []);
+  await phone.skipRideTime(30);
   await phone.rotate();
   await capture('indoor-ride-landscape');
   await phone.tap('Pause');
@@ -83,6 +100,8 @@ defineTour('indoor session', async (phone, capture) => {
   await capture('indoor-dropout');
   await phone.setRideConditions({ isPoweredOn: false });
   await capture('indoor-ride-bluetooth-off');
+  await phone.setRideConditions({ isPermissionGranted: false });
+  await capture('indoor-ride-bluetooth-denied');
   await phone.setRideConditions({});
   await phone.skipRideTime(30);
   await phone.setRideConditions({ isPedalling: false });
@@ -91,21 +110,39 @@ defineTour('indoor session', async (phone, capture) => {
   await phone.setRideConditions({});
   await phone.launch();
   await capture('indoor-interrupted');
+  await captureFailedTap(phone, capture, {
+    name: 'indoor-interrupted-save-failed',
+    methods: FILE_WRITE_METHODS,
+    buttonName: /^Save/,
+  });
   await phone.tap('Resume');
   await phone.getButton('Pause').waitFor();
   await phone.skipRideTime(2900);
   await capture('indoor-complete');
   await phone.tap('Pause');
+  await capture('indoor-complete-paused');
   await phone.tap('Finish');
   await capture('indoor-finish');
+  await captureFailedTap(phone, capture, {
+    name: 'indoor-save-failed',
+    methods: FILE_WRITE_METHODS,
+    buttonName: 'Save ride',
+  });
   await phone.tap('Save ride');
   await capture('indoor-summary');
+  await phone.getText('Your device was out of reach').scrollIntoViewIfNeeded();
+  await capture('indoor-summary-dropout');
   await phone.getButton(/^Show all/).scrollIntoViewIfNeeded();
   await capture('indoor-summary-middle');
   await phone.tap(/^Show all/);
   await capture('indoor-summary-steps');
   await scrollDown(phone, 4000);
   await capture('indoor-summary-end');
+  await captureFailedTap(phone, capture, {
+    name: 'indoor-share-failed',
+    methods: ['share.shareFile'],
+    buttonName: 'Share as a FIT file',
+  });
 });
 
 defineTour('indoor free ride in miles', async (phone, capture) => {
@@ -143,6 +180,14 @@ defineTour('indoor free ride in miles', async (phone, capture) => {
 defineTour('indoor FTP test', async (phone, capture) => {
   await onboardWithoutFtp(phone);
   await startSensorRide(phone);
+  await phone.skipRideTime(90);
+  await saveRide(phone);
+  await phone.getText('No FTP from this ride').waitFor();
+  await capture('indoor-ftp-missing');
+  await phone.tap(/^Done$/);
+  await phone.tap(/^Ride indoors/);
+  await phone.tap('Start ride');
+  await phone.getButton('Pause').waitFor();
   await phone.skipRideTime(120);
   await capture('indoor-assumed-ftp');
   await skipToTestEffort(phone);

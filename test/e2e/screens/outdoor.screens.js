@@ -6,6 +6,7 @@ import {
   startFreeRun,
 } from '../outdoorFlows.js';
 import { defineTour, scrollDown } from './capture.js';
+import { FILE_WRITE_METHODS, setFailingMethods } from './failures.js';
 import { switchToImperial } from './units.js';
 
 defineTour('outdoor free run', async (phone, capture) => {
@@ -38,6 +39,8 @@ defineTour('outdoor free run', async (phone, capture) => {
   await capture('outdoor-finish');
   await phone.tap('Save run');
   await capture('outdoor-summary');
+  await phone.getText('No GPS for').scrollIntoViewIfNeeded();
+  await capture('outdoor-summary-gap');
   await scrollDown(phone, 700);
   await capture('outdoor-summary-splits');
 });
@@ -59,6 +62,10 @@ defineTour('outdoor guided ride and free run in miles', async (phone, capture) =
   await capture('outdoor-ride-warm-up');
   await phone.skipRideTime(900);
   await capture('outdoor-ride');
+  await phone.setRideConditions({ isPoweredOn: false });
+  await phone.skipRideTime(10);
+  await capture('outdoor-sensor-waiting');
+  await phone.setRideConditions({});
   await phone.tap(/^Pause$/);
   await capture('outdoor-paused');
   await phone.tap('Resume');
@@ -71,6 +78,13 @@ defineTour('outdoor guided ride and free run in miles', async (phone, capture) =
   await startFreeRun(phone);
   await phone.skipRideTime(700);
   await capture('outdoor-run-imperial');
+  await setOutdoorConditions(phone, { access: 'denied' });
+  await phone.skipRideTime(30);
+  await capture('outdoor-access-lost');
+  await setFailingMethods(phone, FILE_WRITE_METHODS);
+  await phone.skipRideTime(30);
+  await phone.getText('Free some space').waitFor();
+  await capture('outdoor-storage-failing');
 });
 
 defineTour('outdoor timed run', async (phone, capture) => {
@@ -90,4 +104,18 @@ defineTour('outdoor timed run', async (phone, capture) => {
   await phone.launch();
   await phone.getText('Your run was interrupted').waitFor();
   await capture('outdoor-interrupted');
+  await phone.tap(/^Save/);
+  await capture('outdoor-summary-timed');
+  await phone.tap(/^Done$/);
+  await setOutdoorConditions(phone, { reception: 'none' });
+  await openOutdoorSetup(phone, 'session');
+  await pairSensors(phone, ['Power meter']);
+  await phone.tap('Start ride');
+  await phone.getButton(/^Pause$/).waitFor();
+  await phone.skipRideTime(10);
+  await phone.setRideConditions({ isPoweredOn: false });
+  await phone.skipRideTime(120);
+  await saveRecording(phone, 'ride');
+  await phone.getText('out of reach for most').scrollIntoViewIfNeeded();
+  await capture('outdoor-summary-unmeasured');
 });

@@ -44,6 +44,10 @@ defineTour('races: calendar and entry', async (phone, capture) => {
   await capture('races-session');
   await scrollDown(phone, 600);
   await capture('races-session-end');
+  await phone.setOffline(true);
+  await phone.tap('Send to device');
+  await phone.page.getByRole('alert').scrollIntoViewIfNeeded();
+  await capture('races-session-offline');
 });
 
 defineTour('races: by hand', async (phone, capture) => {

@@ -8,6 +8,7 @@ import {
   switchRecoveryOn,
 } from '../recoveryFlows.js';
 import { defineTour, scrollDown } from './capture.js';
+import { captureFailedTap, setFailingMethods, waitForAlert } from './failures.js';
 import { captureQueryStates } from './queryStates.js';
 
 async function returnToToday(phone) {
@@ -81,6 +82,14 @@ defineTour('recovery files', async (phone, capture) => {
   await phone.launchAs('subscriber');
   await switchRecoveryOn(phone, 'noData');
   await capture('recovery-empty');
+  await phone.tap('Import a file');
+  const sleepBuffer = Buffer.from('date,sleepSecs\n2027-03-08,25200\n2027-03-09,26100');
+  await phone.pickFiles('Choose a file', [{ name: 'sleep.csv', buffer: sleepBuffer }]);
+  await phone.tap('Save 2 days');
+  await phone.getText('A status needs both').waitFor();
+  await phone.getText('Recovery days saved').waitFor({ state: 'hidden' });
+  await capture('recovery-incomplete');
+  await phone.tap('Sources and privacy');
   await importRecoveryFile(phone, 9);
   await phone.getText('Recovery days saved').waitFor({ state: 'hidden' });
   await capture('recovery-calibrating');
@@ -94,9 +103,24 @@ defineTour('recovery files', async (phone, capture) => {
   await phone.pickFiles('Choose a file', [{ name: 'february.csv', buffer }]);
   await phone.getText('either way round').waitFor();
   await capture('recovery-import-error');
+  await captureFailedTap(phone, capture, {
+    name: 'recovery-import-picker-failed',
+    methods: ['filePicker.pickFiles'],
+    buttonName: 'Choose a file',
+  });
+  const heldRoutes = [];
+  await phone.page.route('**/v1/recovery/previews*', (route) => heldRoutes.push(route));
   await phone.pickFiles('Choose a file', [buildRecoveryFile(200)]);
+  await capture('recovery-import-loading');
+  await Promise.all(heldRoutes.map((route) => route.continue()));
+  await phone.page.unrouteAll();
   await phone.getText('days found').waitFor();
   await capture('recovery-preview');
+  await phone.setOffline(true);
+  await phone.tap('Save 180 days');
+  await waitForAlert(phone);
+  await capture('recovery-save-failed');
+  await phone.setOffline(false);
   await phone.tap('Save 180 days');
   await phone.getText('Close to').waitFor();
   await phone.getText('Recovery days saved').waitFor({ state: 'hidden' });
@@ -120,7 +144,19 @@ defineTour('recovery locked and health workouts', async (phone, capture) => {
   await returnToToday(phone);
   await setHealthStoreMode(phone, 'noData');
   await openConnections(phone);
+  await setFailingMethods(phone, ['healthStore.requestAccess']);
+  await phone.tap('Connect Apple Health');
+  await phone.getText('isn’t available on this phone').scrollIntoViewIfNeeded();
+  await scrollDown(phone, 3000);
+  await capture('connections-health-unavailable');
+  await setFailingMethods(phone, []);
   await phone.tap('Connect Apple Health');
   await phone.getText('No recent runs').waitFor();
   await capture('connections-health-empty');
+  await setFailingMethods(phone, ['healthStore.readWorkouts']);
+  await phone.tap('Read now');
+  await phone.getText('The last read didn’t finish').waitFor();
+  await capture('connections-health-failed');
+  await phone.setOffline(true);
+  await capture('connections-health-offline');
 });

@@ -8,6 +8,7 @@ import {
 } from '../flows.js';
 import { buildFitFile } from '../rideFiles.js';
 import { defineTour, scrollDown } from './capture.js';
+import { captureFailedTap, waitForAlert } from './failures.js';
 import { captureQueryStates } from './queryStates.js';
 
 const LONG_NAME =
@@ -98,6 +99,11 @@ defineTour('import', async (phone, capture) => {
   await capture('progress-locked');
   await openImport(phone);
   await capture('import');
+  await captureFailedTap(phone, capture, {
+    name: 'import-picker-failed',
+    methods: ['filePicker.pickFiles'],
+    buttonName: 'Choose files',
+  });
   const ride = buildFitFile({ start: '2027-03-08T06:00:00Z', powerW: null });
   const heldRoutes = [];
   await phone.page.route('**/v1/imports/*', (route) => heldRoutes.push(route));
@@ -157,6 +163,16 @@ defineTour('connections and export', async (phone, capture) => {
   await openTodaysSession(phone);
   await phone.tap('Export');
   await capture('export');
+  await captureFailedTap(phone, capture, {
+    name: 'export-failed',
+    methods: ['share.shareFile'],
+    buttonName: 'For bike computers',
+  });
+  await phone.launch();
+  await openTodaysSession(phone);
+  await phone.tap('Send to device');
+  await phone.getText('To send a session').waitFor();
+  await capture('connections-needs-device');
   await captureQueryStates(phone, capture, {
     name: 'connections',
     url: '**/v1/connections',
@@ -175,7 +191,21 @@ defineTour('connections and export', async (phone, capture) => {
   await capture('connections-linked');
   await phone.tap('Unlink');
   await capture('connections-unlink');
+  await phone.setOffline(true);
+  await phone.tap('Unlink');
+  await waitForAlert(phone);
+  await capture('connections-unlink-failed');
   await phone.tap('Cancel');
+  await phone.setOffline(false);
+  await phone.callApi('/dev/providers/bikeComputerA', { body: { mode: 'failing' } });
+  await phone.tap('Sync now');
+  await phone.getText('Peakward keeps trying').waitFor();
+  await capture('connections-platform-failing');
+  await phone.setOffline(true);
+  await phone.tap('Sync now');
+  await waitForAlert(phone);
+  await capture('connections-sync-failed');
+  await phone.setOffline(false);
   await phone.page
     .getByRole('button', { name: /^Link (?!again)/ })
     .first()

@@ -129,6 +129,13 @@ defineTour('running: a pace test', async (phone, capture) => {
   await finishOnboarding(phone);
   await phone.tap('Start run');
   await phone.tap('Start run');
+  await phone.skipRideTime(90);
+  await saveRecording(phone, 'run');
+  await phone.getText('No pace from this test').waitFor();
+  await capture('run-test-missing');
+  await phone.tap(/^Done$/);
+  await phone.tap('Start run');
+  await phone.tap('Start run');
   await phone.tap('Skip this step');
   await phone.skipRideTime(780);
   await capture('run-test');

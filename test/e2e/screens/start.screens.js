@@ -1,6 +1,8 @@
 import { fillFitness, fillGoal, finishOnboarding, requestCode } from '../flows.js';
+import { buildFitFile } from '../rideFiles.js';
 import { defineTour, scrollDown } from './capture.js';
 
+const PAST_DEFAULT_GOAL_DAY_COUNT = 13 * 7;
 const LONG_EMAIL = 'alexandra.featherstonehaugh-montgomery@three-counties-cycling-club.example.com';
 
 defineTour('sign-in and onboarding', async (phone, capture) => {
@@ -66,6 +68,29 @@ defineTour('a stretching custom goal without an FTP', async (phone, capture) => 
   await phone.tap('race-day form');
   await scrollDown(phone, 420);
   await capture('taper-warnings');
+  await phone.goBack();
+  await phone.tap('Mark as done');
+  await phone.tap('Save ride');
+  await phone.getText('Ride saved.').waitFor({ state: 'hidden' });
+  await phone.getButton('Enter my FTP').scrollIntoViewIfNeeded();
+  await capture('today-test-ridden');
+
+  await phone.launchAs('new');
+  await fillGoal(phone);
+  await phone.tap('Continue');
+  await fillFitness(phone);
+  await phone.tap('Import them');
+  await phone.pickFiles('Choose files', [buildFitFile({ start: '2027-03-07T09:00:00Z' })]);
+  await phone.tap(/^Done$/);
+  await phone.getText('From your 1 ride').scrollIntoViewIfNeeded();
+  await capture('onboarding-history');
+  for (let count = 0; count < 3; count += 1) await phone.tap('Continue');
+  await phone.getButton('Start my plan').waitFor();
+  await phone.advanceDate(PAST_DEFAULT_GOAL_DAY_COUNT);
+  await phone.getText('Your goal’s date has passed').waitFor();
+  await capture('onboarding-goal-passed');
+  await phone.tap('Start my plan');
+  await phone.getText('Every week counts back').waitFor();
 });
 
 defineTour('first load', async (phone, capture) => {
