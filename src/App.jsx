@@ -6,7 +6,7 @@ import { Provider, useSelector } from 'react-redux';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ServicesContext, useServices } from './platform/services';
 import { CrashBoundary } from './screens/Crash/CrashBoundary';
-import { createStore, followPlanSport, selectPreferences, watchDevice } from './store';
+import { createStore, syncWordingWithSport, selectPreferences, watchDevice } from './store';
 import { FONT_FILES, ThemeProvider } from './theme';
 
 /**
@@ -19,7 +19,7 @@ export function App({ services }) {
   const [store] = useState(() => createStore(services));
 
   useEffect(() => watchDevice(store, services), [store, services]);
-  useEffect(() => followPlanSport(store), [store]);
+  useEffect(() => syncWordingWithSport(store), [store]);
 
   return (
     <GestureHandlerRootView>

@@ -74,7 +74,7 @@ function MapDrawing(props) {
   const left = focusX + camera.x - size.width / zoom / 2;
   const top = focusY + camera.y - size.height / zoom / 2;
 
-  function pan({ buttons, movementX, movementY }) {
+  function panCamera({ buttons, movementX, movementY }) {
     if (!buttons) return;
     dragDistancePx.current += Math.hypot(movementX, movementY);
     setCamera(({ x, y }) => ({ x: x - movementX / zoom, y: y - movementY / zoom, zoom }));
@@ -104,7 +104,7 @@ function MapDrawing(props) {
       ref={listenForZoom}
       viewBox={`${left} ${top} ${size.width / zoom} ${size.height / zoom}`}
       onPointerDown={() => (dragDistancePx.current = 0)}
-      onPointerMove={pan}
+      onPointerMove={panCamera}
       onClick={reportTap}
       style={{ width: '100%', height: '100%', background: colors.accentTint }}
     >

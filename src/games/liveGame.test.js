@@ -17,7 +17,7 @@ const JOURNAL_PATH = getRidePath('rider-1', 'journals', 'ride-1');
 async function startGame(mode, { route = ROUTE, ...options } = {}) {
   const simulation = await startRide({ steps: STEPS, ...options });
   const game = createLiveGame(simulation.ride, { mode, route });
-  game.followRide();
+  game.subscribeToRide();
   return { ...simulation, game };
 }
 

@@ -21,7 +21,7 @@ let files;
 let store;
 
 const advanceTime = () => jest.advanceTimersByTimeAsync(100);
-const select = (selector) => selector(store.getState());
+const selectFromStore = (selector) => selector(store.getState());
 const readSentBodies = () =>
   Promise.all(
     services.http.fetch.mock.calls
@@ -71,18 +71,18 @@ afterEach(() => jest.clearAllTimers());
 test('a finished file that the outbox lacks is queued at launch, without its samples', async () => {
   await launchApp({ isOnline: false });
 
-  expect(select(selectActivities)).toMatchObject([
+  expect(selectFromStore(selectActivities)).toMatchObject([
     { id: 'ride-1', hasSamples: true, normPowerW: 200 },
   ]);
-  expect(select(selectPendingCommands)).toMatchObject([{ rideId: 'ride-1' }]);
-  expect(select(selectPendingCommands)[0].payload).not.toHaveProperty('samples');
+  expect(selectFromStore(selectPendingCommands)).toMatchObject([{ rideId: 'ride-1' }]);
+  expect(selectFromStore(selectPendingCommands)[0].payload).not.toHaveProperty('samples');
 });
 
 test('a queued ride is not queued again at the next launch', async () => {
   await launchApp({ isOnline: false });
   await launchApp({ isOnline: false });
 
-  expect(select(selectPendingCommands)).toHaveLength(1);
+  expect(selectFromStore(selectPendingCommands)).toHaveLength(1);
 });
 
 test('a ride is sent once with its samples, and its file is then deleted', async () => {
@@ -110,7 +110,7 @@ test('a file that cannot be read keeps its command', async () => {
   await launchApp();
 
   expect(await readSentBodies()).toEqual([]);
-  expect(select(selectPendingCommands)).toHaveLength(1);
+  expect(selectFromStore(selectPendingCommands)).toHaveLength(1);
 });
 
 describe('a refused ride', () => {
@@ -124,7 +124,7 @@ describe('a refused ride', () => {
     store.dispatch(refreshRiderState());
     await launchApp();
 
-    expect(select(selectRefusedRides)).toMatchObject([{ id: 'ride-1' }]);
+    expect(selectFromStore(selectRefusedRides)).toMatchObject([{ id: 'ride-1' }]);
     expect(await readSentBodies()).toHaveLength(1);
   });
 
@@ -135,7 +135,7 @@ describe('a refused ride', () => {
     const [refused, retried] = await readSentBodies();
     expect(retried.samples).toEqual(refused.samples);
     expect(retried.commandId).not.toBe(refused.commandId);
-    expect(select(selectRefusedRides)).toEqual([]);
+    expect(selectFromStore(selectRefusedRides)).toEqual([]);
   });
 
   test('can be discarded', async () => {
@@ -153,7 +153,7 @@ describe('paired devices', () => {
 
     await launchApp();
 
-    expect(select(selectPairedDevices)).toEqual(pairedDevices);
+    expect(selectFromStore(selectPairedDevices)).toEqual(pairedDevices);
   });
 
   test('are empty in a cache that predates them', async () => {
@@ -165,7 +165,7 @@ describe('paired devices', () => {
 
     await launchApp({ isOnline: false });
 
-    expect(select(selectPairedDevices)).toEqual({});
+    expect(selectFromStore(selectPairedDevices)).toEqual({});
     expect(store.getState().rider.plan).not.toBeNull();
   });
 });

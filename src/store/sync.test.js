@@ -32,7 +32,7 @@ async function launchApp() {
   services.http.fetch.mockClear();
 }
 
-const select = (selector) => selector(store.getState());
+const selectFromStore = (selector) => selector(store.getState());
 const readSentBodies = () =>
   Promise.all(
     services.http.fetch.mock.calls
@@ -53,8 +53,8 @@ test('a replan shows at once while offline', () => {
   store.dispatch(connectionChanged(false));
   store.dispatch(applyTrigger(ILLNESS));
 
-  expect(select(selectPlan).illnesses).toHaveLength(1);
-  expect(select(selectCurrentReport).cause).toEqual(ILLNESS);
+  expect(selectFromStore(selectPlan).illnesses).toHaveLength(1);
+  expect(selectFromStore(selectCurrentReport).cause).toEqual(ILLNESS);
 });
 
 test.each([
@@ -69,14 +69,14 @@ test.each([
   const ride = { id: 'ride-1', source: 'manual', sport: 'cycle', durationS: 3600, normPowerW: 200 };
   store.dispatch(saveActivity({ ...ride, start: `${date}T12:00:00Z` }));
 
-  expect(select(selectActivities)).toMatchObject([{ ftpW: expectedFtpW }]);
+  expect(selectFromStore(selectActivities)).toMatchObject([{ ftpW: expectedFtpW }]);
 });
 
 test('a refused trigger queues no command', () => {
   store.dispatch(applyTrigger({ type: 'skipSession', sessionId: 'unknown' }));
 
-  expect(select(selectCurrentReport).refusal.code).toBe('unknownSession');
-  expect(select(selectPendingCommands)).toEqual([]);
+  expect(selectFromStore(selectCurrentReport).refusal.code).toBe('unknownSession');
+  expect(selectFromStore(selectPendingCommands)).toEqual([]);
 });
 
 test('queued commands are sent in order with the date they were raised on', async () => {
@@ -98,8 +98,8 @@ test('a refused command is reported and does not block the next', async () => {
   store.dispatch(updateProfile({ ftpW: 270 }));
   await advanceTime();
 
-  expect(select(selectCurrentReport).refusal.code).toBe('planReplaced');
-  expect(select(selectPendingCommands)).toEqual([]);
+  expect(selectFromStore(selectCurrentReport).refusal.code).toBe('planReplaced');
+  expect(selectFromStore(selectPendingCommands)).toEqual([]);
 });
 
 test('a server fault keeps the command and retries it under the same id', async () => {
@@ -110,7 +110,7 @@ test('a server fault keeps the command and retries it under the same id', async 
   const bodies = await readSentBodies();
   expect(bodies.length).toBeGreaterThan(3);
   expect(new Set(bodies.map((body) => body.commandId))).toEqual(
-    new Set([select(selectPendingCommands)[0].commandId]),
+    new Set([selectFromStore(selectPendingCommands)[0].commandId]),
   );
 });
 
@@ -123,7 +123,7 @@ test('a command that only ever faults is reported and stops blocking the outbox'
   store.dispatch(applyTrigger(ILLNESS));
   await advanceTime(600_000);
 
-  expect(select(selectPendingCommands)).toEqual([]);
+  expect(selectFromStore(selectPendingCommands)).toEqual([]);
   expect(store.getState().feedback.reports.map((report) => report.refusal?.code)).toContain(
     'internalError',
   );
@@ -134,7 +134,7 @@ test('an outage of the whole server never drops a command', async () => {
   store.dispatch(applyTrigger(ILLNESS));
   await advanceTime(3_600_000);
 
-  expect(select(selectPendingCommands)).toHaveLength(1);
+  expect(selectFromStore(selectPendingCommands)).toHaveLength(1);
 });
 
 test('one fault at the end of a long outage does not drop a command', async () => {
@@ -149,7 +149,7 @@ test('one fault at the end of a long outage does not drop a command', async () =
   store.dispatch(refreshRiderState());
   await advanceTime(30_000);
 
-  expect(select(selectPendingCommands)).toHaveLength(1);
+  expect(selectFromStore(selectPendingCommands)).toHaveLength(1);
 });
 
 test("a captive portal's 403 is not taken for a refusal", async () => {
@@ -159,7 +159,7 @@ test("a captive portal's 403 is not taken for a refusal", async () => {
   store.dispatch(applyTrigger(ILLNESS));
   await advanceTime(10_000);
 
-  expect(select(selectPendingCommands)).toHaveLength(1);
+  expect(selectFromStore(selectPendingCommands)).toHaveLength(1);
 });
 
 test('a request is aborted after 15 seconds', async () => {
@@ -189,8 +189,8 @@ test('a local change made during a fetch is not hidden by its answer', async () 
   store.dispatch(refreshRiderState());
   await advanceTime(4500);
 
-  expect(select(selectSyncError).code).toBe('offline');
-  expect(select(selectPlan).illnesses).toHaveLength(1);
+  expect(selectFromStore(selectSyncError).code).toBe('offline');
+  expect(selectFromStore(selectPlan).illnesses).toHaveLength(1);
 });
 
 test('a plan changed on another phone is adopted, and the difference is shown', async () => {
@@ -202,8 +202,8 @@ test('a plan changed on another phone is adopted, and the difference is shown', 
   store.dispatch(refreshRiderState());
   await advanceTime();
 
-  expect(select(selectPlan)).toEqual(plan);
-  expect(select(selectCurrentReport)).toMatchObject({ cause: { type: 'sync' }, changes });
+  expect(selectFromStore(selectPlan)).toEqual(plan);
+  expect(selectFromStore(selectCurrentReport)).toMatchObject({ cause: { type: 'sync' }, changes });
 });
 
 test('a new day finds the missed session while offline', async () => {
@@ -211,19 +211,19 @@ test('a new day finds the missed session while offline', async () => {
   store.dispatch(dateChanged('2027-03-03'));
   await advanceTime();
 
-  expect(select(selectPlan).sessions[0].status).toBe('missed');
+  expect(selectFromStore(selectPlan).sessions[0].status).toBe('missed');
 });
 
 test('the plan and the outbox survive a restart', async () => {
   services.http.fetch.mockRejectedValue(new TypeError('Network request failed'));
   store.dispatch(applyTrigger(ILLNESS));
-  const plan = select(selectPlan);
+  const plan = selectFromStore(selectPlan);
   await advanceTime();
 
   await launchApp();
 
-  expect(select(selectPlan)).toEqual(plan);
-  expect(select(selectPendingCommands)).toHaveLength(1);
+  expect(selectFromStore(selectPlan)).toEqual(plan);
+  expect(selectFromStore(selectPendingCommands)).toHaveLength(1);
 });
 
 describe('after a refused token', () => {
@@ -235,7 +235,7 @@ describe('after a refused token', () => {
   });
 
   test('the session ends and the token is deleted', async () => {
-    expect(select(selectUserId)).toBeNull();
+    expect(selectFromStore(selectUserId)).toBeNull();
     expect(await services.secureStorage.getItem(CREDENTIALS_KEY)).toBeNull();
   });
 
@@ -251,7 +251,7 @@ describe('after a refused token', () => {
     store.dispatch(signedIn({ token: 'token-2', userId: 'rider-2' }));
     await advanceTime();
 
-    expect(select(selectPlan)).toBeNull();
+    expect(selectFromStore(selectPlan)).toBeNull();
     expect(await readSentBodies()).toEqual([]);
   });
 });

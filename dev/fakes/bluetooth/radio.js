@@ -74,7 +74,7 @@ export function createSimulatedRadio(clock) {
       .forEach(({ id, name, serviceUuids }) => onFound({ id, name, serviceUuids }));
   }
 
-  async function connect(deviceId, onDisconnect) {
+  async function connectDevice(deviceId, onDisconnect) {
     const peripheral = findPeripheral(deviceId);
     if (!peripheral || !isReachable(peripheral)) throw new Error(`${deviceId} is out of range.`);
     const link = { onDisconnect, listenerByUuid: new Map() };
@@ -101,7 +101,7 @@ export function createSimulatedRadio(clock) {
 
   return {
     transport: {
-      connect,
+      connect: connectDevice,
       disconnect: async (deviceId) => closeLink(findPeripheral(deviceId)),
       requestPermission: async () => reportState(),
       subscribeToState(onChange) {

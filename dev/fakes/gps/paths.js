@@ -17,9 +17,9 @@ export function createLoop(vertices) {
     const lapM = distanceM % endsM.at(-1);
     const index = endsM.findIndex((endM) => endM > lapM);
     const share = (lapM - endsM[index - 1]) / (endsM[index] - endsM[index - 1]);
-    const interpolate = (axis) =>
+    const interpolateAxis = (axis) =>
       points[index - 1][axis] * (1 - share) + points[index][axis] * share;
-    return { eastM: interpolate(0), northM: interpolate(1) };
+    return { eastM: interpolateAxis(0), northM: interpolateAxis(1) };
   };
 }
 

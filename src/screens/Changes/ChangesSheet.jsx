@@ -33,7 +33,7 @@ export function ChangesSheet({ report, onClose }) {
   // The rebuilt rows come after weeks of missed ones, where a long diff folds them away.
   const rebuildReason = findLatestRebuildReason(report.changes);
 
-  function undo() {
+  function undoAndClose() {
     onClose();
     dispatch(undoChange(report.undo));
   }
@@ -51,7 +51,12 @@ export function ChangesSheet({ report, onClose }) {
       footer={
         <>
           {report.undo ? (
-            <Button variant="secondary" icon={Undo} label={t('changes.undo')} onPress={undo} />
+            <Button
+              variant="secondary"
+              icon={Undo}
+              label={t('changes.undo')}
+              onPress={undoAndClose}
+            />
           ) : null}
           <Button fill label={t('common.done')} onPress={onClose} />
         </>

@@ -16,15 +16,17 @@ export function ReportHost() {
   const rider = useSelector(selectRider);
   if (!report) return null;
 
-  const dismiss = () => dispatch(reportDismissed(report.id));
-  if (!report.refusal) return <ChangesSheet key={report.id} report={report} onClose={dismiss} />;
+  const dismissReport = () => dispatch(reportDismissed(report.id));
+  if (!report.refusal) {
+    return <ChangesSheet key={report.id} report={report} onClose={dismissReport} />;
+  }
   return (
     <Sheet
       key={report.id}
       eyebrow={t(report.operationId ? 'changes.refusedBySync' : 'changes.refusedEyebrow')}
       title={t(`changes.refusedTitles.${report.operationId ?? 'local'}`)}
-      onClose={dismiss}
-      footer={<Button fill label={t('common.gotIt')} onPress={dismiss} />}
+      onClose={dismissReport}
+      footer={<Button fill label={t('common.gotIt')} onPress={dismissReport} />}
     >
       <Text>{describeApiError(report.refusal, rider)}</Text>
       {report.trigger?.type === 'addRace' ? (

@@ -7,12 +7,12 @@ import { formatMessageFacts } from './formatMessageFacts';
 
 const joinSentences = (sentences) => sentences.filter(Boolean).join(' ');
 
-function translate(key, facts, rider) {
+function translateFacts(key, facts, rider) {
   return t(`coachFeed.briefing.${key}`, formatMessageFacts(facts, rider));
 }
 
 function describeForm({ form }, rider) {
-  return translate(`form.${form.verdict}`, form, rider);
+  return translateFacts(`form.${form.verdict}`, form, rider);
 }
 
 function describePacing(facts, rider) {
@@ -22,8 +22,8 @@ function describePacing(facts, rider) {
   }
   return joinSentences([
     course?.finish
-      ? translate('pacing.course', course.finish, rider)
-      : translate('pacing.even', facts, rider),
+      ? translateFacts('pacing.course', course.finish, rider)
+      : translateFacts('pacing.even', facts, rider),
     course && describeDecision(course, rider.units),
     course?.climbs.length > 0 && !course.finish && t('coachFeed.briefing.pacing.byEffort'),
     isCourseMissing && t('coachFeed.briefing.pacing.courseMissing'),
@@ -33,8 +33,8 @@ function describePacing(facts, rider) {
 function describeFuelling({ fuelling }, rider) {
   if (!fuelling) return t('coachFeed.briefing.fuelling.none');
   return joinSentences([
-    translate('fuelling.rate', fuelling, rider),
-    fuelling.practisedCarbsGPerHour && translate('fuelling.practised', fuelling, rider),
+    translateFacts('fuelling.rate', fuelling, rider),
+    fuelling.practisedCarbsGPerHour && translateFacts('fuelling.practised', fuelling, rider),
   ]);
 }
 
@@ -43,8 +43,8 @@ function describeWarmup({ setting, warmup }, rider) {
   const facts = { ...warmup, ...warmup.workout, count: warmup.workout.repetitionCount };
   const runKey = facts.count > 0 ? 'run' : 'jog';
   return joinSentences([
-    translate(`warmup.${setting === 'run' ? runKey : 'ride'}`, facts, rider),
-    translate('warmup.gap', facts, rider),
+    translateFacts(`warmup.${setting === 'run' ? runKey : 'ride'}`, facts, rider),
+    translateFacts('warmup.gap', facts, rider),
   ]);
 }
 
@@ -95,7 +95,7 @@ export function describeBriefing(facts, rider) {
     warmup: describeWarmup(facts, rider),
     checklist: facts.checklist.map((item) => ({
       item,
-      label: translate(`checklist.${item}`, facts.fuelling ?? {}, rider),
+      label: translateFacts(`checklist.${item}`, facts.fuelling ?? {}, rider),
     })),
   };
 }

@@ -76,14 +76,14 @@ function getActivityTitle({ records, previousLongestS, comparison }) {
 
 function describeActivity(facts, rider) {
   const { records, previousLongestS, comparison } = facts;
-  const translate = (key, values) =>
+  const translateRideText = (key, values) =>
     t(`coachFeed.activity.${key}`, formatMessageFacts(values, rider));
   return {
     title: getActivityTitle(facts),
     sentences: [
-      ...records.map((record) => translate('record', record)),
-      previousLongestS && translate('longest', facts),
-      comparison && translate(`verdicts.${comparison.verdict}`, comparison),
+      ...records.map((record) => translateRideText('record', record)),
+      previousLongestS && translateRideText('longest', facts),
+      comparison && translateRideText(`verdicts.${comparison.verdict}`, comparison),
     ],
   };
 }

@@ -25,8 +25,8 @@ async function renderGameRun({ cachedRuns = [], serverRun = null }) {
   );
   const store = createStore(services);
   await advanceTime();
-  const wrapper = ({ children }) => <Provider store={store}>{children}</Provider>;
-  const { result } = renderHook(() => useGameRun('ride'), { wrapper });
+  const StoreProvider = ({ children }) => <Provider store={store}>{children}</Provider>;
+  const { result } = renderHook(() => useGameRun('ride'), { wrapper: StoreProvider });
   await advanceTime();
   return result.current;
 }

@@ -1,3 +1,4 @@
+import { findSettingsErrors } from '@peakward/training';
 import { useFocusEffect } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -16,7 +17,7 @@ import { FitnessFields } from '../../forms/plan/FitnessFields';
 import { GoalFields } from '../../forms/plan/GoalFields';
 import { toProfile, toSettings } from '../../forms/plan/planFormValues';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { startPlan, updateProfile } from '../../store';
+import { selectToday, startPlan, updateProfile } from '../../store';
 import { BiggestWeekCard } from './BiggestWeekCard';
 import { HistoryCard } from './HistoryCard';
 import { SeasonPreview } from './SeasonPreview';
@@ -89,8 +90,14 @@ export function OnboardingScreen({ navigation }) {
   }
 
   function submitPlan() {
+    const settings = toSettings(form.getValues());
+    // The goal date can pass while the form stays open.
+    if (findSettingsErrors(settings, selectToday(store.getState())).length > 0) {
+      setStepIndex(0);
+      return;
+    }
     if (!isFirstPlan) saveProfile();
-    dispatch(startPlan(toSettings(form.getValues())));
+    dispatch(startPlan(settings));
     allowLeaving();
     if (!isFirstPlan) navigation.popTo('Tabs', { screen: 'Today' });
   }
