@@ -6,6 +6,7 @@ import { Provider, useSelector } from 'react-redux';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ServicesContext, useServices } from './platform/services';
 import { CrashBoundary } from './screens/Crash/CrashBoundary';
+import { InviteLinkListener } from './screens/GroupRide/pendingInvite';
 import { createStore, syncWordingWithSport, selectPreferences, watchDevice } from './store';
 import { FONT_FILES, ThemeProvider } from './theme';
 
@@ -25,6 +26,8 @@ export function App({ services }) {
     <GestureHandlerRootView>
       <ServicesContext value={services}>
         <Provider store={store}>
+          {/* Outside the boundary, so that recovering from a crash does not reopen the link. */}
+          <InviteLinkListener />
           <PreferredTheme>
             {areFontsLoaded || fontError ? (
               <CrashBoundary>

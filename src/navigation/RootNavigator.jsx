@@ -31,7 +31,7 @@ import { GlossarySheet } from '../screens/Glossary/GlossarySheet';
 import { GroupInviteScreen } from '../screens/GroupRide/GroupInviteScreen';
 import { GroupLobbyScreen } from '../screens/GroupRide/GroupLobbyScreen';
 import { GroupRideScreen } from '../screens/GroupRide/GroupRideScreen';
-import { useInviteLinks } from '../screens/GroupRide/pendingInvite';
+
 import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { ImportScreen } from '../screens/Import/ImportScreen';
 import { LicencesScreen } from '../screens/Licences/LicencesScreen';
@@ -182,7 +182,7 @@ export function RootNavigator() {
   const stage = useSelector(selectStage);
   const isRideOpen = useSelector(selectIsRideOpen);
   const hasCacheReadFailed = useSelector(selectCacheReadFailureCount) > 0;
-  useInviteLinks(stage !== 'restoring');
+
   if (stage === 'restoring') return hasCacheReadFailed ? <CacheErrorScreen /> : null;
 
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;

@@ -17,7 +17,7 @@ export { findClimbs } from './course/findClimbs.js';
 export {
   attachCourse,
   canAttachCourse,
-  carryCourseOver,
+  preserveCourse,
   detachCourse,
 } from './course/goalCourse.js';
 export { interpolateAltitudeM, sliceProfile } from './course/profile.js';

@@ -28,8 +28,7 @@ export function ChartSurface({ summary, height, onScrub, children }) {
     .onUpdate(trackTouch)
     .onFinalize(() => setTouchX(null));
 
-  // A screen that is covered by another reports a width of 0; its chart keeps the last one.
-  const handleLayout = ({ nativeEvent }) => setWidth(nativeEvent.layout.width || width);
+  const handleLayout = ({ nativeEvent }) => setWidth(nativeEvent.layout.width);
 
   return (
     <GestureDetector gesture={scrub} touchAction="pan-y">

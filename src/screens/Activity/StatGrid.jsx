@@ -15,8 +15,7 @@ export function StatGrid({ children }) {
   const [maxContentWidth, setMaxContentWidth] = useState(0);
   const isOverflowing = maxContentWidth > gridWidth / MAX_COLUMN_COUNT;
 
-  // A screen that is covered by another reports a width of 0.
-  const measureGrid = ({ nativeEvent }) => setGridWidth(nativeEvent.layout.width || gridWidth);
+  const measureGrid = ({ nativeEvent }) => setGridWidth(nativeEvent.layout.width);
 
   function measureContent({ nativeEvent: { layout } }) {
     setMaxContentWidth((width) => Math.max(width, layout.width));

@@ -41,3 +41,14 @@ test('after a crash, Today offers to resume the ride', async () => {
 
   expect(await screen.findByRole('button', { name: /Resume/ })).toBeOnTheScreen();
 });
+
+test('recovering from a crash does not read the launch link again', async () => {
+  const { services, advanceSeconds } = await startRideInApp();
+  const getInitialUrl = jest.spyOn(services.links, 'getInitialUrl');
+  await advanceSeconds(metricTiles.CRASH_AT_S);
+
+  await pressButton('Back to Today');
+
+  await screen.findByRole('button', { name: /Resume/ });
+  expect(getInitialUrl).not.toHaveBeenCalled();
+});

@@ -3,17 +3,15 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { findInviteCodeInUrl } from '../../groupRide/inviteLinks';
 import { useServices } from '../../platform/services';
-import { selectIsRideOpen } from '../../store';
+import { selectIsAuthRestored, selectIsRideOpen } from '../../store';
 import { inviteOpened, inviteReceived, selectPendingInviteCode } from '../../store/inviteSlice';
 
-/**
- * Stores the code of each invite link that opens the app.
- *
- * @param {boolean} isCacheLoaded Loading the cache would overwrite a code that is stored earlier.
- */
-export function useInviteLinks(isCacheLoaded) {
+/** Stores the code of each invite link that opens the app. Each mount reads the launch link. */
+export function InviteLinkListener() {
   const { links } = useServices();
   const dispatch = useDispatch();
+  // Loading the cache would overwrite a code that is stored earlier.
+  const isCacheLoaded = useSelector(selectIsAuthRestored);
   useEffect(() => {
     if (!isCacheLoaded) return undefined;
     function receiveUrl(url) {
@@ -23,6 +21,7 @@ export function useInviteLinks(isCacheLoaded) {
     links.getInitialUrl().then(receiveUrl);
     return links.subscribe(receiveUrl);
   }, [dispatch, isCacheLoaded, links]);
+  return null;
 }
 
 /** Opens the stored invite, unless a ride is open. Call it where the rider has a plan. */

@@ -1,4 +1,4 @@
-import { carryCourseOver } from '@peakward/training';
+import { preserveCourse } from '@peakward/training';
 import { toSettings } from '../../forms/plan/planFormValues';
 
 /** @typedef {import('../../forms/plan/planFormValues').PlanFormValues} PlanFormValues */
@@ -30,5 +30,5 @@ export function isRenameOnly(initialValues, values) {
 export function buildEditedSettings(settings, initialValues, values) {
   return isRenameOnly(initialValues, values)
     ? renameGoal(settings, values.goalEvent.name.trim())
-    : carryCourseOver(toSettings(values), settings);
+    : preserveCourse(toSettings(values), settings);
 }

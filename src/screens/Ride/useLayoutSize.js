@@ -8,7 +8,6 @@ import { useState } from 'react';
  */
 export function useLayoutSize() {
   const [size, setSize] = useState(null);
-  // A screen that is covered by another reports a width of 0, and keeps its last size.
-  const onLayout = ({ nativeEvent: { layout } }) => setSize(layout.width > 0 ? layout : size);
+  const onLayout = ({ nativeEvent }) => setSize(nativeEvent.layout);
   return { size, onLayout };
 }

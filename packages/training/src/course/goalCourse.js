@@ -56,7 +56,7 @@ export function detachCourse(settings) {
  * @param {PlanSettings} previous
  * @returns {PlanSettings} With the previous course, unless the rider entered another size.
  */
-export function carryCourseOver(edited, previous) {
+export function preserveCourse(edited, previous) {
   const { courseId, enteredSize, type } = previous.goalEvent;
   const [before, after] = [previous.goalEvent, edited.goalEvent].map(selectSize);
   const ascentM = after.ascentM ?? before.ascentM;

@@ -4,7 +4,7 @@ import { buildCourse, buildCourseWithoutElevation } from '../../testing/courses.
 import { buildRiderA } from '../../testing/riders.js';
 import { applyTrigger, startSeason } from '../../testing/season.js';
 import { analyzeCourse } from './analyzeCourse.js';
-import { attachCourse, canAttachCourse, carryCourseOver, detachCourse } from './goalCourse.js';
+import { attachCourse, canAttachCourse, preserveCourse, detachCourse } from './goalCourse.js';
 
 const changeGoal = (settings, changes) => ({
   ...settings,
@@ -76,25 +76,25 @@ describe('detachCourse', () => {
   });
 });
 
-describe('carryCourseOver', () => {
+describe('preserveCourse', () => {
   const edited = changeGoal(SETTINGS, { distanceM: 70_000, ascentM: 480, estFinishS: null });
 
   it('keeps the course when its size was not edited', () => {
-    assert.deepEqual(carryCourseOver(edited, ATTACHED), ATTACHED);
+    assert.deepEqual(preserveCourse(edited, ATTACHED), ATTACHED);
   });
 
   it('keeps the course for a form without an ascent', () => {
-    assert.deepEqual(carryCourseOver(changeGoal(edited, { ascentM: null }), ATTACHED), ATTACHED);
+    assert.deepEqual(preserveCourse(changeGoal(edited, { ascentM: null }), ATTACHED), ATTACHED);
   });
 
   it('drops the course for another distance', () => {
     const longer = changeGoal(edited, { distanceM: 80_000 });
 
-    assert.deepEqual(carryCourseOver(longer, ATTACHED), longer);
+    assert.deepEqual(preserveCourse(longer, ATTACHED), longer);
   });
 
   it('drops the finish time for another surface', () => {
-    const { goalEvent } = carryCourseOver(changeGoal(edited, { type: 'gravel' }), ATTACHED);
+    const { goalEvent } = preserveCourse(changeGoal(edited, { type: 'gravel' }), ATTACHED);
 
     assert.deepEqual([goalEvent.courseId, goalEvent.estFinishS], [COURSE.id, null]);
   });
