@@ -6,7 +6,8 @@ import { Provider, useSelector } from 'react-redux';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ServicesContext, useServices } from './platform/services';
 import { CrashBoundary } from './screens/Crash/CrashBoundary';
-import { createStore, followPlanSport, selectPreferences, watchDevice } from './store';
+import { InviteLinkListener } from './screens/GroupRide/pendingInvite';
+import { createStore, syncWordingWithSport, selectPreferences, watchDevice } from './store';
 import { FONT_FILES, ThemeProvider } from './theme';
 
 /**
@@ -19,12 +20,14 @@ export function App({ services }) {
   const [store] = useState(() => createStore(services));
 
   useEffect(() => watchDevice(store, services), [store, services]);
-  useEffect(() => followPlanSport(store), [store]);
+  useEffect(() => syncWordingWithSport(store), [store]);
 
   return (
     <GestureHandlerRootView>
       <ServicesContext value={services}>
         <Provider store={store}>
+          {/* Outside the boundary, so that recovering from a crash does not reopen the link. */}
+          <InviteLinkListener />
           <PreferredTheme>
             {areFontsLoaded || fontError ? (
               <CrashBoundary>
