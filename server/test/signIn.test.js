@@ -1,4 +1,4 @@
-import { afterEach, describe, expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { MINUTE_MS, SECOND_MS } from '../src/time.js';
 import { expectError } from './support/assertions.js';
 import { signInPhone } from './support/phone.js';
@@ -6,8 +6,6 @@ import { setUpTestServer } from './support/testServer.js';
 
 const EMAIL = 'rider@example.com';
 const server = setUpTestServer();
-
-afterEach(() => vi.restoreAllMocks());
 
 function requestCode(email = EMAIL) {
   return server.http.post('/v1/auth/codes').send({ email });
@@ -232,8 +230,6 @@ test('the log holds no address, code or token', async () => {
   const { token } = (await submitCode(code)).body;
   await server.http.delete('/v1/auth/sessions/current').auth(token, { type: 'bearer' }).expect(204);
 
-  const log = server.logLines.join('');
-
-  expect(log).toContain('/v1/auth/sessions/current');
-  expect(log).not.toMatch(new RegExp(`${EMAIL}|\\b${code}\\b|${token}`));
+  await expect.poll(() => server.logLines.join()).toContain('/v1/auth/sessions/current');
+  expect(server.logLines.join()).not.toMatch(new RegExp(`${EMAIL}|\\b${code}\\b|${token}`));
 });
