@@ -36,8 +36,29 @@ function createPrefetchingReader(activities, buildFile) {
   };
 }
 
+// Resolves once the download reaches the entry.
+function addFileEntry(archive, path, file) {
+  return new Promise((resolve) =>
+    archive.addReadStreamLazy(path, ENTRY_OPTIONS, (callback) => {
+      callback(null, Readable.from(file));
+      resolve();
+    }),
+  );
+}
+
+// An entry cannot be withdrawn, so each is added only once its file exists. That leaves out an
+// activity that is deleted during the download.
+async function addActivityEntries(archive, activities, buildFile) {
+  const readFile = createPrefetchingReader(activities, buildFile);
+  for (const [index, { date, sport }] of activities.entries()) {
+    const file = await readFile(index);
+    // An activity's id may hold any printable character, so it is no safe file name.
+    if (file) await addFileEntry(archive, `activities/${date}-${sport}-${index + 1}.fit`, file);
+  }
+}
+
 /**
- * Streams the archive, reading at most one entry ahead of the download.
+ * Streams the archive, building at most two FIT files ahead of the download.
  *
  * @param {import('../types.js').Dependencies} dependencies
  * @param {string} userId
@@ -50,7 +71,8 @@ export async function exportAccount(dependencies, userId) {
 
   const archive = new yazl.ZipFile();
   // A download that ends early is then visibly broken, not silently incomplete.
-  archive.on('error', (error) => archive.outputStream.destroy(error));
+  const failDownload = (error) => archive.outputStream.destroy(error);
+  archive.on('error', failDownload);
   function addEntry(path, readContent) {
     archive.addReadStreamLazy(path, ENTRY_OPTIONS, (callback) =>
       readContent().then((content) => callback(null, Readable.from(content)), callback),
@@ -63,16 +85,8 @@ export async function exportAccount(dependencies, userId) {
   for (const table of Object.keys(EXPORTED_COLUMNS_BY_TABLE)) {
     addEntry(`data/${table}.json`, () => readTableAsJson(pool, userId, table));
   }
-  const readActivityFile = createPrefetchingReader(activities, (activity) =>
-    buildActivityFile(dependencies, userId, activity),
-  );
-  // An activity's id may hold any printable character, so it is no safe file name.
-  activities.forEach((activity, index) =>
-    addEntry(`activities/${activity.date}-${activity.sport}-${index + 1}.fit`, () =>
-      readActivityFile(index),
-    ),
-  );
-  archive.end();
+  const buildFile = (activity) => buildActivityFile(dependencies, userId, activity);
+  addActivityEntries(archive, activities, buildFile).then(() => archive.end(), failDownload);
 
   const today = getLocalDate(clock.now(), user.timeZone);
   return { fileName: `peakward-${today}.zip`, stream: archive.outputStream };

@@ -6,11 +6,11 @@ import { getRecording } from '../repositories/recordings.js';
  * @param {import('../types.js').Dependencies} dependencies
  * @param {string} userId
  * @param {object} activity One that has samples.
- * @returns {Promise<Buffer>} A FIT file.
+ * @returns {Promise<Buffer | null>} A FIT file. Null if `activity` was deleted since it was read.
  */
 export async function buildActivityFile({ pool, fileReader }, userId, activity) {
   const { samples } = await getRecording(pool, { userId, activityId: activity.id });
-  return fileReader.writeActivity({ ...activity, samples });
+  return samples && fileReader.writeActivity({ ...activity, samples });
 }
 
 /**
@@ -25,6 +25,7 @@ export async function exportActivity(dependencies, { userId, activityId }) {
   if (!activity?.hasSamples) throw new ApiError('notFound');
 
   const content = await buildActivityFile(dependencies, userId, activity);
+  if (!content) throw new ApiError('notFound');
   return {
     fileName: `peakward-${activity.date}-${activity.sport}.fit`,
     mimeType: 'application/vnd.ant.fit',
