@@ -14,7 +14,7 @@ export const keepAwake = {
     await Promise.all([deactivateKeepAwake(TAG), activateKeepAwakeAsync(TAG)]);
   },
   async deactivate() {
-    activationCount -= 1;
+    activationCount = Math.max(0, activationCount - 1);
     if (activationCount === 0) await deactivateKeepAwake(TAG);
   },
 };

@@ -50,3 +50,12 @@ test('the screen stays on in the activity that follows a destroyed one', async (
   expect(activity.isScreenKeptOn).toBe(true);
   await keepAwake.deactivate();
 });
+
+test('a deactivation without an activation does not keep a later one on', async () => {
+  await keepAwake.deactivate();
+
+  await keepAwake.activate();
+  await keepAwake.deactivate();
+
+  expect(activity.isScreenKeptOn).toBe(false);
+});
