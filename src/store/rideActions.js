@@ -1,9 +1,11 @@
+import { applyGoalEstimate } from '@peakward/training';
 import { nanoid } from '@reduxjs/toolkit';
+import { courseApi } from '../api/courseApi';
 import { analyzeRide } from '../recording/analyzeRide';
 import { createRide, findUnfinishedRide } from '../recording/ride';
 import { reportDismissed, selectReports } from './feedbackSlice';
 import { selectOutdoorSetup } from './outdoorSelectors';
-import { selectUser } from './riderSlice';
+import { selectPlan, selectUser } from './riderSlice';
 import { rideSummarized, selectRideSummary } from './rideSlice';
 import { queueRide } from './rideUploadActions';
 import { selectSessionById } from './selectors';
@@ -25,6 +27,16 @@ function buildDependencies(state, { audio, clock, fileStorage, haptics, location
   return { riderId: selectUser(state).id, clock, devices, fileStorage, location, onCue };
 }
 
+// The goal is recorded with the time and target that the screens before it showed.
+function selectSessionToRecord(state, sessionId) {
+  const session = selectSessionById(state, sessionId);
+  if (session?.role !== 'goalEvent') return session;
+  const { goalEvent } = selectPlan(state).settings;
+  const selectCourseQuery = courseApi.endpoints.getCourse.select({ courseId: goalEvent.courseId });
+  const course = selectCourseQuery(state).data;
+  return applyGoalEstimate(session, { goalEvent, profile: selectUser(state), course });
+}
+
 /**
  * The thunk resolves with a new `Ride`, which keeps the session as it is now.
  *
@@ -38,7 +50,7 @@ export const prepareRide =
   ({ sessionId, isManual, outdoor: outdoorChoice, groupRide }, devices) =>
   async (_dispatch, getState, services) => {
     const { ftpW, weightKg } = selectUser(getState());
-    const session = groupRide?.session ?? selectSessionById(getState(), sessionId);
+    const session = groupRide?.session ?? selectSessionToRecord(getState(), sessionId);
     const dependencies = buildDependencies(getState(), services, devices);
     const outdoor = outdoorChoice && selectOutdoorSetup(getState(), outdoorChoice);
     return createRide(

@@ -13,6 +13,7 @@ export {
 } from './codes.js';
 export * from './coach/index.js';
 export { analyzeCourse, MAX_ESTIMATED_RUN_M } from './course/analyzeCourse.js';
+export { applyGoalEstimate } from './course/applyGoalEstimate.js';
 export { findClimbs } from './course/findClimbs.js';
 export {
   attachCourse,

@@ -20,6 +20,7 @@ import { DurationInput } from '../../forms/DurationInput';
 import { FormControl } from '../../forms/FormControl';
 import { NumberInput } from '../../forms/NumberInput';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useSessionWithEstimate } from '../../plan/useSessionWithEstimate';
 import { useServices } from '../../platform/services';
 import { saveActivity, selectPlan, selectRider, selectSessionById } from '../../store';
 import { buildRideValues, toActivityInput } from './rideFormValues';
@@ -40,7 +41,8 @@ export function AddRideScreen({ navigation, route }) {
   const { clock } = useServices();
   const { today, ftpW, sport } = useSelector(selectRider);
   const plan = useSelector(selectPlan);
-  const session = useSelector((state) => selectSessionById(state, sessionId));
+  const plannedSession = useSelector((state) => selectSessionById(state, sessionId));
+  const session = useSessionWithEstimate(plannedSession);
   const form = useForm({
     defaultValues: buildRideValues({
       date: session?.date ?? date ?? today,

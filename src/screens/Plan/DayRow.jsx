@@ -13,9 +13,19 @@ import { THUMBNAIL_SIZE } from '../../components/SessionThumbnail';
 import { Stack } from '../../components/Stack';
 import { formatDay } from '../../format';
 import { checkMove } from '../../plan/checkMove';
+import { useSessionWithEstimate } from '../../plan/useSessionWithEstimate';
 import { selectPlan, selectPlanContext } from '../../store';
 import { createStylesHook, radii, spacing } from '../../theme';
 import { ActivityCard } from '../Activity/ActivityCard';
+
+function GoalCard({ session, ...cardProps }) {
+  return <SessionCard session={useSessionWithEstimate(session)} {...cardProps} />;
+}
+
+// Only the goal's row pays for the estimate's query and subscriptions.
+function DaySessionCard(props) {
+  return props.session.role === 'goalEvent' ? <GoalCard {...props} /> : <SessionCard {...props} />;
+}
 
 /**
  * One day of the plan. While a session is dragged, it says whether that session fits here.
@@ -47,7 +57,7 @@ export const DayRow = memo(function DayRow({ day, draggedSession, isDropTarget }
       <DateGutter date={date} isToday={date === context.today}>
         <Stack gap="sm" style={draggedSession ? styles.inert : null}>
           {entries.map(({ session, activity }, index) => (
-            <SessionCard
+            <DaySessionCard
               key={index}
               session={session}
               activity={activity}

@@ -1,3 +1,4 @@
+import { applyGoalEstimate } from '../course/applyGoalEstimate.js';
 import { addDays, countDaysBetween, WEEK_DAY_COUNT } from '../dates.js';
 import { summarizeRaceRoom } from '../race/summarizeRaceRoom.js';
 import { replanSessions } from '../replan/replanSessions.js';
@@ -77,11 +78,13 @@ function buildOnTrackFacts({ plan, context }) {
 }
 
 function buildWhySessionFacts(input) {
-  const session = findNextSession(input.plan, input.context.today);
+  const { plan, context, profile, course } = input;
+  const { goalEvent } = plan.settings;
+  const session = findNextSession(plan, context.today);
   return {
     thresholds: toThresholdFacts(input),
-    session: toSessionFacts(session),
-    explanation: explainSession(input.plan, session.id),
+    session: toSessionFacts(applyGoalEstimate(session, { goalEvent, profile, course })),
+    explanation: explainSession(plan, session.id),
   };
 }
 

@@ -1,9 +1,9 @@
 import { analyzeCourse } from '../course/analyzeCourse.js';
+import { applyGoalEstimate } from '../course/applyGoalEstimate.js';
 import { interpolateAltitudeM } from '../course/profile.js';
 import { countDaysBetween, toDay } from '../dates.js';
 import { projectState } from '../draft/projection.js';
 import { getForm } from '../load/fitness.js';
-import { predictRaceS } from '../load/runningPace.js';
 import { buildRaceWarmup, WARMUP_GAP_S } from '../race/buildRaceWarmup.js';
 import { isActiveSession, isOpenRide } from '../sessions.js';
 import { readPlan } from '../summaries/readPlan.js';
@@ -146,13 +146,6 @@ function summarizeCourse({ plan, profile: { ftpW, weightKg }, course }) {
   };
 }
 
-// A runner's time follows the present pace, as the target beside it does.
-function estimateEventS({ plan, profile: { thresholdPaceSPerKm } }, event) {
-  return plan.settings.sport === 'run' && thresholdPaceSPerKm
-    ? Math.round(predictRaceS(event.targetDistanceM, thresholdPaceSPerKm))
-    : event.durationS;
-}
-
 function getSetting(plan, event) {
   if (!isGoal(event)) return 'virtual';
   return plan.settings.sport === 'run' ? 'run' : 'ride';
@@ -162,15 +155,16 @@ function getSetting(plan, event) {
  * An event has two keys: one for the preview that a rider asks for early, and one once it is due.
  *
  * @param {CoachInput} input
- * @param {Session} event The goal event or a virtual race.
+ * @param {Session} plannedEvent The goal event or a virtual race.
  * @returns {CoachMessage}
  */
-export function buildBriefing(input, event) {
-  const { plan, context } = input;
+export function buildBriefing(input, plannedEvent) {
+  const { plan, context, profile } = input;
   const { goalEvent } = plan.settings;
+  const event = applyGoalEstimate(plannedEvent, { goalEvent, profile, course: input.course });
   const hasCourse = isGoal(event) && Boolean(goalEvent.courseId);
   const course = hasCourse && input.course ? summarizeCourse(input) : null;
-  const durationS = course?.finish?.estimateS ?? estimateEventS(input, event);
+  const { durationS } = event;
   const form = summarizeForm(input, event);
   const fuelling = planFuelling(durationS);
   const setting = getSetting(plan, event);
