@@ -11,6 +11,7 @@ import { BackHeader } from '../../components/Header';
 import { Headline } from '../../components/Headline';
 import { Screen } from '../../components/Screen';
 import { SessionCard } from '../../components/SessionCard';
+import { useSessionWithEstimate } from '../../plan/useSessionWithEstimate';
 import { selectPlan, selectSessionById, selectTargetMetric } from '../../store';
 import { GpsCard, NoLocationBanner } from './GpsCard';
 import { OptionsCard } from './OptionsCard';
@@ -27,6 +28,7 @@ const ICON_BY_SPORT = { run: Footprints, cycle: Bike };
 export function OutdoorSetupScreen({ navigation, route }) {
   const { t } = useTranslation();
   const session = useSelector((state) => selectSessionById(state, route.params?.sessionId));
+  const estimatedSession = useSessionWithEstimate(session);
   const planSport = useSelector(selectPlan).settings.sport;
   const [sport, setSport] = useState(planSport);
   const targetMetric = useSelector((state) => selectTargetMetric(state, sport));
@@ -73,7 +75,7 @@ export function OutdoorSetupScreen({ navigation, route }) {
         body={session ? t(`outdoor.setup.guidance.${targetMetric ?? sport}`) : undefined}
       />
       {session ? (
-        <SessionCard session={session} />
+        <SessionCard session={estimatedSession} />
       ) : (
         <ChoiceGroup
           label={t('outdoor.setup.sport')}
