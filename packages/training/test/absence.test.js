@@ -4,9 +4,9 @@ import { assertBetween, assertRefused, assertValidSeason } from '../testing/asse
 import { filterByDate, HOUR_S, listDates, MINUTE_S } from '../testing/calendar.js';
 import { buildRiderA, buildRiderB } from '../testing/riders.js';
 import {
-  applyTrigger,
   buildUnplannedRide,
   listChangedDates,
+  listFutureRides,
   missUntil,
   rideUntil,
   saveActivity,
@@ -26,7 +26,13 @@ import {
   sumField,
   sumWorkS,
 } from '../testing/sessions.js';
-import { addRace, addTimeOff, moveSession, reportIllness } from '../testing/triggers.js';
+import {
+  addRace,
+  addTimeOff,
+  changeSettings,
+  moveSession,
+  reportIllness,
+} from '../testing/triggers.js';
 
 const TUESDAY = '2027-03-30';
 
@@ -34,8 +40,6 @@ const startIllness = (startDate, dayCount, settings = buildRiderA()) =>
   reportIllness(startSeasonAt(settings, startDate), startDate, dayCount);
 const findFirstRide = ({ plan }, firstDate, predicate) =>
   listRides(plan).find((ride) => ride.date >= firstDate && predicate(ride));
-const listFutureRides = ({ plan, context }) =>
-  listRides(plan).filter(({ date }) => date >= context.today);
 
 describe('illness', () => {
   it('turns a threshold day and the 3 after it into recovery rows for 2 ill days', () => {
@@ -124,7 +128,7 @@ describe('illness', () => {
 
     const step = reportIllness(before, TUESDAY, 3);
 
-    assert.ok(filterByDate(step.plan.sessions, TUESDAY, TUESDAY).every(isHard));
+    assert.deepEqual(filterByDate(step.plan.sessions, TUESDAY, TUESDAY).map(isHard), [true]);
     assertValidSeason(step);
   });
 
@@ -209,7 +213,7 @@ describe('a rider without a subscription', () => {
   const changeGoal = (step, changes) => {
     const { settings } = step.plan;
     const goalEvent = { ...settings.goalEvent, ...changes };
-    return applyTrigger(step, { type: 'changeSettings', settings: { ...settings, goalEvent } });
+    return changeSettings(step, { ...settings, goalEvent });
   };
 
   it('can rename the goal', () => {
@@ -253,7 +257,9 @@ describe('a rider without a subscription', () => {
   });
 
   it('cannot move a session', () => {
-    assertRefused(moveSession(startLocked('2027-03-11'), '2027-03-11', '2027-03-12'));
+    const step = moveSession(startLocked('2027-03-11'), '2027-03-11', '2027-03-12');
+
+    assertRefused(step, 'subscriptionRequired');
   });
 
   it('keeps the plan after an unplanned hard ride', () => {

@@ -2,18 +2,10 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { HOUR_S, MINUTE_S } from '../testing/calendar.js';
 import { buildRiderA, GOAL_DATE } from '../testing/riders.js';
-import { rideUntil, startSeason } from '../testing/season.js';
+import { patchSessions, rideUntil, startSeason } from '../testing/season.js';
 import { findSessionByRole, findSessionOn } from '../testing/sessions.js';
 import { reportIllness, skipSession } from '../testing/triggers.js';
 import { listViolations } from '../testing/violations.js';
-
-// Returns `step` with the session on `date` edited, as a faulty engine might have left it.
-function editSession(step, date, fields) {
-  const sessions = step.plan.sessions.map((session) =>
-    session.date === date ? { ...session, ...fields } : session,
-  );
-  return { ...step, plan: { ...step.plan, sessions } };
-}
 
 const listFailedChecks = (step) => listViolations(step).map((message) => message.split(' ')[0]);
 
@@ -60,7 +52,7 @@ describe('the invariant checker', () => {
     ['checkGoalEvent', created, GOAL_DATE, { status: 'skipped' }],
   ]) {
     it(`reports a faulty session through ${checkName}`, () => {
-      assert.ok(listFailedChecks(editSession(step, date, fields)).includes(checkName));
+      assert.ok(listFailedChecks(patchSessions(step, date, fields)).includes(checkName));
     });
   }
 
@@ -90,7 +82,7 @@ describe('the invariant checker', () => {
       ];
 
       assert.ok(
-        listFailedChecks({ ...editSession(skipped, after.date, after), changes }).includes(
+        listFailedChecks({ ...patchSessions(skipped, after.date, after), changes }).includes(
           checkName,
         ),
       );

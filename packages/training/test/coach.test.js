@@ -20,6 +20,7 @@ import {
   buildPlannedRide,
   buildUnplannedRide,
   missUntil,
+  patchSessions,
   rideUntil,
   saveActivity,
   startSeason,
@@ -182,10 +183,7 @@ describe('an answer', () => {
   });
 
   it('has the same key on the phone, where the session is marked as sent', () => {
-    const sessions = tuesdayStep.plan.sessions.map((session) =>
-      session.date === TUESDAY ? { ...session, status: 'sent' } : session,
-    );
-    const phoneStep = { ...tuesdayStep, plan: { ...tuesdayStep.plan, sessions } };
+    const phoneStep = patchSessions(tuesdayStep, TUESDAY, { status: 'sent' });
 
     assert.equal(
       askQuestion('skipSession', phoneStep).key,
@@ -254,7 +252,7 @@ describe('the briefing', () => {
     assert.deepEqual(facts.course.climbs, climbs);
   });
 
-  it('says so when the course is not at hand', () => {
+  it('reports a course that is not loaded', () => {
     assert.equal(
       askQuestion('briefing', tuesdayStep, { course: null }).facts.isCourseMissing,
       true,
@@ -275,11 +273,9 @@ describe('a stored briefing', () => {
   });
 
   it('is obsolete once its race is skipped', () => {
-    const sessions = withRace.plan.sessions.map((session) =>
-      session.date === TUESDAY ? { ...session, status: 'skipped' } : session,
-    );
+    const { plan } = patchSessions(withRace, TUESDAY, { status: 'skipped' });
 
-    assert.equal(isObsoleteBriefing(briefing, { ...withRace.plan, sessions }), true);
+    assert.equal(isObsoleteBriefing(briefing, plan), true);
   });
 
   it('is kept if its race was before the start of the plan', () => {

@@ -77,7 +77,7 @@ describe('missed and skipped sessions', () => {
   it('offers the unavailable day that would fit a dropped session', () => {
     const step = skipSession(startSeasonAt(buildRiderA(), THURSDAY), THURSDAY);
 
-    assert.ok(JSON.stringify(findReasonOn(step, THURSDAY).facts).includes(FRIDAY));
+    assert.deepEqual(findReasonOn(step, THURSDAY).facts.offeredDates, [FRIDAY]);
   });
 
   it('gives the step of a dropped hard session to the next of its kind, and only to that one', () => {

@@ -8,7 +8,8 @@ import {
 } from '../src/index.js';
 import { addDays } from '../testing/calendar.js';
 import { buildRiderA, GOAL_DATE } from '../testing/riders.js';
-import { applyTrigger, RECONCILE, startSeasonAt } from '../testing/season.js';
+import { RECONCILE, startSeasonAt } from '../testing/season.js';
+import { addTimeOff, reportIllness } from '../testing/triggers.js';
 
 function startNextPlan({ plan: previousPlan, context }) {
   const inherited = summarizeRecentTraining(previousPlan, context);
@@ -47,18 +48,12 @@ describe('a plan started in mid-season', () => {
   const season = startSeasonAt(buildRiderA(), '2027-03-30');
 
   it('has no riding on the days of a current illness', () => {
-    const illness = { type: 'reportIllness', startDate: '2027-03-30', dayCount: 3 };
-    assert.deepEqual(
-      listRidesBetween(startNextPlan(applyTrigger(season, illness)), '2027-03-30', '2027-04-01'),
-      [],
-    );
+    const step = reportIllness(season, '2027-03-30', 3);
+    assert.deepEqual(listRidesBetween(startNextPlan(step), '2027-03-30', '2027-04-01'), []);
   });
 
   it('has no riding during booked time off', () => {
-    const timeOff = { type: 'addTimeOff', startDate: '2027-04-12', dayCount: 7 };
-    assert.deepEqual(
-      listRidesBetween(startNextPlan(applyTrigger(season, timeOff)), '2027-04-12', '2027-04-18'),
-      [],
-    );
+    const step = addTimeOff(season, '2027-04-12', 7);
+    assert.deepEqual(listRidesBetween(startNextPlan(step), '2027-04-12', '2027-04-18'), []);
   });
 });

@@ -101,43 +101,87 @@ describe('impossible and malformed triggers', () => {
   const plannedId = findSessionOn(step.plan, '2027-03-11').id;
   const goalId = findSessionOn(step.plan, GOAL_DATE).id;
 
-  for (const [name, trigger] of Object.entries({
-    'no trigger': null,
-    'an unknown type': { type: 'teleport' },
-    'a type that Object.prototype has': { type: 'constructor' },
-    'an unknown session': { type: 'skipSession', sessionId: 'unknown' },
-    'no sessionId': { type: 'skipSession' },
-    'skipping a done session': { type: 'skipSession', sessionId: doneId },
-    'easing a done session': { type: 'reduceIntensity', sessionId: doneId },
-    'shortening the goal event': { type: 'shortenSession', sessionId: goalId, durationS: HOUR_S },
-    'a negative duration': { type: 'shortenSession', sessionId: plannedId, durationS: -60 },
-    'a duration that is not a number': { type: 'addSession', date: TODAY, durationS: NaN },
-    'a date that does not exist': { type: 'moveSession', sessionId: plannedId, date: '2027-03-32' },
-    'an instant in place of a date': {
-      type: 'addSession',
-      date: `${TODAY}T10:00Z`,
-      durationS: HOUR_S,
-    },
-    'an illness without a start': { type: 'reportIllness', dayCount: 2 },
-    'a fractional day count': { type: 'reportIllness', startDate: TODAY, dayCount: 1.5 },
-    'a negative day count': { type: 'addTimeOff', startDate: TODAY, dayCount: -1 },
-    'a day count over the limit': {
-      type: 'addTimeOff',
-      startDate: TODAY,
-      dayCount: LIMITS.timeOffDayCount.max + 1,
-    },
-    'an unknown rating': { type: 'rateSession', sessionId: doneId, rating: 'superb' },
-    'no race': { type: 'addRace' },
-    'a race without a duration': { type: 'addRace', race: { id: 'race', date: '2027-03-11' } },
-    'an unknown race': { type: 'removeRace', raceId: 'unknown' },
-    'no settings': { type: 'changeSettings' },
-    'settings without a goal': {
-      type: 'changeSettings',
-      settings: { ...buildRiderA(), goalEvent: null },
-    },
-    'no previous plan': { type: 'restoreVersion' },
-    'an empty previous plan': { type: 'restoreVersion', previousPlan: {} },
-  })) {
-    it(`refuses ${name}`, () => assertRefused(applyTrigger(step, trigger)));
+  for (const [name, expectedCode, trigger] of [
+    ['no trigger', 'invalidTrigger', null],
+    ['an unknown type', 'invalidTrigger', { type: 'teleport' }],
+    ['a type that Object.prototype has', 'invalidTrigger', { type: 'constructor' }],
+    ['an unknown session', 'unknownSession', { type: 'skipSession', sessionId: 'unknown' }],
+    ['no sessionId', 'invalidTrigger', { type: 'skipSession' }],
+    ['skipping a done session', 'sessionNotOpen', { type: 'skipSession', sessionId: doneId }],
+    ['easing a done session', 'sessionNotOpen', { type: 'reduceIntensity', sessionId: doneId }],
+    [
+      'shortening the goal event',
+      'goalEventFixed',
+      { type: 'shortenSession', sessionId: goalId, durationS: HOUR_S },
+    ],
+    [
+      'a negative duration',
+      'invalidTrigger',
+      { type: 'shortenSession', sessionId: plannedId, durationS: -60 },
+    ],
+    [
+      'a duration that is not a number',
+      'invalidTrigger',
+      { type: 'addSession', date: TODAY, durationS: NaN },
+    ],
+    [
+      'a date that does not exist',
+      'invalidTrigger',
+      { type: 'moveSession', sessionId: plannedId, date: '2027-03-32' },
+    ],
+    [
+      'an instant in place of a date',
+      'invalidTrigger',
+      {
+        type: 'addSession',
+        date: `${TODAY}T10:00Z`,
+        durationS: HOUR_S,
+      },
+    ],
+    ['an illness without a start', 'invalidTrigger', { type: 'reportIllness', dayCount: 2 }],
+    [
+      'a fractional day count',
+      'invalidTrigger',
+      { type: 'reportIllness', startDate: TODAY, dayCount: 1.5 },
+    ],
+    [
+      'a negative day count',
+      'invalidTrigger',
+      { type: 'addTimeOff', startDate: TODAY, dayCount: -1 },
+    ],
+    [
+      'a day count over the limit',
+      'invalidTrigger',
+      {
+        type: 'addTimeOff',
+        startDate: TODAY,
+        dayCount: LIMITS.timeOffDayCount.max + 1,
+      },
+    ],
+    [
+      'an unknown rating',
+      'invalidTrigger',
+      { type: 'rateSession', sessionId: doneId, rating: 'superb' },
+    ],
+    ['no race', 'invalidTrigger', { type: 'addRace' }],
+    [
+      'a race without a duration',
+      'invalidTrigger',
+      { type: 'addRace', race: { id: 'race', date: '2027-03-11' } },
+    ],
+    ['an unknown race', 'unknownRace', { type: 'removeRace', raceId: 'unknown' }],
+    ['no settings', 'invalidTrigger', { type: 'changeSettings' }],
+    [
+      'settings without a goal',
+      'invalidSettings',
+      {
+        type: 'changeSettings',
+        settings: { ...buildRiderA(), goalEvent: null },
+      },
+    ],
+    ['no previous plan', 'invalidTrigger', { type: 'restoreVersion' }],
+    ['an empty previous plan', 'invalidTrigger', { type: 'restoreVersion', previousPlan: {} }],
+  ]) {
+    it(`refuses ${name}`, () => assertRefused(applyTrigger(step, trigger), expectedCode));
   }
 });

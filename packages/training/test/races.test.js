@@ -32,19 +32,27 @@ const listKindsOn = ({ plan }, date) =>
 const FRESH_MONDAY = '2027-03-29';
 
 describe('addRace', () => {
-  it("replaces a week's only hard session, adds a warm-up and refuses a second race", () => {
+  describe('in a week with one hard session', () => {
     const before = startSeasonAt(buildRiderA({ hoursPerWeek: 4, startFitness: 25 }), MONDAY);
-    const hardDates = listWeekRides(before.plan, MONDAY)
-      .filter(isHard)
-      .map(({ date }) => date);
-
     const step = addRace(before, TUESDAY);
 
-    assert.equal(hardDates.length, 1);
-    assert.deepEqual(listReplacedDates(step), hardDates);
-    assert.deepEqual(listKindsOn(step, TUESDAY), ['race', 'warmup']);
-    assertValidSeason(step);
-    assertRefused(addRace(step, THURSDAY));
+    it('replaces that session', () => {
+      const hardDates = listWeekRides(before.plan, MONDAY)
+        .filter(isHard)
+        .map(({ date }) => date);
+
+      assert.equal(hardDates.length, 1);
+      assert.deepEqual(listReplacedDates(step), hardDates);
+      assertValidSeason(step);
+    });
+
+    it('adds a warm-up', () => {
+      assert.deepEqual(listKindsOn(step, TUESDAY), ['race', 'warmup']);
+    });
+
+    it('refuses a second race', () => {
+      assertRefused(addRace(step, THURSDAY), 'noHardSessionLeft');
+    });
   });
 
   it('replaces the hard session on the same date', () => {
@@ -83,26 +91,56 @@ describe('addRace', () => {
     const first = addRace(startOn('2027-03-15'), '2027-03-16');
 
     assertBetween(projectFitness(first)('2027-03-18').form, -Infinity, 0);
-    assertRefused(addRace(first, '2027-03-18'));
+    assertRefused(addRace(first, '2027-03-18'), 'secondRaceNeedsForm');
   });
 
-  for (const [name, buildStep] of Object.entries({
-    'a third race': () =>
-      addRace(addRace(addRace(startOn(FRESH_MONDAY), '2027-04-01'), '2027-03-30'), '2027-04-04'),
-    'a second race within 14 days of the goal': () =>
-      addRace(addRace(startOn('2027-05-10'), '2027-05-13'), '2027-05-11'),
-    'a week whose hard sessions are done': () => addRace(startOn(FRIDAY), SUNDAY),
-    'a recovery week': () => addRace(startOn(MONDAY), '2027-03-23'),
-    'race week': () => addRace(startOn('2027-05-17'), '2027-05-18'),
-    'an ill day': () => addRace(reportIllness(startOn(MONDAY), MONDAY, 1), MONDAY),
-    'the day after a done hard session': () => addRace(startOn(WEDNESDAY), WEDNESDAY),
-    'the day after a pinned long ride': () =>
-      addRace(moveSession(startOn(MONDAY), SATURDAY, FRIDAY), SATURDAY),
-    'the day after the final long ride': () => addRace(startOn('2027-05-10'), '2027-05-16'),
-    'a past date': () => addRace(startOn(WEDNESDAY), MONDAY),
-    'the same race twice': () => addRace(addRace(startOn(MONDAY), THURSDAY), THURSDAY),
-  })) {
-    it(`refuses ${name}`, () => assertRefused(buildStep()));
+  for (const [name, expectedCode, buildStep] of [
+    [
+      'a third race',
+      'raceLimitReached',
+      () =>
+        addRace(addRace(addRace(startOn(FRESH_MONDAY), '2027-04-01'), '2027-03-30'), '2027-04-04'),
+    ],
+    [
+      'a second race within 14 days of the goal',
+      'secondRaceNearGoal',
+      () => addRace(addRace(startOn('2027-05-10'), '2027-05-13'), '2027-05-11'),
+    ],
+    [
+      'a week whose hard sessions are done',
+      'noHardSessionLeft',
+      () => addRace(startOn(FRIDAY), SUNDAY),
+    ],
+    ['a recovery week', 'noHardSessionLeft', () => addRace(startOn(MONDAY), '2027-03-23')],
+    ['race week', 'raceInRaceWeek', () => addRace(startOn('2027-05-17'), '2027-05-18')],
+    [
+      'an ill day',
+      'dateInIllness',
+      () => addRace(reportIllness(startOn(MONDAY), MONDAY, 1), MONDAY),
+    ],
+    [
+      'the day after a done hard session',
+      'spacingConflict',
+      () => addRace(startOn(WEDNESDAY), WEDNESDAY),
+    ],
+    [
+      'the day after a pinned long ride',
+      'spacingConflict',
+      () => addRace(moveSession(startOn(MONDAY), SATURDAY, FRIDAY), SATURDAY),
+    ],
+    [
+      'the day after the final long ride',
+      'spacingConflict',
+      () => addRace(startOn('2027-05-10'), '2027-05-16'),
+    ],
+    ['a past date', 'dateInPast', () => addRace(startOn(WEDNESDAY), MONDAY)],
+    [
+      'the same race twice',
+      'duplicateRace',
+      () => addRace(addRace(startOn(MONDAY), THURSDAY), THURSDAY),
+    ],
+  ]) {
+    it(`refuses ${name}`, () => assertRefused(buildStep(), expectedCode));
   }
 });
 

@@ -24,7 +24,7 @@ import {
   saveActivity,
   startSeason,
 } from '../testing/season.js';
-import { isPending, listRides } from '../testing/sessions.js';
+import { findSessionById, isPending, listRides } from '../testing/sessions.js';
 import { EVENT_HANDLERS, simulateSeason } from '../testing/simulator.js';
 import { addTimeOff, reportIllness } from '../testing/triggers.js';
 
@@ -43,14 +43,13 @@ function advanceUntil(step, date, advance = rideUntil) {
 }
 
 // Does what the server does after a replan.
-function rollOver(step) {
+function applyRollover(step) {
   const plan = rollOverPlan(step.plan, step.context)?.plan ?? step.plan;
   const firstDate = getHistoryStartDate(plan);
   const activities = step.context.activities.filter(({ date }) => date >= firstDate);
   return { ...step, plan, context: { ...step.context, activities } };
 }
 
-const findSession = ({ plan }, id) => plan.sessions.find((session) => session.id === id);
 const findLastSession = ({ plan }, kind) =>
   plan.sessions.findLast((session) => session.kind === kind && session.status === 'done');
 const skipNextRide = (step) =>
@@ -61,7 +60,7 @@ const skipNextRide = (step) =>
 
 const seasonStart = startSeason(buildRiderA());
 const beforeRollover = advanceUntil(seasonStart, FIRST_ROLLOVER_DATE);
-const afterRollover = rollOver(beforeRollover);
+const afterRollover = applyRollover(beforeRollover);
 
 describe('a rollover', () => {
   it('waits until 26 full weeks have followed the goal', () => {
@@ -139,21 +138,27 @@ describe('a rollover', () => {
   });
 
   it('keeps the reason for which a coming session was removed', () => {
-    const away = addTimeOff(beforeRollover, FIRST_ROLLOVER_DATE, 3);
+    const timeOffStep = addTimeOff(beforeRollover, FIRST_ROLLOVER_DATE, 3);
 
-    assert.deepEqual(diffPlans(beforeRollover.plan, rollOver(away).plan), away.changes);
+    assert.deepEqual(
+      diffPlans(beforeRollover.plan, applyRollover(timeOffStep).plan),
+      timeOffStep.changes,
+    );
   });
 
   it('remembers a retired rating of too easy', () => {
-    const rate = (step) =>
+    const rateLastVo2TooEasy = (step) =>
       applyTrigger(step, {
         type: 'rateSession',
         sessionId: findLastSession(step, 'vo2').id,
         rating: 'tooEasy',
       });
-    const rated = advanceUntil(rate(advanceUntil(seasonStart, GOAL_DATE)), FIRST_ROLLOVER_DATE);
+    const rated = advanceUntil(
+      rateLastVo2TooEasy(advanceUntil(seasonStart, GOAL_DATE)),
+      FIRST_ROLLOVER_DATE,
+    );
 
-    const { ftpCheck } = rate(rollOver(rated)).plan;
+    const { ftpCheck } = rateLastVo2TooEasy(applyRollover(rated)).plan;
 
     assert.ok(ftpCheck.ratedDates[0] < GOAL_DATE);
   });
@@ -171,7 +176,7 @@ describe('a rollover', () => {
       activity.sessionId === session.id ? lateRide : activity,
     );
 
-    const rolled = rollOver(applyTrigger(beforeRollover, RECONCILE, { activities }));
+    const rolled = applyRollover(applyTrigger(beforeRollover, RECONCILE, { activities }));
 
     assert.equal(rolled.plan.activityIdBySessionId[session.id], 'late');
   });
@@ -184,36 +189,42 @@ describe('a rollover', () => {
         : activity,
     );
 
-    const rolled = rollOver(applyTrigger(beforeRollover, RECONCILE, { activities }));
+    const rolled = applyRollover(applyTrigger(beforeRollover, RECONCILE, { activities }));
 
-    assert.equal(findSession(applyTrigger(rolled, RECONCILE), session.id).status, 'done');
+    assert.equal(findSessionById(applyTrigger(rolled, RECONCILE).plan, session.id).status, 'done');
   });
 });
 
 describe('Undo', () => {
-  const undo = (step, previousPlan) => applyTrigger(step, { type: 'restoreVersion', previousPlan });
+  const restoreVersion = (step, previousPlan) =>
+    applyTrigger(step, { type: 'restoreVersion', previousPlan });
 
   it('restores a version from before a rollover', () => {
-    const { plan } = undo(rollOver(skipNextRide(beforeRollover)), beforeRollover.plan);
+    const { plan } = restoreVersion(
+      applyRollover(skipNextRide(beforeRollover)),
+      beforeRollover.plan,
+    );
 
     assert.deepEqual([plan.sessions, plan.weeks], [afterRollover.plan.sessions, []]);
   });
 
   it('restores a version from after a rollover', () => {
-    const { plan } = undo(skipNextRide(afterRollover), afterRollover.plan);
+    const { plan } = restoreVersion(skipNextRide(afterRollover), afterRollover.plan);
 
     assert.deepEqual(plan.sessions, afterRollover.plan.sessions);
   });
 });
 
 describe('the size of a plan that outlives its goal', () => {
-  // Each fortnight adds to every list that the plan holds.
-  function liveFortnight(step, date) {
+  // Each call adds to every list that the plan holds.
+  function simulateTwoWeeks(step, date) {
     const { today, isAdaptationLocked } = step.context;
-    const ill = reportIllness(step, today, 2);
-    const away = isAdaptationLocked ? ill : addTimeOff(ill, addDays(today, 2), 11);
-    const ridden = saveActivity(away, buildUnplannedRide(today, HOUR_S, 0.6));
-    return rollOver(missUntil(ridden, date));
+    const illnessStep = reportIllness(step, today, 2);
+    const timeOffStep = isAdaptationLocked
+      ? illnessStep
+      : addTimeOff(illnessStep, addDays(today, 2), 11);
+    const ridden = saveActivity(timeOffStep, buildUnplannedRide(today, HOUR_S, 0.6));
+    return applyRollover(missUntil(ridden, date));
   }
 
   for (const isAdaptationLocked of [false, true]) {
@@ -222,8 +233,8 @@ describe('the size of a plan that outlives its goal', () => {
       const countEntries = ({ plan }) =>
         Object.entries(plan).map(([field, value]) => [field, Object.keys(value ?? {}).length]);
 
-      const earlier = advanceUntil(start, addDays(FIRST_ROLLOVER_DATE, 36 * 7), liveFortnight);
-      const later = advanceUntil(earlier, addDays(FIRST_ROLLOVER_DATE, 60 * 7), liveFortnight);
+      const earlier = advanceUntil(start, addDays(FIRST_ROLLOVER_DATE, 36 * 7), simulateTwoWeeks);
+      const later = advanceUntil(earlier, addDays(FIRST_ROLLOVER_DATE, 60 * 7), simulateTwoWeeks);
 
       assert.deepEqual(countEntries(later), countEntries(earlier));
     });
@@ -252,7 +263,7 @@ describe('a plan with rollovers and one without', () => {
     const [first, ...steps] = simulateLongSeason(season, isAdaptationLocked);
     let rolled = first;
     for (const { trigger, context, plan, changes, error } of steps) {
-      rolled = rollOver(applyTrigger(rolled, trigger, context));
+      rolled = applyRollover(applyTrigger(rolled, trigger, context));
 
       const { startDate } = rolled.plan;
       const isRetained = ({ date }) => date >= startDate;

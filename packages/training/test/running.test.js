@@ -229,16 +229,13 @@ describe('replanning a running plan', () => {
   });
 
   it('refuses a virtual race', () => {
-    const step = addRace(tuesday, '2027-03-30');
-
-    assertRefused(step);
-    assert.equal(step.error.code, 'racesNeedCycling');
+    assertRefused(addRace(tuesday, '2027-03-30'), 'racesNeedCycling');
   });
 
   it('refuses settings of another sport', () => {
     const step = changeSettings(tuesday, buildRiderA());
 
-    assertRefused(step);
+    assertRefused(step, 'invalidSettings');
     assert.equal(step.error.facts.errors[0].code, 'sportFixed');
   });
 });

@@ -2,17 +2,13 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { MINUTE_S } from '../testing/calendar.js';
 import { buildMarathoner } from '../testing/riders.js';
-import { startSeason } from '../testing/season.js';
+import { patchSessions, startSeason } from '../testing/season.js';
 import { listViolations } from '../testing/violations.js';
 
 describe('the checks of a running plan', () => {
   const step = startSeason(buildMarathoner());
-  const listViolationsAfterEdit = (date, fields) => {
-    const sessions = step.plan.sessions.map((run) =>
-      run.date === date ? { ...run, ...fields } : run,
-    );
-    return listViolations({ ...step, plan: { ...step.plan, sessions } }).join('\n');
-  };
+  const listViolationsAfterEdit = (date, fields) =>
+    listViolations(patchSessions(step, date, fields)).join('\n');
 
   for (const [checkName, date, fields] of [
     ['checkLongRideGrowth', '2027-03-06', { durationS: 111 * MINUTE_S }],

@@ -22,6 +22,7 @@ import {
   findSessionById,
   findSessionByRole,
   findSessionOn,
+  findWarning,
   getPeakPctFtp,
   isHard,
   isKey,
@@ -150,7 +151,7 @@ describe('reference scenarios', () => {
     const step = saveActivity(before, buildUnplannedRide('2027-03-10', 2 * HOUR_S, 0.9));
 
     assertBetween(getPeakPctFtp(findSessionOn(step.plan, '2027-03-11')), 1, 75);
-    assert.ok(Object.values(findReasonOn(step, '2027-03-11').facts).includes('2027-03-10'));
+    assert.equal(findReasonOn(step, '2027-03-11').facts.rideDate, '2027-03-10');
     assertValidSeason(step);
   });
 
@@ -210,7 +211,7 @@ describe('reference scenarios', () => {
 
     assert.equal(findSessionByRole(step.plan, 'openers'), undefined);
     assert.equal(findSessionOn(step.plan, GOAL_DATE).role, 'goalEvent');
-    assert.ok(step.plan.warnings.some(({ code }) => /ill/i.test(code)));
+    assert.ok(findWarning(step.plan, 'illnessNearGoal'));
     assertValidSeason(step);
   });
 });

@@ -1,19 +1,14 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { buildRiderA, START_DATE } from '../testing/riders.js';
-import { applyTrigger, startSeason } from '../testing/season.js';
+import { applyTrigger, patchSessions, startSeason } from '../testing/season.js';
 import { findSessionOn } from '../testing/sessions.js';
 import { changeSettings, skipSession } from '../testing/triggers.js';
 
 const TUESDAY = '2027-03-02';
 const SATURDAY = '2027-03-06';
 
-function markSent(step, date) {
-  const sessions = step.plan.sessions.map((session) =>
-    session.date === date ? { ...session, status: 'sent' } : session,
-  );
-  return { ...step, plan: { ...step.plan, sessions } };
-}
+const markSent = (step, date) => patchSessions(step, date, { status: 'sent' });
 
 describe('a session that was sent to a bike computer', () => {
   const start = startSeason(buildRiderA(), { today: START_DATE });

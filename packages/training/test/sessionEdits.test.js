@@ -67,24 +67,58 @@ describe('moveSession', () => {
     assertValidSeason(step);
   });
 
-  for (const [name, buildStep] of Object.entries({
-    'a past date': () => moveSession(startOn(WEDNESDAY), THURSDAY, MONDAY),
-    'the goal date': () => moveSession(startOn(MONDAY), THURSDAY, GOAL_DATE),
-    'a date after the goal': () => moveSession(startOn(MONDAY), THURSDAY, '2027-05-26'),
-    'an ill day': () => moveSession(reportIllness(startOn(MONDAY), MONDAY, 1), SATURDAY, MONDAY),
-    'a day off': () => moveSession(addTimeOff(startOn(MONDAY), FRIDAY, 1), THURSDAY, FRIDAY),
-    'the day of a race': () => moveSession(addRace(startOn(MONDAY), THURSDAY), SUNDAY, THURSDAY),
-    'a day with a finished ride': () => {
-      const step = startOn(TUESDAY);
-      const completedStep = saveActivity(step, buildPlannedRide(findSessionOn(step.plan, TUESDAY)));
-      return moveSession(completedStep, SUNDAY, TUESDAY);
-    },
-    'the day after a done hard session': () => moveSession(startOn(WEDNESDAY), THURSDAY, WEDNESDAY),
-    'the day before a pinned hard session': () =>
-      moveSession(moveSession(startOn(MONDAY), THURSDAY, FRIDAY), TUESDAY, THURSDAY),
-    'any date for the goal event': () => moveSession(startOn(MONDAY), GOAL_DATE, FRIDAY),
-  })) {
-    it(`refuses ${name}`, () => assertRefused(buildStep()));
+  for (const [name, expectedCode, buildStep] of [
+    ['a past date', 'dateInPast', () => moveSession(startOn(WEDNESDAY), THURSDAY, MONDAY)],
+    ['the goal date', 'dateOnOrAfterGoal', () => moveSession(startOn(MONDAY), THURSDAY, GOAL_DATE)],
+    [
+      'a date after the goal',
+      'dateOnOrAfterGoal',
+      () => moveSession(startOn(MONDAY), THURSDAY, '2027-05-26'),
+    ],
+    [
+      'an ill day',
+      'dateInIllness',
+      () => moveSession(reportIllness(startOn(MONDAY), MONDAY, 1), SATURDAY, MONDAY),
+    ],
+    [
+      'a day off',
+      'dateInTimeOff',
+      () => moveSession(addTimeOff(startOn(MONDAY), FRIDAY, 1), THURSDAY, FRIDAY),
+    ],
+    [
+      'the day of a race',
+      'dateHoldsRace',
+      () => moveSession(addRace(startOn(MONDAY), THURSDAY), SUNDAY, THURSDAY),
+    ],
+    [
+      'a day with a finished ride',
+      'dateHoldsFinishedRide',
+      () => {
+        const step = startOn(TUESDAY);
+        const completedStep = saveActivity(
+          step,
+          buildPlannedRide(findSessionOn(step.plan, TUESDAY)),
+        );
+        return moveSession(completedStep, SUNDAY, TUESDAY);
+      },
+    ],
+    [
+      'the day after a done hard session',
+      'spacingConflict',
+      () => moveSession(startOn(WEDNESDAY), THURSDAY, WEDNESDAY),
+    ],
+    [
+      'the day before a pinned hard session',
+      'spacingConflict',
+      () => moveSession(moveSession(startOn(MONDAY), THURSDAY, FRIDAY), TUESDAY, THURSDAY),
+    ],
+    [
+      'any date for the goal event',
+      'goalEventFixed',
+      () => moveSession(startOn(MONDAY), GOAL_DATE, FRIDAY),
+    ],
+  ]) {
+    it(`refuses ${name}`, () => assertRefused(buildStep(), expectedCode));
   }
 });
 
@@ -134,7 +168,9 @@ describe('shortenSession and reduceIntensity', () => {
   });
 
   it('refuses to lengthen a session', () => {
-    assertRefused(editSession(TUESDAY, { type: 'shortenSession', durationS: 3 * HOUR_S }).step);
+    const { step } = editSession(TUESDAY, { type: 'shortenSession', durationS: 3 * HOUR_S });
+
+    assertRefused(step, 'notShorter');
   });
 });
 
@@ -161,11 +197,14 @@ describe('addSession', () => {
   });
 
   it('refuses a day that has a session', () => {
-    assertRefused(addSession(startOn(TUESDAY), TUESDAY, HOUR_S));
+    assertRefused(addSession(startOn(TUESDAY), TUESDAY, HOUR_S), 'dateHoldsSession');
   });
 
   it('refuses an ill day', () => {
-    assertRefused(addSession(reportIllness(startOn(MONDAY), MONDAY, 1), MONDAY, HOUR_S));
+    assertRefused(
+      addSession(reportIllness(startOn(MONDAY), MONDAY, 1), MONDAY, HOUR_S),
+      'dateInIllness',
+    );
   });
 });
 
@@ -215,6 +254,7 @@ describe('rateSession', () => {
   it('refuses a session that is not done', () => {
     assertRefused(
       applyToSession(startOn(MONDAY), THURSDAY, { type: 'rateSession', rating: 'tooHard' }),
+      'sessionNotRidden',
     );
   });
 });

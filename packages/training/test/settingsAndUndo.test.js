@@ -81,7 +81,9 @@ describe('changeSettings', () => {
   });
 
   it('refuses invalid settings', () => {
-    assertRefused(changeSettings(startOn(MONDAY), buildRiderA({ goalEvent: { date: MONDAY } })));
+    const settings = buildRiderA({ goalEvent: { date: MONDAY } });
+
+    assertRefused(changeSettings(startOn(MONDAY), settings), 'invalidSettings');
   });
 });
 

@@ -60,7 +60,7 @@ describe('taper: the final long ride', () => {
     const plan = buildPlan({ maxDurationSByWeekday: buildDayLimits(90, 120) });
 
     assert.equal(findFinalRide(plan).durationS, 120 * MINUTE_S);
-    assert.ok(Object.values(findWarning(plan, 'finalLongRideShort').facts).includes(45));
+    assert.equal(findWarning(plan, 'finalLongRideShort').facts.reachedPct, 45);
   });
 
   it('stops at 1.5 times the longest recent ride, with a warning', () => {

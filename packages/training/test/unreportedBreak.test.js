@@ -2,11 +2,15 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { assertValidSeason } from '../testing/assertions.js';
 import { buildRiderA } from '../testing/riders.js';
-import { applyTrigger, missUntil, RECONCILE, rideUntil, startSeasonAt } from '../testing/season.js';
+import {
+  applyTrigger,
+  listFutureRides,
+  missUntil,
+  RECONCILE,
+  rideUntil,
+  startSeasonAt,
+} from '../testing/season.js';
 import { isHard, listRides, listWeekRides, sumField } from '../testing/sessions.js';
-
-const listFutureRides = ({ plan, context }) =>
-  listRides(plan).filter(({ date }) => date >= context.today);
 
 describe('an unreported break', () => {
   const FIRST_DATE = '2027-03-15';
@@ -34,7 +38,7 @@ describe('an unreported break', () => {
     assert.ok(listFutureRides(step).find(isThreshold).workout.step < lastRidden.workout.step);
   });
 
-  it('stands in for a recovery week that follows it', () => {
+  it('replaces a recovery week that follows it', () => {
     const { plan } = missSessionsUntil('2027-04-19');
 
     assert.ok(listWeekRides(plan, '2027-04-19').some(isHard));

@@ -14,12 +14,13 @@ export function assertBetween(value, min, max) {
 }
 
 /**
- * Asserts that the trigger got an error code and changed nothing.
+ * Asserts that the trigger was refused with `expectedCode` and changed nothing.
  *
  * @param {Step} step
+ * @param {string} expectedCode One of `ERROR_CODES`.
  */
-export function assertRefused({ error, changes, plan, previous }) {
-  assert.equal(typeof error?.code, 'string', 'expected the trigger to be refused');
+export function assertRefused({ error, changes, plan, previous }, expectedCode) {
+  assert.equal(error?.code, expectedCode);
   assert.equal(typeof error.facts, 'object');
   assert.deepEqual(changes, []);
   assert.deepEqual(plan, previous.plan);

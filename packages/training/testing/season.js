@@ -158,3 +158,27 @@ export function listChangedDates({ changes }) {
 export function findReasonOn({ changes }, date) {
   return changes.find((change) => change.date === date)?.reason;
 }
+
+/**
+ * Returns the rides from the step's today on.
+ *
+ * @param {Step} step
+ */
+export function listFutureRides({ plan, context }) {
+  return listRides(plan).filter(({ date }) => date >= context.today);
+}
+
+/**
+ * Sets `fields` on each session of `date`, without calling the engine.
+ *
+ * @param {Step} step
+ * @param {string} date
+ * @param {Partial<Session>} fields
+ * @returns {Step}
+ */
+export function patchSessions(step, date, fields) {
+  const sessions = step.plan.sessions.map((session) =>
+    session.date === date ? { ...session, ...fields } : session,
+  );
+  return { ...step, plan: { ...step.plan, sessions } };
+}

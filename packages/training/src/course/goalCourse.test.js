@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { buildCourse, buildCourseWithoutElevation } from '../../testing/courses.js';
 import { buildRiderA } from '../../testing/riders.js';
-import { applyTrigger, startSeason } from '../../testing/season.js';
+import { startSeason } from '../../testing/season.js';
+import { findSessionByRole } from '../../testing/sessions.js';
+import { changeSettings } from '../../testing/triggers.js';
 import { analyzeCourse } from './analyzeCourse.js';
 import { attachCourse, canAttachCourse, preserveCourse, detachCourse } from './goalCourse.js';
 
@@ -102,19 +104,21 @@ describe('preserveCourse', () => {
 
 describe('replanning for a course', () => {
   const before = startSeason(SETTINGS);
-  const after = applyTrigger(before, { type: 'changeSettings', settings: ATTACHED });
-  const findByRole = ({ plan }, role) =>
-    plan.sessions.find((session) => session.role === role && session.status === 'planned');
+  const after = changeSettings(before, ATTACHED);
+
   const findFacts = ({ changes }) =>
     changes.map(({ reason }) => reason).find(({ code }) => code === 'settingsChanged').facts;
 
   it("gives the goal session the course's time", () => {
-    assert.equal(findByRole(after, 'goalEvent').durationS, ATTACHED.goalEvent.estFinishS);
+    assert.equal(
+      findSessionByRole(after.plan, 'goalEvent').durationS,
+      ATTACHED.goalEvent.estFinishS,
+    );
   });
 
   it('shortens the final long ride for a shorter course', () => {
     const [beforeS, afterS] = [before, after].map(
-      (step) => findByRole(step, 'finalLongRide').durationS,
+      (step) => findSessionByRole(step.plan, 'finalLongRide').durationS,
     );
 
     assert.ok(afterS < beforeS);
@@ -130,7 +134,7 @@ describe('replanning for a course', () => {
   });
 
   it('names its removal as the reason', () => {
-    const detached = applyTrigger(after, { type: 'changeSettings', settings: SETTINGS });
+    const detached = changeSettings(after, SETTINGS);
 
     assert.deepEqual(findFacts(detached).changedFields, ['courseDetached']);
   });

@@ -5,16 +5,14 @@ import {
   applyTrigger,
   buildPlannedRide,
   missUntil,
+  RECONCILE,
   saveActivity,
   startSeasonAt,
 } from '../../testing/season.js';
 import { findSessionOn } from '../../testing/sessions.js';
+import { addTimeOff, reportIllness } from '../../testing/triggers.js';
 
 const startOn = (date) => startSeasonAt(buildRiderA(), date);
-const reportIllness = (step, startDate, dayCount, context) =>
-  applyTrigger(step, { type: 'reportIllness', startDate, dayCount }, context);
-const addTimeOff = (step, startDate, dayCount) =>
-  applyTrigger(step, { type: 'addTimeOff', startDate, dayCount });
 
 describe('withdrawing an event', () => {
   it('gives back the plan from before a long illness and its rebuild', () => {
@@ -66,13 +64,10 @@ describe('withdrawing an event', () => {
 describe('subscribing after an illness', () => {
   it('gives the sessions that a subscriber would have had', () => {
     const before = startOn('2027-03-30');
-    const locked = reportIllness(before, '2027-03-30', 4, { isAdaptationLocked: true });
+    const illness = { type: 'reportIllness', startDate: '2027-03-30', dayCount: 4 };
+    const locked = applyTrigger(before, illness, { isAdaptationLocked: true });
 
-    const { plan } = applyTrigger(
-      locked,
-      { type: 'reconcileActivities' },
-      { isAdaptationLocked: false },
-    );
+    const { plan } = applyTrigger(locked, RECONCILE, { isAdaptationLocked: false });
 
     assert.deepEqual(plan.sessions, reportIllness(before, '2027-03-30', 4).plan.sessions);
   });

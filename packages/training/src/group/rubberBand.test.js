@@ -49,7 +49,7 @@ describe('an hour of intervals', () => {
     assert.ok(measureSpreadS(simulateRide([150, 300], { hasRubberBand: true })) <= 10);
   });
 
-  test('they finish more than 10 minutes apart with the band off', () => {
+  test('riders of 150 W and 300 W FTP finish more than 10 minutes apart with the band off', () => {
     assert.ok(measureSpreadS(simulateRide([150, 300], { hasRubberBand: false })) > 600);
   });
 

@@ -2,17 +2,14 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { buildRiderB } from '../../testing/riders.js';
 import { applyTrigger, missUntil, startSeasonAt } from '../../testing/season.js';
+import { reportIllness } from '../../testing/triggers.js';
 import { addDays } from '../dates.js';
 import { findMoveRefusal } from './findMoveRefusal.js';
 
 describe('findMoveRefusal', () => {
   it('agrees with moveSession for every session and day of three weeks', () => {
     const missed = missUntil(startSeasonAt(buildRiderB(), '2027-03-11'), '2027-03-12');
-    const step = applyTrigger(missed, {
-      type: 'reportIllness',
-      startDate: '2027-03-18',
-      dayCount: 3,
-    });
+    const step = reportIllness(missed, '2027-03-18', 3);
     const sessions = step.plan.sessions.filter(
       ({ date }) => date >= '2027-03-08' && date <= '2027-03-28',
     );

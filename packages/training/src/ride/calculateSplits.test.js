@@ -2,14 +2,14 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { calculateSplits, calculateSplitsByUnits } from './calculateSplits.js';
 
-const buildChannel = (durationS, getValue) =>
+const generateChannel = (durationS, getValue) =>
   Array.from({ length: durationS }, (_, index) => getValue(index + 1));
 
 const listDistancesM = (splits) => splits.map(({ distanceM }) => distanceM);
 
 describe('calculateSplits', () => {
   it('interpolates each boundary within its second', () => {
-    const splits = calculateSplits({ distanceM: buildChannel(667, (timeS) => 3 * timeS) }, 1000);
+    const splits = calculateSplits({ distanceM: generateChannel(667, (timeS) => 3 * timeS) }, 1000);
     assert.deepEqual(
       splits.map(({ durationS }) => durationS),
       [333.3, 333.3],
@@ -17,16 +17,16 @@ describe('calculateSplits', () => {
   });
 
   it('keeps a remainder of 100 m or more', () => {
-    const splits = calculateSplits({ distanceM: buildChannel(275, (timeS) => 4 * timeS) }, 1000);
+    const splits = calculateSplits({ distanceM: generateChannel(275, (timeS) => 4 * timeS) }, 1000);
     assert.deepEqual(listDistancesM(splits), [1000, 100]);
   });
 
   it('gives each split its own heart rate and change of height', () => {
     const [, split] = calculateSplits(
       {
-        distanceM: buildChannel(500, (timeS) => 4 * timeS),
-        heartRateBpm: buildChannel(500, (timeS) => (timeS <= 250 ? 140 : 160)),
-        altitudeM: buildChannel(500, (timeS) => (timeS <= 400 ? 50 : 38)),
+        distanceM: generateChannel(500, (timeS) => 4 * timeS),
+        heartRateBpm: generateChannel(500, (timeS) => (timeS <= 250 ? 140 : 160)),
+        altitudeM: generateChannel(500, (timeS) => (timeS <= 400 ? 50 : 38)),
       },
       1000,
     );
@@ -42,7 +42,7 @@ describe('calculateSplits', () => {
 
 describe('calculateSplitsByUnits', () => {
   it('splits a ride every five kilometres and every five miles', () => {
-    const samples = { distanceM: buildChannel(1000, (timeS) => 10 * timeS) };
+    const samples = { distanceM: generateChannel(1000, (timeS) => 10 * timeS) };
     const { metric, imperial } = calculateSplitsByUnits(samples, 'cycle');
     assert.deepEqual(listDistancesM(metric), [5000, 5000]);
     assert.deepEqual(listDistancesM(imperial), [8046.7, 1953.3]);
