@@ -67,7 +67,7 @@ test.each([
 ])('a pin %i km away scores %i', (distanceKm, expectedScore) => {
   const pin = computeDestinationPoint(ROUTE.location, distanceKm * 1000, 90);
 
-  expect(scoreGuess(ROUTE, pin).score).toBeCloseTo(expectedScore, -0.5);
+  expect(Math.abs(scoreGuess(ROUTE, pin).score - expectedScore)).toBeLessThanOrEqual(1);
 });
 
 describe('the secret route', () => {

@@ -57,6 +57,14 @@ test('a connection that the server refuses is tried again', async () => {
   expect(socket.connect).toHaveBeenCalledTimes(2);
 });
 
+test('a tick is sent while connected', async () => {
+  const { connection, socket } = await connectToRide();
+
+  connection.sendTick({ powerW: 200 });
+
+  expect(socket.emit).toHaveBeenCalledWith('tick', { powerW: 200 });
+});
+
 test('ticks are dropped while reconnecting', async () => {
   const { connection, socket, server } = await connectToRide();
   server.emit('disconnect');

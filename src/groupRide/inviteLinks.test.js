@@ -9,7 +9,7 @@ test.each([
 });
 
 test.each(['peakward://connections?code=K7QM4XWD', 'https://peakward.example/join/'])(
-  '%s is not',
+  '%s is not an invite',
   (url) => {
     expect(findInviteCodeInUrl(url)).toBeNull();
   },

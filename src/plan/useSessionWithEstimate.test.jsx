@@ -6,7 +6,7 @@ import { buildRunner } from '../../packages/training/testing/riders';
 import { missUntil, startSeason } from '../../packages/training/testing/season';
 import { findSessionByRole } from '../../packages/training/testing/sessions';
 import { buildRiderState, SETTINGS } from '../../test/app/builders';
-import { createTestServices } from '../../test/app/createTestServices';
+import { createTestServices, readLastRequestBody } from '../../test/app/createTestServices';
 import { pressButton } from '../../test/app/rideApp';
 import { courseApi } from '../api/courseApi';
 import { App } from '../App';
@@ -88,7 +88,6 @@ test('"Mark as done" starts from the time of the present FTP', async () => {
   await pressButton('Mark as done');
   await pressButton('Save ride');
 
-  const { calls } = services.http.fetch.mock;
-  const [request] = calls.findLast(([{ url }]) => url.endsWith('/activities'));
-  expect((await request.clone().json()).activity.durationS).toBe(expected.durationS);
+  const { activity } = await readLastRequestBody(services.http, '/activities');
+  expect(activity.durationS).toBe(expected.durationS);
 });

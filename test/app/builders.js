@@ -47,3 +47,13 @@ export function buildRiderState(userOverrides) {
     ftpEntries: [],
   };
 }
+
+/**
+ * @param {object} [goalOverrides]
+ * @returns {import('@peakward/training').Plan} Four hours a week from today, for a 10 km race.
+ */
+export function buildRunningPlan(goalOverrides) {
+  const goalEvent = { ...SETTINGS.goalEvent, type: 'run', distanceM: 10_000, ...goalOverrides };
+  const settings = { ...SETTINGS, sport: 'run', hoursPerWeek: 4, goalEvent };
+  return createPlan(settings, { today: TODAY, activities: [] });
+}

@@ -60,3 +60,13 @@ export function createTestServices(riderState, bodyByPath) {
     orientation: { allowRotation: jest.fn(), lockPortrait: jest.fn() },
   };
 }
+
+/**
+ * @param {{ fetch: jest.Mock }} http Of `createTestServices`.
+ * @param {string} urlSuffix
+ * @returns {Promise<object>} The JSON body of the last request whose URL ends with `urlSuffix`.
+ */
+export function readLastRequestBody(http, urlSuffix) {
+  const [request] = http.fetch.mock.calls.findLast(([{ url }]) => url.endsWith(urlSuffix));
+  return request.clone().json();
+}

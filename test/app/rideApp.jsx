@@ -14,6 +14,13 @@ export async function pressButton(name) {
   });
 }
 
+/** Finishes the ride on the screen and saves it. */
+export async function saveRide() {
+  await pressButton('Pause');
+  await pressButton('Finish');
+  await pressButton('Save ride');
+}
+
 /**
  * Renders the whole app on fake timers, pairs the simulated trainer, and starts today's session.
  *

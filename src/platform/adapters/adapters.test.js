@@ -32,6 +32,8 @@ jest.mock('react-native-keychain', () => ({
 
 const INVITE_URL = 'https://peakward.example/join/K7QM4XWD';
 
+afterEach(() => jest.useRealTimers());
+
 test('a missing Keychain entry reads as null', async () => {
   getGenericPassword.mockResolvedValue(false);
   expect(await secureStorage.getItem('key')).toBeNull();
@@ -66,7 +68,7 @@ test('a phone that does not use the metric system gets imperial units', () => {
   expect(locale.getUnits()).toBe('imperial');
 });
 
-test('a commit plays the success pattern', () => {
+test('playSuccess triggers the success pattern', () => {
   haptics.playSuccess();
   expect(trigger).toHaveBeenCalledWith('notificationSuccess');
 });

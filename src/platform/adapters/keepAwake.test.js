@@ -1,15 +1,18 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { keepAwake } from './keepAwake';
-
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(),
   deactivateKeepAwake: jest.fn(),
 }));
 
 let activity;
+let keepAwake;
 
-// Follows the library's ExpoKeepAwakeManager.kt, whose tags outlive an activity.
 beforeEach(() => {
+  // The adapter counts its activations in module state.
+  jest.resetModules();
+  keepAwake = require('./keepAwake').keepAwake;
+  const { activateKeepAwakeAsync, deactivateKeepAwake } = require('expo-keep-awake');
+
+  // Follows the library's ExpoKeepAwakeManager.kt, whose tags outlive an activity.
   const tags = new Set();
   activity = { isScreenKeptOn: false };
   activateKeepAwakeAsync.mockImplementation(async (tag) => {
@@ -48,7 +51,6 @@ test('the screen stays on in the activity that follows a destroyed one', async (
   await keepAwake.activate();
 
   expect(activity.isScreenKeptOn).toBe(true);
-  await keepAwake.deactivate();
 });
 
 test('a deactivation without an activation does not keep a later one on', async () => {

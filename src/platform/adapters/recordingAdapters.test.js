@@ -1,21 +1,15 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { lockAsync } from 'expo-screen-orientation';
 import { speak } from 'expo-speech';
 import { Platform, Vibration } from 'react-native';
 import { audio } from './audio';
 import { haptics } from './haptics';
-import { keepAwake } from './keepAwake';
 import { orientation } from './orientation';
 import { speech } from './speech';
 
 jest.mock('expo-audio', () => ({
   createAudioPlayer: jest.fn(() => ({ seekTo: jest.fn(), play: jest.fn(), release: jest.fn() })),
   setAudioModeAsync: jest.fn(),
-}));
-jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: jest.fn(),
-  deactivateKeepAwake: jest.fn(),
 }));
 jest.mock('expo-screen-orientation', () => ({
   lockAsync: jest.fn(),
@@ -44,12 +38,6 @@ test('a cue plays its own sound from the start', async () => {
   const player = createAudioPlayer.mock.results[index].value;
   expect(player.seekTo).toHaveBeenCalledWith(0);
   expect(player.play).toHaveBeenCalledTimes(1);
-});
-
-test('keep-awake releases the tag that it took', () => {
-  keepAwake.activate();
-  keepAwake.deactivate();
-  expect(deactivateKeepAwake).toHaveBeenCalledWith(activateKeepAwakeAsync.mock.lastCall[0]);
 });
 
 test('rotation is allowed and then locked to portrait again', () => {

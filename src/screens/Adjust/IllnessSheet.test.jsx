@@ -1,7 +1,7 @@
 import { addDays, replanSessions } from '@peakward/training';
 import { render, screen } from '@testing-library/react-native';
 import { buildRiderState, TODAY } from '../../../test/app/builders';
-import { createTestServices } from '../../../test/app/createTestServices';
+import { createTestServices, readLastRequestBody } from '../../../test/app/createTestServices';
 import { pressButton } from '../../../test/app/rideApp';
 import { App } from '../../App';
 
@@ -16,11 +16,6 @@ async function openStillIll({ pastDayCount, dayCount }) {
   render(<App services={services} />);
   await pressButton('Still ill');
   return services;
-}
-
-async function readSentTrigger({ http }) {
-  const [request] = http.fetch.mock.calls.findLast(([{ url }]) => url.endsWith('/triggers'));
-  return (await request.clone().json()).trigger;
 }
 
 test('an illness of 60 days is not extended, and the sheet says how to go on', async () => {
@@ -40,6 +35,7 @@ test.each([
 
     await pressButton(buttonName);
 
-    expect(await readSentTrigger(services)).toEqual({ type: 'reportIllness', ...expected });
+    const { trigger } = await readLastRequestBody(services.http, '/triggers');
+    expect(trigger).toEqual({ type: 'reportIllness', ...expected });
   },
 );

@@ -1,7 +1,6 @@
-import { createPlan } from '@peakward/training';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { buildCourseWithoutElevation } from '../../../packages/training/testing/courses';
-import { buildRiderState, SETTINGS, TODAY } from '../../../test/app/builders';
+import { buildRiderState, buildRunningPlan } from '../../../test/app/builders';
 import { createTestServices } from '../../../test/app/createTestServices';
 import { App } from '../../App';
 
@@ -10,9 +9,7 @@ afterEach(() => jest.clearAllTimers());
 
 async function openCourse({ distanceM, thresholdPaceSPerKm }) {
   const course = { ...buildCourseWithoutElevation(distanceM), name: 'Park Run', route: '' };
-  const goalEvent = { ...SETTINGS.goalEvent, type: 'run', distanceM: 12_000, courseId: course.id };
-  const settings = { ...SETTINGS, sport: 'run', hoursPerWeek: 4, goalEvent };
-  const plan = createPlan(settings, { today: TODAY, activities: [] });
+  const plan = buildRunningPlan({ distanceM: 12_000, courseId: course.id });
   const riderState = { ...buildRiderState({ thresholdPaceSPerKm }), plan };
   const services = createTestServices(riderState, { [`/v1/courses/${course.id}`]: course });
   render(<App services={{ ...services, RouteMap: () => null }} />);

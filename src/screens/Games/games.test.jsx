@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { listUnchangedRenders, textRenders } from '../../../test/app/profiledText';
-import { pressButton, startRideInApp } from '../../../test/app/rideApp';
+import { pressButton, saveRide, startRideInApp } from '../../../test/app/rideApp';
 import { GAME_ROUTES } from '../../games/routes';
 
 jest.mock('../../games/routes', () => {
@@ -25,12 +25,6 @@ const startGameInApp = (name, buttonName = 'Start ride') =>
     fireEvent.press(screen.getByRole('radio', { name }));
   });
 
-async function saveRide() {
-  await pressButton('Pause');
-  await pressButton('Finish');
-  await pressButton('Save ride');
-}
-
 test.each(['Secret Stage', 'Explore'])(
   'with %s, a text re-renders only when it has changed',
   async (name) => {
@@ -39,6 +33,7 @@ test.each(['Secret Stage', 'Explore'])(
 
     await advanceSeconds(60);
 
+    expect(textRenders.length).toBeGreaterThan(startIndex);
     expect(listUnchangedRenders(startIndex)).toEqual([]);
   },
 );

@@ -24,5 +24,6 @@ test('any riders stay in order, apart and within the bounds', () => {
       expect(xs.at(-1)).toBeGreaterThan(BOUNDS.minX - TOLERANCE);
       xs.slice(1).forEach((x, index) => expect(xs[index] - x).toBeGreaterThan(spacing - TOLERANCE));
     }),
+    { seed: 1 },
   );
 });

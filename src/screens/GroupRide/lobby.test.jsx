@@ -1,7 +1,6 @@
-import { createPlan } from '@peakward/training';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createSimulatedRadio } from '../../../dev/fakes/bluetooth/radio';
-import { buildRiderState, SETTINGS, TODAY } from '../../../test/app/builders';
+import { buildRiderState, buildRunningPlan } from '../../../test/app/builders';
 import { createTestServices } from '../../../test/app/createTestServices';
 import { pressButton } from '../../../test/app/rideApp';
 import { App } from '../../App';
@@ -81,9 +80,7 @@ test("a previous host's session is not marked as chosen in the new host's plan",
 });
 
 test("a runner returns to the lobby from Today, and sees the session's watts", async () => {
-  const goalEvent = { ...SETTINGS.goalEvent, type: 'run', distanceM: 10_000 };
-  const settings = { ...SETTINGS, sport: 'run', hoursPerWeek: 4, goalEvent };
-  const plan = createPlan(settings, { today: TODAY, activities: [] });
+  const plan = buildRunningPlan();
 
   await openLobby({ ...buildRiderState({ thresholdPaceSPerKm: 270 }), plan });
 

@@ -44,6 +44,11 @@ async function openOldRide(answerCommand = withholdAnswer) {
   );
 }
 
+async function deleteOpenRide() {
+  await pressButton('Delete');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
+}
+
 test('an older ride stays in the list while its race mark is unsynced', async () => {
   await openOldRide();
 
@@ -56,18 +61,14 @@ test('an older ride stays in the list while its race mark is unsynced', async ()
 
 test('an older ride leaves the list before its deletion has synced', async () => {
   await openOldRide();
-  await pressButton('Delete');
-
-  fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
+  await deleteOpenRide();
 
   expect(await screen.findByText('No rides yet')).toBeOnTheScreen();
 });
 
 test('a deleted older ride stays out of the list while the list reloads', async () => {
   await openOldRide(acceptCommand);
-  await pressButton('Delete');
-
-  fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
+  await deleteOpenRide();
   await waitForSync();
 
   expect(screen.getByText('No rides yet')).toBeOnTheScreen();
@@ -75,9 +76,7 @@ test('a deleted older ride stays out of the list while the list reloads', async 
 
 test('an older ride returns to the list when its deletion is refused', async () => {
   await openOldRide(refuseCommand);
-  await pressButton('Delete');
-
-  fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
+  await deleteOpenRide();
   await waitForSync();
 
   expect(screen.getByText('Autumn loop', { includeHiddenElements: true })).toBeOnTheScreen();

@@ -1,6 +1,6 @@
-import { createPlan, replanSessions } from '@peakward/training';
+import { replanSessions } from '@peakward/training';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { buildRiderState, SETTINGS, TODAY } from '../../../test/app/builders';
+import { buildRiderState, buildRunningPlan, TODAY } from '../../../test/app/builders';
 import { createTestServices } from '../../../test/app/createTestServices';
 import { App } from '../../App';
 import { typography } from '../../theme';
@@ -25,9 +25,7 @@ test('a free rider sees what racing gives, and no way to add a race', async () =
 });
 
 test('a runner has no Races tab', async () => {
-  const goalEvent = { ...SETTINGS.goalEvent, type: 'run', distanceM: 10_000 };
-  const settings = { ...SETTINGS, sport: 'run', hoursPerWeek: 4, goalEvent };
-  const plan = createPlan(settings, { today: TODAY, activities: [] });
+  const plan = buildRunningPlan();
 
   await launchApp({ ...buildRiderState(), plan });
 

@@ -2,17 +2,11 @@ import { replanSessions } from '@peakward/training';
 import { act, screen } from '@testing-library/react-native';
 import { TODAY } from '../../../test/app/builders';
 import { buildErrorResponse } from '../../../test/app/createTestServices';
-import { pressButton, startRideInApp } from '../../../test/app/rideApp';
+import { pressButton, saveRide, startRideInApp } from '../../../test/app/rideApp';
 import { listRideIds } from '../../recording/rideFiles';
 import { darkColors } from '../../theme';
 
 afterEach(() => jest.clearAllTimers());
-
-async function saveRide() {
-  await pressButton('Pause');
-  await pressButton('Finish');
-  await pressButton('Save ride');
-}
 
 test("Android's back button asks before leaving", async () => {
   const { pressAndroidBack } = await startRideInApp();

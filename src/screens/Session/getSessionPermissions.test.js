@@ -10,14 +10,14 @@ function listPermissions(overrides, sport = 'cycle') {
 }
 
 test.each([
-  ["today's session", {}, ['canAdjust', 'canStart', 'canMarkDone']],
-  ['a future session', { date: '2027-03-04' }, ['canAdjust']],
-  ['a missed session', { date: '2027-03-01', status: 'missed' }, ['canMarkDone']],
-  ['a skipped future session', { date: '2027-03-04', status: 'skipped' }, []],
-  ['a done session', { status: 'done' }, []],
-  ['a day of illness', { durationS: 0 }, []],
-  ["a cyclist's goal event", GOAL_EVENT, ['canMarkDone']],
-])('the permissions of %s', (_description, overrides, expected) => {
+  ["today's session", ['canAdjust', 'canStart', 'canMarkDone'], {}],
+  ['a future session', ['canAdjust'], { date: '2027-03-04' }],
+  ['a missed session', ['canMarkDone'], { date: '2027-03-01', status: 'missed' }],
+  ['a skipped future session', [], { date: '2027-03-04', status: 'skipped' }],
+  ['a done session', [], { status: 'done' }],
+  ['a day of illness', [], { durationS: 0 }],
+  ["a cyclist's goal event", ['canMarkDone'], GOAL_EVENT],
+])('%s has the permissions %j', (_description, expected, overrides) => {
   expect(listPermissions(overrides)).toEqual(expected);
 });
 

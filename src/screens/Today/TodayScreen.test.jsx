@@ -11,7 +11,7 @@ import {
 import { findSessionOn } from '../../../packages/training/testing/sessions';
 import { addTimeOff, changeSettings } from '../../../packages/training/testing/triggers';
 import { buildRiderState, SETTINGS, TODAY } from '../../../test/app/builders';
-import { createTestServices } from '../../../test/app/createTestServices';
+import { createTestServices, readLastRequestBody } from '../../../test/app/createTestServices';
 import { pressButton } from '../../../test/app/rideApp';
 import { App } from '../../App';
 import { formatDistance, formatDuration, formatHours } from '../../format';
@@ -68,8 +68,8 @@ describe('race day', () => {
     await pressButton('Mark as done');
     await pressButton('Save ride');
 
-    const [request] = http.fetch.mock.calls.findLast(([{ url }]) => url.endsWith('/activities'));
-    expect((await request.clone().json()).activity.name).toBe('Spring Fondo');
+    const { activity } = await readLastRequestBody(http, '/activities');
+    expect(activity.name).toBe('Spring Fondo');
   });
 });
 
