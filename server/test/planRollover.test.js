@@ -22,14 +22,14 @@ const NEXT_RIDE_DATE = '2027-11-23';
 
 const server = setUpTestServer();
 
-async function getStateOn(phone, date) {
+async function runDailyCheckOn(phone, date) {
   server.clock.setDate(date);
   await runDailyCheck(server.dependencies);
   return phone.getState();
 }
 
 // The rider rides the first session, and is seen often enough for the sign-in to last.
-async function onboardAndWait({ isFree = false, prepare } = {}) {
+async function onboardBeforeRollover({ isFree = false, prepare } = {}) {
   const rider = await onboardRider(server, { isFree });
   const { phone, plan } = rider;
   if (!isFree) {
@@ -39,13 +39,13 @@ async function onboardAndWait({ isFree = false, prepare } = {}) {
   const ride = createRideForSession(findSession(plan, FIRST_RIDE_DATE));
   await phone.saveActivity(ride).expect(200);
   await prepare?.(rider);
-  await getStateOn(phone, '2027-08-01');
-  return { ...rider, ride, stateBefore: await getStateOn(phone, DAY_BEFORE_ROLLOVER) };
+  await runDailyCheckOn(phone, '2027-08-01');
+  return { ...rider, ride, stateBefore: await runDailyCheckOn(phone, DAY_BEFORE_ROLLOVER) };
 }
 
 async function onboardAndRollOver(options) {
-  const rider = await onboardAndWait(options);
-  return { ...rider, state: await getStateOn(rider.phone, ROLLOVER_DATE) };
+  const rider = await onboardBeforeRollover(options);
+  return { ...rider, state: await runDailyCheckOn(rider.phone, ROLLOVER_DATE) };
 }
 
 async function listExportedSessionIds(phone) {
@@ -76,8 +76,9 @@ describe('26 weeks after the goal', () => {
   test('the coming sessions stay as they were', async () => {
     const { state, stateBefore } = await onboardAndRollOver();
 
-    const listComing = ({ plan }) => plan.sessions.filter(({ date }) => date >= ROLLOVER_DATE);
-    expect(listComing(state)).toEqual(listComing(stateBefore));
+    const listFutureSessions = ({ plan }) =>
+      plan.sessions.filter(({ date }) => date >= ROLLOVER_DATE);
+    expect(listFutureSessions(state)).toEqual(listFutureSessions(stateBefore));
   });
 
   test('the rollover adds no version to the history', async () => {
@@ -148,10 +149,10 @@ describe('26 weeks after the goal', () => {
   });
 
   test('a change of the day before can be undone', async () => {
-    const { phone, planId, stateBefore } = await onboardAndWait();
+    const { phone, planId, stateBefore } = await onboardBeforeRollover();
     const skip = createSkipTrigger(stateBefore.plan, NEXT_RIDE_DATE);
     await phone.sendTrigger(planId, skip, { commandId: 'sunday-skip' }).expect(200);
-    await getStateOn(phone, ROLLOVER_DATE);
+    await runDailyCheckOn(phone, ROLLOVER_DATE);
 
     const undo = { type: 'restoreVersion', undoneCommandId: 'sunday-skip' };
     const { body } = await phone.sendTrigger(planId, undo).expect(200);
@@ -175,7 +176,7 @@ describe('a ride that was queued in a week that has been retired since', () => {
     const session = findSession(rider.plan, '2027-03-04');
     const ride = createRideForSession(session);
     await rider.phone.saveActivity(ride, { raisedOn: session.date }).expect(200);
-    return { ...rider, ride, state: await getStateOn(rider.phone, ROLLOVER_DATE) };
+    return { ...rider, ride, state: await runDailyCheckOn(rider.phone, ROLLOVER_DATE) };
   }
 
   test('completes its session', async () => {
@@ -198,7 +199,7 @@ describe('a ride that was queued in a week that has been retired since', () => {
 });
 
 test('a plan that has grown since the goal shrinks in one daily check', async () => {
-  const { phone } = await onboardAndWait();
+  const { phone } = await onboardBeforeRollover();
 
-  expect((await getStateOn(phone, '2028-04-04')).plan.startDate).toBe('2027-10-04');
+  expect((await runDailyCheckOn(phone, '2028-04-04')).plan.startDate).toBe('2027-10-04');
 });
