@@ -17,6 +17,7 @@ import { RatingCard } from '../Session/RatingCard';
 import { SessionActions } from '../Session/SessionActions';
 import { SessionHero } from '../Session/SessionHero';
 import { SessionNotes } from '../Session/SessionNotes';
+import { ExpiryBanner } from './ExpiryBanner';
 import { GoalCard } from './GoalCard';
 import { IllnessCard } from './IllnessCard';
 import { NextGoalCard } from './NextGoalCard';
@@ -91,6 +92,7 @@ export function TodayScreen({ navigation }) {
       >
         {unsavedRideCards}
         <UnguessedStageCard />
+        <ExpiryBanner />
         {isGoalAhead ? null : <NextGoalCard />}
         {view.illness ? <IllnessCard illness={view.illness} isIll={view.isIll} /> : null}
         {view.timeOff && !view.illness ? <TimeOffCard timeOff={view.timeOff} /> : null}

@@ -3,6 +3,22 @@ import { defineTour, scrollDown } from './capture.js';
 import { setFailingMethods, waitForAlert } from './failures.js';
 import { captureQueryStates } from './queryStates.js';
 
+const DAY_MS = 86_400_000;
+
+async function readNowMs(phone) {
+  return Date.now() + Number(await phone.readSharedValue('preview:clockOffsetMs'));
+}
+
+// Relaunches `offsetDayCount` days after the expiry, with the sessions until then done as planned.
+async function advanceToExpiry(phone, offsetDayCount) {
+  const { user } = await phone.fetchFromServer();
+  const nowMs = await readNowMs(phone);
+  const remainingDayCount = Math.round((Date.parse(user.subscriptionExpiresAt) - nowMs) / DAY_MS);
+  await phone.advanceDate(remainingDayCount + offsetDayCount, { ridesAsPlanned: true });
+  await phone.waitUntilSynced();
+  await phone.launch();
+}
+
 defineTour('profile and settings', async (phone, capture) => {
   await phone.launchAs('subscriber');
   await phone.tap('Profile');
@@ -148,6 +164,34 @@ defineTour('purchases', async (phone, capture) => {
   await phone.tap('Subscription');
   await phone.page.getByRole('progressbar', { name: 'Loading' }).scrollIntoViewIfNeeded();
   await capture('paywall-loading');
+});
+
+defineTour('the end of a trial and of a subscription', async (phone, capture) => {
+  await phone.launchAs('runner');
+  await phone.setSubscription('trial');
+  await advanceToExpiry(phone, -2);
+  await phone.getButton('See the plans').waitFor();
+  await capture('today-trial-ending');
+  await phone.setAccountConditions({ storeMode: 'absent' });
+  await advanceToExpiry(phone, 1);
+  await phone.getText('aren’t on sale').waitFor();
+  await capture('today-expired-no-store');
+  await phone.setAccountConditions({ storeMode: 'working' });
+  await phone.launch();
+  await phone.getButton('See the plans').waitFor();
+  await capture('today-expired');
+  await phone.setSubscription('active');
+  // The dev server's subscription lasts a year, which is too long to simulate.
+  const subscriptionExpiresAt = new Date((await readNowMs(phone)) + DAY_MS).toISOString();
+  await phone.page.route('**/v1/rider', async (route) => {
+    const response = await route.fetch();
+    const state = await response.json();
+    const json = { ...state, user: { ...state.user, subscriptionExpiresAt } };
+    await route.fulfill({ response, json });
+  });
+  await phone.launch();
+  await phone.getButton('Manage it').waitFor();
+  await capture('today-subscription-ending');
 });
 
 defineTour('web pages', async ({ page, apiUrl }, capture) => {
