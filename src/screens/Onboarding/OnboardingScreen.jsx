@@ -1,14 +1,16 @@
 import { findSettingsErrors } from '@peakward/training';
 import { useFocusEffect } from '@react-navigation/native';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useCallback, useEffect, useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
-import { useDispatch, useStore } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { Button, IconButton } from '../../components/Button';
 import { Headline } from '../../components/Headline';
+import { MessageState } from '../../components/MessageState';
 import { Screen } from '../../components/Screen';
 import { Row, Stack } from '../../components/Stack';
 import { AvailabilityFields } from '../../forms/plan/AvailabilityFields';
@@ -53,6 +55,10 @@ export function OnboardingScreen({ navigation }) {
   const { discardSheet, allowLeaving } = useDiscardGuard(form.formState.isDirty);
   const step = STEPS[stepIndex];
   const isLastStep = stepIndex === STEPS.length - 1;
+  const today = useSelector(selectToday);
+  // Each step has validated its fields, but the goal date can pass while the form stays open.
+  const hasGoalPassed =
+    isLastStep && findSettingsErrors(toSettings(form.getValues()), today).length > 0;
 
   useFocusEffect(
     useCallback(() => {
@@ -90,14 +96,8 @@ export function OnboardingScreen({ navigation }) {
   }
 
   function submitPlan() {
-    const settings = toSettings(form.getValues());
-    // The goal date can pass while the form stays open.
-    if (findSettingsErrors(settings, selectToday(store.getState())).length > 0) {
-      setStepIndex(0);
-      return;
-    }
     if (!isFirstPlan) saveProfile();
-    dispatch(startPlan(settings));
+    dispatch(startPlan(toSettings(form.getValues())));
     allowLeaving();
     if (!isFirstPlan) navigation.popTo('Tabs', { screen: 'Today' });
   }
@@ -124,23 +124,35 @@ export function OnboardingScreen({ navigation }) {
           </Row>
         }
         footer={
-          <Button
-            label={t(isLastStep ? 'onboarding.finish' : 'common.continue')}
-            onPress={submitStep}
-          />
+          hasGoalPassed ? (
+            <Button label={t('onboarding.goalPassed.action')} onPress={() => setStepIndex(0)} />
+          ) : (
+            <Button
+              label={t(isLastStep ? 'onboarding.finish' : 'common.continue')}
+              onPress={submitStep}
+            />
+          )
         }
       >
-        <Stack gap="lg">
-          <Headline
-            titleKey={`onboarding.${step.key}.title`}
-            body={t(`onboarding.${step.key}.body`)}
+        {hasGoalPassed ? (
+          <MessageState
+            icon={CalendarX}
+            title={t('onboarding.goalPassed.title')}
+            body={t('onboarding.goalPassed.body')}
           />
-          <Stack gap="md">
-            {step.parts.map((Part, index) => (
-              <Part key={index} />
-            ))}
+        ) : (
+          <Stack gap="lg">
+            <Headline
+              titleKey={`onboarding.${step.key}.title`}
+              body={t(`onboarding.${step.key}.body`)}
+            />
+            <Stack gap="md">
+              {step.parts.map((Part, index) => (
+                <Part key={index} />
+              ))}
+            </Stack>
           </Stack>
-        </Stack>
+        )}
       </Screen>
       {discardSheet}
     </FormProvider>

@@ -1,8 +1,6 @@
 import { summarizeTaper, summarizeWeeks } from '@peakward/training';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Banner } from '../../components/Banner';
 import { HeroCard } from '../../components/Card';
 import { SeasonStrip } from '../../components/charts/SeasonStrip';
 import { DateGutter } from '../../components/DateGutter';
@@ -21,8 +19,7 @@ export function SeasonPreview() {
   const { t } = useTranslation();
   const storedRider = useSelector(selectRider);
   const { plan, context } = useDraftPlan();
-  // The goal date can pass while the form stays open.
-  if (!plan) return <Banner tone="caution" icon={CalendarX} title={t('onboarding.goalPassed')} />;
+  if (!plan) return null;
 
   const { goalEvent, startFitness, sport, ftpW, thresholdPaceSPerKm } = plan.settings;
   const rider = { ...storedRider, sport, ftpW, thresholdPaceSPerKm };

@@ -82,14 +82,14 @@ defineTour('a stretching custom goal without an FTP', async (phone, capture) => 
   await phone.tap('Import them');
   await phone.pickFiles('Choose files', [buildFitFile({ start: '2027-03-07T09:00:00Z' })]);
   await phone.tap(/^Done$/);
-  await phone.getText('From your 1 ride').scrollIntoViewIfNeeded();
+  await phone.getText('From your ride').scrollIntoViewIfNeeded();
   await capture('onboarding-history');
   for (let count = 0; count < 3; count += 1) await phone.tap('Continue');
   await phone.getButton('Start my plan').waitFor();
   await phone.advanceDate(PAST_DEFAULT_GOAL_DAY_COUNT);
   await phone.getText('Your goal’s date has passed').waitFor();
   await capture('onboarding-goal-passed');
-  await phone.tap('Start my plan');
+  await phone.tap('Pick a new date');
   await phone.getText('Every week counts back').waitFor();
 });
 
