@@ -6,6 +6,8 @@ import { formatDuration } from '../../format';
 import { useLayoutSize } from '../Ride/useLayoutSize';
 import { WorkoutPlot } from '../Ride/WorkoutPlot';
 
+const MINUTE_S = 60;
+
 // The plot dims whole steps, so the step in which the ride stopped becomes two.
 function splitCurrentStep({ intervals, stepIndex, stepRemainingS }) {
   return intervals.flatMap((step, index) =>
@@ -28,9 +30,11 @@ export function RiddenGraph({ snapshot }) {
   const { size, onLayout } = useLayoutSize();
   const { durationS, plannedS } = snapshot;
   const axisS = Math.max(durationS, plannedS);
+  // `formatDuration` keeps the seconds of up to 5 minutes, as an interval needs.
+  const roundedS = durationS < MINUTE_S ? durationS : Math.round(durationS / MINUTE_S) * MINUTE_S;
   const stopText =
     durationS < plannedS
-      ? t('indoor.summary.partRidden', { duration: formatDuration(durationS) })
+      ? t('indoor.summary.partRidden', { duration: formatDuration(roundedS) })
       : null;
   const plottedSnapshot = { ...snapshot, intervals: splitCurrentStep(snapshot) };
 
