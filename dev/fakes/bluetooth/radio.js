@@ -1,3 +1,4 @@
+import { CHARACTERISTIC } from '../../../src/bluetooth/uuids.js';
 import { createHeartRateStrap, createPowerMeter, createTrainer } from './peripherals.js';
 import { createRider } from './rider.js';
 
@@ -11,6 +12,8 @@ const MAX_STEP_S = 5;
  * @property {boolean} isPermissionGranted
  * @property {boolean} isScanFailing A scan that starts while this is true reports a failure.
  * @property {boolean} isTrainerInRange
+ * @property {boolean} isPowerMeterInRange
+ * @property {boolean} isTrainerControllable If false, the trainer connects without a control point.
  * @property {boolean} isTrainerTakenOver Another app takes control when this turns true.
  * @property {number | undefined} cadenceRpm 0 stops pedalling; undefined is the rider's own.
  */
@@ -34,12 +37,15 @@ const MAX_STEP_S = 5;
 export function createSimulatedRadio(clock) {
   const rider = createRider();
   const trainer = createTrainer();
-  const peripherals = [trainer, createPowerMeter(), createHeartRateStrap()];
+  const powerMeter = createPowerMeter();
+  const peripherals = [trainer, powerMeter, createHeartRateStrap()];
   const conditions = {
     isSupported: true,
     isPoweredOn: true,
     isPermissionGranted: true,
     isTrainerInRange: true,
+    isPowerMeterInRange: true,
+    isTrainerControllable: true,
   };
   const stateListeners = new Set();
   const scanListeners = new Set();
@@ -54,7 +60,9 @@ export function createSimulatedRadio(clock) {
 
   const findPeripheral = (deviceId) => peripherals.find(({ id }) => id === deviceId);
   const isReachable = (peripheral) =>
-    getState() === 'on' && (peripheral !== trainer || conditions.isTrainerInRange);
+    getState() === 'on' &&
+    (peripheral !== trainer || conditions.isTrainerInRange) &&
+    (peripheral !== powerMeter || conditions.isPowerMeterInRange);
 
   function sendPacket(peripheral, [uuid, bytes]) {
     linkByPeripheral.get(peripheral)?.listenerByUuid.get(uuid)?.(Uint8Array.from(bytes));
@@ -84,7 +92,9 @@ export function createSimulatedRadio(clock) {
       if (linkByPeripheral.get(peripheral) !== link) throw new Error(`${deviceId} disconnected.`);
     }
     return {
-      hasCharacteristic: (uuid) => uuid in peripheral.valueByUuid,
+      hasCharacteristic: (uuid) =>
+        uuid in peripheral.valueByUuid &&
+        (uuid !== CHARACTERISTIC.machineControl || conditions.isTrainerControllable),
       subscribe: (uuid, onPacket) => link.listenerByUuid.set(uuid, onPacket),
       async read(uuid) {
         assertConnected();

@@ -6,6 +6,7 @@ import { Sheet } from '../../components/Sheet';
 import { Stepper } from '../../components/Stepper';
 import { formatDuration, formatLongDay } from '../../format';
 import { useReplan } from '../../hooks/useReplan';
+import { useReplanPreview } from '../../hooks/useReplanPreview';
 import { TriggerPreview } from './TriggerPreview';
 
 const DEFAULT_DURATION_S = 3600;
@@ -22,6 +23,7 @@ export function AddSessionSheet({ navigation, route }) {
   const replan = useReplan({ closes: 'sheet' });
   const [durationS, setDurationS] = useState(DEFAULT_DURATION_S);
   const trigger = { type: 'addSession', date, durationS };
+  const preview = useReplanPreview(trigger);
 
   return (
     <Sheet
@@ -29,7 +31,14 @@ export function AddSessionSheet({ navigation, route }) {
       title={t('adjust.timeTitle')}
       body={t('adjust.addBody')}
       onClose={navigation.goBack}
-      footer={<Button fill label={t('adjust.addConfirm')} onPress={() => replan(trigger)} />}
+      footer={
+        <Button
+          fill
+          label={t('adjust.addConfirm')}
+          isDisabled={Boolean(preview.error)}
+          onPress={() => replan(trigger)}
+        />
+      }
     >
       <Stepper
         variant="display"
@@ -40,7 +49,7 @@ export function AddSessionSheet({ navigation, route }) {
         formatValue={formatDuration}
         onChange={setDurationS}
       />
-      <TriggerPreview trigger={trigger} date={date} />
+      <TriggerPreview preview={preview} date={date} />
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Stepper } from '../../components/Stepper';
 import { formatDuration } from '../../format';
 import { useReplan } from '../../hooks/useReplan';
+import { useReplanPreview } from '../../hooks/useReplanPreview';
 import { SessionSheet } from './SessionSheet';
 import { TriggerPreview } from './TriggerPreview';
 import { useRouteSession } from './useRouteSession';
@@ -24,6 +25,7 @@ export function ShortenSheet() {
     Math.min(max, Math.max(TYPICAL_SHORT_RIDE_S, halfDurationS)),
   );
   const trigger = { type: 'shortenSession', sessionId: session.id, durationS };
+  const preview = useReplanPreview(trigger);
 
   return (
     <SessionSheet
@@ -34,6 +36,7 @@ export function ShortenSheet() {
         <Button
           fill
           label={t('adjust.shortenConfirm', { duration: formatDuration(durationS) })}
+          isDisabled={Boolean(preview.error)}
           onPress={() => replan(trigger)}
         />
       }
@@ -47,7 +50,7 @@ export function ShortenSheet() {
         formatValue={formatDuration}
         onChange={setDurationS}
       />
-      <TriggerPreview trigger={trigger} date={session.date} />
+      <TriggerPreview preview={preview} date={session.date} />
     </SessionSheet>
   );
 }

@@ -5,18 +5,18 @@ import { describeRefusal } from '../../coach';
 import { Banner } from '../../components/Banner';
 import { Field } from '../../components/Field';
 import { SessionCard } from '../../components/SessionCard';
-import { useReplanPreview } from '../../hooks/useReplanPreview';
 import { selectRider } from '../../store';
 
 /**
  * The session that a trigger would leave on a date, or why the trigger would be refused.
  *
- * @param {{ trigger: import('@peakward/training').Trigger, date: string }} props
+ * @param {object} props
+ * @param {ReturnType<typeof import('../../hooks/useReplanPreview').useReplanPreview>} props.preview
+ * @param {string} props.date
  */
-export function TriggerPreview({ trigger, date }) {
+export function TriggerPreview({ preview: { changes, error }, date }) {
   const { t } = useTranslation();
   const rider = useSelector(selectRider);
-  const { changes, error } = useReplanPreview(trigger);
   if (error) return <Banner tone="caution" icon={Info} title={describeRefusal(error, rider)} />;
 
   const session = changes.find(

@@ -9,7 +9,7 @@ import { useRide, useRideValue } from './RideContext';
 
 const MODES = ['erg', 'gradient'];
 
-/** ERG or gradient, for a ride with a trainer. The FTP test's effort allows only gradient. */
+/** ERG or gradient, for a ride with a smart trainer. The FTP test's effort allows only gradient. */
 export function ModeSwitch() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -17,8 +17,10 @@ export function ModeSwitch() {
   const ride = useRide();
   const currentMode = useRideValue((snapshot) => snapshot.mode);
   const isTestStep = useRideValue((snapshot) => snapshot.isTestStep);
-  const hasTrainer = useDeviceValue((snapshot) => snapshot.trainerStatus !== null);
-  if (ride.setup.isManual || !hasTrainer) return null;
+  const hasControllableTrainer = useDeviceValue(
+    ({ trainerStatus, controlStatus }) => trainerStatus !== null && controlStatus !== 'unsupported',
+  );
+  if (ride.setup.isManual || !hasControllableTrainer) return null;
 
   function selectMode(mode) {
     haptics.playSelection();

@@ -7,8 +7,8 @@ import {
   scrubProfile,
   uploadCourse,
 } from '../courseFlows.js';
-import { onboardWithoutFtp } from '../flows.js';
-import { CYCLING_WORDS } from '../runningFlows.js';
+import { finishOnboarding, onboardWithoutFtp } from '../flows.js';
+import { CYCLING_WORDS, fillRunningGoal } from '../runningFlows.js';
 import { defineTour, scrollDown } from './capture.js';
 import { captureFailedTap, waitForAlert } from './failures.js';
 import { captureQueryStates } from './queryStates.js';
@@ -18,6 +18,11 @@ const MANY_HILLS = Array.from({ length: 14 }, (_, index) => ({
   halfWidthM: 2500 + (index % 3) * 1200,
   heightM: 180 + ((index * 5) % 7) * 70,
 }));
+
+async function captureFinishCard(phone, capture, name, text) {
+  await phone.getText(text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await capture(name);
+}
 
 defineTour('course analysis', async (phone, capture) => {
   await phone.launchAs('subscriber');
@@ -157,6 +162,10 @@ defineTour('course for a runner', async (phone, capture) => {
   await uploadCourse(phone, FONDO);
   await phone.getText('can’t be used for yours').waitFor();
   await capture('course-runner-too-long');
+  await captureFinishCard(phone, capture, 'course-runner-no-estimate', 'says too little');
+  await phone.goBack();
+  await uploadCourse(phone, { name: 'Canal Half', distanceM: 21_200, hills: null });
+  await captureFinishCard(phone, capture, 'course-runner-no-elevation', 'assumes a flat course');
   await phone.goBack();
   const hills = [
     { topM: 6000, halfWidthM: 900, heightM: 50 },
@@ -164,6 +173,7 @@ defineTour('course for a runner', async (phone, capture) => {
   ];
   await uploadCourse(phone, { name: 'Reservoir Half', distanceM: 21_200, hills });
   await capture('course-runner');
+  await captureFinishCard(phone, capture, 'course-runner-estimate', 'Your threshold pace of');
   await phone.tap('Decisive');
   await expect(phone.getSheet()).not.toContainText(CYCLING_WORDS);
   await capture('course-runner-climb');
@@ -172,4 +182,14 @@ defineTour('course for a runner', async (phone, capture) => {
   await capture('course-runner-attached');
   const { plan } = await phone.waitUntilSynced();
   expect(plan.settings.goalEvent.courseId).toBeTruthy();
+
+  await phone.launchAs('new');
+  await fillRunningGoal(phone, '10K');
+  await phone.choose('Estimate later');
+  await finishOnboarding(phone);
+  await phone.waitUntilSynced();
+  await phone.setSubscription('trial');
+  await openGoalCourse(phone);
+  await uploadCourse(phone, { name: 'Park 10K', distanceM: 10_000, hills: hills.slice(0, 1) });
+  await captureFinishCard(phone, capture, 'course-runner-no-pace', 'is calculated from it');
 });

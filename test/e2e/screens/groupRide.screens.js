@@ -48,6 +48,18 @@ async function captureOfflineLobbyActions(phone, capture) {
   await phone.getText('You keep your place').waitFor({ state: 'hidden' });
 }
 
+async function captureLeavingOnAnotherPhone(phone, capture) {
+  const { inviteUrl } = await createSimulatedRide(phone, 1);
+  const { inviteCode } = await createSimulatedRide(phone, 1);
+  await launchByLink(phone, inviteUrl);
+  await phone.getButton('Change your name').waitFor();
+  const { token } = await phone.readCredentials();
+  const body = { inviteCode, leavesCurrentRide: true };
+  await phone.callApi('/v1/group-rides/riders', { token, body });
+  await phone.getText('You’ve left this ride').waitFor();
+  await capture('group-left');
+}
+
 defineTour('group ride as its host', async (phone, capture) => {
   await renameSimulatedRider(phone, 'Jonas', LONGEST_NAME);
   await phone.launchAs('subscriber');
@@ -100,6 +112,7 @@ defineTour('group ride as its host', async (phone, capture) => {
   await capture('group-ride-ended');
   await saveRide(phone);
   await capture('group-summary');
+  await captureLeavingOnAnotherPhone(phone, capture);
 });
 
 defineTour('group ride as a guest', async (phone, capture) => {

@@ -161,6 +161,11 @@ defineTour('indoor free ride in miles', async (phone, capture) => {
   await phone.tap('Increase: Slope');
   await phone.skipRideTime(200);
   await capture('indoor-free-ride');
+  await phone.setRideConditions({ isPowerMeterInRange: false });
+  await phone.skipRideTime(10);
+  await phone.getText('Power meter dropped out').waitFor();
+  await capture('indoor-meter-dropped');
+  await phone.setRideConditions({});
   await phone.page.route('**/v1/activities', (route) =>
     route.fulfill({
       status: 422,
@@ -181,7 +186,18 @@ defineTour('indoor FTP test', async (phone, capture) => {
   await onboardWithoutFtp(phone);
   await startSensorRide(phone);
   await phone.skipRideTime(90);
+  await phone.setRideConditions({ isTrainerInRange: false });
+  await phone.launch();
+  await phone.tap('Resume');
+  await phone.getText('Looking for your trainer').waitFor();
+  await capture('indoor-trainer-connecting');
+  await phone.setRideConditions({ isTrainerControllable: false });
+  await phone.skipRideTime(40);
+  await phone.getText('Resistance is yours').waitFor();
+  await expect(phone.page.getByRole('radio', { name: 'ERG' })).toHaveCount(0);
+  await capture('indoor-trainer-uncontrollable');
   await saveRide(phone);
+  await phone.setRideConditions({});
   await phone.getText('No FTP from this ride').waitFor();
   await capture('indoor-ftp-missing');
   await phone.tap(/^Done$/);

@@ -21,6 +21,9 @@ defineTour('outdoor free run', async (phone, capture) => {
   await pairSensors(phone, ['Heart rate']);
   await phone.tap('Start run');
   await phone.getButton(/^Pause$/).waitFor();
+  await phone.tap(/^Splits$/);
+  await capture('outdoor-splits-empty');
+  await phone.tap('Close');
   for (const speedKmh of [9, 11, 13, 11]) {
     await setOutdoorConditions(phone, { speedKmh });
     await phone.skipRideTime(420);
@@ -62,6 +65,10 @@ defineTour('outdoor guided ride and free run in miles', async (phone, capture) =
   await capture('outdoor-ride-warm-up');
   await phone.skipRideTime(900);
   await capture('outdoor-ride');
+  await phone.setRideConditions({ isPowerMeterInRange: false });
+  await phone.skipRideTime(10);
+  await phone.getText('Sensor dropped out').waitFor();
+  await capture('outdoor-sensor-dropped');
   await phone.setRideConditions({ isPoweredOn: false });
   await phone.skipRideTime(10);
   await capture('outdoor-sensor-waiting');

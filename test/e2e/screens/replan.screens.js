@@ -74,6 +74,9 @@ defineTour('rides', async (phone, capture) => {
   await capture('today-rest');
   await phone.tap('I have time today');
   await capture('add-session');
+  await phone.advanceDate(1);
+  await phone.getButton(/^Add/).and(phone.page.locator('[aria-disabled=true]')).waitFor();
+  await capture('add-session-refused');
 });
 
 defineTour('an unreported break', async (phone, capture) => {
