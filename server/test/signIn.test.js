@@ -237,3 +237,10 @@ test('the log holds no address, code or token', async () => {
   expect(log).toContain('/v1/auth/sessions/current');
   expect(log).not.toMatch(new RegExp(`${EMAIL}|\\b${code}\\b|${token}`));
 });
+
+test('a code works until the last second of its 10 minutes', async () => {
+  const code = await receiveCode();
+  server.clock.advance(10 * MINUTE_MS - SECOND_MS);
+
+  expect((await submitCode(code)).body).toHaveProperty('token');
+});

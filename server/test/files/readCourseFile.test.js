@@ -142,3 +142,15 @@ describe('a bad file', () => {
     expectRefusal(text, code);
   });
 });
+
+describe('the limit of 10 MB', () => {
+  const padToBytes = (byteCount) => HILL_GPX.padEnd(byteCount);
+
+  it('admits 10,000,000 bytes', () => {
+    expect(readText(padToBytes(10_000_000))).toEqual(readText(HILL_GPX));
+  });
+
+  it('refuses 10,000,001 bytes', () => {
+    expectRefusal(padToBytes(10_000_001), 'fileTooLarge');
+  });
+});
