@@ -16,7 +16,7 @@ export function ExpiryBanner() {
   const dispatch = useDispatch();
   const notice = useSelector(selectExpiryNotice);
   const isOnline = useSelector(selectIsOnline);
-  const { data: plans } = api.endpoints.getBillingPlans.useQuery(undefined, {
+  const { data: capabilities } = api.endpoints.getCapabilities.useQuery(undefined, {
     skip: !notice || !isOnline,
   });
   if (!notice) return null;
@@ -27,12 +27,12 @@ export function ExpiryBanner() {
     weekday: formatWeekday(expiryDate),
   });
   const sentences = [t(`subscription.expiry.${status}.body`), t('subscription.expiry.kept')];
-  if (plans?.length === 0) sentences.push(t('subscription.expiry.noStore'));
+  if (capabilities?.hasStore === false) sentences.push(t('subscription.expiry.noStore'));
 
   return (
     <Banner icon={Hourglass} title={title} body={sentences.join(' ')}>
       <Row gap="sm" wrap>
-        {plans?.length > 0 ? <PlansButton isSubscribed={status === 'active'} /> : null}
+        {capabilities?.hasStore ? <PlansButton isSubscribed={status === 'active'} /> : null}
         <Button
           fill
           isCompact

@@ -5,6 +5,13 @@ import { captureQueryStates } from './queryStates.js';
 
 const DAY_MS = 86_400_000;
 
+async function overrideCapabilities({ page }, overrides) {
+  await page.route('**/v1/capabilities', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), ...overrides } });
+  });
+}
+
 async function readNowMs(phone) {
   return Date.now() + Number(await phone.readSharedValue('preview:clockOffsetMs'));
 }
@@ -52,11 +59,7 @@ defineTour('profile and settings', async (phone, capture) => {
 
 defineTour('passkeys', async (phone, capture) => {
   await phone.launchAs('free');
-  await phone.page.route('**/v1/capabilities', async (route) => {
-    const response = await route.fetch();
-    const json = { ...(await response.json()), hasPasskeys: false, hasPush: false };
-    await route.fulfill({ response, json });
-  });
+  await overrideCapabilities(phone, { hasPasskeys: false, hasPush: false });
   await phone.launch();
   await openSettings(phone);
   await phone.getText('Not available in this version').scrollIntoViewIfNeeded();
@@ -172,11 +175,11 @@ defineTour('the end of a trial and of a subscription', async (phone, capture) =>
   await advanceToExpiry(phone, -2);
   await phone.getButton('See the plans').waitFor();
   await capture('today-trial-ending');
-  await phone.setAccountConditions({ storeMode: 'absent' });
+  await overrideCapabilities(phone, { hasStore: false });
   await advanceToExpiry(phone, 1);
   await phone.getText('aren’t on sale').waitFor();
   await capture('today-expired-no-store');
-  await phone.setAccountConditions({ storeMode: 'working' });
+  await phone.page.unrouteAll();
   await phone.launch();
   await phone.getButton('See the plans').waitFor();
   await capture('today-expired');
