@@ -12,6 +12,8 @@ const DEFAULT_RIDE_CONDITIONS = {
   isPoweredOn: true,
   isPermissionGranted: true,
   isTrainerInRange: true,
+  isPowerMeterInRange: true,
+  isTrainerControllable: true,
   isTrainerTakenOver: false,
   isPedalling: true,
   timeFactor: 1,

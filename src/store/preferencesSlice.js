@@ -10,6 +10,7 @@ import { accountDeleted } from './authSlice';
  * @property {boolean} [hasPushToken] The server may hold this phone's push token.
  * @property {boolean} [hasVoice] Outdoors, like the next.
  * @property {boolean} [hasAutoPause]
+ * @property {string} [dismissedExpiryNoticeId] Of Today's notice that a subscription ends.
  */
 
 /** Settings of this phone, not of the account. */
