@@ -219,6 +219,15 @@ describe('sensors', () => {
       outdoor: { isPowerDiscarded: true },
     });
   });
+
+  test('power that is left out gives no step a result', async () => {
+    const { ride, radio, advanceSeconds } = await startOutdoors({ ...RIDE, roles: ['powerMeter'] });
+    await advanceSeconds(20);
+    radio.setConditions({ isPoweredOn: false });
+    await advanceSeconds(100);
+    const { stepResults } = (await ride.finish()).outdoor;
+    expect(stepResults).toMatchObject([{ average: null, targetStatus: null }]);
+  });
 });
 
 test("each step's result compares its own pace with its target", async () => {

@@ -51,7 +51,7 @@ function measureStepM({ durationS }, startS, { distanceM }) {
 
 function calculateStepAverage(step, startS, { samples, targetMetric }) {
   const endS = startS + step.durationS;
-  if (targetMetric === 'power') return step.avgPowerW;
+  if (targetMetric === 'power') return samples?.powerW ? step.avgPowerW : null;
   if (targetMetric === 'heartRate') {
     return calculateMean(samples?.heartRateBpm?.slice(startS, endS));
   }
