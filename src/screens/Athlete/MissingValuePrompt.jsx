@@ -36,9 +36,9 @@ export function findMissingTargetValue({ hasPowerMeter, thresholdHr, thresholdPa
 /**
  * Asks for one of the rider's values where it is first needed.
  *
- * @param {{ value: keyof typeof PROMPTS }} props
+ * @param {{ value: keyof typeof PROMPTS, body?: string }} props `body` replaces the usual reason.
  */
-export function MissingValuePrompt({ value }) {
+export function MissingValuePrompt({ value, body }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { icon, routeName } = PROMPTS[value];
@@ -46,7 +46,7 @@ export function MissingValuePrompt({ value }) {
     <Banner
       icon={icon}
       title={t(`athlete.prompts.${value}.title`)}
-      body={t(`athlete.prompts.${value}.body`)}
+      body={body ?? t(`athlete.prompts.${value}.body`)}
     >
       <Button
         isCompact

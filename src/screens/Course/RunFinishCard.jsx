@@ -1,13 +1,12 @@
 import { MAX_ESTIMATED_RUN_M } from '@peakward/training';
-import { useNavigation } from '@react-navigation/native';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { SectionCard } from '../../components/SectionCard';
 import { formatDuration, formatPace } from '../../format';
 import { selectUser } from '../../store';
+import { MissingValuePrompt } from '../Athlete/MissingValuePrompt';
 import { formatLength } from './courseText';
 
 /**
@@ -19,7 +18,6 @@ import { formatLength } from './courseText';
  */
 export function RunFinishCard({ course, finish }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { units, thresholdPaceSPerKm } = useSelector(selectUser);
 
   if (course.distanceM > MAX_ESTIMATED_RUN_M) {
@@ -32,22 +30,7 @@ export function RunFinishCard({ course, finish }) {
       />
     );
   }
-  if (!finish) {
-    return (
-      <Banner
-        icon={Timer}
-        title={t('athlete.prompts.pace.title')}
-        body={t('course.runFinish.missingBody')}
-      >
-        <Button
-          isCompact
-          variant="raised"
-          label={t('athlete.prompts.pace.action')}
-          onPress={() => navigation.navigate('Pace')}
-        />
-      </Banner>
-    );
-  }
+  if (!finish) return <MissingValuePrompt value="pace" body={t('course.runFinish.missingBody')} />;
   return (
     <SectionCard
       eyebrow={t('course.runFinish.eyebrow')}
