@@ -62,4 +62,9 @@ export default [
       ],
     },
   },
+  {
+    // Vitest reads a fixture's dependencies from its pattern.
+    files: ['test/support/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
 ];

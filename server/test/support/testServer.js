@@ -155,7 +155,6 @@ async function resetTestServer({ pool, providers, dependencies, clock, url, inbo
 // validator take longer than most files' tests.
 const serverTest = test.extend({
   workerServer: [
-    // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from it.
     async ({}, use) => {
       const server = await startTestServer();
       await use(server);
