@@ -76,6 +76,6 @@ export { summarizeOutlook } from './summaries/summarizeOutlook.js';
 export { summarizeRecentTraining } from './summaries/summarizeRecentTraining.js';
 export { summarizeTaper } from './summaries/summarizeTaper.js';
 export { summarizeWeeks } from './summaries/summarizeWeeks.js';
-export { clampNumber } from './units.js';
+export { clampNumber, MINUTE_S } from './units.js';
 export { isInRange } from './values.js';
 export { WORKOUT_IDS } from './workouts/library.js';

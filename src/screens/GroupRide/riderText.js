@@ -1,12 +1,10 @@
-import { RUBBER_BAND_RANGE_S } from '@peakward/training';
+import { RUBBER_BAND_RANGE_S, MINUTE_S } from '@peakward/training';
 import { formatClock } from '../../format';
 import { t } from '../../i18n';
 import { LANGUAGE_BY_SPORT } from '../../i18n/sportWording';
 import { darkColors, getZoneColor } from '../../theme';
 
 /** @import { Standing } from '../../groupRide/standings' */
-
-const MINUTE_S = 60;
 
 /**
  * @param {{ displayName: string | null, isSelf?: boolean }} rider

@@ -1,3 +1,4 @@
+import { MINUTE_S } from '@peakward/training';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
@@ -12,7 +13,6 @@ import { useIsSpacious } from './useIsSpacious';
 
 const STROKE_WIDTH = 10;
 const TICK_WIDTH = 1.5;
-const MINUTE_S = 60;
 
 const selectShare = ({ durationS, plannedS }) =>
   plannedS > 0 ? Math.min(durationS / plannedS, 1) : (durationS % MINUTE_S) / MINUTE_S;

@@ -1,3 +1,4 @@
+import { MINUTE_S } from '@peakward/training';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row, Stack } from '../../components/Stack';
@@ -5,8 +6,6 @@ import { Text } from '../../components/Text';
 import { formatDuration } from '../../format';
 import { useLayoutSize } from '../Ride/useLayoutSize';
 import { WorkoutPlot } from '../Ride/WorkoutPlot';
-
-const MINUTE_S = 60;
 
 // The plot dims whole steps, so the step in which the ride stopped becomes two.
 function splitCurrentStep({ intervals, stepIndex, stepRemainingS }) {
