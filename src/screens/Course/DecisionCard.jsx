@@ -17,9 +17,9 @@ export const DecisionCard = memo(function DecisionCard({ analysis, units }) {
   const [before, after] = describeDecision(analysis, units).split(watts);
   const body = (
     <>
-      {before}
+      <Text>{before}</Text>
       {after === undefined ? null : <Text variant="strong">{watts}</Text>}
-      {after}
+      <Text>{after}</Text>
     </>
   );
   return <TextCard title={t('course.decisionTitle')} body={body} />;
